@@ -1,0 +1,4 @@
+export default function babelConfig(api) {
+  api.cache(true);
+  return { presets: ['babel-preset-expo'] };
+}

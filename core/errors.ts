@@ -1,0 +1,82 @@
+import { ERROR_MESSAGES } from './messages/errors';
+
+export const ERROR_STATUS = {
+  invalid_request: 400,
+  unauthenticated: 401,
+  invalid_code: 401,
+  forbidden: 403,
+  browser_signing_disabled: 403,
+  not_found: 404,
+  no_document: 409,
+  no_signatory: 409,
+  duplicate_email: 409,
+  too_many_documents: 409,
+  too_many_participants: 409,
+  not_draft: 409,
+  not_in_progress: 409,
+  not_your_turn: 409,
+  not_correctable: 409,
+  deadline_passed: 409,
+  hash_mismatch: 409,
+  invalid_signature: 409,
+  certificate_expired: 409,
+  certificate_not_yet_valid: 409,
+  certificate_untrusted: 409,
+  certificate_revoked: 409,
+  certificate_not_efirma: 409,
+  not_ready: 409,
+  too_large: 413,
+  not_pdf: 415,
+  pdf_password_protected: 415,
+  tax_id_mismatch: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  certificate_status_unavailable: 503,
+  timestamp_unavailable: 503,
+  conservation_unavailable: 503,
+  storage_unavailable: 503,
+  mail_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+/** Causes that share a code with others and have a message of their own. */
+const CODE_OF_REASON = {
+  pdf_locked_against_opening: 'pdf_password_protected',
+  pdf_locked_against_changes: 'pdf_password_protected',
+  pdf_damaged: 'not_pdf',
+  pdf_too_large: 'too_large',
+  pdf_too_complex: 'too_large',
+  reminded_recently: 'rate_limited',
+} as const satisfies Record<string, ErrorCode>;
+
+type ErrorReason = keyof typeof CODE_OF_REASON;
+
+/** The most exact name of what went wrong: it picks the message. */
+export type Problem = ErrorCode | ErrorReason;
+
+export interface ErrorDetails {
+  /** The request field at fault. */
+  field?: string;
+  retryAfterSeconds?: number;
+  cause?: unknown;
+}
+
+function isReason(problem: Problem): problem is ErrorReason {
+  return problem in CODE_OF_REASON;
+}
+
+/** A refusal that the API reports by code, thrown on the server and rebuilt by its clients. */
+export class LacreError extends Error {
+  readonly code: ErrorCode;
+  readonly problem: Problem;
+  readonly details: ErrorDetails;
+
+  constructor(problem: Problem, details: ErrorDetails = {}) {
+    super(ERROR_MESSAGES[problem].en, { cause: details.cause });
+    this.name = 'LacreError';
+    this.code = isReason(problem) ? CODE_OF_REASON[problem] : problem;
+    this.problem = problem;
+    this.details = details;
+  }
+}

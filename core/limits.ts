@@ -1,0 +1,18 @@
+export const MAX_PDF_BYTES = 25 * 1024 * 1024;
+export const MAX_AUTOGRAPH_BYTES = 512 * 1024;
+export const MAX_DOCUMENTS = 20;
+export const MAX_PARTICIPANTS = 100;
+
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_NAME_LENGTH = 120;
+export const MAX_MESSAGE_LENGTH = 2000;
+export const MAX_COMMENT_LENGTH = 1000;
+export const MAX_REASON_LENGTH = 500;
+
+export const SIGN_IN_CODE_DIGITS = 8;
+export const SIGN_IN_CODE_MINUTES = 10;
+export const MAX_EVENT_WAIT_SECONDS = 25;
+
+export const MANUAL_REMINDER_GAP_MS = 60 * 60 * 1000;
+export const DEFAULT_REMINDER_DAYS = 3;
+export const MAX_REMINDER_DAYS = 30;

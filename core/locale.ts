@@ -1,0 +1,3 @@
+export const LOCALES = ['es', 'en'] as const;
+export type Locale = (typeof LOCALES)[number];
+export type Translated = Record<Locale, string>;

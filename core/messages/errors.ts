@@ -1,0 +1,145 @@
+import type { Problem } from '../errors';
+import { MAX_DOCUMENTS, MAX_PARTICIPANTS, MAX_PDF_BYTES } from '../limits';
+import type { Translated } from '../locale';
+
+const MAX_PDF_MEGABYTES = MAX_PDF_BYTES / 1024 / 1024;
+
+export const ERROR_MESSAGES: Record<Problem, Translated> = {
+  invalid_request: { en: 'The request is not valid', es: 'La solicitud no es válida' },
+  unauthenticated: { en: 'Sign in to continue', es: 'Inicia sesión para continuar' },
+  invalid_code: {
+    en: 'The code is wrong or has expired',
+    es: 'El código es incorrecto o ya venció',
+  },
+  forbidden: { en: 'Your role does not allow this', es: 'Tu rol no permite hacer esto' },
+  browser_signing_disabled: {
+    en: 'This service accepts signatures only from the phone app',
+    es: 'Este servicio solo acepta firmas desde la app del teléfono',
+  },
+  not_found: {
+    en: 'This does not exist, or you take no part in it',
+    es: 'Esto no existe o no participas en ello',
+  },
+  no_document: { en: 'Add at least one document', es: 'Agrega al menos un documento' },
+  no_signatory: { en: 'Add at least one signatory', es: 'Agrega al menos un firmante' },
+  duplicate_email: {
+    en: 'This e-mail is already in the envelope',
+    es: 'Este correo ya está en el sobre',
+  },
+  too_many_documents: {
+    en: `An envelope holds at most ${MAX_DOCUMENTS} documents`,
+    es: `Un sobre admite hasta ${MAX_DOCUMENTS} documentos`,
+  },
+  too_many_participants: {
+    en: `An envelope holds at most ${MAX_PARTICIPANTS} participants`,
+    es: `Un sobre admite hasta ${MAX_PARTICIPANTS} participantes`,
+  },
+  not_draft: {
+    en: 'This envelope has been sent and cannot be changed or deleted',
+    es: 'Este sobre ya se envió y no se puede modificar ni eliminar',
+  },
+  not_in_progress: { en: 'This envelope is not in progress', es: 'Este sobre no está en curso' },
+  not_your_turn: {
+    en: 'It is not your turn to act on this envelope',
+    es: 'No es tu turno en este sobre',
+  },
+  not_correctable: {
+    en: 'Once someone has signed or approved, only the e-mail of a signatory yet to sign can be corrected',
+    es: 'Cuando alguien ya firmó o aprobó, solo se puede corregir el correo de un firmante que aún no firma',
+  },
+  deadline_passed: { en: 'The deadline has already passed', es: 'La fecha límite ya pasó' },
+  hash_mismatch: {
+    en: 'The signature is not over this envelope’s documents',
+    es: 'La firma no corresponde a los documentos de este sobre',
+  },
+  invalid_signature: {
+    en: 'The signature is not valid for this envelope. Open it again and sign',
+    es: 'La firma no es válida para este sobre. Ábrelo de nuevo y vuelve a firmar',
+  },
+  certificate_expired: {
+    en: 'The certificate has expired. Renew your e.firma with SAT',
+    es: 'El certificado ya venció. Renueva tu e.firma ante el SAT',
+  },
+  certificate_not_yet_valid: {
+    en: 'The certificate is not valid yet',
+    es: 'El certificado todavía no está vigente',
+  },
+  certificate_untrusted: {
+    en: 'The certificate was not issued by an authority that this service trusts',
+    es: 'El certificado no fue emitido por una autoridad de confianza para este servicio',
+  },
+  certificate_revoked: {
+    en: 'The certificate has been revoked. Sign with your current e.firma',
+    es: 'El certificado está revocado. Firma con tu e.firma vigente',
+  },
+  certificate_not_efirma: {
+    en: 'This certificate is not an e.firma. An invoice seal (CSD) signs only invoices',
+    es: 'Este certificado no es una e.firma. Un sello digital (CSD) solo sirve para facturar',
+  },
+  not_ready: {
+    en: 'The signed files are not ready yet',
+    es: 'Los archivos firmados todavía no están listos',
+  },
+  too_large: { en: 'The request is too large', es: 'La solicitud es demasiado grande' },
+  not_pdf: { en: 'Only PDF files can be added', es: 'Solo se pueden agregar archivos PDF' },
+  pdf_password_protected: {
+    en: 'This PDF is protected by a password',
+    es: 'Este PDF está protegido con contraseña',
+  },
+  tax_id_mismatch: {
+    en: 'Certificate does not belong to the expected signer',
+    es: 'El certificado no pertenece al firmante esperado',
+  },
+  rate_limited: {
+    en: 'Too many attempts. Wait a while and try again',
+    es: 'Demasiados intentos. Espera un poco e inténtalo de nuevo',
+  },
+  internal_error: {
+    en: 'Something went wrong on our side, try again',
+    es: 'Algo falló de nuestro lado, inténtalo de nuevo',
+  },
+  certificate_status_unavailable: {
+    en: 'Could not confirm certificate status, try again',
+    es: 'No se pudo confirmar el estado del certificado, inténtalo de nuevo',
+  },
+  timestamp_unavailable: {
+    en: 'Could not get a time stamp, try again',
+    es: 'No se pudo obtener el sello de tiempo, inténtalo de nuevo',
+  },
+  conservation_unavailable: {
+    en: 'Could not get the conservation record, try again',
+    es: 'No se pudo obtener la constancia de conservación, inténtalo de nuevo',
+  },
+  storage_unavailable: {
+    en: 'File storage is not answering, try again',
+    es: 'El almacenamiento de archivos no responde, inténtalo de nuevo',
+  },
+  mail_unavailable: {
+    en: 'Could not send the e-mail, try again',
+    es: 'No se pudo enviar el correo, inténtalo de nuevo',
+  },
+  pdf_locked_against_opening: {
+    en: 'This PDF needs a password to open. Add a copy without the password',
+    es: 'Este PDF pide contraseña para abrirse. Agrega una copia sin contraseña',
+  },
+  pdf_locked_against_changes: {
+    en: 'This PDF is locked against changes by a password. Add a copy without the lock',
+    es: 'Este PDF está bloqueado contra cambios con contraseña. Agrega una copia sin el bloqueo',
+  },
+  pdf_damaged: {
+    en: 'This PDF is damaged and cannot be signed. Save or export it again',
+    es: 'Este PDF está dañado y no se puede firmar. Guárdalo o expórtalo de nuevo',
+  },
+  pdf_too_large: {
+    en: `A PDF can be at most ${MAX_PDF_MEGABYTES} MB`,
+    es: `Un PDF puede pesar hasta ${MAX_PDF_MEGABYTES} MB`,
+  },
+  pdf_too_complex: {
+    en: 'This file takes too much time or memory to open. Save or export it again',
+    es: 'Este archivo requiere demasiado tiempo o memoria para abrirse. Guárdalo o expórtalo de nuevo',
+  },
+  reminded_recently: {
+    en: 'A reminder went out less than an hour ago',
+    es: 'Ya se envió un recordatorio hace menos de una hora',
+  },
+};

@@ -1,0 +1,28 @@
+import type { Envelope } from '../schemas/envelope';
+import type { Participant } from '../schemas/participant';
+
+/** As little of a participant as the rules read, so that rows and replies both fit. */
+export type ParticipantState = Pick<Participant, 'id' | 'email' | 'role' | 'orderIndex' | 'status'>;
+
+export interface EnvelopeState<P extends ParticipantState = ParticipantState> extends Pick<
+  Envelope,
+  'ownerId' | 'status' | 'ordering'
+> {
+  participants: readonly P[];
+}
+
+export interface Caller {
+  id: string;
+  email: string;
+}
+
+export function participantOf<P extends ParticipantState>(
+  envelope: EnvelopeState<P>,
+  caller: Caller,
+): P | undefined {
+  return envelope.participants.find(participant => participant.email === caller.email);
+}
+
+export function isCreator(envelope: EnvelopeState, caller: Caller): boolean {
+  return envelope.ownerId === caller.id;
+}

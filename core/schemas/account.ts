@@ -1,0 +1,28 @@
+import * as v from 'valibot';
+import { LOCALES } from '../locale';
+import { Email, Id, Name, orBlank, TaxId, Time, TypedCode } from './fields';
+
+export const User = v.object({
+  id: Id,
+  email: v.string(),
+  fullName: v.pipe(v.string(), v.description('Empty until the person gives their name.')),
+  taxId: v.nullable(v.string()),
+  locale: v.pipe(v.picklist(LOCALES), v.description('The language of their mail.')),
+  createdAt: Time,
+});
+export type User = v.InferOutput<typeof User>;
+
+export const CodeRequest = v.object({ email: Email });
+
+export const CodeAnswer = v.object({ email: Email, code: TypedCode });
+
+export const Session = v.object({ token: v.string(), user: User });
+export type Session = v.InferOutput<typeof Session>;
+
+export const UserChanges = v.partial(
+  v.object({ fullName: Name, taxId: orBlank(TaxId), locale: v.picklist(LOCALES) }),
+);
+export type UserChanges = v.InferOutput<typeof UserChanges>;
+
+export const Capabilities = v.object({ browserSigning: v.boolean() });
+export type Capabilities = v.InferOutput<typeof Capabilities>;

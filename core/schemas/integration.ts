@@ -1,0 +1,30 @@
+import * as v from 'valibot';
+import { says, saysTooLong } from '../messages/fields';
+import { Id, Name, Time } from './fields';
+
+export const NewApiToken = v.object({ name: Name });
+
+export const ApiToken = v.object({
+  id: Id,
+  name: v.string(),
+  createdAt: Time,
+  lastUsedAt: v.nullable(Time),
+});
+export type ApiToken = v.InferOutput<typeof ApiToken>;
+
+export const CreatedApiToken = v.object({ ...ApiToken.entries, token: v.string() });
+
+export const NewWebhook = v.object({
+  url: v.pipe(v.string(), v.trim(), v.maxLength(2000, saysTooLong), v.url(says('url'))),
+});
+
+export const Webhook = v.object({
+  id: Id,
+  url: v.string(),
+  createdAt: Time,
+  lastAttemptAt: v.nullable(Time),
+  lastAttemptDelivered: v.nullable(v.boolean()),
+});
+export type Webhook = v.InferOutput<typeof Webhook>;
+
+export const CreatedWebhook = v.object({ ...Webhook.entries, secret: v.string() });

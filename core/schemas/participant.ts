@@ -1,0 +1,90 @@
+import * as v from 'valibot';
+import { says } from '../messages/fields';
+import { isPersonTaxId } from '../tax-id';
+import { Count, Email, Id, Name, orBlank, TaxId, Time } from './fields';
+
+export const ROLES = ['signatory', 'reviewer', 'observer'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const CHARACTERS = [
+  'author',
+  'party',
+  'legal_representative',
+  'witness',
+  'interpreter',
+] as const;
+export type Character = (typeof CHARACTERS)[number];
+
+export const PARTICIPANT_STATUSES = ['pending', 'notified', 'viewed', 'done', 'rejected'] as const;
+export type ParticipantStatus = (typeof PARTICIPANT_STATUSES)[number];
+
+export const Participant = v.object({
+  id: Id,
+  envelopeId: Id,
+  userId: v.nullable(Id),
+  email: v.string(),
+  name: v.string(),
+  role: v.picklist(ROLES),
+  character: v.nullable(v.picklist(CHARACTERS)),
+  expectedTaxId: v.nullable(v.string()),
+  orderIndex: Count,
+  status: v.picklist(PARTICIPANT_STATUSES),
+  viewedAt: v.nullable(Time),
+  actedAt: v.nullable(Time),
+  rejectReason: v.nullable(v.string()),
+  mailUndelivered: v.pipe(
+    v.boolean(),
+    v.description('The last mail to this address failed. Told to the creator alone.'),
+  ),
+});
+export type Participant = v.InferOutput<typeof Participant>;
+
+const ParticipantFields = v.object({
+  email: Email,
+  name: Name,
+  role: v.picklist(ROLES),
+  character: v.nullish(v.picklist(CHARACTERS)),
+  expectedTaxId: v.optional(orBlank(TaxId)),
+});
+
+export const NewParticipant = v.pipe(
+  ParticipantFields,
+  v.forward(
+    v.partialCheck(
+      [['role'], ['character']],
+      ({ role, character }) => role !== 'signatory' || Boolean(character),
+      says('required'),
+    ),
+    ['character'],
+  ),
+  v.forward(
+    v.partialCheck(
+      [['role'], ['expectedTaxId']],
+      ({ role, expectedTaxId }) => role !== 'signatory' || Boolean(expectedTaxId),
+      says('tax_id'),
+    ),
+    ['expectedTaxId'],
+  ),
+  v.forward(
+    v.partialCheck(
+      [['role'], ['character'], ['expectedTaxId']],
+      ({ role, character, expectedTaxId }) =>
+        role !== 'signatory' ||
+        character !== 'legal_representative' ||
+        !expectedTaxId ||
+        isPersonTaxId(expectedTaxId),
+      says('representative_tax_id'),
+    ),
+    ['expectedTaxId'],
+  ),
+  v.transform(({ character = null, expectedTaxId = null, ...person }) =>
+    person.role === 'signatory'
+      ? { ...person, character, expectedTaxId }
+      : { ...person, character: null, expectedTaxId: null },
+  ),
+);
+export type NewParticipant = v.InferOutput<typeof NewParticipant>;
+
+/** Laid over the stored participant, the result must pass NewParticipant. */
+export const ParticipantChanges = v.partial(ParticipantFields);
+export type ParticipantChanges = v.InferOutput<typeof ParticipantChanges>;

@@ -1,0 +1,28 @@
+import { PostgresDialect, type Dialect } from 'kysely';
+import pg from 'pg';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
+export function connectionOptions(url: string): pg.ClientConfig {
+  const types = new pg.TypeOverrides();
+  // Counts and identities are numbers, as on SQLite.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  return {
+    connectionString: url,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // A server that vanishes in a transaction must not keep its row locks.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    application_name: 'lacre',
+  };
+}
+
+export function postgresDialect(url: string): Dialect {
+  const pool = new pg.Pool(connectionOptions(url));
+  // A lost connection fails its own query and is replaced. Unheard, it would end the process.
+  const ignore = (): void => undefined;
+  pool.on('error', ignore).on('connect', client => client.on('error', ignore));
+  return new PostgresDialect({ pool });
+}

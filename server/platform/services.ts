@@ -1,0 +1,30 @@
+import type { Clock } from '@core/clock';
+import type { Authorities } from '@evidence/authorities/authorities';
+import type { TrustStore } from '@evidence/trust/trust-store';
+import type { Database } from './database/database';
+import type { Jobs } from './jobs/job';
+import type { Limiter } from './limiter';
+import type { Log } from './log';
+import type { Mailer } from './mailer';
+import type { PdfWork } from './pdf-work/pdf-work';
+import type { Seals } from './seals/seals';
+import type { Settings } from './settings/settings';
+import type { Storage } from './storage/storage';
+import type { Wakeups } from './wakeups/wakeups';
+
+/** Everything outside the process that a feature may use. */
+export interface Services {
+  settings: Settings;
+  clock: Clock;
+  log: Log;
+  database: Database;
+  storage: Storage;
+  mailer: Mailer;
+  jobs: Jobs;
+  limiter: Limiter;
+  wakeups: Wakeups;
+  authorities: Authorities;
+  trust: TrustStore;
+  pdfWork: PdfWork;
+  seals: Seals;
+}

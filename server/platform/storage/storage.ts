@@ -1,0 +1,34 @@
+import type { Readable } from 'node:stream';
+
+export interface Measured {
+  sizeBytes: number;
+  sha256: string;
+}
+
+/** A temporary file on this server's own disk. */
+export interface ScratchFile extends Measured {
+  path: string;
+}
+
+export interface StoredFile extends Measured {
+  key: string;
+}
+
+export interface OpenedFile {
+  stream: Readable;
+  sizeBytes: number;
+}
+
+/** Write-once files under keys that the storage chooses. Its failures are `storage_unavailable`. */
+export interface Storage {
+  /** Streams bytes to a temporary file, which lasts until `use` has finished. */
+  receive<Result>(source: Readable, use: (file: ScratchFile) => Promise<Result>): Promise<Result>;
+  /** Resolves once the file is durable. If no row names its key a day later, it is removed. */
+  keep(content: ScratchFile | Uint8Array): Promise<StoredFile>;
+  open(key: string): Promise<OpenedFile>;
+  /** For small files. */
+  read(key: string): Promise<Buffer>;
+  /** The hex SHA-256 of the bytes as they are stored now. */
+  hash(key: string): Promise<string>;
+  remove(key: string): Promise<void>;
+}

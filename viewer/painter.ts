@@ -1,0 +1,131 @@
+import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { labelPage, pageFailedText } from './appearance';
+import { detailArea, stillCovers, type Detail } from './detail';
+import { PageView } from './page-view';
+import { MIN_ZOOM } from './protocol';
+import type { Viewport } from './viewport';
+
+const REST_MS = 90;
+const PAGES_BETWEEN_CLEANUPS = 50;
+
+interface KeptPage {
+  view: PageView;
+  drawnWidth?: number;
+  detail?: Detail;
+  hasText?: boolean;
+}
+
+export function ratioOf(page: PDFPageProxy): number {
+  const { width, height } = page.getViewport({ scale: 1 });
+  return height / width;
+}
+
+/** Keeps the pages on screen and one on either side, and draws them one at a time. */
+export class Painter {
+  private readonly kept = new Map<number, KeptPage>();
+  private isPainting = false;
+  private restTimer?: number;
+  private discardedPages = 0;
+
+  constructor(
+    private readonly pdf: PDFDocumentProxy,
+    private readonly viewport: Viewport,
+    private readonly column: HTMLElement,
+    private readonly onPageDrawn: () => void,
+  ) {}
+
+  update(): void {
+    const { layout, box } = this.viewport;
+    const first = Math.max(1, layout.pageAt(box.y) - 1);
+    const last = Math.min(layout.pageCount, layout.pageAt(box.y + box.height) + 1);
+    for (const [page, { view }] of this.kept) {
+      if (page >= first && page <= last) continue;
+      view.discard();
+      this.kept.delete(page);
+      this.discardedPages++;
+    }
+    // From the last, so that each goes in before its successor and the text reads in order.
+    for (let page = last; page >= first; page--) {
+      (this.kept.get(page)?.view ?? this.add(page)).place(layout.boxOf(page));
+    }
+
+    clearTimeout(this.restTimer);
+    this.restTimer = setTimeout(() => {
+      this.restTimer = undefined;
+      void this.paint();
+    }, REST_MS);
+    void this.paint();
+  }
+
+  private add(page: number): PageView {
+    const view = new PageView(page, async () => {
+      const source = await this.pdf.getPage(page);
+      this.viewport.reshape(page, ratioOf(source));
+      return source;
+    });
+    labelPage(view.element);
+    this.column.insertBefore(view.element, this.kept.get(page + 1)?.view.element ?? null);
+    this.kept.set(page, { view });
+    return view;
+  }
+
+  private async paint(): Promise<void> {
+    if (this.isPainting) return;
+    this.isPainting = true;
+    for (let step = this.startNextStep(); step; step = this.startNextStep()) {
+      // Scrolling away cancels a step. The one failure that a reader must see, drawWhole shows.
+      await step.catch(() => undefined);
+    }
+    this.isPainting = false;
+  }
+
+  private startNextStep(): Promise<unknown> | undefined {
+    const { layout, box, page, fittedWidth } = this.viewport;
+    const onScreen = layout.pagesIn(box);
+    const nearestFirst = [...this.kept.values()].sort(
+      (a, b) => Math.abs(a.view.page - page) - Math.abs(b.view.page - page),
+    );
+    const undrawn = nearestFirst.filter(kept => kept.drawnWidth !== fittedWidth);
+    const blank = undrawn.find(kept => onScreen.includes(kept.view.page));
+    const isResting = this.restTimer === undefined;
+
+    if (this.discardedPages >= PAGES_BETWEEN_CLEANUPS) return this.dropCachedFontsAndImages();
+    if (blank) return this.drawWhole(blank);
+    const blurred = isResting && nearestFirst.find(kept => this.isDetailStale(kept));
+    if (blurred) return this.drawDetail(blurred);
+    if (undrawn[0]) return this.drawWhole(undrawn[0]);
+    const textless = isResting && nearestFirst.find(kept => !kept.hasText);
+    return textless ? this.layText(textless) : undefined;
+  }
+
+  private async drawWhole(kept: KeptPage): Promise<void> {
+    kept.drawnWidth = this.viewport.fittedWidth;
+    await kept.view
+      .draw('whole', kept.drawnWidth)
+      .catch(() => kept.view.showFailure(pageFailedText()));
+    if (kept.view.element.isConnected) this.onPageDrawn();
+  }
+
+  private isDetailStale({ view, detail }: KeptPage): boolean {
+    const { layout, box, zoom } = this.viewport;
+    if (zoom === MIN_ZOOM) return detail !== undefined;
+    return !stillCovers(detail, layout.boxOf(view.page), box);
+  }
+
+  private async drawDetail(kept: KeptPage): Promise<void> {
+    const { layout, box, zoom } = this.viewport;
+    kept.detail = zoom === MIN_ZOOM ? undefined : detailArea(layout.boxOf(kept.view.page), box);
+    if (kept.detail) await kept.view.draw('detail', kept.detail.pageWidth, kept.detail);
+    else kept.view.erase('detail');
+  }
+
+  private layText(kept: KeptPage): Promise<void> {
+    kept.hasText = true;
+    return kept.view.layText();
+  }
+
+  private dropCachedFontsAndImages(): Promise<unknown> {
+    this.discardedPages = 0;
+    return this.pdf.cleanup();
+  }
+}

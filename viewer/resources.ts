@@ -1,0 +1,39 @@
+import { base64 } from '@scure/base';
+
+// Resources follow the script in the page, so that a file starts to open while they are parsed.
+const pageParsed = new Promise(resolve => document.addEventListener('DOMContentLoaded', resolve));
+
+function embeddedText(id: string): string {
+  const text = document.getElementById(id)?.textContent;
+  if (!text) throw new Error(`The viewer was built without ${id}`);
+  return text;
+}
+
+async function embeddedFile(path: string): Promise<Uint8Array> {
+  await pageParsed;
+  return base64.decode(embeddedText(path));
+}
+
+export function startWorker(): Worker {
+  const source = new Blob([embeddedText('worker')], { type: 'text/javascript' });
+  return new Worker(URL.createObjectURL(source));
+}
+
+/** pdf.js would fetch these from a server; here they are part of the page. */
+export const EMBEDDED_RESOURCES = {
+  CMapReaderFactory: class {
+    async fetch({ name }: { name: string }): Promise<object> {
+      return { cMapData: await embeddedFile(`cmaps/${name}.bcmap`), isCompressed: true };
+    }
+  },
+  StandardFontDataFactory: class {
+    fetch({ filename }: { filename: string }): Promise<Uint8Array> {
+      return embeddedFile(`standard_fonts/${filename}`);
+    }
+  },
+  WasmFactory: class {
+    fetch({ filename }: { filename: string }): Promise<Uint8Array> {
+      return embeddedFile(`wasm/${filename}`);
+    }
+  },
+};

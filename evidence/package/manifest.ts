@@ -1,0 +1,66 @@
+import { ORDERINGS } from '@core/schemas/envelope';
+import { Count, Id, Sha256, Time } from '@core/schemas/fields';
+import { CHARACTERS, ROLES } from '@core/schemas/participant';
+import * as v from 'valibot';
+
+export const FORMAT = 1;
+
+/** What the signed PDF starts with: the original's own bytes, or a reading copy saved afresh. */
+export const BASES = ['original', 'rewritten'] as const;
+export type Base = (typeof BASES)[number];
+
+const Person = v.object({ name: v.string(), email: v.string() });
+
+const ListedDocument = v.object({ id: Id, position: Count, fileName: v.string(), sha256: Sha256 });
+
+const ManifestParticipant = v.object({
+  id: Id,
+  role: v.picklist(ROLES),
+  // As the creator typed it. A signatory's real name is in their certificate.
+  ...Person.entries,
+  character: v.nullable(v.picklist(CHARACTERS)),
+  expectedTaxId: v.nullable(v.string()),
+});
+export type ManifestParticipant = v.InferOutput<typeof ManifestParticipant>;
+
+const ManifestEnvelope = v.object({
+  id: Id,
+  title: v.string(),
+  creator: Person,
+  ordering: v.picklist(ORDERINGS),
+  sentAt: Time,
+  completedAt: Time,
+  documents: v.array(ListedDocument),
+  participants: v.array(ManifestParticipant),
+});
+export type ManifestEnvelope = v.InferOutput<typeof ManifestEnvelope>;
+
+const ManifestDocument = v.object({
+  ...ListedDocument.entries,
+  sizeBytes: Count,
+  pageCount: Count,
+  base: v.picklist(BASES),
+});
+export type ManifestDocument = v.InferOutput<typeof ManifestDocument>;
+
+/** Types and details are open sets, so that later releases can add to them within format 1. */
+const AuditEvent = v.object({
+  type: v.string(),
+  at: Time,
+  actor: v.nullable(Person),
+  details: v.record(v.string(), v.string()),
+});
+export type AuditEvent = v.InferOutput<typeof AuditEvent>;
+
+export const Manifest = v.object({
+  format: v.literal(FORMAT),
+  sealedAt: Time,
+  testEvidence: v.boolean(),
+  verificationUrl: v.string(),
+  document: ManifestDocument,
+  envelope: ManifestEnvelope,
+  // The hash of every attachment but the manifest itself, by path.
+  files: v.record(v.string(), Sha256),
+  auditTrail: v.array(AuditEvent),
+});
+export type Manifest = v.InferOutput<typeof Manifest>;

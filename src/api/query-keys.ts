@@ -1,0 +1,13 @@
+import type { InboxFilter } from '@core/schemas/envelope';
+
+export const queryKeys = {
+  capabilities: ['capabilities'] as const,
+  /** Every list of the Inbox. */
+  inbox: ['inbox'] as const,
+  inboxList: (filter: InboxFilter | 'all', search: string) => ['inbox', filter, search] as const,
+  envelope: (id: string) => ['envelope', id] as const,
+  comments: (documentId: string) => ['comments', documentId] as const,
+  feed: ['feed'] as const,
+  apiTokens: ['api-tokens'] as const,
+  webhooks: ['webhooks'] as const,
+};

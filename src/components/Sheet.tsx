@@ -1,0 +1,121 @@
+import { useState, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Modal from 'react-native-modal';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, useColors } from '@/contexts/theme';
+import { COLUMN_WIDTH, opacity, radius, space } from '@/theme';
+import { SheetHeader } from './SheetHeader';
+
+const DISMISSING_DRAG = 80;
+
+interface Props {
+  visible: boolean;
+  title: string;
+  /** The person asks to close it. */
+  onClose: () => void;
+  /** It has gone. Only now can another sheet, or the system's share, open. */
+  onClosed?: () => void;
+  dismissible?: boolean;
+  /** Stays in view while the children scroll. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Sheet(props: Props): ReactNode {
+  const [opened, setOpened] = useState(props.visible);
+  if (props.visible && !opened) setOpened(true);
+  // A screen has several sheets, and most are never opened.
+  return opened && <OpenedSheet {...props} />;
+}
+
+function OpenedSheet(props: Props): ReactNode {
+  const { visible, title, onClose, onClosed, dismissible = true, footer, children } = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const dismiss = (): void => (dismissible ? onClose() : undefined);
+
+  const dragged = useSharedValue(0);
+  const following = useAnimatedStyle(() => ({ transform: [{ translateY: dragged.get() }] }));
+  const drag = Gesture.Pan()
+    .enabled(dismissible)
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => dragged.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > DISMISSING_DRAG) onClose();
+      // Its owner may keep it open, to ask about unsaved text.
+      dragged.set(withTiming(0));
+    });
+
+  return (
+    <Modal
+      isVisible={visible}
+      aria-label={title}
+      onBackdropPress={dismiss}
+      onBackButtonPress={dismiss}
+      // iOS drops whatever is presented before its own dismissal has ended.
+      {...(onClosed &&
+        (Platform.OS === 'ios' ? { onDismiss: onClosed } : { onModalHide: onClosed }))}
+      backdropColor={colors.backdrop}
+      backdropOpacity={opacity.backdrop}
+      animationInTiming={250}
+      animationOutTiming={200}
+      backdropTransitionOutTiming={200}
+      deviceWidth={width}
+      deviceHeight={height}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.room, { marginTop: insets.top + space.lg }]}
+      >
+        <GestureHandlerRootView style={styles.column}>
+          <Animated.View
+            style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }, following]}
+          >
+            <GestureDetector gesture={drag}>
+              <View collapsable={false}>
+                <SheetHeader title={title} onClose={dismissible ? onClose : undefined} />
+              </View>
+            </GestureDetector>
+            <ScrollView
+              tabIndex={0}
+              bounces={false}
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroller}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </Animated.View>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  modal: { margin: 0 },
+  room: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
+  column: { flexShrink: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  scroller: { flexGrow: 0 },
+  content: { gap: space.lg, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.lg },
+}));

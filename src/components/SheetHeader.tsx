@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { makeStyles } from '@/contexts/theme';
+import { COMMON_TEXTS } from '@/lang/common';
+import { useTexts } from '@/lang/use-texts';
+import { radius, space, TOUCH_TARGET } from '@/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function SheetHeader({
+  title,
+  onClose,
+}: {
+  title: string;
+  onClose?: () => void;
+}): ReactNode {
+  const t = useTexts(COMMON_TEXTS);
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <View style={styles.handle} />
+      <Text role="heading" aria-level={2} variant="title" center>
+        {title}
+      </Text>
+      {onClose && (
+        <Pressable
+          role="button"
+          aria-label={t.dismiss}
+          onPress={() => onClose()}
+          style={({ pressed }) => [styles.close, pressed && styles.pressed]}
+        >
+          <Icon name="close" tone="neutral" />
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  header: {
+    alignItems: 'center',
+    gap: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+    paddingHorizontal: TOUCH_TARGET + space.sm,
+  },
+  handle: { width: 40, height: 5, borderRadius: radius.full, backgroundColor: colors.hairline },
+  close: {
+    position: 'absolute',
+    top: space.lg + space.xs,
+    right: space.sm,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+  pressed: { backgroundColor: colors.pressed },
+}));

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { TEST_EVIDENCE } from '@core/messages/terms';
+import { useLocale } from '@/lang/use-texts';
+import { Pill } from './Pill';
+
+export function TestEvidencePill(): ReactNode {
+  return <Pill tone="bad" icon="flask" label={TEST_EVIDENCE[useLocale()]} />;
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { useColors } from '@/contexts/theme';
+import { typography, type Tone } from '@/theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typography;
+  tone?: Tone;
+  center?: boolean;
+}
+
+export function Text({ variant = 'body', tone, center, style, ...rest }: Props): ReactNode {
+  const color = useColors()[tone ?? 'text'];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[styles[variant], { color }, center && styles.center, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  center: { textAlign: 'center', maxWidth: '100%' },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { opacity, space, TOUCH_TARGET, type Tone } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  tone?: Tone;
+  icon?: IconName;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function TextButton(props: Props): ReactNode {
+  const { label, onPress, tone = 'primary', icon, disabled, accessibilityLabel = label } = props;
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        pressed && { opacity: opacity.pressed },
+        disabled && { opacity: opacity.disabled },
+      ]}
+    >
+      {icon && <Icon name={icon} size={18} tone={tone} />}
+      <Text variant="label" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,8 @@
+import { useRouter } from 'expo-router';
+import { useCallback } from 'react';
+
+/** Goes back, or to the Inbox from a screen that a link opened. */
+export function useGoBack(): () => void {
+  const router = useRouter();
+  return useCallback(() => (router.canGoBack() ? router.back() : router.replace('/')), [router]);
+}

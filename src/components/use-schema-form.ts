@@ -1,0 +1,14 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { GenericSchema } from 'valibot';
+import { validationIn } from '@core/messages/fields';
+import { useLocale } from '@/lang/use-texts';
+
+/** A form checked by the schema that the server uses, in the person's language. */
+export function useSchemaForm<Typed extends FieldValues, Parsed>(
+  schema: GenericSchema<Typed, Parsed>,
+  defaultValues: NoInfer<DefaultValues<Typed>>,
+): UseFormReturn<Typed, unknown, Parsed> {
+  const resolver = valibotResolver<Typed, unknown, Parsed>(schema, validationIn(useLocale()));
+  return useForm({ resolver, defaultValues, mode: 'onTouched' });
+}

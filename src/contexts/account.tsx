@@ -1,0 +1,78 @@
+import { createContext, use, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import type { Session, User } from '@core/schemas/account';
+import { api, updateRequester } from '@/api/client';
+import { usePreferences } from './preferences';
+import { forgetToken, saveSession, storedOwner, wipeAccount } from './saved-session';
+
+interface SessionActions {
+  signIn: (session: Session) => Promise<void>;
+  signOut: () => Promise<void>;
+  /** Takes the account as the server has just returned it. */
+  updateUser: (user: User) => void;
+}
+
+interface SessionState extends SessionActions {
+  user: User | null;
+}
+
+const SessionContext = createContext<SessionState | null>(null);
+
+interface Props {
+  restored: User | null;
+  children: ReactNode;
+}
+
+export function AccountProvider({ restored, children }: Props): ReactNode {
+  const [user, setUser] = useState(restored);
+  const { locale } = usePreferences();
+
+  // Ahead of the screens' effects, which make the first requests.
+  useLayoutEffect(() => {
+    updateRequester({
+      locale,
+      onTokenRefused() {
+        setUser(null);
+        void forgetToken();
+      },
+    });
+  }, [locale]);
+
+  useLayoutEffect(() => {
+    if (user) void storedOwner.save(user);
+  }, [user]);
+
+  const actions = useMemo(
+    (): SessionActions => ({
+      async signIn(session) {
+        await saveSession(session);
+        setUser(session.user);
+      },
+      async signOut() {
+        // Leaving a device must work without a network; the token then expires unused.
+        api('signOut').catch(() => undefined);
+        setUser(null);
+        await wipeAccount();
+      },
+      updateUser: fresh => setUser(current => (current?.id === fresh.id ? fresh : current)),
+    }),
+    [],
+  );
+
+  const session = useMemo(() => ({ user, ...actions }), [user, actions]);
+  return <SessionContext value={session}>{children}</SessionContext>;
+}
+
+export function useSession(): SessionState {
+  const session = use(SessionContext);
+  if (!session) throw new Error('useSession needs an AccountProvider');
+  return session;
+}
+
+/** For screens behind sign-in. One that is on its way out after sign-out keeps its account. */
+export function useAccount(): User {
+  const { user } = useSession();
+  const [first] = useState(user);
+  const account = user ?? first;
+  if (!account) throw new Error('useAccount is for screens behind sign-in');
+  return account;
+}

@@ -1,0 +1,45 @@
+import type { Session, User } from '@core/schemas/account';
+import { updateRequester } from '@/api/client';
+import { wipeReads } from '@/api/offline-cache';
+import { wipeCredential } from '@/device/credential-store';
+import { wipeFiles } from '@/device/files';
+import { notices } from '@/device/notices';
+import { secureStorage } from '@/device/secure-storage';
+import { storageKey, storedValue } from '@/device/stored-value';
+import { wipeStore } from '@/store/store';
+
+const TOKEN_KEY = storageKey('token');
+
+/** Whose data is on this device. It outlasts a token that expires. */
+export const storedOwner = storedValue<User>('account');
+
+/** Needs no network, so the app opens offline. */
+export async function restoreSession(): Promise<User | null> {
+  const [token, owner] = await Promise.all([secureStorage.read(TOKEN_KEY), storedOwner.load()]);
+  // The iOS keychain outlives an uninstall: a token without its owner is a leftover.
+  updateRequester({ token: owner && token });
+  return token ? owner : null;
+}
+
+export async function forgetToken(): Promise<void> {
+  updateRequester({ token: null });
+  await secureStorage.remove(TOKEN_KEY);
+}
+
+export async function wipeAccount(): Promise<void> {
+  await Promise.all([
+    forgetToken(),
+    storedOwner.clear(),
+    wipeCredential(),
+    wipeReads(),
+    wipeFiles(),
+    wipeStore(),
+    notices.clear(),
+  ]);
+}
+
+export async function saveSession({ token, user }: Session): Promise<void> {
+  if ((await storedOwner.load())?.id !== user.id) await wipeAccount();
+  await Promise.all([secureStorage.write(TOKEN_KEY, token), storedOwner.save(user)]);
+  updateRequester({ token });
+}

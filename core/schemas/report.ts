@@ -1,10 +1,99 @@
 import * as v from 'valibot';
 import { Count, Sha256, Time } from './fields';
+import { CHARACTERS } from './participant';
 
 export const VERDICTS = ['valid', 'invalid', 'untrusted', 'unsigned'] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
-export const Report = v.object({ verdict: v.picklist(VERDICTS), testEvidence: v.boolean() });
+/** The checks that decide whether a file is intact. */
+export const INTEGRITY_CHECKS = ['archive', 'seal', 'coverage', 'manifest', 'original'] as const;
+
+export const CHECK_NAMES = [
+  ...INTEGRITY_CHECKS,
+  'seal_trust',
+  'seal_timestamp',
+  'file_record',
+  'completeness',
+  'signature',
+  'statement',
+  'identity',
+  'chain',
+  'ocsp',
+  'approval',
+  'timestamp',
+  'record',
+] as const;
+export type CheckName = (typeof CHECK_NAMES)[number];
+
+export const CHECK_RESULTS = ['passed', 'failed', 'untrusted'] as const;
+export type CheckResult = (typeof CHECK_RESULTS)[number];
+
+const Result = v.pipe(
+  v.picklist(CHECK_RESULTS),
+  v.description('`untrusted`: it rests on a certificate that the verifier does not trust.'),
+);
+
+export const Check = v.object({
+  name: v.picklist(CHECK_NAMES),
+  result: Result,
+  participantId: v.pipe(v.nullable(v.string()), v.description('Null for the file as a whole.')),
+  detail: v.pipe(v.nullable(v.string()), v.description('The technical cause, in English.')),
+});
+export type Check = v.InferOutput<typeof Check>;
+
+/** Facts are null where the evidence that holds them could not be read. */
+const actFields = {
+  participantId: v.string(),
+  timestampAt: v.nullable(Time),
+  conservationRecordId: v.nullable(v.string()),
+  result: Result,
+};
+
+export const ReportedSigner = v.object({
+  ...actFields,
+  name: v.pipe(v.nullable(v.string()), v.description('From the certificate.')),
+  taxId: v.nullable(v.string()),
+  representativeTaxId: v.pipe(
+    v.nullable(v.string()),
+    v.description('Set where a legal representative signed with the e.firma of the company named.'),
+  ),
+  character: v.nullable(v.picklist(CHARACTERS)),
+  certSerial: v.nullable(v.string()),
+  certIssuer: v.nullable(v.string()),
+});
+export type ReportedSigner = v.InferOutput<typeof ReportedSigner>;
+
+/** An approval is the operator's record for an e-mail address: no certificate stands behind it. */
+export const ReportedApproval = v.object({ ...actFields, email: v.string() });
+export type ReportedApproval = v.InferOutput<typeof ReportedApproval>;
+
+export const Report = v.object({
+  verdict: v.picklist(VERDICTS),
+  intact: v.pipe(v.boolean(), v.description('Nothing has changed since the file was sealed.')),
+  valid: v.pipe(v.boolean(), v.description('It is intact, and every proof in it holds.')),
+  trusted: v.pipe(v.boolean(), v.description('Its seal and its authorities are trusted here.')),
+  testEvidence: v.pipe(v.boolean(), v.description('It rests on an authority meant for tests.')),
+  document: v.nullable(
+    v.object({
+      envelopeId: v.string(),
+      envelopeTitle: v.string(),
+      fileName: v.string(),
+      originalSha256: Sha256,
+      completedAt: Time,
+    }),
+  ),
+  seal: v.nullable(
+    v.object({
+      name: v.string(),
+      fingerprint: Sha256,
+      signedSha256: Sha256,
+      sealedAt: v.nullable(Time),
+    }),
+  ),
+  signers: v.array(ReportedSigner),
+  approvals: v.array(ReportedApproval),
+  checks: v.array(Check),
+});
 export type Report = v.InferOutput<typeof Report>;
 
 /** What an evidence page's QR code leads to. It holds nothing personal. */

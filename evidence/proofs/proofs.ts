@@ -1,0 +1,27 @@
+/** What every act yields. Proofs are plain data, fit for a database row or a worker thread. */
+interface ActProof {
+  statement: Uint8Array;
+  statementTsr: Uint8Array;
+  /** The whole NOM-151 answer: over `documentP7s`, or over a reviewer's statement. */
+  record: Uint8Array;
+  recordId: string;
+  timestampAt: Date;
+  /** It rests on an anchor that is not trusted for production. */
+  testEvidence: boolean;
+}
+
+/** One signer's evidence on one document. */
+export interface SignatoryProof extends ActProof {
+  certificate: Uint8Array;
+  /** The certificate's issuers, nearest first. */
+  chain: Uint8Array[];
+  ocspResponse: Uint8Array;
+  statementP7s: Uint8Array;
+  documentP7s: Uint8Array;
+  documentTsr: Uint8Array;
+}
+
+/** One reviewer's evidence, shared by all of the envelope's documents. */
+export interface ApprovalProof extends ActProof {
+  autograph: Uint8Array;
+}

@@ -1,0 +1,101 @@
+import { hex } from '@scure/base';
+import { Sequence, type AsnType } from 'asn1js';
+import {
+  AES,
+  CipherParams,
+  EvpKDF,
+  NoPadding,
+  PBKDF2,
+  SHA1Algo,
+  SHA256Algo,
+  TripleDES,
+  WordArray,
+} from 'crypto-es';
+import { algorithmOf, integerOf, itemsOf, octetsOf } from './asn1';
+import { CredentialError, readOr } from './credential-error';
+import { findInFile } from './credential-file';
+import type { EncodedBlock } from './pem';
+
+/** SAT uses 2,048. Many more than this would freeze a phone for minutes. */
+export const MAX_KEY_ROUNDS = 100_000;
+
+const PBES2 = '1.2.840.113549.1.5.13';
+const PBKDF2_OID = '1.2.840.113549.1.5.12';
+const HMAC_SHA1 = '1.2.840.113549.2.7';
+const HMAC_SHA256 = '1.2.840.113549.2.9';
+
+const HASHERS = new Map([
+  [HMAC_SHA1, SHA1Algo],
+  [HMAC_SHA256, SHA256Algo],
+]);
+
+// crypto-es counts key sizes in 32-bit words.
+const CIPHERS = [
+  { name: 'DES-EDE3-CBC', oid: '1.2.840.113549.3.7', engine: TripleDES, keySize: 6 },
+  { name: 'AES-128-CBC', oid: '2.16.840.1.101.3.4.1.2', engine: AES, keySize: 4 },
+  { name: 'AES-192-CBC', oid: '2.16.840.1.101.3.4.1.22', engine: AES, keySize: 6 },
+  { name: 'AES-256-CBC', oid: '2.16.840.1.101.3.4.1.42', engine: AES, keySize: 8 },
+];
+
+export interface EncryptedKey {
+  engine: typeof AES;
+  iv: Uint8Array;
+  ciphertext: Uint8Array;
+  deriveKey: (password: WordArray) => WordArray;
+}
+
+function unsupported(): never {
+  throw new CredentialError('key_unsupported');
+}
+
+function parametersOf(node: AsnType | undefined, expectedOid: string): AsnType[] {
+  const { oid, parameters } = algorithmOf(node);
+  return oid === expectedOid ? itemsOf(parameters) : unsupported();
+}
+
+function readPkcs8(asn1: AsnType | undefined): EncryptedKey {
+  const [scheme, ciphertext] = itemsOf(asn1);
+  const [derivation, encryption] = parametersOf(scheme, PBES2);
+  const [saltNode, rounds, ...optional] = parametersOf(derivation, PBKDF2_OID);
+  const { oid, parameters: iv } = algorithmOf(encryption);
+
+  const { engine, keySize } = CIPHERS.find(cipher => cipher.oid === oid) ?? unsupported();
+  const prf = optional.find(node => node instanceof Sequence);
+  const hasher = HASHERS.get(prf ? algorithmOf(prf).oid : HMAC_SHA1) ?? unsupported();
+  const salt = new WordArray(octetsOf(saltNode));
+  const iterations = Number(integerOf(rounds));
+  if (iterations > MAX_KEY_ROUNDS) unsupported();
+
+  return {
+    engine,
+    iv: octetsOf(iv),
+    ciphertext: octetsOf(ciphertext),
+    deriveKey: password => PBKDF2(password, salt, { keySize, hasher, iterations }),
+  };
+}
+
+function readTraditional({ der, encryption }: Required<EncodedBlock>): EncryptedKey {
+  const { cipherName, ivHex } = encryption;
+  const { engine, keySize } = CIPHERS.find(({ name }) => name === cipherName) ?? unsupported();
+  const iv = hex.decode(ivHex);
+  const salt = new WordArray(iv.subarray(0, 8));
+  return { engine, iv, ciphertext: der, deriveKey: secret => EvpKDF(secret, salt, { keySize }) };
+}
+
+/** All that can be checked in a key file without its password. */
+export function readEncryptedKey(file: Uint8Array): EncryptedKey {
+  const { der, encryption, asn1 } = findInFile(file, 'key');
+  return readOr('not_key', () =>
+    encryption ? readTraditional({ der, encryption }) : readPkcs8(asn1),
+  );
+}
+
+/** A wrong password gives noise, not an error. The padding stays on: DER knows its own length. */
+export function decryptWith(key: EncryptedKey, password: WordArray): Uint8Array {
+  const plain = key.engine.decrypt(
+    new CipherParams({ ciphertext: new WordArray(key.ciphertext) }),
+    key.deriveKey(password),
+    { iv: new WordArray(key.iv), padding: NoPadding },
+  );
+  return hex.decode(plain.toString());
+}

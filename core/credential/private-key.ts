@@ -1,0 +1,73 @@
+import { Sequence } from 'asn1js';
+import { Hex, Latin1, Utf8, type WordArray } from 'crypto-es';
+import { integerOf, itemsOf, octetsOf, parseAsn1 } from './asn1';
+import type { RsaPublicKey } from './certificate';
+import { CredentialError, readOr } from './credential-error';
+import { decryptWith, readEncryptedKey } from './encrypted-key';
+
+/** Named as in RFC 8017, section 3.2. */
+export interface RsaPrivateKey extends RsaPublicKey {
+  p: bigint;
+  q: bigint;
+  dP: bigint;
+  dQ: bigint;
+  qInv: bigint;
+}
+
+/**
+ * The bytes that a typed password may stand for. SAT's program writes an ñ in Latin-1 and OpenSSL
+ * in UTF-8, some keyboards send it as two characters, and pasting brings spaces along.
+ */
+function spellingsOf(password: string): WordArray[] {
+  const composed = password.normalize('NFC');
+  const spellings = [composed, password, composed.trim()].flatMap(text =>
+    /[\u0100-\uffff]/.test(text) ? [Utf8.parse(text)] : [Latin1.parse(text), Utf8.parse(text)],
+  );
+  return Array.from(new Set(spellings.map(String)), spelling => Hex.parse(spelling));
+}
+
+/** Every private key starts with a SEQUENCE, its length and version 0. Noise does not. */
+function startsLikeKey([tag, length = 0, ...rest]: Uint8Array): boolean {
+  const version = rest.slice(Math.max(length - 0x80, 0));
+  return tag === 0x30 && version[0] === 0x02 && version[1] === 1 && version[2] === 0;
+}
+
+function parsePrivateKey(der: Uint8Array): RsaPrivateKey {
+  const outer = itemsOf(parseAsn1(der));
+  const isPkcs8 = outer[1] instanceof Sequence;
+  const fields = isPkcs8 ? itemsOf(parseAsn1(octetsOf(outer[2]))) : outer;
+  const [, modulus, exponent, , p, q, dP, dQ, qInv] = fields;
+  if (!qInv) throw new CredentialError('key_mismatch');
+  return {
+    modulus: integerOf(modulus),
+    exponent: integerOf(exponent),
+    p: integerOf(p),
+    q: integerOf(q),
+    dP: integerOf(dP),
+    dQ: integerOf(dQ),
+    qInv: integerOf(qInv),
+  };
+}
+
+function isConsistent({ modulus, exponent, p, q, dP, dQ, qInv }: RsaPrivateKey): boolean {
+  return (
+    p * q === modulus &&
+    (exponent * dP) % (p - 1n) === 1n &&
+    (exponent * dQ) % (q - 1n) === 1n &&
+    (q * qInv) % p === 1n
+  );
+}
+
+export function decryptPrivateKey(keyFile: Uint8Array, password: string): RsaPrivateKey {
+  const encrypted = readEncryptedKey(keyFile);
+  for (const spelling of readOr('wrong_password', () => spellingsOf(password))) {
+    const plain = readOr('key_damaged', () => decryptWith(encrypted, spelling));
+    if (!startsLikeKey(plain.subarray(0, 8))) continue;
+    return readOr('key_damaged', () => {
+      const key = parsePrivateKey(plain);
+      if (!isConsistent(key)) throw new CredentialError('key_damaged');
+      return key;
+    });
+  }
+  throw new CredentialError('wrong_password');
+}

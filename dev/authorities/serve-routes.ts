@@ -1,0 +1,66 @@
+import { once } from 'node:events';
+import { createServer, type IncomingMessage } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+export const AUTHORITY_SERVICES = ['ocsp', 'timestamp', 'conservation'] as const;
+export type AuthorityService = (typeof AUTHORITY_SERVICES)[number];
+
+export interface Fault {
+  down?: boolean;
+  delayMs?: number;
+  nonsense?: boolean;
+}
+
+export interface Route {
+  service: AuthorityService;
+  contentType: string;
+  authorization?: string;
+  answer(request: Buffer): Buffer | string;
+}
+
+export interface RouteServer {
+  url: string;
+  /** Replaces the service's fault; an empty one mends it. */
+  setFault(service: AuthorityService, fault: Fault): void;
+  close(): Promise<void>;
+}
+
+type Reply = [status: number, body: Buffer | string, contentType?: string];
+
+export async function serveRoutes(routes: Record<string, Route>, port = 0): Promise<RouteServer> {
+  const faults = new Map<AuthorityService, Fault>();
+
+  async function replyTo(request: IncomingMessage): Promise<Reply> {
+    const body = Buffer.concat(await request.toArray());
+    const route = routes[request.url ?? ''];
+    if (!route || request.method !== 'POST') return [404, 'Not found'];
+    if (route.authorization && route.authorization !== request.headers.authorization) {
+      return [401, 'Unauthorized'];
+    }
+    const { down, delayMs, nonsense } = faults.get(route.service) ?? {};
+    if (delayMs) await sleep(delayMs, undefined, { ref: false });
+    if (down) return [503, 'Service unavailable'];
+    if (nonsense) return [200, '<html><body>Sitio en mantenimiento</body></html>', 'text/html'];
+    return [200, route.answer(body), route.contentType];
+  }
+
+  const server = createServer(async (request, response) => {
+    const [status, body, contentType = 'text/plain'] = await replyTo(request).catch(
+      (error: unknown): Reply => [400, String(error)],
+    );
+    response.statusCode = status;
+    response.setHeader('content-type', contentType).end(body);
+  });
+  await once(server.listen(port, '127.0.0.1'), 'listening');
+
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    setFault: (service, fault) => void faults.set(service, fault),
+    async close() {
+      const closed = once(server.close(), 'close');
+      server.closeAllConnections();
+      await closed;
+    },
+  };
+}

@@ -1,0 +1,120 @@
+import type { Clock } from '@core/clock';
+import type { AuthoritySettings } from '@evidence/authorities/settings';
+import type { Certificate } from '@evidence/pki/certificate';
+import { addTrustNotes } from '@evidence/trust/trust-notes';
+import { readCertificateFolder, saveAnchor } from '@evidence/trust/trust-store';
+import path from 'node:path';
+import { issueCredential, type CredentialRequest, type IssuedCredential } from './credentials';
+import { loadIdentities, type Identities } from './identities';
+import { FRONT_HEADERS, RECORD_FRONTS } from './record-fronts';
+import { answerOcsp } from './responder';
+import { serveRoutes, type Route, type RouteServer } from './serve-routes';
+import { issueTlsCertificate, type TlsCertificate } from './tls-certificate';
+import { readTokenQuery, RECORD_POLICY, TIMESTAMP_POLICY, writeTokenResponse } from './tokens';
+
+const TIMEOUT_MS = 10_000;
+const TIMESTAMP_REPLY = 'application/timestamp-reply';
+
+type FrontName = keyof typeof RECORD_FRONTS;
+
+export interface AuthorityOptions {
+  dataDir: string;
+  clock: Clock;
+  /** More test CAs to trust for signers. The responder answers "good" for all that they issued. */
+  extraTrustFolder?: string;
+  port?: number;
+}
+
+export interface SandboxAuthorities extends Omit<RouteServer, 'url'> {
+  settings: AuthoritySettings;
+  /** Settings for the same record issuer behind SOAP or JSON. */
+  recordFront(name: FrontName): AuthoritySettings['conservation'];
+  trustFolder: string;
+  identities: Identities;
+  issueCredential(request: CredentialRequest): Promise<IssuedCredential>;
+  issueTlsCertificate(hosts: string[]): Promise<TlsCertificate>;
+}
+
+async function fillTrustFolder(
+  folder: string,
+  own: Identities,
+  extra: Certificate[],
+): Promise<void> {
+  await Promise.all([
+    saveAnchor(folder, 'signers', own.signerRoot.certificate.der),
+    saveAnchor(folder, 'signers', own.signerIssuer.certificate.der),
+    ...extra.map(({ der }) => saveAnchor(folder, 'signers', der)),
+    saveAnchor(folder, 'ocsp', own.directResponder.certificate.der),
+    saveAnchor(folder, 'timestamps', own.timestampRoot.certificate.der),
+    saveAnchor(folder, 'records', own.recordRoot.certificate.der),
+    saveAnchor(folder, 'records', own.recordProvider.certificate.der),
+  ]);
+  await addTrustNotes(folder, { recordPolicies: [RECORD_POLICY] });
+}
+
+function routesFor(own: Identities, extra: Certificate[], clock: Clock): Record<string, Route> {
+  // Like real records, these echo no nonce.
+  const record = (digest: Uint8Array): Buffer =>
+    writeTokenResponse({ digest, policy: RECORD_POLICY, time: clock() }, own.recordProvider);
+  const front = (name: FrontName): Route => {
+    const { template, digestIn, wrap } = RECORD_FRONTS[name];
+    return {
+      ...FRONT_HEADERS,
+      service: 'conservation',
+      contentType: template.contentType,
+      answer: request => wrap(record(digestIn(request.toString())).toString('base64')),
+    };
+  };
+  return {
+    '/ocsp': {
+      service: 'ocsp',
+      contentType: 'application/ocsp-response',
+      answer: request => answerOcsp(request, own, extra, clock()),
+    },
+    '/timestamp': {
+      service: 'timestamp',
+      contentType: TIMESTAMP_REPLY,
+      answer(request) {
+        const terms = { ...readTokenQuery(request), policy: TIMESTAMP_POLICY, time: clock() };
+        return writeTokenResponse(terms, own.timestamper);
+      },
+    },
+    '/records': {
+      service: 'conservation',
+      contentType: TIMESTAMP_REPLY,
+      answer: request => record(readTokenQuery(request).digest),
+    },
+    '/records/soap': front('soap'),
+    '/records/json': front('json'),
+  };
+}
+
+/** Stand-ins for SAT, a time-stamp authority and a NOM-151 provider, on loopback. */
+export async function startAuthorities(options: AuthorityOptions): Promise<SandboxAuthorities> {
+  const { dataDir, clock, extraTrustFolder, port } = options;
+  const trustFolder = path.join(dataDir, 'trust');
+  const extra = extraTrustFolder ? await readCertificateFolder(extraTrustFolder) : [];
+  const identities = await loadIdentities(dataDir);
+  await fillTrustFolder(trustFolder, identities, extra);
+  const trustedIssuers = await readCertificateFolder(path.join(trustFolder, 'signers'));
+  const { url, ...server } = await serveRoutes(routesFor(identities, trustedIssuers, clock), port);
+  return {
+    ...server,
+    settings: {
+      ocsp: { url: `${url}/ocsp` },
+      timestamp: { url: `${url}/timestamp` },
+      conservation: { url: `${url}/records`, policy: RECORD_POLICY },
+      timeoutMs: TIMEOUT_MS,
+    },
+    recordFront: name => ({
+      url: `${url}/records/${name}`,
+      headers: FRONT_HEADERS,
+      policy: RECORD_POLICY,
+      template: RECORD_FRONTS[name].template,
+    }),
+    trustFolder,
+    identities,
+    issueCredential: request => issueCredential(request, identities.signerIssuer, clock()),
+    issueTlsCertificate: async hosts => issueTlsCertificate(hosts, identities.tlsRoot),
+  };
+}

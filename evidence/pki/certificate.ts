@@ -1,0 +1,102 @@
+import { AsnConvert } from '@peculiar/asn1-schema';
+import * as x509 from '@peculiar/asn1-x509';
+import { isUtf8 } from 'node:buffer';
+import { createPublicKey, type KeyObject } from 'node:crypto';
+import { childrenOf, readElement, TAG, withTag, type Element } from './der';
+import { sha256Hex } from './digest';
+
+export const COMMON_NAME_OID = '2.5.4.3';
+const CACHE_SIZE = 512;
+
+const UNDERSTOOD_EXTENSIONS = new Set([
+  x509.id_ce_basicConstraints,
+  x509.id_ce_keyUsage,
+  x509.id_ce_extKeyUsage,
+  x509.id_ce_subjectAltName,
+  x509.id_ce_certificatePolicies,
+]);
+
+/** Any X.509 certificate, as path building sees it. Names stay raw DER. */
+export interface Certificate {
+  der: Buffer;
+  fingerprint: string;
+  name: string;
+  subject: Buffer;
+  issuer: Buffer;
+  serial: Buffer;
+  notBefore: Date;
+  notAfter: Date;
+  publicKey: KeyObject;
+  publicKeyBits: Buffer;
+  keyIdentifier: Buffer | null;
+  isAuthority: boolean;
+  maxPathLength: number;
+  extendedUsages: string[];
+  hasUnknownCriticalExtension: boolean;
+  signed: { data: Buffer; algorithm: Element; signature: Buffer };
+}
+
+function commonNameOf(name: x509.Name): string {
+  const attributes = [...name].flatMap(part => [...part]);
+  const value = (attributes.find(({ type }) => type === COMMON_NAME_OID) ?? attributes[0])?.value;
+  // SAT's AC6 has UTF-8 inside a PrintableString.
+  const bytes = Buffer.from(value?.printableString ?? '', 'latin1');
+  return bytes.length > 0 && isUtf8(bytes) ? bytes.toString() : (value?.toString() ?? '');
+}
+
+function parse(der: Buffer, fingerprint: string): Certificate {
+  const { tbsCertificate: tbs, signatureValue } = AsnConvert.parse(der, x509.Certificate);
+  const [body, algorithm] = childrenOf(readElement(der));
+  const [, , issuer, , subject, keyInfo] = childrenOf(body).filter(
+    field => field.tag !== TAG.context0,
+  );
+  const extensions = [...(tbs.extensions ?? [])];
+  const extension = <T>(id: string, schema: new () => T): T | undefined => {
+    const found = extensions.find(({ extnID }) => extnID === id);
+    return found && AsnConvert.parse(found.extnValue.buffer, schema);
+  };
+  const constraints = extension(x509.id_ce_basicConstraints, x509.BasicConstraints);
+  const usage = extension(x509.id_ce_keyUsage, x509.KeyUsage)?.toJSON();
+  const keyIdentifier = extension(x509.id_ce_subjectKeyIdentifier, x509.SubjectKeyIdentifier);
+  const key = withTag(TAG.sequence, keyInfo).der;
+  return {
+    der,
+    fingerprint,
+    name: commonNameOf(tbs.subject),
+    subject: withTag(TAG.sequence, subject).der,
+    issuer: withTag(TAG.sequence, issuer).der,
+    serial: Buffer.from(tbs.serialNumber),
+    notBefore: tbs.validity.notBefore.getTime(),
+    notAfter: tbs.validity.notAfter.getTime(),
+    publicKey: createPublicKey({ key, format: 'der', type: 'spki' }),
+    publicKeyBits: Buffer.from(tbs.subjectPublicKeyInfo.subjectPublicKey),
+    keyIdentifier: keyIdentifier ? Buffer.from(keyIdentifier.buffer) : null,
+    isAuthority: Boolean(constraints?.cA) && (usage?.includes('keyCertSign') ?? true),
+    maxPathLength: constraints?.pathLenConstraint ?? Infinity,
+    extendedUsages: [...(extension(x509.id_ce_extKeyUsage, x509.ExtendedKeyUsage) ?? [])],
+    hasUnknownCriticalExtension: extensions.some(
+      ({ critical, extnID }) => critical && !UNDERSTOOD_EXTENSIONS.has(extnID),
+    ),
+    signed: {
+      data: withTag(TAG.sequence, body).der,
+      algorithm: withTag(TAG.sequence, algorithm),
+      signature: Buffer.from(signatureValue),
+    },
+  };
+}
+
+// Every token carries the same few certificates, and reading one costs more than checking a token.
+const recentlyRead = new Map<string, Certificate>();
+
+export function parseCertificate(bytes: Uint8Array): Certificate {
+  const { der } = readElement(bytes);
+  const fingerprint = sha256Hex(der);
+  const certificate = recentlyRead.get(fingerprint) ?? parse(Buffer.from(der), fingerprint);
+  if (recentlyRead.size >= CACHE_SIZE) recentlyRead.clear();
+  recentlyRead.set(fingerprint, certificate);
+  return certificate;
+}
+
+export function isInForce({ notBefore, notAfter }: Certificate, at: Date): boolean {
+  return notBefore <= at && at <= notAfter;
+}

@@ -1,0 +1,8 @@
+/** The evidence may be sound, but it leads to no certificate in the trust folder. */
+export class UntrustedError extends Error {
+  override name = 'UntrustedError';
+}
+
+export function ensure(condition: unknown, otherwise: string): asserts condition {
+  if (!condition) throw new Error(otherwise);
+}

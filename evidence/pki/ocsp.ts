@@ -1,0 +1,68 @@
+import * as ocsp from '@peculiar/asn1-ocsp';
+import { AsnConvert, OctetString } from '@peculiar/asn1-schema';
+import { AlgorithmIdentifier } from '@peculiar/asn1-x509';
+import { schemeNamed, SHA1_OID, type SignatureScheme } from './algorithms';
+import type { Certificate } from './certificate';
+import { childrenOf, octetsOf, oid, readElement, serialize, TAG, withTag } from './der';
+import { digestWith } from './digest';
+import { ensure } from './ensure';
+import { extension } from './issue-certificate';
+import { readCertificates } from './read-cms';
+
+export const BASIC_RESPONSE = oid(ocsp.id_pkix_ocsp_basic);
+
+/** An OCSP answer, read and not yet checked. */
+export interface OcspAnswer {
+  statuses: ocsp.SingleResponse[];
+  producedAt: Date;
+  /** The nonce extension's value. */
+  nonce: Buffer | null;
+  certificates: Certificate[];
+  signed: { data: Buffer; scheme: SignatureScheme; signature: Buffer };
+}
+
+/** SAT's responder knows certificates by SHA-1 alone. */
+export function certificateId(certificate: Certificate, issuer: Certificate): ocsp.CertID {
+  return new ocsp.CertID({
+    hashAlgorithm: new AlgorithmIdentifier({ algorithm: SHA1_OID, parameters: null }),
+    issuerNameHash: new OctetString(digestWith('sha1', issuer.subject)),
+    issuerKeyHash: new OctetString(digestWith('sha1', issuer.publicKeyBits)),
+    serialNumber: Uint8Array.from(certificate.serial).buffer,
+  });
+}
+
+export function writeOcspRequest(reqCert: ocsp.CertID, nonce: Uint8Array): Buffer {
+  const tbsRequest = new ocsp.TBSRequest({
+    requestList: [new ocsp.Request({ reqCert })],
+    requestExtensions: [extension(ocsp.id_pkix_ocsp_nonce, new OctetString(nonce))],
+  });
+  return serialize(new ocsp.OCSPRequest({ tbsRequest }));
+}
+
+export function readOcspAnswer(response: Uint8Array): OcspAnswer {
+  const [outcome, wrapped] = childrenOf(readElement(response));
+  const status = withTag(TAG.enumerated, outcome).content.readUInt8();
+  ensure(
+    status === ocsp.OCSPResponseStatus.successful,
+    `The responder answered ${ocsp.OCSPResponseStatus[status] ?? status}`,
+  );
+  const [type, basic] = childrenOf(childrenOf(wrapped, TAG.context0)[0]);
+  ensure(type?.der.equals(BASIC_RESPONSE), 'It is not a basic OCSP answer');
+  const [body, algorithm, signature, certificates] = childrenOf(readElement(octetsOf(basic)));
+  const data = withTag(TAG.sequence, body).der;
+  const { responses, producedAt, responseExtensions } = AsnConvert.parse(data, ocsp.ResponseData);
+  const nonce = responseExtensions?.find(({ extnID }) => extnID === ocsp.id_pkix_ocsp_nonce);
+  return {
+    statuses: responses,
+    producedAt,
+    nonce: nonce ? Buffer.from(nonce.extnValue.buffer) : null,
+    certificates: certificates
+      ? readCertificates(childrenOf(childrenOf(certificates, TAG.context0)[0]))
+      : [],
+    signed: {
+      data,
+      scheme: schemeNamed(algorithm),
+      signature: withTag(TAG.bitString, signature).content.subarray(1),
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { createPrivateKey } from 'node:crypto';
+import type { Authorities } from '../authorities/authorities';
+import { isInForce, parseCertificate } from './certificate';
+import { CONTENT } from './cms-oids';
+import { sha256 } from './digest';
+import { ensure } from './ensure';
+import type { SealKey } from './seal-key';
+import { signAttributes, writeCms } from './write-cms';
+
+/** A token with a chain of three 4,096-bit certificates takes about half of this. */
+export const MAX_TIMESTAMP_BYTES = 16 * 1024;
+const SIGNER_INFO_BYTES = 2 * 1024;
+
+export interface Seal {
+  cms: Uint8Array;
+  time: Date;
+  testEvidence: boolean;
+}
+
+/** The room that a PDF must leave for the seal, before the seal can be made. */
+export function sealCapacity({ certificate, chain }: SealKey): number {
+  return Buffer.concat([certificate, ...chain]).length + SIGNER_INFO_BYTES + MAX_TIMESTAMP_BYTES;
+}
+
+/** A PAdES B-T signature over the SHA-256 digest of a PDF's byte range. */
+export async function signSeal(
+  digest: Uint8Array,
+  { certificate, chain, privateKey }: SealKey,
+  authorities: Pick<Authorities, 'timestamp'>,
+): Promise<Seal> {
+  const key = createPrivateKey({ key: Buffer.from(privateKey), format: 'der', type: 'pkcs8' });
+  const signed = signAttributes(parseCertificate(certificate), key, CONTENT.data, digest);
+  const { token, time, testEvidence } = await authorities.timestamp(sha256(signed.signature));
+  ensure(isInForce(signed.signer, time), 'The seal’s certificate is not in force: replace it');
+  return { cms: writeCms({ ...signed, chain, timestampToken: token }), time, testEvidence };
+}

@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { parseCertificate, type Certificate } from '../pki/certificate';
+import { ensure } from '../pki/ensure';
+import { certificatesIn, toPem } from '../pki/pem';
+import { isIssuedBy } from './chain';
+import { KNOWN_AUTHORITIES } from './known-authorities';
+import { readTrustNotes } from './trust-notes';
+
+export const PURPOSES = ['signers', 'ocsp', 'timestamps', 'records', 'seals'] as const;
+export type Purpose = (typeof PURPOSES)[number];
+
+const CERTIFICATE_FILE = /^[^.].*\.(cer|crt|der|pem)$/i;
+
+export interface Anchor {
+  der: Uint8Array;
+  production: boolean;
+}
+
+/** A trust folder's contents, as plain data. */
+export interface TrustStore extends Record<Purpose, Anchor[]> {
+  /** The policies that a conservation record may have; any, where none is listed. */
+  recordPolicies: string[];
+}
+
+export async function readCertificateFile(file: string): Promise<Certificate[]> {
+  const bytes = await readFile(file);
+  try {
+    const certificates = certificatesIn(bytes).map(parseCertificate);
+    ensure(certificates.length > 0, 'It holds none');
+    return certificates;
+  } catch (cause) {
+    throw new Error(`${file} is not a certificate in DER or PEM`, { cause });
+  }
+}
+
+export async function readCertificateFolder(folder: string): Promise<Certificate[]> {
+  const names = await readdir(folder, { recursive: true });
+  const files = names.filter(name => CERTIFICATE_FILE.test(path.basename(name))).sort();
+  const found = await Promise.all(files.map(name => readCertificateFile(path.join(folder, name))));
+  return [...new Map(found.flat().map(each => [each.fingerprint, each])).values()];
+}
+
+/** A certificate and those of `others` above it, whatever their dates. */
+export function lineageOf(certificate: Certificate, others: Certificate[]): Certificate[] {
+  const rest = others.filter(other => other.fingerprint !== certificate.fingerprint);
+  const issuer = rest.find(other => isIssuedBy(certificate, other));
+  return issuer ? [certificate, ...lineageOf(issuer, rest)] : [certificate];
+}
+
+/** Whatever is neither recognised, confirmed nor issued under such a certificate is for tests. */
+export function isForProduction(
+  lineage: Certificate[],
+  purpose: Purpose,
+  confirmed: readonly string[],
+): boolean {
+  const known = lineage.flatMap(({ fingerprint }) => KNOWN_AUTHORITIES[fingerprint] ?? []);
+  if (known.some(authority => !authority.production)) return false;
+  return (
+    // No authority accredits a seal: it is trusted or it is not.
+    purpose === 'seals' ||
+    known.some(authority => authority.purposes.includes(purpose)) ||
+    lineage.some(({ fingerprint }) => confirmed.includes(`${purpose}/${fingerprint}`))
+  );
+}
+
+export function emptyTrust(): TrustStore {
+  return { signers: [], ocsp: [], timestamps: [], records: [], seals: [], recordPolicies: [] };
+}
+
+export async function loadTrust(folder: string): Promise<TrustStore> {
+  const { confirmed, recordPolicies } = await readTrustNotes(folder);
+  const trust = { ...emptyTrust(), recordPolicies };
+  for (const purpose of PURPOSES.filter(name => existsSync(path.join(folder, name)))) {
+    const certificates = await readCertificateFolder(path.join(folder, purpose));
+    trust[purpose] = certificates.map(certificate => ({
+      der: certificate.der,
+      production: isForProduction(lineageOf(certificate, certificates), purpose, confirmed),
+    }));
+  }
+  return trust;
+}
+
+export function withSeals(trust: TrustStore, certificates: readonly Uint8Array[]): TrustStore {
+  const added = certificates.map(der => ({ der, production: true }));
+  return { ...trust, seals: [...trust.seals, ...added] };
+}
+
+/** Puts a certificate in a trust folder, whole or not at all. Doing it again changes nothing. */
+export async function saveAnchor(folder: string, purpose: Purpose, der: Uint8Array): Promise<void> {
+  const draft = path.join(folder, purpose, `.${randomUUID()}`);
+  await mkdir(path.dirname(draft), { recursive: true });
+  await writeFile(draft, toPem([der]));
+  await rename(draft, path.join(folder, purpose, `${parseCertificate(der).fingerprint}.pem`));
+}

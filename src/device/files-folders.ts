@@ -1,0 +1,23 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { safeFileName } from './file-name';
+
+/** Outside the cache, which the system may empty while the phone is offline. */
+export function keptFolder(): Directory {
+  return new Directory(Paths.document, 'documents-v1');
+}
+
+export function scratchFolder(): Directory {
+  return new Directory(Paths.cache, 'scratch');
+}
+
+/** Uploads and the share sheet take a file's name from its path, so each gets its own folder. */
+export function scratchFile(name: string): File {
+  const folder = new Directory(scratchFolder(), randomUUID());
+  folder.create({ intermediates: true });
+  return new File(folder, safeFileName(name));
+}
+
+export function removeIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}

@@ -15,6 +15,10 @@ const light = {
   badFill: '#B91C1C',
   onFill: '#FFFFFF',
   backdrop: '#000000',
+  /** Behind a document's pages. */
+  desk: '#E5E7EB',
+  /** A control that floats over a page or the camera. Its text is `onFill`. */
+  overlay: '#2B3242',
   primary: BRAND_BLUE,
   good: '#047857',
   waiting: '#A14A08',
@@ -37,6 +41,8 @@ const dark: Colors = {
   badFill: '#DC2626',
   onFill: '#FFFFFF',
   backdrop: '#000000',
+  desk: '#000000',
+  overlay: '#2C2C2E',
   primary: '#60A5FA',
   good: '#34D399',
   waiting: '#FBBF24',

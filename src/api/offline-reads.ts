@@ -18,7 +18,7 @@ function isWholeInbox({ queryKey }: SavedQuery): boolean {
   return queryKey[0] === 'inbox' && queryKey[1] === 'all';
 }
 
-function firstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
+export function firstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
   return {
     pages: pages.slice(0, SAVED_INBOX_PAGES),
     pageParams: pageParams.slice(0, SAVED_INBOX_PAGES),

@@ -1,6 +1,7 @@
 import type { InboxFilter } from '@core/schemas/envelope';
 
 export const queryKeys = {
+  account: ['account'] as const,
   capabilities: ['capabilities'] as const,
   /** Every list of the Inbox. */
   inbox: ['inbox'] as const,

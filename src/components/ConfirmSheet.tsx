@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { useOnline } from '@/api/use-online';
 import { COMMON_TEXTS } from '@/lang/common';
 import { useTexts } from '@/lang/use-texts';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { ErrorNotice } from './ErrorNotice';
+import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -14,6 +16,8 @@ interface Props {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** It cannot be confirmed offline. */
+  needsConnection?: boolean;
   busy?: boolean;
   error?: unknown;
   onConfirm: () => void;
@@ -25,6 +29,7 @@ export function ConfirmSheet(props: Props): ReactNode {
   const { message, confirmLabel, cancelLabel, destructive, busy, error, onConfirm, ...sheet } =
     props;
   const t = useTexts(COMMON_TEXTS);
+  const blocked = !useOnline() && props.needsConnection;
   return (
     <Sheet
       {...sheet}
@@ -41,6 +46,7 @@ export function ConfirmSheet(props: Props): ReactNode {
             variant={destructive ? 'destructive' : 'primary'}
             label={confirmLabel}
             busy={busy}
+            disabled={blocked}
             onPress={onConfirm}
           />
         </ButtonRow>
@@ -49,7 +55,11 @@ export function ConfirmSheet(props: Props): ReactNode {
       <Text tone="neutral" center>
         {message}
       </Text>
-      <ErrorNotice error={error} />
+      {blocked ? (
+        <Notice tone="waiting" icon="cloud-offline" message={t.needsConnection} />
+      ) : (
+        <ErrorNotice error={error} />
+      )}
     </Sheet>
   );
 }

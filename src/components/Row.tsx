@@ -21,12 +21,14 @@ interface Props {
   chevron?: boolean;
   /** Makes the row one of several choices. */
   checked?: boolean;
+  /** The row opens and closes what follows it. */
+  expanded?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
 }
 
 export function Row(props: Props): ReactNode {
-  const { title, subtitle, icon, tone, trailing, onPress, checked, disabled } = props;
+  const { title, subtitle, icon, tone, trailing, onPress, checked, expanded, disabled } = props;
   const styles = useStyles();
   const body = [styles.body, Boolean(trailing) && styles.beforeTrailing];
 
@@ -43,6 +45,9 @@ export function Row(props: Props): ReactNode {
       </View>
       {props.status}
       {checked && <Icon name="checkmark" tone="primary" />}
+      {expanded !== undefined && (
+        <Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={18} tone="neutral" />
+      )}
       {props.chevron && <Icon name="chevron-forward" size={18} tone="neutral" />}
     </>
   );
@@ -53,6 +58,7 @@ export function Row(props: Props): ReactNode {
         <Pressable
           role={checked === undefined ? 'button' : 'radio'}
           aria-checked={checked}
+          aria-expanded={expanded}
           aria-label={props.accessibilityLabel}
           disabled={disabled}
           onPress={() => onPress()}

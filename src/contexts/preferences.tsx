@@ -16,6 +16,8 @@ export interface Choices {
 
 interface Preferences extends Required<Choices> {
   scheme: Scheme;
+  /** Missing while the language follows the device. */
+  chosenLocale?: Locale;
   choose: (changes: Choices) => void;
 }
 
@@ -52,6 +54,7 @@ export function PreferencesProvider({ restored, children }: Props): ReactNode {
     const chosen = { ...DEFAULTS, locale: deviceLocale, ...choices };
     return {
       ...chosen,
+      chosenLocale: choices.locale,
       scheme: chosen.appearance === 'system' ? deviceScheme : chosen.appearance,
       choose(changes) {
         const next = { ...choices, ...changes };

@@ -1,0 +1,15 @@
+import type { FeedPage } from '@core/schemas/event';
+import type { NoticePermission } from '@/device/notices';
+
+/** A subscription starts with the `latest` events, and then brings `news` as it happens. */
+export interface Delivery {
+  kind: 'latest' | 'news';
+  page: FeedPage;
+}
+
+export interface NotificationChannel {
+  /** Delivers until the returned function is called. */
+  subscribe: (handler: (delivery: Delivery) => void) => () => void;
+  /** Whether the device may show notices. Events are delivered whatever it says. */
+  permission: () => Promise<NoticePermission>;
+}

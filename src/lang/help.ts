@@ -1,0 +1,81 @@
+import { MAX_DOCUMENTS, MAX_PDF_BYTES } from '@core/limits';
+import type { Translated } from '@core/locale';
+
+export interface Passage {
+  title: Translated;
+  body: Translated;
+}
+
+const MAX_MEGABYTES = MAX_PDF_BYTES / 1024 / 1024;
+
+export const QUESTIONS: Passage[] = [
+  {
+    title: { en: 'What do I need to sign?', es: '¿Qué necesito para firmar?' },
+    body: {
+      en: 'A current e.firma from SAT: the certificate (.cer), the private key (.key) and the key’s password. Add the two files under Profile, e.firma. An invoice seal (CSD) looks alike, and cannot sign contracts.',
+      es: 'Una e.firma vigente del SAT: el certificado (.cer), la llave privada (.key) y la contraseña de la llave. Agrega los dos archivos en Perfil, e.firma. El sello digital (CSD) se parece, pero no sirve para firmar contratos.',
+    },
+  },
+  {
+    title: { en: 'I forgot my key’s password', es: 'Olvidé la contraseña de mi llave' },
+    body: {
+      en: 'Nobody can recover it, not Lacre and not SAT. It may differ from the password of SAT’s website. If it is lost, ask SAT for a new e.firma.',
+      es: 'Nadie puede recuperarla, ni Lacre ni el SAT. Puede ser distinta de la contraseña del portal del SAT. Si la perdiste, tramita una e.firma nueva ante el SAT.',
+    },
+  },
+  {
+    title: { en: 'Why can’t I sign yet?', es: '¿Por qué aún no puedo firmar?' },
+    body: {
+      en: 'Reviewers approve before anyone signs, and in an envelope that goes in order each person waits for the one before. You get a mail when it is your turn.',
+      es: 'Los revisores aprueban antes de que alguien firme y, si el sobre va en orden, cada persona espera a la anterior. Te llega un correo cuando es tu turno.',
+    },
+  },
+  {
+    title: { en: 'How do I sign for a company?', es: '¿Cómo firmo por una empresa?' },
+    body: {
+      en: 'Ask to be added as Legal Representative, with your own tax ID. You can then sign with your e.firma, or with the company’s if it names you. A company that signs as a Party is added with its own tax ID.',
+      es: 'Pide que te agreguen como representante legal, con tu propio RFC. Así puedes firmar con tu e.firma o con la de la empresa, si te nombra. Una empresa que firma como parte se agrega con su propio RFC.',
+    },
+  },
+  {
+    title: { en: 'Which files can I send?', es: '¿Qué archivos puedo enviar?' },
+    body: {
+      en: `Up to ${MAX_DOCUMENTS} PDFs in an envelope, each of at most ${MAX_MEGABYTES} MB and with no password, from this device or a cloud drive.`,
+      es: `Hasta ${MAX_DOCUMENTS} PDF por sobre, cada uno de ${MAX_MEGABYTES} MB como máximo y sin contraseña, desde este dispositivo o desde la nube.`,
+    },
+  },
+  {
+    title: { en: 'I sent an envelope with a mistake', es: 'Envié un sobre con un error' },
+    body: {
+      en: 'You can correct a person’s details until someone signs or approves; after that, only the e-mail of a signatory yet to sign. Documents never change once sent: void the envelope and use it again.',
+      es: 'Puedes corregir los datos de una persona hasta que alguien firme o apruebe; después, solo el correo de quien aún no firma. Los documentos enviados nunca cambian: anula el sobre y úsalo de nuevo.',
+    },
+  },
+  {
+    title: {
+      en: 'What are the time stamp and the conservation record?',
+      es: '¿Qué son el sello de tiempo y la constancia de conservación?',
+    },
+    body: {
+      en: 'The time stamp proves when a signature existed. The conservation record (NOM-151) proves that it has not changed since. A certification provider issues both, for every signature.',
+      es: 'El sello de tiempo prueba cuándo existía una firma. La constancia de conservación (NOM-151) prueba que no ha cambiado desde entonces. Un prestador de servicios de certificación emite ambos para cada firma.',
+    },
+  },
+  {
+    title: {
+      en: 'How can someone else check a document?',
+      es: '¿Cómo verifica un tercero un documento?',
+    },
+    body: {
+      en: 'Give them the signed PDF or its evidence file. They need no account to verify it in Lacre, and the evidence file says how to check it without Lacre.',
+      es: 'Entrégale el PDF firmado o su archivo de evidencia. No necesita cuenta para verificarlo en Lacre, y el archivo de evidencia explica cómo comprobarlo sin Lacre.',
+    },
+  },
+  {
+    title: { en: 'When do notices arrive?', es: '¿Cuándo llegan los avisos?' },
+    body: {
+      en: 'This device shows them while Lacre is open. Your turn, a completed envelope and a voided one also reach you by mail.',
+      es: 'Este dispositivo los muestra mientras Lacre está abierto. Tu turno, un sobre completado y uno anulado también te llegan por correo.',
+    },
+  },
+];

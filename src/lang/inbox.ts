@@ -1,0 +1,87 @@
+import { formatNumber, plural, type Texts } from './texts';
+
+export const INBOX_TAB_TEXTS = {
+  all: { en: 'All', es: 'Todos' },
+  to_act: { en: 'To act', es: 'Por atender' },
+  waiting: { en: 'Waiting on others', es: 'En espera de otros' },
+  completed: { en: 'Completed', es: 'Completados' },
+  drafts: { en: 'Drafts', es: 'Borradores' },
+  voided: { en: 'Voided', es: 'Anulados' },
+} satisfies Texts;
+
+export const EMPTY_INBOX_TITLES = {
+  all: { en: 'No envelopes yet', es: 'Aún no tienes sobres' },
+  to_act: { en: 'You are all caught up', es: 'Estás al día' },
+  waiting: { en: 'You are not waiting on anyone', es: 'No esperas a nadie' },
+  completed: { en: 'Nothing completed yet', es: 'Aún no hay sobres completados' },
+  drafts: { en: 'No drafts', es: 'No hay borradores' },
+  voided: { en: 'Nothing voided', es: 'No hay sobres anulados' },
+  search: { en: 'Nothing found', es: 'Sin resultados' },
+} satisfies Texts;
+
+export const EMPTY_INBOX_HELP = {
+  all: {
+    en: 'Add your PDFs, say who signs, and send. Envelopes that others send you arrive here too.',
+    es: 'Agrega tus PDF, indica quién firma y envía. Aquí llegan también los sobres que te envíen.',
+  },
+  to_act: {
+    en: 'Envelopes appear here when it is your turn to sign or approve.',
+    es: 'Aquí aparecen los sobres cuando te toca firmar o aprobar.',
+  },
+  waiting: {
+    en: 'Envelopes stay here while someone else has to act.',
+    es: 'Aquí están los sobres mientras le toca a alguien más.',
+  },
+  completed: {
+    en: 'Once everyone has signed, the envelope and its evidence are kept here.',
+    es: 'Cuando todos firman, el sobre y su evidencia se guardan aquí.',
+  },
+  drafts: {
+    en: 'An envelope is saved here until you send it.',
+    es: 'Un sobre se guarda aquí hasta que lo envías.',
+  },
+  voided: {
+    en: 'Envelopes that were voided or rejected are kept here.',
+    es: 'Aquí se guardan los sobres anulados o rechazados.',
+  },
+  search: {
+    en: 'Try another title, file name, person or tax ID, or another filter.',
+    es: 'Prueba con otro título, archivo, persona o RFC, o con otro filtro.',
+  },
+} satisfies Texts;
+
+export const INBOX_TEXTS = {
+  filter: { en: 'Filter', es: 'Filtro' },
+  search: { en: 'Search', es: 'Buscar' },
+  closeSearch: { en: 'Stop searching', es: 'Dejar de buscar' },
+  searchBy: { en: 'Title, file, person or tax ID', es: 'Título, archivo, persona o RFC' },
+  verify: { en: 'Verify a document', es: 'Verificar un documento' },
+  newEnvelope: { en: 'New envelope', es: 'Nuevo sobre' },
+  createEnvelope: { en: 'Create envelope', es: 'Crear sobre' },
+  creator: { en: 'Creator', es: 'Creador' },
+  progress: (done: number, required: number) => ({
+    en: `${done} of ${required}`,
+    es: `${done} de ${required}`,
+  }),
+  deleteDraft: (title: string) => ({
+    en: `Delete draft ${title}`,
+    es: `Eliminar borrador ${title}`,
+  }),
+  deleteQuestion: { en: 'Delete this draft?', es: '¿Eliminar este borrador?' },
+  deleteWarning: (title: string) => ({
+    en: `“${title}” and its documents will be deleted. This cannot be undone.`,
+    es: `Se eliminará “${title}” con sus documentos. No se puede deshacer.`,
+  }),
+  signSeveral: { en: 'Sign several', es: 'Firmar varios' },
+  selectAll: { en: 'Select all', es: 'Elegir todos' },
+  selectNone: { en: 'Select none', es: 'Quitar todos' },
+  chooseSome: { en: 'Choose the envelopes to sign', es: 'Elige los sobres que vas a firmar' },
+  batchLimit: (limit: number) => ({
+    en: `Up to ${formatNumber(limit)} envelopes at a time`,
+    es: `Hasta ${formatNumber(limit)} sobres a la vez`,
+  }),
+  signChosen: (count: number) => ({
+    en: `Sign ${plural(count, 'envelope', 'envelopes')}`,
+    es: `Firmar ${plural(count, 'sobre', 'sobres')}`,
+  }),
+} satisfies Texts;

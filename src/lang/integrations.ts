@@ -1,0 +1,64 @@
+import type { Texts } from './texts';
+
+export const SECRET_TEXTS = {
+  shownOnce: {
+    en: 'Copy it now and keep it safe. It will not be shown again.',
+    es: 'Cópialo ahora y guárdalo bien. No se volverá a mostrar.',
+  },
+  copy: { en: 'Copy', es: 'Copiar' },
+  copied: { en: 'Copied', es: 'Copiado' },
+} satisfies Texts;
+
+export const INTEGRATION_STATE_TEXTS = {
+  created: (date: string) => ({ en: `Created ${date}`, es: `Creado el ${date}` }),
+  lastUsed: (time: string) => ({ en: `Last used ${time}`, es: `Último uso: ${time}` }),
+  neverUsed: { en: 'Never used', es: 'Sin usar' },
+  delivered: (time: string) => ({ en: `Last delivered ${time}`, es: `Última entrega: ${time}` }),
+  failed: (time: string) => ({ en: `Delivery failed ${time}`, es: `Falló la entrega: ${time}` }),
+  nothingSent: { en: 'Nothing sent yet', es: 'Aún sin envíos' },
+} satisfies Texts;
+
+export const API_TOKEN_TEXTS = {
+  title: { en: 'API tokens', es: 'Tokens de API' },
+  purpose: {
+    en: 'A token lets your own systems create, send, track and download envelopes as you. Signing always needs your key.',
+    es: 'Con un token, tus sistemas pueden crear, enviar, seguir y descargar sobres en tu nombre. Para firmar siempre hace falta tu llave.',
+  },
+  none: { en: 'No tokens yet', es: 'Aún no hay tokens' },
+  add: { en: 'New token', es: 'Nuevo token' },
+  field: { en: 'Name', es: 'Nombre' },
+  fieldHint: { en: 'The system that will use it.', es: 'El sistema que lo va a usar.' },
+  create: { en: 'Create token', es: 'Crear token' },
+  secret: { en: 'Your new token', es: 'Tu nuevo token' },
+  remove: { en: 'Revoke', es: 'Revocar' },
+  removeQuestion: { en: 'Revoke this token?', es: '¿Revocar este token?' },
+  removeWarning: (name: string) => ({
+    en: `Whatever uses “${name}” will lose access at once.`,
+    es: `Lo que use “${name}” perderá el acceso de inmediato.`,
+  }),
+} satisfies Texts;
+
+export type IntegrationTexts = typeof API_TOKEN_TEXTS;
+
+export const WEBHOOK_TEXTS: IntegrationTexts = {
+  title: { en: 'Webhooks', es: 'Webhooks' },
+  purpose: {
+    en: 'Lacre calls your address at each event of your envelopes, and signs every call as Standard Webhooks describes.',
+    es: 'Lacre llama a tu dirección con cada evento de tus sobres y firma cada llamada según Standard Webhooks.',
+  },
+  none: { en: 'No webhooks yet', es: 'Aún no hay webhooks' },
+  add: { en: 'New webhook', es: 'Nuevo webhook' },
+  field: { en: 'Address', es: 'Dirección' },
+  fieldHint: {
+    en: 'A public address that starts with https://',
+    es: 'Una dirección pública que empiece con https://',
+  },
+  create: { en: 'Create webhook', es: 'Crear webhook' },
+  secret: { en: 'Its signing secret', es: 'Su secreto de firma' },
+  remove: { en: 'Delete', es: 'Eliminar' },
+  removeQuestion: { en: 'Delete this webhook?', es: '¿Eliminar este webhook?' },
+  removeWarning: url => ({
+    en: `${url} will get no more events.`,
+    es: `${url} dejará de recibir eventos.`,
+  }),
+};

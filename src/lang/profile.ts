@@ -1,0 +1,32 @@
+import type { Texts } from './texts';
+
+export const APPEARANCE_TEXTS = {
+  system: { en: 'Same as the system', es: 'Igual que el sistema' },
+  light: { en: 'Light', es: 'Clara' },
+  dark: { en: 'Dark', es: 'Oscura' },
+} satisfies Texts;
+
+export const PROFILE_TEXTS = {
+  nameTitle: { en: 'Your name', es: 'Tu nombre' },
+  defaultTaxId: { en: 'Default tax ID', es: 'RFC predeterminado' },
+  taxId: { en: 'Tax ID (RFC)', es: 'RFC' },
+  taxIdHint: {
+    en: 'Filled in when you add yourself to an envelope.',
+    es: 'Se usa cuando te agregas a un sobre.',
+  },
+  notSet: { en: 'Not set', es: 'Sin registrar' },
+  noticesBlocked: {
+    en: 'Blocked by this device. News still reaches the Notifications tab',
+    es: 'Este dispositivo las bloquea. Las novedades siguen llegando a Notificaciones',
+  },
+  language: { en: 'Language', es: 'Idioma' },
+  appearance: { en: 'Appearance', es: 'Apariencia' },
+  help: { en: 'Help', es: 'Ayuda' },
+  about: { en: 'About and privacy', es: 'Acerca de y privacidad' },
+  signOut: { en: 'Sign out', es: 'Cerrar sesión' },
+  signOutQuestion: { en: 'Sign out?', es: '¿Cerrar sesión?' },
+  signOutWarning: {
+    en: 'Your e.firma, downloaded documents and unsent comments will be removed from this device. Your envelopes stay in your account.',
+    es: 'Se quitarán de este dispositivo tu e.firma, los documentos descargados y los comentarios sin enviar. Tus sobres siguen en tu cuenta.',
+  },
+} satisfies Texts;

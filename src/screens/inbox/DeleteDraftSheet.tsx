@@ -1,0 +1,36 @@
+import { useState, type ReactNode } from 'react';
+import type { Envelope } from '@core/schemas/envelope';
+import { useDeleteDraft } from '@/api/envelopes';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { COMMON_TEXTS } from '@/lang/common';
+import { INBOX_TEXTS } from '@/lang/inbox';
+import { useTexts } from '@/lang/use-texts';
+
+export function DeleteDraftSheet({
+  draft,
+  onClosed,
+}: {
+  draft: Envelope;
+  onClosed: () => void;
+}): ReactNode {
+  const t = useTexts(INBOX_TEXTS);
+  const common = useTexts(COMMON_TEXTS);
+  const [visible, setVisible] = useState(true);
+  const deletion = useDeleteDraft();
+  const close = (): void => setVisible(false);
+  return (
+    <ConfirmSheet
+      visible={visible}
+      title={t.deleteQuestion}
+      message={t.deleteWarning(draft.title)}
+      confirmLabel={common.delete}
+      destructive
+      needsConnection
+      busy={deletion.isPending}
+      error={deletion.error}
+      onConfirm={() => deletion.mutate(draft.id, { onSuccess: close })}
+      onClose={close}
+      onClosed={onClosed}
+    />
+  );
+}

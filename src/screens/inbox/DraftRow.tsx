@@ -1,0 +1,76 @@
+import { memo, useRef, useState, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { Envelope } from '@core/schemas/envelope';
+import { Icon } from '@/components/Icon';
+import { makeStyles, useColors } from '@/contexts/theme';
+import { INBOX_TEXTS } from '@/lang/inbox';
+import { useTexts } from '@/lang/use-texts';
+import { radius, space, TOUCH_TARGET } from '@/theme';
+import { EnvelopeRow, ROW_GAP } from './EnvelopeRow';
+
+interface Props {
+  draft: Envelope;
+  onDelete: (draft: Envelope) => void;
+}
+
+/** Only a draft can be deleted: by a swipe, or by its button. */
+export const DraftRow = memo(function DraftRow({ draft, onDelete }: Props): ReactNode {
+  const t = useTexts(INBOX_TEXTS);
+  const styles = useStyles();
+  const colors = useColors();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // A browser ends a mouse drag with a click, which must not open the draft.
+  const [swiping, setSwiping] = useState(false);
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
+      onSwipeableOpen={() => {
+        swipeable.current?.close();
+        onDelete(draft);
+      }}
+      renderRightActions={() => (
+        <View style={styles.behind}>
+          <Icon name="trash" color={colors.onFill} />
+        </View>
+      )}
+    >
+      <EnvelopeRow envelope={draft} disabled={swiping} />
+      <Pressable
+        role="button"
+        aria-label={t.deleteDraft(draft.title)}
+        onPress={() => onDelete(draft)}
+        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      >
+        <Icon name="trash-outline" size={20} tone="neutral" />
+      </Pressable>
+    </Swipeable>
+  );
+});
+
+const useStyles = makeStyles(colors => ({
+  behind: {
+    width: TOUCH_TARGET * 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginLeft: space.sm,
+    marginBottom: ROW_GAP,
+    borderRadius: radius.card,
+    backgroundColor: colors.badFill,
+  },
+  button: {
+    position: 'absolute',
+    right: space.xs,
+    bottom: ROW_GAP + space.xs,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+  pressed: { backgroundColor: colors.pressed },
+}));

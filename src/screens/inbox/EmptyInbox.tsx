@@ -1,0 +1,36 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { InboxTab } from '@/api/inbox';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { EMPTY_INBOX_HELP, EMPTY_INBOX_TITLES, INBOX_TEXTS } from '@/lang/inbox';
+import { useTexts } from '@/lang/use-texts';
+
+const ICONS = {
+  all: 'mail-open',
+  to_act: 'checkmark-done',
+  waiting: 'time',
+  completed: 'shield-checkmark',
+  drafts: 'pencil',
+  voided: 'archive',
+  search: 'search',
+} as const;
+
+export function EmptyInbox({ reason }: { reason: InboxTab | 'search' }): ReactNode {
+  const t = useTexts(INBOX_TEXTS);
+  const titles = useTexts(EMPTY_INBOX_TITLES);
+  const help = useTexts(EMPTY_INBOX_HELP);
+  const router = useRouter();
+  return (
+    <EmptyState icon={ICONS[reason]} title={titles[reason]} message={help[reason]}>
+      {reason !== 'search' && (
+        <Button
+          variant={reason === 'all' ? 'primary' : 'secondary'}
+          icon="add"
+          label={t.createEnvelope}
+          onPress={() => router.navigate('/draft/new')}
+        />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,82 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import type { Envelope } from '@core/schemas/envelope';
+import { ListEnd } from '@/components/ListEnd';
+import { useRefreshControl } from '@/components/use-refresh-control';
+import { useColumnAboveTabBar } from '@/screens/tabs/TabScreen';
+import { space } from '@/theme';
+import { DeleteDraftSheet } from './DeleteDraftSheet';
+import { DraftRow } from './DraftRow';
+import { EnvelopeRow } from './EnvelopeRow';
+import type { Selection } from './use-selection';
+
+interface Props {
+  query: UseInfiniteQueryResult;
+  envelopes: Envelope[];
+  selection: Selection;
+  empty: ReactElement;
+  onTopReached: () => void;
+}
+
+export function EnvelopeList({
+  query,
+  envelopes,
+  selection,
+  empty,
+  onTopReached,
+}: Props): ReactNode {
+  const column = useColumnAboveTabBar();
+  const refreshControl = useRefreshControl(query.refetch);
+  const [doomed, setDoomed] = useState<Envelope | null>(null);
+
+  async function loadMore(): Promise<void> {
+    // A refresh that is under way finishes first: cutting it short would leave stale rows.
+    const { hasNextPage, fetchNextPage } = query.isRefetching
+      ? await query.refetch({ cancelRefetch: false })
+      : query;
+    if (hasNextPage) await fetchNextPage({ cancelRefetch: false });
+  }
+
+  function renderRow({ item }: { item: Envelope }): ReactElement {
+    if (item.status === 'draft') return <DraftRow draft={item} onDelete={setDoomed} />;
+    const checked = selection.active ? selection.chosenIds.includes(item.id) : undefined;
+    return <EnvelopeRow envelope={item} checked={checked} onToggle={selection.toggle} />;
+  }
+
+  return (
+    <>
+      <FlatList
+        testID="inbox-list"
+        data={envelopes}
+        renderItem={renderRow}
+        windowSize={7}
+        initialNumToRender={8}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[column, styles.list]}
+        refreshControl={refreshControl}
+        onStartReached={onTopReached}
+        onEndReached={() => query.isFetchNextPageError || loadMore()}
+        onEndReachedThreshold={2}
+        ListEmptyComponent={empty}
+        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={
+          query.isRefetchError ? <ListEnd error={query.error} onRetry={query.refetch} /> : null
+        }
+        ListFooterComponent={
+          <ListEnd
+            loading={query.isFetchingNextPage}
+            error={query.isFetchNextPageError && query.error}
+            onRetry={loadMore}
+          />
+        }
+      />
+      {doomed && <DeleteDraftSheet draft={doomed} onClosed={() => setDoomed(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingTop: space.xs },
+  header: { marginBottom: space.md },
+});

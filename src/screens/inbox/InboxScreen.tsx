@@ -1,0 +1,99 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MAX_TITLE_LENGTH } from '@core/limits';
+import { rewindInbox, useInbox, type InboxTab } from '@/api/inbox';
+import { layout } from '@/components/Frame';
+import { QueryState } from '@/components/QueryState';
+import { RoundButton } from '@/components/RoundButton';
+import { TextField } from '@/components/TextField';
+import { INBOX_TEXTS } from '@/lang/inbox';
+import { NAVIGATION_TEXTS } from '@/lang/navigation';
+import { useTexts } from '@/lang/use-texts';
+import { TabScreen } from '@/screens/tabs/TabScreen';
+import { space } from '@/theme';
+import { EmptyInbox } from './EmptyInbox';
+import { EnvelopeList } from './EnvelopeList';
+import { FilterBar } from './FilterBar';
+import { SelectionBar } from './SelectionBar';
+import { SelectionFooter } from './SelectionFooter';
+import { useSearch } from './use-search';
+import { useSelection } from './use-selection';
+
+export function InboxScreen(): ReactNode {
+  const t = useTexts(INBOX_TEXTS);
+  const titles = useTexts(NAVIGATION_TEXTS);
+  const router = useRouter();
+  const [tab, setTab] = useState<InboxTab>('all');
+  const { typed, setTyped, words } = useSearch();
+  const query = useInbox(tab, words);
+  const selection = useSelection(query);
+
+  return (
+    <TabScreen
+      title={titles.inbox}
+      actions={
+        <>
+          {typed === null ? (
+            <RoundButton icon="search" label={t.search} onPress={() => setTyped('')} />
+          ) : (
+            <RoundButton icon="close" label={t.closeSearch} onPress={() => setTyped(null)} />
+          )}
+          <RoundButton
+            icon="qr-code-outline"
+            label={t.verify}
+            onPress={() => router.navigate('/verify')}
+          />
+          <RoundButton
+            variant="primary"
+            icon="add"
+            label={t.newEnvelope}
+            onPress={() => router.navigate('/draft/new')}
+          />
+        </>
+      }
+    >
+      {typed !== null && (
+        <View style={[layout.column, styles.search]}>
+          <TextField
+            role="searchbox"
+            label={t.search}
+            hideLabel
+            placeholder={t.searchBy}
+            value={typed}
+            onChangeText={setTyped}
+            maxLength={MAX_TITLE_LENGTH}
+            autoFocus
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+          />
+        </View>
+      )}
+      <FilterBar
+        tab={tab}
+        toActCount={query.data?.toActCount}
+        onChange={next => {
+          selection.end();
+          setTab(next);
+        }}
+      />
+      {tab === 'to_act' && <SelectionBar selection={selection} />}
+      <QueryState query={query}>
+        {({ envelopes }) => (
+          <EnvelopeList
+            key={`${tab} ${words}`}
+            query={query}
+            envelopes={selection.active ? selection.signable : envelopes}
+            selection={selection}
+            empty={<EmptyInbox reason={words ? 'search' : tab} />}
+            onTopReached={() => selection.active || rewindInbox(tab, words)}
+          />
+        )}
+      </QueryState>
+      {selection.active && <SelectionFooter selection={selection} />}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingBottom: space.sm } });

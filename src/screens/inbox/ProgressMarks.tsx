@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Progress } from '@core/rules/turn';
+import { Text } from '@/components/Text';
+import { makeStyles } from '@/contexts/theme';
+import { INBOX_TEXTS } from '@/lang/inbox';
+import { useTexts } from '@/lang/use-texts';
+import { radius, space } from '@/theme';
+
+const MAX_MARKS = 5;
+
+/** A mark for each person who must act or, where they are many, one bar. */
+export function ProgressMarks({ done, required }: Progress): ReactNode {
+  const t = useTexts(INBOX_TEXTS);
+  const styles = useStyles();
+  return (
+    <View style={styles.progress}>
+      {required > MAX_MARKS ? (
+        <View style={[styles.mark, styles.bar]}>
+          <View style={[styles.mark, styles.done, { width: `${(100 * done) / required}%` }]} />
+        </View>
+      ) : (
+        Array.from({ length: required }, (_, index) => (
+          <View key={index} style={[styles.mark, index < done && styles.done]} />
+        ))
+      )}
+      <Text variant="caption" tone="neutral" style={styles.count}>
+        {t.progress(done, required)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  mark: { width: 15, height: 5, borderRadius: radius.full, backgroundColor: colors.hairline },
+  bar: { width: space.xxl * 2 },
+  done: { backgroundColor: colors.good },
+  count: { marginLeft: space.xs },
+}));

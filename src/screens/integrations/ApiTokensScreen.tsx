@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { NewApiToken } from '@core/schemas/integration';
+import { api } from '@/api/client';
+import { queryKeys } from '@/api/query-keys';
+import { API_TOKEN_TEXTS, INTEGRATION_STATE_TEXTS } from '@/lang/integrations';
+import { dotted } from '@/lang/texts';
+import { useFormat, useTexts } from '@/lang/use-texts';
+import { IntegrationScreen } from './IntegrationScreen';
+
+export function ApiTokensScreen(): ReactNode {
+  const t = useTexts(INTEGRATION_STATE_TEXTS);
+  const format = useFormat();
+  return (
+    <IntegrationScreen
+      texts={API_TOKEN_TEXTS}
+      icon="code-slash-outline"
+      queryKey={queryKeys.apiTokens}
+      list={() => api('listApiTokens')}
+      describe={({ name, createdAt, lastUsedAt }) => ({
+        name,
+        state: dotted(
+          t.created(format.date(createdAt)),
+          lastUsedAt ? t.lastUsed(format.dateTime(lastUsedAt)) : t.neverUsed,
+        ),
+      })}
+      input={{ autoCapitalize: 'sentences' }}
+      schema={NewApiToken.entries.name}
+      create={async name => (await api('createApiToken', { body: { name } })).token}
+      remove={id => api('revokeApiToken', { id })}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import type { QueryKey } from '@tanstack/react-query';
+import type { TextInputProps } from 'react-native';
+import type { GenericSchema } from 'valibot';
+import type { IconName } from '@/components/Icon';
+import type { IntegrationTexts } from '@/lang/integrations';
+
+/** API tokens and webhooks are kept alike: listed, made from one field with a secret, removed. */
+export interface Integration<Item extends { id: string }> {
+  texts: IntegrationTexts;
+  icon: IconName;
+  queryKey: QueryKey;
+  list: () => Promise<{ items: Item[] }>;
+  describe: (item: Item) => { name: string; state: string; failing?: boolean };
+  input: TextInputProps;
+  schema: GenericSchema<string, string>;
+  /** Returns the secret. */
+  create: (typed: string) => Promise<string>;
+  remove: (id: string) => Promise<unknown>;
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useFeed, useOlderEvents } from '@/api/feed';
+import { useOnline } from '@/api/use-online';
+import { ListEnd } from '@/components/ListEnd';
+import { Notice } from '@/components/Notice';
+import { EmptyState } from '@/components/EmptyState';
+import { QueryState } from '@/components/QueryState';
+import { TextButton } from '@/components/TextButton';
+import { useRefreshControl } from '@/components/use-refresh-control';
+import { usePreferences } from '@/contexts/preferences';
+import { NAVIGATION_TEXTS } from '@/lang/navigation';
+import { NOTIFICATIONS_TEXTS } from '@/lang/notifications';
+import { useTexts } from '@/lang/use-texts';
+import { TabScreen, useColumnAboveTabBar } from '@/screens/tabs/TabScreen';
+import { space } from '@/theme';
+import { EventRow } from './EventRow';
+import { useNoticePermission } from './use-notice-permission';
+import { useReadOnSight } from './use-read-on-sight';
+
+export function NotificationsScreen(): ReactNode {
+  const t = useTexts(NOTIFICATIONS_TEXTS);
+  const { notifications } = useTexts(NAVIGATION_TEXTS);
+  const column = useColumnAboveTabBar();
+  const online = useOnline();
+  const feed = useFeed();
+  const older = useOlderEvents();
+  const fresh = useReadOnSight(feed.data);
+  const refreshControl = useRefreshControl(feed.refetch);
+  const permission = useNoticePermission();
+  const offerNotices = usePreferences().notices && permission.status === 'undetermined';
+
+  function loadOlder(): void {
+    if (online && feed.data?.olderCursor && !older.isPending) older.mutate(feed.data.olderCursor);
+  }
+
+  return (
+    <TabScreen title={notifications}>
+      <QueryState query={feed}>
+        {({ items }) => (
+          <FlatList
+            data={[...items].reverse()}
+            renderItem={({ item }) => (
+              <EventRow event={item} unread={item.unread || fresh.has(item.id)} />
+            )}
+            contentContainerStyle={[column, styles.list]}
+            refreshControl={refreshControl}
+            onEndReached={() => older.isError || loadOlder()}
+            ListHeaderComponentStyle={styles.offer}
+            ListHeaderComponent={
+              offerNotices ? (
+                <Notice
+                  tone="primary"
+                  icon="notifications"
+                  message={t.offer}
+                  action={<TextButton label={t.allow} onPress={permission.request} />}
+                />
+              ) : null
+            }
+            ListEmptyComponent={
+              <EmptyState icon="notifications" title={t.empty} message={t.emptyHelp} />
+            }
+            ListFooterComponent={
+              <ListEnd loading={older.isPending} error={older.error} onRetry={loadOlder} />
+            }
+          />
+        )}
+      </QueryState>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flexGrow: 1 }, offer: { marginBottom: space.md } });

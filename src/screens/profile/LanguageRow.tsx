@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Row } from '@/components/Row';
+import { Segmented } from '@/components/Segmented';
+import { usePreferences } from '@/contexts/preferences';
+import { PROFILE_TEXTS } from '@/lang/profile';
+import { useTexts } from '@/lang/use-texts';
+
+const LANGUAGES = [
+  { value: 'es', label: 'ES', accessibilityLabel: 'Español' },
+  { value: 'en', label: 'EN', accessibilityLabel: 'English' },
+] as const;
+
+export function LanguageRow(): ReactNode {
+  const t = useTexts(PROFILE_TEXTS);
+  const { locale, choose } = usePreferences();
+  return (
+    <Row
+      icon="globe-outline"
+      title={t.language}
+      trailing={
+        <Segmented
+          label={t.language}
+          options={LANGUAGES}
+          value={locale}
+          onChange={chosen => choose({ locale: chosen })}
+        />
+      }
+    />
+  );
+}

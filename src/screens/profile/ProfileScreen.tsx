@@ -1,0 +1,64 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { API_TOKEN_TEXTS, WEBHOOK_TEXTS } from '@/lang/integrations';
+import { NAVIGATION_TEXTS } from '@/lang/navigation';
+import { PROFILE_TEXTS } from '@/lang/profile';
+import { useTexts } from '@/lang/use-texts';
+import { CredentialRow } from '@/screens/credential/CredentialRow';
+import { TabScreen, useColumnAboveTabBar } from '@/screens/tabs/TabScreen';
+import { space } from '@/theme';
+import { AccountCard } from './AccountCard';
+import { AppearanceRow } from './AppearanceRow';
+import { LanguageRow } from './LanguageRow';
+import { NoticesRow } from './NoticesRow';
+import { SignOutRow } from './SignOutRow';
+
+export function ProfileScreen(): ReactNode {
+  const t = useTexts(PROFILE_TEXTS);
+  const titles = useTexts(NAVIGATION_TEXTS);
+  const tokens = useTexts(API_TOKEN_TEXTS);
+  const webhooks = useTexts(WEBHOOK_TEXTS);
+  const router = useRouter();
+  const column = useColumnAboveTabBar();
+  const open = (page: string) => () => router.navigate(`/account/${page}`);
+
+  return (
+    <TabScreen title={titles.profile}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[column, styles.cards]}
+      >
+        <AccountCard />
+        <Card>
+          <CredentialRow />
+        </Card>
+        <Card>
+          <NoticesRow />
+          <LanguageRow />
+          <AppearanceRow />
+        </Card>
+        <Card>
+          <Row icon="code-slash-outline" title={tokens.title} chevron onPress={open('tokens')} />
+          <Row
+            icon="git-network-outline"
+            title={webhooks.title}
+            chevron
+            onPress={open('webhooks')}
+          />
+        </Card>
+        <Card>
+          <Row icon="help-circle-outline" title={t.help} chevron onPress={open('help')} />
+          <Row icon="information-circle-outline" title={t.about} chevron onPress={open('about')} />
+        </Card>
+        <Card>
+          <SignOutRow />
+        </Card>
+      </ScrollView>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ cards: { gap: space.md } });

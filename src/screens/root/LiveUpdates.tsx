@@ -1,0 +1,47 @@
+import { useRouter } from 'expo-router';
+import { use, useEffect, useEffectEvent } from 'react';
+import type { FeedEvent } from '@core/schemas/event';
+import { useAccountSync } from '@/api/account';
+import { applyDelivery } from '@/api/feed';
+import { useAppInView, useOnline } from '@/api/use-online';
+import { useAccount } from '@/contexts/account';
+import { NotificationChannelContext } from '@/contexts/notification-channel';
+import { usePreferences } from '@/contexts/preferences';
+import { notices } from '@/device/notices';
+import { eventText } from '@/lang/event-text';
+
+const MAX_NOTICES_AT_ONCE = 3;
+
+/** While someone is signed in, keeps every open screen in step with the server. */
+export function LiveUpdates(): null {
+  const router = useRouter();
+  const account = useAccount();
+  const preferences = usePreferences();
+  const channel = use(NotificationChannelContext);
+  const online = useOnline();
+  const inView = useAppInView();
+  useAccountSync();
+
+  const announce = useEffectEvent(async (events: FeedEvent[]) => {
+    if (!preferences.notices || (await channel.permission()) !== 'granted') return;
+    const news = events.filter(event => event.unread && event.actorId !== account.id);
+    for (const event of news.slice(-MAX_NOTICES_AT_ONCE)) {
+      const { id, envelopeId, envelopeTitle } = event;
+      const body = eventText(event, account.id, preferences.locale);
+      await notices.show({ id, envelopeId, title: envelopeTitle, body });
+    }
+  });
+
+  // Subscribing anew on a return to the app catches up at once, whatever became of the last request.
+  useEffect(() => {
+    if (!online) return undefined;
+    return channel.subscribe(delivery => {
+      applyDelivery(delivery);
+      if (delivery.kind === 'news') void announce(delivery.page.items);
+    });
+  }, [channel, online, inView]);
+
+  useEffect(() => notices.onOpen(id => router.navigate(`/envelope/${id}`)), [router]);
+
+  return null;
+}

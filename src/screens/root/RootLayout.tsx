@@ -1,0 +1,36 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Provider as StoreProvider } from 'react-redux';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { queryClient } from '@/api/query-client';
+import { AccountProvider } from '@/contexts/account';
+import { PreferencesProvider } from '@/contexts/preferences';
+import { store } from '@/store/store';
+import { RootStack } from './RootStack';
+import { useStartUp } from './use-start-up';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout(): ReactNode {
+  const restored = useStartUp();
+
+  useEffect(() => {
+    if (restored) void SplashScreen.hideAsync();
+  }, [restored]);
+
+  if (!restored) return null;
+  return (
+    <GestureHandlerRootView>
+      <StoreProvider store={store}>
+        <QueryClientProvider client={queryClient}>
+          <PreferencesProvider restored={restored.choices}>
+            <AccountProvider restored={restored.user}>
+              <RootStack />
+            </AccountProvider>
+          </PreferencesProvider>
+        </QueryClientProvider>
+      </StoreProvider>
+    </GestureHandlerRootView>
+  );
+}

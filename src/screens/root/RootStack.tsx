@@ -1,0 +1,45 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { useSession } from '@/contexts/account';
+import { usePreferences } from '@/contexts/preferences';
+import { matchSystemControls } from '@/device/system-controls';
+import { palettes, type Colors } from '@/theme';
+import { LiveUpdates } from './LiveUpdates';
+import { SignInGuard } from './SignInGuard';
+
+const OPEN_ROUTES = /^(verify(\/|$)|\+not-found$)/;
+
+function navigationTheme(base: Theme, { screen, card, text, hairline, primary }: Colors): Theme {
+  return {
+    ...base,
+    colors: { ...base.colors, background: screen, card, text, border: hairline, primary },
+  };
+}
+
+const NAVIGATION_THEMES = {
+  light: navigationTheme(DefaultTheme, palettes.light),
+  dark: navigationTheme(DarkTheme, palettes.dark),
+};
+
+export function RootStack(): ReactNode {
+  const { user } = useSession();
+  const { appearance, scheme, locale } = usePreferences();
+
+  useEffect(() => matchSystemControls({ appearance, locale }), [appearance, locale]);
+  useEffect(() => void setBackgroundColorAsync(palettes[scheme].screen), [scheme]);
+
+  return (
+    <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) =>
+          OPEN_ROUTES.test(route.name) ? children : <SignInGuard>{children}</SignInGuard>
+        }
+      />
+      {user && <LiveUpdates key={user.id} />}
+    </ThemeProvider>
+  );
+}

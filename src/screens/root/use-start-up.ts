@@ -1,0 +1,51 @@
+import { Montserrat_500Medium } from '@expo-google-fonts/montserrat/500Medium';
+import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
+import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import type { User } from '@core/schemas/account';
+import { followDevice } from '@/api/follow-device';
+import { keepReadsSaved, restoreReads } from '@/api/offline-cache';
+import { storedChoices, type Choices } from '@/contexts/preferences';
+import { restoreSession } from '@/contexts/saved-session';
+import { keepStoreSaved, restoreStore } from '@/store/store';
+import { fonts } from '@/theme';
+
+const FONT_FILES = {
+  [fonts.medium]: Montserrat_500Medium,
+  [fonts.semibold]: Montserrat_600SemiBold,
+  [fonts.bold]: Montserrat_700Bold,
+  ...Ionicons.font,
+};
+
+interface Restored {
+  user: User | null;
+  choices: Choices;
+}
+
+/** Whatever cannot be read starts afresh, so that the app always opens. */
+async function restore(): Promise<Restored> {
+  const [user, choices] = await Promise.all([
+    restoreSession().catch(() => null),
+    storedChoices.load().catch(() => null),
+    Promise.allSettled([restoreReads(), restoreStore()]),
+  ]);
+  return { user, choices: choices ?? {} };
+}
+
+/** Loads the fonts and all that the device has saved, side by side. Null until both are there. */
+export function useStartUp(): Restored | null {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [restored, setRestored] = useState<Restored | null>(null);
+
+  useEffect(() => {
+    followDevice();
+    void restore().then(setRestored);
+  }, []);
+
+  useEffect(() => (restored ? keepReadsSaved() : undefined), [restored]);
+  useEffect(() => (restored ? keepStoreSaved() : undefined), [restored]);
+
+  return fontsLoaded || fontError ? restored : null;
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '@/components/Screen';
+import { SealMark } from '@/components/SealMark';
+import { Text } from '@/components/Text';
+import { space } from '@/theme';
+
+interface Props {
+  title: string;
+  message: string;
+  /** At the foot of the page. It scrolls with it, and leaves the keyboard's room to the form. */
+  aside: ReactNode;
+  children: ReactNode;
+}
+
+export function StepFrame({ title, message, aside, children }: Props): ReactNode {
+  return (
+    <Screen leading="none">
+      <View style={[styles.narrow, styles.middle]}>
+        <View style={styles.brand}>
+          <SealMark size={96} />
+          <Text role="heading" variant="display" center>
+            {title}
+          </Text>
+          <Text tone="neutral" center>
+            {message}
+          </Text>
+        </View>
+        {children}
+      </View>
+      <View style={styles.narrow}>{aside}</View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  narrow: { width: '100%', maxWidth: 400, alignSelf: 'center' },
+  middle: { flexGrow: 1, justifyContent: 'center', gap: space.lg, paddingBottom: space.xl },
+  brand: { alignItems: 'center', gap: space.md, paddingBottom: space.lg },
+});

@@ -1,0 +1,55 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/Icon';
+import { useColors } from '@/contexts/theme';
+import { NAVIGATION_TEXTS } from '@/lang/navigation';
+import { useTexts } from '@/lang/use-texts';
+import { COLUMN_WIDTH, fonts, ROW_HEIGHT, space, typography } from '@/theme';
+import { useTabs } from './use-tabs';
+
+/** A browser has no native tab bar, so it gets a drawn one. */
+export function TabsLayout(): ReactNode {
+  const t = useTexts(NAVIGATION_TEXTS);
+  const colors = useColors();
+  const tabs = useTabs();
+  const { bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.neutral,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typography.tag,
+        tabBarBadgeStyle: {
+          fontFamily: fonts.semibold,
+          fontSize: 11,
+          color: colors.onFill,
+          backgroundColor: colors.badFill,
+        },
+        tabBarStyle: {
+          height: ROW_HEIGHT + space.xs + bottom,
+          paddingHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2),
+        },
+      }}
+    >
+      {tabs.map(({ route, label, icon, badge }) => (
+        <Tabs.Screen
+          key={route}
+          name={route}
+          options={{
+            title: label,
+            tabBarBadge: badge,
+            tabBarAccessibilityLabel: badge ? `${label}, ${t.unread(badge)}` : label,
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -40,11 +40,6 @@ export const CHECK_LABELS: Record<CheckName, Translated> = {
   record: { en: 'NOM-151 conservation record', es: 'Constancia de conservación NOM-151' },
 };
 
-export const TEST_EVIDENCE: Translated = {
-  en: 'Test evidence: no legal value',
-  es: 'Evidencia de prueba: sin valor legal',
-};
-
 export const APPROVAL_NOTE: Translated = {
   en: 'Approval recorded by the operator for this e-mail address',
   es: 'Aprobación registrada por el operador para este correo',

@@ -1,8 +1,9 @@
 import type { Clock } from '@core/clock';
 import type { AuthoritySettings } from '@evidence/authorities/settings';
 import type { Certificate } from '@evidence/pki/certificate';
+import { readCertificatesAt } from '@evidence/trust/certificate-files';
 import { addTrustNotes } from '@evidence/trust/trust-notes';
-import { readCertificateFolder, saveAnchor } from '@evidence/trust/trust-store';
+import { saveAnchor } from '@evidence/trust/trust-store';
 import path from 'node:path';
 import { issueCredential, type CredentialRequest, type IssuedCredential } from './credentials';
 import { loadIdentities, type Identities } from './identities';
@@ -93,10 +94,10 @@ function routesFor(own: Identities, extra: Certificate[], clock: Clock): Record<
 export async function startAuthorities(options: AuthorityOptions): Promise<SandboxAuthorities> {
   const { dataDir, clock, extraTrustFolder, port } = options;
   const trustFolder = path.join(dataDir, 'trust');
-  const extra = extraTrustFolder ? await readCertificateFolder(extraTrustFolder) : [];
+  const extra = extraTrustFolder ? await readCertificatesAt(extraTrustFolder) : [];
   const identities = await loadIdentities(dataDir);
   await fillTrustFolder(trustFolder, identities, extra);
-  const trustedIssuers = await readCertificateFolder(path.join(trustFolder, 'signers'));
+  const trustedIssuers = await readCertificatesAt(path.join(trustFolder, 'signers'));
   const { url, ...server } = await serveRoutes(routesFor(identities, trustedIssuers, clock), port);
   return {
     ...server,

@@ -1,18 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseCertificate, type Certificate } from '../pki/certificate';
-import { ensure } from '../pki/ensure';
-import { certificatesIn, toPem } from '../pki/pem';
+import { toPem } from '../pki/pem';
+import { readCertificatesAt } from './certificate-files';
 import { isIssuedBy } from './chain';
 import { KNOWN_AUTHORITIES } from './known-authorities';
 import { readTrustNotes } from './trust-notes';
 
 export const PURPOSES = ['signers', 'ocsp', 'timestamps', 'records', 'seals'] as const;
 export type Purpose = (typeof PURPOSES)[number];
-
-const CERTIFICATE_FILE = /^[^.].*\.(cer|crt|der|pem)$/i;
 
 export interface Anchor {
   der: Uint8Array;
@@ -25,24 +23,6 @@ export interface TrustStore extends Record<Purpose, Anchor[]> {
   recordPolicies: string[];
 }
 
-export async function readCertificateFile(file: string): Promise<Certificate[]> {
-  const bytes = await readFile(file);
-  try {
-    const certificates = certificatesIn(bytes).map(parseCertificate);
-    ensure(certificates.length > 0, 'It holds none');
-    return certificates;
-  } catch (cause) {
-    throw new Error(`${file} is not a certificate in DER or PEM`, { cause });
-  }
-}
-
-export async function readCertificateFolder(folder: string): Promise<Certificate[]> {
-  const names = await readdir(folder, { recursive: true });
-  const files = names.filter(name => CERTIFICATE_FILE.test(path.basename(name))).sort();
-  const found = await Promise.all(files.map(name => readCertificateFile(path.join(folder, name))));
-  return [...new Map(found.flat().map(each => [each.fingerprint, each])).values()];
-}
-
 /** A certificate and those of `others` above it, whatever their dates. */
 export function lineageOf(certificate: Certificate, others: Certificate[]): Certificate[] {
   const rest = others.filter(other => other.fingerprint !== certificate.fingerprint);
@@ -51,7 +31,7 @@ export function lineageOf(certificate: Certificate, others: Certificate[]): Cert
 }
 
 /** Whatever is neither recognised, confirmed nor issued under such a certificate is for tests. */
-export function isForProduction(
+function isForProduction(
   lineage: Certificate[],
   purpose: Purpose,
   confirmed: readonly string[],
@@ -74,7 +54,7 @@ export async function loadTrust(folder: string): Promise<TrustStore> {
   const { confirmed, recordPolicies } = await readTrustNotes(folder);
   const trust = { ...emptyTrust(), recordPolicies };
   for (const purpose of PURPOSES.filter(name => existsSync(path.join(folder, name)))) {
-    const certificates = await readCertificateFolder(path.join(folder, purpose));
+    const certificates = await readCertificatesAt(path.join(folder, purpose));
     trust[purpose] = certificates.map(certificate => ({
       der: certificate.der,
       production: isForProduction(lineageOf(certificate, certificates), purpose, confirmed),

@@ -1,0 +1,37 @@
+import { readdir, readFile, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { parseCertificate, type Certificate } from '../pki/certificate';
+import { ensure } from '../pki/ensure';
+import { certificatesIn } from '../pki/pem';
+import { isArchive, readArchive } from '../verify/archive';
+
+function isCertificateName(file: string): boolean {
+  return /^[^.].*\.(cer|crt|der|pem)$/i.test(path.basename(file));
+}
+
+function readCertificateFile(name: string, bytes: Uint8Array): Certificate[] {
+  try {
+    const certificates = certificatesIn(bytes).map(parseCertificate);
+    ensure(certificates.length > 0, 'It holds none');
+    return certificates;
+  } catch (cause) {
+    throw new Error(`${name} is not a certificate in DER or PEM`, { cause });
+  }
+}
+
+async function readPlace(place: string): Promise<Certificate[]> {
+  if ((await stat(place)).isDirectory()) {
+    const names = (await readdir(place, { recursive: true })).filter(isCertificateName).sort();
+    return readCertificatesAt(...names.map(name => path.join(place, name)));
+  }
+  const bytes = await readFile(place);
+  if (!isArchive(bytes)) return readCertificateFile(place, bytes);
+  const entries = (await readArchive(bytes)).files.filter(entry => isCertificateName(entry.path));
+  return entries.flatMap(entry => readCertificateFile(entry.path, entry.read()));
+}
+
+/** The distinct certificates in files, folders and ZIP files. */
+export async function readCertificatesAt(...places: string[]): Promise<Certificate[]> {
+  const found = await Promise.all(places.map(readPlace));
+  return [...new Map(found.flat().map(each => [each.fingerprint, each])).values()];
+}

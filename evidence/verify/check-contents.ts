@@ -1,0 +1,87 @@
+import * as v from 'valibot';
+import {
+  APPROVAL_FILES,
+  approvalPath,
+  MANIFEST,
+  SIGNATURE_FILES,
+  signaturePath,
+  type EvidenceFiles,
+} from '../package/layout';
+import {
+  FORMAT,
+  Manifest,
+  type ManifestEnvelope,
+  type ManifestParticipant,
+} from '../package/manifest';
+import { sha256Hex } from '../pki/digest';
+import { ensure } from '../pki/ensure';
+import type { TrustStore } from '../trust/trust-store';
+
+// Far above what an envelope may hold. Each participant's statement lists them all.
+const MAX_STATEMENT_LINES = 1000;
+
+/** What each person's evidence is checked against. */
+export interface SealedContents {
+  envelope: ManifestEnvelope;
+  files: EvidenceFiles;
+  /** Of the recovered original itself, whatever the manifest says. */
+  originalDigest: Buffer;
+  /** A trusted seal holds over these contents. */
+  isVouchedFor: boolean;
+  trust: TrustStore;
+}
+
+export function fileIn(files: EvidenceFiles, path: string): Uint8Array {
+  const file = files.get(path);
+  ensure(file, `${path} is missing`);
+  return file;
+}
+
+export function readManifest(files: EvidenceFiles): Manifest {
+  const json: unknown = JSON.parse(new TextDecoder().decode(fileIn(files, MANIFEST)));
+  const { format } = v.parse(v.object({ format: v.number() }), json);
+  ensure(format <= FORMAT, `Evidence of format ${format} needs a newer release of Lacre`);
+  const manifest = v.parse(Manifest, json, { abortEarly: true });
+  const { participants, documents } = manifest.envelope;
+  ensure(
+    participants.length + documents.length <= MAX_STATEMENT_LINES,
+    'The envelope is too large',
+  );
+  return manifest;
+}
+
+export function checkFileHashes(manifest: Manifest, files: EvidenceFiles): void {
+  const listed = new Map(Object.entries(manifest.files));
+  for (const [path, hash] of listed) {
+    ensure(sha256Hex(fileIn(files, path)) === hash, `${path} is not the one in the manifest`);
+  }
+  for (const path of files.keys()) {
+    ensure(path === MANIFEST || listed.has(path), `${path} is not in the manifest`);
+  }
+}
+
+export function checkOriginal({ document, envelope }: Manifest, digest: Buffer): void {
+  const hash = digest.toString('hex');
+  ensure(hash === document.sha256, 'The original is not the one in the manifest');
+  ensure(
+    envelope.documents.some(({ id, sha256 }) => id === document.id && sha256 === hash),
+    'The original is not one of the envelope’s documents',
+  );
+}
+
+function pathsOf({ id, role }: ManifestParticipant): string[] {
+  if (role === 'signatory') return SIGNATURE_FILES.map(file => signaturePath(id, file));
+  return role === 'reviewer' ? APPROVAL_FILES.map(file => approvalPath(id, file)) : [];
+}
+
+export function checkCompleteness({ participants }: ManifestEnvelope, files: EvidenceFiles): void {
+  ensure(
+    participants.some(({ role }) => role === 'signatory'),
+    'Nobody signed',
+  );
+  const expected = new Set(participants.flatMap(pathsOf));
+  for (const path of expected) fileIn(files, path);
+  for (const path of files.keys()) {
+    ensure(!path.includes('/') || expected.has(path), `${path} belongs to nobody in the envelope`);
+  }
+}

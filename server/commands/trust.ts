@@ -1,0 +1,120 @@
+import { parseCertificate, type Certificate } from '@evidence/pki/certificate';
+import { addAnchors, type Refusal } from '@evidence/trust/add-anchors';
+import { readCertificatesAt } from '@evidence/trust/certificate-files';
+import { KNOWN_AUTHORITIES } from '@evidence/trust/known-authorities';
+import { PURPOSES, type Anchor, type Purpose } from '@evidence/trust/trust-store';
+import { SetupError } from '@server/platform/setup-error';
+import { Command, InvalidArgumentError, Option } from 'commander';
+import {
+  asSetupError,
+  configuredTrustFolder,
+  forTerminal,
+  openTrustFolder,
+  trustOption,
+} from './trust-folder';
+
+interface AddOptions {
+  trust?: string;
+  for?: Purpose;
+  fingerprint?: string[];
+  policy?: string[];
+  test?: boolean;
+}
+
+const CONFIRM = 'ask its owner for the SHA-256 fingerprint and pass it with --fingerprint';
+
+const REFUSALS: Record<Refusal, string> = {
+  no_purpose: `It is not recognised: say what it is for with --for, ${CONFIRM}.`,
+  unconfirmed: `It is not recognised for this purpose: ${CONFIRM}.`,
+  test_authority:
+    'It belongs to SAT’s test set, whose private keys are public. Only --test adds it.',
+  not_an_authority: 'Signers are trusted through their authority, and this is not one.',
+  delegated_responder: 'It is not needed: an authority’s own OCSP responder is trusted through it.',
+};
+
+function addFingerprint(typed: string, earlier: string[] = []): string[] {
+  // Also as openssl and browsers show it.
+  const digits = typed.replace(/^.*=|[\s:\p{Cf}-]/gu, '').toLowerCase();
+  if (/^[0-9a-f]{64}$/.test(digits)) return [...earlier, digits];
+  throw new InvalidArgumentError('A SHA-256 fingerprint has 64 hexadecimal digits.');
+}
+
+function addPolicy(typed: string, earlier: string[] = []): string[] {
+  if (/^[0-2](\.\d+)+$/.test(typed.trim())) return [...earlier, typed.trim()];
+  throw new InvalidArgumentError('A policy is an OID, such as 2.16.484.101.10.316.2.1.1.2.1.');
+}
+
+function folderFrom({ trust }: { trust?: string }): string {
+  const folder = trust ?? configuredTrustFolder();
+  if (!folder) throw new SetupError('Name the trust folder with --trust, or set LACRE_DATA_DIR');
+  return folder;
+}
+
+function describe({ name, fingerprint }: Certificate, note: string): string {
+  const known = KNOWN_AUTHORITIES[fingerprint];
+  return `  ${forTerminal(name)}${known ? ` (${known.name})` : ''}\n    ${fingerprint}\n    ${note}`;
+}
+
+function describeAnchor({ der, production }: Anchor): string {
+  const certificate = parseCertificate(der);
+  const lastDay = certificate.notAfter.toISOString().slice(0, 10);
+  return describe(certificate, `${production ? 'production' : 'tests only'}, until ${lastDay}`);
+}
+
+async function add(paths: string[], options: AddOptions): Promise<void> {
+  const folder = folderFrom(options);
+  const certificates = await readCertificatesAt(...paths).catch(asSetupError);
+  if (certificates.length === 0) throw new SetupError('No .cer, .crt, .der or .pem file was found');
+  const { added, refused } = await addAnchors(folder, certificates, {
+    purpose: options.for,
+    fingerprints: options.fingerprint ?? [],
+    recordPolicies: options.policy ?? [],
+    forTests: options.test ?? false,
+  }).catch(asSetupError);
+
+  if (added.length > 0) {
+    const trust = await openTrustFolder(folder);
+    for (const purpose of new Set(added.map(each => each.purpose))) {
+      const anchors = trust[purpose].filter(({ der }) =>
+        added.some(each => each.certificate.der.equals(der)),
+      );
+      console.log([`Added to ${purpose}:`, ...anchors.map(describeAnchor)].join('\n'));
+    }
+    console.log('A running server reads the folder again when it restarts.');
+  }
+  if (refused.length > 0) console.error('Not added:');
+  for (const { certificate, refusal } of refused) {
+    console.error(describe(certificate, REFUSALS[refusal]));
+    if (refusal !== 'delegated_responder') process.exitCode = 1;
+  }
+}
+
+async function list(options: { trust?: string }): Promise<void> {
+  const trust = await openTrustFolder(folderFrom(options));
+  for (const purpose of PURPOSES) {
+    console.log(`${purpose}:\n${trust[purpose].map(describeAnchor).join('\n') || '  none'}`);
+  }
+  console.log(`record policies:\n  ${trust.recordPolicies.join('\n  ') || 'any'}`);
+}
+
+export function trustCommand(): Command {
+  const trust = new Command('trust').description(
+    'manage the certificates that evidence must lead to',
+  );
+  trust
+    .command('add')
+    .description('import certificates; SAT’s and the Secretaría de Economía’s are recognised')
+    .argument('<paths...>', 'certificates in DER or PEM, or folders or ZIP files of them')
+    .addOption(new Option('--for <purpose>', 'what to trust them for').choices(PURPOSES))
+    .option(
+      '--fingerprint <sha256>',
+      'confirm one that is not recognised; repeatable',
+      addFingerprint,
+    )
+    .option('--policy <oid>', 'accept only records of this policy; repeatable', addPolicy)
+    .option('--test', 'for tests only: evidence that rests on them has no legal value')
+    .addOption(trustOption())
+    .action(add);
+  trust.command('list').description('show what is trusted').addOption(trustOption()).action(list);
+  return trust;
+}

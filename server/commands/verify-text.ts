@@ -1,0 +1,96 @@
+import type { Locale, Translated } from '@core/locale';
+import {
+  APPROVAL_NOTE,
+  ASPECT_NAMES,
+  CHECK_LABELS,
+  explainVerdict,
+  RESULT_NAMES,
+  VERDICT_NAMES,
+} from '@core/messages/report';
+import { CHARACTER_NAMES, TEST_EVIDENCE } from '@core/messages/terms';
+import type { CheckResult, Report, ReportedApproval, ReportedSigner } from '@core/schemas/report';
+import { forTerminal } from './trust-folder';
+
+const MARKS: Record<CheckResult, string> = { passed: '✓', failed: '✗', untrusted: '?' };
+
+const LABELS = {
+  envelope: { en: 'Envelope', es: 'Sobre' },
+  document: { en: 'Document', es: 'Documento' },
+  hash: { en: 'SHA-256', es: 'SHA-256' },
+  seal: { en: 'Sealed by', es: 'Sellado por' },
+  fingerprint: { en: 'Fingerprint', es: 'Huella' },
+  sealedAt: { en: 'Sealed at', es: 'Sellado el' },
+  representative: { en: 'Representative', es: 'Representante' },
+  certificate: { en: 'Certificate', es: 'Certificado' },
+  issuer: { en: 'Issued by', es: 'Emitido por' },
+  timestamp: CHECK_LABELS.timestamp,
+  record: { en: 'Record ID', es: 'Constancia' },
+} satisfies Record<string, Translated>;
+
+type Facts = Partial<Record<keyof typeof LABELS, string | null>>;
+
+export function describeReport(report: Report, locale: Locale): string {
+  const facts = (values: Facts): string[] =>
+    (Object.keys(LABELS) as (keyof Facts)[]).flatMap(key =>
+      values[key] ? `  ${LABELS[key][locale].padEnd(16)}${forTerminal(values[key])}` : [],
+    );
+
+  const problems = (participantId: string | null): string[] =>
+    report.checks
+      .filter(check => check.participantId === participantId && check.result !== 'passed')
+      .map(
+        ({ name, result, detail }) =>
+          `  ${MARKS[result]} ${RESULT_NAMES[result][locale]}: ${CHECK_LABELS[name][locale]} (${name}). ${forTerminal(detail ?? '')}`,
+      );
+
+  const person = (
+    act: ReportedSigner | ReportedApproval,
+    who: (string | null)[],
+    more: Facts = {},
+  ): string[] => [
+    `${MARKS[act.result]} ${forTerminal(who.filter(Boolean).join(' · '))}`,
+    ...facts({ ...more, timestamp: act.timestampAt, record: act.conservationRecordId }),
+    ...problems(act.participantId),
+  ];
+
+  const { verdict, document, seal } = report;
+  const aspects = verdict === 'unsigned' ? [] : (['intact', 'valid', 'trusted'] as const);
+  const sections = [
+    [
+      VERDICT_NAMES[verdict][locale].toUpperCase(),
+      explainVerdict(report)[locale],
+      ...(report.testEvidence ? [TEST_EVIDENCE[locale]] : []),
+    ],
+    aspects.map(
+      aspect => `${report[aspect] ? MARKS.passed : MARKS.failed} ${ASPECT_NAMES[aspect][locale]}`,
+    ),
+    [
+      ...facts({
+        envelope: document?.envelopeTitle,
+        document: document?.fileName,
+        hash: document?.originalSha256,
+        seal: seal?.name,
+        fingerprint: seal?.fingerprint,
+        sealedAt: seal?.sealedAt,
+      }),
+      ...problems(null),
+    ],
+    ...report.signers.map(signer =>
+      person(
+        signer,
+        [
+          signer.name ?? signer.participantId,
+          signer.taxId,
+          signer.character && CHARACTER_NAMES[signer.character][locale],
+        ],
+        {
+          representative: signer.representativeTaxId,
+          certificate: signer.certSerial,
+          issuer: signer.certIssuer,
+        },
+      ),
+    ),
+    ...report.approvals.map(approval => person(approval, [approval.email, APPROVAL_NOTE[locale]])),
+  ];
+  return sections.flatMap(lines => (lines.length > 0 ? lines.join('\n') : [])).join('\n\n');
+}

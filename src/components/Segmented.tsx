@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { makeStyles } from '@/contexts/theme';
-import { radius, space } from '@/theme';
+import { radius, space, TOUCH_TARGET } from '@/theme';
 import { ChoiceOptions, type ChoiceProps } from './ChoiceOptions';
 
 /** A switch of two or three parts. */

@@ -31,11 +31,10 @@ export function EnvelopeList({
   const [doomed, setDoomed] = useState<Envelope | null>(null);
 
   async function loadMore(): Promise<void> {
+    if (!query.hasNextPage) return;
     // A refresh that is under way finishes first: cutting it short would leave stale rows.
-    const { hasNextPage, fetchNextPage } = query.isRefetching
-      ? await query.refetch({ cancelRefetch: false })
-      : query;
-    if (hasNextPage) await fetchNextPage({ cancelRefetch: false });
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   function renderRow({ item }: { item: Envelope }): ReactElement {

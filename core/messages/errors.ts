@@ -16,6 +16,10 @@ export const ERROR_MESSAGES: Record<Problem, Translated> = {
     en: 'This service accepts signatures only from the phone app',
     es: 'Este servicio solo acepta firmas desde la app del teléfono',
   },
+  tls_required: {
+    en: 'This service answers only over HTTPS',
+    es: 'Este servicio solo responde por HTTPS',
+  },
   not_found: {
     en: 'This does not exist, or you take no part in it',
     es: 'Esto no existe o no participas en ello',
@@ -129,6 +133,14 @@ export const ERROR_MESSAGES: Record<Problem, Translated> = {
   pdf_damaged: {
     en: 'This PDF is damaged and cannot be signed. Save or export it again',
     es: 'Este PDF está dañado y no se puede firmar. Guárdalo o expórtalo de nuevo',
+  },
+  pdf_dynamic_form: {
+    en: 'This PDF is a form that only Adobe Reader can show. Print it to PDF there and add that copy',
+    es: 'Este PDF es un formulario que solo Adobe Reader muestra. Imprímelo ahí como PDF y agrega esa copia',
+  },
+  autograph_unusable: {
+    en: 'The autograph is blank or cannot be read. Draw it again',
+    es: 'La firma autógrafa está en blanco o no se puede leer. Trázala de nuevo',
   },
   pdf_too_large: {
     en: `A PDF can be at most ${MAX_PDF_MEGABYTES} MB`,

@@ -1,0 +1,25 @@
+import { isFileInUse } from '@server/schema/stored-files';
+import type { Database } from '../database/database';
+import type { Job } from '../jobs/job';
+import type { Services } from '../services';
+
+/** Far longer than any call that may be about to write a row that names the file. */
+const GRACE_MS = 24 * 60 * 60 * 1000;
+
+export const discardFile: Job<{ key: string }> = {
+  kind: 'discard-file',
+  maxBackoffMs: GRACE_MS,
+  async run({ database, storage }, { key }) {
+    if (!(await isFileInUse(database, key))) await storage.remove(key);
+  },
+};
+
+/** Has the file removed a day from now, unless some row names it by then. */
+export function releaseFile(
+  { jobs, clock }: Pick<Services, 'jobs' | 'clock'>,
+  transaction: Database,
+  key: string,
+): Promise<void> {
+  const runAt = new Date(clock().getTime() + GRACE_MS);
+  return jobs.enqueue(transaction, discardFile, { key }, { runAt });
+}

@@ -1,0 +1,31 @@
+import { chmod, link, mkdir, open, rm, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { syncToDisk } from '../sync-to-disk';
+import { CHUNK_BYTES, type FileStore } from './file-store';
+
+/** Files are spread over folders by the start of their key. */
+export const pathOfKey = (folder: string, key: string): string =>
+  join(folder, key.slice(0, 2), key);
+
+export function createDiskStore(folder: string): FileStore {
+  return {
+    async put(key, file) {
+      const path = pathOfKey(folder, key);
+      await Promise.all([
+        mkdir(dirname(path), { recursive: true }),
+        chmod(file.path, 0o400),
+        syncToDisk(file.path),
+      ]);
+      // Unlike a rename, a link never replaces a file.
+      await link(file.path, path);
+      await Promise.all([syncToDisk(dirname(path)), syncToDisk(folder)]);
+    },
+    async open(key) {
+      const path = pathOfKey(folder, key);
+      const { size } = await stat(path);
+      const handle = await open(path);
+      return { stream: handle.createReadStream({ highWaterMark: CHUNK_BYTES }), sizeBytes: size };
+    },
+    remove: key => rm(pathOfKey(folder, key), { force: true }),
+  };
+}

@@ -1,0 +1,12 @@
+import type { OpenedFile, ScratchFile } from './storage';
+
+/** Where the bytes lie: a folder or a bucket. */
+export interface FileStore {
+  /** Fails if the key is taken, and resolves only once the bytes are durable. */
+  put(key: string, file: ScratchFile): Promise<void>;
+  open(key: string): Promise<OpenedFile>;
+  /** Does nothing if there is no such file. */
+  remove(key: string): Promise<void>;
+}
+
+export const CHUNK_BYTES = 256 * 1024;

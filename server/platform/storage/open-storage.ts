@@ -1,0 +1,81 @@
+import { LacreError } from '@core/errors';
+import { createHash, randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdir } from 'node:fs/promises';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import type { DataSettings } from '../settings/settings';
+import { createDiskStore } from './disk-store';
+import { createS3Store } from './s3-store';
+import { scratchFolder, withScratchPath } from './scratch';
+import type { ScratchFile, Storage } from './storage';
+
+const WRITE_BUFFER_BYTES = 1024 * 1024;
+
+function unavailable(cause: unknown): never {
+  throw new LacreError('storage_unavailable', { cause });
+}
+
+async function writeMeasured(source: Readable, path: string): Promise<ScratchFile> {
+  const hash = createHash('sha256');
+  const file = createWriteStream(path, { mode: 0o600, highWaterMark: WRITE_BUFFER_BYTES });
+  async function* hashed(): AsyncGenerator<Uint8Array> {
+    // A full disk must leave the request open, so that it can be told why.
+    for await (const chunk of source.iterator({ destroyOnReturn: false })) {
+      hash.update(chunk as Uint8Array);
+      yield chunk as Uint8Array;
+    }
+  }
+  await pipeline(hashed, file).catch((error: unknown) => {
+    if (source.readableAborted) throw error;
+    unavailable(error);
+  });
+  return { path, sizeBytes: file.bytesWritten, sha256: hash.digest('hex') };
+}
+
+async function hashOf(stream: Readable): Promise<string> {
+  const hash = createHash('sha256');
+  for await (const chunk of stream) hash.update(chunk as Uint8Array);
+  return hash.digest('hex');
+}
+
+/** `beforeKeep` hears of a key before its file exists, so that no crash can leave one unknown. */
+export async function openStorage(
+  settings: DataSettings,
+  beforeKeep?: (key: string) => Promise<void>,
+): Promise<Storage> {
+  await mkdir(scratchFolder(settings), { recursive: true, mode: 0o700 });
+  const store =
+    settings.storage.kind === 'disk'
+      ? createDiskStore(settings.storage.folder)
+      : createS3Store(settings.storage);
+
+  const consume = <Result>(
+    key: string,
+    consumer: (stream: Readable) => Promise<Result>,
+  ): Promise<Result> =>
+    store
+      .open(key)
+      .then(({ stream }) => consumer(stream))
+      .catch(unavailable);
+
+  const storage: Storage = {
+    receive: (source, use) =>
+      withScratchPath(settings, async path => use(await writeMeasured(source, path))),
+    async keep(content) {
+      if (content instanceof Uint8Array) {
+        return storage.receive(Readable.from([content]), storage.keep);
+      }
+      const key = randomUUID();
+      await beforeKeep?.(key);
+      await store.put(key, content).catch(unavailable);
+      return { key, sizeBytes: content.sizeBytes, sha256: content.sha256 };
+    },
+    open: key => store.open(key).catch(unavailable),
+    read: key => consume(key, buffer),
+    hash: key => consume(key, hashOf),
+    remove: key => store.remove(key).catch(unavailable),
+  };
+  return storage;
+}

@@ -1,0 +1,67 @@
+import { AwsV4Signer } from 'aws4fetch';
+import { createReadStream } from 'node:fs';
+import http, { type IncomingMessage } from 'node:http';
+import https from 'node:https';
+import { pipeline } from 'node:stream/promises';
+import type { S3Settings } from '../settings/settings';
+import { CHUNK_BYTES, type FileStore } from './file-store';
+import type { ScratchFile } from './storage';
+
+/** A download also stands still while its own reader does, so it is given longer. */
+const BODY_PATIENCE = 6;
+
+export function createS3Store({ url, timeoutMs, ...account }: S3Settings): FileStore {
+  const transport = url.startsWith('https:') ? https : http;
+  const cache = new Map<string, ArrayBuffer>();
+
+  // Not fetch, whose only time limit is on the whole transfer.
+  async function send(method: string, key: string, file?: ScratchFile): Promise<IncomingMessage> {
+    const signed = await new AwsV4Signer({
+      ...account,
+      service: 's3',
+      cache,
+      method,
+      url: url + key,
+      headers: file && {
+        'content-length': String(file.sizeBytes),
+        'x-amz-content-sha256': file.sha256,
+        'if-none-match': '*',
+      },
+    }).sign();
+    const headers = Object.fromEntries(signed.headers);
+    return new Promise((resolve, reject) => {
+      const request = transport.request(signed.url, { method, headers, timeout: timeoutMs });
+      request.on('error', reject);
+      request.on('timeout', () => request.destroy(new Error('The store did not answer in time')));
+      request.on('response', response => {
+        request.setTimeout(timeoutMs * BODY_PATIENCE);
+        const { statusCode } = response;
+        // A page from something in front of the store may say 200 too, but has no entity tag.
+        const succeeded =
+          method === 'DELETE' ? statusCode === 204 : statusCode === 200 && response.headers.etag;
+        if (succeeded) return resolve(response);
+        reject(new Error(`The store's answer to ${method} was unusable (status ${statusCode})`));
+        request.destroy();
+      });
+      if (!file) return void request.end();
+      pipeline(createReadStream(file.path, { highWaterMark: CHUNK_BYTES }), request).catch(reject);
+    });
+  }
+
+  const sizeOf = ({ headers }: IncomingMessage): number => Number(headers['content-length']);
+
+  return {
+    async put(key, file) {
+      (await send('PUT', key, file)).resume();
+      const stored = (await send('HEAD', key)).resume();
+      if (sizeOf(stored) !== file.sizeBytes) throw new Error('The store did not keep the file');
+    },
+    async open(key) {
+      const stream = await send('GET', key);
+      return { stream, sizeBytes: sizeOf(stream) };
+    },
+    async remove(key) {
+      (await send('DELETE', key)).resume();
+    },
+  };
+}

@@ -1,16 +1,8 @@
 import type { FastifyRequest } from 'fastify';
 import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import { describeError } from './describe-error';
 
 export type Log = Logger;
-
-/** An error's message, followed by those of its causes. */
-export function describeError(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
-  const cause: unknown = error instanceof AggregateError ? error.errors[0] : error.cause;
-  return [error.message, cause === undefined ? '' : describeError(cause)]
-    .filter(Boolean)
-    .join(': ');
-}
 
 /** One JSON object a line. Requests and errors are reduced to fields that hold no secret. */
 export function createLog(level: LevelWithSilent, destination?: DestinationStream): Log {

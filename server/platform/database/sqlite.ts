@@ -9,6 +9,7 @@ import {
   type Dialect,
   type SelectModifierNode,
 } from 'kysely';
+import { existsSync, writeFileSync } from 'node:fs';
 
 const BUSY_TIMEOUT_MS = 10_000;
 
@@ -27,6 +28,8 @@ class RowLockDroppingCompiler extends SqliteQueryCompiler {
 }
 
 export function sqliteDialect(file: string): Dialect {
+  // SQLite would create it readable by everyone, and it holds the seal's key.
+  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
   const database = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');

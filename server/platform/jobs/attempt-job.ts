@@ -1,4 +1,4 @@
-import { describeError } from '../log';
+import { describeError } from '../describe-error';
 import type { Services } from '../services';
 import type { AnyJob } from './job';
 import { LEASE_MS, removeJob, renewLease, requeue, type Lease } from './job-table';

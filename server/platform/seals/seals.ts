@@ -1,7 +1,8 @@
 import type { Clock } from '@core/clock';
 import { sha256Hex } from '@evidence/pki/digest';
 import { toPem } from '@evidence/pki/pem';
-import { makeSealKey, readSealKey, type SealKey } from '@evidence/pki/seal-key';
+import { readSealKey } from '@evidence/pki/pkcs12';
+import { makeSealKey, type SealKey } from '@evidence/pki/seal-key';
 import type { Database } from '../database/database';
 import { lockName } from '../database/lock-name';
 import { SetupError } from '../setup-error';

@@ -1,5 +1,5 @@
 import { createSecureContext } from 'node:tls';
-import { describeError } from '../log';
+import { describeError } from '../describe-error';
 import { isLoopback } from '../loopback';
 import type { Environment } from './environment';
 import type { Settings } from './settings';

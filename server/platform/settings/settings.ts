@@ -1,4 +1,4 @@
-import type { AuthoritySettings } from '@evidence/authorities/authorities';
+import type { AuthoritySettings } from '@evidence/authorities/settings';
 import type { LevelWithSilent } from 'pino';
 
 export type DatabaseSettings = { kind: 'sqlite'; file: string } | { kind: 'postgres'; url: string };

@@ -2,7 +2,7 @@ import ipaddr from 'ipaddr.js';
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import * as v from 'valibot';
-import { describeError } from '../log';
+import { describeError } from '../describe-error';
 import { isLoopback } from '../loopback';
 
 type Variable<Value> = v.GenericSchema<string, Value>;

@@ -1,0 +1,101 @@
+import { LacreError } from '@core/errors';
+import { fork, type ChildProcess } from 'node:child_process';
+import { getPriority, setPriority } from 'node:os';
+import { dirname } from 'node:path';
+import type { TaskReply, TaskRequest, TaskTable } from './serve-tasks';
+import type { Caps } from './watchdog';
+
+const IDLE_MS = 5 * 60 * 1000;
+/** For work that hangs without computing. Longer than any run of calls to the authorities. */
+const HUNG_MS = 5 * 60 * 1000;
+
+export interface ProcessPool<Tasks extends TaskTable> {
+  /** Takes an idle process or starts one: the caller bounds how many run at once. */
+  run<Name extends keyof Tasks & string>(
+    name: Name,
+    input: Parameters<Tasks[Name]>[0],
+    caps: Caps,
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
+  close(): void;
+}
+
+function startProcess(entry: string, priority: number): ChildProcess {
+  const loader = entry.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  const withoutSettings = Object.entries(process.env).filter(
+    ([name]) => !name.startsWith('LACRE_'),
+  );
+  const child = fork(entry, {
+    cwd: dirname(entry),
+    env: Object.fromEntries(withoutSettings),
+    execArgv: [...loader, '--expose-gc'],
+    serialization: 'advanced',
+    // A parser's warnings may quote the document.
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+  });
+  if (child.pid) setPriority(child.pid, Math.max(priority, getPriority()));
+  return child;
+}
+
+function ask(child: ChildProcess, request: TaskRequest): Promise<TaskReply> {
+  return new Promise((resolve, reject) => {
+    const hung = setTimeout(() => child.kill('SIGKILL'), HUNG_MS).unref();
+    const onExit = (code: number | null, signal: string | null): void => {
+      const cause = new Error(`The ${request.name} worker ended with ${signal ?? `code ${code}`}`);
+      reject(new LacreError(signal ? 'pdf_too_complex' : 'internal_error', { cause }));
+    };
+    child.once('exit', onExit).once('error', reject);
+    child.once('message', (reply: TaskReply) => {
+      clearTimeout(hung);
+      child.off('exit', onExit).off('error', reject);
+      resolve(reply);
+    });
+    child.send(request);
+  });
+}
+
+/** Processes and not threads: only a process's memory can be capped whole, and given back. */
+export function createProcessPool<Tasks extends TaskTable>(
+  entry: string,
+  priority: number,
+): ProcessPool<Tasks> {
+  const alive = new Set<ChildProcess>();
+  const idle = new Map<ChildProcess, NodeJS.Timeout>();
+  let closed = false;
+
+  function retire(child: ChildProcess): void {
+    clearTimeout(idle.get(child));
+    idle.delete(child);
+    if (alive.delete(child)) child.kill('SIGKILL');
+  }
+
+  function take(): ChildProcess {
+    if (closed) throw new Error('The server is stopping');
+    const warmest = [...idle.keys()].at(-1);
+    if (warmest) {
+      clearTimeout(idle.get(warmest));
+      idle.delete(warmest);
+      return warmest;
+    }
+    const child = startProcess(entry, priority);
+    alive.add(child);
+    return child.on('exit', () => retire(child)).on('error', () => retire(child));
+  }
+
+  return {
+    async run<Name extends keyof Tasks & string>(
+      name: Name,
+      input: unknown,
+      caps: Caps,
+    ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
+      const child = take();
+      const reply = await ask(child, { name, input, caps });
+      idle.set(child, setTimeout(() => retire(child), IDLE_MS).unref());
+      if ('problem' in reply) throw new LacreError(reply.problem, { cause: reply.reason });
+      return reply.result as Awaited<ReturnType<Tasks[Name]>>;
+    },
+    close() {
+      closed = true;
+      alive.forEach(retire);
+    },
+  };
+}

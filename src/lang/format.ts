@@ -45,7 +45,7 @@ function size(bytes: number): string {
 export function formatIn(locale: Locale): Format {
   const date = formatter(LANGUAGE_TAGS[locale], { ...DAY, year: 'numeric' });
   const dayOfThisYear = formatter(LANGUAGE_TAGS[locale], DAY);
-  // Only this locale knows Mexico's zones by name; the others write GMT-6.
+  // This locale names Mexico's zones (CST), where British English writes GMT-6.
   const clock = formatter('en-US', CLOCK);
   const zonedClock = formatter('en-US', { ...CLOCK, timeZoneName: 'short' });
   const exactClock = formatter('en-US', { ...CLOCK, second: '2-digit', timeZoneName: 'short' });

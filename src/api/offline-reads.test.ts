@@ -1,0 +1,68 @@
+import { dehydrate, hydrate, QueryClient } from '@tanstack/react-query';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { isKeptOffline, serializeReads } from './offline-reads';
+import { queryKeys } from './query-keys';
+
+const WHOLE_INBOX = queryKeys.inboxList('all', '');
+const ANDROID_VALUE_LIMIT = 2 * 1024 * 1024;
+
+function save(client: QueryClient) {
+  const clientState = dehydrate(client, { shouldDehydrateQuery: isKeptOffline });
+  return serializeReads({ timestamp: 0, buster: '', clientState });
+}
+
+function restart(saved: string) {
+  const next = new QueryClient();
+  hydrate(next, JSON.parse(saved).clientState);
+  return next;
+}
+
+it('writes neither the credential, nor searches, nor any read that it does not know', () => {
+  const client = new QueryClient();
+  client.setQueryData(['credential'], 'secret');
+  client.setQueryData(queryKeys.apiTokens, 'secret');
+  client.setQueryData(queryKeys.inboxList('all', 'secret'), { pages: [], pageParams: [] });
+  client.setQueryData(queryKeys.envelope('a'), 'lease');
+  expect(save(client)).toContain('lease');
+  expect(save(client)).not.toContain('secret');
+});
+
+it('keeps an envelope whose last refresh failed', async () => {
+  const client = new QueryClient();
+  const queryKey = queryKeys.envelope('a');
+  client.setQueryData(queryKey, 'lease');
+  await client.prefetchQuery({ queryKey, queryFn: () => Promise.reject(new Error('down')) });
+  expect(restart(save(client)).getQueryState(queryKey)).toMatchObject({
+    status: 'success',
+    data: 'lease',
+  });
+});
+
+it('stays readable on Android however much was read, with the Inbox and the latest envelope', () => {
+  const lengths = fc.array(fc.integer({ min: 50_000, max: 400_000 }), {
+    minLength: 6,
+    maxLength: 10,
+  });
+  fc.assert(
+    fc.property(lengths, sizes => {
+      const client = new QueryClient();
+      client.setQueryData(
+        WHOLE_INBOX,
+        { pages: [1, 2, 3], pageParams: [null, 'b', 'c'] },
+        { updatedAt: 1 },
+      );
+      sizes.forEach((size, index) =>
+        client.setQueryData(queryKeys.envelope(`${index}`), 'ñ'.repeat(size), {
+          updatedAt: 2 + index,
+        }),
+      );
+      const saved = save(client);
+      expect(Buffer.byteLength(saved)).toBeLessThan(ANDROID_VALUE_LIMIT);
+      const next = restart(saved);
+      expect(next.getQueryData(WHOLE_INBOX)).toEqual({ pages: [1, 2], pageParams: [null, 'b'] });
+      expect(next.getQueryData(queryKeys.envelope(`${sizes.length - 1}`))).toBeDefined();
+    }),
+    { numRuns: 10 },
+  );
+});

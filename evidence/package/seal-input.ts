@@ -1,4 +1,4 @@
-import type { ApprovalProof, SignatoryProof } from '../proofs/proof';
+import type { ApprovalProof, SignatoryProof } from '../proofs/proofs';
 import type { AuditEvent, ManifestDocument, ManifestEnvelope } from './manifest';
 
 /** All that sealing one document takes. Plain data, so that it can cross to a worker. */

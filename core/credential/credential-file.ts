@@ -1,10 +1,8 @@
 import type { AsnType } from 'asn1js';
+import { MAX_CREDENTIAL_FILE_BYTES } from '../limits';
 import { itemsOf, parseAsn1 } from './asn1';
 import { CredentialError, readOr, type CredentialProblem } from './credential-error';
 import { encodedBlocks, type EncodedBlock } from './pem';
-
-/** SAT's files are under 2 KB. This leaves room for a PEM with its chain and a text dump. */
-export const MAX_CREDENTIAL_FILE_BYTES = 64 * 1024;
 
 export type CredentialPart = 'certificate' | 'key';
 type Content = CredentialPart | 'plain_key' | 'request' | 'pkcs12' | 'other';

@@ -99,3 +99,10 @@ export function decryptWith(key: EncryptedKey, password: WordArray): Uint8Array 
   );
   return hex.decode(plain.toString());
 }
+
+/** The part of a file that is worth keeping: its encrypted key, once it is known to be readable. */
+export function extractEncryptedKey(file: Uint8Array): Uint8Array {
+  readEncryptedKey(file);
+  const { der, encryption } = findInFile(file, 'key');
+  return encryption ? file : der;
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import type { CertificateFacts } from '@core/credential/certificate';
+import { Card } from '@/components/Card';
+import { Fact } from '@/components/Fact';
+import { Section } from '@/components/Section';
+import { CREDENTIAL_TEXTS } from '@/lang/credential';
+import { useFormat, useTexts } from '@/lang/use-texts';
+import { ValidityNotice } from './ValidityNotice';
+
+export function CertificateDetails({ facts }: { facts: CertificateFacts }): ReactNode {
+  const t = useTexts(CREDENTIAL_TEXTS);
+  const format = useFormat();
+  return (
+    <>
+      <ValidityNotice facts={facts} />
+      <Section title={t.details} icon="ribbon-outline">
+        <Card padded>
+          <Fact label={t.holder} value={facts.holderName} />
+          <Fact label={t.taxId} value={facts.taxId} />
+          {facts.representativeTaxId !== null && (
+            <Fact label={t.representative} value={facts.representativeTaxId} />
+          )}
+          <Fact mono label={t.serial} value={facts.serial} />
+          <Fact label={t.from} value={format.exactTime(facts.notBefore)} />
+          <Fact label={t.until} value={format.exactTime(facts.notAfter)} />
+        </Card>
+      </Section>
+    </>
+  );
+}

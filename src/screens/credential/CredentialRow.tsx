@@ -1,0 +1,26 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Pill } from '@/components/Pill';
+import { Row } from '@/components/Row';
+import { CREDENTIAL_TEXTS } from '@/lang/credential';
+import { useTexts } from '@/lang/use-texts';
+import { useCredential } from './use-credential';
+import { useValidity } from './use-validity';
+
+export function CredentialRow(): ReactNode {
+  const t = useTexts(CREDENTIAL_TEXTS);
+  const router = useRouter();
+  const describe = useValidity();
+  const { data: credential } = useCredential();
+  const validity = credential && describe(credential.facts);
+  return (
+    <Row
+      chevron
+      icon="key-outline"
+      title={t.name}
+      subtitle={credential === null ? t.notAdded : validity?.dated}
+      status={validity && <Pill {...validity.look} label={validity.word} />}
+      onPress={() => router.push('/credential')}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useSigningTurnedOff } from '@/api/signing-capability';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { useGoBack } from '@/components/use-go-back';
+import { COMMON_TEXTS } from '@/lang/common';
+import { CREDENTIAL_TEXTS } from '@/lang/credential';
+import { useTexts } from '@/lang/use-texts';
+import { CredentialSetup } from './CredentialSetup';
+import { SavedCredential } from './SavedCredential';
+import { SigningTurnedOff } from './SigningTurnedOff';
+import { removeCredential, useCredential } from './use-credential';
+
+interface Props {
+  /** Opened on the way to signing: it asks for the files at once, and then goes back. */
+  forSigning: boolean;
+}
+
+export function CredentialScreen({ forSigning }: Props): ReactNode {
+  const t = useTexts(CREDENTIAL_TEXTS);
+  const common = useTexts(COMMON_TEXTS);
+  const goBack = useGoBack();
+  const query = useCredential();
+  const turnedOff = useSigningTurnedOff();
+  const [intent, setIntent] = useState<'replace' | 'remove' | null>(forSigning ? 'replace' : null);
+  const showSaved = (): void => setIntent(null);
+  const removal = useMutation({ mutationFn: removeCredential, onSuccess: showSaved });
+  const credential = query.data;
+
+  if (turnedOff) return <SigningTurnedOff />;
+  if (credential === undefined) {
+    return (
+      <Screen>
+        <QueryState query={query}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+  return (
+    <>
+      {credential && intent !== 'replace' ? (
+        <SavedCredential
+          facts={credential.facts}
+          onReplace={() => setIntent('replace')}
+          onRemove={() => setIntent('remove')}
+        />
+      ) : (
+        <CredentialSetup
+          current={credential}
+          onSaved={forSigning ? goBack : showSaved}
+          onLeave={credential && !forSigning ? showSaved : goBack}
+        />
+      )}
+      <ConfirmSheet
+        destructive
+        visible={intent === 'remove'}
+        title={t.removeTitle}
+        message={t.removeMessage}
+        confirmLabel={common.remove}
+        busy={removal.isPending}
+        error={removal.error}
+        onConfirm={removal.mutate}
+        onClose={showSaved}
+      />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import type { CertificateFacts } from '@core/credential/certificate';
+import { Card } from '@/components/Card';
+import { Hero } from '@/components/Hero';
+import { Pill } from '@/components/Pill';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { CREDENTIAL_TEXTS } from '@/lang/credential';
+import { useTexts } from '@/lang/use-texts';
+import { CertificateDetails } from './CertificateDetails';
+import { CustodyNote } from './CustodyNote';
+import { useValidity } from './use-validity';
+
+interface Props {
+  facts: CertificateFacts;
+  onReplace: () => void;
+  onRemove: () => void;
+}
+
+export function SavedCredential({ facts, onReplace, onRemove }: Props): ReactNode {
+  const t = useTexts(CREDENTIAL_TEXTS);
+  const { look, dated } = useValidity()(facts);
+  return (
+    <Screen>
+      <Hero icon="key" tone={look.tone} title={t.yours}>
+        <Pill raised {...look} label={dated} />
+      </Hero>
+      <CertificateDetails facts={facts} />
+      <Card>
+        <Row icon="swap-horizontal" tone="primary" title={t.addAnother} onPress={onReplace} />
+        <Row icon="trash-outline" tone="bad" title={t.remove} onPress={onRemove} />
+      </Card>
+      <CustodyNote />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+declare module '*.html' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.wasm' {
+  const asset: number;
+  export default asset;
+}

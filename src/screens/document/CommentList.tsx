@@ -1,0 +1,103 @@
+import { useDeleteComment } from '@/api/comments';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ErrorNotice } from '@/components/ErrorNotice';
+import { LoadingState } from '@/components/LoadingState';
+import { Text } from '@/components/Text';
+import { TextButton } from '@/components/TextButton';
+import { useAccount } from '@/contexts/account';
+import { COMMENT_TEXTS } from '@/lang/comments';
+import { COMMON_TEXTS } from '@/lang/common';
+import { useTexts } from '@/lang/use-texts';
+import { space } from '@/theme';
+import type { DocumentComment } from '@core/schemas/comment';
+import type { EnvelopeDocument } from '@core/schemas/document';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { CommentRow } from './CommentRow';
+
+interface Props {
+  document: EnvelopeDocument;
+  query: UseQueryResult<DocumentComment[]>;
+  /** Null for the comments of every page. */
+  page: number | null;
+  mayDelete: boolean;
+  onGoTo: (page: number) => void;
+}
+
+function NoComments({ query, page }: Pick<Props, 'query' | 'page'>): ReactNode {
+  const t = useTexts(COMMENT_TEXTS);
+  const common = useTexts(COMMON_TEXTS);
+  if (query.isLoading) return <LoadingState />;
+  if (query.isLoadingError) {
+    const retry = <TextButton label={common.retry} onPress={() => void query.refetch()} />;
+    return <ErrorNotice error={query.error} action={retry} />;
+  }
+  const none = page === null ? t.none : t.noneOnPage;
+  return (
+    <Text variant="detail" tone="neutral" style={styles.none}>
+      {query.data ? none : t.notKept}
+    </Text>
+  );
+}
+
+export function CommentList({ document, query, page, mayDelete, onGoTo }: Props): ReactNode {
+  const t = useTexts(COMMENT_TEXTS);
+  const common = useTexts(COMMON_TEXTS);
+  const account = useAccount();
+  const list = useRef<ScrollView>(null);
+  const deletion = useDeleteComment(document);
+  const [idToDelete, setIdToDelete] = useState<string | null>(null);
+  const comments = (query.data ?? [])
+    .filter(comment => page === null || comment.page === page)
+    .sort((a, b) => a.page - b.page);
+
+  function closeSheet(): void {
+    setIdToDelete(null);
+    deletion.reset();
+  }
+
+  return (
+    <>
+      <ScrollView
+        ref={list}
+        key={page}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        onContentSizeChange={() => page !== null && list.current?.scrollToEnd({ animated: false })}
+      >
+        {comments.length === 0 && <NoComments query={query} page={page} />}
+        {comments.map(comment => {
+          const isMine = comment.authorId === account.id;
+          return (
+            <CommentRow
+              key={comment.id}
+              comment={comment}
+              author={isMine ? t.you : comment.authorName}
+              onGoTo={page === null ? onGoTo : undefined}
+              onDelete={isMine && mayDelete ? setIdToDelete : undefined}
+            />
+          );
+        })}
+      </ScrollView>
+      <ConfirmSheet
+        visible={idToDelete !== null}
+        title={t.deleteTitle}
+        message={t.deleteHelp}
+        confirmLabel={common.delete}
+        destructive
+        needsConnection
+        busy={deletion.isPending}
+        error={deletion.error}
+        onConfirm={() => idToDelete && deletion.mutate(idToDelete, { onSuccess: closeSheet })}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm, paddingHorizontal: space.lg },
+  none: { paddingHorizontal: space.xs },
+});

@@ -1,0 +1,40 @@
+import { QueryState } from '@/components/QueryState';
+import { useOnline } from '@/api/use-online';
+import { loadDocumentFile } from '@/device/files';
+import type { DocumentCopy } from '@/device/files-shared';
+import type { EnvelopeDocument } from '@core/schemas/document';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { PdfView } from './PdfView';
+import type { Viewer } from './use-viewer';
+
+export type Copy = Exclude<DocumentCopy, 'evidence'>;
+
+interface Props {
+  document: EnvelopeDocument;
+  copy: Copy;
+  viewer: Viewer;
+}
+
+export function DocumentPages({ document, copy, viewer }: Props): ReactNode {
+  const online = useOnline();
+  const { data, error, fetchStatus, refetch } = useQuery({
+    queryKey: ['document-file', document.id, copy],
+    queryFn: () => loadDocumentFile(document.id, copy),
+    // A kept file needs no network; a missing one is tried again when the network returns.
+    networkMode: 'always',
+    refetchOnReconnect: true,
+    retry: false,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const awaitsNetwork = error !== null && !online;
+
+  return (
+    <QueryState
+      query={{ data, error, refetch, fetchStatus: awaitsNetwork ? 'paused' : fetchStatus }}
+    >
+      {file => <PdfView file={file} title={document.fileName} viewer={viewer} />}
+    </QueryState>
+  );
+}

@@ -1,0 +1,41 @@
+import { useOnline } from '@/api/use-online';
+import { Button } from '@/components/Button';
+import { ErrorNotice } from '@/components/ErrorNotice';
+import { Text } from '@/components/Text';
+import { COMMON_TEXTS } from '@/lang/common';
+import { useTexts } from '@/lang/use-texts';
+import { VERIFY_TEXTS } from '@/lang/verify';
+import type { ReactNode } from 'react';
+import type { FileCheck } from './use-file-check';
+
+interface Props {
+  check: FileCheck;
+  label: string;
+  help?: string;
+}
+
+export function CheckFileButton({ check, label, help }: Props): ReactNode {
+  const t = useTexts(VERIFY_TEXTS);
+  const { needsConnection } = useTexts(COMMON_TEXTS);
+  const online = useOnline();
+  const { isBusy, sentShare, error, start } = check;
+  const stage = sentShare < 1 ? t.sending(Math.floor(sentShare * 100)) : t.checking;
+
+  return (
+    <>
+      <ErrorNotice error={error} />
+      {help && online && !error ? (
+        <Text variant="caption" tone="neutral" center>
+          {help}
+        </Text>
+      ) : null}
+      <Button
+        icon="document-attach-outline"
+        label={isBusy ? stage : label}
+        busy={isBusy}
+        disabledReason={online ? null : needsConnection}
+        onPress={start}
+      />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { Card } from '@/components/Card';
+import { Fact } from '@/components/Fact';
+import { Hash } from '@/components/Hash';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { REPORT_TEXTS } from '@/lang/report';
+import { useFormat, useTexts } from '@/lang/use-texts';
+import { CHECK_LABELS } from '@core/messages/report';
+import type { Report } from '@core/schemas/report';
+import type { ReactNode } from 'react';
+import { ApprovalCard, SignerCard } from './ActCards';
+import { RESULT_LOOKS } from './looks';
+
+function nameOf({ signers, approvals }: Report, id: string | null): string | undefined {
+  const signer = signers.find(({ participantId }) => participantId === id);
+  return signer?.name ?? approvals.find(({ participantId }) => participantId === id)?.email;
+}
+
+export function ReportData({ report }: { report: Report }): ReactNode {
+  const t = useTexts(REPORT_TEXTS);
+  const checkLabels = useTexts(CHECK_LABELS);
+  const format = useFormat();
+  const { document, signers, approvals } = report;
+  const failures = report.checks.filter(check => check.result === 'failed');
+
+  return (
+    <>
+      {failures.length > 0 && (
+        <Section title={t.problems} icon="alert-circle-outline">
+          <Card>
+            {failures.map((check, index) => (
+              <Row
+                key={index}
+                icon={RESULT_LOOKS.failed.icon}
+                iconTone={RESULT_LOOKS.failed.tone}
+                title={checkLabels[check.name]}
+                subtitle={nameOf(report, check.participantId)}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      {signers.length > 0 && (
+        <Section title={t.signatories} icon="people-outline">
+          {signers.map(signer => (
+            <SignerCard key={signer.participantId} signer={signer} verdict={report.verdict} />
+          ))}
+        </Section>
+      )}
+      {approvals.length > 0 && (
+        <Section title={t.approvals} icon="create-outline">
+          {approvals.map(approval => (
+            <ApprovalCard
+              key={approval.participantId}
+              approval={approval}
+              verdict={report.verdict}
+            />
+          ))}
+        </Section>
+      )}
+      {document && (
+        <Section title={t.document} icon="document-text-outline">
+          <Card padded>
+            <Fact label={t.envelope} value={document.envelopeTitle} />
+            <Fact label={t.file} value={document.fileName} />
+            <Fact label={t.completed} value={format.exactTime(document.completedAt)} />
+            <Hash label={t.originalHash} value={document.originalSha256} />
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { Card } from '@/components/Card';
+import { Fact } from '@/components/Fact';
+import { Hash } from '@/components/Hash';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { REPORT_TEXTS } from '@/lang/report';
+import { dotted } from '@/lang/texts';
+import { useFormat, useTexts } from '@/lang/use-texts';
+import { ASPECT_NAMES, CHECK_LABELS, RESULT_NAMES } from '@core/messages/report';
+import type { CheckResult, Report } from '@core/schemas/report';
+import type { ReactNode } from 'react';
+import { RESULT_LOOKS } from './looks';
+
+const ASPECTS = [
+  { aspect: 'intact', otherwise: 'failed' },
+  { aspect: 'valid', otherwise: 'failed' },
+  { aspect: 'trusted', otherwise: 'untrusted' },
+] as const;
+
+function ResultRow(props: { title: string; result: CheckResult; words: string }): ReactNode {
+  const { icon, tone } = RESULT_LOOKS[props.result];
+  return (
+    <Row
+      icon={icon}
+      iconTone={tone}
+      title={props.title}
+      subtitle={props.words}
+      subtitleTone={tone}
+    />
+  );
+}
+
+function Checks({ report, of }: { report: Report; of: string | null }): ReactNode {
+  const labels = useTexts(CHECK_LABELS);
+  const results = useTexts(RESULT_NAMES);
+  return (
+    <Card>
+      {report.checks
+        .filter(check => check.participantId === of)
+        .map(({ name, result, detail }, index) => (
+          <ResultRow
+            key={index}
+            title={labels[name]}
+            result={result}
+            words={dotted(results[result], detail)}
+          />
+        ))}
+    </Card>
+  );
+}
+
+export function ReportDetails({ report }: { report: Report }): ReactNode {
+  const t = useTexts(REPORT_TEXTS);
+  const aspectNames = useTexts(ASPECT_NAMES);
+  const format = useFormat();
+  const { seal } = report;
+
+  return (
+    <>
+      <Section title={t.summary} icon="shield-outline">
+        <Card>
+          {ASPECTS.map(({ aspect, otherwise }) => (
+            <ResultRow
+              key={aspect}
+              title={aspectNames[aspect]}
+              result={report[aspect] ? 'passed' : otherwise}
+              words={report[aspect] ? t.yes : t.no}
+            />
+          ))}
+        </Card>
+      </Section>
+      <Section title={t.file} icon="document-lock-outline">
+        <Checks report={report} of={null} />
+        {seal && (
+          <Card padded>
+            <Fact label={t.sealedBy} value={seal.name} />
+            {seal.sealedAt && <Fact label={t.timestamp} value={format.exactTime(seal.sealedAt)} />}
+            <Hash label={t.sealFingerprint} value={seal.fingerprint} />
+            <Hash label={t.signedHash} value={seal.signedSha256} />
+          </Card>
+        )}
+      </Section>
+      {report.signers.map(({ participantId, name, certSerial, certIssuer }) => (
+        <Section key={participantId} title={name ?? t.unreadable} icon="person-outline">
+          <Checks report={report} of={participantId} />
+          <Card padded>
+            <Fact mono label={t.serial} value={certSerial ?? t.unreadable} />
+            <Fact label={t.issuer} value={certIssuer ?? t.unreadable} />
+          </Card>
+        </Section>
+      ))}
+      {report.approvals.map(({ participantId, email }) => (
+        <Section key={participantId} title={email} icon="create-outline">
+          <Checks report={report} of={participantId} />
+        </Section>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { discardFile, pickFiles, uploadFile } from '@/device/files';
+import type { LocalFile } from '@/device/files-shared';
+import { haptics } from '@/device/haptics';
+import type { Report } from '@core/schemas/report';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+export interface CheckedFile {
+  fileName: string;
+  report: Report;
+}
+
+export interface FileCheck {
+  /** Gone as soon as another file is picked, so that no verdict is taken for that file's. */
+  result: CheckedFile | undefined;
+  isBusy: boolean;
+  /** From 0 to 1. */
+  sentShare: number;
+  error: unknown;
+  start: () => void;
+  clear: () => void;
+}
+
+export function useFileCheck(): FileCheck {
+  const [sentShare, setSentShare] = useState(0);
+  const checking = useMutation({
+    async mutationFn(file: LocalFile): Promise<CheckedFile> {
+      setSentShare(0);
+      const report = await uploadFile('verifyFile', file, { onProgress: setSentShare });
+      return { fileName: file.name, report };
+    },
+    onSuccess: ({ report }) => (report.verdict === 'valid' ? haptics.success() : haptics.failure()),
+    onSettled: (_result, _error, file) => discardFile(file),
+  });
+  const picking = useMutation({
+    // Any type: mail and chat apps often save a PDF or a ZIP as plain bytes.
+    mutationFn: () => pickFiles(),
+    onSuccess: ([file]) => file && checking.mutate(file),
+  });
+
+  return {
+    result: checking.data,
+    isBusy: checking.isPending,
+    sentShare,
+    error: picking.error ?? checking.error,
+    start: () => picking.mutate(),
+    clear: checking.reset,
+  };
+}

@@ -1,0 +1,72 @@
+import { base64 } from '@scure/base';
+import { MAX_ZOOM, MIN_ZOOM, PART_BYTES } from '@viewer/protocol';
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { Component } from 'react';
+import { Text, View } from 'react-native';
+
+const VIEWER_URI = 'file:///bundle/viewer.html';
+
+/** Stands in for `Asset.fromModule(viewer.html)` of expo-asset. */
+export const viewerAsset = { downloadAsync: async () => ({ localUri: VIEWER_URI }) };
+
+/** Stands in for expo-file-system/legacy, over real files. */
+export async function readAsStringAsync(uri, { encoding, position, length } = {}) {
+  if (uri === VIEWER_URI) return '<!doctype html>';
+  return readFileSync(fileURLToPath(uri)).toString(encoding, position, position + length);
+}
+
+/**
+ * Stands in for react-native-webview with the viewer page in it. It reads the whole file through
+ * the app by the viewer's protocol, and shows the current page's text as poppler finds it.
+ */
+export class WebView extends Component {
+  state = { pages: [], page: 1, zoom: MIN_ZOOM, appearance: null };
+  received = Buffer.alloc(0);
+
+  componentDidMount() {
+    setImmediate(() => this.tell({ type: 'ready' }));
+  }
+
+  tell(message) {
+    this.props.onMessage({ nativeEvent: { data: JSON.stringify(message) } });
+  }
+
+  postMessage(text) {
+    const message = JSON.parse(text);
+    if (message.type === 'appearance') this.setState({ appearance: message.appearance });
+    if (message.type === 'go-to') this.move({ page: message.page });
+    if (message.type === 'zoom')
+      this.move({ zoom: message.direction === 'in' ? MAX_ZOOM : MIN_ZOOM });
+    if (message.type === 'open') this.opened = message;
+    if (message.type === 'part') {
+      this.received = Buffer.concat([this.received, base64.decode(message.bytes)]);
+    }
+    if (message.type === 'open' || message.type === 'part') this.readOn();
+  }
+
+  readOn() {
+    const offset = this.received.length;
+    const length = Math.min(PART_BYTES, this.opened.size - offset);
+    if (length > 0) return this.tell({ type: 'read', id: offset, offset, length });
+    const text = execFileSync('pdftotext', ['-', '-'], { input: this.received, encoding: 'utf8' });
+    this.move({ pages: text.split('\f').slice(0, -1), page: this.opened.page });
+  }
+
+  move(changes) {
+    this.setState(changes, () => {
+      const { page, pages, zoom } = this.state;
+      this.tell({ type: 'position', page, pageCount: pages.length, zoom });
+    });
+  }
+
+  render() {
+    const { pages, page } = this.state;
+    return (
+      <View testID="viewer">
+        <Text>{pages[page - 1]}</Text>
+      </View>
+    );
+  }
+}

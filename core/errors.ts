@@ -13,6 +13,7 @@ export const ERROR_STATUS = {
   duplicate_email: 409,
   too_many_documents: 409,
   too_many_participants: 409,
+  too_many_webhooks: 409,
   not_draft: 409,
   not_in_progress: 409,
   not_your_turn: 409,
@@ -51,6 +52,8 @@ const CODE_OF_REASON = {
   pdf_too_large: 'too_large',
   pdf_too_complex: 'too_large',
   reminded_recently: 'rate_limited',
+  session_required: 'forbidden',
+  webhook_url_refused: 'invalid_request',
 } as const satisfies Record<string, ErrorCode>;
 
 type ErrorReason = keyof typeof CODE_OF_REASON;

@@ -4,6 +4,14 @@ export const MAX_AUTOGRAPH_BYTES = 512 * 1024;
 export const MAX_CREDENTIAL_FILE_BYTES = 64 * 1024;
 export const MAX_DOCUMENTS = 20;
 export const MAX_PARTICIPANTS = 100;
+export const MAX_WEBHOOKS = 10;
+
+/**
+ * The largest evidence file. The original is in it loose, attached, and as a reading copy of up to
+ * twice its size. Each autograph is in it loose, attached and drawn, beside that person's proofs.
+ */
+export const MAX_PACKAGE_BYTES =
+  4 * MAX_PDF_BYTES + 3 * MAX_PARTICIPANTS * (MAX_AUTOGRAPH_BYTES + 64 * 1024);
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_NAME_LENGTH = 120;

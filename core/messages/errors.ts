@@ -1,5 +1,5 @@
 import type { Problem } from '../errors';
-import { MAX_DOCUMENTS, MAX_PARTICIPANTS, MAX_PDF_BYTES } from '../limits';
+import { MAX_DOCUMENTS, MAX_PARTICIPANTS, MAX_PDF_BYTES, MAX_WEBHOOKS } from '../limits';
 import type { Translated } from '../locale';
 
 const MAX_PDF_MEGABYTES = MAX_PDF_BYTES / 1024 / 1024;
@@ -149,6 +149,18 @@ export const ERROR_MESSAGES: Record<Problem, Translated> = {
   pdf_too_complex: {
     en: 'This file takes too much time or memory to open. Save or export it again',
     es: 'Este archivo requiere demasiado tiempo o memoria para abrirse. Guárdalo o expórtalo de nuevo',
+  },
+  session_required: {
+    en: 'An API token cannot do this. Sign in with a code',
+    es: 'Un token de API no puede hacer esto. Inicia sesión con un código',
+  },
+  webhook_url_refused: {
+    en: 'Use an https:// address on the public internet',
+    es: 'Usa una dirección https:// pública en internet',
+  },
+  too_many_webhooks: {
+    en: `An account can have at most ${MAX_WEBHOOKS} webhooks`,
+    es: `Una cuenta admite hasta ${MAX_WEBHOOKS} webhooks`,
   },
   reminded_recently: {
     en: 'A reminder went out less than an hour ago',

@@ -1,0 +1,33 @@
+import { LacreError } from '@core/errors';
+import { randomUUID } from 'node:crypto';
+import { envelopeIdOf } from '../documents/envelope-id';
+import { changeEnvelope } from '../envelopes/access';
+import { findById } from '../envelopes/stored-envelope';
+import { nameIn, recordEvents } from '../events/record-events';
+import type { Handler } from '../http/handler';
+import { countComment } from './count-comment';
+
+export const postComment: Handler<'postComment'> = async context =>
+  changeEnvelope(context, await envelopeIdOf(context), 'comment', async change => {
+    const { caller, body } = context;
+    const {
+      id: documentId,
+      pageCount,
+      fileName,
+    } = findById(change.envelope.documents, context.params.id);
+    if (body.page > pageCount) throw new LacreError('invalid_request', { field: 'page' });
+
+    const comment = {
+      ...body,
+      id: randomUUID(),
+      documentId,
+      authorId: caller.id,
+      authorName: nameIn(change.envelope, caller),
+      createdAt: change.now,
+    };
+    await change.transaction.insertInto('comments').values(comment).execute();
+    await countComment(change, documentId, 1);
+    const details = { documentId, document: fileName, page: String(body.page) };
+    await recordEvents(change, [{ type: 'commented', details }]);
+    return comment;
+  });

@@ -1,0 +1,37 @@
+import { DEFAULT_REMINDER_DAYS } from '@core/limits';
+import type { NewEnvelope } from '@core/schemas/envelope';
+import { randomUUID } from 'node:crypto';
+import type { Handler } from '../http/handler';
+import type { Database } from '../platform/database/database';
+import type { Acting, Change } from './access';
+import { presentEnvelope } from './present-envelope';
+import { saveChange } from './save-change';
+import { loadEnvelope } from './stored-envelope';
+
+export async function insertDraft(
+  { services, caller }: Acting,
+  transaction: Database,
+  fields: NewEnvelope,
+): Promise<Change> {
+  const id = randomUUID();
+  const now = services.clock().toISOString();
+  await transaction
+    .insertInto('envelopes')
+    .values({
+      reminderEveryDays: DEFAULT_REMINDER_DAYS,
+      ...fields,
+      id,
+      ownerId: caller.id,
+      status: 'draft',
+      createdAt: now,
+      updatedAt: now,
+    })
+    .execute();
+  return { services, caller, transaction, now, envelope: await loadEnvelope(transaction, id) };
+}
+
+export const createEnvelope: Handler<'createEnvelope'> = context =>
+  context.services.database.transaction().execute(async transaction => {
+    const draft = await insertDraft(context, transaction, context.body);
+    return presentEnvelope(await saveChange(draft), context.caller);
+  });

@@ -1,0 +1,45 @@
+import { ERROR_STATUS, LacreError, type Problem } from '@core/errors';
+import { ERROR_MESSAGES } from '@core/messages/errors';
+import type { ErrorReply } from '@core/schemas/error';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import * as v from 'valibot';
+import { requestLocale } from './request-locale';
+
+/** Throws what a rule in core found, if it found anything. */
+export function refuseIf(problem: Problem | null): void {
+  if (problem) throw new LacreError(problem);
+}
+
+export const notFound = (): LacreError => new LacreError('not_found');
+
+const FrameworkRefusal = v.object({ statusCode: v.pipe(v.number(), v.maxValue(499)) });
+
+function asLacreError(cause: unknown): LacreError {
+  if (cause instanceof LacreError) return cause;
+  if (!v.is(FrameworkRefusal, cause)) return new LacreError('internal_error', { cause });
+  if (cause.statusCode === 413) return new LacreError('too_large');
+  const field = [406, 415].includes(cause.statusCode) ? 'Content-Type' : 'body';
+  return new LacreError('invalid_request', { field });
+}
+
+/** Words a failure for the caller, and logs it where the fault is ours. */
+export function reportError(thrown: unknown, request: FastifyRequest): ErrorReply {
+  const { code, problem, details } = asLacreError(thrown);
+  if (ERROR_STATUS[code] >= 500) request.log.error({ err: thrown }, 'Call failed');
+  const { field, cause } = details;
+  const isAboutField = problem === 'invalid_request' && field !== undefined;
+  const text =
+    isAboutField && v.isValiError(cause)
+      ? cause.message
+      : ERROR_MESSAGES[problem][requestLocale(request)];
+  const reason = problem === code ? undefined : problem;
+  return { error: { code, message: isAboutField ? `${field}: ${text}` : text, reason, field } };
+}
+
+export function sendError(thrown: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, details } = asLacreError(thrown);
+  if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+  if (code === 'unauthenticated') reply.header('www-authenticate', 'Bearer');
+  reply.removeHeader('content-disposition').type('application/json');
+  reply.code(ERROR_STATUS[code]).send(reportError(thrown, request));
+}

@@ -1,0 +1,33 @@
+import type { CallName, ParamsOf, Parsed } from '@core/api/call';
+import type { CALLS } from '@core/api/calls';
+import type { Locale } from '@core/locale';
+import type { User } from '@core/schemas/account';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Readable } from 'node:stream';
+import type { Services } from '../platform/services';
+
+export interface Identity {
+  caller: User;
+  tokenId: string;
+}
+
+/** One call, with its input validated and, unless it is open, its caller known. */
+export type Context<Name extends CallName> = {
+  services: Services;
+  params: ParamsOf<Name>;
+  query: Parsed<Name, 'query'>;
+  body: Parsed<Name, 'body'>;
+  locale: Locale;
+  request: FastifyRequest;
+  reply: FastifyReply;
+} & ((typeof CALLS)[Name] extends { access: 'open' } ? unknown : Identity);
+
+type Answer<Name extends CallName> = (typeof CALLS)[Name] extends { file: string }
+  ? Promise<Readable | string>
+  : (typeof CALLS)[Name] extends { reply: unknown }
+    ? Promise<Parsed<Name, 'reply'> | Readable>
+    : Promise<void>;
+
+export type Handler<Name extends CallName> = (context: Context<Name>) => Answer<Name>;
+
+export type Handlers = { [Name in CallName]: Handler<Name> };

@@ -1,0 +1,46 @@
+import { LacreError, type Problem } from '@core/errors';
+import type { MultipartFile } from '@fastify/multipart';
+import type { FastifyRequest } from 'fastify';
+import type { Services } from '../platform/services';
+import type { ScratchFile } from '../platform/storage/storage';
+
+/** Room for the parts' headers and the text fields. */
+const FRAMING_BYTES = 64 * 1024;
+
+interface Upload<Target, Result> {
+  maxBytes: number;
+  whenLarger: Problem;
+  /** Runs before the file is read, so that a refusal is quick. */
+  admit(part: MultipartFile): Promise<Target>;
+  use(file: ScratchFile, target: Target): Promise<Result>;
+}
+
+function malformed(cause?: unknown): never {
+  throw new LacreError('invalid_request', { field: 'file', cause });
+}
+
+/** Streams a multipart body's one file to disk. */
+export async function receiveUpload<Target, Result>(
+  { request, services }: { request: FastifyRequest; services: Services },
+  { maxBytes, whenLarger, admit, use }: Upload<Target, Result>,
+): Promise<Result> {
+  if (Number(request.headers['content-length']) > maxBytes + FRAMING_BYTES) {
+    throw new LacreError(whenLarger);
+  }
+  const limits = { fileSize: maxBytes, files: 1, fields: 8, fieldSize: 4096 };
+  try {
+    const part = (await request.file({ limits }).catch(malformed)) ?? malformed();
+    const target = await admit(part);
+    return await services.storage
+      .receive(part.file, file => {
+        if (part.file.truncated) throw new LacreError(whenLarger);
+        return use(file, target);
+      })
+      .catch((error: unknown) =>
+        part.file.readableAborted ? malformed(error) : Promise.reject(error),
+      );
+  } finally {
+    // Most clients read no answer until they have sent all of their body.
+    request.raw.unpipe().resume();
+  }
+}

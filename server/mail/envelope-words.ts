@@ -1,0 +1,140 @@
+import type { Locale } from '@core/locale';
+import type { Envelope } from '@core/schemas/envelope';
+import type { Role } from '@core/schemas/participant';
+
+export interface Facts {
+  title: string;
+  sender: string;
+  senderEmail: string;
+  documentCount: number;
+  character: string;
+  deadline: string;
+  rejecter: string;
+}
+
+interface Words {
+  invitation: Record<Role, { subject: string; opening: string; label: string; note: string }>;
+  turn: { subject: string; opening: string };
+  completed: { subject: string; opening: string; label: string; note: string };
+  voided: Record<'subject' | 'label' | 'note' | NonNullable<Envelope['voidCause']>, string>;
+  reminder: string;
+  afterReview: string;
+  deadline: string;
+  signIn: string;
+}
+
+function english({
+  title,
+  sender,
+  senderEmail,
+  documentCount,
+  character,
+  deadline,
+  rejecter,
+}: Facts): Words {
+  const documents = documentCount === 1 ? '1 document' : `${documentCount} documents`;
+  const sent = `${sender} (${senderEmail}) sent you “${title}” (${documents})`;
+  return {
+    invitation: {
+      signatory: {
+        subject: `${sender} asks you to sign “${title}”`,
+        opening: `${sent} to sign as ${character}.`,
+        label: 'Read and sign',
+        note: 'You need your SAT e.firma: the .cer file, the .key file and its password. Your key and password never leave your device, and Lacre never asks for them by e-mail.',
+      },
+      reviewer: {
+        subject: `${sender} asks you to review “${title}”`,
+        opening: `${sent} to review before it is signed.`,
+        label: 'Read and review',
+        note: 'You approve by drawing your signature on screen. No e.firma is needed.',
+      },
+      observer: {
+        subject: `${sender} shared “${title}” with you`,
+        opening: `${sent} so that you can follow its signing.`,
+        label: 'Open the envelope',
+        note: 'You do not have to sign or approve anything.',
+      },
+    },
+    turn: {
+      subject: `It is your turn to sign “${title}”`,
+      opening: `The review is over. ${sent} to sign as ${character}, and you can sign now.`,
+    },
+    completed: {
+      subject: `Everyone has signed “${title}”`,
+      opening: `“${title}” is complete. The signed PDFs and their evidence files are ready.`,
+      label: 'Get the signed documents',
+      note: 'Each signature has a time stamp and a NOM-151 conservation record. Keep a copy for your files.',
+    },
+    voided: {
+      subject: `“${title}” was voided`,
+      creator: `${sender} voided “${title}” for this reason:`,
+      rejection: `${rejecter} rejected “${title}”, so it was voided. This is the reason:`,
+      deadline: `“${title}” was voided because its deadline passed before everyone had signed.`,
+      label: 'Open the envelope',
+      note: 'It can no longer be signed. You do not have to do anything.',
+    },
+    reminder: 'Reminder',
+    afterReview: 'It is being reviewed first. We will write again when you can sign.',
+    deadline: `Deadline: ${deadline} (Mexico City time).`,
+    signIn: 'Sign in with the address that received this e-mail.',
+  };
+}
+
+function spanish({
+  title,
+  sender,
+  senderEmail,
+  documentCount,
+  character,
+  deadline,
+  rejecter,
+}: Facts): Words {
+  const documents = documentCount === 1 ? '1 documento' : `${documentCount} documentos`;
+  const sent = `${sender} (${senderEmail}) te envió “${title}” (${documents})`;
+  return {
+    invitation: {
+      signatory: {
+        subject: `${sender} te pide firmar “${title}”`,
+        opening: `${sent} para que firmes como ${character}.`,
+        label: 'Leer y firmar',
+        note: 'Necesitas tu e.firma del SAT: el archivo .cer, el archivo .key y su contraseña. Tu llave y tu contraseña nunca salen de tu dispositivo, y Lacre nunca las pide por correo.',
+      },
+      reviewer: {
+        subject: `${sender} te pide revisar “${title}”`,
+        opening: `${sent} para que lo revises antes de la firma.`,
+        label: 'Leer y revisar',
+        note: 'Para aprobar, trazas tu firma en la pantalla. No necesitas e.firma.',
+      },
+      observer: {
+        subject: `${sender} compartió “${title}” contigo`,
+        opening: `${sent} para que sigas el avance de las firmas.`,
+        label: 'Abrir el sobre',
+        note: 'No tienes que firmar ni aprobar nada.',
+      },
+    },
+    turn: {
+      subject: `Es tu turno de firmar “${title}”`,
+      opening: `La revisión terminó. ${sent} para que firmes como ${character}, y ya puedes hacerlo.`,
+    },
+    completed: {
+      subject: `Todos firmaron “${title}”`,
+      opening: `Se completó “${title}”. Los PDF firmados y sus archivos de evidencia están listos.`,
+      label: 'Ver los documentos firmados',
+      note: 'Cada firma tiene un sello de tiempo y una constancia de conservación NOM-151. Guarda una copia en tu archivo.',
+    },
+    voided: {
+      subject: `Se anuló “${title}”`,
+      creator: `${sender} anuló “${title}” por este motivo:`,
+      rejection: `${rejecter} rechazó “${title}”, por lo que el sobre quedó anulado. Este es el motivo:`,
+      deadline: `Se anuló “${title}” porque la fecha límite pasó antes de que todos firmaran.`,
+      label: 'Abrir el sobre',
+      note: 'Ya no se puede firmar. No tienes que hacer nada.',
+    },
+    reminder: 'Recordatorio',
+    afterReview: 'Primero pasa por revisión. Te escribiremos de nuevo cuando puedas firmar.',
+    deadline: `Fecha límite: ${deadline} (hora de la Ciudad de México).`,
+    signIn: 'Inicia sesión con la dirección que recibió este correo.',
+  };
+}
+
+export const ENVELOPE_WORDS: Record<Locale, (facts: Facts) => Words> = { en: english, es: spanish };

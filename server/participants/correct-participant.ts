@@ -1,0 +1,38 @@
+import { LacreError } from '@core/errors';
+import { correctableFields } from '@core/rules/contents';
+import { participantsInTurn } from '@core/rules/turn';
+import type { NewParticipant } from '@core/schemas/participant';
+import type { Change } from '../envelopes/access';
+import { saveChange } from '../envelopes/save-change';
+import type { StoredEnvelope, StoredParticipant } from '../envelopes/stored-envelope';
+
+const FIELDS = ['email', 'name', 'expectedTaxId'] as const;
+const NOT_YET_INVITED = { status: 'pending', viewedAt: null, mailUndelivered: 0 } as const;
+
+/** Changes a participant of an envelope that has been sent. */
+export async function correctParticipant(
+  change: Change,
+  stored: StoredParticipant,
+  wanted: NewParticipant,
+): Promise<StoredEnvelope> {
+  const { envelope, transaction } = change;
+  if (wanted.role !== stored.role || wanted.character !== stored.character) {
+    throw new LacreError('not_draft');
+  }
+  const changed = FIELDS.filter(field => wanted[field] !== stored[field]);
+  if (changed.length === 0) return envelope;
+  const frozen = changed.find(field => !correctableFields(envelope, stored).includes(field));
+  if (frozen) throw new LacreError('not_correctable', { field: frozen });
+
+  const moved = changed.includes('email');
+  await transaction
+    .updateTable('participants')
+    .set({ ...wanted, ...(moved && NOT_YET_INVITED) })
+    .where('id', '=', stored.id)
+    .execute();
+
+  const details: Record<string, string> = { subject: wanted.name };
+  for (const field of changed) details[field] = `${stored[field]} -> ${wanted[field]}`;
+  const calls = moved && participantsInTurn(envelope).includes(stored) ? [wanted.email] : [];
+  return saveChange(change, {}, [{ type: 'corrected', details, calls }]);
+}

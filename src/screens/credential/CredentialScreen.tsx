@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useSigningTurnedOff } from '@/api/signing-capability';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { QueryState } from '@/components/QueryState';
-import { Screen } from '@/components/Screen';
+import { PendingScreen } from '@/components/PendingScreen';
 import { useGoBack } from '@/components/use-go-back';
 import { COMMON_TEXTS } from '@/lang/common';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
@@ -30,13 +29,7 @@ export function CredentialScreen({ forSigning }: Props): ReactNode {
   const credential = query.data;
 
   if (turnedOff) return <SigningTurnedOff />;
-  if (credential === undefined) {
-    return (
-      <Screen>
-        <QueryState query={query}>{() => null}</QueryState>
-      </Screen>
-    );
-  }
+  if (credential === undefined) return <PendingScreen query={query} />;
   return (
     <>
       {credential && intent !== 'replace' ? (

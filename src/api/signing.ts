@@ -1,0 +1,27 @@
+import { pathOf } from '@core/api/call';
+import { throwIfRefused } from '@core/api/client';
+import type { Envelope } from '@core/schemas/envelope';
+import type { SignRequest } from '@core/schemas/signature';
+import { authorizedFetch } from './client';
+import { followStages, type StreamedStage } from './signing-stream';
+import { UnreachableError } from './unreachable-error';
+
+// The server waits on three authorities in turn.
+const SIGN_TIMEOUT_MS = 120_000;
+
+/** Safe to repeat: the server answers a request that it has accepted as it did the first time. */
+export async function submitSignatures(
+  id: string,
+  request: SignRequest,
+  onStage: (stage: StreamedStage) => void,
+): Promise<Envelope> {
+  const response = await authorizedFetch(pathOf('signEnvelope', { id }), {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', accept: 'application/x-ndjson' },
+    body: JSON.stringify(request),
+    signal: AbortSignal.timeout(SIGN_TIMEOUT_MS),
+  });
+  await throwIfRefused(response);
+  if (!response.body) throw new UnreachableError();
+  return followStages(response.body, onStage);
+}

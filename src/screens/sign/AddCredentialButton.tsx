@@ -1,0 +1,23 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { CREDENTIAL_TEXTS } from '@/lang/credential';
+import { useTexts } from '@/lang/use-texts';
+
+interface Props {
+  replacing: boolean;
+  variant?: 'primary' | 'secondary';
+}
+
+export function AddCredentialButton({ replacing, variant }: Props): ReactNode {
+  const t = useTexts(CREDENTIAL_TEXTS);
+  const router = useRouter();
+  return (
+    <Button
+      icon="key"
+      variant={variant}
+      label={replacing ? t.addAnother : t.add}
+      onPress={() => router.push('/credential?for=signing')}
+    />
+  );
+}

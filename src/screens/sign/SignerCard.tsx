@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import type { CertificateFacts } from '@core/credential/certificate';
+import { signerProblem } from '@core/credential/signer-checks';
+import { CHARACTER_NAMES } from '@core/messages/terms';
+import type { Participant } from '@core/schemas/participant';
+import { Card } from '@/components/Card';
+import { Fact } from '@/components/Fact';
+import { SIGN_TEXTS } from '@/lang/sign';
+import { useLocale, useTexts } from '@/lang/use-texts';
+
+interface Props {
+  participant: Participant;
+  facts: CertificateFacts | undefined;
+}
+
+export function SignerCard({ participant, facts }: Props): ReactNode {
+  const t = useTexts(SIGN_TEXTS);
+  const locale = useLocale();
+  const { character, expectedTaxId } = participant;
+  const matches = facts && !signerProblem(facts, participant);
+  return (
+    <Card padded>
+      {character && <Fact label={t.character} value={CHARACTER_NAMES[character][locale]} />}
+      {expectedTaxId !== null && (
+        <Fact label={matches ? t.taxId : t.expectedTaxId} value={expectedTaxId} />
+      )}
+      {facts && <Fact label={t.credentialOf} value={facts.holderName} />}
+      {facts && facts.taxId !== expectedTaxId && (
+        <Fact label={matches ? t.companyTaxId : t.credentialTaxId} value={facts.taxId} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import { useEffect, useRef, useState } from 'react';
+import { refreshEnvelope, storeEnvelope } from '@/api/envelopes';
+import { submitSignatures } from '@/api/signing';
+import { haptics } from '@/device/haptics';
+import type { Signer } from '../credential/key-code';
+import { canRetry, runJobs, type JobProgress, type SigningJob } from './signing-run';
+
+export interface Signing {
+  /** Empty until a run starts. */
+  jobs: JobProgress[];
+  running: boolean;
+  start: (jobs: SigningJob[], signer: Signer) => void;
+  /** Sends again the signatures that failed for a passing reason. */
+  retry: () => void;
+  /** Lets what has begun finish, and begins nothing more. */
+  stop: () => void;
+}
+
+export function useSigning(): Signing {
+  const [jobs, setJobs] = useState<JobProgress[]>([]);
+  const [running, setRunning] = useState(false);
+  const currentRun = useRef<AbortController>(null);
+  useEffect(() => () => currentRun.current?.abort(), []);
+
+  function show(changed: JobProgress): void {
+    const { id } = changed.envelope;
+    setJobs(all => all.map(job => (job.envelope.id === id ? changed : job)));
+    if (changed.stage === 'done') storeEnvelope(changed.envelope);
+    if (changed.error) void refreshEnvelope(id);
+  }
+
+  async function run(queued: JobProgress[], signer?: Signer): Promise<void> {
+    currentRun.current = new AbortController();
+    setRunning(true);
+    const ended = await runJobs(queued, job => job.request ?? signer?.(job), {
+      submit: submitSignatures,
+      onChange: show,
+      signal: currentRun.current.signal,
+    });
+    setRunning(false);
+    haptics[ended.some(job => job.error) ? 'failure' : 'success']();
+  }
+
+  return {
+    jobs,
+    running,
+    start(fresh, signer) {
+      const queued = fresh.map(enqueue);
+      setJobs(queued);
+      void run(queued, signer);
+    },
+    retry() {
+      const queued = jobs.filter(canRetry).map(enqueue);
+      queued.forEach(show);
+      void run(queued);
+    },
+    stop: () => currentRun.current?.abort(),
+  };
+}
+
+function enqueue(job: SigningJob): JobProgress {
+  return { ...job, stage: 'queued', error: undefined };
+}

@@ -1,0 +1,35 @@
+import { progressOf } from '@core/rules/turn';
+import type { TimelineStep } from '@/components/Timeline';
+import { SIGN_TEXTS } from '@/lang/sign';
+import { useErrorText, useFormat, useTexts } from '@/lang/use-texts';
+import type { JobProgress } from './signing-run';
+
+const STAGES = ['checking', 'timestamping', 'conserving', 'done'] as const;
+
+export function useStageSteps(job: JobProgress): TimelineStep[] {
+  const t = useTexts(SIGN_TEXTS);
+  const format = useFormat();
+  const errorText = useErrorText();
+  const { envelope, participantId, stage, error } = job;
+  const finished = stage === 'done';
+  const reached = stage === 'queued' ? 0 : STAGES.indexOf(stage);
+  const signature = envelope.signatures.find(each => each.participantId === participantId);
+  const { done, required } = progressOf(envelope);
+  const outcome = done === required ? t.everyoneSigned : t.othersRemain(required - done);
+
+  const details = {
+    checking: reached > 0 ? t.checkingResult : t.checkingAim,
+    timestamping: signature ? format.exactTime(signature.timestampAt) : t.timestampingAim,
+    conserving: t.conservingAim,
+    done: finished ? outcome : null,
+  };
+
+  return STAGES.map((key, index) => {
+    const step = { key, title: t[key], detail: details[key] };
+    if (finished || index < reached) return { ...step, state: 'done' };
+    if (index > reached) return { ...step, state: 'pending' };
+    return error
+      ? { ...step, state: 'failed', detail: errorText(error) }
+      : { ...step, state: 'working' };
+  });
+}

@@ -21,9 +21,11 @@ export interface EvidenceUpdate {
   /** Names the seal's field and the attachments apart from any that the document has. */
   label: string;
   date: Date;
+  /** Bytes to leave for the seal's CMS. */
+  capacity: number;
   attachments: EvidenceFiles;
   /** Pages that inherit nothing, whose resources are already in the base's PDF. */
-  pages: readonly [PdfDict, ...PdfDict[]];
+  pages: readonly PdfDict[];
 }
 
 /** A whole signed PDF, but for the seal's value. */
@@ -47,8 +49,10 @@ export async function openBase(original: Uint8Array, kind: Base): Promise<OpenBa
 /** The base followed by one incremental update: pages, attachments and the seal's field. */
 export async function appendEvidence(
   { kind, original, pdf }: OpenBase,
-  { label, date, attachments, pages }: EvidenceUpdate,
+  { label, date, capacity, attachments, pages }: EvidenceUpdate,
 ): Promise<UnsealedPdf> {
+  const [firstPage] = pages;
+  if (!firstPage) throw new Error('The seal needs a page');
   appendPages(pdf, pages);
   const places =
     kind === 'original'
@@ -57,8 +61,8 @@ export async function appendEvidence(
           ...attachFiles(pdf, attachments, label, date),
         ]
       : attachFiles(pdf, new Map([[ORIGINAL_PDF, original], ...attachments]), label, date);
-  const seal = new SealDictionary(places, date);
-  addSealField(pdf, pages[0], label, seal);
+  const seal = new SealDictionary(places, date, capacity);
+  addSealField(pdf, firstPage, label, seal);
   // A portfolio opens on its list of files, and would hide the pages.
   pdf.getCatalog().delete('Collection');
   keepExact(pdf.getCatalog());

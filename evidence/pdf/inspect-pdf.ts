@@ -44,6 +44,7 @@ async function tryBase(original: Buffer, kind: Base): Promise<number | null> {
   const { bytes } = await appendEvidence(base, {
     label: 'trial',
     date: new Date(0),
+    capacity: 0,
     attachments: new Map(),
     pages: [dict({ Type: 'Page' })],
   });

@@ -18,7 +18,6 @@ export type Resolve = (ref: PdfRef) => PdfObject | null;
 
 /** A PDF value in short: a string stands for a name. */
 type Value = PdfObject | string | number | readonly Value[];
-export type Entries = Record<string, Value>;
 
 function toObject(value: Value): PdfObject {
   if (typeof value === 'string') return PdfName.of(value);
@@ -26,12 +25,12 @@ function toObject(value: Value): PdfObject {
   return 'type' in value ? value : new PdfArray(value.map(toObject));
 }
 
-export function dict(entries: Entries): PdfDict {
+export function dict(entries: Record<string, Value>): PdfDict {
   return new PdfDict(Object.entries(entries).map(([key, value]) => [key, toObject(value)]));
 }
 
-export function deflatedStream(data: Uint8Array | string, entries: Entries = {}): PdfStream {
-  return new PdfStream(dict({ ...entries, Filter: 'FlateDecode' }), deflateSync(data));
+export function deflatedStream(data: Uint8Array | string, entries = new PdfDict()): PdfStream {
+  return new PdfStream([...entries, ['Filter', PdfName.FlateDecode]], deflateSync(data));
 }
 
 export function pdfDate(date: Date): PdfString {

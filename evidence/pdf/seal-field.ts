@@ -3,8 +3,6 @@ import { keepExact } from './exact-values';
 import { dict, itemsOf, pdfDate, resolverOf, type PdfWriter } from './objects';
 import { sealEntries, type FilePlace } from './seal-syntax';
 
-/** Room for the seal's certificates and a time stamp with its own. */
-const MAX_CMS_BYTES = 24 * 1024;
 const PRINT_AND_LOCKED = 4 | 128;
 
 /** The seal's signature dictionary. It is saved with blanks, and notes where they are. */
@@ -14,8 +12,10 @@ export class SealDictionary extends PdfDict {
   valueEnd = 0;
 
   constructor(
-    private readonly places: readonly FilePlace[],
+    /** The original comes first. */
+    readonly places: readonly FilePlace[],
     private readonly date: Date,
+    private readonly capacity: number,
   ) {
     super();
   }
@@ -26,7 +26,7 @@ export class SealDictionary extends PdfDict {
     this.entriesStart = writer.position;
     writer.writeAscii(sealEntries(this.places, []));
     this.valueStart = writer.position;
-    writer.writeBytes(Buffer.from(`<${'00'.repeat(MAX_CMS_BYTES)}>`));
+    writer.writeBytes(Buffer.from(`<${'00'.repeat(this.capacity)}>`));
     this.valueEnd = writer.position;
     writer.writeAscii('\n>>');
   }
@@ -37,8 +37,8 @@ export class SealDictionary extends PdfDict {
   }
 
   fillValue(saved: Buffer, cms: Uint8Array): void {
-    if (cms.length > MAX_CMS_BYTES)
-      throw new Error(`The seal takes ${cms.length} bytes, and ${MAX_CMS_BYTES} fit`);
+    if (cms.length > this.capacity)
+      throw new Error(`The seal takes ${cms.length} bytes, and ${this.capacity} fit`);
     saved.write(Buffer.from(cms).toString('hex'), this.valueStart + 1, 'latin1');
   }
 }

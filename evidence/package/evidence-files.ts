@@ -1,0 +1,73 @@
+import { LOCALES } from '@core/locale';
+import * as v from 'valibot';
+import { sha256Hex } from '../pki/digest';
+import { toPem } from '../pki/pem';
+import type { ApprovalProof, SignatoryProof } from '../proofs/proofs';
+import type { Act, Acts } from './acts';
+import { instructionsIn } from './instructions';
+import {
+  approvalPath,
+  CHAIN,
+  INSTRUCTIONS,
+  MANIFEST,
+  signaturePath,
+  type EvidenceFiles,
+} from './layout';
+import { FORMAT, Manifest } from './manifest';
+import type { SealInput } from './seal-input';
+
+type EvidenceFile = [path: string, contents: Uint8Array];
+
+export function signatureFiles(id: string, proof: SignatoryProof): EvidenceFile[] {
+  return [
+    [signaturePath(id, 'document.p7s'), proof.documentP7s],
+    [signaturePath(id, 'document.tsr'), proof.documentTsr],
+    [signaturePath(id, 'document.nom151.tsr'), proof.record],
+    [signaturePath(id, 'statement.txt'), proof.statement],
+    [signaturePath(id, 'statement.p7s'), proof.statementP7s],
+    [signaturePath(id, 'statement.tsr'), proof.statementTsr],
+    [signaturePath(id, 'certificate.cer'), proof.certificate],
+    [signaturePath(id, 'ocsp.der'), proof.ocspResponse],
+  ];
+}
+
+export function approvalFiles(id: string, proof: ApprovalProof): EvidenceFile[] {
+  return [
+    [approvalPath(id, 'autograph.png'), proof.autograph],
+    [approvalPath(id, 'statement.txt'), proof.statement],
+    [approvalPath(id, 'statement.tsr'), proof.statementTsr],
+    [approvalPath(id, 'statement.nom151.tsr'), proof.record],
+  ];
+}
+
+function chainFile(signatures: Act<SignatoryProof>[]): EvidenceFile {
+  const issuers = signatures.flatMap(({ proof }) => proof.chain);
+  const distinct = new Map(issuers.map(der => [sha256Hex(der), der]));
+  return [CHAIN, Buffer.from(toPem([...distinct.values()]))];
+}
+
+/** The signed PDF's attachments, and the manifest that is the first of them. */
+export function evidenceFiles(
+  { document, envelope, auditTrail, verificationUrl }: SealInput,
+  { signatures, approvals }: Acts,
+  sealing: Pick<Manifest, 'sealedAt' | 'testEvidence'>,
+): { manifest: Manifest; attachments: EvidenceFiles } {
+  const files = [
+    ...LOCALES.map((locale): EvidenceFile => [INSTRUCTIONS[locale], instructionsIn(locale)]),
+    chainFile(signatures),
+    ...signatures.flatMap(({ participant, proof }) => signatureFiles(participant.id, proof)),
+    ...approvals.flatMap(({ participant, proof }) => approvalFiles(participant.id, proof)),
+  ];
+  // Parsing drops whatever else the caller's rows hold, and proves that a verifier can read it.
+  const manifest = v.parse(Manifest, {
+    format: FORMAT,
+    ...sealing,
+    verificationUrl,
+    document,
+    envelope,
+    files: Object.fromEntries(files.map(([path, contents]) => [path, sha256Hex(contents)])),
+    auditTrail,
+  } satisfies Manifest);
+  const json = Buffer.from(`${JSON.stringify(manifest, null, 2)}\n`);
+  return { manifest, attachments: new Map([[MANIFEST, json], ...files]) };
+}

@@ -1,0 +1,88 @@
+import type { Locale, Translated } from '@core/locale';
+import { OPENSSL_STEPS } from './openssl-steps';
+
+const INTRODUCTION: Translated = {
+  en: `LACRE EVIDENCE FILE, FORMAT 1
+
+original.pdf            the document that was signed
+signed.pdf              the document with its evidence pages, under the operator's seal;
+                        every file from manifest.json down is also attached to it
+signed.pdf.nom151.tsr   a NOM-151 conservation record over signed.pdf
+manifest.json           the envelope, its participants, file hashes and the audit trail
+signatures/<id>/        each signatory's signatures (.p7s), time stamps (.tsr), record
+                        (.nom151.tsr), statement, certificate and status answer (ocsp.der)
+approvals/<id>/         each reviewer's autograph, statement, time stamp and record
+chain.pem               issuers' certificates: a help in building paths, never trust
+
+WHAT TO TRUST
+
+Nothing in this file vouches for itself. Make a folder of PEM certificates (*.pem) that you
+get from their owners ("openssl x509 -inform DER -in a.cer -out a.pem" converts a .cer):
+
+signers/      SAT's roots and issuing authorities
+timestamps/   the time-stamp authority's root
+records/      the record provider's own certificate, and the Secretaría de Economía's root
+seals/        the operator's seal certificates, from /seals.pem on their server
+ocsp/         only where the operator trusts a status responder directly
+
+Evidence that verifies only under test authorities has no legal value.
+
+HOW TO VERIFY
+
+With Lacre:    lacre verify signed.pdf --trust /path/to/trust
+
+Without it, you need OpenSSL 3 and a POSIX shell, and no network. The lines below that start
+with "|" are one script. Read it first, as you would any script that came with a file, or
+take this README from a source that you trust: it is the same in every evidence file. Then,
+in the unpacked folder:
+
+  sed -n 's/^| //p' README.txt > /tmp/verify.sh
+  TRUST=/path/to/trust sh /tmp/verify.sh
+
+The evidence is good only if the last line is "VERIFICADO / VERIFIED".`,
+  es: `ARCHIVO DE EVIDENCIA DE LACRE, FORMATO 1
+
+original.pdf            el documento que se firmó
+signed.pdf              el documento con sus hojas de evidencia, bajo el sello del operador;
+                        lleva adjuntos todos los archivos de manifest.json en adelante
+signed.pdf.nom151.tsr   constancia de conservación NOM-151 de signed.pdf
+manifest.json           el sobre, sus participantes, las huellas de los archivos y la bitácora
+signatures/<id>/        de cada firmante: firmas (.p7s), sellos de tiempo (.tsr), constancia
+                        (.nom151.tsr), declaración, certificado y consulta de estado (ocsp.der)
+approvals/<id>/         de cada revisor: firma autógrafa, declaración, sello y constancia
+chain.pem               certificados emisores: ayudan a formar la cadena, no dan confianza
+
+EN QUÉ CONFIAR
+
+Nada de este archivo se avala a sí mismo. Forme una carpeta con certificados PEM (*.pem)
+obtenidos de sus titulares ("openssl x509 -inform DER -in a.cer -out a.pem" convierte un .cer):
+
+signers/      las raíces y autoridades emisoras del SAT
+timestamps/   la raíz de la autoridad de sellado de tiempo
+records/      el certificado del PSC que emite las constancias y la raíz de la Secretaría de Economía
+seals/        los certificados del sello del operador, de /seals.pem en su servidor
+ocsp/         solo si el operador confía directamente en un servicio de consulta de estado
+
+La evidencia que solo se verifica con autoridades de prueba no tiene valor legal.
+
+CÓMO VERIFICAR
+
+Con Lacre:    lacre verify signed.pdf --trust /ruta/de/confianza
+
+Sin Lacre, bastan OpenSSL 3 y un shell POSIX, sin conexión. Las líneas de abajo que empiezan
+con "|" forman un solo script. Léalo antes, como cualquier script que llegue con un archivo, o
+tome este LEEME de una fuente de su confianza: es igual en todos los archivos de evidencia.
+Después, en la carpeta descomprimida:
+
+  sed -n 's/^| //p' LEEME.txt > /tmp/verify.sh
+  TRUST=/ruta/de/confianza sh /tmp/verify.sh
+
+La evidencia es correcta solo si la última línea dice "VERIFICADO / VERIFIED".`,
+};
+
+export function instructionsIn(locale: Locale): Uint8Array {
+  const steps = OPENSSL_STEPS.map(
+    (step, index) => `${index + 1}. ${step[locale]}\n${step.commands.replaceAll('\n', '\n| ')}`,
+  );
+  return Buffer.from(`${[INTRODUCTION[locale], ...steps].join('\n\n')}\n`);
+}

@@ -1,0 +1,80 @@
+import type { Translated } from '@core/locale';
+import type { EventType } from '@core/schemas/event';
+import { Time } from '@core/schemas/fields';
+import * as v from 'valibot';
+import type { AuditEvent } from '../package/manifest';
+import { line, lines, row, space, type Block } from './blocks';
+import { bilingual, heading } from './cards';
+import { formatTime } from './formats';
+import { COLOR, COLUMN_WIDTH, TEXT } from './style';
+import { inBoth, WORDS } from './words';
+
+const EVENT_NAMES = new Map<string, Translated>(
+  Object.entries({
+    sent: { es: 'Sobre enviado', en: 'Sent' },
+    viewed: { es: 'Sobre abierto', en: 'Viewed' },
+    commented: { es: 'Comentario', en: 'Commented' },
+    approved: { es: 'Aprobación', en: 'Approved' },
+    signed: { es: 'Firma', en: 'Signed' },
+    completed: { es: 'Sobre completado', en: 'Completed' },
+    voided: { es: 'Sobre anulado', en: 'Voided' },
+    rejected: { es: 'Rechazo', en: 'Rejected' },
+    sealed: { es: 'Documentos sellados', en: 'Sealed' },
+    corrected: { es: 'Participante corregido', en: 'Participant corrected' },
+    reminded: { es: 'Recordatorio', en: 'Reminder sent' },
+    rescheduled: { es: 'Plazos modificados', en: 'Schedule changed' },
+    mail_undelivered: { es: 'Correo no entregado', en: 'Mail not delivered' },
+    duplicated: { es: 'Sobre usado de nuevo', en: 'Used again' },
+  } satisfies Record<EventType, Translated>),
+);
+
+const DETAIL_NAMES = new Map<string, Translated>(
+  Object.entries({
+    subject: { es: 'Participante', en: 'Participant' },
+    reason: { es: 'Motivo', en: 'Reason' },
+    document: WORDS.document,
+    page: { es: 'Página', en: 'Page' },
+    email: WORDS.email,
+    name: { es: 'Nombre', en: 'Name' },
+    expectedTaxId: WORDS.taxId,
+    deadlineAt: { es: 'Fecha límite', en: 'Deadline' },
+    reminderEveryDays: { es: 'Días entre recordatorios', en: 'Days between reminders' },
+  }),
+);
+
+const TIME_WIDTH = 140;
+const EVENT_WIDTH = COLUMN_WIDTH - TIME_WIDTH;
+/** An event stays on one page up to this many lines; a longer one runs on. */
+const LINES_KEPT_TOGETHER = 6;
+
+const RULE: Block = {
+  height: 4,
+  keepWithNext: true,
+  draw: (canvas, x, y) => canvas.rule({ x, y, width: COLUMN_WIDTH, height: 0.5 }, COLOR.hairline),
+};
+
+function describeDetail([key, value]: [string, string]): string {
+  const name = DETAIL_NAMES.get(key);
+  return `${name ? inBoth(name) : key}: ${v.is(Time, value) ? formatTime(value) : value}`;
+}
+
+function eventLines({ type, at, actor, details }: AuditEvent): Block[] {
+  const name = EVENT_NAMES.get(type);
+  const who = actor ? [actor.name, actor.email].filter(Boolean).join(' · ') : inBoth(WORDS.system);
+  const notes = [who, ...Object.entries(details).map(describeDetail)];
+  const all = [
+    ...(name ? [bilingual(name, TEXT.strong)] : lines(type, TEXT.strong, EVENT_WIDTH)),
+    ...notes.flatMap(note => lines(note, TEXT.note, EVENT_WIDTH)),
+  ];
+  return all.map((text, index) => ({
+    ...row([0, index === 0 ? line(formatTime(at), TEXT.body) : space(0)], [TIME_WIDTH, text]),
+    keepWithNext: index + 1 < Math.min(all.length, LINES_KEPT_TOGETHER),
+  }));
+}
+
+export function auditSection(events: readonly AuditEvent[]): Block[] {
+  return [
+    heading(WORDS.auditTrail),
+    ...events.flatMap(event => [RULE, ...eventLines(event), space(4)]),
+  ];
+}

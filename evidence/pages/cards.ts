@@ -1,0 +1,56 @@
+import type { Translated } from '@core/locale';
+import { line, paragraph, row, space, stack, type Block } from './blocks';
+import { COLOR, COLUMN_WIDTH, TEXT, type TextStyle } from './style';
+import { widthOf } from './text';
+
+const PADDING = 13;
+const GUTTER = 16;
+const GAP = 6;
+
+export const FULL = COLUMN_WIDTH - 2 * PADDING;
+export const HALF = (FULL - GUTTER) / 2;
+
+/** Spanish, with the English beside it in a lighter hand. */
+export function bilingual({ es, en }: Translated, style: TextStyle): Block {
+  const english: TextStyle = { ...style, weight: 'Medium', color: COLOR.secondary };
+  return row([0, line(es, style)], [widthOf(`${es} `, style), line(`/ ${en}`, english)]);
+}
+
+export function heading(words: Translated): Block {
+  return { ...stack([space(10), bilingual(words, TEXT.heading), space(5)]), keepWithNext: true };
+}
+
+export function passage({ es, en }: Translated, width: number): Block {
+  return stack([paragraph(es, TEXT.body, width), paragraph(en, TEXT.note, width)], 3);
+}
+
+interface FieldOptions {
+  width?: number;
+  style?: TextStyle;
+  note?: string;
+}
+
+export function field(
+  label: Translated,
+  value: string,
+  { width = HALF, style = TEXT.body, note }: FieldOptions = {},
+): Block {
+  const notes = note ? [paragraph(note, TEXT.note, width)] : [];
+  return stack([bilingual(label, TEXT.label), paragraph(value, style, width), ...notes]);
+}
+
+export function pair(left: Block, right: Block): Block {
+  return row([0, left], [HALF + GUTTER, right]);
+}
+
+export function card(rows: readonly Block[], fill = COLOR.card, edge = COLOR.hairline): Block {
+  const body = stack(rows, GAP);
+  const height = body.height + 2 * PADDING - 4;
+  return {
+    height: height + 8,
+    draw(canvas, x, y) {
+      canvas.panel({ x, y, width: COLUMN_WIDTH, height }, 10, fill, edge);
+      body.draw(canvas, x + PADDING, y + PADDING - 2);
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import { readCertificate } from '@core/credential/certificate';
+import { signedWithCompanyCredential } from '@core/credential/signer-checks';
+import type { Translated } from '@core/locale';
+import { APPROVAL_NOTE } from '@core/messages/report';
+import { CHARACTER_NAMES, ROLE_NAMES } from '@core/messages/terms';
+import type { Act, Acts } from '../package/acts';
+import { parseCertificate } from '../pki/certificate';
+import { readCms } from '../pki/read-cms';
+import { tokenIn } from '../pki/token';
+import type { ApprovalProof, SignatoryProof } from '../proofs/proofs';
+import { readAutograph } from './autograph';
+import { paragraph, stack, type Block } from './blocks';
+import { card, field, FULL, HALF, heading, pair } from './cards';
+import { formatTime } from './formats';
+import { COLOR, TEXT } from './style';
+import { inBoth, WORDS } from './words';
+
+const AUTOGRAPH = { height: 72, margin: 8 };
+
+function numbered({ es, en }: Translated, index: number, count: number): Translated {
+  return { es: `${es} ${index + 1} de ${count}`, en };
+}
+
+function issuerOf(response: Uint8Array): string {
+  return readCms(tokenIn(response)).signer.name;
+}
+
+function stampAndRecord(proof: SignatoryProof | ApprovalProof): Block {
+  return pair(
+    field(WORDS.timestamp, formatTime(proof.timestampAt), { note: issuerOf(proof.statementTsr) }),
+    field(WORDS.record, proof.recordId, { note: issuerOf(proof.record) }),
+  );
+}
+
+function signatoryCard({ participant, proof }: Act<SignatoryProof>, label: Translated): Block {
+  const { holderName, taxId, serial } = readCertificate(proof.certificate);
+  const [issuer] = proof.chain.map(parseCertificate);
+  const signerTaxId = participant.expectedTaxId ?? taxId;
+  const character = participant.character && CHARACTER_NAMES[participant.character];
+  const prominent = { width: FULL, style: TEXT.name, note: participant.email };
+  // A company's certificate gives its representative's tax ID, and not their name.
+  const identity = signedWithCompanyCredential(participant, taxId)
+    ? [
+        field(label, `${CHARACTER_NAMES.legal_representative.es} ${signerTaxId}`, prominent),
+        field(WORDS.companyCredential, `${holderName} (${taxId})`, {
+          width: FULL,
+          style: TEXT.strong,
+        }),
+      ]
+    : [field(label, holderName, prominent)];
+
+  return card([
+    ...identity,
+    pair(
+      field(WORDS.taxId, signerTaxId),
+      field(WORDS.character, character ? inBoth(character) : ''),
+    ),
+    pair(
+      field(WORDS.serial, serial, { note: issuer?.name }),
+      field(WORDS.status, inBoth(WORDS.good), {
+        style: { ...TEXT.strong, color: COLOR.good },
+        note: 'Consulta en línea (OCSP) / Online check',
+      }),
+    ),
+    stampAndRecord(proof),
+  ]);
+}
+
+function autographPanel(png: Uint8Array): Block {
+  const image = readAutograph(png);
+  const { height: room, margin } = AUTOGRAPH;
+  const scale = Math.min((HALF - 2 * margin) / image.width, (room - 2 * margin) / image.height, 1);
+  const [width, height] = [Math.max(image.width * scale, 1), Math.max(image.height * scale, 1)];
+  return {
+    height: room,
+    draw(canvas, x, y) {
+      canvas.panel({ x, y, width: HALF, height: room }, 6, COLOR.paper, COLOR.hairline);
+      canvas.image(image, { x: x + (HALF - width) / 2, y: y + (room - height) / 2, width, height });
+    },
+  };
+}
+
+function reviewerCard({ participant, proof }: Act<ApprovalProof>, label: Translated): Block {
+  const person = [
+    field(label, participant.name, { style: TEXT.name }),
+    field(WORDS.email, participant.email),
+  ];
+  return card([
+    pair(stack(person, 6), autographPanel(proof.autograph)),
+    stampAndRecord(proof),
+    paragraph(inBoth(APPROVAL_NOTE), TEXT.note, FULL),
+  ]);
+}
+
+export function peopleSection({ signatures, approvals }: Acts): Block[] {
+  return [
+    heading(WORDS.signatures),
+    ...signatures.map((act, index) =>
+      signatoryCard(act, numbered(ROLE_NAMES.signatory, index, signatures.length)),
+    ),
+    ...(approvals.length > 0 ? [heading(WORDS.approvals)] : []),
+    ...approvals.map((act, index) =>
+      reviewerCard(act, numbered(ROLE_NAMES.reviewer, index, approvals.length)),
+    ),
+  ];
+}

@@ -1,0 +1,76 @@
+import type { Manifest } from '../package/manifest';
+import { parseCertificate } from '../pki/certificate';
+import { line, row, space, stack, type Block } from './blocks';
+import { bilingual, card, field, FULL, heading, pair, passage } from './cards';
+import { formatTime } from './formats';
+import { qrCode } from './qr-code';
+import { COLOR, COLUMN_WIDTH, TEXT } from './style';
+import { PASSAGES, WORDS } from './words';
+
+const QR_SIDE = 92;
+
+function opening(verificationUrl: string): Block {
+  const text = stack([
+    line(WORDS.title.es, TEXT.title),
+    line(WORDS.title.en, TEXT.subtitle),
+    space(7),
+    passage(PASSAGES.summary, COLUMN_WIDTH - QR_SIDE - 24),
+  ]);
+  const caption = row([15, bilingual(WORDS.verify, TEXT.label)]);
+  return row(
+    [0, text],
+    [COLUMN_WIDTH - QR_SIDE, stack([qrCode(verificationUrl, QR_SIDE), caption], 7)],
+  );
+}
+
+function readingCopyNotice(): Block {
+  const title = bilingual(WORDS.readingCopy, { ...TEXT.strong, color: COLOR.waiting });
+  const notice = card(
+    [title, passage(PASSAGES.readingCopy, FULL)],
+    COLOR.waitingTint,
+    COLOR.waiting,
+  );
+  return stack([space(10), notice]);
+}
+
+function describeFile({ document, envelope }: Manifest): string {
+  const number = envelope.documents.filter(other => other.position <= document.position).length;
+  return [
+    `Documento ${number} de ${envelope.documents.length}`,
+    `${document.pageCount} ${document.pageCount === 1 ? 'página' : 'páginas'}`,
+    `${document.sizeBytes.toLocaleString('es-MX')} bytes`,
+  ].join(' · ');
+}
+
+export function summarySection(manifest: Manifest): Block[] {
+  const { document, envelope, verificationUrl } = manifest;
+  return [
+    opening(verificationUrl),
+    ...(document.base === 'rewritten' ? [readingCopyNotice()] : []),
+    heading(WORDS.document),
+    card([
+      field(WORDS.envelope, envelope.title, { width: FULL, style: TEXT.name, note: envelope.id }),
+      pair(
+        field(WORDS.file, document.fileName, { note: describeFile(manifest) }),
+        field(WORDS.creator, envelope.creator.name, { note: envelope.creator.email }),
+      ),
+      pair(
+        field(WORDS.sentAt, formatTime(envelope.sentAt)),
+        field(WORDS.completedAt, formatTime(envelope.completedAt)),
+      ),
+      field(WORDS.originalHash, document.sha256, { width: FULL }),
+    ]),
+  ];
+}
+
+export function verificationSection(verificationUrl: string, sealCertificate: Uint8Array): Block[] {
+  const { name, fingerprint } = parseCertificate(sealCertificate);
+  return [
+    heading(WORDS.howToVerify),
+    card([
+      passage(PASSAGES.howToVerify, FULL),
+      field(WORDS.address, verificationUrl, { width: FULL }),
+      field(WORDS.seal, name, { width: FULL, note: `SHA-256 ${fingerprint}` }),
+    ]),
+  ];
+}

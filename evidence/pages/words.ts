@@ -1,0 +1,49 @@
+import type { Translated } from '@core/locale';
+
+export const WORDS = {
+  title: { es: 'Evidencia de firma electrónica', en: 'Electronic signature evidence' },
+  verify: { es: 'Verificar', en: 'Verify' },
+  document: { es: 'Documento', en: 'Document' },
+  envelope: { es: 'Sobre', en: 'Envelope' },
+  file: { es: 'Archivo', en: 'File' },
+  originalHash: { es: 'Huella SHA-256 del original', en: 'SHA-256 of the original' },
+  creator: { es: 'Enviado por', en: 'Sent by' },
+  sentAt: { es: 'Enviado', en: 'Sent' },
+  completedAt: { es: 'Completado', en: 'Completed' },
+  signatures: { es: 'Firmas electrónicas avanzadas', en: 'Advanced electronic signatures' },
+  taxId: { es: 'RFC', en: 'Tax ID' },
+  character: { es: 'Carácter', en: 'Character' },
+  companyCredential: { es: 'Firmó con la e.firma de', en: 'Signed with the e.firma of' },
+  email: { es: 'Correo', en: 'E-mail' },
+  serial: { es: 'Serie del certificado', en: 'Certificate serial' },
+  status: { es: 'Estado al firmar', en: 'Status at signing' },
+  good: { es: 'Vigente, no revocado', en: 'Valid, not revoked' },
+  timestamp: { es: 'Sello de tiempo', en: 'Time stamp' },
+  record: { es: 'Constancia NOM-151', en: 'Conservation record' },
+  approvals: { es: 'Aprobaciones con firma autógrafa', en: 'Approvals by autograph' },
+  auditTrail: { es: 'Bitácora', en: 'Audit trail' },
+  system: { es: 'Sistema', en: 'System' },
+  howToVerify: { es: 'Cómo verificar', en: 'How to verify' },
+  address: { es: 'Dirección de verificación', en: 'Verification address' },
+  seal: { es: 'Sello del operador', en: 'Operator’s seal' },
+  readingCopy: { es: 'Copia de lectura', en: 'Reading copy' },
+} satisfies Record<string, Translated>;
+
+export const PASSAGES = {
+  summary: {
+    es: 'Las personas que aquí figuran como firmantes firmaron el documento original con su e.firma. Cada firma tiene un sello de tiempo y una constancia de conservación (NOM-151-SCFI-2016), que van adjuntos a este PDF.',
+    en: 'The signatories listed here signed the original document with their e.firma. Each signature has a time stamp and a conservation record, attached to this PDF.',
+  },
+  readingCopy: {
+    es: 'Las páginas anteriores son una copia de lectura, porque el archivo ya tenía firmas o protección, o requería reparación. Lo firmado es el adjunto original.pdf, que está intacto y conserva las firmas que ya tuviera.',
+    en: 'The pages before this one are a reading copy, as the file was already signed or protected, or needed repair. What was signed is the attachment original.pdf, which is untouched and keeps any earlier signatures.',
+  },
+  howToVerify: {
+    es: 'La evidencia es el archivo electrónico, no su impresión. El código QR solo confirma que el registro existe: para comprobar las firmas, cargue este PDF en la dirección de abajo o siga las instrucciones del adjunto LEEME.txt, que no requieren de Lacre ni de conexión.',
+    en: 'The evidence is the electronic file, not a printout. The QR code only confirms that the record exists: to check the signatures, upload this PDF at the address below, or follow the attached README.txt, which needs neither Lacre nor a network.',
+  },
+} satisfies Record<string, Translated>;
+
+export function inBoth({ es, en }: Translated): string {
+  return `${es} / ${en}`;
+}

@@ -1,0 +1,39 @@
+import { PDF } from '@libpdf/core';
+import { PNG } from 'pngjs';
+
+export async function textPdf(text = 'Contrato de arrendamiento', pageCount = 1) {
+  const pdf = PDF.create();
+  for (let page = 1; page <= pageCount; page++)
+    pdf.addPage().drawText(`${text} (${page})`, { x: 72, y: 700, size: 18 });
+  return Buffer.from(await pdf.save());
+}
+
+/** A file with exactly these objects, numbered from 1; the first is its catalog. */
+export function rawPdf(objects: string[]) {
+  let text = '%PDF-1.7\n';
+  const rows = objects.map((object, index) => {
+    const offset = String(text.length).padStart(10, '0');
+    text += `${index + 1} 0 obj\n${object}\nendobj\n`;
+    return `${offset} 00000 n \n`;
+  });
+  const size = objects.length + 1;
+  const table = `xref\n0 ${size}\n0000000000 65535 f \n${rows.join('')}`;
+  const trailer = `trailer\n<< /Size ${size} /Root 1 0 R >>\nstartxref\n${text.length}\n%%EOF\n`;
+  return Buffer.from(text + table + trailer, 'latin1');
+}
+
+export function rawStream(data: string | Buffer, entries = '') {
+  return `<< ${entries} /Length ${data.length} >>\nstream\n${data.toString('latin1')}\nendstream`;
+}
+
+/** A looping stroke on a clear ground, as a signature pad exports it. */
+export function autographPng(width = 600, height = 240, ink = [17, 24, 39, 255]) {
+  const png = new PNG({ width, height });
+  for (let step = 0; step < 1; step += 0.0002) {
+    const x = width * (0.15 + 0.7 * step + 0.06 * Math.cos(step * 44));
+    const y = height * (0.5 + 0.35 * (1 - step) * Math.sin(step * 44) * Math.cos(step * 9));
+    for (let dot = 0; dot < 9; dot++)
+      png.data.set(ink, 4 * (Math.round(y + dot / 3) * width + Math.round(x) + (dot % 3)));
+  }
+  return PNG.sync.write(png);
+}

@@ -1,0 +1,162 @@
+import { readCertificate } from '@core/credential/certificate';
+import { signEnvelope } from '@core/credential/sign-envelope';
+import { unlockKey } from '@core/credential/unlock-key';
+import { newRsaKey } from '@dev/authorities/identity';
+import { startAuthorities } from '@dev/authorities/start-authorities';
+import { createAuthorities } from '@evidence/authorities/authorities';
+import { sealDocument } from '@evidence/package/seal-document';
+import { appendEvidence, openBase } from '@evidence/pdf/append-evidence';
+import { inspectPdf } from '@evidence/pdf/inspect-pdf';
+import { dict } from '@evidence/pdf/objects';
+import { digestForSeal } from '@evidence/pdf/seal-digests';
+import { sha256, sha256Hex } from '@evidence/pki/digest';
+import { sealCapacity, signSeal } from '@evidence/pki/seal';
+import { makeSealKey } from '@evidence/pki/seal-key';
+import { collectApprovalProof } from '@evidence/proofs/collect-approval-proof';
+import { collectSignatoryProofs } from '@evidence/proofs/collect-signatory-proofs';
+import { loadTrust, saveAnchor } from '@evidence/trust/trust-store';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { autographPng, textPdf } from './pdfs';
+
+const PASSWORD = '12345678a';
+
+export const PARTY = {
+  name: 'XOCHILT CASAS CHAVEZ',
+  email: 'xochilt@example.com',
+  taxId: 'CACX7605101P8',
+  character: 'party',
+};
+export const WITNESS = {
+  name: 'FERNANDO CASTILLO ÑABARRO',
+  email: 'fernando@example.com',
+  taxId: 'CAÑF770131PA3',
+  character: 'witness',
+};
+export const REPRESENTATIVE = {
+  name: 'ESCUELA KEMPER URGATE SA DE CV',
+  email: 'kemper@example.com',
+  taxId: 'EKU9003173C9',
+  representativeTaxId: 'VADA800927DJ3',
+  character: 'legal_representative',
+};
+export const REVIEWER = { name: 'Revisión jurídica', email: 'revision@example.com' };
+const CREATOR = { name: 'Administración', email: 'administracion@example.com' };
+
+function describeEnvelope(original, { title, fileName, signers, reviewers }, now) {
+  const participants = [
+    ...reviewers.map(person => ({ ...person, role: 'reviewer', character: null })),
+    ...signers.map(person => ({ ...person, role: 'signatory' })),
+  ];
+  return {
+    id: randomUUID(),
+    title,
+    creator: CREATOR,
+    ordering: 'sequential',
+    sentAt: now,
+    completedAt: now,
+    documents: [{ id: randomUUID(), position: 0, fileName, sha256: sha256Hex(original) }],
+    participants: participants.map(person => ({
+      ...person,
+      id: randomUUID(),
+      expectedTaxId: person.representativeTaxId ?? person.taxId ?? null,
+    })),
+  };
+}
+
+function auditTrailOf({ participants, sentAt }) {
+  const event = (type, actor) => ({ type, at: sentAt, actor, details: {} });
+  const acts = participants.map(each =>
+    event(each.role === 'reviewer' ? 'approved' : 'signed', each),
+  );
+  return [event('sent', CREATOR), ...acts, event('completed', null)];
+}
+
+/** Makes genuine packages, with the sandbox's authorities and no server. */
+export async function startSealing({ clock = () => new Date() } = {}) {
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'lacre-sealing-'));
+  const sandbox = await startAuthorities({ dataDir, clock });
+  const sealKey = await makeSealKey('Lacre sandbox', clock());
+  await saveAnchor(sandbox.trustFolder, 'seals', sealKey.certificate);
+  const trust = await loadTrust(sandbox.trustFolder);
+  const authorities = createAuthorities(sandbox.settings, trust, clock);
+  const tools = { sealKey, authorities, clock };
+  const privateKey = await newRsaKey();
+  let key;
+
+  async function sign(envelope, signer) {
+    const files = await sandbox.issueCredential({ ...signer, password: PASSWORD, privateKey });
+    const certificate = readCertificate(files.certificate);
+    key ??= unlockKey(files.key, PASSWORD, certificate);
+    const documentHashes = Object.fromEntries(
+      envelope.documents.map(each => [each.id, each.sha256]),
+    );
+    const task = { envelope, participantId: signer.id, certificate, key, documentHashes };
+    const request = await signEnvelope(task, { sha256, randomBytes });
+    return (await collectSignatoryProofs({ ...task, request }, tools)).proofs[0];
+  }
+
+  /** The input of a completed envelope. */
+  async function prepare({ original: given = undefined, ...options } = {}) {
+    const original = given ?? (await textPdf());
+    const defaults = {
+      title: 'Arrendamiento de oficina 2027',
+      fileName: 'Contrato.pdf',
+      signers: [PARTY, WITNESS],
+      reviewers: [REVIEWER],
+    };
+    const envelope = describeEnvelope(original, { ...defaults, ...options }, clock().toISOString());
+    const facts = await inspectPdf(original);
+    const [signatures, approvals] = [{}, {}];
+    for (const person of envelope.participants) {
+      if (person.role === 'signatory') signatures[person.id] = await sign(envelope, person);
+      else {
+        const autograph = person.autograph ?? autographPng();
+        const approval = { envelope, participantId: person.id, autograph };
+        approvals[person.id] = await collectApprovalProof(approval, authorities);
+      }
+    }
+    return {
+      original,
+      document: { ...envelope.documents[0], sizeBytes: original.length, ...facts },
+      envelope,
+      signatures,
+      approvals,
+      auditTrail: auditTrailOf(envelope),
+      verificationUrl: `https://firma.example.com/verify/${randomBytes(16).toString('base64url')}`,
+    };
+  }
+
+  async function seal(options = {}) {
+    const input = await prepare(options);
+    return { input, ...(await sealDocument(input, tools)) };
+  }
+
+  /** What a forger could make: any pages and any attachments, sealed with any key. */
+  async function reseal({ original, attachments, shown = original, withKey = sealKey }) {
+    const base = await openBase(shown, 'original');
+    const unsealed = await appendEvidence(
+      shown === original ? base : { ...base, kind: 'rewritten', original },
+      {
+        label: 'resealed',
+        date: clock(),
+        capacity: sealCapacity(withKey),
+        attachments,
+        pages: [dict({ Type: 'Page', MediaBox: [0, 0, 612, 792] })],
+      },
+    );
+    const { digest, finish } = digestForSeal(unsealed);
+    finish((await signSeal(digest, withKey, authorities)).cms);
+    return unsealed.bytes;
+  }
+
+  async function close() {
+    await sandbox.close();
+    await rm(dataDir, { recursive: true });
+  }
+
+  const { trustFolder } = sandbox;
+  return { sandbox, dataDir, trust, trustFolder, tools, prepare, seal, reseal, close };
+}

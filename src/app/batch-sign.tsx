@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { BatchSignScreen } from '@/screens/batch-sign/BatchSignScreen';
+
+export default function BatchSignRoute(): ReactNode {
+  const { ids = '' } = useLocalSearchParams<{ ids?: string }>();
+  return <BatchSignScreen ids={[...new Set(ids.split(','))].filter(Boolean)} />;
+}

@@ -1,0 +1,26 @@
+import { plural, type Texts } from './texts';
+
+export const APPROVE_TEXTS = {
+  documents: { en: 'What you approve', es: 'Lo que apruebas' },
+  pages: (count: number) => ({
+    en: plural(count, 'page', 'pages'),
+    es: plural(count, 'página', 'páginas'),
+  }),
+  autograph: { en: 'Your autograph', es: 'Tu firma autógrafa' },
+  pad: { en: 'Autograph pad', es: 'Recuadro de firma' },
+  padHint: { en: 'Sign here', es: 'Firma aquí' },
+  undo: { en: 'Undo', es: 'Deshacer' },
+  redo: { en: 'Redo', es: 'Rehacer' },
+  clear: { en: 'Clear', es: 'Borrar' },
+  approve: { en: 'Approve', es: 'Aprobar' },
+  drawFirst: { en: 'Draw your autograph to approve', es: 'Traza tu firma para aprobar' },
+  confirmTitle: (count: number) => ({
+    en: `Approve ${plural(count, 'document', 'documents')}?`,
+    es: `¿Aprobar ${plural(count, 'documento', 'documentos')}?`,
+  }),
+  confirmMessage: {
+    en: 'This autograph goes on the evidence page, with a time stamp and a conservation record. It cannot be withdrawn.',
+    es: 'Esta firma quedará en la hoja de evidencia, con sello de tiempo y constancia de conservación. No se puede retirar.',
+  },
+  confirm: { en: 'Confirm', es: 'Confirmar' },
+} satisfies Texts;

@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef, type ReactNode } from 'react';
+import type { Envelope } from '@core/schemas/envelope';
+import { api } from '@/api/client';
+import { refreshEnvelope, storeEnvelope } from '@/api/envelopes';
+import { Sheet } from '@/components/Sheet';
+import { SubmitButton } from '@/components/SubmitButton';
+import { Text } from '@/components/Text';
+import { haptics } from '@/device/haptics';
+import { APPROVE_TEXTS } from '@/lang/approve';
+import { useTexts } from '@/lang/use-texts';
+import { AutographPreview, type AutographImage } from './AutographPreview';
+import type { Stroke } from './strokes';
+
+interface Props {
+  visible: boolean;
+  envelope: Envelope;
+  strokes: readonly Stroke[];
+  onClose: () => void;
+  onClosed: (approved: boolean) => void;
+}
+
+export function ApprovalSheet({ envelope, strokes, onClosed, ...sheet }: Props): ReactNode {
+  const t = useTexts(APPROVE_TEXTS);
+  const preview = useRef<AutographImage>(null);
+  const approval = useMutation({
+    mutationFn: async (image: AutographImage) =>
+      api('approveEnvelope', { id: envelope.id, body: { autograph: await image.toPng() } }),
+    onSuccess(approved) {
+      haptics.success();
+      storeEnvelope(approved);
+      sheet.onClose();
+    },
+    onError() {
+      haptics.failure();
+      void refreshEnvelope(envelope.id);
+    },
+  });
+
+  return (
+    <Sheet
+      {...sheet}
+      title={t.confirmTitle(envelope.documents.length)}
+      dismissible={!approval.isPending}
+      onClosed={() => onClosed(approval.isSuccess)}
+      footer={
+        <SubmitButton
+          label={t.confirm}
+          mutation={approval}
+          onPress={() => preview.current && !approval.isSuccess && approval.mutate(preview.current)}
+        />
+      }
+    >
+      <AutographPreview ref={preview} strokes={strokes} />
+      <Text variant="detail" tone="neutral" center>
+        {t.confirmMessage}
+      </Text>
+    </Sheet>
+  );
+}

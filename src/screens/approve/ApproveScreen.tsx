@@ -1,0 +1,55 @@
+import { Stack } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import type { Envelope } from '@core/schemas/envelope';
+import { useEnvelope } from '@/api/envelopes';
+import { PendingScreen } from '@/components/PendingScreen';
+import { useAccount } from '@/contexts/account';
+import { CannotAct } from '../sign/CannotAct';
+import { standingIn } from '../sign/standing';
+import { useReturnToEnvelope } from '../sign/use-return-to-envelope';
+import { ApprovalSheet } from './ApprovalSheet';
+import { ApproveForm } from './ApproveForm';
+import type { Stroke } from './strokes';
+
+// A stroke from left to right must not be taken for a swipe back.
+const NO_SWIPE_BACK = { gestureEnabled: false };
+
+interface Approval {
+  envelope: Envelope;
+  strokes: readonly Stroke[];
+}
+
+export function ApproveScreen({ id }: { id: string }): ReactNode {
+  const account = useAccount();
+  const query = useEnvelope(id);
+  const leave = useReturnToEnvelope(id);
+  const [sheetOpen, setSheetOpen] = useState(false);
+  // Behind the sheet, the screen stays as it was approved.
+  const [approval, setApproval] = useState<Approval | null>(null);
+  const envelope = approval?.envelope ?? query.data;
+
+  if (!envelope) return <PendingScreen query={query} />;
+  const { hindrance } = standingIn(envelope, account, 'approve');
+  if (hindrance) return <CannotAct envelope={envelope} hindrance={hindrance} />;
+
+  return (
+    <>
+      <Stack.Screen options={NO_SWIPE_BACK} />
+      <ApproveForm
+        envelope={envelope}
+        onApprove={strokes => {
+          setApproval({ envelope, strokes });
+          setSheetOpen(true);
+        }}
+      />
+      {approval && (
+        <ApprovalSheet
+          {...approval}
+          visible={sheetOpen}
+          onClose={() => setSheetOpen(false)}
+          onClosed={approved => (approved ? leave() : setApproval(null))}
+        />
+      )}
+    </>
+  );
+}

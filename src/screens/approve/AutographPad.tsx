@@ -1,0 +1,95 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Text } from '@/components/Text';
+import { APPROVE_TEXTS } from '@/lang/approve';
+import { useTexts } from '@/lang/use-texts';
+import { radius, space } from '@/theme';
+import { Ink, PAPER, PEN } from './Ink';
+import { extendStroke, pathOfStroke, type Stroke } from './strokes';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+interface Props {
+  strokes: readonly Stroke[];
+  onStroke: (stroke: Stroke) => void;
+}
+
+/** The stroke under the finger is drawn on the UI thread, and handed to React when it ends. */
+export function AutographPad({ strokes, onStroke }: Props): ReactNode {
+  const t = useTexts(APPROVE_TEXTS);
+  const size = useSharedValue({ width: Infinity, height: Infinity });
+  const penDown = useSharedValue(false);
+  const wet = useSharedValue<Stroke>([]);
+  const wetPath = useAnimatedProps(() => ({ d: pathOfStroke(wet.get()) || 'M0 0' }));
+
+  // It stays until React has drawn it, or it would blink.
+  useEffect(() => {
+    if (!penDown.get()) wet.set([]);
+  }, [strokes, penDown, wet]);
+
+  const draw = Gesture.Pan()
+    .withTestId('autograph')
+    .minDistance(0)
+    .maxPointers(1)
+    .onBegin(point => {
+      penDown.set(true);
+      wet.set(extendStroke([], point, size.get()));
+    })
+    .onUpdate(point => {
+      wet.set(extendStroke(wet.get(), point, size.get()));
+    })
+    .onFinalize(() => {
+      if (penDown.get()) scheduleOnRN(onStroke, wet.get());
+      penDown.set(false);
+    });
+
+  return (
+    <GestureDetector gesture={draw}>
+      <View
+        accessible
+        role="img"
+        aria-label={t.pad}
+        collapsable={false}
+        style={styles.pad}
+        onLayout={({ nativeEvent: { layout } }) =>
+          size.set({ width: layout.width, height: layout.height })
+        }
+      >
+        <View style={styles.sheet}>
+          <View style={styles.line}>
+            <Text variant="caption" center style={styles.hint}>
+              {t.padHint}
+            </Text>
+          </View>
+          <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+            <Ink strokes={strokes} />
+            <AnimatedPath {...PEN} animatedProps={wetPath} />
+          </Svg>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: {
+    height: 220,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: PAPER.outline,
+    backgroundColor: PAPER.card,
+  },
+  sheet: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'none' },
+  line: {
+    margin: space.xl,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderColor: PAPER.outline,
+  },
+  hint: { color: PAPER.neutral },
+});

@@ -1,10 +1,25 @@
-import { isFileInUse } from '@server/schema/stored-files';
 import type { Database } from '../database/database';
 import type { Job } from '../jobs/job';
 import type { Services } from '../services';
 
 /** Far longer than any call that may be about to write a row that names the file. */
 const GRACE_MS = 24 * 60 * 60 * 1000;
+
+/** Every column that holds a storage key. A file that none of them names is removed. */
+export const KEY_COLUMNS = [
+  ['documents', 'storageKey'],
+  ['documents', 'signedStorageKey'],
+  ['documents', 'evidenceStorageKey'],
+  ['acts', 'autographKey'],
+] as const;
+
+async function isFileInUse(database: Database, key: string): Promise<boolean> {
+  for (const [table, column] of KEY_COLUMNS) {
+    const naming = database.selectFrom(table).select(column).where(column, '=', key).limit(1);
+    if (await naming.executeTakeFirst()) return true;
+  }
+  return false;
+}
 
 export const discardFile: Job<{ key: string }> = {
   kind: 'discard-file',

@@ -1,0 +1,33 @@
+import { resolve } from 'node:path';
+import { afterAll, describe, expect, it } from 'vitest';
+import { createProcessPool } from './process-pool';
+
+const pool = createProcessPool<Record<string, (input: null) => Promise<unknown>>>(
+  resolve('test/operations/support/unruly-worker.ts'),
+  0,
+);
+afterAll(pool.close);
+const ROOMY = { computeMs: 100_000, memoryMb: 2000 };
+
+describe('worker processes', () => {
+  it.each([
+    ['spin', { computeMs: 200 }],
+    ['hoardBuffers', { memoryMb: 250 }],
+  ])('ends one that tries to %s, and replaces it', async (task, cap) => {
+    const before = await pool.run('identify', null, ROOMY);
+    await expect(pool.run(task, null, { ...ROOMY, ...cap })).rejects.toMatchObject({
+      problem: 'pdf_too_complex',
+    });
+    expect(await pool.run('identify', null, ROOMY)).not.toBe(before);
+  });
+
+  it('does not count waiting as computing', async () => {
+    expect(await pool.run('wait', null, { ...ROOMY, computeMs: 400 })).toBe('rested');
+  });
+
+  it('passes a refusal on, and keeps the process', async () => {
+    const before = await pool.run('identify', null, ROOMY);
+    await expect(pool.run('refuse', null, ROOMY)).rejects.toMatchObject({ problem: 'pdf_damaged' });
+    expect(await pool.run('identify', null, ROOMY)).toBe(before);
+  });
+});

@@ -1,0 +1,17 @@
+import { LacreError } from '@core/errors';
+import { serveTasks } from '@server/platform/pdf-work/serve-tasks';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+serveTasks({
+  identify: async () => process.pid,
+  wait: () => sleep(800, 'rested'),
+  refuse: () => Promise.reject(new LacreError('pdf_damaged')),
+  async spin() {
+    for (;;);
+  },
+  async hoardBuffers() {
+    const hoard = Array.from({ length: 40 }, () => Buffer.alloc(10 * 2 ** 20, 1));
+    await sleep(30_000);
+    return hoard.length;
+  },
+});

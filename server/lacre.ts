@@ -1,13 +1,24 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { description, version } from '../package.json';
+import { auditCommand } from './commands/audit';
+import { backupCommand, restoreCommand } from './commands/backup';
+import { doctorCommand } from './commands/doctor';
 import { serveCommand } from './commands/serve';
 import { trustCommand } from './commands/trust';
 import { verifyCommand } from './commands/verify';
 import { describeError } from './platform/describe-error';
 
-const program = new Command('lacre').description(description).version(version);
-// Each command imports its own work when it runs, so that none waits for the others' code.
-for (const command of [serveCommand, trustCommand, verifyCommand]) program.addCommand(command());
+// Commands import the server's code only once they run, so that `verify` starts at once.
+const program = new Command('lacre')
+  .description(description)
+  .version(version)
+  .addCommand(serveCommand())
+  .addCommand(verifyCommand())
+  .addCommand(doctorCommand())
+  .addCommand(trustCommand())
+  .addCommand(backupCommand())
+  .addCommand(restoreCommand())
+  .addCommand(auditCommand());
 
 await program.parseAsync().catch((error: unknown) => program.error(describeError(error)));

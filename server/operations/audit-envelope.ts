@@ -1,0 +1,101 @@
+import type { Check } from '@core/schemas/report';
+import { approvalFiles, signatureFiles } from '@evidence/package/evidence-files';
+import { checkApproval } from '@evidence/verify/check-approval';
+import { checkSignatory } from '@evidence/verify/check-signatory';
+import { Checklist } from '@evidence/verify/checklist';
+import { verifyFile } from '@evidence/verify/verify-file';
+import type { StoredEnvelope } from '../envelopes/stored-envelope';
+import { describeError } from '../platform/describe-error';
+import type { Services } from '../platform/services';
+import type { DocumentRow } from '../schema/tables';
+import { loadProofs } from '../sealing/load-proofs';
+import { HOUR_MS } from '../time';
+
+export type AuditTools = Pick<Services, 'database' | 'storage' | 'trust' | 'clock'>;
+
+function failuresIn(checks: Check[], where: string): string[] {
+  return checks
+    .filter(({ result }) => result !== 'passed')
+    .map(({ name, result, detail }) => `${where}: ${name} ${result}: ${detail}`);
+}
+
+function auditState(envelope: StoredEnvelope, now: Date): string[] {
+  const { participants, documents, signatures, completedAt } = envelope;
+  const problems = participants
+    .filter(({ role }) => role !== 'observer')
+    .flatMap(({ id, status }) => {
+      const found = signatures.filter(({ participantId }) => participantId === id).length;
+      const due = status === 'done' || completedAt ? documents.length : 0;
+      return found === due ? [] : [`participant ${id} has ${found} signatures and not ${due}`];
+    });
+  const isOverdue = completedAt && now.getTime() - Date.parse(completedAt) > HOUR_MS;
+  if (isOverdue && documents.some(({ signedStorageKey }) => !signedStorageKey)) {
+    problems.push(`completed at ${completedAt} and still not sealed`);
+  }
+  return problems;
+}
+
+async function auditFiles({ storage }: AuditTools, document: DocumentRow): Promise<string[]> {
+  const files = [
+    { name: 'original', key: document.storageKey, sha256: document.sha256 },
+    { name: 'signed PDF', key: document.signedStorageKey, sha256: document.signedSha256 },
+    { name: 'evidence file', key: document.evidenceStorageKey, sha256: document.evidenceSha256 },
+  ];
+  const problems = files.map(async ({ name, key, sha256 }) => {
+    if (!key) return [];
+    return storage.hash(key).then(
+      found => (found === sha256 ? [] : [`its ${name} (${key}) has changed`]),
+      ({ cause }: Error) => [`its ${name} (${key}) cannot be read: ${describeError(cause)}`],
+    );
+  });
+  return (await Promise.all(problems)).flat();
+}
+
+async function auditProofs(
+  tools: AuditTools,
+  envelope: StoredEnvelope,
+  document: DocumentRow,
+): Promise<string[]> {
+  const { signatures, approvals } = await loadProofs(tools, document.id);
+  const contents = {
+    envelope,
+    trust: tools.trust,
+    originalDigest: Buffer.from(document.sha256, 'hex'),
+    isVouchedFor: true,
+    files: new Map([
+      ...Object.entries(signatures).flatMap(([id, proof]) => signatureFiles(id, proof)),
+      ...Object.entries(approvals).flatMap(([id, proof]) => approvalFiles(id, proof)),
+    ]),
+  };
+  return envelope.participants.flatMap(participant => {
+    const list = new Checklist(participant.id);
+    if (participant.id in signatures) checkSignatory(participant, contents, list);
+    if (participant.id in approvals) checkApproval(participant, contents, list);
+    return failuresIn(list.checks, `participant ${participant.id}`);
+  });
+}
+
+async function auditSeal({ storage, trust }: AuditTools, document: DocumentRow): Promise<string[]> {
+  if (!document.signedStorageKey) return [];
+  const { report } = await verifyFile(await storage.read(document.signedStorageKey), trust);
+  if (report.verdict === 'valid') return [];
+  return [`its signed PDF is ${report.verdict}`, ...failuresIn(report.checks, 'signed PDF')];
+}
+
+/** Whatever is wrong with one envelope's rows, files, signatures and seals. */
+export async function auditEnvelope(
+  tools: AuditTools,
+  envelope: StoredEnvelope,
+): Promise<string[]> {
+  const problems = auditState(envelope, tools.clock());
+  for (const document of envelope.documents) {
+    const audits = [
+      auditFiles(tools, document),
+      auditProofs(tools, envelope, document),
+      auditSeal(tools, document),
+    ].map(audit => audit.catch((error: unknown) => [`not verified: ${describeError(error)}`]));
+    const found = (await Promise.all(audits)).flat();
+    problems.push(...found.map(problem => `document ${document.id}: ${problem}`));
+  }
+  return problems;
+}

@@ -1,0 +1,66 @@
+import { systemClock } from '@core/clock';
+import { loadTrust, withSeals } from '@evidence/trust/trust-store';
+import { existsSync } from 'node:fs';
+import { loadEnvelopes } from '../envelopes/stored-envelope';
+import { openDatabase, type Database } from '../platform/database/database';
+import { sealCertificates } from '../platform/seals/seals';
+import type { DataSettings } from '../platform/settings/settings';
+import { SetupError } from '../platform/setup-error';
+import { openStorage } from '../platform/storage/open-storage';
+import { auditEnvelope, type AuditTools } from './audit-envelope';
+
+const PAGE_SIZE = 500;
+
+export interface AuditedEnvelope {
+  id: string;
+  documents: number;
+  signatures: number;
+  problems: string[];
+}
+
+async function* envelopeIds(database: Database): AsyncGenerator<string> {
+  const inOrder = database.selectFrom('envelopes').select('id').orderBy('id').limit(PAGE_SIZE);
+  for (let last: string | undefined = ''; last !== undefined;) {
+    const page: { id: string }[] = await inOrder.where('id', '>', last).execute();
+    yield* page.map(({ id }) => id);
+    last = page.at(-1)?.id;
+  }
+}
+
+async function auditById(tools: AuditTools, id: string): Promise<AuditedEnvelope> {
+  const [envelope] = await loadEnvelopes(tools.database, [id]);
+  return {
+    id,
+    documents: envelope?.documents.length ?? 0,
+    signatures: envelope?.signatures.length ?? 0,
+    problems: envelope ? await auditEnvelope(tools, envelope) : [],
+  };
+}
+
+/** Goes through every envelope, changing nothing. The servers may be running. */
+export async function* audit(
+  settings: DataSettings,
+): AsyncGenerator<AuditedEnvelope & { total: number }> {
+  if (settings.database.kind === 'sqlite' && !existsSync(settings.database.file)) {
+    throw new SetupError(`${settings.dataDir} holds no database.`);
+  }
+  const database = openDatabase(settings.database);
+  try {
+    const trust = withSeals(
+      await loadTrust(settings.trustFolder),
+      await sealCertificates(database),
+    );
+    const tools = { database, trust, storage: await openStorage(settings), clock: systemClock };
+    const { total } = await database
+      .selectFrom('envelopes')
+      .select(({ fn }) => fn.countAll<number>().as('total'))
+      .executeTakeFirstOrThrow();
+    for await (const id of envelopeIds(database)) {
+      const first = await auditById(tools, id);
+      // Someone may have signed between two of its reads: a real problem shows twice.
+      yield { ...(first.problems.length > 0 ? await auditById(tools, id) : first), total };
+    }
+  } finally {
+    await database.destroy();
+  }
+}

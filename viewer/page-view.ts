@@ -74,8 +74,7 @@ export class PageView {
       offsetX: -x * density,
       offsetY: -y * density,
     });
-    // The default mode leaves form fields to a layer of inputs; here they are drawn as filled.
-    this.task = source.render({ canvas, viewport, annotationMode: AnnotationMode.ENABLE });
+    this.task = source.render({ canvas, viewport, annotationMode: AnnotationMode.ENABLE_STORAGE });
     try {
       await this.task.promise;
     } catch (error) {

@@ -1,6 +1,7 @@
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { labelPage, pageFailedText } from './appearance';
 import { detailArea, stillCovers, type Detail } from './detail';
+import { revealFormValues } from './form-values';
 import { PageView } from './page-view';
 import { MIN_ZOOM } from './protocol';
 import type { Viewport } from './viewport';
@@ -61,6 +62,7 @@ export class Painter {
     const view = new PageView(page, async () => {
       const source = await this.pdf.getPage(page);
       this.viewport.reshape(page, ratioOf(source));
+      await revealFormValues(this.pdf, source);
       return source;
     });
     labelPage(view.element);

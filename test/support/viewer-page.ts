@@ -1,0 +1,56 @@
+import type { AppMessage, ViewerMessage } from '@viewer/protocol';
+import type { Browser } from 'playwright-core';
+import { viewerPage } from '../../scripts/build-viewer';
+
+let html: Promise<string> | undefined;
+
+/** The viewer page alone, hosted as Android's WebView hosts it: given as text, with a text bridge. */
+export async function openInWebView(browser: Browser, pdf: Buffer, firstPage = 1) {
+  const page = await browser.newPage({
+    viewport: { width: 390, height: 700 },
+    deviceScaleFactor: 2,
+    hasTouch: true,
+    isMobile: true,
+  });
+  const said: ViewerMessage[] = [];
+  const complaints: string[] = [];
+  page.on('console', message => complaints.push(message.text()));
+  page.on('pageerror', error => complaints.push(error.message));
+  page.on('request', request => /^blob:/.test(request.url()) || complaints.push(request.url()));
+
+  const send = (message: AppMessage) =>
+    page.evaluate(
+      data => void document.dispatchEvent(new MessageEvent('message', { data })),
+      JSON.stringify(message),
+    );
+  await page.exposeFunction('tellApp', async (text: string) => {
+    const message: ViewerMessage = JSON.parse(text);
+    said.push(message);
+    if (message.type !== 'read') return;
+    const { id, offset, length } = message;
+    await send({ type: 'part', id, bytes: pdf.toString('base64', offset, offset + length) });
+  });
+  await page.evaluate('window.ReactNativeWebView = { postMessage: tellApp }');
+  await page.setContent(await (html ??= viewerPage()));
+  await send({
+    type: 'appearance',
+    appearance: {
+      background: '#F2F2F7',
+      scheme: 'light',
+      language: 'en',
+      title: 'Lease.pdf',
+      pageWord: 'Page',
+      pageFailedText: 'This page could not be shown',
+    },
+  });
+  await send({ type: 'open', size: pdf.length, page: firstPage });
+
+  return {
+    page,
+    send,
+    said,
+    complaints,
+    position: () => said.findLast(message => message.type === 'position'),
+    canvas: (number: number, layer = 'whole') => page.locator(`[data-page="${number}"] .${layer}`),
+  };
+}

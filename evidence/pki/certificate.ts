@@ -39,9 +39,10 @@ export interface Certificate {
 function commonNameOf(name: x509.Name): string {
   const attributes = [...name].flatMap(part => [...part]);
   const value = (attributes.find(({ type }) => type === COMMON_NAME_OID) ?? attributes[0])?.value;
-  // SAT's AC6 has UTF-8 inside a PrintableString.
-  const bytes = Buffer.from(value?.printableString ?? '', 'latin1');
-  return bytes.length > 0 && isUtf8(bytes) ? bytes.toString() : (value?.toString() ?? '');
+  const text = value?.toString() ?? '';
+  // SAT's AC6 has UTF-8 where single bytes are expected.
+  const bytes = Buffer.from(text, 'latin1');
+  return bytes.toString('latin1') === text && isUtf8(bytes) ? bytes.toString() : text;
 }
 
 function parse(der: Buffer, fingerprint: string): Certificate {

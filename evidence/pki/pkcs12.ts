@@ -11,13 +11,26 @@ function toDer(value: forge.asn1.Asn1): Buffer {
   return Buffer.from(forge.asn1.toDer(value).getBytes(), 'binary');
 }
 
+function decrypt(file: Uint8Array, password: string): forge.pkcs12.Bag[] {
+  const container = forge.asn1.fromDer(Buffer.from(file).toString('binary'));
+  const { safeContents } = forge.pkcs12.pkcs12FromAsn1(container, password);
+  return safeContents.flatMap(({ safeBags }) => safeBags);
+}
+
 function openBags(file: Uint8Array, password: string): forge.pkcs12.Bag[] {
   try {
-    const container = forge.asn1.fromDer(Buffer.from(file).toString('binary'));
-    const { safeContents } = forge.pkcs12.pkcs12FromAsn1(container, password);
-    return safeContents.flatMap(({ safeBags }) => safeBags);
+    return decrypt(file, password);
   } catch (cause) {
-    throw new Error('The file is not PKCS#12, or its password is wrong', { cause });
+    // An AES file takes its password as UTF-16 for the MAC and as UTF-8 for the cipher. forge
+    // gives both one string, so a password with ñ opens it only with the MAC left out.
+    try {
+      const withoutMac = childrenOf(readElement(file))
+        .slice(0, 2)
+        .map(({ der }) => der);
+      return decrypt(sequence(...withoutMac), forge.util.encodeUtf8(password));
+    } catch {
+      throw new Error('The file is not PKCS#12, or its password is wrong', { cause });
+    }
   }
 }
 

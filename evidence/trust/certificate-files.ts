@@ -1,7 +1,6 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { parseCertificate, type Certificate } from '../pki/certificate';
-import { ensure } from '../pki/ensure';
 import { certificatesIn } from '../pki/pem';
 import { isArchive, readArchive } from '../verify/archive';
 
@@ -11,9 +10,7 @@ function isCertificateName(file: string): boolean {
 
 function readCertificateFile(name: string, bytes: Uint8Array): Certificate[] {
   try {
-    const certificates = certificatesIn(bytes).map(parseCertificate);
-    ensure(certificates.length > 0, 'It holds none');
-    return certificates;
+    return certificatesIn(bytes).map(parseCertificate);
   } catch (cause) {
     throw new Error(`${name} is not a certificate in DER or PEM`, { cause });
   }

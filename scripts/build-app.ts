@@ -1,5 +1,7 @@
+import path from 'node:path';
 import { buildViewer } from './build-viewer';
-import { run } from './run';
+import { compressWeb } from './compress-web';
+import { ROOT, run } from './run';
 import { whenChanged } from './when-changed';
 
 const APP_SOURCES = [
@@ -13,24 +15,22 @@ const APP_SOURCES = [
   'metro.config.js',
 ];
 
+const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+
 async function exportApp(
   output: string,
   options: string[],
-  env: Record<string, string> = {},
+  finish?: (folder: string) => Promise<void>,
 ): Promise<void> {
   await whenChanged('assets/viewer.html', ['viewer', 'scripts/build-viewer.ts'], buildViewer);
-  await whenChanged(output, APP_SOURCES, () =>
-    run('expo', ['export', '--output-dir', output, ...options], {
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      CI: '1',
-      ...env,
-    }),
-  );
+  await whenChanged(output, APP_SOURCES, async () => {
+    await run('expo', ['export', '--output-dir', output, ...options], EXPO_ENV);
+    await finish?.(path.join(ROOT, output));
+  });
 }
 
 export function buildWeb(): Promise<void> {
-  return exportApp('dist/web', ['--platform', 'web']);
+  return exportApp('dist/web', ['--platform', 'web'], compressWeb);
 }
 
 /** The phones' JavaScript, with the source maps that list what went into it. */

@@ -1,0 +1,114 @@
+import axe from 'axe-core';
+import {
+  chromium,
+  type Browser,
+  type BrowserContextOptions,
+  type Locator,
+  type Page,
+} from 'playwright-core';
+import { BROWSER, findTool } from '../../scripts/tools';
+import type { TestFile } from './envelopes';
+import { codeFrom, type Person, type Place } from './people';
+
+export function launchBrowser(args: string[] = []) {
+  return chromium.launch({
+    executablePath: findTool(BROWSER),
+    args: ['--disable-gpu', '--disable-quic', ...args],
+  });
+}
+
+export interface PageOptions extends BrowserContextOptions {
+  /** Start signed in. */
+  as?: Pick<Person, 'token' | 'user'>;
+  path?: string;
+}
+
+const consoleFaults = new WeakMap<Page, string[]>();
+
+/** The errors and warnings that the page has logged. */
+export const consoleFaultsOf = (page: Page) => consoleFaults.get(page)!;
+
+/** The app in a new profile, at a phone's size and in English unless told otherwise. */
+export async function openApp(
+  browser: Browser,
+  place: Pick<Place, 'url'>,
+  { as, path = '/', ...options }: PageOptions = {},
+) {
+  const localStorage = as
+    ? [
+        { name: 'lacre.v1.token', value: as.token },
+        { name: 'lacre.v1.account', value: JSON.stringify(as.user) },
+      ]
+    : [];
+  const context = await browser.newContext({
+    baseURL: place.url,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/Mexico_City',
+    storageState: { cookies: [], origins: [{ origin: place.url, localStorage }] },
+    ...options,
+  });
+  context.setDefaultTimeout(45_000);
+  const page = await context.newPage();
+  const faults: string[] = [];
+  consoleFaults.set(page, faults);
+  page.on('pageerror', error => faults.push(String(error)));
+  page.on('console', message => {
+    // The browser itself logs each refusal by the API, and each call made offline.
+    const isRefusedCall =
+      message.text().startsWith('Failed to load resource') &&
+      !/\.\w+$/.test(new URL(message.location().url).pathname);
+    if (['error', 'warning'].includes(message.type()) && !isRefusedCall)
+      faults.push(message.text());
+  });
+  await page.goto(path);
+  return page;
+}
+
+export const button = (within: Page | Locator, name: string | RegExp) =>
+  within.getByRole('button', { name, exact: true });
+
+/** Screens beneath the top one stay in the page, hidden. */
+export const text = (within: Page | Locator, words: string | RegExp) =>
+  within.getByText(words).filter({ visible: true }).first();
+
+export const field = (within: Page | Locator, label: string | RegExp) =>
+  within.getByLabel(label, { exact: true }).filter({ visible: true });
+
+export async function pickFiles(opener: Locator, ...files: TestFile[]) {
+  const [chooser] = await Promise.all([opener.page().waitForEvent('filechooser'), opener.click()]);
+  const typeOf = (name: string) =>
+    name.endsWith('.pdf') ? 'application/pdf' : 'application/octet-stream';
+  await chooser.setFiles(
+    files.map(({ name, bytes }) => ({ name, mimeType: typeOf(name), buffer: Buffer.from(bytes) })),
+  );
+}
+
+/** Signs in through the screen. A `name` is for the first time, when the app asks for it. */
+export async function signInOnPage(
+  page: Page,
+  place: Place,
+  { email, name }: { email: string; name?: string },
+) {
+  await field(page, 'E-mail').fill(email);
+  const code = await codeFrom(place, email, () => button(page, 'Send me a code').click());
+  await field(page, 'Code').fill(code);
+  await button(page, 'Sign in').click();
+  if (name) {
+    await field(page, 'Full name').fill(name);
+    await button(page, 'Continue').click();
+  }
+}
+
+/** What axe finds serious or critical. */
+export async function accessibilityFaults(page: Page) {
+  await page.evaluate(`window.axe || (() => { ${axe.source} })(), null`);
+  const violations: axe.Result[] = await page.evaluate(
+    `axe.run({ iframes: false, resultTypes: ['violations'] }).then(found => found.violations)`,
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(node => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
+    );
+}

@@ -40,7 +40,7 @@ function commonNameOf(name: x509.Name): string {
   const attributes = [...name].flatMap(part => [...part]);
   const value = (attributes.find(({ type }) => type === COMMON_NAME_OID) ?? attributes[0])?.value;
   const text = value?.toString() ?? '';
-  // SAT's AC6 has UTF-8 where single bytes are expected.
+  // The name of SAT's AC6 was encoded as UTF-8 twice.
   const bytes = Buffer.from(text, 'latin1');
   return bytes.toString('latin1') === text && isUtf8(bytes) ? bytes.toString() : text;
 }

@@ -7,7 +7,7 @@ import { isInForce, parseCertificate, type Certificate } from './certificate';
 import { ensure, UntrustedError } from './ensure';
 import { certificateId, type OcspAnswer } from './ocsp';
 
-const MAX_MINUTES_FROM_TIMESTAMP = 15;
+export const MAX_MINUTES_FROM_TIMESTAMP = 15;
 
 export interface CertificateStatus {
   status: 'good' | 'revoked' | 'unknown';

@@ -1,3 +1,4 @@
+import type { StatementEnvelope } from '@core/statement';
 import * as v from 'valibot';
 import {
   APPROVAL_FILES,
@@ -22,7 +23,7 @@ const MAX_STATEMENT_LINES = 1000;
 
 /** What each person's evidence is checked against. */
 export interface SealedContents {
-  envelope: ManifestEnvelope;
+  envelope: StatementEnvelope;
   files: EvidenceFiles;
   /** Of the recovered original itself, whatever the manifest says. */
   originalDigest: Buffer;

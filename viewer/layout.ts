@@ -70,7 +70,7 @@ export class Layout {
   }
 
   pagesIn(view: Box): number[] {
-    const first = this.pageAt(view.y);
+    const first = this.pageAt(view.y + PAGE_GAP);
     const length = this.pageAt(view.y + view.height) - first + 1;
     return Array.from({ length }, (_, index) => first + index);
   }

@@ -37,8 +37,9 @@ export class Painter {
 
   update(): void {
     const { layout, box } = this.viewport;
-    const first = Math.max(1, layout.pageAt(box.y) - 1);
-    const last = Math.min(layout.pageCount, layout.pageAt(box.y + box.height) + 1);
+    const onScreen = layout.pagesIn(box);
+    const first = Math.max(1, Math.min(...onScreen) - 1);
+    const last = Math.min(layout.pageCount, Math.max(...onScreen) + 1);
     for (const [page, { view }] of this.kept) {
       if (page >= first && page <= last) continue;
       view.discard();

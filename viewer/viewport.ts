@@ -73,6 +73,10 @@ export class Viewport {
     this.holdPage();
   }
 
+  private get zoomedWidth(): number {
+    return Math.round(this.fittedWidth * this.zoom);
+  }
+
   private get centre(): Point {
     return { x: this.scroller.clientWidth / 2, y: this.scroller.clientHeight / 2 };
   }
@@ -90,7 +94,7 @@ export class Viewport {
   private refit(): void {
     if (this.isHidden) return;
     const corner = { x: 0, y: 0 };
-    this.pin(this.spotUnder(corner), corner);
+    if (this.layout.width !== this.zoomedWidth) this.pin(this.spotUnder(corner), corner);
     this.holdPage();
   }
 
@@ -108,7 +112,7 @@ export class Viewport {
   }
 
   private resizeColumn(): void {
-    this.layout.width = Math.round(this.fittedWidth * this.zoom);
+    this.layout.width = this.zoomedWidth;
     this.column.style.width = `${this.layout.width}px`;
     this.column.style.height = `${this.layout.height}px`;
   }

@@ -2,8 +2,8 @@ import type { Texts } from './texts';
 
 export const SCAN_TEXTS = {
   aim: {
-    en: 'Point at the QR code on the evidence page',
-    es: 'Apunta al código QR de la hoja de evidencia',
+    en: 'Point at the evidence page’s code',
+    es: 'Apunta al QR de la hoja de evidencia',
   },
   torchOn: { en: 'Turn the light on', es: 'Encender la linterna' },
   torchOff: { en: 'Turn the light off', es: 'Apagar la linterna' },

@@ -29,6 +29,10 @@ export const VERIFY_TEXTS = {
   },
   scan: { en: 'Scan a QR code', es: 'Escanear un código QR' },
   sending: (percent: number) => ({ en: `Sending ${percent}%`, es: `Enviando ${percent}%` }),
+  tooLarge: (megabytes: number) => ({
+    en: `A file to check can be at most ${megabytes} MB`,
+    es: `El archivo por verificar puede pesar hasta ${megabytes} MB`,
+  }),
   checking: { en: 'Checking', es: 'Verificando' },
 
   recordExists: { en: 'This record exists', es: 'Este registro existe' },

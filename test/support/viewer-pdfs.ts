@@ -1,4 +1,5 @@
 import { createCipheriv } from 'node:crypto';
+import { rawPdf, rawStream } from './pdfs';
 
 interface PageSource {
   content: string;
@@ -14,30 +15,19 @@ const JAPANESE = `<</Type/Font/Subtype/Type0/BaseFont/HeiseiMin-W3/Encoding/90ms
 /CIDSystemInfo<</Registry(Adobe)/Ordering(Japan1)/Supplement 2>>
 /FontDescriptor<</Type/FontDescriptor/FontName/HeiseiMin-W3/Flags 6>>>>]>>`;
 
-const stream = (data: string, entries = '') =>
-  `<<${entries}/Length ${data.length}>>\nstream\n${data}\nendstream`;
-
 /** Written out plainly, with each page's object beside its data, as scanners do. */
 export function pdfOf(pages: PageSource[]) {
   const objects = ['<</Type/Catalog/Pages 2 0 R>>', '', HELVETICA, JAPANESE];
   const add = (object: string) => `${objects.push(object)} 0 R`;
   const kids = pages.map(({ content, size = [612, 792], scan, annotations = '' }) => {
     const picture = `/Subtype/Image/Width ${scan?.side}/Height ${scan?.side}/ColorSpace/DeviceGray/BitsPerComponent 8`;
-    const images = scan ? `/Scan ${add(stream(scan.pixels.toString('latin1'), picture))}` : '';
+    const images = scan ? `/Scan ${add(rawStream(scan.pixels, picture))}` : '';
     return add(`<</Type/Page/Parent 2 0 R/MediaBox[0 0 ${size.join(' ')}]/Annots[${annotations}]
 /Resources<</Font<</Latin 3 0 R/Japanese 4 0 R>>/XObject<<${images}>>>>
-/Contents ${add(stream(content))}>>`);
+/Contents ${add(rawStream(content))}>>`);
   });
   objects[1] = `<</Type/Pages/Count ${kids.length}/Kids[${kids.join(' ')}]>>`;
-
-  let file = '%PDF-1.7\n';
-  let table = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
-  for (const [index, object] of objects.entries()) {
-    table += `${String(file.length).padStart(10, '0')} 00000 n \n`;
-    file += `${index + 1} 0 obj\n${object}\nendobj\n`;
-  }
-  const trailer = `trailer\n<</Size ${objects.length + 1}/Root 1 0 R>>\nstartxref\n${file.length}\n%%EOF\n`;
-  return Buffer.from(file + table + trailer, 'latin1');
+  return rawPdf(objects);
 }
 
 export function clausePage(page: number): PageSource {

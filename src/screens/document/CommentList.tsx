@@ -1,6 +1,7 @@
 import { useDeleteComment } from '@/api/comments';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ErrorNotice } from '@/components/ErrorNotice';
+import { Icon } from '@/components/Icon';
 import { LoadingState } from '@/components/LoadingState';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
@@ -13,7 +14,7 @@ import type { DocumentComment } from '@core/schemas/comment';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { CommentRow } from './CommentRow';
 
 interface Props {
@@ -35,9 +36,16 @@ function NoComments({ query, page }: Pick<Props, 'query' | 'page'>): ReactNode {
   }
   const none = page === null ? t.none : t.noneOnPage;
   return (
-    <Text variant="detail" tone="neutral" style={styles.none}>
-      {query.data ? none : t.notKept}
-    </Text>
+    <View style={styles.none}>
+      <Icon
+        name={query.data ? 'chatbubbles-outline' : 'cloud-offline-outline'}
+        size={28}
+        tone="neutral"
+      />
+      <Text variant="detail" tone="neutral" center>
+        {query.data ? none : t.notKept}
+      </Text>
+    </View>
   );
 }
 
@@ -98,6 +106,6 @@ export function CommentList({ document, query, page, mayDelete, onGoTo }: Props)
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.sm, paddingHorizontal: space.lg },
-  none: { paddingHorizontal: space.xs },
+  list: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
+  none: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
 });

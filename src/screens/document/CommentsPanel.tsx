@@ -10,7 +10,7 @@ import { may } from '@core/rules/permissions';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import type { Envelope } from '@core/schemas/envelope';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ClosedComments } from './ClosedComments';
@@ -26,6 +26,10 @@ interface Props {
   onClose: () => void;
 }
 
+// A height that followed each page's comments would shift the pages as they are scrolled.
+const SHORT = 300;
+const TALL = 440;
+
 /** Unlike a sheet it leaves the pages free, so that people can read while they write. */
 export function CommentsPanel(props: Props): ReactNode {
   const { envelope, document, page, isBeside, onGoTo, onClose } = props;
@@ -34,6 +38,7 @@ export function CommentsPanel(props: Props): ReactNode {
   const comments = useComments(document.id);
   const mayComment = may('comment', envelope, useAccount());
   const [showsAll, setShowsAll] = useState(false);
+  const height = useWindowDimensions().fontScale * (showsAll ? TALL : SHORT);
   const dragDown = Gesture.Pan()
     .enabled(!isBeside)
     .activeOffsetY(space.xl)
@@ -43,7 +48,7 @@ export function CommentsPanel(props: Props): ReactNode {
   return (
     <SafeAreaView
       edges={['bottom']}
-      style={[styles.panel, isBeside ? styles.beside : styles.below]}
+      style={[styles.panel, isBeside ? styles.beside : [styles.below, { height }]]}
     >
       <GestureDetector gesture={dragDown}>
         <View collapsable={false}>
@@ -80,7 +85,7 @@ export function CommentsPanel(props: Props): ReactNode {
 const useStyles = makeStyles(colors => ({
   panel: { paddingTop: space.sm, backgroundColor: colors.card },
   below: {
-    maxHeight: '58%',
+    maxHeight: '72%',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     boxShadow: FLOATING_SHADOW,

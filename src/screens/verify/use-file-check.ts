@@ -1,6 +1,8 @@
 import { discardFile, pickFiles, uploadFile } from '@/device/files';
 import type { LocalFile } from '@/device/files-shared';
 import { haptics } from '@/device/haptics';
+import { VERIFY_TEXTS } from '@/lang/verify';
+import { MAX_PACKAGE_BYTES } from '@core/limits';
 import type { Report } from '@core/schemas/report';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -21,10 +23,15 @@ export interface FileCheck {
   clear: () => void;
 }
 
+class TooLargeError extends Error {
+  readonly translated = VERIFY_TEXTS.tooLarge(MAX_PACKAGE_BYTES / 1024 / 1024);
+}
+
 export function useFileCheck(): FileCheck {
   const [sentShare, setSentShare] = useState(0);
   const checking = useMutation({
     async mutationFn(file: LocalFile): Promise<CheckedFile> {
+      if (file.size > MAX_PACKAGE_BYTES) throw new TooLargeError();
       setSentShare(0);
       const report = await uploadFile('verifyFile', file, { onProgress: setSentShare });
       return { fileName: file.name, report };

@@ -27,12 +27,18 @@ const config: ExpoConfig = {
   locales: { es: './assets/locales/es.json', en: './assets/locales/en.json' },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: '1',
     supportsTablet: true,
     associatedDomains: hosts.map(host => `applinks:${host}`),
-    infoPlist: { CFBundleAllowMixedLocalizations: true, CFBundleDevelopmentRegion: 'es' },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      CFBundleDevelopmentRegion: 'es',
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
+    versionCode: 1,
     // A backup would copy contracts and cached reads off the phone.
     allowBackup: false,
     blockedPermissions: [

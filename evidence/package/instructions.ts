@@ -33,11 +33,11 @@ With Lacre:    lacre verify signed.pdf --trust /path/to/trust
 
 Without it, you need OpenSSL 3 and a POSIX shell, and no network. The lines below that start
 with "|" are one script. Read it first, as you would any script that came with a file, or
-take this README from a source that you trust: it is the same in every evidence file. Then,
+take this README from a source that you trust: its script fits any file of format 1. Then,
 in the unpacked folder:
 
-  sed -n 's/^| //p' README.txt > /tmp/verify.sh
-  TRUST=/path/to/trust sh /tmp/verify.sh
+  sed -n 's/^| //p' README.txt > verify.sh
+  TRUST=/path/to/trust sh verify.sh
 
 The evidence is good only if the last line is "VERIFICADO / VERIFIED".`,
   es: `ARCHIVO DE EVIDENCIA DE LACRE, FORMATO 1
@@ -71,11 +71,11 @@ Con Lacre:    lacre verify signed.pdf --trust /ruta/de/confianza
 
 Sin Lacre, bastan OpenSSL 3 y un shell POSIX, sin conexión. Las líneas de abajo que empiezan
 con "|" forman un solo script. Léalo antes, como cualquier script que llegue con un archivo, o
-tome este LEEME de una fuente de su confianza: es igual en todos los archivos de evidencia.
+tome este LEEME de una fuente de su confianza: su script sirve para todo archivo de formato 1.
 Después, en la carpeta descomprimida:
 
-  sed -n 's/^| //p' LEEME.txt > /tmp/verify.sh
-  TRUST=/ruta/de/confianza sh /tmp/verify.sh
+  sed -n 's/^| //p' LEEME.txt > verify.sh
+  TRUST=/ruta/de/confianza sh verify.sh
 
 La evidencia es correcta solo si la última línea dice "VERIFICADO / VERIFIED".`,
 };

@@ -1,4 +1,7 @@
 import type { Translated } from '@core/locale';
+import { MAX_MINUTES_FROM_TIMESTAMP } from '../pki/check-ocsp';
+
+const OCSP_SECONDS = MAX_MINUTES_FROM_TIMESTAMP * 60;
 
 interface Step extends Translated {
   commands: string;
@@ -97,8 +100,8 @@ while read -r role id character rfc; do
   openssl ocsp -respin "$S/ocsp.der" -issuer "$issuer" -cert "$W/signer" -no_nonce \
     -CAfile "$W/signers" $ONLY -VAfile "$W/responders" -attime "$signed_at" > "$W/status"
   grep -Eq '(^|: )good$' "$W/status"
-  checked_at=$(openssl ocsp -respin "$S/ocsp.der" -noverify -text | seconds 'Produced At')
-  test "$((signed_at - checked_at))" -le 600; test "$((checked_at - signed_at))" -le 600
+  checked_at=$(openssl ocsp -respin "$S/ocsp.der" -noverify -text | seconds 'This Update')
+  test "$((signed_at - checked_at))" -le ${OCSP_SECONDS}; test "$((checked_at - signed_at))" -le ${OCSP_SECONDS}
 done < "$W/signatories"`,
   },
   {

@@ -9,6 +9,7 @@ const GAP = 6;
 
 export const FULL = COLUMN_WIDTH - 2 * PADDING;
 export const HALF = (FULL - GUTTER) / 2;
+export const THIRD = (FULL - 2 * GUTTER) / 3;
 
 /** Spanish, with the English beside it in a lighter hand. */
 export function bilingual({ es, en }: Translated, style: TextStyle): Block {
@@ -39,8 +40,9 @@ export function field(
   return stack([bilingual(label, TEXT.label), paragraph(value, style, width), ...notes]);
 }
 
-export function pair(left: Block, right: Block): Block {
-  return row([0, left], [HALF + GUTTER, right]);
+export function columns(...blocks: Block[]): Block {
+  const step = (FULL + GUTTER) / blocks.length;
+  return row(...blocks.map((block, index): [number, Block] => [index * step, block]));
 }
 
 export function card(rows: readonly Block[], fill = COLOR.card, edge = COLOR.hairline): Block {

@@ -5,12 +5,13 @@ import { APPROVAL_NOTE } from '@core/messages/report';
 import { CHARACTER_NAMES, ROLE_NAMES } from '@core/messages/terms';
 import type { Act, Acts } from '../package/acts';
 import { parseCertificate } from '../pki/certificate';
+import { readOcspAnswer } from '../pki/ocsp';
 import { readCms } from '../pki/read-cms';
 import { tokenIn } from '../pki/token';
 import type { ApprovalProof, SignatoryProof } from '../proofs/proofs';
 import { readAutograph } from './autograph';
 import { paragraph, stack, type Block } from './blocks';
-import { card, field, FULL, HALF, heading, pair } from './cards';
+import { card, columns, field, FULL, HALF, heading, THIRD } from './cards';
 import { formatTime } from './formats';
 import { COLOR, TEXT } from './style';
 import { inBoth, WORDS } from './words';
@@ -25,11 +26,20 @@ function issuerOf(response: Uint8Array): string {
   return readCms(tokenIn(response)).signer.name;
 }
 
-function stampAndRecord(proof: SignatoryProof | ApprovalProof): Block {
-  return pair(
-    field(WORDS.timestamp, formatTime(proof.timestampAt), { note: issuerOf(proof.statementTsr) }),
-    field(WORDS.record, proof.recordId, { note: issuerOf(proof.record) }),
-  );
+function stampAndRecord(proof: SignatoryProof | ApprovalProof, width: number): Block[] {
+  const { timestampAt, statementTsr, recordId, record } = proof;
+  return [
+    field(WORDS.timestamp, formatTime(timestampAt), { width, note: issuerOf(statementTsr) }),
+    field(WORDS.record, recordId, { width, note: issuerOf(record) }),
+  ];
+}
+
+function statusCheck({ ocspResponse }: SignatoryProof): Block {
+  return field(WORDS.status, inBoth(WORDS.good), {
+    width: THIRD,
+    style: { ...TEXT.strong, color: COLOR.good },
+    note: `OCSP, ${formatTime(readOcspAnswer(ocspResponse).producedAt)}`,
+  });
 }
 
 function signatoryCard({ participant, proof }: Act<SignatoryProof>, label: Translated): Block {
@@ -51,18 +61,12 @@ function signatoryCard({ participant, proof }: Act<SignatoryProof>, label: Trans
 
   return card([
     ...identity,
-    pair(
-      field(WORDS.taxId, signerTaxId),
-      field(WORDS.character, character ? inBoth(character) : ''),
+    columns(
+      field(WORDS.taxId, signerTaxId, { width: THIRD }),
+      field(WORDS.character, character?.es ?? '', { width: THIRD, note: character?.en }),
+      field(WORDS.serial, serial, { width: THIRD, note: issuer?.name }),
     ),
-    pair(
-      field(WORDS.serial, serial, { note: issuer?.name }),
-      field(WORDS.status, inBoth(WORDS.good), {
-        style: { ...TEXT.strong, color: COLOR.good },
-        note: 'Consulta en línea (OCSP) / Online check',
-      }),
-    ),
-    stampAndRecord(proof),
+    columns(statusCheck(proof), ...stampAndRecord(proof, THIRD)),
   ]);
 }
 
@@ -86,8 +90,8 @@ function reviewerCard({ participant, proof }: Act<ApprovalProof>, label: Transla
     field(WORDS.email, participant.email),
   ];
   return card([
-    pair(stack(person, 6), autographPanel(proof.autograph)),
-    stampAndRecord(proof),
+    columns(stack(person, 6), autographPanel(proof.autograph)),
+    columns(...stampAndRecord(proof, HALF)),
     paragraph(inBoth(APPROVAL_NOTE), TEXT.note, FULL),
   ]);
 }

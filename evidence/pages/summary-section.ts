@@ -1,7 +1,7 @@
 import type { Manifest } from '../package/manifest';
 import { parseCertificate } from '../pki/certificate';
 import { line, row, space, stack, type Block } from './blocks';
-import { bilingual, card, field, FULL, heading, pair, passage } from './cards';
+import { bilingual, card, columns, field, FULL, heading, passage } from './cards';
 import { formatTime } from './formats';
 import { qrCode } from './qr-code';
 import { COLOR, COLUMN_WIDTH, TEXT } from './style';
@@ -49,12 +49,16 @@ export function summarySection(manifest: Manifest): Block[] {
     ...(document.base === 'rewritten' ? [readingCopyNotice()] : []),
     heading(WORDS.document),
     card([
-      field(WORDS.envelope, envelope.title, { width: FULL, style: TEXT.name, note: envelope.id }),
-      pair(
+      field(WORDS.envelope, envelope.title, {
+        width: FULL,
+        style: TEXT.name,
+        note: `ID ${envelope.id}`,
+      }),
+      columns(
         field(WORDS.file, document.fileName, { note: describeFile(manifest) }),
         field(WORDS.creator, envelope.creator.name, { note: envelope.creator.email }),
       ),
-      pair(
+      columns(
         field(WORDS.sentAt, formatTime(envelope.sentAt)),
         field(WORDS.completedAt, formatTime(envelope.completedAt)),
       ),

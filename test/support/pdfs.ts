@@ -37,3 +37,20 @@ export function autographPng(width = 600, height = 240, ink = [17, 24, 39, 255])
   }
   return PNG.sync.write(png);
 }
+
+/** A small page with these extra entries; `more` are objects 5 and on. */
+export function onePagePdf({
+  catalog = '',
+  page = '',
+  resources = '',
+  content = '10 10 50 50 re f',
+  more = [] as string[],
+} = {}) {
+  return rawPdf([
+    `<< /Type /Catalog /Pages 2 0 R ${catalog} >>`,
+    '<< /Type /Pages /Kids [3 0 R] /Count 1 /MediaBox [0 0 200 200] >>',
+    `<< /Type /Page /Parent 2 0 R /Contents 4 0 R /Resources << ${resources} >> ${page} >>`,
+    rawStream(content),
+    ...more,
+  ]);
+}

@@ -1,0 +1,137 @@
+import { inspectPdf } from '@evidence/pdf/inspect-pdf';
+import { verifyFile } from '@evidence/verify/verify-file';
+import {
+  attachmentKeysOf,
+  attachmentOf,
+  pageTextsOf,
+  pictureOf,
+  runTool,
+  saveIn,
+} from '@test/support/pdf-tools';
+import { onePagePdf, rawPdf, rawStream, textPdf } from '@test/support/pdfs';
+import { startSealing } from '@test/support/sealed-package';
+import { afterAll, describe, expect, it } from 'vitest';
+import { expectFaithfulSeal } from './expect-faithful';
+
+const sealing = await startSealing();
+afterAll(() => sealing.close());
+
+const plain = await textPdf('Contrato', 3);
+const plainFile = saveIn(sealing.dataDir, plain);
+const byQpdf = (...options: string[]) => runTool('qpdf', [plainFile, ...options, '-']).stdout;
+const edited = (pdf: Buffer, from: RegExp | string, to: string) =>
+  Buffer.from(pdf.toString('latin1').replace(from, to), 'latin1');
+const inNeedOfRepair = (pdf: Buffer) => edited(pdf, /startxref\n\d+/, 'startxref\n3');
+
+describe('a sound file keeps its own bytes as the base', () => {
+  it.each(
+    Object.entries({
+      'with object streams': byQpdf('--object-streams=generate'),
+      linearized: byQpdf('--linearize'),
+      'linearized, with object streams': byQpdf('--linearize', '--object-streams=generate'),
+      'with comments and indirect lengths': byQpdf('--qdf'),
+      'with no line end after %%EOF': plain.subarray(0, -1),
+      'with a manifest.json of its own': byQpdf(
+        '--add-attachment',
+        plainFile,
+        '--key=manifest.json',
+        '--',
+      ),
+      'with an indirect list of pages': rawPdf([
+        '<< /Type /Catalog /Pages 2 0 R >>',
+        '<< /Type /Pages /Kids 4 0 R /Count 5 0 R /MediaBox [0 0 200 100] /Rotate 270 >>',
+        '<< /Type /Page /Parent 2 0 R /Resources <<>> >>',
+        '[3 0 R]',
+        '1',
+      ]),
+    }),
+  )('%s', async (_, original) => {
+    const { base, signedPdf, signedFile } = await expectFaithfulSeal(sealing, original);
+    expect(base).toBe('original');
+    expect(original.equals(signedPdf.subarray(0, original.length))).toBe(true);
+    expect(pageTextsOf(signedFile).join()).not.toContain('Copia de lectura');
+  });
+});
+
+describe('any other gets a reading copy, with the original attached', () => {
+  it.each(
+    Object.entries({
+      'encrypted with no password or lock': byQpdf('--encrypt', '', 'owner', '256', '--'),
+      'after a byte-order mark': Buffer.concat([Buffer.from('\uFEFF'), plain]),
+      'before a web page': Buffer.concat([plain, Buffer.from('<p>Descarga</p>'.repeat(200))]),
+      'with a page that names no type': edited(onePagePdf(), '/Type /Page ', ' '.repeat(12)),
+      'with very small numbers': inNeedOfRepair(
+        onePagePdf({
+          resources: '/XObject << /X 5 0 R >>',
+          content: '/X Do',
+          more: [
+            rawStream(
+              '0 0 9000000 9000000 re f',
+              '/Subtype /Form /BBox [0 0 9000000 9000000] /Matrix [.0000049 0 0 .0000149 0 0]',
+            ),
+          ],
+        }),
+      ),
+      'with a carriage return in a palette': inNeedOfRepair(
+        onePagePdf({
+          resources: '/ColorSpace << /C [/Indexed /DeviceRGB 0 5 0 R] >>',
+          content: '/C cs 0 sc 0 0 99 99 re f',
+          more: ['(\\r\\n\\377)'],
+        }),
+      ),
+      'with a hidden layer': inNeedOfRepair(
+        onePagePdf({
+          catalog: '/OCProperties << /OCGs [5 0 R] /D << /OFF [5 0 R] >> >>',
+          resources: '/Properties << /L 5 0 R >>',
+          content: '/OC /L BDC 0 0 99 99 re f EMC',
+          more: ['<< /Type /OCG /Name (Borrador) >>'],
+        }),
+      ),
+      'with a visible signature': onePagePdf({
+        catalog: '/AcroForm << /Fields [5 0 R] >>',
+        page: '/Annots [6 0 R]',
+        more: [
+          '<< /FT /Sig /T (Firma) /Kids [6 0 R] /V << /ByteRange [0 1 2 3] /Contents <00> >> >>',
+          '<< /Subtype /Widget /Parent 5 0 R /F 4 /Rect [120 120 180 150] /AP << /N 7 0 R >> >>',
+          rawStream('0 0 1 rg 0 0 9 9 re f', '/Subtype /Form /BBox [0 0 9 9]'),
+        ],
+      }),
+    }),
+  )('%s', async (_, original) => {
+    const { base, signedFile } = await expectFaithfulSeal(sealing, original);
+    expect(base).toBe('rewritten');
+    expect(pageTextsOf(signedFile).join()).toContain('Copia de lectura');
+    const key = attachmentKeysOf(signedFile).find(name => name.endsWith('/original.pdf'));
+    expect(attachmentOf(signedFile, key).equals(original)).toBe(true);
+  });
+});
+
+it.each(
+  Object.entries({
+    'without its table': plain.subarray(0, plain.lastIndexOf('\nxref')),
+    'with object streams and a wrong pointer': inNeedOfRepair(byQpdf('--object-streams=generate')),
+  }),
+)('mends a file that poppler gives up on: %s', async (_, original) => {
+  const { signedPdf } = await sealing.seal({ original });
+  expect(pictureOf(saveIn(sealing.dataDir, signedPdf), 3)).toBe(pictureOf(plainFile, 3));
+});
+
+it.each([
+  [['--encrypt', 'user', 'owner', '256', '--', '--object-streams=generate'], /password to open/],
+  [['--encrypt', '', 'owner', '128', '--use-aes=y', '--modify=none', '--'], /against changes/],
+])('says which password stands in the way: %j', async (options, message) => {
+  await expect(inspectPdf(byQpdf(...options))).rejects.toThrow(message);
+});
+
+it('signs a signed PDF again, and both envelopes verify', async () => {
+  const first = await sealing.seal({ title: 'Primer sobre' });
+  const second = await expectFaithfulSeal(sealing, Buffer.from(first.signedPdf));
+  expect(second.report.signers).toHaveLength(1);
+
+  const inner = await verifyFile(second.recovered, sealing.trust);
+  expect(inner.report).toMatchObject({
+    verdict: 'valid',
+    document: { envelopeTitle: 'Primer sobre' },
+  });
+  expect(inner.report.signers).toHaveLength(2);
+});

@@ -1,0 +1,71 @@
+import { sha256Hex } from '@evidence/pki/digest';
+import { scratchFolder } from '@test/support/pki';
+import { flipped } from '@test/support/reports';
+import { runCommand } from '@test/support/run-command';
+import { startSealing } from '@test/support/sealed-package';
+import { existsSync } from 'node:fs';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { verifyCommand } from './verify';
+
+const scratch = scratchFolder();
+const sealing = await startSealing();
+afterAll(sealing.close);
+
+const { input, signedPdf, evidenceZip } = await sealing.seal({
+  title: 'Renta\n\u001B[2J\u202E2027',
+});
+const pdf = scratch.write('firmado.pdf', signedPdf);
+const verify = (...args: string[]) =>
+  runCommand(verifyCommand(), '--trust', sealing.trustFolder, ...args);
+
+test('says who signed a valid file, in either language', async () => {
+  const { out, exitCode } = await verify(pdf);
+  expect(exitCode).toBe(0);
+  expect(out).toMatch(/^VALID\n.*\nTest evidence: no legal value/);
+  expect(out).toContain('✓ FERNANDO CASTILLO ÑABARRO · CAÑF770131PA3 · Witness');
+  expect((await verify(pdf, '--lang', 'es')).out).toMatch(/^VÁLIDO.*Testigo/s);
+});
+
+test('text from the file cannot drive the terminal', async () => {
+  expect((await verify(pdf)).out).toMatch(/Envelope +Renta \[2J2027\n/);
+});
+
+test('prints JSON and writes the original, never over another file', async () => {
+  const args = [
+    scratch.write('evidencia.zip', evidenceZip),
+    '--json',
+    '--original',
+    scratch.at('original.pdf'),
+  ];
+  expect(JSON.parse((await verify(...args)).out)).toMatchObject({ verdict: 'valid' });
+  expect(sha256Hex(scratch.read('original.pdf'))).toBe(input.document.sha256);
+  await expect(verify(pdf, '--original', pdf)).rejects.toThrow('already exists');
+});
+
+test('names the failed check of a changed file, and writes no original', async () => {
+  const target = scratch.at('unproven.pdf');
+  const { out, exitCode } = await verify(
+    scratch.write('changed.pdf', flipped(signedPdf, 100)),
+    '--original',
+    target,
+  );
+  expect(exitCode).toBe(1);
+  expect(out).toMatch(/^NOT VALID.*✗ Failed: Original document \(original\)/s);
+  expect(existsSync(target)).toBe(false);
+});
+
+test('uses the server’s trust folder, and trusts nothing where there is none', async () => {
+  onTestFinished(() => vi.unstubAllEnvs());
+  vi.stubEnv('LACRE_TRUST_DIR', undefined).stubEnv('LACRE_DATA_DIR', sealing.dataDir);
+  expect(await runCommand(verifyCommand(), pdf)).toMatchObject({ exitCode: 0 });
+  vi.stubEnv('LACRE_DATA_DIR', undefined);
+  expect(await runCommand(verifyCommand(), pdf)).toMatchObject({
+    exitCode: 1,
+    errors: expect.stringContaining('--trust'),
+  });
+});
+
+test('a mistyped path is an error, not a verdict', async () => {
+  await expect(verify(scratch.at('absent.pdf'))).rejects.toThrow('absent.pdf');
+  await expect(verify(pdf, '--trust', scratch.at('absent'))).rejects.toThrow('no trust folder');
+});

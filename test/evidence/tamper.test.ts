@@ -1,0 +1,256 @@
+import { explainVerdict } from '@core/messages/report';
+import { writeOcspAnswer } from '@dev/authorities/responder';
+import { RECORD_POLICY, writeTokenResponse } from '@dev/authorities/tokens';
+import { newRsaKey } from '@dev/authorities/identity';
+import { MANIFEST, signaturePath } from '@evidence/package/layout';
+import { sealDocument } from '@evidence/package/seal-document';
+import { openSealedPdf } from '@evidence/pdf/open-sealed-pdf';
+import { parseCertificate } from '@evidence/pki/certificate';
+import { sha256, sha256Hex } from '@evidence/pki/digest';
+import { certificateId, writeOcspRequest } from '@evidence/pki/ocsp';
+import { makeSealKey } from '@evidence/pki/seal-key';
+import { verifyFile } from '@evidence/verify/verify-file';
+import { textPdf } from '@test/support/pdfs';
+import { minutesAfter, XOCHILT } from '@test/support/pki';
+import { checksThat, flipped } from '@test/support/reports';
+import { PARTY, startSealing, WITNESS } from '@test/support/sealed-package';
+import { randomUUID } from 'node:crypto';
+import { afterAll, describe, expect, test } from 'vitest';
+
+const [sealing, forger] = await Promise.all([startSealing(), startSealing()]);
+afterAll(() => Promise.all([sealing.close(), forger.close()]));
+
+const { input, signedPdf } = await sealing.seal();
+const { original, attachments, cms } = openSealedPdf(signedPdf);
+const [reviewer, party, witness] = input.envelope.participants.map(({ id }) => id);
+const { signerIssuer, delegatedResponder } = sealing.sandbox.identities;
+const verify = (file: Uint8Array) => verifyFile(file, sealing.trust);
+
+async function expectFailure(file: Uint8Array, checks: string[]) {
+  const { report, original: recovered } = await verify(file);
+  expect(checksThat('failed', report)).toEqual(checks);
+  expect(report).toMatchObject({ verdict: 'invalid', valid: false });
+  expect(recovered).toBeNull();
+  return report;
+}
+
+/** The strongest forger: one who holds the operator's own seal, and mends the manifest's hashes. */
+async function resealed(change) {
+  const files = new Map(attachments);
+  const manifest = JSON.parse(Buffer.from(files.get(MANIFEST)).toString());
+  files.delete(MANIFEST);
+  await change(files, manifest);
+  manifest.files = Object.fromEntries([...files].map(([path, bytes]) => [path, sha256Hex(bytes)]));
+  return sealing.reseal({
+    original,
+    attachments: files.set(MANIFEST, Buffer.from(JSON.stringify(manifest))),
+  });
+}
+
+const replace = (name, bytes) => files => files.set(signaturePath(party, name), bytes);
+const witnesses = name => replace(name, attachments.get(signaturePath(witness, name)));
+const pathsOf = (id: string) => [...attachments.keys()].filter(path => path.includes(id));
+const dropFiles = files => pathsOf(witness).forEach(path => files.delete(path));
+
+function ocspAnswer(at: Date, kind = 'good') {
+  const id = certificateId(
+    parseCertificate(input.signatures[party].certificate),
+    signerIssuer.certificate,
+  );
+  return writeOcspAnswer(writeOcspRequest(id, Buffer.of(1)), delegatedResponder, at, () => kind);
+}
+
+describe('changed after sealing', () => {
+  const pageStream = Buffer.from(signedPdf).indexOf('/MediaBox', original.length);
+
+  test.each([
+    [
+      'a byte of the original',
+      flipped(signedPdf, original.length >> 1),
+      ['original', 'seal', 'signature'],
+    ],
+    ['a byte of an evidence page', flipped(signedPdf, pageStream + 12), ['seal']],
+    ['an audit event', flipped(signedPdf, 'approved"'), ['seal']],
+    [
+      'an attachment',
+      flipped(signedPdf, input.approvals[reviewer].autograph),
+      ['approval', 'manifest', 'seal'],
+    ],
+    [
+      'an appended update',
+      Buffer.concat([signedPdf, Buffer.from('\n1 0 obj\n<<>>\nendobj\n%%EOF\n')]),
+      ['coverage'],
+    ],
+    ['a cut end', signedPdf.subarray(0, -1), ['seal']],
+  ])('%s', async (_, file, checks) => {
+    expect(await expectFailure(file, checks)).toMatchObject({ intact: false });
+  });
+
+  test('the seal’s time stamp', async () => {
+    const file = Buffer.from(signedPdf);
+    file.write(
+      flipped(cms, cms.length - 1).toString('hex'),
+      file.indexOf(Buffer.from(cms).toString('hex')),
+    );
+    await expectFailure(file, ['seal_timestamp']);
+  });
+});
+
+describe('changed and sealed again with the operator’s key', () => {
+  const { timestampAt, documentP7s } = input.signatures[party];
+
+  test('nothing: it stays valid', async () => {
+    expect((await verify(await resealed(() => {}))).report.verdict).toBe('valid');
+  });
+
+  test.each([
+    [
+      'a signer dropped from files and manifest',
+      (files, { envelope }) => [dropFiles(files), envelope.participants.pop()],
+      ['approval', 'statement'],
+    ],
+    [
+      'a signer dropped from the manifest',
+      (_, { envelope }) => envelope.participants.pop(),
+      ['approval', 'completeness', 'statement'],
+    ],
+    [
+      'a signer’s files dropped',
+      dropFiles,
+      [
+        'chain',
+        'completeness',
+        'identity',
+        'ocsp',
+        'record',
+        'signature',
+        'statement',
+        'timestamp',
+      ],
+    ],
+    [
+      'a signer swapped for another',
+      files =>
+        pathsOf(witness).forEach(path => files.set(path.replace(witness, party), files.get(path))),
+      ['identity', 'statement'],
+    ],
+    [
+      'a character',
+      (_, { envelope }) => (envelope.participants[2].character = 'party'),
+      ['approval', 'statement'],
+    ],
+    ['the envelope', (_, { envelope }) => (envelope.id = randomUUID()), ['approval', 'statement']],
+    ['a statement signed by someone else', witnesses('statement.p7s'), ['statement', 'timestamp']],
+    ['a time stamp from another signature', witnesses('document.tsr'), ['timestamp']],
+    ['a record from another signature', witnesses('document.nom151.tsr'), ['record']],
+    ['another certificate’s OCSP answer', witnesses('ocsp.der'), ['ocsp']],
+    [
+      'a stale OCSP answer',
+      replace('ocsp.der', ocspAnswer(minutesAfter(timestampAt, -16))),
+      ['ocsp'],
+    ],
+    [
+      'an OCSP answer that says revoked',
+      replace('ocsp.der', ocspAnswer(timestampAt, 'revoked')),
+      ['ocsp'],
+    ],
+    ['a format from the future', (_, manifest) => (manifest.format = 2), ['manifest']],
+  ])('%s', async (_, change, checks) => {
+    await expectFailure(await resealed(change), checks);
+  });
+
+  test('a character, with every statement rewritten to match', async () => {
+    const file = await resealed((files, { envelope }) => {
+      envelope.participants[2].character = 'party';
+      for (const [path, bytes] of files) {
+        if (path.endsWith('statement.txt'))
+          files.set(path, Buffer.from(`${Buffer.from(bytes)}`.replace('witness', 'party')));
+      }
+    });
+    await expectFailure(file, ['record', 'statement', 'timestamp']);
+  });
+
+  test('another original, named in the manifest', async () => {
+    const other = await textPdf('Otro contrato');
+    const document = { ...input.document, sha256: sha256Hex(other), sizeBytes: other.length };
+    const changed = {
+      ...input,
+      original: other,
+      document,
+      envelope: { ...input.envelope, documents: [document] },
+    };
+    await expectFailure((await sealDocument(changed, sealing.tools)).signedPdf, [
+      'approval',
+      'signature',
+      'statement',
+    ]);
+  });
+
+  test('a failure is laid at the signer whose evidence it is', async () => {
+    const { report } = await verify(await resealed(witnesses('ocsp.der')));
+    expect(report.intact).toBe(true);
+    expect(report.signers.map(({ result }) => result)).toEqual(['failed', 'passed']);
+  });
+
+  test('a “record” signed by an ordinary signer', async () => {
+    const privateKey = await newRsaKey();
+    const { certificate } = await sealing.sandbox.issueCredential({ ...XOCHILT, privateKey });
+    const signer = {
+      certificate: parseCertificate(certificate),
+      privateKey,
+      chain: [signerIssuer.certificate.der],
+    };
+    const record = writeTokenResponse(
+      { digest: sha256(documentP7s), policy: RECORD_POLICY, time: timestampAt },
+      signer,
+    );
+    // Even where signers and the provider share a root.
+    const trust = {
+      ...sealing.trust,
+      records: [...sealing.trust.records, ...sealing.trust.signers],
+    };
+    const { report } = await verifyFile(
+      await resealed(replace('document.nom151.tsr', record)),
+      trust,
+    );
+    expect(report).toMatchObject({ verdict: 'untrusted', trusted: false });
+    expect(checksThat('untrusted', report)).toEqual(['record']);
+  });
+
+  test('signers under a look-alike authority', async () => {
+    const { signedPdf: file } = await sealDocument(await forger.prepare(), {
+      ...forger.tools,
+      sealKey: sealing.tools.sealKey,
+    });
+    const { report } = await verifyFile(file, {
+      ...forger.trust,
+      signers: sealing.trust.signers,
+      seals: sealing.trust.seals,
+    });
+    expect(report).toMatchObject({
+      verdict: 'untrusted',
+      signers: [{ result: 'untrusted' }, { result: 'untrusted' }],
+    });
+    expect(checksThat('untrusted', report)).toEqual(['chain', 'ocsp']);
+    expect(explainVerdict(report).en).toContain('who signed it, and when, is unconfirmed');
+  });
+});
+
+test('other pages around genuine attachments, under another seal, prove only the original', async () => {
+  const withKey = await makeSealKey('Lacre sandbox', new Date());
+  const file = await sealing.reseal({
+    original,
+    attachments,
+    shown: await textPdf('Debo un millón'),
+    withKey,
+  });
+  const { report, original: recovered } = await verify(file);
+
+  expect(report).toMatchObject({ verdict: 'untrusted', intact: true, valid: true, trusted: false });
+  expect(checksThat('untrusted', report)).toEqual(['approval', 'seal_trust']);
+  expect(report.signers).toMatchObject(
+    [PARTY, WITNESS].map(({ name }) => ({ name, result: 'passed' })),
+  );
+  expect(explainVerdict(report).en).toContain('The pages shown, and whether anyone is missing');
+  expect(sha256Hex(recovered)).toBe(input.document.sha256);
+});

@@ -1,0 +1,64 @@
+import type { Page } from 'playwright-core';
+import type { Locale } from '@core/locale';
+import { APPROVE_TEXTS } from '@/lang/approve';
+import { CREDENTIAL_TEXTS } from '@/lang/credential';
+import { SIGN_TEXTS } from '@/lang/sign';
+import { button, field, pickFiles } from './browser';
+import type { TestCredential } from './people';
+
+const FILE_NAMES = { certificate: 'efirma.cer', key: 'Claveprivada_FIEL_20230509_114423.key' };
+
+/** A hash as the screens print it. */
+export const grouped = (hash: string) => hash.match(/.{8}/g)!.join(' ');
+
+/** What a signer does on the e.firma, Sign and Approve screens. */
+export function signerOn(page: Page, locale: Locale = 'en') {
+  const password = field(page, CREDENTIAL_TEXTS.password[locale]);
+  const save = button(page, CREDENTIAL_TEXTS.save[locale]);
+
+  function pick(part: 'certificate' | 'key', bytes: Uint8Array) {
+    const row = page.getByRole('button', { name: CREDENTIAL_TEXTS[part][locale] });
+    return pickFiles(row, { name: FILE_NAMES[part], bytes });
+  }
+
+  async function enterCredential(credential: TestCredential) {
+    await pick('certificate', credential.certificate);
+    await pick('key', credential.key);
+    await password.fill(credential.password);
+    await save.click();
+  }
+
+  return {
+    password,
+    save,
+    pick,
+    enterCredential,
+
+    /** From a signing screen, to the setup and back. */
+    async addCredential(credential: TestCredential, opener: 'add' | 'addAnother' = 'add') {
+      await button(page, CREDENTIAL_TEXTS[opener][locale]).click();
+      await enterCredential(credential);
+      await save.waitFor({ state: 'hidden' });
+    },
+
+    async sign(typed: string, documentCount = 1) {
+      await password.fill(typed);
+      await button(page, SIGN_TEXTS.sign(documentCount)[locale]).click();
+    },
+
+    async drawAutograph() {
+      const pad = page.getByRole('img', { name: APPROVE_TEXTS.pad[locale] });
+      await pad.hover();
+      const { x, y } = (await pad.boundingBox())!;
+      for (let step = 0; step <= 60; step++) {
+        const [turn, height] = [step / 2.2, 55 - step * 0.7];
+        await page.mouse.move(
+          x + 45 + step * 3.2 + 20 * Math.sin(turn),
+          y + 105 + height * Math.cos(turn),
+        );
+        if (step === 0) await page.mouse.down();
+      }
+      await page.mouse.up();
+    },
+  };
+}

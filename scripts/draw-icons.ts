@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { chromium } from 'playwright-core';
-import { SEAL } from '@/components/seal-drawing';
+import { SEAL } from '@core/seal-drawing';
 import { BRAND_BLUE } from '@/theme';
 import { ROOT } from './run';
 import { BROWSER, ensureSystemTools, findTool } from './tools';

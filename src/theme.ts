@@ -15,8 +15,6 @@ const light = {
   badFill: '#B91C1C',
   onFill: '#FFFFFF',
   backdrop: '#000000',
-  /** Behind a document's pages. */
-  desk: '#E5E7EB',
   /** A control that floats over a page or the camera. Its text is `onFill`. */
   overlay: '#2B3242',
   primary: BRAND_BLUE,
@@ -41,7 +39,6 @@ const dark: Colors = {
   badFill: '#DC2626',
   onFill: '#FFFFFF',
   backdrop: '#000000',
-  desk: '#000000',
   overlay: '#2C2C2E',
   primary: '#60A5FA',
   good: '#34D399',

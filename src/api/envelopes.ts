@@ -3,6 +3,7 @@ import {
   useQuery,
   type InfiniteData,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Envelope, InboxPage } from '@core/schemas/envelope';
@@ -32,12 +33,16 @@ function editInbox(edit: (items: Envelope[]) => Envelope[]): void {
   void queryClient.invalidateQueries(INBOX_LISTS);
 }
 
-export function useEnvelope(id: string): UseQueryResult<Envelope> {
-  return useQuery({
+export function envelopeQuery(id: string): UseQueryOptions<Envelope> {
+  return {
     queryKey: queryKeys.envelope(id),
     queryFn: () => api('getEnvelope', { id }),
     initialData: () => sentEnvelopeInInbox(id),
-  });
+  };
+}
+
+export function useEnvelope(id: string): UseQueryResult<Envelope> {
+  return useQuery(envelopeQuery(id));
 }
 
 /** Shows an envelope that the server has just returned, on every screen. */

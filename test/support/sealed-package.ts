@@ -22,6 +22,7 @@ import path from 'node:path';
 import { autographPng, textPdf } from './pdfs';
 
 const PASSWORD = '12345678a';
+const DISTINCT_KEYS = 3;
 
 export const PARTY = {
   name: 'XOCHILT CASAS CHAVEZ',
@@ -83,13 +84,16 @@ export async function startSealing({ clock = () => new Date() } = {}) {
   const trust = await loadTrust(sandbox.trustFolder);
   const authorities = createAuthorities(sandbox.settings, trust, clock);
   const tools = { sealKey, authorities, clock };
-  const privateKey = await newRsaKey();
-  let key;
+  const privateKeys = [];
+  const unlockedKeys = [];
 
   async function sign(envelope, signer) {
+    // Keys are slow to make, so they come round again; neighbours never share one.
+    const turn = envelope.participants.indexOf(signer) % DISTINCT_KEYS;
+    const privateKey = await (privateKeys[turn] ??= newRsaKey());
     const files = await sandbox.issueCredential({ ...signer, password: PASSWORD, privateKey });
     const certificate = readCertificate(files.certificate);
-    key ??= unlockKey(files.key, PASSWORD, certificate);
+    const key = (unlockedKeys[turn] ??= unlockKey(files.key, PASSWORD, certificate));
     const documentHashes = Object.fromEntries(
       envelope.documents.map(each => [each.id, each.sha256]),
     );

@@ -1,4 +1,5 @@
 import type { Change } from '../envelopes/access';
+import type { Database } from '../platform/database/database';
 import type { FeatureTables } from '../schema/tables';
 
 export type NewFeedEntry = Omit<FeatureTables['feedEntries'], 'position'>;
@@ -6,42 +7,55 @@ export type NewFeedEntry = Omit<FeatureTables['feedEntries'], 'position'>;
 export const topicOfFeed = (email: string): string => `feed:${email}`;
 
 /**
- * Positions come from each reader's own counter, whose row stays locked until the commit. So they
- * become visible in order, and a cursor never passes over an entry that commits late.
+ * Holds these feeds until the commit, making room in them for `entries`. A transaction takes all
+ * that it needs at once and in this order, so none can deadlock.
  */
-export async function appendToFeeds(
-  { services, transaction }: Change,
-  entries: NewFeedEntry[],
-): Promise<void> {
-  if (entries.length === 0) return;
-  const entriesOf = (email: string): NewFeedEntry[] =>
-    entries.filter(entry => entry.email === email);
-  // Every transaction takes the locks in this order, so none can deadlock.
-  const readers = [...new Set(entries.map(entry => entry.email))].sort();
-  const feeds = await transaction
+export function lockFeeds(
+  transaction: Database,
+  emails: string[],
+  entries: NewFeedEntry[] = [],
+): Promise<FeatureTables['feeds'][]> {
+  const additions = [...new Set(emails)].sort().map(email => {
+    const own = entries.filter(entry => entry.email === email);
+    const unreadCount = own.filter(entry => entry.unread).length;
+    return { email, readPosition: 0, lastPosition: own.length, unreadCount };
+  });
+  return transaction
     .insertInto('feeds')
-    .values(
-      readers.map(email => ({
-        email,
-        readPosition: 0,
-        lastPosition: entriesOf(email).length,
-        unreadCount: entriesOf(email).filter(entry => entry.unread).length,
-      })),
-    )
+    .values(additions)
     .onConflict(conflict =>
       conflict.column('email').doUpdateSet(row => ({
         lastPosition: row('feeds.lastPosition', '+', row.ref('excluded.lastPosition')),
         unreadCount: row('feeds.unreadCount', '+', row.ref('excluded.unreadCount')),
       })),
     )
-    .returning(['email', 'lastPosition'])
+    .returningAll()
     .execute();
+}
 
+/**
+ * Positions come from each reader's own locked counter. So they become visible in order, and a
+ * cursor never passes over an entry that commits late.
+ */
+export async function appendToFeeds(
+  { services, transaction }: Change,
+  entries: NewFeedEntry[],
+): Promise<void> {
+  if (entries.length === 0) return;
+  const feeds = await lockFeeds(
+    transaction,
+    entries.map(entry => entry.email),
+    entries,
+  );
   const placed = feeds.flatMap(({ email, lastPosition }) =>
-    entriesOf(email)
+    entries
+      .filter(entry => entry.email === email)
       .reverse()
       .map((entry, back) => ({ ...entry, position: lastPosition - back })),
   );
   await transaction.insertInto('feedEntries').values(placed).execute();
-  await services.wakeups.publish(transaction, readers.map(topicOfFeed));
+  await services.wakeups.publish(
+    transaction,
+    feeds.map(({ email }) => topicOfFeed(email)),
+  );
 }

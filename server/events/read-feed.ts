@@ -66,7 +66,7 @@ async function readEntries(
   });
 }
 
-/** Positions count from 1 with no gaps, so a page is a range of them. */
+/** Each reader's positions count up from 1, so a page is a range of them. */
 export async function readFeedPage(
   database: Database,
   email: string,

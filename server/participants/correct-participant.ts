@@ -4,7 +4,13 @@ import { participantsInTurn } from '@core/rules/turn';
 import type { NewParticipant } from '@core/schemas/participant';
 import type { Change } from '../envelopes/access';
 import { saveChange } from '../envelopes/save-change';
-import type { StoredEnvelope, StoredParticipant } from '../envelopes/stored-envelope';
+import {
+  addressesOf,
+  type StoredEnvelope,
+  type StoredParticipant,
+} from '../envelopes/stored-envelope';
+import { lockFeeds } from '../events/append-to-feeds';
+import { withdrawFromFeed } from '../events/withdraw-from-feed';
 
 const FIELDS = ['email', 'name', 'expectedTaxId'] as const;
 const NOT_YET_INVITED = { status: 'pending', viewedAt: null, mailUndelivered: 0 } as const;
@@ -30,6 +36,11 @@ export async function correctParticipant(
     .set({ ...wanted, ...(moved && NOT_YET_INVITED) })
     .where('id', '=', stored.id)
     .execute();
+
+  if (moved && stored.email !== envelope.ownerEmail) {
+    await lockFeeds(transaction, [...addressesOf(envelope), wanted.email]);
+    await withdrawFromFeed(change, stored.email);
+  }
 
   const details: Record<string, string> = { subject: wanted.name };
   for (const field of changed) details[field] = `${stored[field]} -> ${wanted[field]}`;

@@ -1,0 +1,199 @@
+import { MAX_PDF_BYTES } from '@core/limits';
+import { sha256Hex } from '@evidence/pki/digest';
+import { PDF as Document } from '@libpdf/core';
+import { DAY_MS } from '@server/time';
+import { observer as asObserver, signatory as asSignatory } from '@test/support/envelopes';
+import { rawPdf, rawStream } from '@test/support/pdfs';
+import { afterAll, describe, expect, it } from 'vitest';
+import { formOf, outcomeOf } from './strict-client';
+import { ANNEX, draft, openOffice, PDF, uploadOf } from './office';
+
+const office = await openOffice();
+afterAll(() => office.close());
+const creator = await office.signIn('Creator');
+const person = name => ({ name, email: `${name}@example.com`, taxId: 'CACX7605101P8' });
+
+async function protectedPdf(passwords) {
+  const pdf = await Document.load(PDF);
+  pdf.setProtection({ ...passwords, permissions: { modify: false } });
+  return pdf.save();
+}
+
+function pdfOfSize(bytes) {
+  const padded = length =>
+    rawPdf([
+      '<< /Type /Catalog /Pages 2 0 R >>',
+      '<< /Type /Pages /Kids [3 0 R] /Count 1 >>',
+      '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 612 792] /Contents 4 0 R >>',
+      rawStream(' '.repeat(length)),
+    ]);
+  return padded(2 * bytes - padded(bytes).length);
+}
+
+describe('uploads', () => {
+  it('keeps the bytes and the name', async () => {
+    const envelope = await draft(creator, [], { files: [] });
+    const document = await creator.call('uploadDocument', uploadOf(envelope, PDF, 'Año "1".pdf'));
+    expect(document).toMatchObject({
+      fileName: 'Año "1".pdf',
+      pageCount: 2,
+      sizeBytes: PDF.length,
+      sha256: sha256Hex(PDF),
+    });
+    const response = await creator.request('downloadOriginal', document);
+    expect(response.headers.get('content-type')).toBe('application/pdf');
+    expect(response.headers.get('content-disposition')).toContain('A%C3%B1o%20_1_.pdf');
+    expect(Buffer.from(await response.arrayBuffer())).toEqual(PDF);
+
+    const form = formOf({ envelopeId: envelope.id, fileName: 'Pagaré.pdf' }, PDF, 'cached.pdf');
+    expect((await creator.call('uploadDocument', { form })).fileName).toBe('Pagaré.pdf');
+  });
+
+  it.each([
+    [
+      'a Word file',
+      () => Buffer.from('PK\x03\x04word/document.xml'),
+      415,
+      'Only PDF files can be added',
+    ],
+    ['an empty file', () => Buffer.alloc(0), 415, 'Only PDF files can be added'],
+    [
+      'a password to open',
+      () => protectedPdf({ userPassword: 'a', ownerPassword: 'b' }),
+      415,
+      'password to open',
+    ],
+    [
+      'a password to change',
+      () => protectedPdf({ ownerPassword: 'b' }),
+      415,
+      'locked against changes',
+    ],
+    ['one byte too many', () => pdfOfSize(MAX_PDF_BYTES + 1), 413, 'at most 25 MB'],
+    ['30 MB', () => Buffer.alloc(30 * 1024 * 1024), 413, 'at most 25 MB'],
+  ])('refuses %s and changes nothing', async (_, file, status, message) => {
+    const envelope = await draft(creator, [], { files: [] });
+    const response = await creator.request('uploadDocument', uploadOf(envelope, await file()));
+    expect((await response.json()).error.message).toContain(message);
+    expect(response.status).toBe(status);
+    expect(await creator.call('getEnvelope', envelope)).toEqual(envelope);
+  });
+
+  it('takes exactly 25 MB', async () => {
+    const { documents } = await draft(creator, [], { files: [pdfOfSize(MAX_PDF_BYTES)] });
+    expect(documents[0].sizeBytes).toBe(MAX_PDF_BYTES);
+  });
+
+  it('takes 20 of 22 documents sent at once', async () => {
+    const envelope = await draft(creator, [], { files: [] });
+    const outcomes = await Promise.all(
+      Array.from({ length: 22 }, () => creator.outcome('uploadDocument', uploadOf(envelope))),
+    );
+    expect(outcomes.filter(outcome => outcome !== '200')).toEqual(
+      Array(2).fill('409 too_many_documents'),
+    );
+    const { documents } = await creator.call('getEnvelope', envelope);
+    expect(documents.map(({ position }) => position)).toEqual([...Array(20).keys()]);
+  });
+
+  it('names what a malformed upload lacks', async () => {
+    const envelope = await draft(creator, [], { files: [] });
+    const noFile = new FormData();
+    noFile.append('envelopeId', envelope.id);
+    await expect(creator.call('uploadDocument', { form: noFile })).rejects.toThrow(/^file:/);
+    await expect(creator.call('uploadDocument', { body: {} })).rejects.toThrow(/^file:/);
+    await expect(creator.call('uploadDocument', { form: formOf({}, PDF) })).rejects.toThrow(
+      /^envelopeId:/,
+    );
+
+    const whole = new Response(uploadOf(envelope).form);
+    const cutShort = await fetch(`${office.url}/documents`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${creator.token}`,
+        'content-type': whole.headers.get('content-type'),
+      },
+      body: (await whole.arrayBuffer()).slice(0, -200),
+    });
+    expect(await outcomeOf(cutShort)).toBe('400 invalid_request');
+  });
+});
+
+describe('a draft', () => {
+  it('needs a document and a signatory to be sent', async () => {
+    const empty = await draft(creator, [asSignatory(person('a'))], { files: [] });
+    expect(await creator.outcome('sendEnvelope', empty)).toBe('409 no_document');
+    const unsigned = await draft(creator, [asObserver(person('a'))]);
+    await expect(creator.call('sendEnvelope', unsigned)).rejects.toThrow(
+      'Add at least one signatory',
+    );
+  });
+
+  it('refuses a repeated address and a malformed tax ID', async () => {
+    const envelope = await draft(creator, [asSignatory(person('a')), asObserver(person('b'))]);
+    const add = body => creator.outcome('addParticipant', { id: envelope.id, body });
+    const change = body =>
+      creator.outcome('updateParticipant', {
+        id: envelope.id,
+        participantId: envelope.participants[1].id,
+        body,
+      });
+    expect(await add(asObserver(person(' A')))).toBe('409 duplicate_email');
+    expect(await change({ email: 'A@example.com' })).toBe('409 duplicate_email');
+    expect(await add(asSignatory(person('c'), 'party', 'CACX760510'))).toBe('400 invalid_request');
+    expect(await change({ role: 'signatory' })).toBe('400 invalid_request');
+    expect(await creator.call('getEnvelope', envelope)).toEqual(envelope);
+  });
+
+  it('is reordered and trimmed, with no gaps', async () => {
+    const people = ['a', 'b', 'c'].map(name => asSignatory(person(name)));
+    const { id, documents, participants } = await draft(creator, people, {
+      files: [PDF, ANNEX, PDF],
+    });
+    const documentOrder = documents.map(each => each.id).reverse();
+    const participantOrder = participants.map(each => each.id).reverse();
+    const doubled = { documentOrder: documentOrder.with(0, documentOrder[1]) };
+    expect(await creator.outcome('updateEnvelope', { id, body: doubled })).toBe(
+      '400 invalid_request',
+    );
+
+    await creator.call('updateEnvelope', {
+      id,
+      body: { title: ' Sale ', documentOrder, participantOrder },
+    });
+    await creator.call('deleteDocument', documents[1]);
+    await creator.call('removeParticipant', { id, participantId: participants[1].id });
+    expect(await creator.call('getEnvelope', { id: id.toUpperCase() })).toMatchObject({
+      title: 'Sale',
+      documents: [
+        { id: documents[2].id, position: 0 },
+        { id: documents[0].id, position: 1 },
+      ],
+      participants: [
+        { name: 'c', orderIndex: 0 },
+        { name: 'a', orderIndex: 1 },
+      ],
+    });
+  });
+
+  it('is deleted with its comments, and its file goes with the last copy', async () => {
+    const envelope = await draft(creator, [asSignatory(person('a'))]);
+    const [{ id, storageKey }] = envelope.documents;
+    await creator.call('postComment', { id, body: { page: 1, body: 'Check the date' } });
+    const copy = await creator.call('duplicateEnvelope', envelope);
+    const deleteAndWait = async doomed => {
+      await creator.call('deleteEnvelope', doomed);
+      await office.advance(2 * DAY_MS);
+    };
+
+    await deleteAndWait(envelope);
+    expect(await creator.outcome('getEnvelope', envelope)).toBe('404 not_found');
+    expect(await creator.call('downloadOriginal', copy.documents[0])).toEqual(PDF);
+    await deleteAndWait(copy);
+    await expect(office.services.storage.read(storageKey)).rejects.toThrow();
+  });
+
+  it.each(['nope', '\0', "' or '1'='1"])('is not found under the id %j', async id => {
+    expect(await creator.outcome('getEnvelope', { id })).toBe('404 not_found');
+  });
+});

@@ -1,0 +1,72 @@
+import { createDraft, signRequest } from '@test/support/envelopes';
+import { textPdf } from '@test/support/pdfs';
+import { codeFrom, signIn } from '@test/support/people';
+import { startTestSandbox } from '@test/support/sandbox';
+import { formOf, strictClientOf } from './strict-client';
+
+export const OTHER_TAX_ID = 'CAÑF770131PA3';
+export const PDF = await textPdf('Contrato', 2);
+export const ANNEX = await textPdf('Anexo');
+
+/** A sandbox whose people have the strict client too. */
+export async function openOffice(options?) {
+  const sandbox = await startTestSandbox(options);
+  const { services, runDueJobs } = sandbox.server;
+  const nobody = strictClientOf(sandbox.url);
+  return {
+    ...sandbox,
+    services,
+    runDueJobs,
+    nobody,
+    codeFor: email =>
+      codeFrom(sandbox, email, () => nobody.call('requestCode', { body: { email } })),
+    inMs: ms => new Date(sandbox.clock().getTime() + ms).toISOString(),
+    async signIn(name, changes = {}) {
+      const person = await signIn(sandbox, 'xochilt', { name, ...changes });
+      return { ...person, ...strictClientOf(sandbox.url, person.token), id: person.user.id };
+    },
+    /** Oldest first, once the queue is empty. */
+    async mailAbout(envelope, { email }) {
+      await runDueJobs();
+      return (await sandbox.mailTo(email))
+        .filter(mail => mail.text.includes(envelope.id))
+        .reverse();
+    },
+  };
+}
+
+export const signInAll = (office, ...names) => Promise.all(names.map(name => office.signIn(name)));
+
+export function draft(creator, participants = [], { files = [PDF], ...fields } = {}) {
+  const documents = files.map(bytes => ({ name: 'contract.pdf', bytes }));
+  return createDraft(creator, { title: 'Lease', documents, participants, ...fields });
+}
+
+export async function send(creator, participants, fields?) {
+  return creator.call('sendEnvelope', await draft(creator, participants, fields));
+}
+
+export const uploadOf = (envelope, file = PDF, name?) => ({
+  form: formOf({ envelopeId: envelope.id }, file, name),
+});
+export const signingOf = async (signer, envelope, credential?) => ({
+  id: envelope.id,
+  body: await signRequest(signer, envelope, credential),
+});
+export const withReason = ({ id }, reason = 'Wrong annex') => ({ id, body: { reason } });
+export const statusesOf = envelope => envelope.participants.map(({ status }) => status);
+
+export async function feedOf(reader, envelope) {
+  const { items } = await reader.call('listEvents');
+  return items.filter(({ envelopeId }) => envelopeId === envelope.id);
+}
+
+export async function auditTrailOf(office, envelope) {
+  const events = await office.services.database
+    .selectFrom('events')
+    .select('type')
+    .where('envelopeId', '=', envelope.id)
+    .orderBy('sequence')
+    .execute();
+  return events.map(({ type }) => type);
+}

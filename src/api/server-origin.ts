@@ -1,10 +1,7 @@
 import { COMMON_TEXTS } from '@/lang/common';
+import { ExplainedError } from '@/lang/explained-error';
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
-
-class InsecureServerError extends Error {
-  readonly translated = COMMON_TEXTS.insecureServer;
-}
 
 /** Tokens and documents travel in the clear only when they never leave the machine. */
 export function secureOrigin(address = ''): string {
@@ -12,5 +9,5 @@ export function secureOrigin(address = ''): string {
     const { protocol, hostname, origin } = new URL(address);
     if (protocol === 'https:' || (protocol === 'http:' && LOOPBACK.test(hostname))) return origin;
   }
-  throw new InsecureServerError(`The server's address must start with https://, not "${address}"`);
+  throw new ExplainedError(COMMON_TEXTS.insecureServer);
 }

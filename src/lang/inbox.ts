@@ -3,7 +3,7 @@ import { formatNumber, plural, type Texts } from './texts';
 export const INBOX_TAB_TEXTS = {
   all: { en: 'All', es: 'Todos' },
   to_act: { en: 'To act', es: 'Por atender' },
-  waiting: { en: 'Waiting on others', es: 'En espera de otros' },
+  waiting: { en: 'Waiting on others', es: 'En espera' },
   completed: { en: 'Completed', es: 'Completados' },
   drafts: { en: 'Drafts', es: 'Borradores' },
   voided: { en: 'Voided', es: 'Anulados' },

@@ -4,7 +4,7 @@ export const NAVIGATION_TEXTS = {
   inbox: { en: 'Inbox', es: 'Bandeja' },
   notifications: { en: 'Notifications', es: 'Notificaciones' },
   profile: { en: 'Profile', es: 'Perfil' },
-  unread: (count: string) => ({ en: `${count} unread`, es: `${count} sin leer` }),
+  unread: { en: 'unread', es: 'sin leer' },
   notFound: { en: 'There is nothing at this address', es: 'No hay nada en esta dirección' },
   checkTheLink: {
     en: 'The link may be incomplete. Every envelope that you take part in is in your Inbox.',

@@ -43,7 +43,7 @@ export function TabsLayout(): ReactNode {
           options={{
             title: label,
             tabBarBadge: badge,
-            tabBarAccessibilityLabel: badge ? `${label}, ${t.unread(badge)}` : label,
+            tabBarAccessibilityLabel: badge ? `${badge} ${label} ${t.unread}` : label,
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
             ),

@@ -18,3 +18,7 @@ export function safeFileName(name: string): string {
   while (new TextEncoder().encode(letters.join('')).length > MAX_NAME_BYTES) letters.pop();
   return (letters.join('') || '_') + extension;
 }
+
+export function withoutPdfExtension(name: string): string {
+  return name.replace(/\.pdf$/i, '');
+}

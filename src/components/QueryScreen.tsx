@@ -1,0 +1,16 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { LacreError } from '@core/errors';
+import { PendingScreen } from './PendingScreen';
+
+interface Props<Data> {
+  query: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** For a screen whose buttons and footer depend on its data. */
+export function QueryScreen<Data>({ query, children }: Props<Data>): ReactNode {
+  const { data, error } = query;
+  const withdrawn = error instanceof LacreError && error.code === 'not_found';
+  return data === undefined || withdrawn ? <PendingScreen query={query} /> : children(data);
+}

@@ -1,0 +1,34 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { useColors, useScheme } from '@/contexts/theme';
+import { useFormat, useLocale } from '@/lang/use-texts';
+import type { DayPickerProps } from './day-picker-props';
+
+/** The system's calendar: in place on iOS, as a dialog on Android. */
+export function DayPicker({ label, value, earliest, onChange }: DayPickerProps): ReactNode {
+  const format = useFormat();
+  const look = { locale: useLocale(), themeVariant: useScheme(), accentColor: useColors().primary };
+  const choice = {
+    value,
+    minimumDate: earliest,
+    onValueChange: (_: unknown, day: Date) => onChange(day),
+  };
+
+  if (Platform.OS === 'ios') {
+    return <DateTimePicker {...choice} {...look} aria-label={label} mode="date" display="inline" />;
+  }
+  return (
+    <Card inner>
+      <Row
+        icon="calendar-outline"
+        title={format.date(value)}
+        subtitle={label}
+        chevron
+        onPress={() => DateTimePickerAndroid.open({ ...choice, mode: 'date' })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Texts } from './texts';
+
+export const ENVELOPE_MENU_TEXTS = {
+  options: { en: 'Envelope options', es: 'Opciones del sobre' },
+  remind: { en: 'Remind now', es: 'Recordar ahora' },
+  remindHint: { en: 'Mails whoever must act next', es: 'Envía un correo a quien tiene el turno' },
+  remindAgainIn: (minutes: number) => ({
+    en: `You can remind again in ${minutes} min`,
+    es: `Podrás recordar de nuevo en ${minutes} min`,
+  }),
+  reminded: (time: string) => ({
+    en: `Reminder sent ${time}`,
+    es: `Recordatorio enviado el ${time}`,
+  }),
+  useAgain: { en: 'Use again', es: 'Usar de nuevo' },
+  useAgainHint: {
+    en: 'A new draft with the same documents and people',
+    es: 'Un borrador nuevo con los mismos documentos y personas',
+  },
+
+  correctSomeone: { en: 'Correct a participant', es: 'Corregir a un participante' },
+  correct: { en: 'Correct', es: 'Corregir' },
+  correctNamed: (name: string) => ({ en: `Correct ${name}`, es: `Corregir a ${name}` }),
+  newAddressHint: {
+    en: 'A new address is invited, and the old one loses access at once.',
+    es: 'Se invita al correo nuevo y el anterior pierde el acceso de inmediato.',
+  },
+  onlyEmail: {
+    en: 'Someone has already signed or approved, so only the e-mail can change.',
+    es: 'Alguien ya firmó o aprobó, así que solo puede cambiar el correo.',
+  },
+
+  reason: { en: 'Reason', es: 'Motivo' },
+  voidEnvelope: { en: 'Void envelope', es: 'Anular sobre' },
+  voidQuestion: { en: 'Void this envelope?', es: '¿Anular este sobre?' },
+  rejectEnvelope: { en: 'Reject envelope', es: 'Rechazar sobre' },
+  rejectQuestion: { en: 'Reject this envelope?', es: '¿Rechazar este sobre?' },
+  endWarning: {
+    en: 'No one will be able to sign it, and everyone will see your reason. This cannot be undone.',
+    es: 'Nadie podrá firmarlo y todos verán tu motivo. Esto no se puede deshacer.',
+  },
+} satisfies Texts;

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { isCreator } from '@core/rules/state';
+import { progressOf } from '@core/rules/turn';
+import type { Envelope } from '@core/schemas/envelope';
+import { EnvelopeStatusPill } from '@/components/EnvelopeStatusPill';
+import { Hero } from '@/components/Hero';
+import { TestEvidencePill } from '@/components/TestEvidencePill';
+import { useAccount } from '@/contexts/account';
+import { ENVELOPE_TEXTS } from '@/lang/envelope';
+import { useFormat, useTexts } from '@/lang/use-texts';
+
+const DISCS = {
+  draft: { icon: 'pencil', tone: 'neutral' },
+  in_progress: { icon: 'mail', tone: 'primary' },
+  completed: { icon: 'shield-checkmark', tone: 'good' },
+  voided: { icon: 'ban', tone: 'bad' },
+} as const;
+
+export function EnvelopeHero({ envelope }: { envelope: Envelope }): ReactNode {
+  const t = useTexts(ENVELOPE_TEXTS);
+  const date = useFormat().date(envelope.sentAt ?? envelope.createdAt);
+  const mine = isCreator(envelope, useAccount());
+  const { done, required } = progressOf(envelope);
+  return (
+    <Hero
+      {...DISCS[envelope.status]}
+      title={envelope.title}
+      subtitle={
+        mine ? t.sentByYou(date) : t.sentBy(envelope.ownerName || envelope.ownerEmail, date)
+      }
+    >
+      <EnvelopeStatusPill envelope={envelope} raised detail={t.signedCount(done, required)} />
+      {envelope.signatures.some(signature => signature.testEvidence) && <TestEvidencePill />}
+    </Hero>
+  );
+}

@@ -1,0 +1,85 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { may } from '@core/rules/permissions';
+import type { Envelope } from '@core/schemas/envelope';
+import { refreshEnvelope } from '@/api/envelopes';
+import { Card } from '@/components/Card';
+import { QueryScreen } from '@/components/QueryScreen';
+import { RoundButton } from '@/components/RoundButton';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { useSheets } from '@/components/use-sheets';
+import { useAccount } from '@/contexts/account';
+import { ENVELOPE_TEXTS } from '@/lang/envelope';
+import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
+import { useTexts } from '@/lang/use-texts';
+import { ActionFooter } from './ActionFooter';
+import { DocumentList } from './DocumentList';
+import { EnvelopeHero } from './EnvelopeHero';
+import { EnvelopeNotices } from './EnvelopeNotices';
+import { EnvelopeSheets, type EnvelopeSheet } from './EnvelopeSheets';
+import { ParticipantProgress } from './ParticipantProgress';
+import { useFirstViewing } from './use-first-viewing';
+import { useFollowedEnvelope } from './use-followed-envelope';
+
+export function EnvelopeScreen({ id }: { id: string }): ReactNode {
+  return (
+    <QueryScreen query={useFollowedEnvelope(id)}>
+      {envelope =>
+        envelope.status === 'draft' ? (
+          <Redirect href={`/draft/${id}`} />
+        ) : (
+          <SentEnvelope envelope={envelope} />
+        )
+      }
+    </QueryScreen>
+  );
+}
+
+function SentEnvelope({ envelope }: { envelope: Envelope }): ReactNode {
+  const t = useTexts(ENVELOPE_TEXTS);
+  const { options } = useTexts(ENVELOPE_MENU_TEXTS);
+  const user = useAccount();
+  const sheets = useSheets<EnvelopeSheet>();
+  useFirstViewing(envelope);
+  const { id, message } = envelope;
+  const action = envelope.status === 'completed' ? 'package' : envelope.myAction;
+  const hasMenu = may('duplicate', envelope, user) || (may('reject', envelope, user) && !action);
+
+  return (
+    <Screen
+      actions={
+        hasMenu && (
+          <RoundButton
+            icon="ellipsis-horizontal"
+            label={options}
+            onPress={() => sheets.open({ kind: 'menu' })}
+          />
+        )
+      }
+      footer={
+        action && (
+          <ActionFooter id={id} action={action} onReject={() => sheets.open({ kind: 'reject' })} />
+        )
+      }
+      onRefresh={() => refreshEnvelope(id)}
+    >
+      <EnvelopeHero envelope={envelope} />
+      <EnvelopeNotices envelope={envelope} />
+      {message !== null && (
+        <Section icon="chatbox-outline" title={t.message}>
+          <Card padded>
+            <Text selectable>{message}</Text>
+          </Card>
+        </Section>
+      )}
+      <DocumentList envelope={envelope} />
+      <ParticipantProgress
+        envelope={envelope}
+        onCorrect={participant => sheets.open({ kind: 'correct', participant })}
+      />
+      <EnvelopeSheets key={sheets.key} sheets={sheets} envelope={envelope} />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { correctableFields } from '@core/rules/contents';
+import type { Envelope } from '@core/schemas/envelope';
+import type { Participant } from '@core/schemas/participant';
+import { api } from '@/api/client';
+import { storeEnvelope } from '@/api/envelopes';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import type { Sheets } from '@/components/use-sheets';
+import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
+import { useTexts } from '@/lang/use-texts';
+import { CorrectionSheet } from './CorrectionSheet';
+import { MenuSheet } from './MenuSheet';
+import { ReasonSheet } from './ReasonSheet';
+import { ScheduleSheet } from './ScheduleSheet';
+
+export type EnvelopeSheet =
+  | { kind: 'menu' | 'void' | 'reject' | 'schedule' | 'choose' }
+  | { kind: 'correct'; participant: Participant };
+
+export type EnvelopeSheetControl = Sheets<EnvelopeSheet>;
+
+interface Props {
+  sheets: EnvelopeSheetControl;
+  envelope: Envelope;
+}
+
+export function EnvelopeSheets({ sheets, envelope }: Props): ReactNode {
+  const t = useTexts(ENVELOPE_MENU_TEXTS);
+  const { current } = sheets;
+  const { id } = envelope;
+
+  switch (current?.kind) {
+    case 'menu':
+      return <MenuSheet sheets={sheets} envelope={envelope} />;
+    case 'void':
+    case 'reject':
+      return <ReasonSheet sheet={sheets} id={id} act={current.kind} />;
+    case 'schedule':
+      return (
+        <ScheduleSheet
+          sheet={sheets}
+          schedule={envelope}
+          onSave={body => api('updateEnvelope', { id, body }).then(storeEnvelope)}
+        />
+      );
+    case 'choose':
+      return (
+        <Sheet {...sheets.props} title={t.correctSomeone}>
+          <Card inner>
+            {envelope.participants
+              .filter(participant => correctableFields(envelope, participant).length > 0)
+              .map(participant => (
+                <Row
+                  key={participant.id}
+                  icon="person-outline"
+                  title={participant.name}
+                  subtitle={participant.email}
+                  chevron
+                  onPress={() => sheets.open({ kind: 'correct', participant })}
+                />
+              ))}
+          </Card>
+        </Sheet>
+      );
+    case 'correct':
+      return (
+        <CorrectionSheet sheet={sheets} envelope={envelope} participant={current.participant} />
+      );
+    default:
+      return null;
+  }
+}

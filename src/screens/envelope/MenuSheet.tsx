@@ -1,0 +1,106 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { correctableFields } from '@core/rules/contents';
+import { may } from '@core/rules/permissions';
+import { secondsUntilReminder } from '@core/rules/schedule';
+import type { Envelope } from '@core/schemas/envelope';
+import { api } from '@/api/client';
+import { storeEnvelope } from '@/api/envelopes';
+import { useOnline } from '@/api/use-online';
+import { Card } from '@/components/Card';
+import { ErrorNotice } from '@/components/ErrorNotice';
+import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { useAccount } from '@/contexts/account';
+import { haptics } from '@/device/haptics';
+import { COMMON_TEXTS } from '@/lang/common';
+import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
+import { useTexts } from '@/lang/use-texts';
+import type { EnvelopeSheetControl } from './EnvelopeSheets';
+import { ScheduleRow } from './ScheduleRow';
+
+interface Props {
+  sheets: EnvelopeSheetControl;
+  envelope: Envelope;
+}
+
+export function MenuSheet({ sheets, envelope }: Props): ReactNode {
+  const t = useTexts(ENVELOPE_MENU_TEXTS);
+  const common = useTexts(COMMON_TEXTS);
+  const user = useAccount();
+  const online = useOnline();
+  const [openedAt] = useState(() => new Date());
+  const action = useMutation({
+    mutationFn: (call: 'remindEnvelope' | 'duplicateEnvelope') => api(call, { id: envelope.id }),
+    onSuccess(reply) {
+      haptics.success();
+      storeEnvelope(reply);
+      sheets.close(() => reply.status === 'draft' && router.push(`/draft/${reply.id}`));
+    },
+  });
+  const disabled = !online || action.isPending || action.isSuccess;
+  const manages = may('manage', envelope, user);
+  const minutesToWait = action.isSuccess
+    ? 0
+    : Math.ceil(secondsUntilReminder(envelope, openedAt) / 60);
+  const correctable = envelope.participants.some(one => correctableFields(envelope, one).length);
+
+  return (
+    <Sheet {...sheets.props} title={t.options} dismissible={!action.isPending}>
+      {!online && <Notice tone="waiting" icon="cloud-offline" message={common.needsConnection} />}
+      <ErrorNotice error={action.error} />
+      {manages && (
+        <Card inner>
+          <Row
+            icon="notifications-outline"
+            title={t.remind}
+            subtitle={minutesToWait > 0 ? t.remindAgainIn(minutesToWait) : t.remindHint}
+            disabled={disabled || minutesToWait > 0}
+            onPress={() => action.mutate('remindEnvelope')}
+          />
+          <ScheduleRow schedule={envelope} onPress={() => sheets.open({ kind: 'schedule' })} />
+          {correctable && (
+            <Row
+              icon="person-outline"
+              title={t.correctSomeone}
+              chevron
+              disabled={disabled}
+              onPress={() => sheets.open({ kind: 'choose' })}
+            />
+          )}
+        </Card>
+      )}
+      <Card inner>
+        {may('duplicate', envelope, user) && (
+          <Row
+            icon="copy-outline"
+            title={t.useAgain}
+            subtitle={t.useAgainHint}
+            disabled={disabled}
+            onPress={() => action.mutate('duplicateEnvelope')}
+          />
+        )}
+        {may('reject', envelope, user) && !envelope.myAction && (
+          <Row
+            icon="close-circle-outline"
+            tone="bad"
+            title={t.rejectEnvelope}
+            disabled={disabled}
+            onPress={() => sheets.open({ kind: 'reject' })}
+          />
+        )}
+        {manages && (
+          <Row
+            icon="ban-outline"
+            tone="bad"
+            title={t.voidEnvelope}
+            disabled={disabled}
+            onPress={() => sheets.open({ kind: 'void' })}
+          />
+        )}
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CHARACTER_NAMES, ROLE_NAMES } from '@core/messages/terms';
+import { correctableFields } from '@core/rules/contents';
+import { actingOrder, participantsInTurn } from '@core/rules/turn';
+import type { Envelope } from '@core/schemas/envelope';
+import type { Participant } from '@core/schemas/participant';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { Section } from '@/components/Section';
+import { TextButton } from '@/components/TextButton';
+import { Timeline, type StepState, type TimelineStep } from '@/components/Timeline';
+import { useAccount } from '@/contexts/account';
+import { ENVELOPE_TEXTS } from '@/lang/envelope';
+import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
+import { dotted } from '@/lang/texts';
+import { useFormat, useLocale, useTexts } from '@/lang/use-texts';
+import { space } from '@/theme';
+
+interface Props {
+  envelope: Envelope;
+  onCorrect: (participant: Participant) => void;
+}
+
+export function ParticipantProgress({ envelope, onCorrect }: Props): ReactNode {
+  const t = useTexts(ENVELOPE_TEXTS);
+  const menu = useTexts(ENVELOPE_MENU_TEXTS);
+  const locale = useLocale();
+  const { dateTime } = useFormat();
+  const user = useAccount();
+  const inTurn = participantsInTurn(envelope);
+  const observers = envelope.participants.filter(({ role }) => role === 'observer');
+
+  function stateOf(participant: Participant): StepState {
+    if (participant.status === 'done') return 'done';
+    if (participant.status === 'rejected') return 'failed';
+    return inTurn.includes(participant) ? 'current' : 'pending';
+  }
+
+  function latestNews({ status, role, actedAt, viewedAt }: Participant): string {
+    if (actedAt && status === 'rejected') return t.rejected(dateTime(actedAt));
+    if (actedAt) return (role === 'reviewer' ? t.approved : t.signed)(dateTime(actedAt));
+    if (status === 'pending') return t.pending;
+    return viewedAt ? t.viewed(dateTime(viewedAt)) : t.notified;
+  }
+
+  function stepOf(participant: Participant): TimelineStep {
+    const { id, name, email, role, character, mailUndelivered, status } = participant;
+    const part = character ? CHARACTER_NAMES[character] : ROLE_NAMES[role];
+    const unreached = mailUndelivered && status === 'notified';
+    const correction = correctableFields(envelope, participant).length > 0 && (
+      <TextButton
+        label={menu.correct}
+        accessibilityLabel={menu.correctNamed(name)}
+        onPress={() => onCorrect(participant)}
+      />
+    );
+    return {
+      key: id,
+      title: email === user.email ? t.you(name) : name,
+      detail: dotted(part[locale], !unreached && latestNews(participant)),
+      state: stateOf(participant),
+      children: mailUndelivered && (
+        <View style={{ marginTop: space.sm }}>
+          <Notice tone="waiting" message={t.undelivered(email)} action={correction} />
+        </View>
+      ),
+    };
+  }
+
+  return (
+    <>
+      <Section icon="git-commit-outline" title={t.progress}>
+        <Card>
+          <Timeline steps={actingOrder(envelope.participants).map(stepOf)} />
+        </Card>
+      </Section>
+      {observers.length > 0 && (
+        <Section icon="eye-outline" title={t.observers}>
+          <Card>
+            <Timeline steps={observers.map(stepOf)} />
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}

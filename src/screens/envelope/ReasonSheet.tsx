@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ReasonRequest } from '@core/schemas/envelope';
+import { api } from '@/api/client';
+import { refreshEnvelope, storeEnvelope } from '@/api/envelopes';
+import { FormField } from '@/components/FormField';
+import { FormSheet } from '@/components/FormSheet';
+import { Text } from '@/components/Text';
+import { useSchemaForm } from '@/components/use-schema-form';
+import type { SheetControl } from '@/components/use-sheets';
+import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
+import { useTexts } from '@/lang/use-texts';
+
+interface Props {
+  sheet: SheetControl;
+  id: string;
+  act: 'void' | 'reject';
+}
+
+export function ReasonSheet({ sheet, id, act }: Props): ReactNode {
+  const t = useTexts(ENVELOPE_MENU_TEXTS);
+  const { control, handleSubmit, formState } = useSchemaForm(ReasonRequest, { reason: '' });
+  const ending = useMutation({
+    mutationFn: (body: { reason: string }) => api(`${act}Envelope`, { id, body }),
+    onSuccess(envelope) {
+      storeEnvelope(envelope);
+      sheet.close();
+    },
+    onError: () => void refreshEnvelope(id),
+  });
+
+  return (
+    <FormSheet
+      sheet={sheet}
+      title={t[`${act}Question`]}
+      submitLabel={t[`${act}Envelope`]}
+      destructive
+      dirty={formState.isDirty}
+      mutation={ending}
+      onSubmit={handleSubmit(body => ending.mutate(body))}
+    >
+      <Text tone="neutral" center>
+        {t.endWarning}
+      </Text>
+      <FormField control={control} name="reason" label={t.reason} multiline />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,73 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import type { EnvelopeDocument } from '@core/schemas/document';
+import { Card } from '@/components/Card';
+import { ErrorNotice } from '@/components/ErrorNotice';
+import { Row } from '@/components/Row';
+import { useColors } from '@/contexts/theme';
+import { withoutPdfExtension } from '@/device/file-name';
+import { loadDocumentFile } from '@/device/files';
+import { shareFile } from '@/device/share';
+import { ENVELOPE_TEXTS } from '@/lang/envelope';
+import { PACKAGE_TEXTS } from '@/lang/package';
+import { useTexts } from '@/lang/use-texts';
+import { openDocument } from '../envelope/open-document';
+
+export function DocumentFiles({ document }: { document: EnvelopeDocument }): ReactNode {
+  const t = useTexts(PACKAGE_TEXTS);
+  const { preparing, preparingFiles } = useTexts(ENVELOPE_TEXTS);
+  const spinner = <ActivityIndicator aria-hidden color={useColors().primary} />;
+  const exporting = useMutation({
+    async mutationFn(copy: 'signed' | 'evidence') {
+      const name = t[`${copy}Name`](withoutPdfExtension(document.fileName));
+      await shareFile(await loadDocumentFile(document.id, copy), name);
+    },
+  });
+  const busyWith = exporting.isPending ? exporting.variables : null;
+
+  if (!document.signedStorageKey) {
+    return (
+      <Card>
+        <Row
+          icon="hourglass-outline"
+          title={preparing}
+          subtitle={preparingFiles}
+          status={spinner}
+        />
+      </Card>
+    );
+  }
+  return (
+    <>
+      <Card>
+        <Row
+          icon="eye-outline"
+          iconTone="primary"
+          title={t.view}
+          subtitle={t.viewHint}
+          chevron
+          onPress={() => openDocument(document)}
+        />
+        <Row
+          icon="share-outline"
+          iconTone="primary"
+          title={t.share}
+          status={busyWith === 'signed' && spinner}
+          disabled={exporting.isPending}
+          onPress={() => exporting.mutate('signed')}
+        />
+        <Row
+          icon="download-outline"
+          iconTone="primary"
+          title={t.download}
+          subtitle={t.downloadHint}
+          status={busyWith === 'evidence' && spinner}
+          disabled={exporting.isPending}
+          onPress={() => exporting.mutate('evidence')}
+        />
+      </Card>
+      <ErrorNotice error={exporting.error} />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+import type { Envelope } from '@core/schemas/envelope';
+import { EmptyState } from '@/components/EmptyState';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Segmented } from '@/components/Segmented';
+import { PACKAGE_TEXTS } from '@/lang/package';
+import { useTexts } from '@/lang/use-texts';
+import { EnvelopeHero } from '../envelope/EnvelopeHero';
+import { useFollowedEnvelope } from '../envelope/use-followed-envelope';
+import { DocumentEvidence } from './DocumentEvidence';
+import { DocumentFiles } from './DocumentFiles';
+
+const PARTS = ['documents', 'evidence'] as const;
+
+export function PackageScreen({ id }: { id: string }): ReactNode {
+  const query = useFollowedEnvelope(id);
+  return (
+    <Screen onRefresh={query.refetch}>
+      <QueryState query={query}>{envelope => <Package envelope={envelope} />}</QueryState>
+    </Screen>
+  );
+}
+
+function Package({ envelope }: { envelope: Envelope }): ReactNode {
+  const t = useTexts(PACKAGE_TEXTS);
+  const [part, setPart] = useState<(typeof PARTS)[number]>('documents');
+
+  if (envelope.status !== 'completed') {
+    return (
+      <EmptyState
+        icon="ribbon"
+        tone="neutral"
+        title={t.notCompleted}
+        message={t.notCompletedHint}
+      />
+    );
+  }
+  return (
+    <>
+      <EnvelopeHero envelope={envelope} />
+      <Segmented
+        label={t.show}
+        options={PARTS.map(value => ({ value, label: t[value] }))}
+        value={part}
+        onChange={setPart}
+      />
+      {envelope.documents.map(document => (
+        <Section key={document.id} icon="document-text-outline" title={document.fileName}>
+          {part === 'documents' ? (
+            <DocumentFiles document={document} />
+          ) : (
+            <DocumentEvidence envelope={envelope} document={document} />
+          )}
+        </Section>
+      ))}
+    </>
+  );
+}

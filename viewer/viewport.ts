@@ -2,6 +2,7 @@ import { clamp, PAGE_GAP, type Box, type Layout, type Point, type Spot } from '.
 import { MAX_ZOOM, MIN_ZOOM } from './protocol';
 
 const SIDE_MARGIN = 16;
+const MIN_FITTED_WIDTH = 200;
 const MAX_FITTED_WIDTH = 880;
 const ZOOM_STEP = 1.5;
 const DOUBLE_TAP_ZOOM = 2.5;
@@ -12,6 +13,8 @@ const MAX_COLUMN_HEIGHT = 9_000_000;
 export class Viewport {
   page = 1;
   zoom = MIN_ZOOM;
+  /** A page's width before any zoom. It stands while the viewer is hidden. */
+  fittedWidth = MIN_FITTED_WIDTH;
   onChange?: () => void;
 
   constructor(
@@ -19,13 +22,10 @@ export class Viewport {
     private readonly scroller: HTMLElement,
     private readonly column: HTMLElement,
   ) {
+    this.measure();
     this.resizeColumn();
     scroller.addEventListener('scroll', () => this.follow(), { passive: true });
     new ResizeObserver(() => this.refit()).observe(scroller);
-  }
-
-  get fittedWidth(): number {
-    return clamp(this.scroller.clientWidth - 2 * SIDE_MARGIN, 1, MAX_FITTED_WIDTH);
   }
 
   /** What is on screen, in the column's coordinates. */
@@ -82,7 +82,7 @@ export class Viewport {
   }
 
   private get isHidden(): boolean {
-    return this.scroller.clientHeight === 0;
+    return this.scroller.clientWidth === 0 || this.scroller.clientHeight === 0;
   }
 
   private follow(): void {
@@ -91,9 +91,15 @@ export class Viewport {
     this.onChange?.();
   }
 
+  private measure(): void {
+    const room = this.scroller.clientWidth - 2 * SIDE_MARGIN;
+    this.fittedWidth = clamp(room, MIN_FITTED_WIDTH, MAX_FITTED_WIDTH);
+  }
+
   private refit(): void {
     if (this.isHidden) return;
-    const corner = { x: 0, y: 0 };
+    this.measure();
+    const corner = { x: 0, y: PAGE_GAP / 2 };
     if (this.layout.width !== this.zoomedWidth) this.pin(this.spotUnder(corner), corner);
     this.holdPage();
   }

@@ -1,13 +1,13 @@
 import type { Texts } from './texts';
 
 export const COMMENT_TEXTS = {
-  comments: { en: 'Comments', es: 'Comentarios' },
+  comments: (count: number) => ({ en: `Comments: ${count}`, es: `Comentarios: ${count}` }),
   hide: { en: 'Hide comments', es: 'Ocultar comentarios' },
   onPage: (page: number) => ({
     en: `Comments on page ${page}`,
     es: `Comentarios, página ${page}`,
   }),
-  allTitle: { en: 'All comments', es: 'Todos los comentarios' },
+  allTitle: { en: 'All comments', es: 'Todo el documento' },
   all: (count: number) => ({ en: `All ${count}`, es: `Todos ${count}` }),
   thisPage: { en: 'This page', es: 'Esta página' },
   noneOnPage: { en: 'No comments on this page.', es: 'No hay comentarios en esta página.' },

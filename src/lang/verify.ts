@@ -27,7 +27,7 @@ export const VERIFY_TEXTS = {
     en: 'The signed PDF or its evidence file (ZIP). The server checks it and keeps no copy.',
     es: 'El PDF firmado o su archivo de evidencia (ZIP). El servidor lo revisa y no guarda copia.',
   },
-  scan: { en: 'Scan a QR code', es: 'Escanear un código QR' },
+  scan: { en: 'Scan a QR code', es: 'Escanear un QR' },
   sending: (percent: number) => ({ en: `Sending ${percent}%`, es: `Enviando ${percent}%` }),
   tooLarge: (megabytes: number) => ({
     en: `A file to check can be at most ${megabytes} MB`,

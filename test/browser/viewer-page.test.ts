@@ -1,12 +1,11 @@
+import { launchBrowser } from '@test/support/browser';
 import { inkOn, totalInk } from '@test/support/viewer-ink';
 import { openInWebView } from '@test/support/viewer-page';
 import { clausePage, clausesPdf, pdfOf, scannedPdf } from '@test/support/viewer-pdfs';
 import { PART_BYTES } from '@viewer/protocol';
-import { chromium } from 'playwright-core';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
-import { BROWSER, findTool } from '../../scripts/tools';
 
-const browser = await chromium.launch({ executablePath: findTool(BROWSER) });
+const browser = await launchBrowser();
 afterAll(() => browser.close());
 
 const eventually = read => expect.poll(read, { timeout: 30_000 });

@@ -32,14 +32,14 @@ export function DocumentScreen({ envelopeId, documentId, copy, page }: Props): R
 
   return (
     <Screen
-      title={copy === 'signed' ? t.signedCopy(name) : name}
+      title={copy === 'signed' ? t.signedCopy(name.replace(/\.pdf$/i, '')) : name}
       scroll={false}
       wide
       actions={
         document && (
           <RoundButton
             icon={showsComments ? 'chatbubble' : 'chatbubble-outline'}
-            label={showsComments ? commentTexts.hide : commentTexts.comments}
+            label={showsComments ? commentTexts.hide : commentTexts.comments(document.commentCount)}
             variant={showsComments ? 'primary' : 'glass'}
             badge={showsComments ? undefined : document.commentCount}
             onPress={() => setShowsComments(!showsComments)}

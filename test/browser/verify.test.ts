@@ -1,0 +1,106 @@
+import { button, pickFiles, text } from '@test/support/browser';
+import { startBrowserSuite } from '@test/support/browser-suite';
+import { signIn } from '@test/support/people';
+import { startSealing } from '@test/support/sealed-package';
+import { signedDocument } from '@test/support/signed-document';
+import { clausesPdf } from '@test/support/viewer-pdfs';
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterAll, expect, test } from 'vitest';
+
+const film = path.join(mkdtempSync(path.join(tmpdir(), 'lacre-camera-')), 'film.y4m');
+afterAll(() => rmSync(path.dirname(film), { recursive: true }));
+
+const { sandbox, open } = await startBrowserSuite({
+  browserArgs: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${film}`],
+});
+const [xochilt, fernando] = await Promise.all([signIn(sandbox), signIn(sandbox, 'fernando')]);
+const ours = await signedDocument([xochilt], [fernando]);
+const otherService = await startSealing();
+const { signedPdf: theirs } = await otherService.seal({ original: clausesPdf(2) });
+await otherService.close();
+
+/** Gives Chromium's fake camera the top of a PDF's first evidence page to film. */
+function holdUpToCamera(pdf: Uint8Array) {
+  const [width, height] = [1200, 720];
+  const options = `-gray -f 3 -l 3 -r 150 -W ${width} -H ${height}`.split(' ');
+  const light = execFileSync('pdftoppm', options, { input: pdf }).subarray(-width * height);
+  const header = Buffer.from(`YUV4MPEG2 W${width} H${height} F5:1 C420jpeg\nFRAME\n`);
+  writeFileSync(film, Buffer.concat([header, light, Buffer.alloc(light.length / 2, 128)]));
+}
+
+const saysValid = page => text(page, /^Valid$/).isVisible();
+
+test('a stranger checks a signed PDF and its evidence file', async () => {
+  const page = await open({ path: '/verify' });
+  await pickFiles(button(page, 'Choose a file'), ours.signed);
+  for (const words of [
+    xochilt.name.toUpperCase(),
+    xochilt.taxId,
+    fernando.email,
+    'Test evidence',
+  ]) {
+    await text(page, words).waitFor();
+  }
+  expect(await saysValid(page)).toBe(true);
+  await text(page, 'Details').click();
+  await text(page, 'Certificate status at signing').waitFor();
+
+  await pickFiles(button(page, 'Check another file'), ours.evidence);
+  await text(page, ours.evidence.name).waitFor();
+  expect(await saysValid(page)).toBe(true);
+});
+
+test('tampered, unsigned and foreign files are each told apart from valid ones', async () => {
+  const page = await open({ path: '/verify' });
+  for (const [file, ...expected] of [
+    [ours.tampered, 'Not valid', 'What failed', 'Operator’s seal'],
+    [{ name: 'Original.pdf', bytes: clausesPdf(2) }, 'No Lacre signatures'],
+    [{ name: 'Carta.docx', bytes: Buffer.from('Dear all,') }, 'No Lacre signatures'],
+    [{ name: 'Ajeno.pdf', bytes: theirs }, 'Not confirmed'],
+  ]) {
+    await pickFiles(button(page, 'Choose a file'), file);
+    for (const words of expected) await text(page, words).waitFor();
+    expect(await saysValid(page)).toBe(false);
+    expect(await text(page, 'Passed').count()).toBe(0);
+    await button(page, 'Close').click();
+  }
+});
+
+test('an evidence page’s code finds its record, and only its own file is called valid', async () => {
+  holdUpToCamera(ours.signed.bytes);
+  const page = await open({ path: '/verify', permissions: ['camera'] });
+  const requested: string[] = [];
+  await button(page, 'Scan a QR code').waitFor();
+  page.on('request', request => requested.push(request.url()));
+  await button(page, 'Scan a QR code').click();
+  await text(page, 'This record exists').waitFor();
+  expect(page.url()).toBe(sandbox.url + ours.recordPath);
+  expect(await text(page, /valid/i).count()).toBe(0);
+  expect(requested.filter(url => url.endsWith('.wasm'))).toHaveLength(1);
+  expect(requested.filter(url => !url.startsWith(sandbox.url))).toEqual([]);
+
+  await pickFiles(button(page, 'Check the file'), (await signedDocument([fernando])).signed);
+  await text(page, 'This is not the file that the QR code names').waitFor();
+  expect(await saysValid(page)).toBe(false);
+  await pickFiles(button(page, 'Check another file'), ours.evidence);
+  await text(page, 'This is the file that the QR code names').waitFor();
+  expect(await saysValid(page)).toBe(true);
+});
+
+test('another service’s code is named and not followed', async () => {
+  holdUpToCamera(theirs);
+  const page = await open({ path: '/verify/scan', permissions: ['camera'] });
+  await text(page, 'belongs to another service (firma.example.com)').waitFor();
+  await button(page, 'Check a file instead').click();
+  await button(page, 'Choose a file').waitFor();
+  expect(page.url()).toBe(`${sandbox.url}/verify`);
+});
+
+test('a made-up token has no record', async () => {
+  const page = await open({ path: `/verify/${'0'.repeat(32)}` });
+  await text(page, 'There is no such record').waitFor();
+  expect(await button(page, 'Check the file').isEnabled()).toBe(true);
+});

@@ -1,0 +1,69 @@
+import { REPORT_TEXTS } from '@/lang/report';
+import { SCAN_TEXTS } from '@/lang/scan';
+import { VERIFY_TEXTS } from '@/lang/verify';
+import { button, pickFiles, text } from '@test/support/browser';
+import { fileOf } from '@test/support/envelopes';
+import { signedDocument } from '@test/support/signed-document';
+import { encode } from 'uqr';
+import type { Scenes } from '../scene';
+
+/** Replaces the camera with a sheet of paper, on which `printCode` puts a QR code. */
+const PAPER_CAMERA = `{
+  const paper = Object.assign(document.createElement('canvas'), { width: 720, height: 960 });
+  const pen = paper.getContext('2d');
+  let rows = [];
+  setInterval(() => {
+    pen.fillStyle = '#ded9cf';
+    pen.fillRect(0, 0, 720, 960);
+    pen.fillStyle = '#222';
+    const corner = -rows.length * 4;
+    rows.forEach((row, y) => row.forEach((isDark, x) => {
+      if (isDark) pen.fillRect(360 + corner + x * 8, 435 + corner + y * 8, 8, 8);
+    }));
+  }, 200);
+  window.printCode = code => { rows = code; };
+  navigator.mediaDevices.getUserMedia = async () => paper.captureStream();
+}`;
+
+const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open, shoot }) => {
+  const { signed, tampered, recordPath } = await signedDocument([xochilt, kemper], [fernando]);
+  const page = await open({ path: '/verify' });
+  async function check(label, file, scene: string) {
+    await pickFiles(button(page, say(label)), file);
+    await page.getByRole('heading', { name: file.name }).waitFor();
+    await shoot(page, scene);
+  }
+
+  await button(page, say(VERIFY_TEXTS.chooseFile)).waitFor();
+  await shoot(page, 'verify');
+  await check(VERIFY_TEXTS.chooseFile, signed, 'verify-valid');
+  await text(page, say(REPORT_TEXTS.details)).click();
+  await shoot(page, 'verify-details');
+  await check(REPORT_TEXTS.checkAnother, tampered, 'verify-tampered');
+  await check(REPORT_TEXTS.checkAnother, await fileOf('Borrador.pdf'), 'verify-unsigned');
+
+  await page.goto(recordPath);
+  await text(page, say(VERIFY_TEXTS.recordExists)).waitFor();
+  await shoot(page, 'verify-record');
+  await check(
+    VERIFY_TEXTS.checkTheFile,
+    (await signedDocument([fernando])).signed,
+    'verify-other-file',
+  );
+  await page.goto(`/verify/${'0'.repeat(32)}`);
+  await text(page, say(VERIFY_TEXTS.noRecord)).waitFor();
+  await shoot(page, 'verify-no-record');
+
+  await page.addInitScript(PAPER_CAMERA);
+  await page.goto('/verify/scan');
+  await button(page, say(SCAN_TEXTS.allow)).waitFor();
+  await shoot(page, 'verify-camera-permission');
+  await button(page, say(SCAN_TEXTS.allow)).click();
+  await text(page, say(SCAN_TEXTS.aim)).waitFor();
+  await shoot(page, 'verify-scan');
+  await page.evaluate(`printCode(${JSON.stringify(encode('https://example.com/menu').data)})`);
+  await text(page, say(SCAN_TEXTS.foreignCode)).waitFor();
+  await shoot(page, 'verify-scan-foreign');
+};
+
+export default scenes;

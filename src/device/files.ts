@@ -30,7 +30,7 @@ export async function pickFiles(options: PickOptions = {}): Promise<LocalFile[]>
     picked.map(async ({ uri, name }) => {
       const copy = scratchFile(name);
       await new File(uri).move(copy);
-      return describe(copy);
+      return { ...describe(copy), name };
     }),
   );
 }

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { CHARACTER_NAMES, ROLE_NAMES } from '@core/messages/terms';
+import { ORDERINGS } from '@core/schemas/envelope';
+import type { Participant } from '@core/schemas/participant';
+import { useOnline } from '@/api/use-online';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { Segmented } from '@/components/Segmented';
+import { Text } from '@/components/Text';
+import { useAccount } from '@/contexts/account';
+import { EDITOR_TEXTS } from '@/lang/editor';
+import { PARTICIPANT_FORM_TEXTS } from '@/lang/participant-form';
+import { dotted } from '@/lang/texts';
+import { useLocale, useTexts } from '@/lang/use-texts';
+import { orderAfterMove } from './reorder';
+import { ReorderableRows } from './ReorderableRows';
+import type { Draft } from './use-draft';
+
+/** In the order in which they act, so a person moves only within their own group. */
+const GROUPS = [
+  { role: 'reviewer', icon: 'glasses-outline' },
+  { role: 'signatory', icon: 'person-outline' },
+  { role: 'observer', icon: 'eye-outline' },
+] as const;
+
+interface Props {
+  draft: Draft;
+  onAdd: (person: Partial<Participant>) => void;
+  onOpen: (participant: Participant) => void;
+}
+
+export function DraftParticipants({ draft, onAdd, onOpen }: Props): ReactNode {
+  const t = useTexts(EDITOR_TEXTS);
+  const { add } = useTexts(PARTICIPANT_FORM_TEXTS);
+  const locale = useLocale();
+  const { email, fullName, taxId } = useAccount();
+  const offline = !useOnline();
+  const { participants, ordering } = draft.contents;
+  const groups = GROUPS.map(group => ({
+    ...group,
+    members: participants.filter(({ role }) => role === group.role),
+  })).filter(({ members }) => members.length > 0);
+
+  return (
+    <Section icon="people-outline" title={t.participants}>
+      <Segmented
+        label={t.ordering}
+        options={ORDERINGS.map(value => ({ value, label: t[value] }))}
+        value={ordering}
+        disabled={offline}
+        onChange={value => draft.arrange({ ordering: value })}
+      />
+      {groups.map(({ role, icon, members }) => (
+        <ReorderableRows
+          key={role}
+          items={members}
+          onMove={(...move) =>
+            draft.arrange({ participantOrder: orderAfterMove(participants, ...move) })
+          }
+          renderRow={(member, handle) => (
+            <Row
+              icon={icon}
+              title={member.name}
+              subtitle={`${dotted((member.character ? CHARACTER_NAMES[member.character] : ROLE_NAMES[role])[locale], member.expectedTaxId)}\n${member.email}`}
+              trailing={handle}
+              onPress={() => onOpen(member)}
+            />
+          )}
+        />
+      ))}
+      <Card>
+        <Row
+          icon="person-add-outline"
+          tone="primary"
+          title={add}
+          subtitle={groups.length === 0 ? t.participantsHint : null}
+          accessibilityLabel={add}
+          disabled={offline}
+          onPress={() => onAdd({})}
+        />
+        {!participants.some(participant => participant.email === email) && (
+          <Row
+            icon="person-circle-outline"
+            tone="primary"
+            title={t.addMe}
+            disabled={offline}
+            onPress={() => onAdd({ email, name: fullName, expectedTaxId: taxId })}
+          />
+        )}
+      </Card>
+      {groups[0]?.role === 'reviewer' && (
+        <Text variant="caption" tone="neutral" center>
+          {t.reviewersFirst}
+        </Text>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,23 @@
+import { Redirect } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useEnvelope } from '@/api/envelopes';
+import { PendingScreen } from '@/components/PendingScreen';
+import { Editor } from './Editor';
+
+/** The id `new` starts a draft. The address takes its real id later, under the same editor. */
+export function EditorScreen({ id }: { id: string }): ReactNode {
+  const [startedNew] = useState(id === 'new');
+  return startedNew ? <Editor /> : <SavedDraft key={id} id={id} />;
+}
+
+function SavedDraft({ id }: { id: string }): ReactNode {
+  const query = useEnvelope(id);
+  const [editing, setEditing] = useState(false);
+  // Editing a copy from the cache would undo what was changed on another device.
+  const current = query.isFetchedAfterMount || query.isPaused ? query.data : undefined;
+  if (!editing && current?.status === 'draft') setEditing(true);
+
+  if (editing || current?.status === 'draft') return <Editor savedId={id} />;
+  if (current) return <Redirect href={`/envelope/${id}`} />;
+  return <PendingScreen query={{ ...query, data: undefined }} />;
+}

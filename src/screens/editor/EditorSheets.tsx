@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import type { EnvelopeDocument } from '@core/schemas/document';
+import type { Participant } from '@core/schemas/participant';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import type { Sheets } from '@/components/use-sheets';
+import { EDITOR_TEXTS } from '@/lang/editor';
+import { useTexts } from '@/lang/use-texts';
+import { openDocument } from '../envelope/open-document';
+import { ScheduleSheet } from '../envelope/ScheduleSheet';
+import { DeleteSheet } from './DeleteSheet';
+import { ItemSheet } from './ItemSheet';
+import { ParticipantSheet } from './ParticipantSheet';
+import { orderAfterMove } from './reorder';
+import { SendSheet } from './SendSheet';
+import type { Draft } from './use-draft';
+
+export type EditorSheet =
+  | { kind: 'schedule' | 'send' | 'delete' }
+  | { kind: 'document'; document: EnvelopeDocument }
+  | { kind: 'participant'; participant: Participant }
+  | { kind: 'person'; person: Partial<Participant> }
+  | { kind: 'unsaved'; proceed: () => void };
+
+interface Props {
+  sheets: Sheets<EditorSheet>;
+  draft: Draft;
+  leave: (navigate: () => void) => void;
+}
+
+export function EditorSheets({ sheets, draft, leave }: Props): ReactNode {
+  const t = useTexts(EDITOR_TEXTS);
+  const { current } = sheets;
+  const { documents, participants } = draft.contents;
+
+  switch (current?.kind) {
+    case 'document': {
+      const { document } = current;
+      return (
+        <ItemSheet
+          sheet={sheets}
+          title={document.fileName}
+          item={document}
+          group={documents}
+          main={{ icon: 'eye-outline', title: t.view, onPress: () => openDocument(document) }}
+          onMove={to => draft.arrange({ documentOrder: orderAfterMove(documents, document, to) })}
+          onRemove={() => draft.remove('documents', document.id)}
+        />
+      );
+    }
+    case 'participant': {
+      const { participant: person } = current;
+      const edit = (): void => sheets.open({ kind: 'person', person });
+      return (
+        <ItemSheet
+          sheet={sheets}
+          title={person.name}
+          item={person}
+          group={participants.filter(({ role }) => role === person.role)}
+          main={{ icon: 'create-outline', title: t.edit, onPress: edit }}
+          onMove={to =>
+            draft.arrange({ participantOrder: orderAfterMove(participants, person, to) })
+          }
+          onRemove={() => draft.remove('participants', person.id)}
+        />
+      );
+    }
+    case 'person':
+      return <ParticipantSheet sheet={sheets} draft={draft} person={current.person} />;
+    case 'schedule':
+      return <ScheduleSheet sheet={sheets} schedule={draft.contents} onSave={draft.update} />;
+    case 'send':
+      return <SendSheet sheet={sheets} draft={draft} leave={leave} />;
+    case 'delete':
+      return <DeleteSheet sheet={sheets} draft={draft} leave={leave} />;
+    case 'unsaved':
+      return (
+        <ConfirmSheet
+          {...sheets.props}
+          title={t.leaveQuestion}
+          message={t.leaveWarning}
+          confirmLabel={t.leave}
+          cancelLabel={t.stay}
+          destructive
+          onConfirm={() => sheets.close(current.proceed)}
+        />
+      );
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,104 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { CHARACTER_NAMES, ROLE_NAMES } from '@core/messages/terms';
+import {
+  CHARACTERS,
+  ROLES,
+  type NewParticipant,
+  type Participant,
+  type Role,
+} from '@core/schemas/participant';
+import { isTaxId, normalizeTaxId } from '@core/tax-id';
+import { api } from '@/api/client';
+import { Chips } from '@/components/Chips';
+import { FormSheet } from '@/components/FormSheet';
+import { Segmented } from '@/components/Segmented';
+import { Text } from '@/components/Text';
+import type { SheetControl } from '@/components/use-sheets';
+import { COMMON_TEXTS } from '@/lang/common';
+import { PARTICIPANT_FORM_TEXTS } from '@/lang/participant-form';
+import { useLocale, useTexts } from '@/lang/use-texts';
+import { space } from '@/theme';
+import { ParticipantField } from '../envelope/ParticipantField';
+import { useParticipantForm } from '../envelope/use-participant-form';
+import { withItem } from './draft-writer';
+import type { Draft } from './use-draft';
+
+interface Props {
+  sheet: SheetControl;
+  draft: Draft;
+  /** With an id, that participant is edited. */
+  person: Partial<Participant>;
+}
+
+export function ParticipantSheet({ sheet, draft, person }: Props): ReactNode {
+  const t = useTexts(PARTICIPANT_FORM_TEXTS);
+  const common = useTexts(COMMON_TEXTS);
+  const locale = useLocale();
+  const form = useParticipantForm(person, draft.contents.participants);
+  const { control, setValue } = form;
+  const [role, character] = useWatch({ control, name: ['role', 'character'] });
+  const saving = useMutation({
+    mutationFn: (body: NewParticipant) =>
+      draft.write(id =>
+        person.id
+          ? api('updateParticipant', { id, participantId: person.id, body })
+          : api('addParticipant', { id, body }),
+      ),
+    onSuccess(saved) {
+      draft.reflect(({ participants }) => ({ participants: withItem(participants, saved) }));
+      sheet.close();
+    },
+  });
+
+  function changeRole(chosen: Role): void {
+    // A half-typed tax ID would block saving from a field that is no longer shown.
+    if (chosen !== role && !isTaxId(normalizeTaxId(form.getValues('expectedTaxId') ?? ''))) {
+      form.resetField('expectedTaxId');
+    }
+    setValue('role', chosen, { shouldDirty: true });
+  }
+
+  return (
+    <FormSheet
+      sheet={sheet}
+      title={person.id ? t.edit : t.add}
+      submitLabel={person.id ? common.save : common.add}
+      dirty={form.formState.isDirty}
+      mutation={saving}
+      onSubmit={form.handleSubmit(body => saving.mutate(body))}
+    >
+      <View style={{ gap: space.xs }}>
+        <Segmented
+          label={t.role}
+          options={ROLES.map(value => ({ value, label: ROLE_NAMES[value][locale] }))}
+          value={role}
+          onChange={changeRole}
+        />
+        <Text variant="caption" tone="neutral" center>
+          {t[role]}
+        </Text>
+      </View>
+      <ParticipantField control={control} name="email" />
+      <ParticipantField control={control} name="name" />
+      {role === 'signatory' && (
+        <>
+          <View style={{ gap: space.xs }}>
+            <Text variant="caption" tone="neutral">
+              {t.character}
+            </Text>
+            <Chips
+              label={t.character}
+              options={CHARACTERS.map(value => ({ value, label: CHARACTER_NAMES[value][locale] }))}
+              value={character}
+              onChange={chosen => setValue('character', chosen, { shouldDirty: true })}
+            />
+          </View>
+          <ParticipantField control={control} name="expectedTaxId" />
+        </>
+      )}
+    </FormSheet>
+  );
+}

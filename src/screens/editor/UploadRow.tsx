@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useOnline } from '@/api/use-online';
+import { Row } from '@/components/Row';
+import { TextButton } from '@/components/TextButton';
+import { makeStyles } from '@/contexts/theme';
+import { COMMON_TEXTS } from '@/lang/common';
+import { EDITOR_TEXTS } from '@/lang/editor';
+import { useTexts } from '@/lang/use-texts';
+import type { Upload, Uploads } from './use-uploads';
+
+export function UploadRow({ upload, uploads }: { upload: Upload; uploads: Uploads }): ReactNode {
+  const t = useTexts(EDITOR_TEXTS);
+  const common = useTexts(COMMON_TEXTS);
+  const styles = useStyles();
+  const online = useOnline();
+  const { file, percent, failed } = upload;
+  const progress = percent < 100 ? t.uploading(percent) : t.checkingFile;
+
+  return (
+    <View>
+      <Row
+        icon={failed ? 'alert-circle-outline' : 'cloud-upload-outline'}
+        iconTone={failed ? 'bad' : 'primary'}
+        title={file.name}
+        subtitle={failed ? t.uploadFailed : progress}
+        subtitleTone={failed ? 'bad' : 'neutral'}
+        trailing={
+          <>
+            {failed && (
+              <TextButton
+                label={common.retry}
+                disabled={!online}
+                onPress={() => uploads.retry(upload)}
+              />
+            )}
+            <TextButton
+              icon="close"
+              tone="neutral"
+              label=""
+              accessibilityLabel={t.removeNamed(file.name)}
+              onPress={() => uploads.cancel(upload)}
+            />
+          </>
+        }
+      />
+      {!failed && (
+        <View
+          role="progressbar"
+          aria-label={file.name}
+          aria-valuenow={percent}
+          style={[styles.bar, { width: `${percent}%` }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  bar: { position: 'absolute', bottom: 0, height: 3, backgroundColor: colors.primary },
+}));

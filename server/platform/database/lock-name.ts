@@ -1,8 +1,11 @@
-import { sql, type Kysely } from 'kysely';
+import { sql, type Transaction } from 'kysely';
 import { isPostgres } from './dialect';
 
 /** Makes transactions that name the same lock take turns, where there is no row to lock. */
-export async function lockName<Tables>(transaction: Kysely<Tables>, name: string): Promise<void> {
-  if (!isPostgres(transaction)) return;
+export async function lockName<Tables>(
+  transaction: Transaction<Tables>,
+  name: string,
+): Promise<void> {
+  if (!isPostgres<Tables>(transaction)) return;
   await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(transaction);
 }

@@ -6,16 +6,15 @@ const APP_PATHS = ['/envelope/*', '/verify/*'];
 /** The files by which iOS and Android let this origin's links open the app. */
 export function registerAppLinks(fastify: FastifyInstance, { appLinks }: Settings): void {
   const { appleAppId, android } = appLinks;
-  const outsideOpenApi = { schema: { hide: true } };
   if (appleAppId) {
-    fastify.get('/.well-known/apple-app-site-association', outsideOpenApi, () => ({
+    fastify.get('/.well-known/apple-app-site-association', () => ({
       applinks: {
         details: [{ appIDs: [appleAppId], components: APP_PATHS.map(path => ({ '/': path })) }],
       },
     }));
   }
   if (android) {
-    fastify.get('/.well-known/assetlinks.json', outsideOpenApi, () => [
+    fastify.get('/.well-known/assetlinks.json', () => [
       {
         relation: ['delegate_permission/common.handle_all_urls'],
         target: {

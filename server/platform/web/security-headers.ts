@@ -38,6 +38,8 @@ export async function registerSecurityHeaders(
   await fastify.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: APP_POLICY },
     xFrameOptions: { action: 'deny' },
+    // The viewer's frame has no origin to key by, and Chromium warns of that at every load.
+    originAgentCluster: false,
     strictTransportSecurity: !isLoopback(new URL(publicUrl).hostname) && {
       maxAge: TWO_YEARS_SECONDS,
       includeSubDomains: false,

@@ -2,8 +2,9 @@ import { AsnConvert } from '@peculiar/asn1-schema';
 import * as x509 from '@peculiar/asn1-x509';
 import { isUtf8 } from 'node:buffer';
 import { createPublicKey, type KeyObject } from 'node:crypto';
-import { childrenOf, readElement, TAG, withTag, type Element } from './der';
+import { bitString, childrenOf, readElement, sequence, TAG, withTag, type Element } from './der';
 import { sha256Hex } from './digest';
+import { ensure } from './ensure';
 
 export const COMMON_NAME_OID = '2.5.4.3';
 const CACHE_SIZE = 512;
@@ -47,9 +48,19 @@ function commonNameOf(name: x509.Name): string {
 
 function parse(der: Buffer, fingerprint: string): Certificate {
   const { tbsCertificate: tbs, signatureValue } = AsnConvert.parse(der, x509.Certificate);
-  const [body, algorithm] = childrenOf(readElement(der));
-  const [, , issuer, , subject, keyInfo] = childrenOf(body).filter(
+  const body = withTag(TAG.sequence, childrenOf(readElement(der))[0]);
+  const [, algorithm, issuer, , subject, keyInfo] = childrenOf(body).filter(
     field => field.tag !== TAG.context0,
+  );
+  const signed = {
+    data: body.der,
+    algorithm: withTag(TAG.sequence, algorithm),
+    signature: Buffer.from(signatureValue),
+  };
+  // The wrapping is not signed. A signer who bent it would leave evidence that openssl refuses.
+  ensure(
+    der.equals(sequence(signed.data, signed.algorithm.der, bitString(signed.signature))),
+    'The certificate is not as it was issued',
   );
   const extensions = [...(tbs.extensions ?? [])];
   const extension = <T>(id: string, schema: new () => T): T | undefined => {
@@ -78,11 +89,7 @@ function parse(der: Buffer, fingerprint: string): Certificate {
     hasUnknownCriticalExtension: extensions.some(
       ({ critical, extnID }) => critical && !UNDERSTOOD_EXTENSIONS.has(extnID),
     ),
-    signed: {
-      data: withTag(TAG.sequence, body).der,
-      algorithm: withTag(TAG.sequence, algorithm),
-      signature: Buffer.from(signatureValue),
-    },
+    signed,
   };
 }
 

@@ -3,6 +3,7 @@ import { OctetString } from '@peculiar/asn1-schema';
 import { KeyUsageFlags } from '@peculiar/asn1-x509';
 import { expect, test } from 'vitest';
 import { parseCertificate } from '../pki/certificate';
+import { childrenOf, encode, readElement, sequence, TAG } from '../pki/der';
 import { UntrustedError } from '../pki/ensure';
 import { extension } from '../pki/issue-certificate';
 import { checkChain } from './chain';
@@ -55,4 +56,15 @@ test('ends on authorities that certify each other', () => {
     extensions: authority(99),
   });
   expect(() => check(crossed)).toThrow(UntrustedError);
+});
+
+test('refuses a certificate whose unsigned wrapping was changed', () => {
+  const [body, algorithm, signature] = childrenOf(readElement(root.certificate.der));
+  const withParameters = sequence(algorithm.content, encode(TAG.null));
+  expect(() => parseCertificate(sequence(body.der, withParameters, signature.der))).toThrow(
+    'as it was issued',
+  );
+  expect(() =>
+    parseCertificate(sequence(body.der, algorithm.der, signature.der, encode(TAG.null))),
+  ).toThrow('as it was issued');
 });

@@ -1,4 +1,4 @@
-import { MAX_PDF_BYTES } from '@core/limits';
+import { MAX_PACKAGE_BYTES } from '@core/limits';
 import { constants, inflateRawSync } from 'node:zlib';
 import yauzl from 'yauzl';
 import { ensure } from '../pki/ensure';
@@ -7,8 +7,6 @@ const LOCAL_HEADER = 'PK\x03\x04';
 const DIRECTORY_HEADER = 'PK\x01\x02';
 const MAX_DESCRIPTOR_BYTES = 24;
 const MAX_ENTRIES = 4096;
-// A signed PDF can hold a reading copy, the original and every reviewer's autograph.
-const MAX_ENTRY_BYTES = 6 * MAX_PDF_BYTES;
 
 export interface ArchiveEntry {
   path: string;
@@ -31,7 +29,7 @@ function unpack(
   packed: Buffer,
   { fileName, compressionMethod, uncompressedSize }: yauzl.Entry,
 ): Buffer {
-  ensure(uncompressedSize <= MAX_ENTRY_BYTES, `${fileName} is too large`);
+  ensure(uncompressedSize <= MAX_PACKAGE_BYTES, `${fileName} is too large`);
   const room = Math.max(uncompressedSize + 1, constants.Z_MIN_CHUNK);
   try {
     const limits = { maxOutputLength: room, chunkSize: room };

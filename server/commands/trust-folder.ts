@@ -16,8 +16,8 @@ export function configuredTrustFolder(): string | null {
 }
 
 /** For failures that come from the paths and files that the user named. */
-export function asSetupError(cause: unknown): never {
-  throw new SetupError(cause instanceof Error ? cause.message : String(cause), { cause });
+export function asSetupError(error: unknown): never {
+  throw new SetupError(error instanceof Error ? error.message : String(error));
 }
 
 export async function openTrustFolder(folder: string): Promise<TrustStore> {

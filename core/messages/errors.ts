@@ -1,5 +1,11 @@
 import type { Problem } from '../errors';
-import { MAX_DOCUMENTS, MAX_PARTICIPANTS, MAX_PDF_BYTES, MAX_WEBHOOKS } from '../limits';
+import {
+  MAX_COMMENTS,
+  MAX_DOCUMENTS,
+  MAX_PARTICIPANTS,
+  MAX_PDF_BYTES,
+  MAX_WEBHOOKS,
+} from '../limits';
 import type { Translated } from '../locale';
 
 const MAX_PDF_MEGABYTES = MAX_PDF_BYTES / 1024 / 1024;
@@ -157,6 +163,10 @@ export const ERROR_MESSAGES: Record<Problem, Translated> = {
   webhook_url_refused: {
     en: 'Use an https:// address on the public internet',
     es: 'Usa una dirección https:// pública en internet',
+  },
+  too_many_comments: {
+    en: `A document takes at most ${MAX_COMMENTS} comments`,
+    es: `Un documento admite hasta ${MAX_COMMENTS} comentarios`,
   },
   too_many_webhooks: {
     en: `An account can have at most ${MAX_WEBHOOKS} webhooks`,

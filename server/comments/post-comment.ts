@@ -1,4 +1,5 @@
 import { LacreError } from '@core/errors';
+import { MAX_COMMENTS } from '@core/limits';
 import { randomUUID } from 'node:crypto';
 import { envelopeIdOf } from '../documents/envelope-id';
 import { changeEnvelope } from '../envelopes/access';
@@ -16,6 +17,13 @@ export const postComment: Handler<'postComment'> = async context =>
       fileName,
     } = findById(change.envelope.documents, context.params.id);
     if (body.page > pageCount) throw new LacreError('invalid_request', { field: 'page' });
+    // Deleted ones count too: each is a line of the audit trail, which must fit in a sealed file.
+    const earlier = await change.transaction
+      .selectFrom('comments')
+      .select(({ fn }) => fn.countAll<number>().as('count'))
+      .where('documentId', '=', documentId)
+      .executeTakeFirstOrThrow();
+    if (earlier.count >= MAX_COMMENTS) throw new LacreError('too_many_comments');
 
     const comment = {
       ...body,

@@ -30,15 +30,19 @@ export async function receiveUpload<Target, Result>(
   const limits = { fileSize: maxBytes, files: 1, fields: 8, fieldSize: 4096 };
   try {
     const part = (await request.file({ limits }).catch(malformed)) ?? malformed();
+    // The parser would read on to the end of the file, however far off that is.
+    part.file.once('limit', () => part.file.destroy());
     const target = await admit(part);
     return await services.storage
       .receive(part.file, file => {
         if (part.file.truncated) throw new LacreError(whenLarger);
         return use(file, target);
       })
-      .catch((error: unknown) =>
-        part.file.readableAborted ? malformed(error) : Promise.reject(error),
-      );
+      .catch((error: unknown) => {
+        if (part.file.truncated) throw new LacreError(whenLarger);
+        if (part.file.readableAborted) malformed(error);
+        throw error;
+      });
   } finally {
     // Most clients read no answer until they have sent all of their body.
     request.raw.unpipe().resume();

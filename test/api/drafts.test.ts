@@ -4,6 +4,10 @@ import { PDF as Document } from '@libpdf/core';
 import { DAY_MS } from '@server/time';
 import { observer as asObserver, signatory as asSignatory } from '@test/support/envelopes';
 import { rawPdf, rawStream } from '@test/support/pdfs';
+import { eventually } from '@test/support/platform';
+import { once } from 'node:events';
+import { readdirSync } from 'node:fs';
+import { request } from 'node:http';
 import { afterAll, describe, expect, it } from 'vitest';
 import { formOf, outcomeOf } from './strict-client';
 import { ANNEX, draft, openOffice, PDF, uploadOf } from './office';
@@ -28,6 +32,24 @@ function pdfOfSize(bytes) {
       rawStream(' '.repeat(length)),
     ]);
   return padded(2 * bytes - padded(bytes).length);
+}
+
+/** Sends a PDF and this much padding, and leaves the request open. */
+function startUpload(envelope, bytes) {
+  const headers = {
+    authorization: `Bearer ${creator.token}`,
+    'content-type': 'multipart/form-data; boundary=part',
+  };
+  const upload = request(`${office.url}/documents`, { method: 'POST', headers, agent: false }).on(
+    'error',
+    () => undefined,
+  );
+  const part = '--part\r\nContent-Disposition: form-data; name=';
+  upload.write(
+    `${part}"envelopeId"\r\n\r\n${envelope.id}\r\n${part}"file"; filename="a.pdf"\r\n\r\n`,
+  );
+  upload.write(Buffer.concat([PDF, Buffer.alloc(bytes)]));
+  return upload;
 }
 
 describe('uploads', () => {
@@ -77,6 +99,26 @@ describe('uploads', () => {
     expect((await response.json()).error.message).toContain(message);
     expect(response.status).toBe(status);
     expect(await creator.call('getEnvelope', envelope)).toEqual(envelope);
+  });
+
+  it('refuses an upload of no stated length without waiting for its end', async () => {
+    const upload = startUpload(await draft(creator, [], { files: [] }), MAX_PDF_BYTES + 100_000);
+    const [response] = await once(upload, 'response');
+    upload.destroy();
+    expect(response.statusCode).toBe(413);
+  });
+
+  it('keeps nothing of uploads whose connection drops', async () => {
+    const envelope = await draft(creator, [], { files: [] });
+    for (const bytes of [0, 1000, 100_000, 10_000_000]) {
+      const upload = startUpload(envelope, bytes);
+      await new Promise(written => upload.write(' ', written));
+      upload.destroy();
+    }
+    expect((await creator.call('uploadDocument', uploadOf(envelope))).position).toBe(0);
+    const scratchFiles = () =>
+      readdirSync(office.dataDir, { recursive: true }).filter(name => name.includes('scratch/'));
+    await eventually(() => expect(scratchFiles()).toEqual([]));
   });
 
   it('takes exactly 25 MB', async () => {

@@ -120,6 +120,17 @@ describe('comments and the feed', () => {
     expect((await creator.call('getEnvelope', envelope)).commentCount).toBe(0);
   });
 
+  it('takes a 500th comment and no more', async () => {
+    const creator = await office.signIn('Creator');
+    const [{ id }] = (await draft(creator)).documents;
+    const posting = { id, body: { page: 1, body: 'a' } };
+    const comment = await creator.call('postComment', posting);
+    const copies = Array.from({ length: 498 }, () => ({ ...comment, id: crypto.randomUUID() }));
+    await office.services.database.insertInto('comments').values(copies).execute();
+    expect(await creator.outcome('postComment', posting)).toBe('200');
+    expect(await creator.outcome('postComment', posting)).toBe('409 too_many_comments');
+  });
+
   it('counts others’ acts as unread until they are marked', async () => {
     const [creator, signer] = await signInAll(office, 'Creator', 'Signer');
     await sign(signer, await send(creator, [asSignatory(signer)]));

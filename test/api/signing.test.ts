@@ -267,6 +267,21 @@ describe('signing is refused, and changes nothing,', async () => {
     await expectUnchanged();
   });
 
+  it.each([
+    ['before', 0],
+    ['after', 2],
+  ])('when stored bytes have changed %s the authorities are asked', async (_, intactReads) => {
+    const { storage } = office.services;
+    let reads = 0;
+    const hash = async key => (reads++ < intactReads ? storage.hash(key) : '0'.repeat(64));
+    const services = { ...office.services, storage: { ...storage, hash } };
+    const submission = { envelope, participantId: envelope.participants[0].id, request: good.body };
+    await expect(gatherSignatures(services, submission, undefined)).rejects.toMatchObject({
+      code: 'hash_mismatch',
+    });
+    expect(reads).toBe(intactReads + 2);
+  });
+
   it('from a browser, where the operator has turned that off', async () => {
     expect(await office.nobody.call('getCapabilities')).toEqual({ browserSigning: false });
     expect(await first.outcome('signEnvelope', good, { origin: office.url })).toBe(

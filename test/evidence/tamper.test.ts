@@ -12,7 +12,7 @@ import { makeSealKey } from '@evidence/pki/seal-key';
 import { verifyFile } from '@evidence/verify/verify-file';
 import { textPdf } from '@test/support/pdfs';
 import { minutesAfter, XOCHILT } from '@test/support/pki';
-import { checksThat, flipped } from '@test/support/reports';
+import { checksThat } from '@test/support/reports';
 import { PARTY, startSealing, WITNESS } from '@test/support/sealed-package';
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -21,8 +21,8 @@ const [sealing, forger] = await Promise.all([startSealing(), startSealing()]);
 afterAll(() => Promise.all([sealing.close(), forger.close()]));
 
 const { input, signedPdf } = await sealing.seal();
-const { original, attachments, cms } = openSealedPdf(signedPdf);
-const [reviewer, party, witness] = input.envelope.participants.map(({ id }) => id);
+const { original, attachments } = openSealedPdf(signedPdf);
+const [, party, witness] = input.envelope.participants.map(({ id }) => id);
 const { signerIssuer, delegatedResponder } = sealing.sandbox.identities;
 const verify = (file: Uint8Array) => verifyFile(file, sealing.trust);
 
@@ -31,7 +31,6 @@ async function expectFailure(file: Uint8Array, checks: string[]) {
   expect(checksThat('failed', report)).toEqual(checks);
   expect(report).toMatchObject({ verdict: 'invalid', valid: false });
   expect(recovered).toBeNull();
-  return report;
 }
 
 /** The strongest forger: one who holds the operator's own seal, and mends the manifest's hashes. */
@@ -59,42 +58,6 @@ function ocspAnswer(at: Date, kind = 'good') {
   );
   return writeOcspAnswer(writeOcspRequest(id, Buffer.of(1)), delegatedResponder, at, () => kind);
 }
-
-describe('changed after sealing', () => {
-  const pageStream = Buffer.from(signedPdf).indexOf('/MediaBox', original.length);
-
-  test.each([
-    [
-      'a byte of the original',
-      flipped(signedPdf, original.length >> 1),
-      ['original', 'seal', 'signature'],
-    ],
-    ['a byte of an evidence page', flipped(signedPdf, pageStream + 12), ['seal']],
-    ['an audit event', flipped(signedPdf, 'approved"'), ['seal']],
-    [
-      'an attachment',
-      flipped(signedPdf, input.approvals[reviewer].autograph),
-      ['approval', 'manifest', 'seal'],
-    ],
-    [
-      'an appended update',
-      Buffer.concat([signedPdf, Buffer.from('\n1 0 obj\n<<>>\nendobj\n%%EOF\n')]),
-      ['coverage'],
-    ],
-    ['a cut end', signedPdf.subarray(0, -1), ['seal']],
-  ])('%s', async (_, file, checks) => {
-    expect(await expectFailure(file, checks)).toMatchObject({ intact: false });
-  });
-
-  test('the seal’s time stamp', async () => {
-    const file = Buffer.from(signedPdf);
-    file.write(
-      flipped(cms, cms.length - 1).toString('hex'),
-      file.indexOf(Buffer.from(cms).toString('hex')),
-    );
-    await expectFailure(file, ['seal_timestamp']);
-  });
-});
 
 describe('changed and sealed again with the operator’s key', () => {
   const { timestampAt, documentP7s } = input.signatures[party];

@@ -1,0 +1,2 @@
+/** On a phone the viewer is part of the app. */
+export function keepViewerForOffline(): void {}

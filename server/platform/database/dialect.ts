@@ -52,8 +52,14 @@ function postgresTrigger({ name, table, on, when = 'true' }: Refusal): string[] 
 }
 
 function sqliteTrigger({ name, table, on, when = 'true' }: Refusal): string[] {
+  // OR REPLACE deletes the row whose hidden row id is taken, and fires no trigger for it.
+  const takesRowId = {
+    insert: `exists (select 1 from ${table} where rowid = new.rowid)`,
+    update: 'new.rowid <> old.rowid',
+    delete: 'false',
+  };
   return [
-    `create trigger ${name} before ${on} on ${table} when (${when})
+    `create trigger ${name} before ${on} on ${table} when (${when}) or ${takesRowId[on]}
      begin select raise(abort, '${REFUSAL_MESSAGE}'); end`,
   ];
 }

@@ -3,7 +3,7 @@ import { plural, type Texts } from './texts';
 export const SIGN_TEXTS = {
   sentBy: (name: string) => ({ en: `Sent by ${name}`, es: `Enviado por ${name}` }),
   yourTurn: { en: 'Your turn to sign', es: 'Te toca firmar' },
-  character: { en: 'You sign as', es: 'Firmas con el carácter de' },
+  character: { en: 'You sign as', es: 'Firmas como' },
   credentialOf: { en: 'With the e.firma of', es: 'Con la e.firma de' },
   taxId: { en: 'Tax ID', es: 'RFC' },
   companyTaxId: { en: 'Company’s tax ID', es: 'RFC de la empresa' },

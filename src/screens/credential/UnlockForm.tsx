@@ -3,7 +3,6 @@ import { Keyboard } from 'react-native';
 import type { LocalCredential } from '@core/credential/local-credential';
 import { Button } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
-import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
@@ -28,8 +27,8 @@ interface Props {
 export function UnlockForm({ credential, busy, onUnlocked, ...button }: Props): ReactNode {
   const t = useTexts(CREDENTIAL_TEXTS);
   const errorText = useErrorText();
-  const password = useKeyPassword();
-  const locked = password.secondsLeft > 0;
+  const { secondsLeft, attemptsLeft, ...password } = useKeyPassword();
+  const locked = secondsLeft > 0;
 
   async function submit(): Promise<void> {
     if (!credential || busy || button.disabledReason) return;
@@ -41,7 +40,6 @@ export function UnlockForm({ credential, busy, onUnlocked, ...button }: Props): 
 
   return (
     <>
-      {locked && <Notice tone="waiting" icon="timer" message={t.locked(password.secondsLeft)} />}
       <TextField
         secureTextEntry
         label={t.password}
@@ -54,9 +52,9 @@ export function UnlockForm({ credential, busy, onUnlocked, ...button }: Props): 
         onChangeText={password.type}
         onSubmitEditing={submit}
       />
-      {password.attemptsLeft <= FEW_ATTEMPTS && (
-        <Text variant="caption" tone="waiting">
-          {t.attemptsLeft(password.attemptsLeft, LOCKOUT_SECONDS)}
+      {(locked || attemptsLeft <= FEW_ATTEMPTS) && (
+        <Text variant="label" tone="waiting" center>
+          {locked ? t.locked(secondsLeft) : t.attemptsLeft(attemptsLeft, LOCKOUT_SECONDS)}
         </Text>
       )}
       <Button {...button} busy={busy || password.unlocking} disabled={locked} onPress={submit} />

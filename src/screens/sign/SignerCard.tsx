@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { CertificateFacts } from '@core/credential/certificate';
 import { signerProblem } from '@core/credential/signer-checks';
 import { CHARACTER_NAMES } from '@core/messages/terms';
@@ -7,6 +8,7 @@ import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { SIGN_TEXTS } from '@/lang/sign';
 import { useLocale, useTexts } from '@/lang/use-texts';
+import { space } from '@/theme';
 
 interface Props {
   participant: Participant;
@@ -20,10 +22,12 @@ export function SignerCard({ participant, facts }: Props): ReactNode {
   const matches = facts && !signerProblem(facts, participant);
   return (
     <Card padded>
-      {character && <Fact label={t.character} value={CHARACTER_NAMES[character][locale]} />}
-      {expectedTaxId !== null && (
-        <Fact label={matches ? t.taxId : t.expectedTaxId} value={expectedTaxId} />
-      )}
+      <View style={styles.pair}>
+        {character && <Fact label={t.character} value={CHARACTER_NAMES[character][locale]} />}
+        {expectedTaxId !== null && (
+          <Fact label={matches ? t.taxId : t.expectedTaxId} value={expectedTaxId} />
+        )}
+      </View>
       {facts && <Fact label={t.credentialOf} value={facts.holderName} />}
       {facts && facts.taxId !== expectedTaxId && (
         <Fact label={matches ? t.companyTaxId : t.credentialTaxId} value={facts.taxId} />
@@ -31,3 +35,7 @@ export function SignerCard({ participant, facts }: Props): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, columnGap: space.xxl },
+});

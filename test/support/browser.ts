@@ -59,7 +59,7 @@ export async function openApp(
       message.text().startsWith('Failed to load resource') &&
       !/\.\w+$/.test(new URL(message.location().url).pathname);
     if (['error', 'warning'].includes(message.type()) && !isRefusedCall)
-      faults.push(message.text());
+      faults.push(`${message.text()} (${message.location().url})`);
   });
   await page.goto(path);
   return page;

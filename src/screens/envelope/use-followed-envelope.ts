@@ -4,6 +4,7 @@ import type { Envelope } from '@core/schemas/envelope';
 import { useEnvelope } from '@/api/envelopes';
 import { useOnline } from '@/api/use-online';
 import { loadDocumentFile } from '@/device/files';
+import { keepViewerForOffline } from '@/device/viewer-frame-offline';
 
 const SEALING_CHECK_MS = 5000;
 
@@ -27,6 +28,7 @@ export function useFollowedEnvelope(id: string): UseQueryResult<Envelope> {
 
   useEffect(() => {
     if (!documents || !online) return;
+    keepViewerForOffline();
     const left = new AbortController();
     // The viewer tries again, and shows the failure, if the document is opened.
     keepPdfs(documents, left.signal).catch(() => undefined);

@@ -1,3 +1,4 @@
+import type { RGB } from '@libpdf/core';
 import type { GrayImage } from './autograph';
 import { PAGE, type TextStyle } from './style';
 import { typeface, type Weight } from './typeface';
@@ -13,7 +14,11 @@ export interface Box {
 const CORNER_CONTROL = 0.448;
 
 function numbers(...values: number[]): string {
-  return values.map(value => Math.round(value * 100) / 100).join(' ');
+  return values.map(value => Math.round(value * 1000) / 1000).join(' ');
+}
+
+function channels({ red, green, blue }: RGB): string {
+  return numbers(red, green, blue);
 }
 
 /** One page's content stream. Text enters it only as glyph numbers, so it can never be syntax. */
@@ -33,18 +38,19 @@ export class Canvas {
     }
     const origin = numbers(x, y + lineHeight / 2 + size * 0.35);
     this.operators.push(
-      `BT /${weight} ${size} Tf ${color} rg 1 0 0 -1 ${origin} Tm <${codes}> Tj ET`,
+      `BT /${weight} ${size} Tf ${channels(color)} rg 1 0 0 -1 ${origin} Tm <${codes}> Tj ET`,
     );
   }
 
-  rule({ x, y, width, height }: Box, color: string): void {
-    this.operators.push(`${color} rg ${numbers(x, y, width, height)} re f`);
+  rule({ x, y, width, height }: Box, color: RGB): void {
+    this.operators.push(`${channels(color)} rg ${numbers(x, y, width, height)} re f`);
   }
 
-  panel({ x, y, width, height }: Box, radius: number, fill: string, edge = fill): void {
+  panel({ x, y, width, height }: Box, radius: number, fill: RGB, edge = fill): void {
     const [right, bottom, control] = [x + width, y + height, radius * CORNER_CONTROL];
     this.operators.push(
-      `${fill} rg ${edge} RG 0.6 w ${numbers(x + radius, y)} m ${numbers(right - radius, y)} l`,
+      `${channels(fill)} rg ${channels(edge)} RG 0.6 w`,
+      `${numbers(x + radius, y)} m ${numbers(right - radius, y)} l`,
       `${numbers(right - control, y, right, y + control, right, y + radius)} c`,
       `${numbers(right, bottom - radius)} l`,
       `${numbers(right, bottom - control, right - control, bottom, right - radius, bottom)} c`,

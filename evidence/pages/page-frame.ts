@@ -2,6 +2,7 @@ import { TEST_EVIDENCE } from '@core/messages/terms';
 import type { Manifest } from '../package/manifest';
 import type { Canvas } from './canvas';
 import { mexicoCityOffset } from './formats';
+import { drawSealMark } from './seal-mark';
 import { COLOR, COLUMN_WIDTH, PAGE, TEXT } from './style';
 import { widthOf } from './text';
 import { inBoth, WORDS } from './words';
@@ -11,7 +12,7 @@ const FOOTER_Y = 738;
 
 function drawBrand(canvas: Canvas): void {
   const { y, height } = HEADER;
-  canvas.panel({ x: PAGE.left, y, width: height, height }, height / 2, COLOR.primary);
+  drawSealMark(canvas, { x: PAGE.left, y, width: height, height });
   canvas.text('Lacre', PAGE.left + height + 7, y, { ...TEXT.name, size: 14, lineHeight: height });
 }
 

@@ -1,32 +1,34 @@
+import { rgb, type RGB } from '@libpdf/core';
 import type { Weight } from './typeface';
 
 /** Letter, the paper of Mexican courts. All measures are points, from the top left corner. */
 export const PAGE = { width: 612, height: 792, left: 48, right: 564, top: 88, bottom: 730 };
 export const COLUMN_WIDTH = PAGE.right - PAGE.left;
 
-function rgb(hex: string): string {
-  return [...Buffer.from(hex, 'hex')].map(channel => (channel / 255).toFixed(3)).join(' ');
+function fromHex(hex: string): RGB {
+  const [red = 0, green = 0, blue = 0] = Buffer.from(hex, 'hex');
+  return rgb(red / 255, green / 255, blue / 255);
 }
 
 export const COLOR = {
-  text: rgb('111827'),
-  secondary: rgb('5B6472'),
-  hairline: rgb('D9DDE3'),
-  card: rgb('F7F9FC'),
-  paper: rgb('FFFFFF'),
-  primary: rgb('0069B4'),
-  good: rgb('047857'),
-  waiting: rgb('A14A08'),
-  waitingTint: rgb('FEF6E7'),
-  bad: rgb('B91C1C'),
-  badTint: rgb('FDECEC'),
+  text: fromHex('111827'),
+  secondary: fromHex('5B6472'),
+  hairline: fromHex('D9DDE3'),
+  card: fromHex('F7F9FC'),
+  paper: fromHex('FFFFFF'),
+  primary: fromHex('0069B4'),
+  good: fromHex('047857'),
+  waiting: fromHex('A14A08'),
+  waitingTint: fromHex('FEF6E7'),
+  bad: fromHex('B91C1C'),
+  badTint: fromHex('FDECEC'),
 };
 
 export interface TextStyle {
   weight: Weight;
   size: number;
   lineHeight: number;
-  color: string;
+  color: RGB;
 }
 
 export const TEXT = {

@@ -8,6 +8,7 @@ import {
   runTool,
   saveIn,
 } from '@test/support/pdf-tools';
+import { PDF } from '@libpdf/core';
 import { onePagePdf, rawPdf, rawStream, textPdf } from '@test/support/pdfs';
 import { startSealing } from '@test/support/sealed-package';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -19,9 +20,15 @@ afterAll(() => sealing.close());
 const plain = await textPdf('Contrato', 3);
 const plainFile = saveIn(sealing.dataDir, plain);
 const byQpdf = (...options: string[]) => runTool('qpdf', [plainFile, ...options, '-']).stdout;
-const edited = (pdf: Buffer, from: RegExp | string, to: string) =>
+const edited = (pdf: Buffer, from: RegExp | string, to) =>
   Buffer.from(pdf.toString('latin1').replace(from, to), 'latin1');
 const inNeedOfRepair = (pdf: Buffer) => edited(pdf, /startxref\n\d+/, 'startxref\n3');
+
+const revision = await PDF.load(byQpdf('--object-streams=generate'));
+revision.getPage(0).setRotation(90);
+const revised = Buffer.from(await revision.save({ incremental: true }));
+const pointingBack = (distance: number) =>
+  edited(revised, /(?<=\/Prev )\d+/, offset => String(offset - distance).padEnd(offset.length));
 
 describe('a sound file keeps its own bytes as the base', () => {
   it.each(
@@ -57,6 +64,7 @@ describe('any other gets a reading copy, with the original attached', () => {
   it.each(
     Object.entries({
       'encrypted with no password or lock': byQpdf('--encrypt', '', 'owner', '256', '--'),
+      'revised, pointing at the blank before its first table': pointingBack(1),
       'after a byte-order mark': Buffer.concat([Buffer.from('\uFEFF'), plain]),
       'before a web page': Buffer.concat([plain, Buffer.from('<p>Descarga</p>'.repeat(200))]),
       'with a page that names no type': edited(onePagePdf(), '/Type /Page ', ' '.repeat(12)),
@@ -121,6 +129,10 @@ it.each([
   [['--encrypt', '', 'owner', '128', '--use-aes=y', '--modify=none', '--'], /against changes/],
 ])('says which password stands in the way: %j', async (options, message) => {
   await expect(inspectPdf(byQpdf(...options))).rejects.toThrow(message);
+});
+
+it('refuses a broken file rather than show an earlier revision of it', async () => {
+  await expect(inspectPdf(pointingBack(5))).rejects.toThrow(/damaged/);
 });
 
 it('signs a signed PDF again, and both envelopes verify', async () => {

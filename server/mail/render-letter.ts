@@ -16,12 +16,12 @@ export interface Letter {
 const STYLES = {
   page: 'margin:0;padding:24px 12px;background:#f2f4f8;color:#14181f;font:16px/1.5 -apple-system,Segoe UI,Roboto,Arial,sans-serif',
   card: 'max-width:520px;margin:0 auto;padding:28px;border-radius:16px;background:#fff;overflow-wrap:anywhere',
-  brand: 'margin:0 0 20px;color:#0a58ca;font-size:22px;font-weight:700',
+  brand: 'margin:0 0 20px;color:#0069b4;font-size:22px;font-weight:700',
   opening: 'margin:0 0 20px',
   quote: 'margin:0 0 20px;padding:4px 16px;border-left:3px solid #c9d3e3',
   code: 'margin:0 0 20px;font-size:32px;font-weight:700;letter-spacing:4px',
   button:
-    'display:inline-block;margin-bottom:12px;padding:12px 24px;border-radius:12px;background:#0a58ca;color:#fff;font-weight:600;text-decoration:none',
+    'display:inline-block;margin-bottom:12px;padding:12px 24px;border-radius:12px;background:#0069b4;color:#fff;font-weight:600;text-decoration:none',
   note: 'margin:12px 0 0;color:#566070;font-size:14px',
 };
 

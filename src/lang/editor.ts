@@ -9,13 +9,15 @@ export const EDITOR_TEXTS = {
   untitled: { en: 'Untitled envelope', es: 'Sobre sin título' },
   title: { en: 'Title', es: 'Título' },
   message: { en: 'Message (optional)', es: 'Mensaje (opcional)' },
+  titleExample: { en: 'Such as Office lease', es: 'Por ejemplo, Arrendamiento' },
+  messageHint: { en: 'Goes out with the invitation', es: 'Acompaña a la invitación' },
   saving: { en: 'Saving…', es: 'Guardando…' },
   saved: { en: 'Draft saved', es: 'Borrador guardado' },
 
   addDocuments: { en: 'Add documents', es: 'Agregar documentos' },
   documentLimits: {
-    en: `PDFs from this device or a cloud drive. Up to ${MAX_DOCUMENTS}, of ${MEGABYTES} MB each`,
-    es: `PDF de este dispositivo o de tu nube. Hasta ${MAX_DOCUMENTS}, de ${MEGABYTES} MB cada uno`,
+    en: `PDFs from this device or a cloud drive. Up to ${MAX_DOCUMENTS}, of ${MEGABYTES} MB each.`,
+    es: `PDF de este dispositivo o de tu nube. Hasta ${MAX_DOCUMENTS}, de ${MEGABYTES} MB cada uno.`,
   },
   uploading: (percent: number) => ({ en: `Uploading · ${percent}%`, es: `Subiendo · ${percent}%` }),
   checkingFile: { en: 'Checking the file', es: 'Revisando el archivo' },
@@ -28,8 +30,8 @@ export const EDITOR_TEXTS = {
 
   participants: { en: 'Participants', es: 'Participantes' },
   participantsHint: {
-    en: 'Those who sign, review or only follow',
-    es: 'Quienes firman, revisan o solo dan seguimiento',
+    en: 'Those who sign, review or only follow.',
+    es: 'Quienes firman, revisan o solo dan seguimiento.',
   },
   addMe: { en: 'Add me', es: 'Agregarme' },
   ordering: { en: 'Signing order', es: 'Orden de firma' },

@@ -5,6 +5,7 @@ export const PACKAGE_TEXTS = {
   documents: { en: 'Documents', es: 'Documentos' },
   evidence: { en: 'Evidence', es: 'Evidencia' },
   view: { en: 'View signed PDF', es: 'Ver PDF firmado' },
+  viewShort: { en: 'View PDF', es: 'Ver PDF' },
   viewHint: {
     en: 'The original, with its evidence pages',
     es: 'El original, con sus hojas de evidencia',
@@ -20,6 +21,7 @@ export const PACKAGE_TEXTS = {
 
   originalHash: { en: 'SHA-256 of the original', es: 'SHA-256 del original' },
   taxId: { en: 'Tax ID', es: 'RFC' },
+  representativeTaxId: { en: 'Representative’s tax ID', es: 'RFC del representante' },
   serial: { en: 'Certificate serial', es: 'Número de serie del certificado' },
   timestamp: { en: 'Time stamp', es: 'Sello de tiempo' },
   record: { en: 'Conservation record', es: 'Constancia de conservación' },

@@ -8,6 +8,7 @@ import { EDITOR_TEXTS } from '@/lang/editor';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { dotted } from '@/lang/texts';
 import { useErrorText, useFormat, useTexts } from '@/lang/use-texts';
+import { Footnote } from './Footnote';
 import { orderAfterMove } from './reorder';
 import { ReorderableRows } from './ReorderableRows';
 import { UploadRow } from './UploadRow';
@@ -52,12 +53,12 @@ export function DraftDocuments({ draft, uploads, onOpen }: Props): ReactNode {
           icon="add-circle-outline"
           tone="primary"
           title={t.addDocuments}
-          subtitle={empty ? t.documentLimits : null}
-          accessibilityLabel={t.addDocuments}
+
           disabled={!online}
           onPress={uploads.pick}
         />
       </ReorderableRows>
+      {empty && <Footnote>{t.documentLimits}</Footnote>}
       {uploads.refusals.map(({ fileName, error }, index) => (
         <Notice
           key={index}

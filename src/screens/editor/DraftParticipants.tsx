@@ -7,12 +7,12 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Segmented } from '@/components/Segmented';
-import { Text } from '@/components/Text';
 import { useAccount } from '@/contexts/account';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { PARTICIPANT_FORM_TEXTS } from '@/lang/participant-form';
 import { dotted } from '@/lang/texts';
 import { useLocale, useTexts } from '@/lang/use-texts';
+import { Footnote } from './Footnote';
 import { orderAfterMove } from './reorder';
 import { ReorderableRows } from './ReorderableRows';
 import type { Draft } from './use-draft';
@@ -74,8 +74,7 @@ export function DraftParticipants({ draft, onAdd, onOpen }: Props): ReactNode {
           icon="person-add-outline"
           tone="primary"
           title={add}
-          subtitle={groups.length === 0 ? t.participantsHint : null}
-          accessibilityLabel={add}
+
           disabled={offline}
           onPress={() => onAdd({})}
         />
@@ -89,11 +88,8 @@ export function DraftParticipants({ draft, onAdd, onOpen }: Props): ReactNode {
           />
         )}
       </Card>
-      {groups[0]?.role === 'reviewer' && (
-        <Text variant="caption" tone="neutral" center>
-          {t.reviewersFirst}
-        </Text>
-      )}
+      {groups.length === 0 && <Footnote>{t.participantsHint}</Footnote>}
+      {groups[0]?.role === 'reviewer' && <Footnote>{t.reviewersFirst}</Footnote>}
     </Section>
   );
 }

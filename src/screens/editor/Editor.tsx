@@ -76,9 +76,16 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
         control={words.form.control}
         name="title"
         label={t.title}
+        placeholder={t.titleExample}
         onChangeText={() => words.form.clearErrors('title')}
       />
-      <FormField control={words.form.control} name="message" label={t.message} multiline />
+      <FormField
+        control={words.form.control}
+        name="message"
+        label={t.message}
+        placeholder={t.messageHint}
+        multiline
+      />
       <DraftDocuments
         draft={draft}
         uploads={uploads}

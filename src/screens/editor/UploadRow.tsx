@@ -7,6 +7,7 @@ import { makeStyles } from '@/contexts/theme';
 import { COMMON_TEXTS } from '@/lang/common';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { useTexts } from '@/lang/use-texts';
+import { space, TOUCH_TARGET } from '@/theme';
 import type { Upload, Uploads } from './use-uploads';
 
 export function UploadRow({ upload, uploads }: { upload: Upload; uploads: Uploads }): ReactNode {
@@ -26,24 +27,25 @@ export function UploadRow({ upload, uploads }: { upload: Upload; uploads: Upload
         subtitle={failed ? t.uploadFailed : progress}
         subtitleTone={failed ? 'bad' : 'neutral'}
         trailing={
-          <>
-            {failed && (
-              <TextButton
-                label={common.retry}
-                disabled={!online}
-                onPress={() => uploads.retry(upload)}
-              />
-            )}
-            <TextButton
-              icon="close"
-              tone="neutral"
-              label=""
-              accessibilityLabel={t.removeNamed(file.name)}
-              onPress={() => uploads.cancel(upload)}
-            />
-          </>
+          <TextButton
+            icon="close"
+            tone="neutral"
+            label=""
+            accessibilityLabel={t.removeNamed(file.name)}
+            onPress={() => uploads.cancel(upload)}
+          />
         }
       />
+      {failed && (
+        <View style={styles.retry}>
+          <TextButton
+            icon="refresh"
+            label={common.retry}
+            disabled={!online}
+            onPress={() => uploads.retry(upload)}
+          />
+        </View>
+      )}
       {!failed && (
         <View
           role="progressbar"
@@ -57,5 +59,6 @@ export function UploadRow({ upload, uploads }: { upload: Upload; uploads: Upload
 }
 
 const useStyles = makeStyles(colors => ({
+  retry: { alignItems: 'flex-start', marginLeft: TOUCH_TARGET, marginTop: -space.md },
   bar: { position: 'absolute', bottom: 0, height: 3, backgroundColor: colors.primary },
 }));

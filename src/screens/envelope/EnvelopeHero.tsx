@@ -9,6 +9,8 @@ import { useAccount } from '@/contexts/account';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { useFormat, useTexts } from '@/lang/use-texts';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const DISCS = {
   draft: { icon: 'pencil', tone: 'neutral' },
   in_progress: { icon: 'mail', tone: 'primary' },
@@ -18,7 +20,9 @@ const DISCS = {
 
 export function EnvelopeHero({ envelope }: { envelope: Envelope }): ReactNode {
   const t = useTexts(ENVELOPE_TEXTS);
-  const date = useFormat().date(envelope.sentAt ?? envelope.createdAt);
+  const date = useFormat()
+    .date(envelope.sentAt ?? envelope.createdAt)
+    .replaceAll(' ', NO_BREAK_SPACE);
   const mine = isCreator(envelope, useAccount());
   const { done, required } = progressOf(envelope);
   return (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CHARACTER_NAMES, ROLE_NAMES } from '@core/messages/terms';
 import { correctableFields } from '@core/rules/contents';
 import { actingOrder, participantsInTurn } from '@core/rules/turn';
@@ -7,6 +7,7 @@ import type { Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { TextButton } from '@/components/TextButton';
 import { Timeline, type StepState, type TimelineStep } from '@/components/Timeline';
@@ -61,7 +62,7 @@ export function ParticipantProgress({ envelope, onCorrect }: Props): ReactNode {
       detail: dotted(part[locale], !unreached && latestNews(participant)),
       state: stateOf(participant),
       children: mailUndelivered && (
-        <View style={{ marginTop: space.sm }}>
+        <View style={styles.warning}>
           <Notice tone="waiting" message={t.undelivered(email)} action={correction} />
         </View>
       ),
@@ -78,10 +79,20 @@ export function ParticipantProgress({ envelope, onCorrect }: Props): ReactNode {
       {observers.length > 0 && (
         <Section icon="eye-outline" title={t.observers}>
           <Card>
-            <Timeline steps={observers.map(stepOf)} />
+            {observers.map(stepOf).map(({ key, title, detail, children }) => (
+              <View key={key}>
+                <Row icon="person-outline" title={title} subtitle={detail} />
+                {children && <View style={styles.underRow}>{children}</View>}
+              </View>
+            ))}
           </Card>
         </Section>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  warning: { marginTop: space.sm },
+  underRow: { margin: space.lg, marginTop: -space.sm },
+});

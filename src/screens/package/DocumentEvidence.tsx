@@ -50,8 +50,8 @@ function SignatureCard({ participant, signature }: CardProps): ReactNode {
   const { role, character, expectedTaxId } = participant;
   const { certHolderName, certSubjectTaxId, certSerial } = signature;
   const forCompany = signedWithCompanyCredential(participant, certSubjectTaxId);
-  // A company's certificate holds its representative's tax ID, but not their name.
-  const name = forCompany ? participant.name : (certHolderName ?? participant.name);
+  // A signatory is named by the certificate, never by what the creator typed.
+  const name = certHolderName ?? participant.name;
   const manner = forCompany
     ? t.withCompany(certHolderName ?? '', certSubjectTaxId ?? '')
     : signature.kind === 'autograph' && t.withAutograph(participant.email);
@@ -67,7 +67,9 @@ function SignatureCard({ participant, signature }: CardProps): ReactNode {
           {manner}
         </Text>
       ) : null}
-      {expectedTaxId !== null && <Fact label={t.taxId} value={expectedTaxId} />}
+      {expectedTaxId !== null && (
+        <Fact label={forCompany ? t.representativeTaxId : t.taxId} value={expectedTaxId} />
+      )}
       <Fact label={t.timestamp} value={format.exactTime(signature.timestampAt)} />
       <Fact label={t.record} value={signature.conservationRecordId} mono />
       {certSerial !== null && <Fact label={t.serial} value={certSerial} mono />}

@@ -5,9 +5,11 @@ import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Segmented } from '@/components/Segmented';
+import { TextButton } from '@/components/TextButton';
 import { PACKAGE_TEXTS } from '@/lang/package';
 import { useTexts } from '@/lang/use-texts';
 import { EnvelopeHero } from '../envelope/EnvelopeHero';
+import { openDocument } from '../envelope/open-document';
 import { useFollowedEnvelope } from '../envelope/use-followed-envelope';
 import { DocumentEvidence } from './DocumentEvidence';
 import { DocumentFiles } from './DocumentFiles';
@@ -47,7 +49,17 @@ function Package({ envelope }: { envelope: Envelope }): ReactNode {
         onChange={setPart}
       />
       {envelope.documents.map(document => (
-        <Section key={document.id} icon="document-text-outline" title={document.fileName}>
+        <Section
+          key={document.id}
+          icon="document-text-outline"
+          title={document.fileName}
+          action={
+            part === 'evidence' &&
+            document.signedStorageKey !== null && (
+              <TextButton label={t.viewShort} onPress={() => openDocument(document)} />
+            )
+          }
+        >
           {part === 'documents' ? (
             <DocumentFiles document={document} />
           ) : (

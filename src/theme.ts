@@ -64,7 +64,7 @@ export const radius = { input: 12, card: 20, sheet: 32, full: 999 } as const;
 export const TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 52;
 export const ROW_HEIGHT = 56;
-export const COLUMN_WIDTH = 640;
+export const COLUMN_WIDTH = 720;
 export const FLOATING_SHADOW = '0 2px 8px rgba(17, 24, 39, 0.12)';
 export const opacity = { pressed: 0.7, disabled: 0.45, backdrop: 0.45 } as const;
 

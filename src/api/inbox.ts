@@ -68,5 +68,7 @@ export function useInbox(tab: InboxTab, search: string): UseInfiniteQueryResult<
 export function rewindInbox(tab: InboxTab, search: string): void {
   const queryKey = queryKeys.inboxList(tab, search);
   const list = queryClient.getQueryData<InboxList>(queryKey);
-  if (isDeep(list)) queryClient.setQueryData(queryKey, firstPages(list));
+  if (!isDeep(list)) return;
+  queryClient.setQueryData(queryKey, firstPages(list));
+  void queryClient.invalidateQueries({ queryKey });
 }

@@ -1,21 +1,36 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useOnline } from '@/api/use-online';
+import { makeStyles, useColors } from '@/contexts/theme';
 import { COMMON_TEXTS } from '@/lang/common';
 import { useTexts } from '@/lang/use-texts';
 import { space } from '@/theme';
-import { Pill } from './Pill';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 export function OfflineBanner(): ReactNode {
   const t = useTexts(COMMON_TEXTS);
+  const styles = useStyles();
+  const colors = useColors();
   if (useOnline()) return null;
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
-      <Pill tone="waiting" icon="cloud-offline" label={t.offlineBanner} />
+      <Icon name="cloud-offline" size={16} color={colors.onFill} />
+      <Text variant="tag" style={styles.words}>
+        {t.offlineBanner}
+      </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  banner: { alignItems: 'center', paddingHorizontal: space.sm, paddingTop: space.sm },
-});
+const useStyles = makeStyles(colors => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    backgroundColor: colors.overlay,
+  },
+  words: { flexShrink: 1, color: colors.onFill },
+}));

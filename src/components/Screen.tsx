@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '@/contexts/theme';
 import { COMMON_TEXTS } from '@/lang/common';
 import { useTexts } from '@/lang/use-texts';
 import { space, TOUCH_TARGET } from '@/theme';
@@ -39,6 +40,12 @@ export function Screen(props: Props): ReactNode {
   const column = [layout.column, wide && styles.wide];
   const floating = scroll && !title;
 
+  // Content that scrolls under the footer needs an edge to disappear behind.
+  const [roomHeight, setRoomHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const colors = useColors();
+  const edge = { borderTopColor: contentHeight > roomHeight + 1 ? colors.hairline : 'transparent' };
+
   return (
     <Frame>
       <View style={styles.fill}>
@@ -66,6 +73,8 @@ export function Screen(props: Props): ReactNode {
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            onLayout={event => setRoomHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
             contentContainerStyle={[
               column,
               styles.content,
@@ -79,7 +88,7 @@ export function Screen(props: Props): ReactNode {
           <View style={[column, styles.fill, styles.unpadded]}>{children}</View>
         )}
       </View>
-      {footer ? <View style={[column, styles.footer, aboveHomeBar]}>{footer}</View> : null}
+      {footer ? <View style={[column, styles.footer, edge, aboveHomeBar]}>{footer}</View> : null}
     </Frame>
   );
 }
@@ -100,5 +109,5 @@ const styles = StyleSheet.create({
   side: { minWidth: TOUCH_TARGET, flexDirection: 'row', gap: space.sm },
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
   underButtons: { paddingTop: space.xxl },
-  footer: { gap: space.sm, paddingTop: space.sm },
+  footer: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1 },
 });

@@ -4,6 +4,7 @@ import { wipeReads } from '@/api/offline-cache';
 import { wipeCredential } from '@/device/credential-store';
 import { wipeFiles } from '@/device/files';
 import { notices } from '@/device/notices';
+import { restartWhenChangedElsewhere } from '@/device/other-tabs';
 import { secureStorage } from '@/device/secure-storage';
 import { storageKey, storedValue } from '@/device/stored-value';
 import { wipeStore } from '@/store/store';
@@ -15,9 +16,11 @@ export const storedOwner = storedValue<User>('account');
 
 /** Needs no network, so the app opens offline. */
 export async function restoreSession(): Promise<User | null> {
+  restartWhenChangedElsewhere(TOKEN_KEY);
   const [token, owner] = await Promise.all([secureStorage.read(TOKEN_KEY), storedOwner.load()]);
-  // The iOS keychain outlives an uninstall: a token without its owner is a leftover.
-  updateRequester({ token: owner && token });
+  // Whatever has no owner is a leftover: the iOS keychain, for one, outlives an uninstall.
+  if (owner) updateRequester({ token });
+  else await wipeAccount();
   return token ? owner : null;
 }
 

@@ -22,7 +22,7 @@ export const PROFILE_TEXTS = {
   language: { en: 'Language', es: 'Idioma' },
   appearance: { en: 'Appearance', es: 'Apariencia' },
   help: { en: 'Help', es: 'Ayuda' },
-  about: { en: 'About and privacy', es: 'Acerca de y privacidad' },
+  about: { en: 'About and privacy', es: 'Lacre y tu privacidad' },
   signOut: { en: 'Sign out', es: 'Cerrar sesión' },
   signOutQuestion: { en: 'Sign out?', es: '¿Cerrar sesión?' },
   signOutWarning: {

@@ -29,8 +29,8 @@ async function restore(): Promise<Restored> {
   const [user, choices] = await Promise.all([
     restoreSession().catch(() => null),
     storedChoices.load().catch(() => null),
-    Promise.allSettled([restoreReads(), restoreStore()]),
   ]);
+  await Promise.allSettled([restoreReads(), restoreStore()]);
   return { user, choices: choices ?? {} };
 }
 

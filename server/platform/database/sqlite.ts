@@ -8,10 +8,12 @@ import {
   type DatabaseConnection,
   type Dialect,
   type SelectModifierNode,
+  type SqliteDatabase,
 } from 'kysely';
 import { existsSync, writeFileSync } from 'node:fs';
 
 const BUSY_TIMEOUT_MS = 10_000;
+const MAX_KEPT_STATEMENTS = 500;
 
 /** A deferred transaction fails at its first write if another process has written meanwhile. */
 class WriteLockingDriver extends SqliteDriver {
@@ -27,6 +29,20 @@ class RowLockDroppingCompiler extends SqliteQueryCompiler {
   }
 }
 
+/** Kysely prepares each query anew, and preparing a write compiles all of its triggers. */
+function keepingStatements(database: Sqlite.Database): SqliteDatabase {
+  const kept = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => database.close(),
+    prepare(sql) {
+      if (kept.size >= MAX_KEPT_STATEMENTS) kept.clear();
+      const statement = kept.get(sql) ?? database.prepare(sql);
+      kept.set(sql, statement);
+      return statement;
+    },
+  };
+}
+
 export function sqliteDialect(file: string): Dialect {
   // SQLite would create it readable by everyone, and it holds the seal's key.
   if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
@@ -37,7 +53,7 @@ export function sqliteDialect(file: string): Dialect {
   // Without this, INSERT OR REPLACE deletes rows without firing their triggers.
   database.pragma('recursive_triggers = ON');
   return {
-    createDriver: () => new WriteLockingDriver({ database }),
+    createDriver: () => new WriteLockingDriver({ database: keepingStatements(database) }),
     createQueryCompiler: () => new RowLockDroppingCompiler(),
     createAdapter: () => new SqliteAdapter(),
     createIntrospector: kysely => new SqliteIntrospector(kysely),

@@ -1,5 +1,6 @@
 import { LacreError } from '@core/errors';
 import { MAX_PDF_BYTES } from '@core/limits';
+import { startsLikePdf } from '@core/pdf-header';
 import type { Base } from '../package/manifest';
 import { appendEvidence, openBase } from './append-evidence';
 import { asBuffer } from './bytes';
@@ -13,20 +14,16 @@ export interface PdfFacts {
   base: Base;
 }
 
-const HEADER_WINDOW = 1024;
-
 /** Chooses the base by trying it, so that a file which could not be sealed is refused at upload. */
 export async function inspectPdf(bytes: Uint8Array): Promise<PdfFacts> {
   if (bytes.length > MAX_PDF_BYTES) throw new LacreError('pdf_too_large');
   const file = asBuffer(bytes);
-  const start = file.toString('latin1', 0, HEADER_WINDOW);
-  // A ZIP that stores a PDF first, as the evidence file does, has a PDF header in the window too.
-  if (!start.includes('%PDF-') || start.startsWith('PK')) throw new LacreError('not_pdf');
+  if (!startsLikePdf(file)) throw new LacreError('not_pdf');
   refuseInflationBombs(file);
 
   const isSigned = file.includes('/ByteRange');
   const bases: Base[] =
-    start.startsWith('%PDF-') && !isSigned ? ['original', 'rewritten'] : ['rewritten'];
+    file.indexOf('%PDF-') === 0 && !isSigned ? ['original', 'rewritten'] : ['rewritten'];
   for (const base of bases) {
     const pageCount = await attempt(() => tryBase(file, base));
     if (pageCount) return { pageCount, base };

@@ -3,7 +3,6 @@ import type { Report } from '@core/schemas/report';
 import type { SealInput } from '@evidence/package/seal-input';
 import type { PdfFacts } from '@evidence/pdf/inspect-pdf';
 import { withSeals } from '@evidence/trust/trust-store';
-import { constants } from 'node:os';
 import { extname, join } from 'node:path';
 import type { Services } from '../services';
 import { withScratchPath } from '../storage/scratch';
@@ -15,6 +14,7 @@ import type { Caps } from './watchdog';
 
 const WORKER_ENTRY = join(import.meta.dirname, `pdf-worker${extname(import.meta.filename)}`);
 const MAX_WAITING_VERIFICATIONS = 32;
+const HALF_SHARE_NICENESS = 3;
 
 /** Sealing has far more room than inspecting, so that whatever was let in can be sealed. */
 const CAPS: Record<keyof PdfTasks, Caps> = {
@@ -42,10 +42,9 @@ export function createPdfWork({
   seals,
   clock,
 }: Pick<Services, 'settings' | 'storage' | 'trust' | 'seals' | 'clock'>): PdfWork {
-  const { PRIORITY_NORMAL, PRIORITY_BELOW_NORMAL } = constants.priority;
-  const ownPool = createProcessPool<PdfTasks>(WORKER_ENTRY, PRIORITY_NORMAL);
+  const ownPool = createProcessPool<PdfTasks>(WORKER_ENTRY);
   // Anyone may ask for a verification: it yields the processor, and never meets the seal's key.
-  const openPool = createProcessPool<PdfTasks>(WORKER_ENTRY, PRIORITY_BELOW_NORMAL);
+  const openPool = createProcessPool<PdfTasks>(WORKER_ENTRY, HALF_SHARE_NICENESS);
   const inspecting = createLane(settings.pdfWorkers);
   const sealing = createLane(settings.pdfWorkers);
   const verifying = createLane(settings.pdfWorkers);

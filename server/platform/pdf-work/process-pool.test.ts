@@ -4,7 +4,6 @@ import { createProcessPool } from './process-pool';
 
 const pool = createProcessPool<Record<string, (input: null) => Promise<unknown>>>(
   resolve('test/operations/support/unruly-worker.ts'),
-  0,
 );
 afterAll(pool.close);
 const ROOMY = { computeMs: 100_000, memoryMb: 2000 };

@@ -19,7 +19,7 @@ export interface ProcessPool<Tasks extends TaskTable> {
   close(): void;
 }
 
-function startProcess(entry: string, priority: number): ChildProcess {
+function startProcess(entry: string, niceness: number): ChildProcess {
   const loader = entry.endsWith('.ts') ? ['--import', 'tsx'] : [];
   const withoutSettings = Object.entries(process.env).filter(
     ([name]) => !name.startsWith('LACRE_'),
@@ -32,7 +32,7 @@ function startProcess(entry: string, priority: number): ChildProcess {
     // A parser's warnings may quote the document.
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });
-  if (child.pid) setPriority(child.pid, Math.max(priority, getPriority()));
+  if (child.pid) setPriority(child.pid, Math.max(niceness, getPriority()));
   return child;
 }
 
@@ -56,7 +56,7 @@ function ask(child: ChildProcess, request: TaskRequest): Promise<TaskReply> {
 /** Processes and not threads: only a process's memory can be capped whole, and given back. */
 export function createProcessPool<Tasks extends TaskTable>(
   entry: string,
-  priority: number,
+  niceness = 0,
 ): ProcessPool<Tasks> {
   const alive = new Set<ChildProcess>();
   const idle = new Map<ChildProcess, NodeJS.Timeout>();
@@ -76,7 +76,7 @@ export function createProcessPool<Tasks extends TaskTable>(
       idle.delete(warmest);
       return warmest;
     }
-    const child = startProcess(entry, priority);
+    const child = startProcess(entry, niceness);
     alive.add(child);
     return child.on('exit', () => retire(child)).on('error', () => retire(child));
   }

@@ -45,11 +45,9 @@ export async function serveLacre(bin: string, env: Env) {
     if (child.exitCode !== null) throw new Error(`The server ended: ${(await ended).stderr}`);
     return output.stdout.includes('Server listening');
   });
-  const memory = () => memoryOfFamily(child.pid!);
   return {
     output,
-    memory,
-    totalMemoryMb: async () => [...(await memory()).values()].reduce((sum, mb) => sum + mb, 0),
+    memory: () => memoryOfFamily(child.pid!),
     stop(signal: NodeJS.Signals = 'SIGKILL') {
       child.kill(signal);
       return ended;

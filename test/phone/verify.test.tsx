@@ -1,0 +1,74 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import { backend, launchApp } from './launch';
+
+const mockCamera = { status: 'granted', answer: 'granted' };
+
+jest.mock('expo-camera', () => {
+  const permission = async () => ({
+    status: mockCamera.status,
+    granted: mockCamera.status === 'granted',
+    canAskAgain: mockCamera.status === 'undetermined',
+  });
+  return {
+    CameraView: 'CameraView',
+    useCameraPermissions: require('expo').createPermissionHook({
+      getMethod: permission,
+      requestMethod() {
+        mockCamera.status = mockCamera.answer;
+        return permission();
+      },
+    }),
+  };
+});
+
+function scan(app, data: string) {
+  const { onBarcodeScanned } = app.screen.UNSAFE_getByType('CameraView').props;
+  // A camera reports the same code many times a second.
+  require('@testing-library/react-native').act(() =>
+    [1, 2, 3].forEach(() => onBarcodeScanned({ data })),
+  );
+}
+
+it('scans a code signed out, buzzes once for each, and checks the record’s file', async () => {
+  const { sandbox, signIn, sendEnvelope, signatory, sign, whenSealed, download } = await backend();
+  const signer = await signIn(sandbox);
+  const envelope = await sendEnvelope(signer, { participants: [signatory(signer)] });
+  await whenSealed(signer, await sign(signer, envelope));
+  const bytes = await download(signer, envelope.documents[0].id, 'signed');
+  const printed = execFileSync('pdftotext', ['-', '-'], { input: bytes, encoding: 'utf8' });
+
+  Object.assign(mockCamera, { status: 'undetermined', answer: 'granted' });
+  const app = await launchApp({ path: '/verify' });
+  const { haptics } = require('@/device/haptics');
+  const buzzes = [jest.spyOn(haptics, 'failure'), jest.spyOn(haptics, 'success')];
+  await app.press('Scan a QR code');
+  await app.press('Continue');
+  await app.see('Point at');
+  scan(app, 'https://example.com/menu');
+  await app.see('This is not a Lacre code');
+  scan(app, /http\S+\/verify\/\w+/.exec(printed)[0]);
+  await app.see('This record exists');
+  expect(buzzes.map(({ mock }) => mock.calls.length)).toEqual([1, 1]);
+  expect(app.screen.UNSAFE_queryByType('CameraView')).toBeNull();
+
+  await app.pickFiles('Check the file', { name: 'Firmado.pdf', bytes });
+  await app.see('This is the file that the QR code names');
+  await app.see(/^Valid$/);
+  expect(readdirSync(app.device.disk, { recursive: true }).join()).not.toContain('.pdf');
+});
+
+it('offers the settings after a refusal, and scans on the return from them', async () => {
+  Object.assign(mockCamera, { status: 'undetermined', answer: 'denied' });
+  const app = await launchApp({ path: '/verify/scan' });
+  const { AppState, Linking } = require('react-native');
+  await app.press('Continue');
+  await app.press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  mockCamera.status = 'granted';
+  await require('@testing-library/react-native').act(async () => {
+    AppState.addEventListener.mock.lastCall[1]('active');
+  });
+  await app.see('Point at');
+});

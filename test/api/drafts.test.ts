@@ -2,7 +2,7 @@ import { MAX_PDF_BYTES } from '@core/limits';
 import { sha256Hex } from '@evidence/pki/digest';
 import { PDF as Document } from '@libpdf/core';
 import { DAY_MS } from '@server/time';
-import { observer as asObserver, signatory as asSignatory } from '@test/support/envelopes';
+import { observer as asObserver, signatory as asSignatory, sign } from '@test/support/envelopes';
 import { rawPdf, rawStream } from '@test/support/pdfs';
 import { eventually } from '@test/support/platform';
 import { once } from 'node:events';
@@ -10,7 +10,7 @@ import { readdirSync } from 'node:fs';
 import { request } from 'node:http';
 import { afterAll, describe, expect, it } from 'vitest';
 import { formOf, outcomeOf } from './strict-client';
-import { ANNEX, draft, openOffice, PDF, uploadOf } from './office';
+import { ANNEX, draft, openOffice, PDF, send, uploadOf } from './office';
 
 const office = await openOffice();
 afterAll(() => office.close());
@@ -121,9 +121,18 @@ describe('uploads', () => {
     await eventually(() => expect(scratchFiles()).toEqual([]));
   });
 
-  it('takes exactly 25 MB', async () => {
-    const { documents } = await draft(creator, [], { files: [pdfOfSize(MAX_PDF_BYTES)] });
-    expect(documents[0].sizeBytes).toBe(MAX_PDF_BYTES);
+  it('takes exactly 25 MB, and verifies the larger evidence file that comes of it', async () => {
+    const envelope = await send(creator, [asSignatory(creator)], {
+      files: [pdfOfSize(MAX_PDF_BYTES)],
+    });
+    expect(envelope.documents[0].sizeBytes).toBe(MAX_PDF_BYTES);
+    await sign(creator, envelope);
+    await office.runDueJobs();
+    const evidence = await creator.call('downloadEvidence', envelope.documents[0]);
+    expect(evidence.length).toBeGreaterThan(2 * MAX_PDF_BYTES);
+    expect((await office.nobody.call('verifyFile', { form: formOf({}, evidence) })).verdict).toBe(
+      'valid',
+    );
   });
 
   it('takes 20 of 22 documents sent at once', async () => {

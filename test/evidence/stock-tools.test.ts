@@ -10,10 +10,11 @@ import {
   unpackIn,
 } from '@test/support/pdf-tools';
 import { autographPng } from '@test/support/pdfs';
-import { REPRESENTATIVE, startSealing, WITNESS } from '@test/support/sealed-package';
+import { hasSamples, readSample, samplePath } from '@test/support/samples';
+import { PARTY, REPRESENTATIVE, startSealing, WITNESS } from '@test/support/sealed-package';
 import { appendFileSync, cpSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 
 // Every signer's certificate has long expired by the time openssl sees it.
 let now = new Date('2021-03-04T05:06:07Z');
@@ -63,6 +64,26 @@ describe('the openssl commands in the instructions', () => {
     expect(output.match(/^Verification: OK/gm)).toHaveLength(6);
     expect(output.match(/Verification successful/g)).toHaveLength(9);
     expect(output.match(/Response verify OK/g)).toHaveLength(2);
+  });
+
+  it.skipIf(!hasSamples)('verify signatures by SAT’s own test credentials', async () => {
+    const sat = await startSealing({
+      clock: () => new Date('2026-06-01T12:00:00Z'),
+      extraTrustFolder: samplePath('pki', 'ca-test'),
+    });
+    onTestFinished(sat.close);
+    const holding = (person, name) => {
+      const read = ending => readSample('pki', 'test-credentials', `fiel-${name}-2023.${ending}`);
+      return { ...person, files: { certificate: read('cer'), key: read('key') } };
+    };
+    const signers = [
+      holding(PARTY, 'person-CACX'),
+      holding(WITNESS, 'person-enye-CANF'),
+      holding(REPRESENTATIVE, 'company-EKU'),
+    ];
+    const folder = await unpacked((await sat.seal({ signers })).evidenceZip);
+    const { verified, output } = followInstructions(folder, sat.trustFolder);
+    expect(verified, output).toBe(true);
   });
 
   it('verify a reading copy', async () => {

@@ -76,24 +76,36 @@ function auditTrailOf({ participants, sentAt }) {
 }
 
 /** Makes genuine packages, with the sandbox's authorities and no server. */
-export async function startSealing({ clock = () => new Date() } = {}) {
+export async function startSealing({
+  clock = () => new Date(),
+  extraTrustFolder = undefined,
+} = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'lacre-sealing-'));
-  const sandbox = await startAuthorities({ dataDir, clock });
+  const sandbox = await startAuthorities({ dataDir, clock, extraTrustFolder });
   const sealKey = await makeSealKey('Lacre sandbox', clock());
   await saveAnchor(sandbox.trustFolder, 'seals', sealKey.certificate);
   const trust = await loadTrust(sandbox.trustFolder);
   const authorities = createAuthorities(sandbox.settings, trust, clock);
   const tools = { sealKey, authorities, clock };
-  const privateKeys = [];
-  const unlockedKeys = [];
+  const privateKeys = {};
+  const unlockedKeys = {};
+
+  async function credentialOf(signer, position) {
+    // Keys are slow to make, so they come round again; neighbours never share one.
+    const turn = signer.files ? signer.id : position % DISTINCT_KEYS;
+    const privateKey = signer.files ? undefined : await (privateKeys[turn] ??= newRsaKey());
+    const files =
+      signer.files ??
+      (await sandbox.issueCredential({ ...signer, password: PASSWORD, privateKey }));
+    const certificate = readCertificate(files.certificate);
+    return {
+      certificate,
+      key: (unlockedKeys[turn] ??= unlockKey(files.key, PASSWORD, certificate)),
+    };
+  }
 
   async function sign(envelope, signer) {
-    // Keys are slow to make, so they come round again; neighbours never share one.
-    const turn = envelope.participants.indexOf(signer) % DISTINCT_KEYS;
-    const privateKey = await (privateKeys[turn] ??= newRsaKey());
-    const files = await sandbox.issueCredential({ ...signer, password: PASSWORD, privateKey });
-    const certificate = readCertificate(files.certificate);
-    const key = (unlockedKeys[turn] ??= unlockKey(files.key, PASSWORD, certificate));
+    const { certificate, key } = await credentialOf(signer, envelope.participants.indexOf(signer));
     const documentHashes = Object.fromEntries(
       envelope.documents.map(each => [each.id, each.sha256]),
     );

@@ -19,7 +19,7 @@ export default defineConfig({
       api: ['test/api/**/*.test.ts'],
       evidence: ['test/evidence/**/*.test.ts'],
       operations: ['test/operations/**/*.test.ts'],
-      browser: ['test/browser/**/*.test.ts'],
+      browser: ['test/{acceptance,browser}/**/*.test.ts'],
       interop: ['test/interop/**/*.test.ts'],
     }).map(([name, include]) => ({ extends: true, test: { name, include } })),
   },

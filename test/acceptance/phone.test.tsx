@@ -1,0 +1,4 @@
+import { backend, launchApp } from '../phone/launch';
+import { acceptanceChecks } from './checks';
+
+acceptanceChecks({ it, expect, backend, open: launchApp });

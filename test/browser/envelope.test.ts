@@ -1,0 +1,129 @@
+import { readFile } from 'node:fs/promises';
+import { expect, it } from 'vitest';
+import { button, field, text } from '../support/browser';
+import { startBrowserSuite } from '../support/browser-suite';
+import { download, sendEnvelope, sha256, sign, signatory } from '../support/envelopes';
+import { signIn, type Person } from '../support/people';
+
+const { sandbox, open } = await startBrowserSuite();
+const [kemper, xochilt, fernando] = await Promise.all(
+  (['kemper', 'xochilt', 'fernando'] as const).map(login => signIn(sandbox, login)),
+);
+
+const sendToBoth = () =>
+  sendEnvelope(kemper, { participants: [signatory(xochilt), signatory(fernando)] });
+
+async function openEnvelope(as: Person, { id }: { id: string }) {
+  const page = await open({ as, path: `/envelope/${id}` });
+  const row = (name: string) => page.getByRole('button', { name });
+  async function fromMenu(name: string) {
+    await button(page, 'Envelope options').click();
+    await row(name).click();
+  }
+  return { page, row, fromMenu, stored: () => as.api('getEnvelope', { id }) };
+}
+
+it('shows the creator a viewing and a rejection as they happen', async () => {
+  const envelope = await sendToBoth();
+  const creator = await openEnvelope(kemper, envelope);
+  await text(creator.page, 'Party · Notified').waitFor();
+  const { page } = await openEnvelope(xochilt, envelope);
+  await text(creator.page, 'Party · Viewed').waitFor();
+
+  await page.context().setOffline(true);
+  await text(page, 'Connect to the internet to do this').waitFor();
+  expect(await button(page, 'Sign').isDisabled()).toBe(true);
+  await page.context().setOffline(false);
+
+  await button(page, 'Reject').click();
+  await button(page, 'Reject envelope').click();
+  await text(page, 'This is required').waitFor();
+  await field(page, 'Reason').fill('La renta <b>no</b> es la pactada');
+  await button(page, 'Reject envelope').click();
+  await text(creator.page, `${xochilt.name} rejected this envelope: La renta <b>no</b>`).waitFor();
+});
+
+it('voids with a reason, and then uses the envelope again as a draft', async () => {
+  const { page, row, fromMenu, stored } = await openEnvelope(kemper, await sendToBoth());
+  await fromMenu('Void envelope');
+  await field(page, 'Reason').fill('Versión equivocada');
+  await button(page, 'Void envelope').click();
+  await text(page, 'voided this envelope: Versión equivocada').waitFor();
+
+  await fromMenu('Use again');
+  expect(await field(page, 'Title').inputValue()).toBe('Arrendamiento 2027');
+  await row(fernando.name).waitFor();
+  expect((await stored()).status).toBe('voided');
+});
+
+it('reminds once an hour, and sets a deadline at the end of the chosen day', async () => {
+  const { page, row, fromMenu, stored } = await openEnvelope(kemper, await sendToBoth());
+  await fromMenu('Remind now');
+  await text(page, 'Reminder sent').waitFor();
+  await button(page, 'Envelope options').click();
+  expect(await row('You can remind again in').isDisabled()).toBe(true);
+
+  await row('Deadline and reminders').click();
+  await page.getByRole('switch', { name: 'Deadline' }).click();
+  await field(page, 'Last day to sign').fill('2020-03-15');
+  await button(page, 'Save').click();
+  await text(page, 'The deadline has already passed').waitFor();
+  await field(page, 'Last day to sign').fill('2099-03-15');
+  await page.getByRole('radio', { name: 'Never' }).click();
+  await button(page, 'Save').click();
+  await text(page, 'Due 15 Mar 2099, 23:59 CST').waitFor();
+  expect(await stored()).toMatchObject({
+    deadlineAt: '2099-03-16T05:59:59.000Z',
+    reminderEveryDays: null,
+  });
+});
+
+it('shows undelivered mail and corrects the address; after a signature, only e-mails', async () => {
+  const mistyped = { ...xochilt, email: 'xochilt@example.invalid', taxId: fernando.taxId };
+  const envelope = await sendEnvelope(kemper, {
+    participants: [signatory(mistyped), signatory(fernando)],
+  });
+  const { page, row, fromMenu, stored } = await openEnvelope(kemper, envelope);
+  const warning = text(page, `Mail to ${mistyped.email} could not be delivered`);
+  await warning.waitFor();
+  await button(page, `Correct ${xochilt.name}`).click();
+  await field(page, 'E-mail').fill(xochilt.email);
+  await field(page, 'Tax ID (RFC)').fill(xochilt.taxId);
+  await button(page, 'Save').click();
+  await warning.waitFor({ state: 'hidden' });
+
+  await sign(xochilt, await stored());
+  await text(page, '1 of 2 signed').waitFor();
+  await fromMenu('Correct a participant');
+  await row(fernando.name).waitFor();
+  expect(await row(xochilt.name).count()).toBe(0);
+  await row(fernando.name).click();
+  await text(page, 'only the e-mail can change').waitFor();
+  expect(await page.getByRole('textbox').count()).toBe(1);
+});
+
+it('says "Preparing" until sealed, then gives the files and names the company', async () => {
+  const envelope = await sendEnvelope(kemper, {
+    participants: [signatory(kemper, 'legal_representative', kemper.representativeTaxId)],
+  });
+  const { page, row } = await openEnvelope(kemper, envelope);
+  const unsealed = await sign(kemper, envelope);
+  await page.route(`**/envelopes/${envelope.id}`, route => route.fulfill({ json: unsealed }));
+  await page.goto(`/envelope/${envelope.id}/package`);
+  await text(page, /^Preparing$/).waitFor();
+  await page.unrouteAll();
+
+  for (const [action, copy, name] of [
+    ['Share or save', 'signed', 'Contrato (signed).pdf'],
+    ['Download evidence file', 'evidence', 'Contrato (evidence).zip'],
+  ] as const) {
+    const [saved] = await Promise.all([page.waitForEvent('download'), row(action).click()]);
+    expect(saved.suggestedFilename()).toBe(name);
+    expect(sha256(await readFile(await saved.path()))).toBe(
+      sha256(await download(kemper, envelope.documents[0].id, copy)),
+    );
+  }
+  await page.getByRole('radio', { name: 'Evidence' }).click();
+  await text(page, 'Signed with the e.firma of ESCUELA KEMPER URGATE').waitFor();
+  await text(page, 'Test evidence: no legal value').waitFor();
+});

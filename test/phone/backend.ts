@@ -1,0 +1,16 @@
+import * as envelopes from '../support/envelopes';
+import { autographPng } from '../support/pdfs';
+import * as people from '../support/people';
+import { startTestSandbox, type TestSandbox } from '../support/sandbox';
+
+/** The sandbox with its helpers, as one value: code on the simulated phone cannot import them. */
+export const backendOf = (sandbox: TestSandbox) => ({
+  sandbox,
+  autographPng,
+  ...envelopes,
+  ...people,
+});
+
+export const startBackend = async () => backendOf(await startTestSandbox());
+
+export type Backend = ReturnType<typeof backendOf>;

@@ -1,0 +1,101 @@
+import type { Driver, Words } from '../acceptance/driver';
+import type { Device } from './device';
+
+const realNow = Date.now;
+afterEach(() => {
+  Date.now = realNow;
+});
+
+function inherited(node, prop: string) {
+  return node && (node.props[prop] ?? inherited(node.parent, prop));
+}
+
+/** Native tabs keep every tab mounted, and the system hides all but the selected one. */
+function isInFront(node) {
+  const tabs = inherited(node, 'navStateRequest');
+  return !tabs || tabs.selectedScreenKey === inherited(node, 'screenKey');
+}
+
+export function phoneDriver(screen, device: Device): Driver {
+  const { act, fireEvent, waitFor, within } = require('@testing-library/react-native');
+  const gestures = require('react-native-gesture-handler/jest-utils');
+
+  function withShownTexts(error: Error) {
+    const shown = screen.queryAllByText(/\w/).map(({ props }) => props.children);
+    return new Error(`${error.message.split('\n\n')[0]}\nOn screen: ${shown.join(' | ')}`);
+  }
+  const until = check =>
+    waitFor(check, { timeout: 45_000 }).catch(error => Promise.reject(withShownTexts(error)));
+
+  /** An open sheet covers the screen behind it. */
+  function reachable() {
+    const sheet = screen.queryAllByTestId('modal').at(-1);
+    return sheet ? within(sheet) : screen;
+  }
+
+  async function press(name: Words, role = 'button') {
+    const control = () => {
+      const found = reachable().getAllByRole(role, { name, disabled: false }).filter(isInFront);
+      expect(found.length).toBe(1);
+      return found[0];
+    };
+    fireEvent.press(await until(control));
+  }
+
+  async function seeIn(scope: () => typeof screen, words: Words) {
+    await until(() =>
+      expect(scope().getAllByText(words, { exact: false }).some(isInFront)).toBe(true),
+    );
+  }
+
+  return {
+    press,
+    choose: name => press(name, 'radio'),
+    async type(label, text) {
+      const input = () => {
+        const found = reachable()
+          .getAllByLabelText(label)
+          .find(({ type, props }) => type === 'TextInput' && props.editable !== false);
+        if (!found) throw new Error(`No field is labelled ${label}`);
+        return found;
+      };
+      fireEvent.changeText(await until(input), text);
+    },
+    async pickFiles(opener, ...files) {
+      device.nextPick.push(...files);
+      await press(opener);
+      await until(() => expect(device.nextPick).toHaveLength(0));
+    },
+    async drawAutograph() {
+      const pad = await until(() => screen.getByLabelText('Autograph pad'));
+      fireEvent(pad, 'layout', { nativeEvent: { layout: { width: 358, height: 220 } } });
+      const stroke = Array.from({ length: 40 }, (_, step) => ({
+        x: 40 + step * 6,
+        y: 110 + 50 * Math.cos(step / 2),
+      }));
+      act(() => gestures.fireGestureHandler(gestures.getByGestureTestId('autograph'), stroke));
+    },
+    see: words => seeIn(() => screen, words),
+    seeInDocument: words => seeIn(() => within(screen.getByTestId('viewer')), words),
+    async seeStep(title, state) {
+      const isStep = node =>
+        node.props.role === 'listitem' &&
+        within(node).queryByText(title) &&
+        within(node).queryByLabelText(state);
+      await until(() => expect(screen.UNSAFE_root.findAll(isStep).length).toBeGreaterThan(0));
+    },
+    async button(name) {
+      if (!screen.queryByRole('button', { name })) return 'absent';
+      return screen.queryByRole('button', { name, disabled: true }) ? 'disabled' : 'enabled';
+    },
+    async setAirplaneMode(on) {
+      if (on) device.radio.abort();
+      else device.radio = new AbortController();
+      act(() => device.networkListeners.forEach(tell => tell()));
+    },
+    async skipAhead(milliseconds) {
+      const earlier = Date.now;
+      Date.now = () => earlier() + milliseconds;
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { backend, launchApp } from './launch';
+
+it('uploads several picked files under their own names, and a cancelled pick changes nothing', async () => {
+  const { sandbox, signIn, fileOf, sha256 } = await backend();
+  const creator = await signIn(sandbox);
+  const drafts = async () => (await creator.api('listEnvelopes', { query: {} })).items;
+  const { bytes } = await fileOf('Contrato.pdf');
+  const names = ['Compañía "A" [final].pdf', '100% {listo} #2.PDF', 'sin extensión'];
+  const app = await launchApp({ as: creator, path: '/draft/new' });
+
+  await app.pickFiles('Add documents');
+  expect(await drafts()).toHaveLength(0);
+
+  await app.pickFiles('Add documents', ...names.map(name => ({ name, bytes })));
+  await app.see('Draft saved');
+  expect(await drafts()).toMatchObject([
+    {
+      title: 'Compañía "A" [final]',
+      documents: names.map(fileName => ({ fileName, sha256: sha256(bytes) })),
+    },
+  ]);
+});
+
+it('takes the deadline from the system’s calendar', async () => {
+  const { sandbox, signIn, createDraft } = await backend();
+  const creator = await signIn(sandbox);
+  const { id } = await createDraft(creator);
+  const app = await launchApp({ as: creator, path: `/draft/${id}` });
+  const { fireEvent } = require('@testing-library/react-native');
+  const timestamp = new Date(2099, 2, 15, 9).getTime();
+
+  await app.press('Deadline and reminders');
+  fireEvent(await app.screen.findByRole('switch'), 'valueChange', true);
+  if (require('react-native').Platform.OS === 'ios') {
+    const calendar = app.screen.UNSAFE_getByType('RNDateTimePicker');
+    fireEvent(calendar, 'change', { nativeEvent: { timestamp } });
+  } else {
+    app.device.nextDay = timestamp;
+    await app.press('Last day to sign');
+    await app.see('15 Mar 2099');
+  }
+  await app.press('Save');
+  await app.see('Due 15 Mar 2099, 23:59');
+});

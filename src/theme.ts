@@ -68,11 +68,14 @@ export const COLUMN_WIDTH = 720;
 export const FLOATING_SHADOW = '0 2px 8px rgba(17, 24, 39, 0.12)';
 export const opacity = { pressed: 0.7, disabled: 0.45, backdrop: 0.45 } as const;
 
+// A phone finds another face for a missing letter by itself. A browser would take a serif.
+const FALLBACK = process.env.EXPO_OS === 'web' ? ', sans-serif' : '';
+
 export const fonts = {
-  medium: 'Montserrat_500Medium',
-  semibold: 'Montserrat_600SemiBold',
-  bold: 'Montserrat_700Bold',
-} as const;
+  medium: `Montserrat_500Medium${FALLBACK}`,
+  semibold: `Montserrat_600SemiBold${FALLBACK}`,
+  bold: `Montserrat_700Bold${FALLBACK}`,
+};
 
 const MONOSPACE: Record<string, string> = { ios: 'Menlo', web: 'ui-monospace, Menlo, monospace' };
 

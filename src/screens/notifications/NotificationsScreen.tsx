@@ -39,6 +39,7 @@ export function NotificationsScreen(): ReactNode {
       <QueryState query={feed}>
         {({ items }) => (
           <FlatList
+            testID="event-list"
             data={[...items].reverse()}
             renderItem={({ item }) => (
               <EventRow event={item} unread={item.unread || fresh.has(item.id)} />

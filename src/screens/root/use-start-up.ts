@@ -1,6 +1,3 @@
-import { Montserrat_500Medium } from '@expo-google-fonts/montserrat/500Medium';
-import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
-import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
@@ -9,15 +6,10 @@ import { followDevice } from '@/api/follow-device';
 import { keepReadsSaved, restoreReads } from '@/api/offline-cache';
 import { storedChoices, type Choices } from '@/contexts/preferences';
 import { restoreSession } from '@/contexts/saved-session';
+import * as textFonts from '@/device/font-files';
 import { keepStoreSaved, restoreStore } from '@/store/store';
-import { fonts } from '@/theme';
 
-const FONT_FILES = {
-  [fonts.medium]: Montserrat_500Medium,
-  [fonts.semibold]: Montserrat_600SemiBold,
-  [fonts.bold]: Montserrat_700Bold,
-  ...Ionicons.font,
-};
+const FONT_FILES = { ...textFonts, ...Ionicons.font };
 
 interface Restored {
   user: User | null;

@@ -1,0 +1,59 @@
+import { expect, it } from 'vitest';
+import { button, text } from '../support/browser';
+import { startBrowserSuite } from '../support/browser-suite';
+import { sendEnvelope, sign, signatory } from '../support/envelopes';
+import { signIn } from '../support/people';
+import { waitFor } from '../support/wait-for';
+
+const { sandbox, open } = await startBrowserSuite();
+const fernando = await signIn(sandbox, 'fernando');
+
+it('follows events on every open screen, with no permission for notices', async () => {
+  const xochilt = await signIn(sandbox);
+  const page = await open({ as: xochilt, permissions: [] });
+  await button(page, 'Create envelope').waitFor();
+
+  const envelope = await sendEnvelope(fernando, {
+    ordering: 'parallel',
+    participants: [signatory(fernando), signatory(xochilt)],
+  });
+  await button(page, /Your turn 0 of 2$/).waitFor();
+  await sign(fernando, envelope);
+  await button(page, /Your turn 1 of 2$/).waitFor();
+
+  await page.getByRole('tab', { name: '2 Notifications unread' }).click();
+  await page.getByRole('tab', { name: 'Notifications', exact: true }).waitFor();
+  expect((await xochilt.api('listEvents', { query: {} })).unreadCount).toBe(0);
+  expect(await page.getByRole('img', { name: 'Unread' }).count()).toBe(2);
+
+  await button(page, /^Fernando Castillo Ñabarro sent the envelope\. It is your turn/).click();
+  await button(page, 'Sign').waitFor();
+  await fernando.api('voidEnvelope', { id: envelope.id, body: { reason: '<b>Wrong</b> annex' } });
+  await text(page, '<b>Wrong</b> annex').waitFor();
+
+  await button(page, 'Back').click();
+  await button(page, /voided the envelope/).waitFor();
+  expect(await page.getByRole('img', { name: 'Unread' }).count()).toBe(1);
+});
+
+it('catches up after a time offline, and scrolls back to the first event', async () => {
+  const xochilt = await signIn(sandbox);
+  const page = await open({ as: xochilt, path: '/notifications' });
+  await text(page, 'No news yet').waitFor();
+  await page.context().setOffline(true);
+  await text(page, 'You are offline').waitFor();
+
+  const { documents } = await sendEnvelope(fernando, { participants: [signatory(xochilt)] });
+  for (let n = 0; n < 55; n++) {
+    await fernando.api('postComment', {
+      id: documents[0].id,
+      body: { page: 2, body: `Clause ${n}` },
+    });
+  }
+  await page.context().setOffline(false);
+  await waitFor('the first event', async () => {
+    await page.getByTestId('event-list').evaluate(list => (list.scrollTop += 1500));
+    return text(page, 'sent the envelope').isVisible();
+  });
+  expect(await page.getByText('sent the envelope').count()).toBe(1);
+});

@@ -3,7 +3,7 @@ import { actionFor } from '@core/rules/turn';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import type { Envelope } from '@core/schemas/envelope';
 import type { DocumentRow } from '../schema/tables';
-import type { StoredEnvelope } from './stored-envelope';
+import type { StoredEnvelope, StoredParticipant } from './stored-envelope';
 
 function presentDocument(row: DocumentRow): EnvelopeDocument {
   const {
@@ -18,6 +18,14 @@ function presentDocument(row: DocumentRow): EnvelopeDocument {
   return shown;
 }
 
+/** Otherwise adding any address to a draft would tell whether it has an account. */
+function shownUserId(
+  { userId, viewedAt, actedAt }: StoredParticipant,
+  caller: Caller,
+): string | null {
+  return userId === caller.id || viewedAt || actedAt ? userId : null;
+}
+
 /** The envelope as a reply shows it to this caller. */
 export function presentEnvelope(stored: StoredEnvelope, caller: Caller): Envelope {
   const { searchText, nextReminderAt, documents, participants, signatures, ...fields } = stored;
@@ -26,6 +34,7 @@ export function presentEnvelope(stored: StoredEnvelope, caller: Caller): Envelop
     documents: documents.map(presentDocument),
     participants: participants.map(participant => ({
       ...participant,
+      userId: shownUserId(participant, caller),
       mailUndelivered: isCreator(stored, caller) && Boolean(participant.mailUndelivered),
     })),
     signatures: signatures.map(({ envelopeId, ...facts }) => ({

@@ -1,6 +1,7 @@
 import { routeOf, type Call, type CallName } from '@core/api/call';
 import { CALLS } from '@core/api/calls';
 import type { FastifyInstance } from 'fastify';
+import type { IncomingMessage } from 'node:http';
 import { authenticate } from '../auth/authenticate';
 import type { Services } from '../platform/services';
 import { notFound } from './errors';
@@ -13,6 +14,16 @@ function readParams(params: Record<string, string>): Record<string, string> {
   const entries = Object.entries(params);
   if (entries.some(([, value]) => !/^[0-9a-f-]+$/i.test(value))) throw notFound();
   return Object.fromEntries(entries.map(([name, value]) => [name, value.toLowerCase()]));
+}
+
+function withoutBlanks(query: unknown): object {
+  return Object.fromEntries(Object.entries(query ?? {}).filter(([, value]) => value !== ''));
+}
+
+/** Many clients declare a type on every call, even one that sends nothing. */
+function ignoreTypeOfEmptyBody({ headers }: IncomingMessage): void {
+  const isEmpty = !headers['transfer-encoding'] && !Number(headers['content-length']);
+  if (isEmpty) delete headers['content-type'];
 }
 
 function bindCall<Name extends CallName>(
@@ -29,6 +40,7 @@ function bindCall<Name extends CallName>(
     // Before the body is read, so that a stranger's costs nothing.
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
+      ignoreTypeOfEmptyBody(request.raw);
       if (call.access === 'open') return;
       const { authorization } = request.headers;
       request.setDecorator('identity', await authenticate(services, authorization, call.access));
@@ -38,7 +50,7 @@ function bindCall<Name extends CallName>(
       const answer = await handlers[name]({
         ...request.getDecorator<Identity | null>('identity'),
         params: readParams(request.params),
-        query: call.query && parseInput(call.query, request.query, locale),
+        query: call.query && parseInput(call.query, withoutBlanks(request.query), locale),
         body: call.body && parseInput(call.body, request.body ?? {}, locale),
         services,
         locale,
@@ -53,12 +65,5 @@ function bindCall<Name extends CallName>(
 
 export function bindCalls(fastify: FastifyInstance, services: Services, handlers: Handlers): void {
   fastify.decorateRequest('identity', null);
-  // Many clients declare JSON on every call, even one that sends nothing.
-  const parseJson = fastify.getDefaultJsonParser('error', 'error');
-  fastify.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, text, done) => (text === '' ? done(null) : parseJson(request, text, done)),
-  );
   for (const name of Object.keys(CALLS) as CallName[]) bindCall(fastify, services, name, handlers);
 }

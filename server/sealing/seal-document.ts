@@ -64,7 +64,7 @@ export const sealDocument: Job<{ envelopeId: string; documentId: string }> = {
         ...(await loadProofs(services, documentId)),
         document,
         envelope: factsOf(envelope),
-        auditTrail: await loadAuditTrail(services.database, envelopeId),
+        auditTrail: await loadAuditTrail(services.database, envelope),
         verificationUrl: `${services.settings.publicUrl}/verify/${verificationToken}`,
       },
     );

@@ -180,6 +180,22 @@ describe('a draft', () => {
     );
   });
 
+  it.each(['application/json', 'application/x-www-form-urlencoded'])(
+    'is sent by a call with no body that declares %s',
+    async type => {
+      const envelope = await draft(creator, [asSignatory(creator)]);
+      expect(await creator.outcome('sendEnvelope', envelope, { 'content-type': type })).toBe('200');
+    },
+  );
+
+  it('does not tell that an address has an account until that person opens it', async () => {
+    const known = await office.signIn('Known');
+    const envelope = await send(creator, [asSignatory(known)]);
+    expect(envelope.participants[0].userId).toBeNull();
+    await known.call('viewEnvelope', envelope);
+    expect((await creator.call('getEnvelope', envelope)).participants[0].userId).toBe(known.id);
+  });
+
   it('refuses a repeated address and a malformed tax ID', async () => {
     const envelope = await draft(creator, [asSignatory(person('a')), asObserver(person('b'))]);
     const add = body => creator.outcome('addParticipant', { id: envelope.id, body });

@@ -50,7 +50,7 @@ describe('correcting a participant', () => {
       'updateParticipant',
       correction(envelope, 0, asSignatory(second)),
     );
-    expect(corrected).toMatchObject({ userId: second.id, status: 'notified', viewedAt: null });
+    expect(corrected).toMatchObject({ email: second.email, status: 'notified', viewedAt: null });
 
     expect(await first.outcome('getEnvelope', envelope)).toBe('404 not_found');
     expect(await first.outcome('downloadOriginal', envelope.documents[0])).toBe('404 not_found');

@@ -36,7 +36,12 @@ describe('the Inbox', () => {
     expect(await filed(creator)).toEqual(['', 'half,new', 'done', 'draft', 'void']);
     expect(await filed(first)).toEqual(['new', 'half', 'done', '', 'void']);
     expect(await filed(second)).toEqual(['half', 'new', '', '', 'void']);
-    expect(await titlesFor(first, {})).toEqual(['void', 'done', 'half', 'new']);
+    expect(await titlesFor(first, { filter: '', cursor: '' })).toEqual([
+      'void',
+      'done',
+      'half',
+      'new',
+    ]);
     expect((await second.call('listEnvelopes', { query: { filter: 'voided' } })).toActCount).toBe(
       1,
     );

@@ -109,6 +109,7 @@ describe('an envelope', () => {
       await (await JSZip.loadAsync(evidence)).file('manifest.json').async('text'),
     );
     expect(manifest.auditTrail.map(({ type }) => type)).toEqual(trail);
+    expect(manifest.auditTrail[3].actor).toEqual({ name: 'FIRST', email: first.email });
     const token = manifest.verificationUrl.replace(`${office.url}/verify/`, '');
     expect(await office.nobody.call('getSealedRecord', { token })).toEqual({
       originalSha256: sha256Hex(ANNEX),

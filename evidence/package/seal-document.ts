@@ -1,4 +1,6 @@
 import JSZip from 'jszip';
+import { Readable } from 'node:stream';
+import { asBuffer } from '../pdf/bytes';
 import { ORIGINAL_PDF, SIGNED_PDF, SIGNED_PDF_RECORD, type EvidenceFiles } from './layout';
 import type { SealedDocument, SealInput } from './seal-input';
 import { sealPdf, type SealTools } from './seal-pdf';
@@ -24,6 +26,9 @@ export async function sealDocument(input: SealInput, tools: SealTools): Promise<
 // Nearly all of it is PDF, which is compressed already.
 function zipFiles(files: EvidenceFiles, date: Date): Promise<Uint8Array> {
   const zip = new JSZip();
-  for (const [path, contents] of files) zip.file(path, contents, { date, createFolders: false });
+  for (const [path, contents] of files) {
+    // A stream's chunk is taken whole; plain bytes go 16 KB to each turn of the event loop.
+    zip.file(path, Readable.from([asBuffer(contents)]), { date, createFolders: false });
+  }
   return zip.generateAsync({ type: 'nodebuffer', compression: 'STORE' });
 }

@@ -51,6 +51,20 @@ it('saves a new draft by itself, and a reload opens the same one', async () => {
   await expectStored({ title: 'Typed just before leaving' });
 });
 
+it('follows a title typed on another device instead of undoing it', async () => {
+  const { page, creator, id, expectStored } = await openEditor({});
+  await field(page, 'Title').waitFor();
+  await creator.api('updateEnvelope', { id, body: { title: 'Desde el teléfono' } });
+  await page.context().setOffline(true);
+  await text(page, 'You are offline').waitFor();
+  await page.context().setOffline(false);
+  await expect
+    .poll(() => field(page, 'Title').inputValue(), { timeout: 45_000 })
+    .toBe('Desde el teléfono');
+  await text(page, 'Draft saved').waitFor();
+  await expectStored({ title: 'Desde el teléfono' });
+});
+
 it('names each refused file with its cause, and leaves no empty draft behind', async () => {
   const { page, add, expectStored } = await openEditor();
   await add(
@@ -140,6 +154,7 @@ it('explains a participant’s faults beside the field, and asks before discardi
   await field(page, 'Name').fill('Contabilidad');
   await expectFault('E-mail', 'contabilidad', 'Enter an e-mail such as');
   await expectFault('Tax ID (RFC)', 'EKU', '13 characters for a person');
+  await field(page, 'E-mail').fill('contabilidad@example.com');
   await page.getByRole('radio', { name: 'Legal Representative' }).click();
   await expectFault('Tax ID (RFC)', 'EKU9003173C9', 'Enter the representative’s own tax ID');
   await field(page, 'Tax ID (RFC)').fill('EKU');

@@ -27,7 +27,9 @@ it('reads and shares an opened envelope after a cold start, offline and days lat
   const earlier = await launchApp({ as: signer });
   await earlier.press(/Arrendamiento 2027/);
   await waitFor('the PDF to be kept', () => filesOn(earlier.device).length > 0);
-  await waitFor('the reads to be saved', () => storedOn(earlier.device).includes(envelope.id));
+  for (const read of ['inbox', 'envelope']) {
+    await waitFor(`the ${read} to be saved`, () => storedOn(earlier.device).includes(`["${read}"`));
+  }
   await earlier.setAirplaneMode(true);
   await earlier.skipAhead(9 * DAY_MS);
 

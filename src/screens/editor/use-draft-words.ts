@@ -43,7 +43,13 @@ export function useDraftWords({ contents, update }: Draft): DraftWords {
   const words = { title: title || untitled, message };
   const unsaved = typedTitle(title) !== saved.title || message !== saved.message;
   const savable = unsaved && online && v.is(Words, words);
-  const { mutate, mutateAsync, error } = useMutation({ mutationFn: () => update(words) });
+  const { mutate, mutateAsync, error, isIdle } = useMutation({ mutationFn: () => update(words) });
+  const untouched = !form.formState.isDirty && isIdle;
+
+  // An editor that was merely left open must not undo what was typed on another device.
+  useEffect(() => {
+    if (untouched) form.reset({ title: saved.title, message: saved.message });
+  }, [untouched, saved.title, saved.message, form]);
 
   useEffect(() => {
     if (!savable) return;
@@ -67,7 +73,7 @@ export function useDraftWords({ contents, update }: Draft): DraftWords {
     suggestTitle(fileName) {
       if (form.getValues('title').trim()) return;
       const letters = [...withoutPdfExtension(fileName)].slice(0, MAX_TITLE_LENGTH);
-      form.setValue('title', letters.join(''), { shouldValidate: true });
+      form.setValue('title', letters.join(''), { shouldValidate: true, shouldDirty: true });
     },
   };
 }

@@ -6,6 +6,7 @@ import type { EnvelopeDocument } from '@core/schemas/document';
 import { toLine } from '@core/text';
 import { api } from '@/api/client';
 import { isPassing } from '@/api/query-client';
+import { withoutPdfExtension } from '@/device/file-name';
 import { discardFile, pickFiles, uploadFile } from '@/device/files';
 import type { LocalFile } from '@/device/files-shared';
 import { pickedPdfProblem } from './check-picked-pdf';
@@ -36,8 +37,9 @@ export interface Uploads {
 /** An upload that seemed to fail may have lost only its reply. */
 async function findArrived(id: string, file: LocalFile): Promise<EnvelopeDocument | undefined> {
   const { documents } = await api('getEnvelope', { id });
+  const stem = withoutPdfExtension(toLine(file.name));
   return documents.find(
-    ({ fileName, sizeBytes }) => fileName === toLine(file.name) && sizeBytes === file.size,
+    ({ fileName, sizeBytes }) => withoutPdfExtension(fileName) === stem && sizeBytes === file.size,
   );
 }
 

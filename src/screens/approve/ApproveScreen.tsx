@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
 import { useEnvelope } from '@/api/envelopes';
-import { PendingScreen } from '@/components/PendingScreen';
+import { QueryScreen } from '@/components/QueryScreen';
 import { useAccount } from '@/contexts/account';
 import { CannotAct } from '../sign/CannotAct';
 import { standingIn } from '../sign/standing';
@@ -20,15 +20,19 @@ interface Approval {
 }
 
 export function ApproveScreen({ id }: { id: string }): ReactNode {
+  return (
+    <QueryScreen query={useEnvelope(id)}>{latest => <ApproveFlow latest={latest} />}</QueryScreen>
+  );
+}
+
+function ApproveFlow({ latest }: { latest: Envelope }): ReactNode {
   const account = useAccount();
-  const query = useEnvelope(id);
-  const leave = useReturnToEnvelope(id);
+  const leave = useReturnToEnvelope(latest.id);
   const [sheetOpen, setSheetOpen] = useState(false);
   // Behind the sheet, the screen stays as it was approved.
   const [approval, setApproval] = useState<Approval | null>(null);
-  const envelope = approval?.envelope ?? query.data;
+  const envelope = approval?.envelope ?? latest;
 
-  if (!envelope) return <PendingScreen query={query} />;
   const { hindrance } = standingIn(envelope, account, 'approve');
   if (hindrance) return <CannotAct envelope={envelope} hindrance={hindrance} />;
 

@@ -64,7 +64,7 @@ export function BatchProgress({ jobs, running, retry, stop }: Signing): ReactNod
   );
 
   return (
-    <Screen title={t.title} leading={running ? 'none' : 'close'} scroll={false} footer={footer}>
+    <Screen title={t.title} leading="close" scroll={false} footer={footer}>
       <FlatList
         tabIndex={0}
         data={[...jobs].sort((a, b) => rankOf(a) - rankOf(b))}

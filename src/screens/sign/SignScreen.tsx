@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import type { LocalCredential } from '@core/credential/local-credential';
+import type { Envelope } from '@core/schemas/envelope';
 import { useEnvelope } from '@/api/envelopes';
 import { useSigningTurnedOff } from '@/api/signing-capability';
-import { PendingScreen } from '@/components/PendingScreen';
+import { QueryScreen } from '@/components/QueryScreen';
 import { useAccount } from '@/contexts/account';
 import { SigningTurnedOff } from '../credential/SigningTurnedOff';
 import { useCredential } from '../credential/use-credential';
@@ -14,21 +16,34 @@ import { useReturnToEnvelope } from './use-return-to-envelope';
 import { useSigning } from './use-signing';
 
 export function SignScreen({ id }: { id: string }): ReactNode {
-  const account = useAccount();
-  const query = useEnvelope(id);
+  const envelope = useEnvelope(id);
   const credential = useCredential();
-  const turnedOff = useSigningTurnedOff();
-  const leave = useReturnToEnvelope(id);
+  if (useSigningTurnedOff()) return <SigningTurnedOff />;
+  return (
+    <QueryScreen query={envelope}>
+      {latest => (
+        <QueryScreen query={credential}>
+          {saved => <SignFlow latest={latest} credential={saved} />}
+        </QueryScreen>
+      )}
+    </QueryScreen>
+  );
+}
+
+interface Props {
+  latest: Envelope;
+  credential: LocalCredential | null;
+}
+
+function SignFlow({ latest, credential }: Props): ReactNode {
+  const account = useAccount();
+  const leave = useReturnToEnvelope(latest.id);
   const signing = useSigning();
   const [sheetOpen, setSheetOpen] = useState(false);
   // Behind the sheet, the screen stays as it was signed.
   const [shown, setShown] = useState<SigningJob | null>(null);
-  const envelope = shown?.envelope ?? query.data;
+  const envelope = shown?.envelope ?? latest;
   const [job] = signing.jobs;
-
-  if (turnedOff) return <SigningTurnedOff />;
-  if (!envelope) return <PendingScreen query={query} />;
-  if (credential.data === undefined) return <PendingScreen query={credential} />;
 
   const { participant, hindrance } = standingIn(envelope, account, 'sign');
   return (
@@ -37,7 +52,7 @@ export function SignScreen({ id }: { id: string }): ReactNode {
         <SignForm
           envelope={envelope}
           participant={participant}
-          credential={credential.data}
+          credential={credential}
           onSign={(chosen, signer) => {
             signing.start([chosen], signer);
             setShown(chosen);

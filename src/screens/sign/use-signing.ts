@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { refreshEnvelope, storeEnvelope } from '@/api/envelopes';
+import { queryClient } from '@/api/query-client';
+import { queryKeys } from '@/api/query-keys';
 import { submitSignatures } from '@/api/signing';
 import { haptics } from '@/device/haptics';
 import type { Signer } from '../credential/key-code';
@@ -25,8 +26,6 @@ export function useSigning(): Signing {
   function show(changed: JobProgress): void {
     const { id } = changed.envelope;
     setJobs(all => all.map(job => (job.envelope.id === id ? changed : job)));
-    if (changed.stage === 'done') storeEnvelope(changed.envelope);
-    if (changed.error) void refreshEnvelope(id);
   }
 
   async function run(queued: JobProgress[], signer?: Signer): Promise<void> {
@@ -38,6 +37,7 @@ export function useSigning(): Signing {
       signal: currentRun.current.signal,
     });
     setRunning(false);
+    updateOtherScreens(ended);
     haptics[ended.some(job => job.error) ? 'failure' : 'success']();
   }
 
@@ -60,4 +60,15 @@ export function useSigning(): Signing {
 
 function enqueue(job: SigningJob): JobProgress {
   return { ...job, stage: 'queued', error: undefined };
+}
+
+/** Once for a whole run: reading the Inbox again after each envelope would slow a batch. */
+function updateOtherScreens(ended: JobProgress[]): void {
+  for (const { envelope, stage } of ended) {
+    const queryKey = queryKeys.envelope(envelope.id);
+    // A cache that signing out has emptied meanwhile stays empty.
+    if (stage === 'done') queryClient.setQueryData(queryKey, (known: unknown) => known && envelope);
+    void queryClient.invalidateQueries({ queryKey });
+  }
+  void queryClient.invalidateQueries({ queryKey: queryKeys.inbox });
 }

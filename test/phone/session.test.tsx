@@ -1,0 +1,47 @@
+import { addCredential } from '../acceptance/driver';
+import { backend, launchApp } from './launch';
+
+async function signInOnPhone(app: Awaited<ReturnType<typeof launchApp>>, email: string) {
+  const { sandbox, codeFrom } = await backend();
+  await app.type('E-mail', email);
+  await app.type('Code', await codeFrom(sandbox, email, () => app.press('Send me a code')));
+  await app.press('Sign in');
+}
+
+it('keeps the e.firma when a session expires, and wipes it for another account', async () => {
+  const { sandbox, signIn, clientOf, sendEnvelope, signatory } = await backend();
+  const xochilt = await signIn(sandbox);
+  const fernando = await signIn(sandbox, 'fernando');
+  const { id } = await sendEnvelope(xochilt, { participants: [signatory(xochilt)] });
+
+  let app = await launchApp({ path: `/envelope/${id}/sign` });
+  await signInOnPhone(app, xochilt.email);
+  await addCredential(app, await xochilt.credential());
+
+  async function expireAndSignIn(email: string) {
+    const token = app.device.keychain.get('lacre.v1.token');
+    expect([...app.device.storage.values()].join()).not.toContain(token);
+    await clientOf(sandbox, token).api('signOut');
+    app = app.restart();
+    await signInOnPhone(app, email);
+  }
+
+  await expireAndSignIn(xochilt.email);
+  await app.see('Arrendamiento 2027');
+  expect(app.device.keychain.size).toBeGreaterThan(1);
+
+  await expireAndSignIn(fernando.email);
+  await app.see('No envelopes yet');
+  expect([...app.device.keychain.keys()]).toEqual(['lacre.v1.token']);
+});
+
+it('starts signed out after a reinstall, and empties the keychain that outlived it', async () => {
+  const { sandbox, signIn } = await backend();
+  const earlier = await launchApp({ as: await signIn(sandbox) });
+  await earlier.see('No envelopes yet');
+  earlier.device.storage.clear();
+
+  const app = earlier.restart();
+  await app.see('Send me a code');
+  expect(app.device.keychain.size).toBe(0);
+});

@@ -2,8 +2,18 @@ const { testEnvironment } = require('@react-native/jest-preset');
 
 /** Gives the simulated phone what lies outside it: the network, and the real server behind it. */
 module.exports = class PhoneEnvironment extends require(testEnvironment) {
+  timers = [];
+
   async setup() {
     await super.setup();
+    // Caches set timers of several minutes, which would keep Jest from exiting.
+    for (const start of [setTimeout, setInterval]) {
+      this.global[start.name] = (...timing) => {
+        const timer = start(...timing);
+        this.timers.push(timer);
+        return timer;
+      };
+    }
     this.global.outside = { fetch, backend: () => (this.backend ??= this.startBackend()) };
   }
 
@@ -13,6 +23,7 @@ module.exports = class PhoneEnvironment extends require(testEnvironment) {
   }
 
   async teardown() {
+    this.timers.forEach(clearTimeout);
     await (await this.backend)?.sandbox.close();
     await super.teardown();
   }

@@ -6,7 +6,6 @@ import { actingOrder, participantsInTurn } from '@core/rules/turn';
 import type { Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
 import { Card } from '@/components/Card';
-import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { TextButton } from '@/components/TextButton';
@@ -51,6 +50,7 @@ export function ParticipantProgress({ envelope, onCorrect }: Props): ReactNode {
     const unreached = mailUndelivered && status === 'notified';
     const correction = correctableFields(envelope, participant).length > 0 && (
       <TextButton
+        icon="create-outline"
         label={menu.correct}
         accessibilityLabel={menu.correctNamed(name)}
         onPress={() => onCorrect(participant)}
@@ -63,7 +63,10 @@ export function ParticipantProgress({ envelope, onCorrect }: Props): ReactNode {
       state: stateOf(participant),
       children: mailUndelivered && (
         <View style={styles.warning}>
-          <Notice tone="waiting" message={t.undelivered(email)} action={correction} />
+          <Text variant="detail" tone="waiting">
+            {t.undelivered(email)}
+          </Text>
+          {correction}
         </View>
       ),
     };
@@ -93,6 +96,6 @@ export function ParticipantProgress({ envelope, onCorrect }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  warning: { marginTop: space.sm },
+  warning: { marginTop: space.xs, alignItems: 'flex-start' },
   underRow: { margin: space.lg, marginTop: -space.sm },
 });

@@ -10,5 +10,6 @@ export function useSchemaForm<Typed extends FieldValues, Parsed>(
   defaultValues: NoInfer<DefaultValues<Typed>>,
 ): UseFormReturn<Typed, unknown, Parsed> {
   const resolver = valibotResolver<Typed, unknown, Parsed>(schema, validationIn(useLocale()));
-  return useForm({ resolver, defaultValues, mode: 'onTouched' });
+  // With fewer criteria, checks across fields would wait until every field is right.
+  return useForm({ resolver, defaultValues, mode: 'onTouched', criteriaMode: 'all' });
 }

@@ -44,14 +44,23 @@ async function snapshot(from: string, to: string): Promise<void> {
   await syncToDisk(to);
 }
 
+async function copyFile(from: string, to: string): Promise<void> {
+  try {
+    await cp(from, to, { dereference: true, recursive: true });
+    await syncToDisk(to);
+  } catch (error) {
+    // The running server may have just swept it away.
+    if (existsSync(from)) throw error;
+  }
+}
+
 async function copyFolder(from: string, to: string, except?: string): Promise<void> {
   await mkdir(to, { recursive: true, mode: 0o700 });
   for (const entry of await readdir(from, { withFileTypes: true })) {
     const [source, copy] = [join(from, entry.name), join(to, entry.name)];
     if (source === except) continue;
     if (entry.isDirectory()) await copyFolder(source, copy);
-    else
-      await cp(source, copy, { dereference: true, recursive: true }).then(() => syncToDisk(copy));
+    else await copyFile(source, copy);
   }
   await syncToDisk(to);
 }

@@ -24,6 +24,11 @@ describe('worker processes', () => {
     expect(await pool.run('wait', null, { ...ROOMY, computeMs: 400 })).toBe('rested');
   });
 
+  it('does not count one task’s memory against the next', async () => {
+    await pool.run('bloat', null, ROOMY);
+    expect(await pool.run('wait', null, { ...ROOMY, memoryMb: 250 })).toBe('rested');
+  });
+
   it('passes a refusal on, and keeps the process', async () => {
     const before = await pool.run('identify', null, ROOMY);
     await expect(pool.run('refuse', null, ROOMY)).rejects.toMatchObject({ problem: 'pdf_damaged' });

@@ -10,7 +10,8 @@ export interface TaskRequest {
   caps: Caps;
 }
 
-export type TaskReply = { result: unknown } | { problem: Problem; reason: string };
+type Outcome = { result: unknown } | { problem: Problem; reason: string };
+export type TaskReply = Outcome & { residentBytes: number };
 
 const LARGE_BUFFERS_BYTES = 16 * 1024 * 1024;
 
@@ -18,7 +19,7 @@ const LARGE_BUFFERS_BYTES = 16 * 1024 * 1024;
 export function serveTasks(tasks: TaskTable): void {
   const guard = startWatchdog();
 
-  async function answer({ name, input, caps }: TaskRequest): Promise<TaskReply> {
+  async function answer({ name, input, caps }: TaskRequest): Promise<Outcome> {
     try {
       return { result: await guard(caps, async () => tasks[name]?.(input as never)) };
     } catch (error) {
@@ -29,9 +30,11 @@ export function serveTasks(tasks: TaskTable): void {
   }
 
   process.on('message', async (request: TaskRequest) => {
-    process.send?.(await answer(request));
+    const outcome = await answer(request);
+    const { rss, arrayBuffers } = process.memoryUsage();
+    process.send?.({ ...outcome, residentBytes: rss } satisfies TaskReply);
     // An idle process collects no garbage, and would sit on its last file's buffers.
-    if (process.memoryUsage().arrayBuffers > LARGE_BUFFERS_BYTES) globalThis.gc?.();
+    if (arrayBuffers > LARGE_BUFFERS_BYTES) globalThis.gc?.();
   });
   // A terminal signals the whole group. The server ends its workers once their work is done.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);

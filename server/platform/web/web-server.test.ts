@@ -58,6 +58,11 @@ describe('the web server', () => {
     expect((await (await serverWith()).inject('/assets/gone.js')).body).toBe('not_found');
   });
 
+  it('answers a malformed URL in the API’s own form', async () => {
+    const reply = await (await serverWith()).inject('/envelopes/%zz');
+    expect(reply.json()).toMatchObject({ error: { code: 'invalid_request' } });
+  });
+
   it('lets only the app frame the viewer, and sandboxes it', async () => {
     const { headers } = await (await serverWith()).inject({ url: VIEWER, headers: BROWSER });
     expect(headers['content-security-policy']).toBe(

@@ -1,5 +1,6 @@
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
+import { sendError } from '../../http/errors';
 import type { Services } from '../services';
 import { registerAppLinks } from './app-links';
 import { registerBrowserBuild } from './browser-build';
@@ -25,6 +26,7 @@ export async function createWebServer(
     requestTimeout: REQUEST_TIMEOUT_MS,
     connectionTimeout: SILENT_CONNECTION_TIMEOUT_MS,
     return503OnClosing: false,
+    frameworkErrors: sendError,
   });
   await registerSecurityHeaders(fastify, settings);
   if (behindProxy) requireTls(fastify);

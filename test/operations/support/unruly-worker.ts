@@ -2,7 +2,10 @@ import { LacreError } from '@core/errors';
 import { serveTasks } from '@server/platform/pdf-work/serve-tasks';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+const leftovers: Buffer[] = [];
+
 serveTasks({
+  bloat: async () => leftovers.push(Buffer.alloc(260 * 2 ** 20, 1)),
   identify: async () => process.pid,
   wait: () => sleep(800, 'rested'),
   refuse: () => Promise.reject(new LacreError('pdf_damaged')),

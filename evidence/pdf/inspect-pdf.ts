@@ -8,6 +8,7 @@ import { refuseInflationBombs } from './inflation';
 import { attempt, loadPdf } from './load-pdf';
 import { dict, resolverOf } from './objects';
 import { mendPageTree } from './page-tree';
+import { refersToFutureObject } from './references';
 
 export interface PdfFacts {
   pageCount: number;
@@ -36,7 +37,7 @@ async function tryBase(original: Buffer, kind: Base): Promise<number | null> {
   if (base.pdf.getCatalog().getBool('NeedsRendering', resolverOf(base.pdf))?.value)
     throw new LacreError('pdf_dynamic_form');
   const pageCount = mendPageTree(base.pdf).length;
-  if (base.pdf.hasChanges()) return null;
+  if (base.pdf.hasChanges() || refersToFutureObject(base.pdf)) return null;
 
   const { bytes } = await appendEvidence(base, {
     label: 'trial',

@@ -1,10 +1,11 @@
 import { LacreError } from '@core/errors';
-import { PdfArray, PdfDict, type PDF, type PdfObject } from '@libpdf/core';
+import type { PDF, PdfDict, PdfObject, PdfRef } from '@libpdf/core';
 import { asBuffer } from './bytes';
 import { reduceSignaturesToAppearance } from './earlier-signatures';
 import { keepExact } from './exact-values';
 import { attempt, loadPdf, namesEncryption } from './load-pdf';
 import { mendPageTree } from './page-tree';
+import { followReferences } from './references';
 import { withExactPointers, withoutPointers } from './table-pointers';
 
 interface Reading {
@@ -52,20 +53,13 @@ async function saveAfresh({ bytes, lenient }: Reading): Promise<Uint8Array> {
 
 /** Readies all that the roots lead to for saving, and counts the references that lead nowhere. */
 function readAllFrom(pdf: PDF, roots: readonly PdfDict[], seen: Set<number>): number {
-  const pending: PdfObject[] = roots.map(keepExact);
   let lost = 0;
-  for (let object = pending.pop(); object; object = pending.pop()) {
-    if (object instanceof PdfDict) for (const [, value] of object) pending.push(value);
-    if (object instanceof PdfArray) for (const item of object) pending.push(item);
-    if (object.type !== 'ref' || seen.has(object.objectNumber)) continue;
-
-    seen.add(object.objectNumber);
-    const target = pdf.getObject(object);
-    if (!target) lost++;
-    else {
-      pdf.context.registry.addLoaded(object, keepExact(target));
-      pending.push(target);
-    }
+  function read(ref: PdfRef): PdfObject | null {
+    const target = pdf.getObject(ref);
+    if (target) pdf.context.registry.addLoaded(ref, keepExact(target));
+    else lost++;
+    return target;
   }
+  followReferences(roots.map(keepExact), read, seen);
   return lost;
 }

@@ -30,6 +30,24 @@ const revised = Buffer.from(await revision.save({ incremental: true }));
 const pointingBack = (distance: number) =>
   edited(revised, /(?<=\/Prev )\d+/, offset => String(offset - distance).padEnd(offset.length));
 
+it('a page cannot draw what sealing adds, by referring to its number ahead of time', async () => {
+  const drawing = (number: number | string) =>
+    rawPdf([
+      '<< /Type /Catalog /Pages 2 0 R >>',
+      '<< /Type /Pages /Kids [3 0 R] /Count 1 /MediaBox [0 0 200 200] >>',
+      `<< /Type /Page /Parent 2 0 R /Contents [4 0 R ${number} 0 R] /Resources <<>> >>`,
+      rawStream('10 10 50 50 re f'),
+    ]);
+  const title = 'Renta 0 g 90 90 99 99 re f 2027';
+  const rehearsal = Buffer.from((await sealing.seal({ original: drawing(4), title })).signedPdf);
+  const upToManifest = rehearsal.toString('latin1', 0, rehearsal.indexOf(title));
+  const original = drawing([...upToManifest.matchAll(/(\d+) 0 obj/g)].at(-1)[1]);
+
+  const { signedPdf } = await sealing.seal({ original, title });
+  const [before, after] = [original, signedPdf].map(bytes => saveIn(sealing.dataDir, bytes));
+  expect(pictureOf(after, 1)).toBe(pictureOf(before, 1));
+});
+
 describe('a sound file keeps its own bytes as the base', () => {
   it.each(
     Object.entries({

@@ -3,11 +3,15 @@ import type { SealedPdf } from '../pdf/open-sealed-pdf';
 import { ensure } from '../pki/ensure';
 import type { Archive } from './archive';
 
+/** What Finder and Explorer put in any folder that they show or compress. */
+const SYSTEM_FILE = /^__MACOSX\/(.+\/)?\._[^/]*$|(^|\/)(\.DS_Store|Thumbs\.db|desktop\.ini)$/;
+
 /** The archive as an evidence file, also after being unpacked and zipped again as a folder. */
 export function asEvidenceFile(archive: Archive): Archive | null {
-  const folder = /^[^/]+\//.exec(archive.files[0]?.path ?? '')?.[0] ?? '';
-  const isInFolder = archive.files.every(({ path }) => path.startsWith(folder));
-  const files = archive.files.map(entry =>
+  const own = archive.files.filter(({ path }) => !SYSTEM_FILE.test(path));
+  const folder = /^[^/]+\//.exec(own[0]?.path ?? '')?.[0] ?? '';
+  const isInFolder = own.every(({ path }) => path.startsWith(folder));
+  const files = own.map(entry =>
     isInFolder ? { ...entry, path: entry.path.slice(folder.length) } : entry,
   );
   const names = new Set(files.map(({ path }) => path.split('/').at(-1)));

@@ -43,6 +43,12 @@ test.each([
     'archive',
     'anexo.pdf is not part',
   ],
+  [
+    'a document among Finder’s files',
+    zip => zip.file('__MACOSX/anexo.pdf', input.original),
+    'archive',
+    'anexo.pdf is not part',
+  ],
   ['a missing file', zip => zip.remove('chain.pem'), 'archive', 'chain.pem is missing'],
   ['no signed PDF', zip => zip.remove('signed.pdf'), 'archive', 'signed.pdf is missing'],
   [
@@ -110,10 +116,19 @@ test.each([
   },
 );
 
-test('unpacked and zipped again as a folder, it is still valid', async () => {
+test.each([
+  ['zip', '/', []],
+  [
+    'Finder',
+    '/',
+    ['__MACOSX/._Evidencia año', '__MACOSX/Evidencia año/._signed.pdf', 'Evidencia año/.DS_Store'],
+  ],
+  ['PowerShell', '\\', ['Evidencia año\\desktop.ini', 'Evidencia año\\approvals\\Thumbs.db']],
+])('unpacked and zipped again by %s, it is still valid', async (_, separator, systemFiles) => {
   const again = new JSZip();
+  for (const path of systemFiles) again.file(path, 'settings');
   (await JSZip.loadAsync(evidenceZip)).forEach((path, entry) =>
-    again.file(`Evidencia año/${path}`, entry.async('nodebuffer')),
+    again.file(`Evidencia año/${path}`.replaceAll('/', separator), entry.async('nodebuffer')),
   );
   const file = await again.generateAsync({
     type: 'nodebuffer',

@@ -8,6 +8,7 @@ import type { Participant } from '@core/schemas/participant';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { Timeline, type StepState, type TimelineStep } from '@/components/Timeline';
 import { useAccount } from '@/contexts/account';

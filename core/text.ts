@@ -1,5 +1,6 @@
 // Controls and broken surrogates are nothing that a person typed, and databases refuse some.
-const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
+// A direction mark would also reverse the words that follow it in a mail or on a screen.
+const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}\p{Bidi_Control}\u200B\uFEFF]/gu;
 
 export function toParagraphs(typed: string): string {
   return typed

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { validationIn } from '../messages/fields';
 import { toLine } from '../text';
 import { NewEnvelope } from './envelope';
-import { Email, SignInCode, Time } from './fields';
+import { Email, Name, SignInCode, Time } from './fields';
 import { NewParticipant } from './participant';
 
 function faults(schema, input, locale = 'en') {
@@ -16,6 +16,7 @@ describe('typed input', () => {
   it.each([
     [Email, ' Xochilt@Example.COM\n', 'xochilt@example.com'],
     [Email, "\u202Ao'firma+1@example.com.mx\u202C", "o'firma+1@example.com.mx"],
+    [Name, '\u202EXochilt\u200B Casas\u2067', 'Xochilt Casas'],
     [SignInCode, ' 1234 5678 ', '12345678'],
     [Time, '2027-01-07T18:00:00-06:00', '2027-01-08T00:00:00.000Z'],
   ])('case %#: is tidied', (schema, typed, clean) => {
@@ -26,6 +27,7 @@ describe('typed input', () => {
     [Email, 'a@example'],
     [Email, 'a@example.com, b@example.com'],
     [Email, 'a@example.com\r\nBcc: b@example.com'],
+    [Name, '\u200B\u200E'],
     [SignInCode, '1234567'],
     [Time, '2027-02-31T00:00:00Z'],
     [Time, '2027-01-07T18:00:00'],

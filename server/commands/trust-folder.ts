@@ -1,4 +1,3 @@
-import { toLine } from '@core/text';
 import { loadTrust, type TrustStore } from '@evidence/trust/trust-store';
 import { readDataSettings } from '@server/platform/settings/read-settings';
 import { SetupError } from '@server/platform/setup-error';
@@ -25,9 +24,4 @@ export async function openTrustFolder(folder: string): Promise<TrustStore> {
     throw new SetupError(`There is no trust folder at ${folder}: \`lacre trust add\` makes one`);
   }
   return loadTrust(folder).catch(asSetupError);
-}
-
-/** Text from a stranger's file must not move the cursor, start a line or reverse one. */
-export function forTerminal(text: string): string {
-  return toLine(text).replace(/\p{Bidi_Control}/gu, '');
 }

@@ -1,3 +1,4 @@
+import { toLine } from '@core/text';
 import { parseCertificate, type Certificate } from '@evidence/pki/certificate';
 import { addAnchors, type Refusal } from '@evidence/trust/add-anchors';
 import { readCertificatesAt } from '@evidence/trust/certificate-files';
@@ -5,13 +6,7 @@ import { KNOWN_AUTHORITIES } from '@evidence/trust/known-authorities';
 import { PURPOSES, type Anchor, type Purpose } from '@evidence/trust/trust-store';
 import { SetupError } from '@server/platform/setup-error';
 import { Command, InvalidArgumentError, Option } from 'commander';
-import {
-  asSetupError,
-  configuredTrustFolder,
-  forTerminal,
-  openTrustFolder,
-  trustOption,
-} from './trust-folder';
+import { asSetupError, configuredTrustFolder, openTrustFolder, trustOption } from './trust-folder';
 
 interface AddOptions {
   trust?: string;
@@ -52,7 +47,7 @@ function folderFrom({ trust }: { trust?: string }): string {
 
 function describe({ name, fingerprint }: Certificate, note: string): string {
   const known = KNOWN_AUTHORITIES[fingerprint];
-  return `  ${forTerminal(name)}${known ? ` (${known.name})` : ''}\n    ${fingerprint}\n    ${note}`;
+  return `  ${toLine(name)}${known ? ` (${known.name})` : ''}\n    ${fingerprint}\n    ${note}`;
 }
 
 function describeAnchor({ der, production }: Anchor): string {

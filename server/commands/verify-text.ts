@@ -9,7 +9,7 @@ import {
 } from '@core/messages/report';
 import { CHARACTER_NAMES, TEST_EVIDENCE } from '@core/messages/terms';
 import type { CheckResult, Report, ReportedApproval, ReportedSigner } from '@core/schemas/report';
-import { forTerminal } from './trust-folder';
+import { toLine } from '@core/text';
 
 const MARKS: Record<CheckResult, string> = { passed: '✓', failed: '✗', untrusted: '?' };
 
@@ -29,10 +29,11 @@ const LABELS = {
 
 type Facts = Partial<Record<keyof typeof LABELS, string | null>>;
 
+/** Text from the file goes through `toLine`, so it cannot move the cursor or reverse a line. */
 export function describeReport(report: Report, locale: Locale): string {
   const facts = (values: Facts): string[] =>
     (Object.keys(LABELS) as (keyof Facts)[]).flatMap(key =>
-      values[key] ? `  ${LABELS[key][locale].padEnd(16)}${forTerminal(values[key])}` : [],
+      values[key] ? `  ${LABELS[key][locale].padEnd(16)}${toLine(values[key])}` : [],
     );
 
   const problems = (participantId: string | null): string[] =>
@@ -40,7 +41,7 @@ export function describeReport(report: Report, locale: Locale): string {
       .filter(check => check.participantId === participantId && check.result !== 'passed')
       .map(
         ({ name, result, detail }) =>
-          `  ${MARKS[result]} ${RESULT_NAMES[result][locale]}: ${CHECK_LABELS[name][locale]} (${name}). ${forTerminal(detail ?? '')}`,
+          `  ${MARKS[result]} ${RESULT_NAMES[result][locale]}: ${CHECK_LABELS[name][locale]} (${name}). ${toLine(detail ?? '')}`,
       );
 
   const person = (
@@ -48,7 +49,7 @@ export function describeReport(report: Report, locale: Locale): string {
     who: (string | null)[],
     more: Facts = {},
   ): string[] => [
-    `${MARKS[act.result]} ${forTerminal(who.filter(Boolean).join(' · '))}`,
+    `${MARKS[act.result]} ${toLine(who.filter(Boolean).join(' · '))}`,
     ...facts({ ...more, timestamp: act.timestampAt, record: act.conservationRecordId }),
     ...problems(act.participantId),
   ];

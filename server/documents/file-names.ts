@@ -9,7 +9,7 @@ function stemOf(fileName: string): string {
 /** A name to show: no folder, no invisible marks that reverse text, and always a PDF's ending. */
 export function tidyFileName(uploaded: string): string {
   // Browsers send a quotation mark as %22.
-  const name = uploaded.replace(/^.*[/\\]|\p{Bidi_Control}/gsu, '').replaceAll('%22', '"');
+  const name = uploaded.replace(/^.*[/\\]/s, '').replaceAll('%22', '"');
   const stem = [...stemOf(toLine(name))].slice(0, MAX_STEM_LENGTH).join('').trim();
   return `${stem || 'document'}.pdf`;
 }

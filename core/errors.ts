@@ -14,6 +14,7 @@ export const ERROR_STATUS = {
   too_many_documents: 409,
   too_many_participants: 409,
   too_many_comments: 409,
+  too_many_follow_ups: 409,
   too_many_webhooks: 409,
   not_draft: 409,
   not_in_progress: 409,

@@ -5,6 +5,7 @@ export const MAX_CREDENTIAL_FILE_BYTES = 64 * 1024;
 export const MAX_DOCUMENTS = 20;
 export const MAX_PARTICIPANTS = 100;
 export const MAX_COMMENTS = 500;
+export const MAX_FOLLOW_UPS = 500;
 export const MAX_WEBHOOKS = 10;
 
 /**

@@ -2,6 +2,7 @@ import type { Problem } from '../errors';
 import {
   MAX_COMMENTS,
   MAX_DOCUMENTS,
+  MAX_FOLLOW_UPS,
   MAX_PARTICIPANTS,
   MAX_PDF_BYTES,
   MAX_WEBHOOKS,
@@ -167,6 +168,10 @@ export const ERROR_MESSAGES: Record<Problem, Translated> = {
   too_many_comments: {
     en: `A document takes at most ${MAX_COMMENTS} comments`,
     es: `Un documento admite hasta ${MAX_COMMENTS} comentarios`,
+  },
+  too_many_follow_ups: {
+    en: `An envelope in progress takes at most ${MAX_FOLLOW_UPS} corrections, reminders, date changes and copies`,
+    es: `Un sobre en curso admite hasta ${MAX_FOLLOW_UPS} correcciones, recordatorios, cambios de fecha y copias`,
   },
   too_many_webhooks: {
     en: `An account can have at most ${MAX_WEBHOOKS} webhooks`,

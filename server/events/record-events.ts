@@ -6,6 +6,7 @@ import type { Change } from '../envelopes/access';
 import { addressesOf, type StoredEnvelope } from '../envelopes/stored-envelope';
 import { queueWebhooks } from '../webhooks/deliver-webhook';
 import { appendToFeeds, type NewFeedEntry } from './append-to-feeds';
+import { limitFollowUps } from './limit-follow-ups';
 
 export interface NewEvent {
   type: EventType;
@@ -34,6 +35,7 @@ export async function recordEvents(change: Change, events: NewEvent[]): Promise<
 
   for (const { type, details = {}, byService, readers, calls = [], quiet } of events) {
     const actor = byService ? undefined : caller;
+    if (actor) await limitFollowUps(change, type);
     const event = {
       id: randomUUID(),
       type,

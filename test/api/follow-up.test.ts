@@ -1,3 +1,4 @@
+import { MAX_FOLLOW_UPS } from '@core/limits';
 import { sendEnvelopeMail } from '@server/mail/send-envelope-mail';
 import { DAY_MS, HOUR_MS } from '@server/time';
 import {
@@ -244,4 +245,33 @@ describe('reminders', () => {
     for (let month = 0; month < 5; month++) await office.advance(29 * DAY_MS);
     expect(await remindersTo(first, envelope)).toBe(3);
   });
+});
+
+it('a creator cannot lengthen the audit trail until it no longer seals', async () => {
+  const envelope = await send(creator, [asSignatory(first)]);
+  const { id } = envelope;
+  const earlier = Array.from({ length: MAX_FOLLOW_UPS - 1 }, () => ({
+    id: crypto.randomUUID(),
+    envelopeId: id,
+    type: 'rescheduled',
+    actorId: creator.id,
+    details: '{}',
+    createdAt: office.inMs(0),
+  }));
+  await office.services.database.insertInto('events').values(earlier).execute();
+  await creator.call('updateParticipant', correction(envelope, 0, { name: 'Last' }));
+
+  for (const [call, input] of [
+    ['updateParticipant', correction(envelope, 0, { name: 'Refused' })],
+    ['updateEnvelope', { id, body: { reminderEveryDays: 9 } }],
+    ['remindEnvelope', { id }],
+    ['duplicateEnvelope', { id }],
+  ]) {
+    expect(await creator.outcome(call, input)).toBe('409 too_many_follow_ups');
+  }
+  expect(await sign(first, envelope)).toMatchObject({
+    status: 'completed',
+    participants: [{ name: 'Last' }],
+  });
+  expect(await creator.call('duplicateEnvelope', { id })).toMatchObject({ status: 'draft' });
 });

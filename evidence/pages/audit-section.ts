@@ -46,6 +46,9 @@ const TIME_WIDTH = 140;
 const EVENT_WIDTH = COLUMN_WIDTH - TIME_WIDTH;
 /** An event stays on one page up to this many lines; a longer one runs on. */
 const LINES_KEPT_TOGETHER = 6;
+/** Over a hundred pages. Every comment that an envelope admits would not fit in a worker's memory. */
+const MAX_BLOCKS = 10_000;
+const ALWAYS_PRINTED = new Set(['approved', 'signed', 'completed']);
 
 const RULE: Block = {
   height: 4,
@@ -73,8 +76,12 @@ function eventLines({ type, at, actor, details }: AuditEvent): Block[] {
 }
 
 export function auditSection(events: readonly AuditEvent[]): Block[] {
-  return [
-    heading(WORDS.auditTrail),
-    ...events.flatMap(event => [RULE, ...eventLines(event), space(4)]),
-  ];
+  const blocks = [heading(WORDS.auditTrail)];
+  let leftOut = 0;
+  for (const event of events) {
+    if (blocks.length > MAX_BLOCKS && !ALWAYS_PRINTED.has(event.type)) leftOut++;
+    else blocks.push(RULE, ...eventLines(event), space(4));
+  }
+  const notice = `${inBoth(WORDS.eventsLeftOut)}: ${leftOut}`;
+  return leftOut > 0 ? [...blocks, RULE, ...lines(notice, TEXT.strong, COLUMN_WIDTH)] : blocks;
 }

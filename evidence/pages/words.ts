@@ -21,6 +21,10 @@ export const WORDS = {
   timestamp: { es: 'Sello de tiempo', en: 'Time stamp' },
   record: { es: 'Constancia NOM-151', en: 'Record ID' },
   approvals: { es: 'Aprobaciones con firma autógrafa', en: 'Approvals by autograph' },
+  eventsLeftOut: {
+    es: 'Eventos que solo constan en manifest.json',
+    en: 'Events only in manifest.json',
+  },
   auditTrail: { es: 'Bitácora', en: 'Audit trail' },
   system: { es: 'Sistema', en: 'System' },
   howToVerify: { es: 'Cómo verificar', en: 'How to verify' },

@@ -1,3 +1,4 @@
+import { MAX_COMMENTS, MAX_DOCUMENTS } from '@core/limits';
 import { sealDocument } from '@evidence/package/seal-document';
 import { PAGE } from '@evidence/pages/style';
 import { verifyFile } from '@evidence/verify/verify-file';
@@ -155,4 +156,22 @@ it.each([
   ['a lost page', { document: { ...input.document, pageCount: 2 } }, /lacks the 2 pages/],
 ])('seals nothing with %s', async (_, changes, message) => {
   await expect(sealed(changes)).rejects.toThrow(message);
+});
+
+it('leaves the end of a huge audit trail to the manifest, and still prints each signature', async () => {
+  const event = (type: string, name: string) => ({
+    type,
+    at: AT,
+    actor: { name, email: 'a@example.com' },
+    details: {},
+  });
+  const comments = Array(MAX_DOCUMENTS * MAX_COMMENTS).fill(event('commented', '中'.repeat(120)));
+  const { pages, text } = await sealed({
+    auditTrail: [...comments, event('signed', 'Last signer')],
+  });
+
+  expect(pages.length).toBeLessThan(250);
+  const leftOut = comments.length - text.match(/Commented/g).length;
+  expect(text).toContain(`Events only in manifest.json: ${leftOut}`);
+  expect(text).toContain('Last signer');
 });

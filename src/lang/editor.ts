@@ -53,6 +53,10 @@ export const EDITOR_TEXTS = {
     en: `You are sending ${plural(documents, 'document', 'documents')} to ${plural(people, 'participant', 'participants')}. After that, the documents cannot be changed and the envelope cannot be deleted.`,
     es: `Vas a enviar ${plural(documents, 'documento', 'documentos')} a ${plural(people, 'participante', 'participantes')}. Después no podrás cambiar los documentos ni eliminar el sobre.`,
   }),
+  changedUnseen: {
+    en: 'This draft has changed: it holds a document or a person that you have not seen here. Review it before you send it',
+    es: 'El borrador cambió: tiene un documento o una persona que no has visto aquí. Revísalo antes de enviarlo',
+  },
   sendNow: { en: 'Send now', es: 'Enviar ahora' },
 
   deleteDraft: { en: 'Delete draft', es: 'Eliminar borrador' },

@@ -1,15 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { LacreError } from '@core/errors';
-import type { Envelope } from '@core/schemas/envelope';
-import { api } from '@/api/client';
+import { useState, type ReactNode } from 'react';
 import { storeEnvelope } from '@/api/envelopes';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import type { SheetControl } from '@/components/use-sheets';
 import { haptics } from '@/device/haptics';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { useTexts } from '@/lang/use-texts';
+import { sendDraft } from './send-draft';
 import type { Draft } from './use-draft';
 
 interface Props {
@@ -18,20 +16,12 @@ interface Props {
   leave: (navigate: () => void) => void;
 }
 
-function send(id: string): Promise<Envelope> {
-  return api('sendEnvelope', { id }).catch((error: unknown) => {
-    // An earlier try went through, and only its reply was lost.
-    if (error instanceof LacreError && error.code === 'not_draft')
-      return api('getEnvelope', { id });
-    throw error;
-  });
-}
-
 export function SendSheet({ sheet, draft, leave }: Props): ReactNode {
   const t = useTexts(EDITOR_TEXTS);
-  const { documents, participants } = draft.contents;
+  // The sheet covers the editor, so whatever arrives later has not been seen.
+  const [seen] = useState(draft.contents);
   const sending = useMutation({
-    mutationFn: () => draft.write(send),
+    mutationFn: () => draft.write(id => sendDraft(id, seen)),
     onSuccess(envelope) {
       haptics.success();
       storeEnvelope(envelope);
@@ -42,7 +32,7 @@ export function SendSheet({ sheet, draft, leave }: Props): ReactNode {
     <ConfirmSheet
       {...sheet.props}
       title={t.sendQuestion}
-      message={t.sendWarning(documents.length, participants.length)}
+      message={t.sendWarning(seen.documents.length, seen.participants.length)}
       confirmLabel={t.sendNow}
       needsConnection
       busy={sending.isPending || sending.isSuccess}

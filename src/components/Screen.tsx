@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/contexts/theme';
+import { useSystemBack } from '@/device/use-system-back';
 import { COMMON_TEXTS } from '@/lang/common';
 import { useTexts } from '@/lang/use-texts';
 import { space, TOUCH_TARGET } from '@/theme';
@@ -17,7 +18,7 @@ interface Props {
   /** Without one, the round buttons float over the content, beside its Hero. */
   title?: string;
   leading?: 'back' | 'close' | 'none';
-  /** In place of going back. */
+  /** In place of going back, by the screen's button or Android's. */
   onLeave?: () => void;
   actions?: ReactNode;
   /** Pinned above the home bar and the keyboard. */
@@ -35,6 +36,7 @@ export function Screen(props: Props): ReactNode {
   const { title, leading = 'back', actions, footer, scroll = true, wide, children } = props;
   const t = useTexts(COMMON_TEXTS);
   const goBack = useGoBack();
+  useSystemBack(props.onLeave);
   const refreshControl = useRefreshControl(props.onRefresh);
   const aboveHomeBar = { paddingBottom: useSafeAreaInsets().bottom + space.lg };
   const column = [layout.column, wide && styles.wide];

@@ -77,6 +77,8 @@ function OpenedSheet(props: Props): ReactNode {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the home bar, so the room kept for that goes behind it.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.room, { marginTop: insets.top + space.lg }]}
       >
         <GestureHandlerRootView style={styles.column}>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, Pressable, TextInput, View, type TextInputProps } from 'react-native';
 import { makeStyles, useColors, useScheme } from '@/contexts/theme';
 import { COMMON_TEXTS } from '@/lang/common';
 import { useTexts } from '@/lang/use-texts';
@@ -41,6 +41,8 @@ export function TextField(props: TextFieldProps): ReactNode {
           maxFontSizeMultiplier={2}
           secureTextEntry={secureTextEntry && !revealed}
           {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
+          // Android keyboards learn the words of any field that is not marked as a password.
+          {...(revealed && Platform.OS === 'android' && { keyboardType: 'visible-password' })}
           {...input}
           onFocus={event => {
             setFocused(true);

@@ -22,7 +22,8 @@ export function useSheets<Which>(): Sheets<Which> {
 
   function close(after?: () => void): void {
     if (!onScreen.current) return after?.();
-    next.current = after;
+    // A stray tap while the sheet slides away must not undo the choice that closed it.
+    next.current = after ?? next.current;
     setState(shown => ({ ...shown, visible: false }));
   }
 

@@ -7,6 +7,7 @@ import { layout } from '@/components/Frame';
 import { QueryState } from '@/components/QueryState';
 import { RoundButton } from '@/components/RoundButton';
 import { TextField } from '@/components/TextField';
+import { useSystemBack } from '@/device/use-system-back';
 import { INBOX_TEXTS } from '@/lang/inbox';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
 import { useTexts } from '@/lang/use-texts';
@@ -28,6 +29,8 @@ export function InboxScreen(): ReactNode {
   const { typed, setTyped, words } = useSearch();
   const query = useInbox(tab, words);
   const selection = useSelection(query);
+  const closeSearch = (): void => setTyped(null);
+  useSystemBack(selection.active ? selection.end : typed !== null && closeSearch);
 
   return (
     <TabScreen
@@ -37,7 +40,7 @@ export function InboxScreen(): ReactNode {
           {typed === null ? (
             <RoundButton icon="search" label={t.search} onPress={() => setTyped('')} />
           ) : (
-            <RoundButton icon="close" label={t.closeSearch} onPress={() => setTyped(null)} />
+            <RoundButton icon="close" label={t.closeSearch} onPress={closeSearch} />
           )}
           <RoundButton
             icon="qr-code-outline"

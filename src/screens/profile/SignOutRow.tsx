@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Row } from '@/components/Row';
+import { useSheets } from '@/components/use-sheets';
 import { useSession } from '@/contexts/account';
 import { PROFILE_TEXTS } from '@/lang/profile';
 import { useTexts } from '@/lang/use-texts';
@@ -10,22 +11,29 @@ export function SignOutRow(): ReactNode {
   const t = useTexts(PROFILE_TEXTS);
   const router = useRouter();
   const { signOut } = useSession();
-  const [asking, setAsking] = useState(false);
+  const sheet = useSheets<'question'>();
+
+  function leave(): void {
+    // Whoever signs in next starts from the Inbox.
+    router.replace('/sign-in');
+    void signOut();
+  }
+
   return (
     <>
-      <Row icon="log-out-outline" tone="bad" title={t.signOut} onPress={() => setAsking(true)} />
+      <Row
+        icon="log-out-outline"
+        tone="bad"
+        title={t.signOut}
+        onPress={() => sheet.open('question')}
+      />
       <ConfirmSheet
-        visible={asking}
+        {...sheet.props}
         title={t.signOutQuestion}
         message={t.signOutWarning}
         confirmLabel={t.signOut}
         destructive
-        onConfirm={() => {
-          // Whoever signs in next starts from the Inbox.
-          router.replace('/sign-in');
-          void signOut();
-        }}
-        onClose={() => setAsking(false)}
+        onConfirm={() => sheet.close(leave)}
       />
     </>
   );

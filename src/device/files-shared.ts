@@ -1,4 +1,5 @@
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
+import { Platform } from 'react-native';
 import { pathOf, type Parsed } from '@core/api/call';
 import { errorFromReply, throwIfRefused } from '@core/api/client';
 import { authorizedFetch } from '@/api/client';
@@ -46,7 +47,13 @@ export function keptName(documentId: string, copy: DocumentCopy): string {
 }
 
 export async function openPicker({ types, multiple }: PickOptions): Promise<DocumentPickerAsset[]> {
-  const { assets } = await getDocumentAsync({ type: types, multiple, base64: false });
+  const { assets } = await getDocumentAsync({
+    type: types,
+    multiple,
+    base64: false,
+    // iOS has made a copy already. A second would leave that one, perhaps of a key, behind.
+    copyToCacheDirectory: Platform.OS !== 'ios',
+  });
   return assets ?? [];
 }
 

@@ -77,6 +77,12 @@ export async function uploadFile<Call extends UploadCall>(
   return readUploadReply<Call>(status, body);
 }
 
+/** When a connection drops, Android's fetch hands over what had arrived, with no error. */
+function isCutShort({ headers }: Response, content: ArrayBuffer): boolean {
+  const promised = headers.has('content-encoding') ? 0 : Number(headers.get('content-length'));
+  return content.byteLength < promised;
+}
+
 /** The file gets its name only once it is whole, so a cut download is never taken for it. */
 async function download(documentId: string, copy: DocumentCopy, kept: File): Promise<LocalFile> {
   const { signal } = untilWiped;
@@ -84,7 +90,7 @@ async function download(documentId: string, copy: DocumentCopy, kept: File): Pro
   const content = await response.arrayBuffer().catch((cause: unknown) => {
     throw new UnreachableError(cause);
   });
-  if (signal.aborted) throw new UnreachableError();
+  if (signal.aborted || isCutShort(response, content)) throw new UnreachableError();
   const partial = scratchFile(kept.name);
   const folder = partial.parentDirectory;
   try {

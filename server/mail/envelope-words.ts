@@ -97,7 +97,7 @@ function spanish({
         subject: `${sender} te pide firmar “${title}”`,
         opening: `${sent} para que firmes como ${character}.`,
         label: 'Leer y firmar',
-        note: 'Necesitas tu e.firma del SAT: el archivo .cer, el archivo .key y su contraseña. Tu llave y tu contraseña nunca salen de tu dispositivo, y Lacre nunca las pide por correo.',
+        note: 'Necesitas tu e.firma del SAT: el archivo .cer, el archivo .key y su contraseña. Tu clave privada y tu contraseña nunca salen de tu dispositivo, y Lacre nunca las pide por correo.',
       },
       reviewer: {
         subject: `${sender} te pide revisar “${title}”`,

@@ -20,7 +20,7 @@ export const ABOUT_PASSAGES: (Passage & { icon: IconName })[] = [
     title: { en: 'What stays with you', es: 'Qué se queda contigo' },
     body: {
       en: 'Your private key is never sent, and its password is never stored. A phone keeps your e.firma in its secure storage; a browser holds it only until the tab is closed or reloaded. Signing out removes it, with everything saved for reading offline.',
-      es: 'Tu llave privada nunca se envía y su contraseña nunca se guarda. El teléfono conserva tu e.firma en su almacenamiento seguro; el navegador, solo hasta cerrar o recargar la pestaña. Al cerrar sesión se quita, junto con lo guardado para leer sin conexión.',
+      es: 'Tu clave privada nunca se envía y su contraseña nunca se guarda. El teléfono conserva tu e.firma en su almacenamiento seguro; el navegador, solo hasta cerrar o recargar la pestaña. Al cerrar sesión se quita, junto con lo guardado para leer sin conexión.',
     },
   },
   {
@@ -35,8 +35,8 @@ export const ABOUT_PASSAGES: (Passage & { icon: IconName })[] = [
     icon: 'eye-outline',
     title: { en: 'Who sees it', es: 'Quién lo ve' },
     body: {
-      en: 'The people in each envelope, and whoever runs this server, who answers for your data and your rights over it. Authorities receive only hashes and your certificate’s serial number. The app has no advertising and no analytics.',
-      es: 'Los participantes de cada sobre y quien opera este servidor, que responde por tus datos y por tus derechos ARCO. Las autoridades solo reciben huellas digitales y el número de serie de tu certificado. La app no tiene publicidad ni analítica.',
+      en: 'The people in each envelope, and whoever runs this server, who answers for your data and your rights over it. SAT receives only your certificate’s serial number, and the certification provider only SHA-256 hashes. The app has no advertising and no analytics.',
+      es: 'Los participantes de cada sobre y quien opera este servidor, que responde por tus datos y por tus derechos ARCO. El SAT solo recibe el número de serie de tu certificado; el prestador de servicios de certificación, solo huellas SHA-256. La app no tiene publicidad ni analítica.',
     },
   },
 ];

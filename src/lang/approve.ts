@@ -2,10 +2,6 @@ import { plural, type Texts } from './texts';
 
 export const APPROVE_TEXTS = {
   documents: { en: 'What you approve', es: 'Lo que apruebas' },
-  pages: (count: number) => ({
-    en: plural(count, 'page', 'pages'),
-    es: plural(count, 'página', 'páginas'),
-  }),
   autograph: { en: 'Your autograph', es: 'Tu firma autógrafa' },
   pad: { en: 'Autograph pad', es: 'Recuadro de firma' },
   padHint: { en: 'Sign here', es: 'Firma aquí' },

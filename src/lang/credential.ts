@@ -73,7 +73,7 @@ export const CREDENTIAL_TEXTS = {
   }),
   earlyAdvice: (date: string) => ({
     en: `This e.firma is valid from ${date}. If that day has come, check this device’s clock.`,
-    es: `Esta e.firma es vigente desde el ${date}. Si ese día ya llegó, revisa el reloj del dispositivo.`,
+    es: `La vigencia de esta e.firma empieza el ${date}. Si ese día ya llegó, revisa el reloj del dispositivo.`,
   }),
 
   remove: { en: 'Remove from this device', es: 'Quitar de este dispositivo' },

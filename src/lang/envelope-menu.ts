@@ -2,11 +2,11 @@ import type { Texts } from './texts';
 
 export const ENVELOPE_MENU_TEXTS = {
   options: { en: 'Envelope options', es: 'Opciones del sobre' },
-  remind: { en: 'Remind now', es: 'Recordar ahora' },
+  remind: { en: 'Remind now', es: 'Enviar recordatorio' },
   remindHint: { en: 'Mails whoever must act next', es: 'Envía un correo a quien tiene el turno' },
   remindAgainIn: (minutes: number) => ({
     en: `You can remind again in ${minutes} min`,
-    es: `Podrás recordar de nuevo en ${minutes} min`,
+    es: `Podrás enviar otro en ${minutes} min`,
   }),
   reminded: (time: string) => ({
     en: `Reminder sent ${time}`,

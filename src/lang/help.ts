@@ -13,11 +13,11 @@ export const QUESTIONS: Passage[] = [
     title: { en: 'What do I need to sign?', es: '¿Qué necesito para firmar?' },
     body: {
       en: 'A current e.firma from SAT: the certificate (.cer), the private key (.key) and the key’s password. Add the two files under Profile, e.firma. An invoice seal (CSD) looks alike, and cannot sign contracts.',
-      es: 'Una e.firma vigente del SAT: el certificado (.cer), la llave privada (.key) y la contraseña de la llave. Agrega los dos archivos en Perfil, e.firma. El sello digital (CSD) se parece, pero no sirve para firmar contratos.',
+      es: 'Una e.firma vigente del SAT: el certificado (.cer), la clave privada (.key) y la contraseña de la clave. Agrega los dos archivos en Perfil, e.firma. El sello digital (CSD) se parece, pero no sirve para firmar contratos.',
     },
   },
   {
-    title: { en: 'I forgot my key’s password', es: 'Olvidé la contraseña de mi llave' },
+    title: { en: 'I forgot my key’s password', es: 'Olvidé la contraseña de mi clave privada' },
     body: {
       en: 'Nobody can recover it, not Lacre and not SAT. It may differ from the password of SAT’s website. If it is lost, ask SAT for a new e.firma.',
       es: 'Nadie puede recuperarla, ni Lacre ni el SAT. Puede ser distinta de la contraseña del portal del SAT. Si la perdiste, tramita una e.firma nueva ante el SAT.',

@@ -22,7 +22,7 @@ export const API_TOKEN_TEXTS = {
   title: { en: 'API tokens', es: 'Tokens de API' },
   purpose: {
     en: 'A token lets your own systems create, send, track and download envelopes as you. Signing always needs your key.',
-    es: 'Con un token, tus sistemas pueden crear, enviar, seguir y descargar sobres en tu nombre. Para firmar siempre hace falta tu llave.',
+    es: 'Con un token, tus sistemas pueden crear, enviar, seguir y descargar sobres en tu nombre. Para firmar siempre hace falta tu clave privada.',
   },
   none: { en: 'No tokens yet', es: 'Aún no hay tokens' },
   add: { en: 'New token', es: 'Nuevo token' },

@@ -27,6 +27,6 @@ export const PROFILE_TEXTS = {
   signOutQuestion: { en: 'Sign out?', es: '¿Cerrar sesión?' },
   signOutWarning: {
     en: 'Your e.firma, downloaded documents and unsent comments will be removed from this device. Your envelopes stay in your account.',
-    es: 'Se quitarán de este dispositivo tu e.firma, los documentos descargados y los comentarios sin enviar. Tus sobres siguen en tu cuenta.',
+    es: 'Se quitarán de este dispositivo tu e.firma, los documentos descargados y los comentarios sin publicar. Tus sobres siguen en tu cuenta.',
   },
 } satisfies Texts;

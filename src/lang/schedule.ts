@@ -1,7 +1,7 @@
 import type { Texts } from './texts';
 
 export const SCHEDULE_TEXTS = {
-  title: { en: 'Deadline and reminders', es: 'Plazo y recordatorios' },
+  title: { en: 'Deadline and reminders', es: 'Fecha límite y recordatorios' },
   deadline: { en: 'Deadline', es: 'Fecha límite' },
   deadlineHint: {
     en: 'If it is unfinished by then, it is voided',

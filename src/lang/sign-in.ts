@@ -4,7 +4,7 @@ import type { Texts } from './texts';
 export const SIGN_IN_TEXTS = {
   promise: {
     en: 'Sign with your e.firma.\nYour key never leaves your device.',
-    es: 'Firma con tu e.firma.\nTu llave nunca sale de tu equipo.',
+    es: 'Firma con tu e.firma.\nTu clave no sale de tu dispositivo.',
   },
   email: { en: 'E-mail', es: 'Correo electrónico' },
   emailExample: { en: 'name@example.com', es: 'nombre@ejemplo.com' },

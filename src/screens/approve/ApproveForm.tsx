@@ -11,6 +11,7 @@ import { Section } from '@/components/Section';
 import { TextButton } from '@/components/TextButton';
 import { APPROVE_TEXTS } from '@/lang/approve';
 import { COMMON_TEXTS } from '@/lang/common';
+import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { useTexts } from '@/lang/use-texts';
 import { useReturnToEnvelope } from '../sign/use-return-to-envelope';
 import { AutographPad } from './AutographPad';
@@ -24,6 +25,7 @@ interface Props {
 
 export function ApproveForm({ envelope, onApprove }: Props): ReactNode {
   const t = useTexts(APPROVE_TEXTS);
+  const { pages } = useTexts(ENVELOPE_TEXTS);
   const common = useTexts(COMMON_TEXTS);
   const router = useRouter();
   const leave = useReturnToEnvelope(envelope.id);
@@ -67,7 +69,7 @@ export function ApproveForm({ envelope, onApprove }: Props): ReactNode {
               icon="document-text-outline"
               iconTone="primary"
               title={fileName}
-              subtitle={t.pages(pageCount)}
+              subtitle={pages(pageCount)}
               onPress={() => router.push(`/envelope/${envelope.id}/document/${id}`)}
             />
           ))}

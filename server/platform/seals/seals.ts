@@ -1,4 +1,5 @@
 import type { Clock } from '@core/clock';
+import { isInForce, parseCertificate } from '@evidence/pki/certificate';
 import { sha256Hex } from '@evidence/pki/digest';
 import { toPem } from '@evidence/pki/pem';
 import { readSealKey } from '@evidence/pki/pkcs12';
@@ -42,6 +43,9 @@ export async function openOperatorsKey(seal: NonNullable<Settings['seal']>): Pro
 
 /** The operator's key is never stored, and it retires the one that Lacre made. */
 async function adopt(transaction: Database, key: SealKey, now: Date): Promise<SealKey> {
+  if (!isInForce(parseCertificate(key.certificate), now)) {
+    throw new SetupError('The certificate in LACRE_SEAL_P12 is not in force: it can seal nothing.');
+  }
   await transaction.updateTable('seals').set({ privateKey: null }).execute();
   await record(transaction, { certificate: key.certificate }, now);
   return key;

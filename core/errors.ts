@@ -6,6 +6,7 @@ export const ERROR_STATUS = {
   invalid_code: 401,
   forbidden: 403,
   browser_signing_disabled: 403,
+  sender_not_allowed: 403,
   tls_required: 403,
   not_found: 404,
   no_document: 409,

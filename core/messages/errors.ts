@@ -19,6 +19,10 @@ export const ERROR_MESSAGES: Record<Problem, Translated> = {
     es: 'El código es incorrecto o ya venció',
   },
   forbidden: { en: 'Your role does not allow this', es: 'Tu rol no permite hacer esto' },
+  sender_not_allowed: {
+    en: 'This account can sign here but not send envelopes. Ask whoever runs this service',
+    es: 'Esta cuenta puede firmar aquí, pero no enviar sobres. Pídelo a quien administra el servicio',
+  },
   browser_signing_disabled: {
     en: 'This service accepts signatures only from the phone app',
     es: 'Este servicio solo acepta firmas desde la app del teléfono',

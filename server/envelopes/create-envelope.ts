@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { Handler } from '../http/handler';
 import type { Database } from '../platform/database/database';
 import type { Acting, Change } from './access';
+import { ensureSender } from './ensure-sender';
 import { presentEnvelope } from './present-envelope';
 import { saveChange } from './save-change';
 import { loadEnvelope } from './stored-envelope';
@@ -13,6 +14,7 @@ export async function insertDraft(
   transaction: Database,
   fields: NewEnvelope,
 ): Promise<Change> {
+  ensureSender({ services, caller });
   const id = randomUUID();
   const now = services.clock().toISOString();
   await transaction

@@ -72,6 +72,7 @@ describe('settings', () => {
     [{ LACRE_RECORD_HEADERS: 'X-Key: a' }, 'must be a JSON object'],
     [{ LACRE_SEAL_P12: '/no/such/file' }, 'readable file'],
     [{ LACRE_PORT: '80a' }, 'whole number'],
+    [{ LACRE_SENDERS: 'example.com' }, 'e-mail addresses or @domains'],
     [{ LACRE_BROWSER_SIGNING: 'maybe' }, 'true or false'],
   ])('refuses %o', (changes, why) => {
     expect(problemsOf({ ...GOOD, ...changes })).toEqual([expect.stringContaining(why)]);

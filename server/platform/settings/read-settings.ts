@@ -76,6 +76,7 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     authorities: readAuthorities(env, readTimeout(env)),
     seal: readSeal(env),
     webFolder: readWebFolder(env),
+    senders: env.optional('LACRE_SENDERS') ?? null,
     browserSigning: env.optional('LACRE_BROWSER_SIGNING') ?? true,
     allowPrivateWebhooks: env.optional('LACRE_ALLOW_PRIVATE_WEBHOOKS') ?? false,
     appLinks: {

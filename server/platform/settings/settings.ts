@@ -41,6 +41,8 @@ export interface Settings extends DataSettings {
   authorities: AuthoritySettings;
   seal: { pkcs12: Buffer; password: string } | null;
   webFolder: string | null;
+  /** The addresses and @domains that may send envelopes. Null for everyone. */
+  senders: string[] | null;
   browserSigning: boolean;
   allowPrivateWebhooks: boolean;
   appLinks: {

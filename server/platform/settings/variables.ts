@@ -109,6 +109,11 @@ export const VARIABLES = {
   LACRE_SEAL_P12: File,
   LACRE_SEAL_PASSWORD: Text,
   LACRE_WEB_DIR: Path,
+  LACRE_SENDERS: v.pipe(
+    Text,
+    v.toLowerCase(),
+    listOf(item => /^[^@]*@[^@]+\.[^@]+$/.test(item), 'e-mail addresses or @domains'),
+  ),
   LACRE_BROWSER_SIGNING: Flag,
   LACRE_ALLOW_PRIVATE_WEBHOOKS: Flag,
   LACRE_APPLE_APP_ID: v.pipe(

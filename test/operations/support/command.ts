@@ -46,6 +46,7 @@ export async function serveLacre(bin: string, env: Env) {
     return output.stdout.includes('Server listening');
   });
   return {
+    pid: child.pid!,
     output,
     memory: () => memoryOfFamily(child.pid!),
     stop(signal: NodeJS.Signals = 'SIGKILL') {

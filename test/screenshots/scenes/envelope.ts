@@ -24,9 +24,17 @@ const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open
   const row = (name: string) => page.getByRole('button', { name });
   await button(page, say(T.sign)).waitFor();
   await shoot(page, 'envelope-your-turn');
+  await button(page, say(T.reject)).click();
+  await shoot(page, 'envelope-reject');
+  await button(page, say(COMMON_TEXTS.dismiss)).click();
+  await page.context().setOffline(true);
+  await text(page, say(COMMON_TEXTS.needsConnection)).waitFor();
+  await shoot(page, 'envelope-offline');
+  await page.context().setOffline(false);
 
   await sign(xochilt, lease);
-  await whenSealed(xochilt, await sign(fernando, lease));
+  const unsealed = await sign(fernando, lease);
+  await whenSealed(xochilt, lease);
   await button(page, say(T.openPackage)).waitFor();
   await shoot(page, 'envelope-completed');
   await button(page, say(T.openPackage)).click();
@@ -34,6 +42,12 @@ const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open
   await shoot(page, 'package-documents');
   await page.getByRole('radio', { name: say(PACKAGE_TEXTS.evidence) }).click();
   await shoot(page, 'package-evidence');
+  // Sealing is over too soon to draw.
+  await page.route(`**/envelopes/${lease.id}`, route => route.fulfill({ json: unsealed }));
+  await page.goto(`/envelope/${lease.id}/package`);
+  await text(page, say(T.preparing)).waitFor();
+  await shoot(page, 'package-preparing');
+  await page.unrouteAll();
 
   const minutes = await sendEnvelope(xochilt, {
     title: 'Acta de la asamblea general ordinaria de diciembre',

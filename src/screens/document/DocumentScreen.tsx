@@ -4,6 +4,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
 import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
+import { withoutPdfExtension } from '@/device/file-name';
+import { useSystemBack } from '@/device/use-system-back';
 import { COMMENT_TEXTS } from '@/lang/comments';
 import { DOCUMENT_TEXTS } from '@/lang/document';
 import { useTexts } from '@/lang/use-texts';
@@ -29,10 +31,12 @@ export function DocumentScreen({ envelopeId, documentId, copy, page }: Props): R
   const [showsComments, setShowsComments] = useState(hasDraft || page !== undefined);
   const document = query.data?.documents.find(({ id }) => id === documentId);
   const name = document?.fileName ?? t.document;
+  const hideComments = (): void => setShowsComments(false);
+  useSystemBack(showsComments && hideComments);
 
   return (
     <Screen
-      title={copy === 'signed' ? t.signedCopy(name.replace(/\.pdf$/i, '')) : name}
+      title={copy === 'signed' ? t.signedCopy(withoutPdfExtension(name)) : name}
       scroll={false}
       wide
       actions={
@@ -57,7 +61,7 @@ export function DocumentScreen({ envelopeId, documentId, copy, page }: Props): R
               copy={copy}
               firstPage={page ?? 1}
               showsComments={showsComments}
-              onHideComments={() => setShowsComments(false)}
+              onHideComments={hideComments}
             />
           ) : (
             <EmptyState icon="document-outline" title={t.missingTitle}>

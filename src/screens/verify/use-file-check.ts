@@ -1,6 +1,7 @@
 import { discardFile, pickFiles, uploadFile } from '@/device/files';
 import type { LocalFile } from '@/device/files-shared';
 import { haptics } from '@/device/haptics';
+import { ExplainedError } from '@/lang/explained-error';
 import { VERIFY_TEXTS } from '@/lang/verify';
 import { MAX_PACKAGE_BYTES } from '@core/limits';
 import type { Report } from '@core/schemas/report';
@@ -23,15 +24,13 @@ export interface FileCheck {
   clear: () => void;
 }
 
-class TooLargeError extends Error {
-  readonly translated = VERIFY_TEXTS.tooLarge(MAX_PACKAGE_BYTES / 1024 / 1024);
-}
+const TOO_LARGE = VERIFY_TEXTS.tooLarge(Math.floor(MAX_PACKAGE_BYTES / 1024 / 1024));
 
 export function useFileCheck(): FileCheck {
   const [sentShare, setSentShare] = useState(0);
   const checking = useMutation({
     async mutationFn(file: LocalFile): Promise<CheckedFile> {
-      if (file.size > MAX_PACKAGE_BYTES) throw new TooLargeError();
+      if (file.size > MAX_PACKAGE_BYTES) throw new ExplainedError(TOO_LARGE);
       setSentShare(0);
       const report = await uploadFile('verifyFile', file, { onProgress: setSentShare });
       return { fileName: file.name, report };

@@ -28,6 +28,7 @@ export const CHECKING_TOOLS: SystemTool[] = [
   { programs: ['openssl'], debian: 'openssl', homebrew: 'openssl' },
   { programs: ['curl'], debian: 'curl', homebrew: 'curl' },
   { programs: ['jq'], debian: 'jq', homebrew: 'jq' },
+  { programs: ['ps'], debian: 'procps', homebrew: 'procps' },
 ];
 
 export function findTool({ programs }: Pick<SystemTool, 'programs'>): string | undefined {

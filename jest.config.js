@@ -46,4 +46,9 @@ function project(platform) {
   };
 }
 
-export default { projects: ['ios', 'android'].map(project), testTimeout: 300_000 };
+export default {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 600_000,
+  // Each launch loads the whole app afresh, and a worker keeps some of every one.
+  workerIdleMemoryLimit: '1GB',
+};

@@ -12,15 +12,18 @@ import type { PdfTasks, SealFacts } from './pdf-worker';
 import { createProcessPool } from './process-pool';
 import type { Caps } from './watchdog';
 
+/** What the TypeScript loader takes, where the worker runs from source. */
+const LOADER_MB = import.meta.url.endsWith('.ts') ? 200 : 0;
+
 const WORKER_ENTRY = join(import.meta.dirname, `pdf-worker${extname(import.meta.filename)}`);
 const MAX_WAITING_VERIFICATIONS = 32;
 const HALF_SHARE_NICENESS = 3;
 
 /** Sealing has far more room than inspecting, so that whatever was let in can be sealed. */
 const CAPS: Record<keyof PdfTasks, Caps> = {
-  inspect: { computeMs: 4000, memoryMb: 512 },
-  verify: { computeMs: 4000, memoryMb: 640 },
-  seal: { computeMs: 120_000, memoryMb: 1536 },
+  inspect: { computeMs: 4000, memoryMb: 512 + LOADER_MB },
+  verify: { computeMs: 4000, memoryMb: 640 + LOADER_MB },
+  seal: { computeMs: 120_000, memoryMb: 1536 + LOADER_MB },
 };
 
 /** All work on PDFs, in other processes. A file that passes their caps is `pdf_too_complex`. */

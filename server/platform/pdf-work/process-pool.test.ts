@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createProcessPool } from './process-pool';
 
 const pool = createProcessPool<Record<string, (input: null) => Promise<unknown>>>(
@@ -27,6 +27,14 @@ describe('worker processes', () => {
   it('does not count one task’s memory against the next', async () => {
     await pool.run('bloat', null, ROOMY);
     expect(await pool.run('wait', null, { ...ROOMY, memoryMb: 250 })).toBe('rested');
+  });
+
+  it('keeps a process that was large from its start', async () => {
+    const large = createProcessPool(resolve('test/operations/support/unruly-worker.ts'));
+    onTestFinished(large.close);
+    vi.stubEnv('STARTING_MB', '300');
+    const first = await large.run('identify', null, ROOMY).finally(vi.unstubAllEnvs);
+    expect(await large.run('identify', null, ROOMY)).toBe(first);
   });
 
   it('passes a refusal on, and keeps the process', async () => {

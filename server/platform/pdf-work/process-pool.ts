@@ -8,8 +8,6 @@ import type { Caps } from './watchdog';
 const IDLE_MS = 5 * 60 * 1000;
 /** For work that hangs without computing. Longer than any run of calls to the authorities. */
 const HUNG_MS = 5 * 60 * 1000;
-/** Past this a process is not used again: its leftovers would count against the next file. */
-const BLOATED_BYTES = 256 * 1024 * 1024;
 
 export interface ProcessPool<Tasks extends TaskTable> {
   /** Takes an idle process or starts one: the caller bounds how many run at once. */
@@ -91,7 +89,7 @@ export function createProcessPool<Tasks extends TaskTable>(
     ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
       const child = take();
       const reply = await ask(child, { name, input, caps });
-      if (reply.residentBytes > BLOATED_BYTES) retire(child);
+      if (reply.isBloated) retire(child);
       else idle.set(child, setTimeout(() => retire(child), IDLE_MS).unref());
       if ('problem' in reply) throw new LacreError(reply.problem, { cause: reply.reason });
       return reply.result as Awaited<ReturnType<Tasks[Name]>>;

@@ -11,13 +11,18 @@ export interface TaskRequest {
 }
 
 type Outcome = { result: unknown } | { problem: Problem; reason: string };
-export type TaskReply = Outcome & { residentBytes: number };
+/** A bloated process is not used again: its leftovers would count against the next file. */
+export type TaskReply = Outcome & { isBloated: boolean };
 
 const LARGE_BUFFERS_BYTES = 16 * 1024 * 1024;
+const BLOATED_BYTES = 256 * 1024 * 1024;
+const ORDINARY_GROWTH_BYTES = 64 * 1024 * 1024;
 
 /** A worker process's main loop. The pool sends it one task at a time. */
 export function serveTasks(tasks: TaskTable): void {
   const guard = startWatchdog();
+  // Run from source, a process is that large before its first task, and so would its successor be.
+  const bloatedAt = Math.max(BLOATED_BYTES, process.memoryUsage.rss() + ORDINARY_GROWTH_BYTES);
 
   async function answer({ name, input, caps }: TaskRequest): Promise<Outcome> {
     try {
@@ -32,7 +37,7 @@ export function serveTasks(tasks: TaskTable): void {
   process.on('message', async (request: TaskRequest) => {
     const outcome = await answer(request);
     const { rss, arrayBuffers } = process.memoryUsage();
-    process.send?.({ ...outcome, residentBytes: rss } satisfies TaskReply);
+    process.send?.({ ...outcome, isBloated: rss > bloatedAt } satisfies TaskReply);
     // An idle process collects no garbage, and would sit on its last file's buffers.
     if (arrayBuffers > LARGE_BUFFERS_BYTES) globalThis.gc?.();
   });

@@ -2,7 +2,7 @@ import { LacreError } from '@core/errors';
 import { serveTasks } from '@server/platform/pdf-work/serve-tasks';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const leftovers: Buffer[] = [];
+const leftovers = [Buffer.alloc(Number(process.env.STARTING_MB ?? 0) * 2 ** 20, 1)];
 
 serveTasks({
   bloat: async () => leftovers.push(Buffer.alloc(260 * 2 ** 20, 1)),

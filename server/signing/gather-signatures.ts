@@ -6,18 +6,20 @@ import {
   collectSignatoryProofs,
   type CollectionContext,
 } from '@evidence/proofs/collect-signatory-proofs';
+import pLimit from 'p-limit';
 import type { StoredEnvelope } from '../envelopes/stored-envelope';
 import type { Services } from '../platform/services';
 import type { Evidence } from './record-act';
 
+// Each open file hashes a chunk in every turn of the event loop, and other calls wait behind them.
+const HASHED_AT_ONCE = 3;
+
 async function confirmHashes({ storage, log }: Services, envelope: StoredEnvelope): Promise<void> {
-  await Promise.all(
-    envelope.documents.map(async ({ id, storageKey, sha256 }) => {
-      if ((await storage.hash(storageKey)) === sha256) return;
-      log.error({ documentId: id }, 'A stored original has changed');
-      throw new LacreError('hash_mismatch');
-    }),
-  );
+  await pLimit(HASHED_AT_ONCE).map(envelope.documents, async ({ id, storageKey, sha256 }) => {
+    if ((await storage.hash(storageKey)) === sha256) return;
+    log.error({ documentId: id }, 'A stored original has changed');
+    throw new LacreError('hash_mismatch');
+  });
 }
 
 export async function gatherSignatures(

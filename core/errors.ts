@@ -51,6 +51,8 @@ const CODE_OF_REASON = {
   pdf_locked_against_changes: 'pdf_password_protected',
   pdf_damaged: 'not_pdf',
   pdf_dynamic_form: 'not_pdf',
+  pdf_would_change: 'not_pdf',
+  autograph_too_large: 'invalid_request',
   autograph_unusable: 'invalid_request',
   pdf_too_large: 'too_large',
   pdf_too_complex: 'too_large',

@@ -1,5 +1,6 @@
 import type { Problem } from '../errors';
 import {
+  MAX_AUTOGRAPH_SIDE,
   MAX_COMMENTS,
   MAX_DOCUMENTS,
   MAX_FOLLOW_UPS,
@@ -148,6 +149,14 @@ export const ERROR_MESSAGES: Record<Problem, Translated> = {
   pdf_dynamic_form: {
     en: 'This PDF is a form that only Adobe Reader can show. Print it to PDF there and add that copy',
     es: 'Este PDF es un formulario que solo Adobe Reader muestra. Imprímelo ahí como PDF y agrega esa copia',
+  },
+  pdf_would_change: {
+    en: 'This PDF is built in a way that could make it look different once signed. Print it to PDF or export it again, and add that copy',
+    es: 'Por la forma en que está hecho, este PDF podría verse distinto al quedar firmado. Imprímelo como PDF o expórtalo de nuevo, y agrega esa copia',
+  },
+  autograph_too_large: {
+    en: `An autograph can be at most ${MAX_AUTOGRAPH_SIDE} pixels wide or high`,
+    es: `Una firma autógrafa puede medir hasta ${MAX_AUTOGRAPH_SIDE} píxeles de ancho o de alto`,
   },
   autograph_unusable: {
     en: 'The autograph is blank or cannot be read. Draw it again',

@@ -5,7 +5,7 @@ import { jobHandlers, registerApi } from './api';
 import { startJobRunner } from './platform/jobs/job-runner';
 import { sweepRateLimits } from './platform/limiter';
 import { createLog, type Log } from './platform/log';
-import { closeServices, openServices } from './platform/open-services';
+import { closeServices, openServices } from './open-services';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings/settings';
 import { discardFile } from './platform/storage/discard-file';

@@ -1,11 +1,11 @@
 import { Command } from 'commander';
-import { readDataSettings } from '../platform/settings/read-settings';
+import { readDataSettings } from '@server/platform/settings/read-settings';
 
 const PROGRESS_EVERY_MS = 2000;
 
 async function runAudit(): Promise<void> {
   const settings = readDataSettings(process.env);
-  const { audit } = await import('../operations/audit');
+  const { audit } = await import('@server/operations/audit');
   const seen = { envelopes: 0, documents: 0, signatures: 0, problems: 0 };
   let shownAt = -Infinity;
   for await (const { id, documents, signatures, problems, total } of audit(settings)) {

@@ -1,9 +1,9 @@
 import { Command } from 'commander';
-import { readSettings } from '../platform/settings/read-settings';
+import { readSettings } from '@server/platform/settings/read-settings';
 
 async function doctor(): Promise<void> {
   const settings = readSettings(process.env);
-  const { diagnose } = await import('../operations/doctor');
+  const { diagnose } = await import('@server/operations/doctor');
   for await (const { name, failure } of diagnose(settings)) {
     console.log(
       failure ? `FAIL  ${name}: ${failure.reason}\n      ${failure.remedy}` : `ok    ${name}`,

@@ -4,7 +4,7 @@ import type { Locale } from '@core/locale';
 import type { User } from '@core/schemas/account';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Readable } from 'node:stream';
-import type { Services } from '../platform/services';
+import type { Services } from '@server/platform/services';
 
 export interface Identity {
   caller: User;

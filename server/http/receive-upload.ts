@@ -1,8 +1,8 @@
 import { LacreError, type Problem } from '@core/errors';
 import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
-import type { Services } from '../platform/services';
-import type { ScratchFile } from '../platform/storage/storage';
+import type { Services } from '@server/platform/services';
+import type { ScratchFile } from '@server/platform/storage/storage';
 
 /** Room for the parts' headers and the text fields. */
 const FRAMING_BYTES = 64 * 1024;

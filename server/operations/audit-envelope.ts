@@ -4,12 +4,12 @@ import { checkApproval } from '@evidence/verify/check-approval';
 import { checkSignatory } from '@evidence/verify/check-signatory';
 import { Checklist } from '@evidence/verify/checklist';
 import { verifyFile } from '@evidence/verify/verify-file';
-import type { StoredEnvelope } from '../envelopes/stored-envelope';
-import { describeError } from '../platform/describe-error';
-import type { Services } from '../platform/services';
-import type { DocumentRow } from '../schema/tables';
-import { loadProofs } from '../sealing/load-proofs';
-import { HOUR_MS } from '../time';
+import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
+import { describeError } from '@server/platform/describe-error';
+import type { Services } from '@server/platform/services';
+import type { DocumentRow } from '@server/schema/tables';
+import { loadProofs } from '@server/store/envelopes/load-proofs';
+import { HOUR_MS } from '@server/platform/time';
 
 export type AuditTools = Pick<Services, 'database' | 'storage' | 'trust' | 'clock'>;
 

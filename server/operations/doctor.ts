@@ -6,13 +6,13 @@ import { ensure } from '@evidence/pki/ensure';
 import { loadTrust, type Purpose, type TrustStore } from '@evidence/trust/trust-store';
 import { randomBytes, X509Certificate } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
-import { openDatabase } from '../platform/database/database';
-import { migrate } from '../platform/database/migrate';
-import { describeError } from '../platform/describe-error';
-import { createMailer } from '../platform/mailer';
-import { openOperatorsKey } from '../platform/seals/seals';
-import type { Settings } from '../platform/settings/settings';
-import { openStorage } from '../platform/storage/open-storage';
+import { openDatabase } from '@server/platform/database/database';
+import { migrate } from '@server/platform/database/migrate';
+import { describeError } from '@server/platform/describe-error';
+import { createMailer } from '@server/platform/mail/mailer';
+import { openOperatorsKey } from '@server/platform/seals/seals';
+import type { Settings } from '@server/platform/settings/settings';
+import { openStorage } from '@server/platform/storage/open-storage';
 
 interface Examination {
   name: string;

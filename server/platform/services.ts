@@ -5,7 +5,7 @@ import type { Database } from './database/database';
 import type { Jobs } from './jobs/job';
 import type { Limiter } from './limiter';
 import type { Log } from './log';
-import type { Mailer } from './mailer';
+import type { Mailer } from './mail/mailer';
 import type { PdfWork } from './pdf-work/pdf-work';
 import type { Seals } from './seals/seals';
 import type { Settings } from './settings/settings';

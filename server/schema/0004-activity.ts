@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import { identityColumn } from '../platform/database/dialect';
+import { identityColumn } from '@server/platform/database/dialect';
 import { createIndex, optional, reference, required } from './columns';
 
 export async function createActivityTables(database: Kysely<unknown>): Promise<void> {

@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import { refuse, type Refusal } from '../platform/database/dialect';
+import { refuse, type Refusal } from '@server/platform/database/dialect';
 
 const changes = (columns: string): string =>
   `(${columns

@@ -1,4 +1,4 @@
-import type { Migrations } from '../platform/database/migrate';
+import type { Migrations } from '@server/platform/database/migrate';
 import { createAccountTables } from './0002-accounts';
 import { createEnvelopeTables } from './0003-envelopes';
 import { createActivityTables } from './0004-activity';

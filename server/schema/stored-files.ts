@@ -1,4 +1,4 @@
-import type { Database } from '../platform/database/database';
+import type { Database } from '@server/platform/database/database';
 
 export async function isFileInUse(database: Database, key: string): Promise<boolean> {
   const mentions = await database

@@ -1,5 +1,5 @@
 import { routeOf } from '@core/api/call';
-import { issueToken } from '@server/auth/tokens';
+import { issueToken } from '@server/store/accounts/tokens';
 import {
   approve,
   observer as asObserver,

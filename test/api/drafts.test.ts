@@ -1,7 +1,7 @@
 import { MAX_PDF_BYTES } from '@core/limits';
 import { sha256Hex } from '@evidence/pki/digest';
 import { PDF as Document } from '@libpdf/core';
-import { DAY_MS } from '@server/time';
+import { DAY_MS } from '@server/platform/time';
 import { observer as asObserver, signatory as asSignatory, sign } from '@test/support/envelopes';
 import { rawPdf, rawStream } from '@test/support/pdfs';
 import { eventually } from '@test/support/platform';

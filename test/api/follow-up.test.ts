@@ -1,6 +1,6 @@
 import { MAX_FOLLOW_UPS } from '@core/limits';
-import { sendEnvelopeMail } from '@server/mail/send-envelope-mail';
-import { DAY_MS, HOUR_MS } from '@server/time';
+import { sendEnvelopeMail } from '@server/features/mail/send-envelope-mail';
+import { DAY_MS, HOUR_MS } from '@server/platform/time';
 import {
   approve,
   observer as asObserver,

@@ -1,4 +1,4 @@
-import { sealDocument } from '@server/sealing/seal-document';
+import { sealDocument } from '@server/features/sealing/seal-document';
 import { approve, reviewer as asReviewer, signatory as asSignatory } from '@test/support/envelopes';
 import { afterAll, expect, it } from 'vitest';
 import {

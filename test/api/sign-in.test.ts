@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@server/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@server/platform/time';
 import { afterAll, expect, it } from 'vitest';
 import { outcomeOf } from './strict-client';
 import { openOffice } from './office';

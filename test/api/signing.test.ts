@@ -1,7 +1,7 @@
 import { sha256Hex } from '@evidence/pki/digest';
-import { gatherSignatures } from '@server/signing/gather-signatures';
-import { recordAct } from '@server/signing/record-act';
-import { MINUTE_MS } from '@server/time';
+import { gatherSignatures } from '@server/features/signing/gather-signatures';
+import { recordAct } from '@server/features/signing/record-act';
+import { MINUTE_MS } from '@server/platform/time';
 import {
   approve,
   observer as asObserver,

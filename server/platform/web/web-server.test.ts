@@ -4,7 +4,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliDecompressSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
-import { compressWeb } from '../../../scripts/compress-web';
+import { compressWeb } from '@scripts/compress-web';
 import { createLog } from '../log';
 import type { Services } from '../services';
 import type { Settings } from '../settings/settings';

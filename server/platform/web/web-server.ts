@@ -1,6 +1,6 @@
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
-import { sendError } from '../../http/errors';
+import { sendError } from '@server/http/errors';
 import type { Services } from '../services';
 import { registerAppLinks } from './app-links';
 import { registerBrowserBuild } from './browser-build';

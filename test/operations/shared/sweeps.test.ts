@@ -10,7 +10,7 @@ import {
 import { signIn } from '@test/support/people';
 import { startTestSandbox } from '@test/support/sandbox';
 import { audit } from '@server/operations/audit';
-import { HOUR_MS } from '@server/time';
+import { HOUR_MS } from '@server/platform/time';
 import { afterAll, expect, it } from 'vitest';
 
 const sandbox = await startTestSandbox();

@@ -1,0 +1,74 @@
+import type { Locale } from '@core/locale';
+import { CHARACTER_NAMES } from '@core/messages/terms';
+import { participantsInTurn } from '@core/rules/turn';
+import {
+  addressesOf,
+  type StoredEnvelope,
+  type StoredParticipant,
+} from '@server/store/envelopes/stored-envelope';
+import { ENVELOPE_WORDS, type Facts } from './envelope-words';
+import type { Letter } from '@server/platform/mail/render-letter';
+
+export type Occasion = 'invitation' | 'turn' | 'reminder' | 'completed' | 'voided';
+
+interface Addressing {
+  to: string;
+  locale: Locale;
+  url: string;
+}
+
+function factsOf(envelope: StoredEnvelope, locale: Locale, reader?: StoredParticipant): Facts {
+  const { deadlineAt, participants } = envelope;
+  const format = {
+    dateStyle: 'long',
+    timeStyle: 'short',
+    timeZone: 'America/Mexico_City',
+  } as const;
+  return {
+    title: envelope.title,
+    sender: envelope.ownerName,
+    senderEmail: envelope.ownerEmail,
+    documentCount: envelope.documents.length,
+    character: reader?.character ? CHARACTER_NAMES[reader.character][locale] : '',
+    deadline: deadlineAt ? new Date(deadlineAt).toLocaleString(locale, format) : '',
+    rejecter: participants.find(({ status }) => status === 'rejected')?.name ?? '',
+  };
+}
+
+/** Null where the envelope has moved on since the mail was queued, and it would mislead. */
+export function envelopeLetter(
+  occasion: Occasion,
+  envelope: StoredEnvelope,
+  { to, locale, url }: Addressing,
+): Letter | null {
+  if (!addressesOf(envelope).includes(to)) return null;
+  const reader = envelope.participants.find(({ email }) => email === to);
+  const words = ENVELOPE_WORDS[locale](factsOf(envelope, locale, reader));
+
+  if (occasion === 'completed') {
+    const { label, note, ...text } = words.completed;
+    return { ...text, action: { label, url }, notes: [note, words.signIn] };
+  }
+  if (occasion === 'voided') {
+    const { subject, label, note, [envelope.voidCause ?? 'creator']: opening } = words.voided;
+    const quote = envelope.voidCause === 'deadline' ? null : envelope.voidReason;
+    return { subject, opening, quote, action: { label, url }, notes: [note] };
+  }
+
+  if (!reader || reader.status === 'done' || envelope.status !== 'in_progress') return null;
+  const { label, note, ...invitation } = words.invitation[reader.role];
+  const { subject, opening } = occasion === 'turn' ? words.turn : invitation;
+  const mustWait = reader.role === 'signatory' && !participantsInTurn(envelope).includes(reader);
+  return {
+    subject: occasion === 'reminder' ? `${words.reminder}: ${subject}` : subject,
+    opening,
+    quote: envelope.message,
+    action: { label, url },
+    notes: [
+      ...(mustWait ? [words.afterReview] : []),
+      ...(envelope.deadlineAt ? [words.deadline] : []),
+      note,
+      words.signIn,
+    ],
+  };
+}

@@ -1,0 +1,69 @@
+import type { Clock } from '@core/clock';
+import { createAuthorities } from '@evidence/authorities/authorities';
+import { loadTrust, saveAnchor, withSeals } from '@evidence/trust/trust-store';
+import { mkdir } from 'node:fs/promises';
+import { openDatabase, type Database } from './platform/database/database';
+import { migrate } from './platform/database/migrate';
+import { createJobs } from './platform/jobs/job-table';
+import { createLimiter } from './platform/limiter';
+import type { Log } from './platform/log';
+import { createMailer } from './platform/mail/mailer';
+import { createPdfWork } from './platform/pdf-work/pdf-work';
+import { openSeals } from './platform/seals/seals';
+import type { Services } from './platform/services';
+import type { Settings } from './platform/settings/settings';
+import { releaseFile } from './platform/storage/discard-file';
+import { openStorage } from './platform/storage/open-storage';
+import { openWakeups } from './platform/wakeups/wakeups';
+
+type Surroundings = { clock: Clock; log: Log };
+
+async function servicesOver(
+  database: Database,
+  settings: Settings,
+  { clock, log }: Surroundings,
+): Promise<Services> {
+  await migrate(database);
+  const seals = await openSeals(database, settings, clock);
+  const certificates = await seals.certificates();
+  const trust = withSeals(await loadTrust(settings.trustFolder), certificates);
+  // For `lacre verify`, which reads no database. The server does without if the folder is read-only.
+  await Promise.all(certificates.map(der => saveAnchor(settings.trustFolder, 'seals', der))).catch(
+    (err: unknown) => log.warn({ err }, 'Could not copy the seals to the trust folder'),
+  );
+  const storage = await openStorage(settings, key => releaseFile({ jobs, clock }, database, key));
+  const wakeups = await openWakeups(settings.database, log);
+  const jobs = createJobs(wakeups, clock);
+  return {
+    settings,
+    clock,
+    log,
+    database,
+    storage,
+    jobs,
+    wakeups,
+    trust,
+    seals,
+    mailer: createMailer(settings.mail),
+    limiter: createLimiter(database, clock),
+    authorities: createAuthorities(settings.authorities, trust, clock),
+    pdfWork: createPdfWork({ settings, storage, trust, seals, clock }),
+  };
+}
+
+export async function openServices(settings: Settings, given: Surroundings): Promise<Services> {
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  const database = openDatabase(settings.database);
+  try {
+    return await servicesOver(database, settings, given);
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
+}
+
+export async function closeServices({ pdfWork, wakeups, database }: Services): Promise<void> {
+  pdfWork.close();
+  await wakeups.close();
+  await database.destroy();
+}

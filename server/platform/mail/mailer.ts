@@ -1,0 +1,69 @@
+import { LacreError } from '@core/errors';
+import { createTransport } from 'nodemailer';
+import * as v from 'valibot';
+import { isLoopback } from '../loopback';
+import type { MailSettings } from '../settings/settings';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html?: string;
+}
+
+export interface Mailer {
+  /**
+   * `undeliverable` means that the mail server refuses this recipient for good.
+   * Whatever is worth trying again throws `mail_unavailable`.
+   */
+  send(mail: Mail): Promise<'sent' | 'undeliverable'>;
+  /** Connects and signs in, sending nothing. */
+  check(): Promise<void>;
+}
+
+const RefusedRecipient = v.object({
+  command: v.literal('RCPT TO'),
+  responseCode: v.pipe(v.number(), v.minValue(550)),
+});
+
+export function createMailer({ url, from, timeoutMs }: MailSettings): Mailer {
+  const { protocol, hostname, port, username, password } = new URL(url);
+  const secure = protocol === 'smtps:';
+  const local = isLoopback(hostname);
+  // The URL itself is not handed over: its query could switch TLS off.
+  const transport = createTransport({
+    host: hostname.replace(/^\[|\]$/g, ''),
+    port: Number(port || (secure ? 465 : 587)),
+    secure,
+    requireTLS: !local,
+    ignoreTLS: local,
+    auth: username
+      ? { user: decodeURIComponent(username), pass: decodeURIComponent(password) }
+      : undefined,
+    dnsTimeout: timeoutMs,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
+    disableFileAccess: true,
+    disableUrlAccess: true,
+  });
+  return {
+    async send({ to, ...content }) {
+      try {
+        await transport.sendMail({
+          ...content,
+          from,
+          to: { name: '', address: to },
+          headers: { 'Auto-Submitted': 'auto-generated' },
+        });
+        return 'sent';
+      } catch (cause) {
+        if (v.is(RefusedRecipient, cause)) return 'undeliverable';
+        throw new LacreError('mail_unavailable', { cause });
+      }
+    },
+    async check() {
+      await transport.verify();
+    },
+  };
+}

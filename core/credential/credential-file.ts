@@ -1,16 +1,13 @@
-import type { AsnType } from 'asn1js';
+import { childrenOf, readElement, TAG, type Element } from '../encoding/der';
+import { encodedBlocks, type EncodedBlock } from '../encoding/pem';
 import { MAX_CREDENTIAL_FILE_BYTES } from '../limits';
-import { itemsOf, parseAsn1 } from './asn1';
 import { CredentialError, readOr, type CredentialProblem } from './credential-error';
-import { encodedBlocks, type EncodedBlock } from './pem';
 
 export type CredentialPart = 'certificate' | 'key';
 type Content = CredentialPart | 'plain_key' | 'request' | 'pkcs12' | 'other';
 
 export interface CredentialBlock extends EncodedBlock {
   content: Content;
-  /** Absent when the whole block is encrypted. */
-  asn1?: AsnType;
 }
 
 const PROBLEMS: Record<CredentialPart, Partial<Record<Content, CredentialProblem>>> = {
@@ -28,14 +25,20 @@ const PROBLEMS: Record<CredentialPart, Partial<Record<Content, CredentialProblem
   },
 };
 
-const TAG_NAMES: Record<number, string> = { 2: 'integer', 3: 'bits', 4: 'octets', 16: 'sequence' };
+const TAG_NAMES: Record<number, string> = {
+  [TAG.integer]: 'integer',
+  [TAG.bitString]: 'bits',
+  [TAG.octetString]: 'octets',
+  [TAG.splitOctetString]: 'octets',
+  [TAG.sequence]: 'sequence',
+};
 const FIELDS_IN_A_REQUEST = 4;
 
-function contentOf(asn1: AsnType): Content {
-  const items = itemsOf(asn1).slice(0, 3);
-  switch (items.map(item => TAG_NAMES[item.idBlock.tagNumber]).join(' ')) {
+function contentOf(element: Element): Content {
+  const items = childrenOf(element).slice(0, 3);
+  switch (items.map(item => TAG_NAMES[item.tag]).join(' ')) {
     case 'sequence sequence bits':
-      return itemsOf(items[0]).length > FIELDS_IN_A_REQUEST ? 'certificate' : 'request';
+      return childrenOf(items[0]).length > FIELDS_IN_A_REQUEST ? 'certificate' : 'request';
     case 'sequence octets':
       return 'key';
     case 'integer sequence octets':
@@ -51,8 +54,8 @@ function contentOf(asn1: AsnType): Content {
 
 function identify(block: EncodedBlock): CredentialBlock {
   if (block.encryption) return { ...block, content: 'key' };
-  const asn1 = parseAsn1(block.der);
-  return { der: block.der.subarray(0, asn1.blockLength), asn1, content: contentOf(asn1) };
+  const element = readElement(block.der);
+  return { der: element.der, content: contentOf(element) };
 }
 
 /** Finds the certificate or the encrypted key in a file, or says what the file is instead. */

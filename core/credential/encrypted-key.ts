@@ -1,5 +1,6 @@
+import { AsnParser } from '@peculiar/asn1-schema';
+import { AlgorithmIdentifier } from '@peculiar/asn1-x509';
 import { hex } from '@scure/base';
-import { Sequence, type AsnType } from 'asn1js';
 import {
   AES,
   CipherParams,
@@ -11,10 +12,18 @@ import {
   TripleDES,
   WordArray,
 } from 'crypto-es';
-import { algorithmOf, integerOf, itemsOf, octetsOf } from './asn1';
+import {
+  childrenOf,
+  octetsOf,
+  readElement,
+  TAG,
+  unsignedIntegerOf,
+  withTag,
+  type Element,
+} from '../encoding/der';
+import type { EncodedBlock } from '../encoding/pem';
 import { CredentialError, readOr } from './credential-error';
 import { findInFile } from './credential-file';
-import type { EncodedBlock } from './pem';
 
 /** SAT uses 2,048. Many more than this would freeze a phone for minutes. */
 export const MAX_KEY_ROUNDS = 100_000;
@@ -48,22 +57,27 @@ function unsupported(): never {
   throw new CredentialError('key_unsupported');
 }
 
-function parametersOf(node: AsnType | undefined, expectedOid: string): AsnType[] {
-  const { oid, parameters } = algorithmOf(node);
-  return oid === expectedOid ? itemsOf(parameters) : unsupported();
+function algorithmOf(node: Element | undefined): { oid: string; parameters?: Element } {
+  const { algorithm } = AsnParser.parse(withTag(TAG.sequence, node).der, AlgorithmIdentifier);
+  return { oid: algorithm, parameters: childrenOf(node)[1] };
 }
 
-function readPkcs8(asn1: AsnType | undefined): EncryptedKey {
-  const [scheme, ciphertext] = itemsOf(asn1);
+function parametersOf(node: Element | undefined, expectedOid: string): Element[] {
+  const { oid, parameters } = algorithmOf(node);
+  return oid === expectedOid ? childrenOf(parameters) : unsupported();
+}
+
+function readPkcs8(der: Uint8Array): EncryptedKey {
+  const [scheme, ciphertext] = childrenOf(readElement(der));
   const [derivation, encryption] = parametersOf(scheme, PBES2);
   const [saltNode, rounds, ...optional] = parametersOf(derivation, PBKDF2_OID);
   const { oid, parameters: iv } = algorithmOf(encryption);
 
   const { engine, keySize } = CIPHERS.find(cipher => cipher.oid === oid) ?? unsupported();
-  const prf = optional.find(node => node instanceof Sequence);
+  const prf = optional.find(({ tag }) => tag === TAG.sequence);
   const hasher = HASHERS.get(prf ? algorithmOf(prf).oid : HMAC_SHA1) ?? unsupported();
   const salt = new WordArray(octetsOf(saltNode));
-  const iterations = Number(integerOf(rounds));
+  const iterations = Number(unsignedIntegerOf(rounds));
   if (iterations > MAX_KEY_ROUNDS) unsupported();
 
   return {
@@ -84,9 +98,9 @@ function readTraditional({ der, encryption }: Required<EncodedBlock>): Encrypted
 
 /** All that can be checked in a key file without its password. */
 export function readEncryptedKey(file: Uint8Array): EncryptedKey {
-  const { der, encryption, asn1 } = findInFile(file, 'key');
+  const { der, encryption } = findInFile(file, 'key');
   return readOr('not_key', () =>
-    encryption ? readTraditional({ der, encryption }) : readPkcs8(asn1),
+    encryption ? readTraditional({ der, encryption }) : readPkcs8(der),
   );
 }
 

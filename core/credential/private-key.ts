@@ -1,6 +1,5 @@
-import { Sequence } from 'asn1js';
 import { Hex, Latin1, Utf8, type WordArray } from 'crypto-es';
-import { integerOf, itemsOf, octetsOf, parseAsn1 } from './asn1';
+import { childrenOf, octetsOf, readElement, TAG, unsignedIntegerOf } from '../encoding/der';
 import type { RsaPublicKey } from './certificate';
 import { CredentialError, readOr } from './credential-error';
 import { decryptWith, readEncryptedKey } from './encrypted-key';
@@ -29,23 +28,23 @@ function spellingsOf(password: string): WordArray[] {
 /** Every private key starts with a SEQUENCE, its length and version 0. Noise does not. */
 function startsLikeKey([tag, length = 0, ...rest]: Uint8Array): boolean {
   const version = rest.slice(Math.max(length - 0x80, 0));
-  return tag === 0x30 && version[0] === 0x02 && version[1] === 1 && version[2] === 0;
+  return tag === TAG.sequence && version[0] === TAG.integer && version[1] === 1 && version[2] === 0;
 }
 
 function parsePrivateKey(der: Uint8Array): RsaPrivateKey {
-  const outer = itemsOf(parseAsn1(der));
-  const isPkcs8 = outer[1] instanceof Sequence;
-  const fields = isPkcs8 ? itemsOf(parseAsn1(octetsOf(outer[2]))) : outer;
+  const outer = childrenOf(readElement(der));
+  const isPkcs8 = outer[1]?.tag === TAG.sequence;
+  const fields = isPkcs8 ? childrenOf(readElement(octetsOf(outer[2]))) : outer;
   const [, modulus, exponent, , p, q, dP, dQ, qInv] = fields;
   if (!qInv) throw new CredentialError('key_mismatch');
   return {
-    modulus: integerOf(modulus),
-    exponent: integerOf(exponent),
-    p: integerOf(p),
-    q: integerOf(q),
-    dP: integerOf(dP),
-    dQ: integerOf(dQ),
-    qInv: integerOf(qInv),
+    modulus: unsignedIntegerOf(modulus),
+    exponent: unsignedIntegerOf(exponent),
+    p: unsignedIntegerOf(p),
+    q: unsignedIntegerOf(q),
+    dP: unsignedIntegerOf(dP),
+    dQ: unsignedIntegerOf(dQ),
+    qInv: unsignedIntegerOf(qInv),
   };
 }
 

@@ -1,33 +1,8 @@
-import type { Participant } from '../schemas/participant';
-import { isPersonTaxId } from '../tax-id';
 import type { CertificateFacts } from './certificate';
 
-export type ExpectedSigner = Pick<Participant, 'character' | 'expectedTaxId'>;
-type Holder = Pick<CertificateFacts, 'taxId' | 'representativeTaxId' | 'isEfirma'>;
-
-/** A legal representative may sign with their own e.firma, or a company's that names them. */
-export function signedWithCompanyCredential(
-  { character, expectedTaxId }: ExpectedSigner,
-  certSubjectTaxId: string | null,
-): boolean {
-  return (
-    character === 'legal_representative' &&
-    certSubjectTaxId !== null &&
-    certSubjectTaxId !== expectedTaxId &&
-    !isPersonTaxId(certSubjectTaxId)
-  );
-}
-
-export function signerProblem(
-  certificate: Holder,
-  signer: ExpectedSigner,
-): 'tax_id_mismatch' | 'certificate_not_efirma' | null {
-  const signerTaxId = signedWithCompanyCredential(signer, certificate.taxId)
-    ? certificate.representativeTaxId
-    : certificate.taxId;
-  if (signerTaxId === null || signerTaxId !== signer.expectedTaxId) return 'tax_id_mismatch';
-  return certificate.isEfirma ? null : 'certificate_not_efirma';
-}
+// Who may sign today. It may grow stricter than the format that is sealed, and never looser.
+export type { ExpectedSigner } from '../format-1/participant';
+export { signedWithCompanyCredential, signerProblem } from '../format-1/signer';
 
 export function validityProblem(
   { notBefore, notAfter }: Pick<CertificateFacts, 'notBefore' | 'notAfter'>,

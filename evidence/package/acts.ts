@@ -1,4 +1,3 @@
-import type { Role } from '@core/schemas/participant';
 import type { ApprovalProof, SignatoryProof } from '../proofs/proofs';
 import type { ManifestParticipant } from './manifest';
 import type { SealInput } from './seal-input';
@@ -15,7 +14,10 @@ export interface Acts {
 
 /** Everyone who had to act, with their proof. Nothing is sealed while one is missing. */
 export function actsOf({ envelope, signatures, approvals }: SealInput): Acts {
-  function actsAs<Proof>(role: Role, proofs: Record<string, Proof>): Act<Proof>[] {
+  function actsAs<Proof>(
+    role: ManifestParticipant['role'],
+    proofs: Record<string, Proof>,
+  ): Act<Proof>[] {
     return envelope.participants
       .filter(participant => participant.role === role)
       .map(participant => {

@@ -1,7 +1,7 @@
 import { LOCALES } from '@core/locale';
 import * as v from 'valibot';
+import { toPem } from '../pki/certificate';
 import { sha256Hex } from '../pki/digest';
-import { toPem } from '../pki/pem';
 import type { ApprovalProof, SignatoryProof } from '../proofs/proofs';
 import type { Act, Acts } from './acts';
 import { instructionsIn } from './instructions';

@@ -1,3 +1,5 @@
+import type { StatementParticipant } from '@core/format-1/participant';
+
 /** Where each file lies in evidence of format 1. Stored evidence is read by these paths. */
 export const ORIGINAL_PDF = 'original.pdf';
 export const SIGNED_PDF = 'signed.pdf';
@@ -32,6 +34,11 @@ export function signaturePath(participantId: string, file: SignatureFile): strin
 
 export function approvalPath(participantId: string, file: ApprovalFile): string {
   return `approvals/${participantId}/${file}`;
+}
+
+export function pathsOf({ id, role }: StatementParticipant): string[] {
+  if (role === 'signatory') return SIGNATURE_FILES.map(file => signaturePath(id, file));
+  return role === 'reviewer' ? APPROVAL_FILES.map(file => approvalPath(id, file)) : [];
 }
 
 /** Contents by path. */

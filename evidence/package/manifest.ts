@@ -1,9 +1,19 @@
-import { ORDERINGS } from '@core/schemas/envelope';
-import { Count, Id, Sha256, Time } from '@core/schemas/fields';
-import { CHARACTERS, ROLES } from '@core/schemas/participant';
+import { CHARACTERS, ROLES } from '@core/format-1/participant';
 import * as v from 'valibot';
 
+/** The format that this release seals. */
 export const FORMAT = 1;
+
+// The API has fields like these, which may grow stricter. Stored manifests are read by these alone.
+const Id = v.pipe(v.string(), v.uuid(), v.toLowerCase());
+const Count = v.pipe(v.number(), v.integer(), v.minValue(0));
+const Sha256 = v.pipe(v.string(), v.hash(['sha256']), v.toLowerCase());
+const Time = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.toDate(),
+  v.transform(time => time.toISOString()),
+);
 
 /** What the signed PDF starts with: the original's own bytes, or a reading copy saved afresh. */
 export const BASES = ['original', 'rewritten'] as const;
@@ -27,7 +37,7 @@ const ManifestEnvelope = v.object({
   id: Id,
   title: v.string(),
   creator: Person,
-  ordering: v.picklist(ORDERINGS),
+  ordering: v.picklist(['sequential', 'parallel']),
   sentAt: Time,
   completedAt: Time,
   documents: v.array(ListedDocument),

@@ -1,7 +1,8 @@
+import { encodedBlocks } from '@core/encoding/pem';
 import { AsnConvert } from '@peculiar/asn1-schema';
 import * as x509 from '@peculiar/asn1-x509';
 import { isUtf8 } from 'node:buffer';
-import { createPublicKey, type KeyObject } from 'node:crypto';
+import { createPublicKey, X509Certificate, type KeyObject } from 'node:crypto';
 import { bitString, childrenOf, readElement, sequence, TAG, withTag, type Element } from './der';
 import { sha256Hex } from './digest';
 import { ensure } from './ensure';
@@ -34,6 +35,8 @@ export interface Certificate {
   maxPathLength: number;
   extendedUsages: string[];
   hasUnknownCriticalExtension: boolean;
+  /** Every signed field, as the schema library reads it. */
+  body: x509.TBSCertificate;
   signed: { data: Buffer; algorithm: Element; signature: Buffer };
 }
 
@@ -89,6 +92,7 @@ function parse(der: Buffer, fingerprint: string): Certificate {
     hasUnknownCriticalExtension: extensions.some(
       ({ critical, extnID }) => critical && !UNDERSTOOD_EXTENSIONS.has(extnID),
     ),
+    body: tbs,
     signed,
   };
 }
@@ -103,6 +107,15 @@ export function parseCertificate(bytes: Uint8Array): Certificate {
   if (recentlyRead.size >= CACHE_SIZE) recentlyRead.clear();
   recentlyRead.set(fingerprint, certificate);
   return certificate;
+}
+
+export function toPem(certificates: readonly Uint8Array[]): string {
+  return certificates.map(der => new X509Certificate(der).toString()).join('');
+}
+
+/** The certificates of a DER or PEM file, as DER. Throws where it holds anything else. */
+export function certificatesIn(file: Uint8Array): Buffer[] {
+  return encodedBlocks(file).map(({ der }) => parseCertificate(der).der);
 }
 
 export function isInForce({ notBefore, notAfter }: Certificate, at: Date): boolean {

@@ -1,7 +1,7 @@
 import { testAuthorities } from '@test/support/pki';
 import { expect, test } from 'vitest';
 import { sha256 } from './digest';
-import { certificatesIn, toPem } from './pem';
+import { certificatesIn, toPem } from './certificate';
 import { readSealKey } from './pkcs12';
 import { sealCapacity, signSeal } from './seal';
 import { makeSealKey } from './seal-key';

@@ -1,7 +1,6 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { parseCertificate, type Certificate } from '../pki/certificate';
-import { certificatesIn } from '../pki/pem';
+import { certificatesIn, parseCertificate, type Certificate } from '../pki/certificate';
 import { isArchive, readArchive } from '../verify/archive';
 
 function isCertificateName(file: string): boolean {

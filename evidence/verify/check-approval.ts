@@ -1,5 +1,4 @@
 import type { ReportedApproval } from '@core/schemas/report';
-import { buildStatement } from '@core/statement';
 import { approvalPath, type ApprovalFile } from '../package/layout';
 import type { ManifestParticipant } from '../package/manifest';
 import { checkRecord, checkTimestamp } from '../pki/check-token';
@@ -11,7 +10,7 @@ import { lazily, orNull, worstResult, type Checklist } from './checklist';
 
 export function checkApproval(
   { id, email }: ManifestParticipant,
-  { envelope, files, trust, isVouchedFor }: SealedContents,
+  { format, envelope, files, trust, isVouchedFor }: SealedContents,
   list: Checklist,
 ): ReportedApproval {
   const file = (name: ApprovalFile): Uint8Array => fileIn(files, approvalPath(id, name));
@@ -22,7 +21,7 @@ export function checkApproval(
   list.run('approval', () => {
     const instrument = { kind: 'autograph', sha256: sha256Hex(file('autograph.png')) } as const;
     ensure(
-      sameBytes(buildStatement(envelope, id, instrument), file('statement.txt')),
+      sameBytes(format.buildStatement(envelope, id, instrument), file('statement.txt')),
       'Its statement names another autograph, other signers or other documents',
     );
     if (!isVouchedFor) throw new UntrustedError('Only a trusted seal can say who approved');

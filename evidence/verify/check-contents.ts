@@ -1,28 +1,18 @@
-import type { StatementEnvelope } from '@core/statement';
+import type { StatementEnvelope } from '@core/format-1/statement';
 import * as v from 'valibot';
-import {
-  APPROVAL_FILES,
-  approvalPath,
-  MANIFEST,
-  SIGNATURE_FILES,
-  signaturePath,
-  type EvidenceFiles,
-} from '../package/layout';
-import {
-  FORMAT,
-  Manifest,
-  type ManifestEnvelope,
-  type ManifestParticipant,
-} from '../package/manifest';
+import { MANIFEST, type EvidenceFiles } from '../package/layout';
+import type { Manifest } from '../package/manifest';
 import { sha256Hex } from '../pki/digest';
 import { ensure } from '../pki/ensure';
 import type { TrustStore } from '../trust/trust-store';
+import { formatNumbered, type EvidenceFormat } from './formats';
 
 // Far above what an envelope may hold. Each participant's statement lists them all.
 const MAX_STATEMENT_LINES = 1000;
 
 /** What each person's evidence is checked against. */
 export interface SealedContents {
+  format: EvidenceFormat;
   envelope: StatementEnvelope;
   files: EvidenceFiles;
   /** Of the recovered original itself, whatever the manifest says. */
@@ -41,8 +31,7 @@ export function fileIn(files: EvidenceFiles, path: string): Uint8Array {
 export function readManifest(files: EvidenceFiles): Manifest {
   const json: unknown = JSON.parse(new TextDecoder().decode(fileIn(files, MANIFEST)));
   const { format } = v.parse(v.object({ format: v.number() }), json);
-  ensure(format <= FORMAT, `Evidence of format ${format} needs a newer release of Lacre`);
-  const manifest = v.parse(Manifest, json, { abortEarly: true });
+  const manifest = v.parse(formatNumbered(format).manifest, json, { abortEarly: true });
   const { participants, documents } = manifest.envelope;
   ensure(
     participants.length + documents.length <= MAX_STATEMENT_LINES,
@@ -70,17 +59,13 @@ export function checkOriginal({ document, envelope }: Manifest, digest: Buffer):
   );
 }
 
-function pathsOf({ id, role }: ManifestParticipant): string[] {
-  if (role === 'signatory') return SIGNATURE_FILES.map(file => signaturePath(id, file));
-  return role === 'reviewer' ? APPROVAL_FILES.map(file => approvalPath(id, file)) : [];
-}
-
-export function checkCompleteness({ participants }: ManifestEnvelope, files: EvidenceFiles): void {
+export function checkCompleteness({ format, envelope, files }: SealedContents): void {
+  const { participants } = envelope;
   ensure(
     participants.some(({ role }) => role === 'signatory'),
     'Nobody signed',
   );
-  const expected = new Set(participants.flatMap(pathsOf));
+  const expected = new Set(participants.flatMap(format.pathsOf));
   for (const path of expected) fileIn(files, path);
   for (const path of files.keys()) {
     ensure(!path.includes('/') || expected.has(path), `${path} belongs to nobody in the envelope`);

@@ -1,8 +1,6 @@
-import { readCertificate } from '@core/credential/certificate';
-import { signedWithCompanyCredential, signerProblem } from '@core/credential/signer-checks';
-import { LacreError } from '@core/errors';
+import type { SignerProblem } from '@core/format-1/signer';
 import type { ReportedSigner } from '@core/schemas/report';
-import { buildStatement } from '@core/statement';
+import { toLine } from '@core/text';
 import { signaturePath, type SignatureFile } from '../package/layout';
 import type { ManifestParticipant } from '../package/manifest';
 import { parseCertificate, type Certificate } from '../pki/certificate';
@@ -18,6 +16,11 @@ import { checkChain } from '../trust/chain';
 import { fileIn, type SealedContents } from './check-contents';
 import { lazily, orNull, worstResult, type Checklist } from './checklist';
 
+const SIGNER_PROBLEMS: Record<SignerProblem, string> = {
+  tax_id_mismatch: 'The certificate does not belong to the expected signer',
+  certificate_not_efirma: 'The certificate is an invoice seal (CSD), not an e.firma',
+};
+
 function checkSignature(cms: Cms, digest: Uint8Array, certificate: Certificate): void {
   ensure(cms.signer.der.equals(certificate.der), 'It was signed with another certificate');
   ensure(
@@ -28,13 +31,17 @@ function checkSignature(cms: Cms, digest: Uint8Array, certificate: Certificate):
 
 export function checkSignatory(
   participant: ManifestParticipant,
-  { envelope, files, originalDigest, trust }: SealedContents,
+  { format, envelope, files, originalDigest, trust }: SealedContents,
   list: Checklist,
 ): ReportedSigner {
   const file = (name: SignatureFile): Uint8Array =>
     fileIn(files, signaturePath(participant.id, name));
   const certificate = lazily(() => parseCertificate(file('certificate.cer')));
-  const holder = lazily(() => readCertificate(certificate().der));
+  const holder = lazily(() => {
+    const found = format.holderOf(certificate().body);
+    ensure(found, 'The certificate is not a taxpayer’s');
+    return found;
+  });
   const documentCms = lazily(() => readCms(file('document.p7s')));
   const documentStamp = lazily(() => readToken(tokenIn(file('document.tsr'))));
   const statementCms = lazily(() => readCms(file('statement.p7s')));
@@ -48,7 +55,7 @@ export function checkSignatory(
   list.run('signature', () => checkSignature(documentCms(), originalDigest, certificate()));
   list.run('statement', () => {
     const instrument = { kind: 'certificate', sha256: certificate().fingerprint } as const;
-    const statement = buildStatement(envelope, participant.id, instrument);
+    const statement = format.buildStatement(envelope, participant.id, instrument);
     ensure(
       sameBytes(statement, file('statement.txt')),
       'It names other signers, characters or documents',
@@ -56,8 +63,8 @@ export function checkSignatory(
     checkSignature(statementCms(), sha256(statement), certificate());
   });
   list.run('identity', () => {
-    const problem = signerProblem(holder(), participant);
-    if (problem) throw new LacreError(problem);
+    const problem = format.signerProblem(holder(), participant);
+    if (problem) throw new Error(SIGNER_PROBLEMS[problem]);
   });
   list.runAnchored('chain', chain);
   list.runAnchored('ocsp', () => {
@@ -84,10 +91,10 @@ export function checkSignatory(
   list.runAnchored('record', () => checkRecord(record(), sha256(file('document.p7s')), trust));
 
   const facts = orNull(holder);
-  const isForCompany = facts && signedWithCompanyCredential(participant, facts.taxId);
+  const isForCompany = facts && format.signedWithCompanyCredential(participant, facts.taxId);
   return {
     participantId: participant.id,
-    name: facts?.holderName ?? null,
+    name: facts && toLine(facts.holderName),
     taxId: facts?.taxId ?? null,
     representativeTaxId: isForCompany ? facts.representativeTaxId : null,
     character: participant.character,

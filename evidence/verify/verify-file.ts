@@ -13,6 +13,7 @@ import { checkCompleteness, checkFileHashes, checkOriginal, readManifest } from 
 import { checkSeal } from './check-seal';
 import { checkSignatory } from './check-signatory';
 import { Checklist, lazily, orNull, worstResult } from './checklist';
+import { formatNumbered } from './formats';
 
 const VERDICT_OF = { passed: 'valid', failed: 'invalid', untrusted: 'untrusted' } as const;
 
@@ -92,7 +93,6 @@ function checkContents(
   const { envelope, document } = manifest;
   const originalDigest = sha256(original);
   file.run('original', () => checkOriginal(manifest, originalDigest));
-  file.run('completeness', () => checkCompleteness(envelope, files));
   findings.document = {
     envelopeId: envelope.id,
     envelopeTitle: envelope.title,
@@ -102,7 +102,9 @@ function checkContents(
   };
 
   const isVouchedFor = hasPassed('seal', file.checks) && hasPassed('seal_trust', file.checks);
-  const contents = { envelope, files, originalDigest, trust, isVouchedFor };
+  const format = formatNumbered(manifest.format);
+  const contents = { format, envelope, files, originalDigest, trust, isVouchedFor };
+  file.run('completeness', () => checkCompleteness(contents));
   for (const participant of envelope.participants) {
     const list = new Checklist(participant.id);
     if (participant.role === 'signatory') signers.push(checkSignatory(participant, contents, list));

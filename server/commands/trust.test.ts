@@ -1,6 +1,5 @@
 import { authority, makeIdentity } from '@dev/authorities/identity';
-import { parseCertificate } from '@evidence/pki/certificate';
-import { toPem } from '@evidence/pki/pem';
+import { parseCertificate, toPem } from '@evidence/pki/certificate';
 import { addTrustNotes } from '@evidence/trust/trust-notes';
 import { loadTrust, PURPOSES, saveAnchor } from '@evidence/trust/trust-store';
 import { scratchFolder } from '@test/support/pki';

@@ -1,8 +1,10 @@
 import type { Check } from '@core/schemas/report';
 import { approvalFiles, signatureFiles } from '@evidence/package/evidence-files';
+import { FORMAT } from '@evidence/package/manifest';
 import { checkApproval } from '@evidence/verify/check-approval';
 import { checkSignatory } from '@evidence/verify/check-signatory';
 import { Checklist } from '@evidence/verify/checklist';
+import { formatNumbered } from '@evidence/verify/formats';
 import { verifyFile } from '@evidence/verify/verify-file';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { describeError } from '@server/platform/describe-error';
@@ -58,6 +60,7 @@ async function auditProofs(
 ): Promise<string[]> {
   const { signatures, approvals } = await loadProofs(tools, document.id);
   const contents = {
+    format: formatNumbered(FORMAT),
     envelope,
     trust: tools.trust,
     originalDigest: Buffer.from(document.sha256, 'hex'),

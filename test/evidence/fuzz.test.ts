@@ -3,6 +3,7 @@ import { openSealedPdf } from '@evidence/pdf/open-sealed-pdf';
 import { sha256, sha256Hex } from '@evidence/pki/digest';
 import { checkSignatory } from '@evidence/verify/check-signatory';
 import { Checklist } from '@evidence/verify/checklist';
+import { formatNumbered } from '@evidence/verify/formats';
 import { verifyFile } from '@evidence/verify/verify-file';
 import { PARTY, startSealing } from '@test/support/sealed-package';
 import fc from 'fast-check';
@@ -83,7 +84,7 @@ test('changed bytes in a signer’s own files never pass with other facts', () =
   const check = files =>
     checkSignatory(
       signer,
-      { envelope, files, originalDigest: sha256(original), trust },
+      { format: formatNumbered(1), envelope, files, originalDigest: sha256(original), trust },
       new Checklist(signer.id),
     );
   const expected = check(attachments);

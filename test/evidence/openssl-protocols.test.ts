@@ -1,12 +1,11 @@
 import { RECORD_POLICY } from '@dev/authorities/tokens';
-import { parseCertificate } from '@evidence/pki/certificate';
+import { parseCertificate, toPem } from '@evidence/pki/certificate';
 import {
   checkSignedAttributes,
   checkSigningCertificate,
   isSignatureOver,
 } from '@evidence/pki/check-cms';
 import { digestWith, sha256 } from '@evidence/pki/digest';
-import { toPem } from '@evidence/pki/pem';
 import { readCms } from '@evidence/pki/read-cms';
 import { writeCms } from '@evidence/pki/write-cms';
 import { answering, outcomeOf, testAuthorities } from '@test/support/pki';

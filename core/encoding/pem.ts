@@ -1,4 +1,5 @@
 import { base64nopad } from '@scure/base';
+import { TAG } from './der';
 
 export interface EncodedBlock {
   der: Uint8Array;
@@ -6,7 +7,6 @@ export interface EncodedBlock {
   encryption?: { cipherName: string; ivHex: string };
 }
 
-const DER_SEQUENCE = 0x30;
 const ARMOURED = /-BEGIN [A-Z0-9 ]{1,40}-([\s\S]*?)-END /g;
 const ENCRYPTION_HEADERS = /Proc-Type: ?4,ENCRYPTED\s*DEK-Info: ?([A-Z0-9-]+),([0-9A-F]+)/;
 
@@ -19,7 +19,7 @@ function decodeBlock(body: string): EncodedBlock {
 /** The objects in a file that is DER, PEM or bare base64. Throws on broken base64. */
 export function encodedBlocks(file: Uint8Array): EncodedBlock[] {
   // Text may start with "0" too, but not with a long-form length after it.
-  if (file[0] === DER_SEQUENCE && (file[1] ?? 0) >= 0x80) return [{ der: file }];
+  if (file[0] === TAG.sequence && (file[1] ?? 0) >= 0x80) return [{ der: file }];
 
   // PEM is ASCII: any other byte is an editor's mark, padding or fancy space.
   const ascii = file.filter(byte => byte > 0 && byte < 0x80);

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { api, updateRequester } from './client';
+import { api, updateRequestContext } from './client';
 import { UnreachableError } from './unreachable-error';
 
 const send = vi.fn<typeof fetch>();
@@ -9,7 +9,7 @@ const refusal = (code: string) => Response.json({ error: { code, message: '' } }
 beforeEach(() => {
   vi.stubGlobal('fetch', send);
   vi.stubEnv('EXPO_PUBLIC_SERVER_URL', 'https://firma.example.com/');
-  updateRequester({ token: 'first', locale: 'es', onTokenRefused });
+  updateRequestContext({ token: 'first', locale: 'es', onTokenRefused });
 });
 
 afterEach(() => void vi.resetAllMocks());
@@ -44,7 +44,7 @@ it('ends the session when its token is refused', async () => {
 it("keeps a new session when the last one's token is refused late", async () => {
   send.mockResolvedValue(refusal('unauthenticated'));
   const late = api('getMe');
-  updateRequester({ token: 'second' });
+  updateRequestContext({ token: 'second' });
   await expect(late).rejects.toMatchObject({ code: 'unauthenticated' });
   expect(onTokenRefused).not.toHaveBeenCalled();
 });

@@ -7,16 +7,16 @@ import { UnreachableError } from './unreachable-error';
 
 const CALL_TIMEOUT_MS = 60_000;
 
-interface Requester {
+interface RequestContext {
   token: string | null;
   locale: Locale;
   onTokenRefused: () => void;
 }
 
-const requester: Requester = { token: null, locale: 'es', onTokenRefused() {} };
+const requestContext: RequestContext = { token: null, locale: 'es', onTokenRefused() {} };
 
-export function updateRequester(changes: Partial<Requester>): void {
-  Object.assign(requester, changes);
+export function updateRequestContext(changes: Partial<RequestContext>): void {
+  Object.assign(requestContext, changes);
 }
 
 export function serverUrl(path: string): string {
@@ -24,7 +24,7 @@ export function serverUrl(path: string): string {
 }
 
 export function requestHeaders(): Record<string, string> {
-  const { token, locale } = requester;
+  const { token, locale } = requestContext;
   return { 'accept-language': locale, ...(token && { authorization: `Bearer ${token}` }) };
 }
 
@@ -37,13 +37,14 @@ export interface RawRequest {
 
 /** For streams and files. The reply comes back whatever its status. */
 export async function authorizedFetch(path: string, request: RawRequest = {}): Promise<Response> {
-  const { token } = requester;
+  const { token } = requestContext;
   const headers = { ...requestHeaders(), ...request.headers };
   const response = await fetch(serverUrl(path), { ...request, headers }).catch((cause: unknown) => {
     throw new UnreachableError(cause);
   });
   // A late refusal of an earlier session's token must not end this one.
-  if (response.status === 401 && token && token === requester.token) requester.onTokenRefused();
+  if (response.status === 401 && token && token === requestContext.token)
+    requestContext.onTokenRefused();
   return response;
 }
 

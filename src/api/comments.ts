@@ -1,11 +1,11 @@
-import type { DocumentComment, NewComment } from '@core/schemas/comment';
-import type { EnvelopeDocument } from '@core/schemas/document';
 import {
   useMutation,
   useQuery,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { DocumentComment, NewComment } from '@core/schemas/comment';
+import type { EnvelopeDocument } from '@core/schemas/document';
 import { api } from './client';
 import { refreshEnvelope } from './envelopes';
 import { queryClient } from './query-client';

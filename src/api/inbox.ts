@@ -3,11 +3,10 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { inboxFilterFor } from '@core/rules/turn';
 import type { User } from '@core/schemas/account';
 import type { Envelope, InboxFilter, InboxPage } from '@core/schemas/envelope';
-import { useCallback } from 'react';
-import { useAccount } from '@/contexts/account';
 import { api } from './client';
 import { firstPages } from './offline-reads';
 import { queryClient } from './query-client';
@@ -25,8 +24,8 @@ type InboxList = InfiniteData<InboxPage, string | undefined>;
 
 const MAX_LIVE_PAGES = 4;
 
-/** A refresh reads every loaded page again, so a list scrolled this far waits for `rewindInbox`. */
-function isDeep(list: InboxList | undefined): list is InboxList {
+/** A refresh reads every loaded page again, so a list scrolled this far waits for `trimAndRefreshInbox`. */
+function isScrolledFar(list: InboxList | undefined): list is InboxList {
   return (list?.pages.length ?? 0) > MAX_LIVE_PAGES;
 }
 
@@ -41,8 +40,11 @@ function inboxOf({ pages }: InboxList, tab: InboxTab, account: User): Inbox {
   };
 }
 
-export function useInbox(tab: InboxTab, search: string): UseInfiniteQueryResult<Inbox> {
-  const account = useAccount();
+export function useInbox(
+  account: User,
+  tab: InboxTab,
+  search: string,
+): UseInfiniteQueryResult<Inbox> {
   const online = useOnline();
   return useInfiniteQuery({
     queryKey: queryKeys.inboxList(tab, search),
@@ -52,7 +54,7 @@ export function useInbox(tab: InboxTab, search: string): UseInfiniteQueryResult<
       }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
-    enabled: query => !isDeep(query.state.data),
+    enabled: query => !isScrolledFar(query.state.data),
     select: useCallback((list: InboxList) => inboxOf(list, tab, account), [tab, account]),
     placeholderData(previous, previousQuery) {
       if (online) return previousQuery?.queryKey[1] === tab ? previous : undefined;
@@ -65,10 +67,10 @@ export function useInbox(tab: InboxTab, search: string): UseInfiniteQueryResult<
 }
 
 /** For a person back at the top of a long list: drops its far pages and brings it up to date. */
-export function rewindInbox(tab: InboxTab, search: string): void {
+export function trimAndRefreshInbox(tab: InboxTab, search: string): void {
   const queryKey = queryKeys.inboxList(tab, search);
   const list = queryClient.getQueryData<InboxList>(queryKey);
-  if (!isDeep(list)) return;
+  if (!isScrolledFar(list)) return;
   queryClient.setQueryData(queryKey, firstPages(list));
   void queryClient.invalidateQueries({ queryKey });
 }

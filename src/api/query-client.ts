@@ -4,7 +4,7 @@ import { KEPT_OFFLINE } from './offline-reads';
 import { UnreachableError } from './unreachable-error';
 
 /** Whether asking again may go better. A refusal will not. */
-export function isPassing(error: unknown): boolean {
+export function isTransient(error: unknown): boolean {
   return (
     error instanceof UnreachableError ||
     (error instanceof LacreError && ERROR_STATUS[error.code] >= 500)
@@ -13,7 +13,7 @@ export function isPassing(error: unknown): boolean {
 
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { retry: (failures, error) => failures < 1 && isPassing(error) },
+    queries: { retry: (failures, error) => failures < 1 && isTransient(error) },
     // A write that waited for the network would go out later, unasked.
     mutations: { networkMode: 'always' },
   },

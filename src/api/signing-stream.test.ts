@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
-import { followStages } from './signing-stream';
+import { readSigningStages } from './signing-stream';
 import { UnreachableError } from './unreachable-error';
 
 const linesOf = (...lines) => Buffer.from(lines.map(line => `${JSON.stringify(line)}\n`).join(''));
@@ -17,7 +17,7 @@ it('reads the same stages wherever the network splits the answer', async () => {
       const starts = [0, ...cuts.toSorted((a, b) => a - b)];
       const chunks = starts.map((start, index) => ANSWER.subarray(start, starts[index + 1]));
       const onStage = vi.fn();
-      expect(await followStages(ReadableStream.from(chunks), onStage)).toEqual(envelope);
+      expect(await readSigningStages(ReadableStream.from(chunks), onStage)).toEqual(envelope);
       expect(onStage.mock.calls).toEqual([['timestamping'], ['conserving']]);
     }),
   );
@@ -27,12 +27,12 @@ it('reports a stage while the answer is still open', async () => {
   const open = new ReadableStream({
     start: stream => stream.enqueue(linesOf({ stage: 'timestamping' })),
   });
-  expect(await new Promise(resolve => followStages(open, resolve))).toBe('timestamping');
+  expect(await new Promise(resolve => readSigningStages(open, resolve))).toBe('timestamping');
 });
 
 it('throws the error that ends the answer', async () => {
   const failure = linesOf({ error: { code: 'timestamp_unavailable', message: 'Down' } });
-  await expect(followStages(ReadableStream.from([failure]), vi.fn())).rejects.toMatchObject({
+  await expect(readSigningStages(ReadableStream.from([failure]), vi.fn())).rejects.toMatchObject({
     code: 'timestamp_unavailable',
   });
 });
@@ -40,6 +40,6 @@ it('throws the error that ends the answer', async () => {
 it('never takes a cut answer for a signature', async () => {
   const cut = ReadableStream.from([ANSWER.subarray(0, -5)]);
   const broken = new ReadableStream({ start: stream => stream.error(new Error('Reset')) });
-  await expect(followStages(cut, vi.fn())).rejects.toThrow(UnreachableError);
-  await expect(followStages(broken, vi.fn())).rejects.toThrow(UnreachableError);
+  await expect(readSigningStages(cut, vi.fn())).rejects.toThrow(UnreachableError);
+  await expect(readSigningStages(broken, vi.fn())).rejects.toThrow(UnreachableError);
 });

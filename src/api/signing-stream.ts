@@ -6,7 +6,7 @@ import { UnreachableError } from './unreachable-error';
 export type StreamedStage = 'timestamping' | 'conserving';
 
 /** Reports each stage as its line arrives, and returns the envelope that the last line holds. */
-export async function followStages(
+export async function readSigningStages(
   body: ReadableStream<Uint8Array>,
   onStage: (stage: StreamedStage) => void,
 ): Promise<Envelope> {

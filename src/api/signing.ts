@@ -3,7 +3,7 @@ import { throwIfRefused } from '@core/api/client';
 import type { Envelope } from '@core/schemas/envelope';
 import type { SignRequest } from '@core/schemas/signature';
 import { authorizedFetch } from './client';
-import { followStages, type StreamedStage } from './signing-stream';
+import { readSigningStages, type StreamedStage } from './signing-stream';
 import { UnreachableError } from './unreachable-error';
 
 // The server waits on three authorities in turn.
@@ -23,5 +23,5 @@ export async function submitSignatures(
   });
   await throwIfRefused(response);
   if (!response.body) throw new UnreachableError();
-  return followStages(response.body, onStage);
+  return readSigningStages(response.body, onStage);
 }

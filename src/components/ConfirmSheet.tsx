@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useOnline } from '@/api/use-online';
+import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
-import { useTexts } from '@/lang/use-texts';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { ErrorNotice } from './ErrorNotice';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
+import { useTexts } from '@/contexts/language';
 import { ENVELOPE_STATUS_TEXTS } from '@/lang/envelope-status';
-import { dotted } from '@/lang/texts';
-import { useTexts } from '@/lang/use-texts';
+import { joinWithDots } from '@/lang/texts';
 import { Pill } from './Pill';
 
 const LOOKS = {
@@ -23,5 +23,5 @@ interface Props {
 export function EnvelopeStatusPill({ envelope, raised, detail }: Props): ReactNode {
   const t = useTexts(ENVELOPE_STATUS_TEXTS);
   const status = envelope.myAction ? 'your_turn' : envelope.status;
-  return <Pill {...LOOKS[status]} raised={raised} label={dotted(t[status], detail)} />;
+  return <Pill {...LOOKS[status]} raised={raised} label={joinWithDots(t[status], detail)} />;
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useErrorText } from '@/lang/use-texts';
+import { useErrorText } from '@/contexts/language';
 import { Notice } from './Notice';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { useErrorText, useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
-import { useErrorText, useTexts } from '@/lang/use-texts';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useOnline } from '@/api/use-online';
+import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
 import { FORM_SHEET_TEXTS } from '@/lang/form-sheet';
-import { useTexts } from '@/lang/use-texts';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { ErrorNotice } from './ErrorNotice';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
-import { useTexts } from '@/lang/use-texts';
 import { ErrorNotice } from './ErrorNotice';
 import { LoadingState } from './LoadingState';
 import { TextButton } from './TextButton';

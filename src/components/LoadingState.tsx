@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTexts } from '@/contexts/language';
 import { useColors } from '@/contexts/theme';
 import { COMMON_TEXTS } from '@/lang/common';
-import { useTexts } from '@/lang/use-texts';
 import { space } from '@/theme';
 
 export function LoadingState(): ReactNode {

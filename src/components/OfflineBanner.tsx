@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useOnline } from '@/api/use-online';
+import { useTexts } from '@/contexts/language';
 import { makeStyles, useColors } from '@/contexts/theme';
 import { COMMON_TEXTS } from '@/lang/common';
-import { useTexts } from '@/lang/use-texts';
 import { space } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';

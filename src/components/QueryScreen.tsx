@@ -11,6 +11,6 @@ interface Props<Data> {
 /** For a screen whose buttons and footer depend on its data. */
 export function QueryScreen<Data>({ query, children }: Props<Data>): ReactNode {
   const { data, error } = query;
-  const withdrawn = error instanceof LacreError && error.code === 'not_found';
-  return data === undefined || withdrawn ? <PendingScreen query={query} /> : children(data);
+  const isGone = error instanceof LacreError && error.code === 'not_found';
+  return data === undefined || isGone ? <PendingScreen query={query} /> : children(data);
 }

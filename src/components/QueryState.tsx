@@ -1,8 +1,8 @@
 import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { LacreError } from '@core/errors';
+import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
-import { useTexts } from '@/lang/use-texts';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
@@ -21,9 +21,9 @@ interface Props<Data> {
 export function QueryState<Data>({ query, children }: Props<Data>): ReactNode {
   const t = useTexts(COMMON_TEXTS);
   const { data, error } = query;
-  const withdrawn = error instanceof LacreError && error.code === 'not_found';
+  const isGone = error instanceof LacreError && error.code === 'not_found';
 
-  if (data !== undefined && !withdrawn) return children(data);
+  if (data !== undefined && !isGone) return children(data);
   if (query.fetchStatus === 'paused') {
     return (
       <EmptyState

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTexts } from '@/contexts/language';
 import { useColors } from '@/contexts/theme';
 import { useSystemBack } from '@/device/use-system-back';
 import { COMMON_TEXTS } from '@/lang/common';
-import { useTexts } from '@/lang/use-texts';
 import { space, TOUCH_TARGET } from '@/theme';
 import { Frame, layout } from './Frame';
 import { RoundButton } from './RoundButton';

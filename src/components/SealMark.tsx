@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { useColors } from '@/contexts/theme';
 import { SEAL } from '@core/seal-drawing';
+import { useColors } from '@/contexts/theme';
 
 export function SealMark({ size }: { size: number }): ReactNode {
   const colors = useColors();

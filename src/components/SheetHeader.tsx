@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
 import { COMMON_TEXTS } from '@/lang/common';
-import { useTexts } from '@/lang/use-texts';
 import { radius, space, TOUCH_TARGET } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { isPassing } from '@/api/query-client';
+import { isTransient } from '@/api/query-client';
 import { useOnline } from '@/api/use-online';
+import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
-import { useTexts } from '@/lang/use-texts';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
 
@@ -20,7 +20,7 @@ export function SubmitButton({ label, mutation, onPress }: Props): ReactNode {
     <>
       <ErrorNotice error={mutation.error} />
       <Button
-        label={isPassing(mutation.error) ? t.retry : label}
+        label={isTransient(mutation.error) ? t.retry : label}
         busy={mutation.isPending}
         disabledReason={online ? null : t.needsConnection}
         onPress={onPress}

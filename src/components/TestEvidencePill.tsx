@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { TEST_EVIDENCE } from '@core/messages/terms';
-import { useLocale } from '@/lang/use-texts';
+import { useLocale } from '@/contexts/language';
 import { Pill } from './Pill';
 
 export function TestEvidencePill(): ReactNode {

@@ -1,8 +1,8 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, Pressable, TextInput, View, type TextInputProps } from 'react-native';
+import { useTexts } from '@/contexts/language';
 import { makeStyles, useColors, useScheme } from '@/contexts/theme';
 import { COMMON_TEXTS } from '@/lang/common';
-import { useTexts } from '@/lang/use-texts';
 import { radius, space, TOUCH_TARGET, typography } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { useTexts } from '@/contexts/language';
 import { makeStyles, useColors } from '@/contexts/theme';
 import { STEP_STATE_TEXTS } from '@/lang/step-state';
-import { useTexts } from '@/lang/use-texts';
 import { space } from '@/theme';
 import { Icon, ICON_SIZE } from './Icon';
 import { Text } from './Text';
@@ -33,7 +33,7 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactNo
   return (
     <View role="list" style={styles.list}>
       {steps.map(({ key, title, detail, state, trailing, children }, index) => {
-        const followed = index < steps.length - 1;
+        const hasNext = index < steps.length - 1;
         return (
           <View key={key} role="listitem" style={styles.step}>
             <View style={styles.rail}>
@@ -44,9 +44,9 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactNo
                   <Icon {...MARKS[state]} />
                 )}
               </View>
-              {followed && <View style={styles.line} />}
+              {hasNext && <View style={styles.line} />}
             </View>
-            <View style={[styles.words, followed && styles.followed]}>
+            <View style={[styles.words, hasNext && styles.hasNext]}>
               <Text>{title}</Text>
               {detail ? (
                 <Text variant="caption" tone={state === 'failed' ? 'bad' : 'neutral'}>
@@ -70,5 +70,5 @@ const useStyles = makeStyles(colors => ({
   mark: { width: ICON_SIZE, height: ICON_SIZE, alignItems: 'center', justifyContent: 'center' },
   line: { flex: 1, width: 2, marginVertical: space.xs, backgroundColor: colors.hairline },
   words: { flex: 1 },
-  followed: { paddingBottom: space.lg + space.xs },
+  hasNext: { paddingBottom: space.lg + space.xs },
 }));

@@ -2,7 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { GenericSchema } from 'valibot';
 import { validationIn } from '@core/messages/fields';
-import { useLocale } from '@/lang/use-texts';
+import { useLocale } from '@/contexts/language';
 
 /** A form checked by the schema that the server uses, in the person's language. */
 export function useSchemaForm<Typed extends FieldValues, Parsed>(

@@ -1,6 +1,6 @@
 import { createContext, use, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import type { Session, User } from '@core/schemas/account';
-import { api, updateRequester } from '@/api/client';
+import { api, updateRequestContext } from '@/api/client';
 import { usePreferences } from './preferences';
 import { forgetToken, saveSession, storedOwner, wipeAccount } from './saved-session';
 
@@ -28,7 +28,7 @@ export function AccountProvider({ restored, children }: Props): ReactNode {
 
   // Ahead of the screens' effects, which make the first requests.
   useLayoutEffect(() => {
-    updateRequester({
+    updateRequestContext({
       locale,
       onTokenRefused() {
         setUser(null);

@@ -1,8 +1,8 @@
 import type { Session, User } from '@core/schemas/account';
-import { updateRequester } from '@/api/client';
+import { updateRequestContext } from '@/api/client';
+import { wipeDocumentFiles } from '@/api/document-files';
 import { wipeReads } from '@/api/offline-cache';
 import { wipeCredential } from '@/device/credential-store';
-import { wipeFiles } from '@/device/files';
 import { notices } from '@/device/notices';
 import { restartWhenChangedElsewhere } from '@/device/other-tabs';
 import { secureStorage } from '@/device/secure-storage';
@@ -19,13 +19,13 @@ export async function restoreSession(): Promise<User | null> {
   restartWhenChangedElsewhere(TOKEN_KEY);
   const [token, owner] = await Promise.all([secureStorage.read(TOKEN_KEY), storedOwner.load()]);
   // Whatever has no owner is a leftover: the iOS keychain, for one, outlives an uninstall.
-  if (owner) updateRequester({ token });
+  if (owner) updateRequestContext({ token });
   else await wipeAccount();
   return token ? owner : null;
 }
 
 export async function forgetToken(): Promise<void> {
-  updateRequester({ token: null });
+  updateRequestContext({ token: null });
   await secureStorage.remove(TOKEN_KEY);
 }
 
@@ -35,7 +35,7 @@ export async function wipeAccount(): Promise<void> {
     storedOwner.clear(),
     wipeCredential(),
     wipeReads(),
-    wipeFiles(),
+    wipeDocumentFiles(),
     wipeStore(),
     notices.clear(),
   ]);
@@ -44,5 +44,5 @@ export async function wipeAccount(): Promise<void> {
 export async function saveSession({ token, user }: Session): Promise<void> {
   if ((await storedOwner.load())?.id !== user.id) await wipeAccount();
   await Promise.all([secureStorage.write(TOKEN_KEY, token), storedOwner.save(user)]);
-  updateRequester({ token });
+  updateRequestContext({ token });
 }

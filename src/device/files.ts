@@ -1,23 +1,12 @@
-import { File, FileMode, UploadType } from 'expo-file-system';
-import { routeOf, type Parsed } from '@core/api/call';
-import { requestHeaders, serverUrl } from '@/api/client';
-import { UnreachableError } from '@/api/unreachable-error';
+import { File, FileMode } from 'expo-file-system';
 import { keptFolder, removeIfPresent, scratchFile, scratchFolder } from './files-folders';
 import {
-  keptName,
   openPicker,
-  readUploadReply,
-  requestDocument,
   type ByteRange,
-  type DocumentCopy,
+  type FileToKeep,
   type LocalFile,
   type PickOptions,
-  type UploadCall,
-  type UploadOptions,
 } from './files-shared';
-
-const downloads = new Map<string, Promise<LocalFile>>();
-let untilWiped = new AbortController();
 
 function describe({ name, size, uri }: File): LocalFile {
   return { name, size, uri };
@@ -53,45 +42,15 @@ export async function readBytes(
   }
 }
 
-export async function uploadFile<Call extends UploadCall>(
-  call: Call,
-  file: LocalFile,
-  { fields, onProgress, signal }: UploadOptions = {},
-): Promise<Parsed<Call, 'reply'>> {
-  const { status, body } = await new File(file.uri)
-    .upload(serverUrl(routeOf(call).path), {
-      uploadType: UploadType.MULTIPART,
-      fieldName: 'file',
-      parameters: fields,
-      // Android has no type to fall back on for a name without an extension.
-      mimeType: 'application/octet-stream',
-      headers: requestHeaders(),
-      // An iOS background session waits for the network without end, so Retry would never show.
-      sessionType: 'foreground',
-      onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
-      signal,
-    })
-    .catch((cause: unknown) => {
-      throw new UnreachableError(cause);
-    });
-  return readUploadReply<Call>(status, body);
+export function findKeptFile(name: string): LocalFile | undefined {
+  const kept = new File(keptFolder(), name);
+  return kept.exists ? describe(kept) : undefined;
 }
 
-/** When a connection drops, Android's fetch hands over what had arrived, with no error. */
-function isCutShort({ headers }: Response, content: ArrayBuffer): boolean {
-  const promised = headers.has('content-encoding') ? 0 : Number(headers.get('content-length'));
-  return content.byteLength < promised;
-}
-
-/** The file gets its name only once it is whole, so a cut download is never taken for it. */
-async function download(documentId: string, copy: DocumentCopy, kept: File): Promise<LocalFile> {
-  const { signal } = untilWiped;
-  const response = await requestDocument(documentId, copy, signal);
-  const content = await response.arrayBuffer().catch((cause: unknown) => {
-    throw new UnreachableError(cause);
-  });
-  if (signal.aborted || isCutShort(response, content)) throw new UnreachableError();
-  const partial = scratchFile(kept.name);
+/** The file gets its name only once it is whole, so a write that was cut is never taken for it. */
+export function keepFile({ name, content }: FileToKeep): LocalFile {
+  const kept = new File(keptFolder(), name);
+  const partial = scratchFile(name);
   const folder = partial.parentDirectory;
   try {
     partial.write(new Uint8Array(content));
@@ -103,19 +62,6 @@ async function download(documentId: string, copy: DocumentCopy, kept: File): Pro
   return describe(kept);
 }
 
-/** A stored file never changes, so it is downloaded once and then read offline too. */
-export async function loadDocumentFile(documentId: string, copy: DocumentCopy): Promise<LocalFile> {
-  const kept = new File(keptFolder(), keptName(documentId, copy));
-  if (kept.exists) return describe(kept);
-  const loading =
-    downloads.get(kept.name) ??
-    download(documentId, copy, kept).finally(() => downloads.delete(kept.name));
-  downloads.set(kept.name, loading);
-  return loading;
-}
-
-export async function wipeFiles(): Promise<void> {
-  untilWiped.abort();
-  untilWiped = new AbortController();
+export function wipeFiles(): void {
   [keptFolder(), scratchFolder()].forEach(removeIfPresent);
 }

@@ -5,7 +5,7 @@ const PERMISSIONS = { granted: 'granted', denied: 'denied', default: 'undetermin
 // Phones' browsers show notifications only through a service worker and a push service.
 const supported = 'Notification' in window && !/Android/.test(navigator.userAgent);
 
-const openers = new Set<(envelopeId: string) => void>();
+const openListeners = new Set<(envelopeId: string) => void>();
 const shown = new Set<Notification>();
 
 async function permission(): Promise<NoticePermission> {
@@ -25,12 +25,12 @@ export const notices: Notices = {
     notice.onclick = () => {
       window.focus();
       notice.close();
-      openers.forEach(open => open(envelopeId));
+      openListeners.forEach(open => open(envelopeId));
     };
   },
   onOpen(open) {
-    openers.add(open);
-    return () => void openers.delete(open);
+    openListeners.add(open);
+    return () => void openListeners.delete(open);
   },
   clear: async () => shown.forEach(notice => notice.close()),
 };

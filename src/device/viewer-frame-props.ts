@@ -1,5 +1,5 @@
-import type { AppMessage, ViewerMessage } from '@viewer/protocol';
 import type { Ref } from 'react';
+import type { AppMessage, ViewerMessage } from '@viewer/protocol';
 import type { LocalFile } from './files-shared';
 
 export interface ViewerFrameHandle {

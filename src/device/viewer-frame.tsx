@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { ViewerMessage, type AppMessage } from '@viewer/protocol';
 import { Asset } from 'expo-asset';
+import { ViewerMessage, type AppMessage } from '@viewer/protocol';
 // Only this API turns a range of a file into base64 natively, off the JavaScript thread.
 import { readAsStringAsync } from 'expo-file-system/legacy';
 import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';

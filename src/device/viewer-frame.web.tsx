@@ -1,4 +1,3 @@
-import { ViewerMessage, type AppMessage } from '@viewer/protocol';
 import { Asset } from 'expo-asset';
 import {
   useEffect,
@@ -9,17 +8,18 @@ import {
   type ReactNode,
 } from 'react';
 import * as v from 'valibot';
+import { ViewerMessage, type AppMessage } from '@viewer/protocol';
 import viewerPage from '../../assets/viewer.html';
 import { readBytes } from './files';
 import type { ViewerFrameProps } from './viewer-frame-props';
 
 // A frame that could not be fetched also reports that it loaded; only its silence tells.
-const SILENCE_MS = 3000;
+const RESPONSE_TIMEOUT_MS = 3000;
 
 export function ViewerFrame({ ref, file, title, onEvent }: ViewerFrameProps): ReactNode {
   const frame = useRef<HTMLIFrameElement>(null);
   const [hasLoaded, setHasLoaded] = useState(false);
-  const [hasSpoken, setHasSpoken] = useState(false);
+  const [hasResponded, setHasResponded] = useState(false);
   const fail = useEffectEvent(() => onEvent({ type: 'failed' }));
 
   function send(message: AppMessage, transfer?: Transferable[]): void {
@@ -29,7 +29,7 @@ export function ViewerFrame({ ref, file, title, onEvent }: ViewerFrameProps): Re
 
   const receive = useEffectEvent(async (data: unknown) => {
     const message = v.parse(ViewerMessage, data);
-    setHasSpoken(true);
+    setHasResponded(true);
     if (message.type !== 'read') return onEvent(message);
     const { id, offset, length } = message;
     const bytes = await readBytes(file, { start: offset, end: offset + length });
@@ -47,10 +47,10 @@ export function ViewerFrame({ ref, file, title, onEvent }: ViewerFrameProps): Re
   }, []);
 
   useEffect(() => {
-    if (!hasLoaded || hasSpoken) return undefined;
-    const timer = setTimeout(() => fail(), SILENCE_MS);
+    if (!hasLoaded || hasResponded) return undefined;
+    const timer = setTimeout(() => fail(), RESPONSE_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [hasLoaded, hasSpoken]);
+  }, [hasLoaded, hasResponded]);
 
   return (
     <iframe
@@ -58,7 +58,7 @@ export function ViewerFrame({ ref, file, title, onEvent }: ViewerFrameProps): Re
       src={Asset.fromModule(viewerPage).uri}
       sandbox="allow-scripts"
       title={title}
-      style={{ flex: 1, minHeight: 0, border: 0, opacity: hasSpoken ? 1 : 0 }}
+      style={{ flex: 1, minHeight: 0, border: 0, opacity: hasResponded ? 1 : 0 }}
       onLoad={() => setHasLoaded(true)}
     />
   );

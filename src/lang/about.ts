@@ -1,4 +1,3 @@
-import type { IconName } from '@/components/Icon';
 import type { Passage } from './help';
 import type { Texts } from './texts';
 
@@ -6,7 +5,7 @@ export const ABOUT_TEXTS = {
   version: (version: string) => ({ en: `Version ${version}`, es: `Versión ${version}` }),
 } satisfies Texts;
 
-export const ABOUT_PASSAGES: (Passage & { icon: IconName })[] = [
+export const ABOUT_PASSAGES = [
   {
     icon: 'ribbon-outline',
     title: { en: 'What Lacre is', es: 'Qué es Lacre' },
@@ -39,4 +38,4 @@ export const ABOUT_PASSAGES: (Passage & { icon: IconName })[] = [
       es: 'Los participantes de cada sobre y quien opera este servidor, que responde por tus datos y por tus derechos ARCO. El SAT solo recibe el número de serie de tu certificado; el prestador de servicios de certificación, solo huellas SHA-256. La app no tiene publicidad ni analítica.',
     },
   },
-];
+] as const satisfies (Passage & { icon: string })[];

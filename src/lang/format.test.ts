@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { formatIn } from './format';
-import { badgeText, dotted, plural, textsIn } from './texts';
+import { badgeText, joinWithDots, plural, textsIn } from './texts';
 
 const en = formatIn('en');
 const es = formatIn('es');
@@ -40,7 +40,7 @@ it('picks one language of a table, blanks and all', () => {
     title: { en: 'Envelope', es: 'Sobre' },
     pages: (count: number) => ({ en: '', es: plural(count, 'página', 'páginas') }),
   });
-  expect(dotted(t.title, null, t.pages(1), false, t.pages(2000))).toBe(
+  expect(joinWithDots(t.title, null, t.pages(1), false, t.pages(2000))).toBe(
     'Sobre · 1 página · 2,000 páginas',
   );
 });

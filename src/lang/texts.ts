@@ -31,7 +31,7 @@ export function plural(count: number, one: string, many: string): string {
 }
 
 /** `Signatory · Party · 10:42`, without the parts that are missing. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
+export function joinWithDots(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 

@@ -1,5 +1,5 @@
-import type { NewComment } from '@core/schemas/comment';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { NewComment } from '@core/schemas/comment';
 
 /** By document: what was typed and not yet posted, with the page that it is about. */
 type CommentDrafts = Partial<Record<string, NewComment>>;

@@ -8,7 +8,8 @@ it('keeps no download that was cut short, which Android reports as a success', a
   const [document] = (await createDraft(creator)).documents;
   const app = await launchApp({ as: creator });
   await app.see('Draft');
-  const { loadDocumentFile, readBytes } = require('@/device/files');
+  const { loadDocumentFile } = require('@/api/document-files');
+  const { readBytes } = require('@/device/files');
 
   const wholeFetch = globalThis.fetch;
   globalThis.fetch = async (...request) => {

@@ -6,9 +6,9 @@ import { refreshEnvelope, storeEnvelope } from '@/api/envelopes';
 import { Sheet } from '@/components/Sheet';
 import { SubmitButton } from '@/components/SubmitButton';
 import { Text } from '@/components/Text';
+import { useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
 import { APPROVE_TEXTS } from '@/lang/approve';
-import { useTexts } from '@/lang/use-texts';
 import { AutographPreview, type AutographImage } from './AutographPreview';
 import type { Stroke } from './strokes';
 

@@ -9,11 +9,12 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TextButton } from '@/components/TextButton';
+import { useTexts } from '@/contexts/language';
+import { useReturnToEnvelope } from '@/features/envelope/use-return-to-envelope';
 import { APPROVE_TEXTS } from '@/lang/approve';
 import { COMMON_TEXTS } from '@/lang/common';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
-import { useTexts } from '@/lang/use-texts';
-import { useReturnToEnvelope } from '../sign/use-return-to-envelope';
+import { routes } from '@/routes';
 import { AutographPad } from './AutographPad';
 import { isAutograph, type Stroke } from './strokes';
 import { useDrawing } from './use-drawing';
@@ -70,7 +71,7 @@ export function ApproveForm({ envelope, onApprove }: Props): ReactNode {
               iconTone="primary"
               title={fileName}
               subtitle={pages(pageCount)}
-              onPress={() => router.push(`/envelope/${envelope.id}/document/${id}`)}
+              onPress={() => router.push(routes.document({ id, envelopeId: envelope.id }))}
             />
           ))}
         </Card>

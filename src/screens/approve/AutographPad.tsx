@@ -5,8 +5,8 @@ import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanima
 import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from '@/components/Text';
+import { useTexts } from '@/contexts/language';
 import { APPROVE_TEXTS } from '@/lang/approve';
-import { useTexts } from '@/lang/use-texts';
 import { radius, space } from '@/theme';
 import { Ink, PAPER, PEN } from './Ink';
 import { extendStroke, pathOfStroke, type Stroke } from './strokes';
@@ -23,13 +23,13 @@ export function AutographPad({ strokes, onStroke }: Props): ReactNode {
   const t = useTexts(APPROVE_TEXTS);
   const size = useSharedValue({ width: Infinity, height: Infinity });
   const penDown = useSharedValue(false);
-  const wet = useSharedValue<Stroke>([]);
-  const wetPath = useAnimatedProps(() => ({ d: pathOfStroke(wet.get()) || 'M0 0' }));
+  const currentStroke = useSharedValue<Stroke>([]);
+  const currentPath = useAnimatedProps(() => ({ d: pathOfStroke(currentStroke.get()) || 'M0 0' }));
 
   // It stays until React has drawn it, or it would blink.
   useEffect(() => {
-    if (!penDown.get()) wet.set([]);
-  }, [strokes, penDown, wet]);
+    if (!penDown.get()) currentStroke.set([]);
+  }, [strokes, penDown, currentStroke]);
 
   const draw = Gesture.Pan()
     .withTestId('autograph')
@@ -37,13 +37,13 @@ export function AutographPad({ strokes, onStroke }: Props): ReactNode {
     .maxPointers(1)
     .onBegin(point => {
       penDown.set(true);
-      wet.set(extendStroke([], point, size.get()));
+      currentStroke.set(extendStroke([], point, size.get()));
     })
     .onUpdate(point => {
-      wet.set(extendStroke(wet.get(), point, size.get()));
+      currentStroke.set(extendStroke(currentStroke.get(), point, size.get()));
     })
     .onFinalize(() => {
-      if (penDown.get()) scheduleOnRN(onStroke, wet.get());
+      if (penDown.get()) scheduleOnRN(onStroke, currentStroke.get());
       penDown.set(false);
     });
 
@@ -67,7 +67,7 @@ export function AutographPad({ strokes, onStroke }: Props): ReactNode {
           </View>
           <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
             <Ink strokes={strokes} />
-            <AnimatedPath {...PEN} animatedProps={wetPath} />
+            <AnimatedPath {...PEN} animatedProps={currentPath} />
           </Svg>
         </View>
       </View>

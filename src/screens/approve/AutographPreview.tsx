@@ -1,8 +1,8 @@
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
+import { useTexts } from '@/contexts/language';
 import { APPROVE_TEXTS } from '@/lang/approve';
-import { useTexts } from '@/lang/use-texts';
 import { radius } from '@/theme';
 import { Ink, PAPER } from './Ink';
 import { AUTOGRAPH_ASPECT, boxAround, type Stroke } from './strokes';

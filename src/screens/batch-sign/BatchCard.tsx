@@ -6,13 +6,13 @@ import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
+import { useLocale, useTexts } from '@/contexts/language';
+import { DocumentHash } from '@/features/signing/DocumentHash';
 import { BATCH_SIGN_TEXTS } from '@/lang/batch-sign';
 import { COMMON_TEXTS } from '@/lang/common';
 import { SIGN_TEXTS } from '@/lang/sign';
-import { dotted } from '@/lang/texts';
-import { useLocale, useTexts } from '@/lang/use-texts';
+import { joinWithDots } from '@/lang/texts';
 import { space } from '@/theme';
-import { DocumentHash } from '../sign/DocumentHash';
 import type { BatchEntry } from './use-batch';
 
 export function BatchCard({ envelope, participant, job, obstacle, retry }: BatchEntry): ReactNode {
@@ -38,7 +38,7 @@ export function BatchCard({ envelope, participant, job, obstacle, retry }: Batch
             <Pill
               icon="create"
               tone="primary"
-              label={dotted(character, participant.expectedTaxId)}
+              label={joinWithDots(character, participant.expectedTaxId)}
             />
           </View>
         )}

@@ -5,13 +5,13 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { Hero } from '@/components/Hero';
 import { Screen } from '@/components/Screen';
 import { useGoBack } from '@/components/use-go-back';
+import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
+import { canRetry, type JobProgress } from '@/features/signing/signing-run';
+import type { Signing } from '@/features/signing/use-signing';
 import { BATCH_SIGN_TEXTS } from '@/lang/batch-sign';
 import { COMMON_TEXTS } from '@/lang/common';
-import { useTexts } from '@/lang/use-texts';
 import { radius, space } from '@/theme';
-import { canRetry, type JobProgress } from '../sign/signing-run';
-import type { Signing } from '../sign/use-signing';
 import { JobRow } from './JobRow';
 
 /** What needs a look comes first: failures, then the work under way. */

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useSigningTurnedOff } from '@/api/signing-capability';
 import { PendingScreen } from '@/components/PendingScreen';
-import { SigningTurnedOff } from '../credential/SigningTurnedOff';
-import { useCredential } from '../credential/use-credential';
-import { useSigning } from '../sign/use-signing';
+import { SigningTurnedOff } from '@/features/credential/SigningTurnedOff';
+import { useCredential } from '@/features/credential/use-credential';
+import { useSigning } from '@/features/signing/use-signing';
 import { BatchProgress } from './BatchProgress';
 import { BatchReview } from './BatchReview';
 

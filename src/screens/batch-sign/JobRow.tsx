@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { Timeline, type TimelineStep } from '@/components/Timeline';
+import { useErrorText, useTexts } from '@/contexts/language';
+import type { JobProgress } from '@/features/signing/signing-run';
 import { SIGN_TEXTS } from '@/lang/sign';
-import { useErrorText, useTexts } from '@/lang/use-texts';
-import type { JobProgress } from '../sign/signing-run';
 
 interface Props {
   job: JobProgress;

@@ -7,11 +7,11 @@ import type { Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
 import { envelopeQuery } from '@/api/envelopes';
 import { useAccount } from '@/contexts/account';
+import { documentHashesQuery } from '@/features/signing/document-hashes';
+import type { SigningJob } from '@/features/signing/signing-run';
+import { standingIn } from '@/features/signing/standing';
 import { errorText } from '@/lang/error-text';
 import { SIGN_TEXTS } from '@/lang/sign';
-import { documentHashesQuery } from '../sign/document-hashes';
-import type { SigningJob } from '../sign/signing-run';
-import { standingIn } from '../sign/standing';
 
 /** With neither `job` nor `obstacle`, it is still loading. */
 export interface BatchEntry {

@@ -3,9 +3,9 @@ import type { CertificateFacts } from '@core/credential/certificate';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { Section } from '@/components/Section';
+import { useFormat, useTexts } from '@/contexts/language';
+import { ValidityNotice } from '@/features/credential/ValidityNotice';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
-import { useFormat, useTexts } from '@/lang/use-texts';
-import { ValidityNotice } from './ValidityNotice';
 
 export function CertificateDetails({ facts }: { facts: CertificateFacts }): ReactNode {
   const t = useTexts(CREDENTIAL_TEXTS);

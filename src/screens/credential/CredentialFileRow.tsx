@@ -3,8 +3,8 @@ import { Card } from '@/components/Card';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import type { IconName } from '@/components/Icon';
 import { Row } from '@/components/Row';
+import { useTexts } from '@/contexts/language';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
-import { useTexts } from '@/lang/use-texts';
 import type { CredentialFile } from './use-credential-file';
 
 interface Props {

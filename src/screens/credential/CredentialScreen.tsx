@@ -4,13 +4,13 @@ import { useSigningTurnedOff } from '@/api/signing-capability';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { PendingScreen } from '@/components/PendingScreen';
 import { useGoBack } from '@/components/use-go-back';
+import { useTexts } from '@/contexts/language';
+import { SigningTurnedOff } from '@/features/credential/SigningTurnedOff';
+import { removeCredential, useCredential } from '@/features/credential/use-credential';
 import { COMMON_TEXTS } from '@/lang/common';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
-import { useTexts } from '@/lang/use-texts';
 import { CredentialSetup } from './CredentialSetup';
 import { SavedCredential } from './SavedCredential';
-import { SigningTurnedOff } from './SigningTurnedOff';
-import { removeCredential, useCredential } from './use-credential';
 
 interface Props {
   /** Opened on the way to signing: it asks for the files at once, and then goes back. */

@@ -5,15 +5,15 @@ import type { LocalCredential } from '@core/credential/local-credential';
 import { Hero } from '@/components/Hero';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
+import { UnlockForm } from '@/features/credential/UnlockForm';
+import { keepCredential } from '@/features/credential/use-credential';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
-import { useTexts } from '@/lang/use-texts';
 import { space } from '@/theme';
 import { CertificateDetails } from './CertificateDetails';
 import { CredentialFileRow } from './CredentialFileRow';
 import { CustodyNote } from './CustodyNote';
-import { UnlockForm } from './UnlockForm';
-import { keepCredential } from './use-credential';
 import { useCredentialFile } from './use-credential-file';
 
 interface Props {
@@ -25,8 +25,8 @@ interface Props {
 
 export function CredentialSetup({ current, onSaved, onLeave }: Props): ReactNode {
   const t = useTexts(CREDENTIAL_TEXTS);
-  const certificate = useCredentialFile((code, bytes) => code.readCertificateFile(bytes));
-  const key = useCredentialFile((code, bytes) => code.readKeyFile(bytes));
+  const certificate = useCredentialFile((crypto, bytes) => crypto.readCertificateFile(bytes));
+  const key = useCredentialFile((crypto, bytes) => crypto.readKeyFile(bytes));
   const chosen = certificate.content && key.content && { ...certificate.content, ...key.content };
   const save = useMutation({
     mutationFn: keepCredential,

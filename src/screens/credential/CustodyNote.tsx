@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Notice } from '@/components/Notice';
+import { useTexts } from '@/contexts/language';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
-import { useTexts } from '@/lang/use-texts';
 
 export function CustodyNote(): ReactNode {
   const t = useTexts(CREDENTIAL_TEXTS);

@@ -5,11 +5,11 @@ import { Hero } from '@/components/Hero';
 import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { useTexts } from '@/contexts/language';
+import { useValidity } from '@/features/credential/use-validity';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
-import { useTexts } from '@/lang/use-texts';
 import { CertificateDetails } from './CertificateDetails';
 import { CustodyNote } from './CustodyNote';
-import { useValidity } from './use-validity';
 
 interface Props {
   facts: CertificateFacts;
@@ -19,11 +19,11 @@ interface Props {
 
 export function SavedCredential({ facts, onReplace, onRemove }: Props): ReactNode {
   const t = useTexts(CREDENTIAL_TEXTS);
-  const { look, dated } = useValidity()(facts);
+  const { look, labelWithDate } = useValidity()(facts);
   return (
     <Screen>
       <Hero icon="key" tone={look.tone} title={t.yours}>
-        <Pill raised {...look} label={dated} />
+        <Pill raised {...look} label={labelWithDate} />
       </Hero>
       <CertificateDetails facts={facts} />
       <Card>

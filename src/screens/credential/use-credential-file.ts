@@ -2,9 +2,12 @@ import { useState } from 'react';
 import { MAX_CREDENTIAL_FILE_BYTES } from '@core/limits';
 import { discardFile, pickFiles, readBytes } from '@/device/files';
 import { haptics } from '@/device/haptics';
+import {
+  loadCredentialCrypto,
+  type CredentialCrypto,
+} from '@/features/credential/load-credential-crypto';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { ExplainedError } from '@/lang/explained-error';
-import { loadKeyCode, type KeyCode } from './load-key-code';
 
 export interface CredentialFile<Content> {
   name?: string;
@@ -28,7 +31,7 @@ async function pickOne(): Promise<{ name: string; bytes: Uint8Array } | null> {
 
 /** One of an e.firma's two files, checked as soon as it is picked. */
 export function useCredentialFile<Content>(
-  read: (keyCode: KeyCode, bytes: Uint8Array) => Content,
+  read: (crypto: CredentialCrypto, bytes: Uint8Array) => Content,
 ): CredentialFile<Content> {
   const [state, setState] = useState<Omit<CredentialFile<Content>, 'pick'>>({});
 
@@ -37,7 +40,8 @@ export function useCredentialFile<Content>(
       const file = await pickOne().catch(() => {
         throw new ExplainedError(CREDENTIAL_TEXTS.unreadableFile);
       });
-      if (file) setState({ name: file.name, content: read(await loadKeyCode(), file.bytes) });
+      if (file)
+        setState({ name: file.name, content: read(await loadCredentialCrypto(), file.bytes) });
     } catch (error) {
       haptics.failure();
       setState({ error });

@@ -1,14 +1,14 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { EnvelopeStatus } from '@core/schemas/envelope';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
+import { useTexts } from '@/contexts/language';
 import { COMMENT_TEXTS } from '@/lang/comments';
-import { useTexts } from '@/lang/use-texts';
 import { draftChanged } from '@/store/comment-drafts';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { space } from '@/theme';
-import type { EnvelopeStatus } from '@core/schemas/envelope';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 interface Props {
   documentId: string;

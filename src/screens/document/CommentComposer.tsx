@@ -1,21 +1,21 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import * as v from 'valibot';
+import { validationIn } from '@core/messages/fields';
+import { NewComment } from '@core/schemas/comment';
+import type { EnvelopeDocument } from '@core/schemas/document';
 import { usePostComment } from '@/api/comments';
 import { useOnline } from '@/api/use-online';
 import { RoundButton } from '@/components/RoundButton';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { TextField } from '@/components/TextField';
+import { useErrorText, useLocale, useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
 import { COMMENT_TEXTS } from '@/lang/comments';
-import { useErrorText, useLocale, useTexts } from '@/lang/use-texts';
 import { draftChanged } from '@/store/comment-drafts';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { space, TOUCH_TARGET } from '@/theme';
-import { validationIn } from '@core/messages/fields';
-import { NewComment } from '@core/schemas/comment';
-import type { EnvelopeDocument } from '@core/schemas/document';
-import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import * as v from 'valibot';
 
 interface Props {
   document: EnvelopeDocument;
@@ -42,7 +42,7 @@ export function CommentComposer({ document, page, onGoTo }: Props): ReactNode {
     change({ body: '' });
     if (draft.page !== page) onGoTo(draft.page);
   });
-  const fault = isBlank ? undefined : parsed.issues?.[0].message;
+  const validationError = isBlank ? undefined : parsed.issues?.[0].message;
 
   return (
     <View>
@@ -64,7 +64,7 @@ export function CommentComposer({ document, page, onGoTo }: Props): ReactNode {
             value={draft.body}
             readOnly={posting.isPending}
             onChangeText={body => change({ body })}
-            error={fault ?? (posting.error && errorText(posting.error))}
+            error={validationError ?? (posting.error && errorText(posting.error))}
             hint={online ? null : t.keptAsDraft}
             style={styles.input}
           />

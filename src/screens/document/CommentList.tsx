@@ -1,3 +1,8 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { DocumentComment } from '@core/schemas/comment';
+import type { EnvelopeDocument } from '@core/schemas/document';
 import { useDeleteComment } from '@/api/comments';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ErrorNotice } from '@/components/ErrorNotice';
@@ -6,15 +11,10 @@ import { LoadingState } from '@/components/LoadingState';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { useAccount } from '@/contexts/account';
+import { useTexts } from '@/contexts/language';
 import { COMMENT_TEXTS } from '@/lang/comments';
 import { COMMON_TEXTS } from '@/lang/common';
-import { useTexts } from '@/lang/use-texts';
 import { space } from '@/theme';
-import type { DocumentComment } from '@core/schemas/comment';
-import type { EnvelopeDocument } from '@core/schemas/document';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
 import { CommentRow } from './CommentRow';
 
 interface Props {

@@ -1,13 +1,13 @@
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { makeStyles } from '@/contexts/theme';
-import { COMMENT_TEXTS } from '@/lang/comments';
-import { dotted } from '@/lang/texts';
-import { useFormat, useTexts } from '@/lang/use-texts';
-import { opacity, radius, space, TOUCH_TARGET } from '@/theme';
-import type { DocumentComment } from '@core/schemas/comment';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import type { DocumentComment } from '@core/schemas/comment';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { useFormat, useTexts } from '@/contexts/language';
+import { makeStyles } from '@/contexts/theme';
+import { COMMENT_TEXTS } from '@/lang/comments';
+import { joinWithDots } from '@/lang/texts';
+import { opacity, radius, space, TOUCH_TARGET } from '@/theme';
 
 interface Props {
   comment: DocumentComment;
@@ -32,7 +32,7 @@ export function CommentRow({ comment, author, onGoTo, onDelete }: Props): ReactN
               {`${t.pageNumber(comment.page)} · `}
             </Text>
           )}
-          {dotted(author, format.recent(comment.createdAt))}
+          {joinWithDots(author, format.recent(comment.createdAt))}
         </Text>
       </View>
     </>

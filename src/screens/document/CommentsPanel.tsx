@@ -1,18 +1,18 @@
-import { useComments } from '@/api/comments';
-import { Text } from '@/components/Text';
-import { TextButton } from '@/components/TextButton';
-import { useAccount } from '@/contexts/account';
-import { makeStyles } from '@/contexts/theme';
-import { COMMENT_TEXTS } from '@/lang/comments';
-import { useTexts } from '@/lang/use-texts';
-import { FLOATING_SHADOW, radius, space } from '@/theme';
-import { may } from '@core/rules/permissions';
-import type { EnvelopeDocument } from '@core/schemas/document';
-import type { Envelope } from '@core/schemas/envelope';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { may } from '@core/rules/permissions';
+import type { EnvelopeDocument } from '@core/schemas/document';
+import type { Envelope } from '@core/schemas/envelope';
+import { useComments } from '@/api/comments';
+import { Text } from '@/components/Text';
+import { TextButton } from '@/components/TextButton';
+import { useAccount } from '@/contexts/account';
+import { useTexts } from '@/contexts/language';
+import { makeStyles } from '@/contexts/theme';
+import { COMMENT_TEXTS } from '@/lang/comments';
+import { FLOATING_SHADOW, radius, space } from '@/theme';
 import { ClosedComments } from './ClosedComments';
 import { CommentComposer } from './CommentComposer';
 import { CommentList } from './CommentList';
@@ -21,7 +21,7 @@ interface Props {
   envelope: Envelope;
   document: EnvelopeDocument;
   page: number;
-  isBeside: boolean;
+  isSidePanel: boolean;
   onGoTo: (page: number) => void;
   onClose: () => void;
 }
@@ -32,7 +32,7 @@ const TALL = 440;
 
 /** Unlike a sheet it leaves the pages free, so that people can read while they write. */
 export function CommentsPanel(props: Props): ReactNode {
-  const { envelope, document, page, isBeside, onGoTo, onClose } = props;
+  const { envelope, document, page, isSidePanel, onGoTo, onClose } = props;
   const t = useTexts(COMMENT_TEXTS);
   const styles = useStyles();
   const comments = useComments(document.id);
@@ -40,7 +40,7 @@ export function CommentsPanel(props: Props): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
   const height = useWindowDimensions().fontScale * (showsAll ? TALL : SHORT);
   const dragDown = Gesture.Pan()
-    .enabled(!isBeside)
+    .enabled(!isSidePanel)
     .activeOffsetY(space.xl)
     .runOnJS(true)
     .onEnd(() => onClose());
@@ -48,11 +48,11 @@ export function CommentsPanel(props: Props): ReactNode {
   return (
     <SafeAreaView
       edges={['bottom']}
-      style={[styles.panel, isBeside ? styles.beside : [styles.below, { height }]]}
+      style={[styles.panel, isSidePanel ? styles.beside : [styles.below, { height }]]}
     >
       <GestureDetector gesture={dragDown}>
         <View collapsable={false}>
-          {!isBeside && <View style={styles.handle} />}
+          {!isSidePanel && <View style={styles.handle} />}
           <View style={styles.header}>
             <Text role="heading" aria-level={2} variant="strong" style={styles.title}>
               {showsAll ? t.allTitle : t.onPage(page)}

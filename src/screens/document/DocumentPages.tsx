@@ -1,10 +1,9 @@
-import { QueryState } from '@/components/QueryState';
-import { useOnline } from '@/api/use-online';
-import { loadDocumentFile } from '@/device/files';
-import type { DocumentCopy } from '@/device/files-shared';
-import type { EnvelopeDocument } from '@core/schemas/document';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import type { EnvelopeDocument } from '@core/schemas/document';
+import { loadDocumentFile, type DocumentCopy } from '@/api/document-files';
+import { useOnline } from '@/api/use-online';
+import { QueryState } from '@/components/QueryState';
 import { PdfView } from './PdfView';
 import type { Viewer } from './use-viewer';
 

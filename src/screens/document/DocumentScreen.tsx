@@ -1,17 +1,18 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { useEnvelope } from '@/api/envelopes';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
 import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
+import { useTexts } from '@/contexts/language';
 import { withoutPdfExtension } from '@/device/file-name';
 import { useSystemBack } from '@/device/use-system-back';
 import { COMMENT_TEXTS } from '@/lang/comments';
 import { DOCUMENT_TEXTS } from '@/lang/document';
-import { useTexts } from '@/lang/use-texts';
+import { routes } from '@/routes';
 import { useAppSelector } from '@/store/hooks';
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
 import type { Copy } from './DocumentPages';
 import { Reader } from './Reader';
 
@@ -67,7 +68,7 @@ export function DocumentScreen({ envelopeId, documentId, copy, page }: Props): R
             <EmptyState icon="document-outline" title={t.missingTitle}>
               <Button
                 label={t.openEnvelope}
-                onPress={() => router.dismissTo(`/envelope/${envelopeId}`)}
+                onPress={() => router.dismissTo(routes.envelope(envelopeId))}
               />
             </EmptyState>
           )

@@ -1,11 +1,11 @@
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { Sheet } from '@/components/Sheet';
 import { useSchemaForm } from '@/components/use-schema-form';
+import { useTexts } from '@/contexts/language';
 import { DOCUMENT_TEXTS } from '@/lang/document';
-import { useTexts } from '@/lang/use-texts';
-import type { ReactNode } from 'react';
-import * as v from 'valibot';
 import { typedPageNumber } from './page-number';
 
 interface Props {

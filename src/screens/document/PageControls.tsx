@@ -1,13 +1,13 @@
-import { Icon, type IconName } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { makeStyles, useColors } from '@/contexts/theme';
-import { DOCUMENT_TEXTS } from '@/lang/document';
-import { useTexts } from '@/lang/use-texts';
-import { FLOATING_SHADOW, opacity, radius, space, TOUCH_TARGET } from '@/theme';
-import { MAX_ZOOM, MIN_ZOOM, type Position } from '@viewer/protocol';
 import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { MAX_ZOOM, MIN_ZOOM, type Position } from '@viewer/protocol';
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { useTexts } from '@/contexts/language';
+import { makeStyles, useColors } from '@/contexts/theme';
+import { DOCUMENT_TEXTS } from '@/lang/document';
+import { FLOATING_SHADOW, opacity, radius, space, TOUCH_TARGET } from '@/theme';
 import { JumpSheet } from './JumpSheet';
 
 interface ControlProps {

@@ -1,11 +1,11 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
 import { makeStyles } from '@/contexts/theme';
 import { ViewerFrame } from '@/device/viewer-frame';
 import type { ViewerEvent, ViewerFrameProps } from '@/device/viewer-frame-props';
 import { DOCUMENT_TEXTS } from '@/lang/document';
-import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { PageControls } from './PageControls';
 import type { Viewer } from './use-viewer';
 import { useViewerAppearance } from './use-viewer-appearance';

@@ -1,7 +1,7 @@
-import type { EnvelopeDocument } from '@core/schemas/document';
-import type { Envelope } from '@core/schemas/envelope';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { EnvelopeDocument } from '@core/schemas/document';
+import type { Envelope } from '@core/schemas/envelope';
 import { CommentsPanel } from './CommentsPanel';
 import { DocumentPages, type Copy } from './DocumentPages';
 import { UnsealedState } from './UnsealedState';
@@ -22,13 +22,13 @@ const SIDE_BY_SIDE_WIDTH = 720;
 export function Reader(props: Props): ReactNode {
   const { envelope, document, copy, firstPage, showsComments, onHideComments } = props;
   const viewer = useViewer(firstPage);
-  const isBeside = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
+  const isSidePanel = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
 
   if (copy === 'signed' && !document.signedStorageKey) {
     return <UnsealedState isPreparing={envelope.status === 'completed'} />;
   }
   return (
-    <View style={[styles.fill, isBeside && styles.beside]}>
+    <View style={[styles.fill, isSidePanel && styles.beside]}>
       <View style={styles.pages}>
         <DocumentPages document={document} copy={copy} viewer={viewer} />
       </View>
@@ -37,7 +37,7 @@ export function Reader(props: Props): ReactNode {
           envelope={envelope}
           document={document}
           page={viewer.position?.page ?? Math.min(firstPage, document.pageCount)}
-          isBeside={isBeside}
+          isSidePanel={isSidePanel}
           onGoTo={viewer.goTo}
           onClose={onHideComments}
         />

@@ -1,9 +1,9 @@
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { DOCUMENT_TEXTS } from '@/lang/document';
-import { useTexts } from '@/lang/use-texts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { useTexts } from '@/contexts/language';
+import { DOCUMENT_TEXTS } from '@/lang/document';
 
 export function UnsealedState({ isPreparing }: { isPreparing: boolean }): ReactNode {
   const t = useTexts(DOCUMENT_TEXTS);

@@ -1,8 +1,8 @@
+import { useMemo } from 'react';
+import type { Appearance } from '@viewer/protocol';
+import { useLocale, useTexts } from '@/contexts/language';
 import { useColors, useScheme } from '@/contexts/theme';
 import { DOCUMENT_TEXTS } from '@/lang/document';
-import { useLocale, useTexts } from '@/lang/use-texts';
-import type { Appearance } from '@viewer/protocol';
-import { useMemo } from 'react';
 
 export function useViewerAppearance(title: string): Appearance {
   const { page: pageWord, pageFailed: pageFailedText } = useTexts(DOCUMENT_TEXTS);

@@ -1,6 +1,6 @@
-import type { ViewerFrameHandle } from '@/device/viewer-frame-props';
-import type { Position } from '@viewer/protocol';
 import { useRef, useState, type RefObject } from 'react';
+import type { Position } from '@viewer/protocol';
+import type { ViewerFrameHandle } from '@/device/viewer-frame-props';
 
 export interface Viewer {
   frameRef: RefObject<ViewerFrameHandle | null>;

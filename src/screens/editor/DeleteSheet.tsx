@@ -4,9 +4,9 @@ import { useDeleteDraft } from '@/api/envelopes';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useGoBack } from '@/components/use-go-back';
 import type { SheetControl } from '@/components/use-sheets';
+import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
 import { INBOX_TEXTS } from '@/lang/inbox';
-import { useTexts } from '@/lang/use-texts';
 import type { Draft } from './use-draft';
 
 interface Props {

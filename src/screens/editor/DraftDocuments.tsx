@@ -4,10 +4,10 @@ import { useOnline } from '@/api/use-online';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
+import { useErrorText, useFormat, useTexts } from '@/contexts/language';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
-import { dotted } from '@/lang/texts';
-import { useErrorText, useFormat, useTexts } from '@/lang/use-texts';
+import { joinWithDots } from '@/lang/texts';
 import { Footnote } from './Footnote';
 import { orderAfterMove } from './reorder';
 import { ReorderableRows } from './ReorderableRows';
@@ -40,7 +40,10 @@ export function DraftDocuments({ draft, uploads, onOpen }: Props): ReactNode {
             icon="document-text-outline"
             iconTone="primary"
             title={document.fileName}
-            subtitle={dotted(envelope.pages(document.pageCount), format.size(document.sizeBytes))}
+            subtitle={joinWithDots(
+              envelope.pages(document.pageCount),
+              format.size(document.sizeBytes),
+            )}
             trailing={handle}
             onPress={() => onOpen(document)}
           />

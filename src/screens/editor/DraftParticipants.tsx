@@ -8,10 +8,10 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Segmented } from '@/components/Segmented';
 import { useAccount } from '@/contexts/account';
+import { useLocale, useTexts } from '@/contexts/language';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { PARTICIPANT_FORM_TEXTS } from '@/lang/participant-form';
-import { dotted } from '@/lang/texts';
-import { useLocale, useTexts } from '@/lang/use-texts';
+import { joinWithDots } from '@/lang/texts';
 import { Footnote } from './Footnote';
 import { orderAfterMove } from './reorder';
 import { ReorderableRows } from './ReorderableRows';
@@ -62,7 +62,7 @@ export function DraftParticipants({ draft, onAdd, onOpen }: Props): ReactNode {
             <Row
               icon={icon}
               title={member.name}
-              subtitle={`${dotted((member.character ? CHARACTER_NAMES[member.character] : ROLE_NAMES[role])[locale], member.expectedTaxId)}\n${member.email}`}
+              subtitle={`${joinWithDots((member.character ? CHARACTER_NAMES[member.character] : ROLE_NAMES[role])[locale], member.expectedTaxId)}\n${member.email}`}
               trailing={handle}
               onPress={() => onOpen(member)}
             />

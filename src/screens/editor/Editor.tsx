@@ -5,16 +5,16 @@ import { FormField } from '@/components/FormField';
 import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
 import { useSheets } from '@/components/use-sheets';
+import { useTexts } from '@/contexts/language';
+import { ScheduleRow } from '@/features/schedule/ScheduleRow';
 import { EDITOR_TEXTS } from '@/lang/editor';
-import { useTexts } from '@/lang/use-texts';
-import { ScheduleRow } from '../envelope/ScheduleRow';
 import { DraftDocuments } from './DraftDocuments';
 import { DraftParticipants } from './DraftParticipants';
 import { EditorSheets, type EditorSheet } from './EditorSheets';
 import { SendFooter } from './SendFooter';
 import { useDraft, type DraftContents } from './use-draft';
-import { useDraftWords } from './use-draft-words';
-import { useLeaving } from './use-leaving';
+import { useDraftText } from './use-draft-text';
+import { useLeaveGuard } from './use-leave-guard';
 import { useUploads } from './use-uploads';
 
 function holdsNothing({ documents, participants }: DraftContents): boolean {
@@ -25,19 +25,19 @@ function holdsNothing({ documents, participants }: DraftContents): boolean {
 export function Editor({ savedId }: { savedId?: string }): ReactNode {
   const t = useTexts(EDITOR_TEXTS);
   const draft = useDraft(savedId);
-  const words = useDraftWords(draft);
-  const uploads = useUploads(draft, words.suggestTitle);
+  const text = useDraftText(draft);
+  const uploads = useUploads(draft, text.suggestTitle);
   const sheets = useSheets<EditorSheet>();
   const deletion = useDeleteDraft();
   const uploading = uploads.unfinished.length > 0;
-  const emptied = draft.exists && words.blank && holdsNothing(draft.contents);
+  const emptied = draft.exists && text.blank && holdsNothing(draft.contents);
 
-  const leave = useLeaving({
-    unsettled: words.unsaved || uploading || emptied,
+  const leave = useLeaveGuard({
+    unsettled: text.unsaved || uploading || emptied,
     async settle() {
-      if (!(await words.save()) || uploading) return false;
+      if (!(await text.save()) || uploading) return false;
       const saved = await draft.settled();
-      if (saved && words.blank && holdsNothing(saved)) deletion.mutate(saved.id);
+      if (saved && text.blank && holdsNothing(saved)) deletion.mutate(saved.id);
       return true;
     },
     ask: proceed =>
@@ -66,21 +66,21 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
       footer={
         <SendFooter
           draft={draft}
-          words={words}
+          text={text}
           uploads={uploads.unfinished}
           onReady={() => sheets.open({ kind: 'send' })}
         />
       }
     >
       <FormField
-        control={words.form.control}
+        control={text.form.control}
         name="title"
         label={t.title}
         placeholder={t.titleExample}
-        onChangeText={() => words.form.clearErrors('title')}
+        onChangeText={() => text.form.clearErrors('title')}
       />
       <FormField
-        control={words.form.control}
+        control={text.form.control}
         name="message"
         label={t.message}
         placeholder={t.messageHint}

@@ -2,11 +2,12 @@ import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useEnvelope } from '@/api/envelopes';
 import { PendingScreen } from '@/components/PendingScreen';
+import { NEW_DRAFT_ID, routes } from '@/routes';
 import { Editor } from './Editor';
 
-/** The id `new` starts a draft. The address takes its real id later, under the same editor. */
+/** `NEW_DRAFT_ID` starts a draft. The address takes its real id later, under the same editor. */
 export function EditorScreen({ id }: { id: string }): ReactNode {
-  const [startedNew] = useState(id === 'new');
+  const [startedNew] = useState(id === NEW_DRAFT_ID);
   return startedNew ? <Editor /> : <SavedDraft key={id} id={id} />;
 }
 
@@ -18,6 +19,6 @@ function SavedDraft({ id }: { id: string }): ReactNode {
   if (!editing && current?.status === 'draft') setEditing(true);
 
   if (editing || current?.status === 'draft') return <Editor savedId={id} />;
-  if (current) return <Redirect href={`/envelope/${id}`} />;
+  if (current) return <Redirect href={routes.envelope(id)} />;
   return <PendingScreen query={{ ...query, data: undefined }} />;
 }

@@ -6,9 +6,9 @@ import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import type { SheetControl } from '@/components/use-sheets';
+import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
 import { EDITOR_TEXTS } from '@/lang/editor';
-import { useTexts } from '@/lang/use-texts';
 
 interface Props<Item> {
   sheet: SheetControl;

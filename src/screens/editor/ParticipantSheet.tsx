@@ -17,12 +17,12 @@ import { FormSheet } from '@/components/FormSheet';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import type { SheetControl } from '@/components/use-sheets';
+import { useLocale, useTexts } from '@/contexts/language';
+import { ParticipantField } from '@/features/participants/ParticipantField';
+import { useParticipantForm } from '@/features/participants/use-participant-form';
 import { COMMON_TEXTS } from '@/lang/common';
 import { PARTICIPANT_FORM_TEXTS } from '@/lang/participant-form';
-import { useLocale, useTexts } from '@/lang/use-texts';
 import { space } from '@/theme';
-import { ParticipantField } from '../envelope/ParticipantField';
-import { useParticipantForm } from '../envelope/use-participant-form';
 import { withItem } from './draft-writer';
 import type { Draft } from './use-draft';
 
@@ -48,7 +48,7 @@ export function ParticipantSheet({ sheet, draft, person }: Props): ReactNode {
           : api('addParticipant', { id, body }),
       ),
     onSuccess(saved) {
-      draft.reflect(({ participants }) => ({ participants: withItem(participants, saved) }));
+      draft.applyToCache(({ participants }) => ({ participants: withItem(participants, saved) }));
       sheet.close();
     },
   });

@@ -8,23 +8,23 @@ import { ErrorNotice } from '@/components/ErrorNotice';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
+import { useErrorText, useLocale, useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
 import { COMMON_TEXTS } from '@/lang/common';
 import { EDITOR_TEXTS } from '@/lang/editor';
-import { useErrorText, useLocale, useTexts } from '@/lang/use-texts';
 import type { Draft } from './use-draft';
-import type { DraftWords } from './use-draft-words';
+import type { DraftText } from './use-draft-text';
 import type { Upload } from './use-uploads';
 
 interface Props {
   draft: Draft;
-  words: DraftWords;
+  text: DraftText;
   uploads: readonly Upload[];
   /** The draft is saved and can be sent. */
   onReady: () => void;
 }
 
-export function SendFooter({ draft, words, uploads, onReady }: Props): ReactNode {
+export function SendFooter({ draft, text, uploads, onReady }: Props): ReactNode {
   const t = useTexts(EDITOR_TEXTS);
   const common = useTexts(COMMON_TEXTS);
   const locale = useLocale();
@@ -42,28 +42,28 @@ export function SendFooter({ draft, words, uploads, onReady }: Props): ReactNode
   async function check(): Promise<void> {
     const now = new Date();
     setTriedAt(now);
-    const wordsAreValid = await words.form.trigger(undefined, { shouldFocus: true });
-    if (!wordsAreValid || sendProblem(draft.contents, now)) return haptics.failure();
+    const textIsValid = await text.form.trigger(undefined, { shouldFocus: true });
+    if (!textIsValid || sendProblem(draft.contents, now)) return haptics.failure();
     Keyboard.dismiss();
-    if (await words.save()) onReady();
+    if (await text.save()) onReady();
   }
 
   const disabledReason = whyDisabled();
-  const calm = !disabledReason && !problem && !draft.error;
+  const hasNoWarning = !disabledReason && !problem && !draft.error;
   return (
     <>
       <ErrorNotice error={draft.error} />
-      {words.error ? (
+      {text.error ? (
         <Notice
           tone="bad"
-          message={errorText(words.error)}
-          action={<TextButton label={common.retry} onPress={words.save} />}
+          message={errorText(text.error)}
+          action={<TextButton label={common.retry} onPress={text.save} />}
         />
       ) : null}
       {problem && <Notice tone="bad" message={ERROR_MESSAGES[problem][locale]} />}
-      {calm && (words.saving || (draft.exists && !words.unsaved)) && (
+      {hasNoWarning && (text.saving || (draft.exists && !text.unsaved)) && (
         <Text variant="caption" tone="neutral" center>
-          {words.saving ? t.saving : t.saved}
+          {text.saving ? t.saving : t.saved}
         </Text>
       )}
       <Button icon="paper-plane" label={t.send} disabledReason={disabledReason} onPress={check} />

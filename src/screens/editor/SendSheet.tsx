@@ -4,9 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { storeEnvelope } from '@/api/envelopes';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import type { SheetControl } from '@/components/use-sheets';
+import { useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
 import { EDITOR_TEXTS } from '@/lang/editor';
-import { useTexts } from '@/lang/use-texts';
+import { routes } from '@/routes';
 import { sendDraft } from './send-draft';
 import type { Draft } from './use-draft';
 
@@ -25,7 +26,7 @@ export function SendSheet({ sheet, draft, leave }: Props): ReactNode {
     onSuccess(envelope) {
       haptics.success();
       storeEnvelope(envelope);
-      sheet.close(() => leave(() => router.replace(`/envelope/${envelope.id}`)));
+      sheet.close(() => leave(() => router.replace(routes.envelope(envelope.id))));
     },
   });
   return (

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { useOnline } from '@/api/use-online';
 import { Row } from '@/components/Row';
 import { TextButton } from '@/components/TextButton';
+import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
 import { COMMON_TEXTS } from '@/lang/common';
 import { EDITOR_TEXTS } from '@/lang/editor';
-import { useTexts } from '@/lang/use-texts';
 import { space, TOUCH_TARGET } from '@/theme';
 import type { Upload, Uploads } from './use-uploads';
 

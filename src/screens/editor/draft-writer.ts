@@ -9,7 +9,7 @@ export interface DraftWriter {
   write: <Result>(change: (id: string) => Result | Promise<Result>) => Promise<Result>;
   update: (changes: EnvelopeChanges) => Promise<void>;
   /** Shows a change that the server has accepted, without reading the draft again. */
-  reflect: (change: (draft: Envelope) => Partial<Envelope>) => void;
+  applyToCache: (change: (draft: Envelope) => Partial<Envelope>) => void;
   /** The draft once every write has ended, if there is one. */
   settled: () => Promise<Envelope | undefined>;
 }
@@ -46,7 +46,7 @@ export function createDraftWriter({ id, untitled, onCreated }: Options): DraftWr
   return {
     write,
     update: body => write(id => api('updateEnvelope', { id, body }).then(storeEnvelope)),
-    reflect(change) {
+    applyToCache(change) {
       const draft = current();
       if (draft) storeEnvelope({ ...draft, ...change(draft) });
     },

@@ -6,8 +6,9 @@ import type { Envelope, EnvelopeChanges } from '@core/schemas/envelope';
 import { api } from '@/api/client';
 import { refreshEnvelope } from '@/api/envelopes';
 import { queryKeys } from '@/api/query-keys';
+import { useTexts } from '@/contexts/language';
 import { EDITOR_TEXTS } from '@/lang/editor';
-import { useTexts } from '@/lang/use-texts';
+import { NEW_DRAFT_ID } from '@/routes';
 import { createDraftWriter, type DraftWriter } from './draft-writer';
 
 export type DraftContents = Pick<
@@ -62,7 +63,7 @@ export function useDraft(savedId: string | undefined): Draft {
     }),
   );
   const { data: saved = BLANK } = useQuery<DraftContents>({
-    queryKey: queryKeys.envelope(id ?? 'new'),
+    queryKey: queryKeys.envelope(id ?? NEW_DRAFT_ID),
     queryFn: id ? () => api('getEnvelope', { id }) : skipToken,
     staleTime: Infinity,
   });
@@ -76,7 +77,7 @@ export function useDraft(savedId: string | undefined): Draft {
       writer.write(async draftId => {
         if (list === 'documents') await api('deleteDocument', { id: itemId });
         else await api('removeParticipant', { id: draftId, participantId: itemId });
-        writer.reflect(draft => ({ [list]: draft[list].filter(item => item.id !== itemId) }));
+        writer.applyToCache(draft => ({ [list]: draft[list].filter(item => item.id !== itemId) }));
       }),
   });
   const pending = arranging.isPending ? arranging.variables : {};

@@ -5,9 +5,10 @@ import { addDocumentProblem } from '@core/rules/contents';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import { toLine } from '@core/text';
 import { api } from '@/api/client';
-import { isPassing } from '@/api/query-client';
+import { isTransient } from '@/api/query-client';
+import { uploadFile } from '@/api/uploads';
 import { withoutPdfExtension } from '@/device/file-name';
-import { discardFile, pickFiles, uploadFile } from '@/device/files';
+import { discardFile, pickFiles } from '@/device/files';
 import type { LocalFile } from '@/device/files-shared';
 import { pickedPdfProblem } from './check-picked-pdf';
 import { withItem } from './draft-writer';
@@ -78,11 +79,11 @@ export function useUploads(draft: Draft, onAdded: (fileName: string) => void): U
     if (cancellation.signal.aborted) return;
     try {
       const document = await transfer(upload);
-      draft.reflect(({ documents }) => ({ documents: withItem(documents, document) }));
+      draft.applyToCache(({ documents }) => ({ documents: withItem(documents, document) }));
       onAdded(document.fileName);
     } catch (error) {
       const throttled = error instanceof LacreError && error.code === 'rate_limited';
-      if (throttled || isPassing(error)) return show(file, { failed: true });
+      if (throttled || isTransient(error)) return show(file, { failed: true });
       refuse({ fileName: file.name, error });
     }
     drop(upload);

@@ -4,9 +4,10 @@ import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Text } from '@/components/Text';
+import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
-import { useTexts } from '@/lang/use-texts';
+import { routes } from '@/routes';
 
 interface Props {
   id: string;
@@ -18,7 +19,7 @@ export function ActionFooter({ id, action, onReject }: Props): ReactNode {
   const t = useTexts(ENVELOPE_TEXTS);
   const common = useTexts(COMMON_TEXTS);
   const offline = !useOnline();
-  const proceed = (): void => router.navigate(`/envelope/${id}/${action}`);
+  const proceed = (): void => router.navigate(routes[action](id));
 
   if (action === 'package') return <Button icon="ribbon" label={t.openPackage} onPress={proceed} />;
   return (

@@ -9,11 +9,11 @@ import { FormSheet } from '@/components/FormSheet';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { SheetControl } from '@/components/use-sheets';
+import { useTexts } from '@/contexts/language';
+import { ParticipantField } from '@/features/participants/ParticipantField';
+import { useParticipantForm } from '@/features/participants/use-participant-form';
 import { COMMON_TEXTS } from '@/lang/common';
 import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
-import { useTexts } from '@/lang/use-texts';
-import { ParticipantField } from './ParticipantField';
-import { useParticipantForm } from './use-participant-form';
 
 interface Props {
   sheet: SheetControl;

@@ -4,10 +4,10 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useTexts } from '@/contexts/language';
+import { openDocument } from '@/features/envelope/open-document';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
-import { dotted } from '@/lang/texts';
-import { useTexts } from '@/lang/use-texts';
-import { openDocument } from './open-document';
+import { joinWithDots } from '@/lang/texts';
 
 export function DocumentList({ envelope }: { envelope: Envelope }): ReactNode {
   const t = useTexts(ENVELOPE_TEXTS);
@@ -25,7 +25,7 @@ export function DocumentList({ envelope }: { envelope: Envelope }): ReactNode {
             icon="document-text-outline"
             iconTone="primary"
             title={document.fileName}
-            subtitle={dotted(
+            subtitle={joinWithDots(
               t.pages(document.pageCount),
               document.commentCount > 0 && t.comments(document.commentCount),
             )}

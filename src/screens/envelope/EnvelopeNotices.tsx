@@ -3,11 +3,11 @@ import { may } from '@core/rules/permissions';
 import type { Envelope } from '@core/schemas/envelope';
 import { Notice } from '@/components/Notice';
 import { useAccount } from '@/contexts/account';
+import { useFormat, useTexts } from '@/contexts/language';
+import { isBeingSealed } from '@/features/envelope/use-open-envelope';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
 import { SCHEDULE_TEXTS } from '@/lang/schedule';
-import { useFormat, useTexts } from '@/lang/use-texts';
-import { isBeingSealed } from './use-followed-envelope';
 
 export function EnvelopeNotices({ envelope }: { envelope: Envelope }): ReactNode {
   const t = useTexts(ENVELOPE_TEXTS);

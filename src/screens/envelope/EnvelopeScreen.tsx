@@ -11,24 +11,25 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useSheets } from '@/components/use-sheets';
 import { useAccount } from '@/contexts/account';
+import { useTexts } from '@/contexts/language';
+import { EnvelopeHero } from '@/features/envelope/EnvelopeHero';
+import { useOpenEnvelope } from '@/features/envelope/use-open-envelope';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
-import { useTexts } from '@/lang/use-texts';
+import { routes } from '@/routes';
 import { ActionFooter } from './ActionFooter';
 import { DocumentList } from './DocumentList';
-import { EnvelopeHero } from './EnvelopeHero';
 import { EnvelopeNotices } from './EnvelopeNotices';
 import { EnvelopeSheets, type EnvelopeSheet } from './EnvelopeSheets';
 import { ParticipantProgress } from './ParticipantProgress';
-import { useFirstViewing } from './use-first-viewing';
-import { useFollowedEnvelope } from './use-followed-envelope';
+import { useRecordFirstView } from './use-record-first-view';
 
 export function EnvelopeScreen({ id }: { id: string }): ReactNode {
   return (
-    <QueryScreen query={useFollowedEnvelope(id)}>
+    <QueryScreen query={useOpenEnvelope(id)}>
       {envelope =>
         envelope.status === 'draft' ? (
-          <Redirect href={`/draft/${id}`} />
+          <Redirect href={routes.draft(id)} />
         ) : (
           <SentEnvelope envelope={envelope} />
         )
@@ -42,7 +43,7 @@ function SentEnvelope({ envelope }: { envelope: Envelope }): ReactNode {
   const { options } = useTexts(ENVELOPE_MENU_TEXTS);
   const user = useAccount();
   const sheets = useSheets<EnvelopeSheet>();
-  useFirstViewing(envelope);
+  useRecordFirstView(envelope);
   const { id, message } = envelope;
   const action = envelope.status === 'completed' ? 'package' : envelope.myAction;
   const hasMenu = may('duplicate', envelope, user) || (may('reject', envelope, user) && !action);

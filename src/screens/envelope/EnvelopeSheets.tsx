@@ -8,21 +8,18 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import type { Sheets } from '@/components/use-sheets';
+import { useTexts } from '@/contexts/language';
+import { ScheduleSheet } from '@/features/schedule/ScheduleSheet';
 import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
-import { useTexts } from '@/lang/use-texts';
 import { CorrectionSheet } from './CorrectionSheet';
-import { MenuSheet } from './MenuSheet';
+import { MenuSheet, type MenuOption } from './MenuSheet';
 import { ReasonSheet } from './ReasonSheet';
-import { ScheduleSheet } from './ScheduleSheet';
 
 export type EnvelopeSheet =
-  | { kind: 'menu' | 'void' | 'reject' | 'schedule' | 'choose' }
-  | { kind: 'correct'; participant: Participant };
-
-export type EnvelopeSheetControl = Sheets<EnvelopeSheet>;
+  { kind: 'menu' | MenuOption } | { kind: 'correct'; participant: Participant };
 
 interface Props {
-  sheets: EnvelopeSheetControl;
+  sheets: Sheets<EnvelopeSheet>;
   envelope: Envelope;
 }
 
@@ -33,10 +30,12 @@ export function EnvelopeSheets({ sheets, envelope }: Props): ReactNode {
 
   switch (current?.kind) {
     case 'menu':
-      return <MenuSheet sheets={sheets} envelope={envelope} />;
+      return (
+        <MenuSheet sheet={sheets} envelope={envelope} onOpen={kind => sheets.open({ kind })} />
+      );
     case 'void':
     case 'reject':
-      return <ReasonSheet sheet={sheets} id={id} act={current.kind} />;
+      return <ReasonSheet sheet={sheets} id={id} action={current.kind} />;
     case 'schedule':
       return (
         <ScheduleSheet

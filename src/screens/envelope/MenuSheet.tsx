@@ -13,20 +13,25 @@ import { ErrorNotice } from '@/components/ErrorNotice';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
+import type { SheetControl } from '@/components/use-sheets';
 import { useAccount } from '@/contexts/account';
+import { useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
+import { ScheduleRow } from '@/features/schedule/ScheduleRow';
 import { COMMON_TEXTS } from '@/lang/common';
 import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
-import { useTexts } from '@/lang/use-texts';
-import type { EnvelopeSheetControl } from './EnvelopeSheets';
-import { ScheduleRow } from './ScheduleRow';
+import { routes } from '@/routes';
+
+/** The options that lead to a sheet of their own. */
+export type MenuOption = 'void' | 'reject' | 'schedule' | 'choose';
 
 interface Props {
-  sheets: EnvelopeSheetControl;
+  sheet: SheetControl;
   envelope: Envelope;
+  onOpen: (option: MenuOption) => void;
 }
 
-export function MenuSheet({ sheets, envelope }: Props): ReactNode {
+export function MenuSheet({ sheet, envelope, onOpen }: Props): ReactNode {
   const t = useTexts(ENVELOPE_MENU_TEXTS);
   const common = useTexts(COMMON_TEXTS);
   const user = useAccount();
@@ -37,7 +42,7 @@ export function MenuSheet({ sheets, envelope }: Props): ReactNode {
     onSuccess(reply) {
       haptics.success();
       storeEnvelope(reply);
-      sheets.close(() => reply.status === 'draft' && router.push(`/draft/${reply.id}`));
+      sheet.close(() => reply.status === 'draft' && router.push(routes.draft(reply.id)));
     },
   });
   const disabled = !online || action.isPending || action.isSuccess;
@@ -48,7 +53,7 @@ export function MenuSheet({ sheets, envelope }: Props): ReactNode {
   const correctable = envelope.participants.some(one => correctableFields(envelope, one).length);
 
   return (
-    <Sheet {...sheets.props} title={t.options} dismissible={!action.isPending}>
+    <Sheet {...sheet.props} title={t.options} dismissible={!action.isPending}>
       {!online && <Notice tone="waiting" icon="cloud-offline" message={common.needsConnection} />}
       <ErrorNotice error={action.error} />
       {manages && (
@@ -60,14 +65,14 @@ export function MenuSheet({ sheets, envelope }: Props): ReactNode {
             disabled={disabled || minutesToWait > 0}
             onPress={() => action.mutate('remindEnvelope')}
           />
-          <ScheduleRow schedule={envelope} onPress={() => sheets.open({ kind: 'schedule' })} />
+          <ScheduleRow schedule={envelope} onPress={() => onOpen('schedule')} />
           {correctable && (
             <Row
               icon="person-outline"
               title={t.correctSomeone}
               chevron
               disabled={disabled}
-              onPress={() => sheets.open({ kind: 'choose' })}
+              onPress={() => onOpen('choose')}
             />
           )}
         </Card>
@@ -88,7 +93,7 @@ export function MenuSheet({ sheets, envelope }: Props): ReactNode {
             tone="bad"
             title={t.rejectEnvelope}
             disabled={disabled}
-            onPress={() => sheets.open({ kind: 'reject' })}
+            onPress={() => onOpen('reject')}
           />
         )}
         {manages && (
@@ -97,7 +102,7 @@ export function MenuSheet({ sheets, envelope }: Props): ReactNode {
             tone="bad"
             title={t.voidEnvelope}
             disabled={disabled}
-            onPress={() => sheets.open({ kind: 'void' })}
+            onPress={() => onOpen('void')}
           />
         )}
       </Card>

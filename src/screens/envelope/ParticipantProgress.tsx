@@ -12,10 +12,10 @@ import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { Timeline, type StepState, type TimelineStep } from '@/components/Timeline';
 import { useAccount } from '@/contexts/account';
+import { useFormat, useLocale, useTexts } from '@/contexts/language';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
-import { dotted } from '@/lang/texts';
-import { useFormat, useLocale, useTexts } from '@/lang/use-texts';
+import { joinWithDots } from '@/lang/texts';
 import { space } from '@/theme';
 
 interface Props {
@@ -60,7 +60,7 @@ export function ParticipantProgress({ envelope, onCorrect }: Props): ReactNode {
     return {
       key: id,
       title: email === user.email ? t.you(name) : name,
-      detail: dotted(part[locale], !unreached && latestNews(participant)),
+      detail: joinWithDots(part[locale], !unreached && latestNews(participant)),
       state: stateOf(participant),
       children: mailUndelivered && (
         <View style={styles.warning}>

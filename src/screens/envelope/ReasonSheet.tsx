@@ -8,20 +8,20 @@ import { FormSheet } from '@/components/FormSheet';
 import { Text } from '@/components/Text';
 import { useSchemaForm } from '@/components/use-schema-form';
 import type { SheetControl } from '@/components/use-sheets';
+import { useTexts } from '@/contexts/language';
 import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
-import { useTexts } from '@/lang/use-texts';
 
 interface Props {
   sheet: SheetControl;
   id: string;
-  act: 'void' | 'reject';
+  action: 'void' | 'reject';
 }
 
-export function ReasonSheet({ sheet, id, act }: Props): ReactNode {
+export function ReasonSheet({ sheet, id, action }: Props): ReactNode {
   const t = useTexts(ENVELOPE_MENU_TEXTS);
   const { control, handleSubmit, formState } = useSchemaForm(ReasonRequest, { reason: '' });
   const ending = useMutation({
-    mutationFn: (body: { reason: string }) => api(`${act}Envelope`, { id, body }),
+    mutationFn: (body: { reason: string }) => api(`${action}Envelope`, { id, body }),
     onSuccess(envelope) {
       storeEnvelope(envelope);
       sheet.close();
@@ -32,8 +32,8 @@ export function ReasonSheet({ sheet, id, act }: Props): ReactNode {
   return (
     <FormSheet
       sheet={sheet}
-      title={t[`${act}Question`]}
-      submitLabel={t[`${act}Envelope`]}
+      title={t[`${action}Question`]}
+      submitLabel={t[`${action}Envelope`]}
       destructive
       dirty={formState.isDirty}
       mutation={ending}

@@ -6,11 +6,11 @@ import { Screen } from '@/components/Screen';
 import { SealMark } from '@/components/SealMark';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useLocale, useTexts } from '@/contexts/language';
 import { serverAddress } from '@/device/server-address';
 import { ABOUT_PASSAGES, ABOUT_TEXTS } from '@/lang/about';
 import { PROFILE_TEXTS } from '@/lang/profile';
-import { dotted } from '@/lang/texts';
-import { useLocale, useTexts } from '@/lang/use-texts';
+import { joinWithDots } from '@/lang/texts';
 import { space } from '@/theme';
 
 export function AboutScreen(): ReactNode {
@@ -24,7 +24,7 @@ export function AboutScreen(): ReactNode {
         <SealMark size={72} />
         <Text variant="display">Lacre</Text>
         <Text selectable variant="caption" tone="neutral" center>
-          {dotted(version && t.version(version), serverAddress())}
+          {joinWithDots(version && t.version(version), serverAddress())}
         </Text>
       </View>
       {ABOUT_PASSAGES.map(({ icon, title, body }) => (

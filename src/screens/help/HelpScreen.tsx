@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/Screen';
+import { useTexts } from '@/contexts/language';
 import { QUESTIONS } from '@/lang/help';
 import { PROFILE_TEXTS } from '@/lang/profile';
-import { useTexts } from '@/lang/use-texts';
 import { space } from '@/theme';
 import { Question } from './Question';
 

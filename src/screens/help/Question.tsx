@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { useLocale } from '@/contexts/language';
 import type { Passage } from '@/lang/help';
-import { useLocale } from '@/lang/use-texts';
 import { space } from '@/theme';
 
 export function Question({ title, body }: Passage): ReactNode {

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
 import { useDeleteDraft } from '@/api/envelopes';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
 import { INBOX_TEXTS } from '@/lang/inbox';
-import { useTexts } from '@/lang/use-texts';
 
 export function DeleteDraftSheet({
   draft,

@@ -3,9 +3,9 @@ import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Envelope } from '@core/schemas/envelope';
 import { Icon } from '@/components/Icon';
+import { useTexts } from '@/contexts/language';
 import { makeStyles, useColors } from '@/contexts/theme';
 import { INBOX_TEXTS } from '@/lang/inbox';
-import { useTexts } from '@/lang/use-texts';
 import { radius, space, TOUCH_TARGET } from '@/theme';
 import { EnvelopeRow, ROW_GAP } from './EnvelopeRow';
 

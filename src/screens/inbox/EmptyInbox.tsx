@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import type { InboxTab } from '@/api/inbox';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { useTexts } from '@/contexts/language';
 import { EMPTY_INBOX_HELP, EMPTY_INBOX_TITLES, INBOX_TEXTS } from '@/lang/inbox';
-import { useTexts } from '@/lang/use-texts';
+import { routes } from '@/routes';
 
 const ICONS = {
   all: 'mail-open',
@@ -28,7 +29,7 @@ export function EmptyInbox({ reason }: { reason: InboxTab | 'search' }): ReactNo
           variant={reason === 'all' ? 'primary' : 'secondary'}
           icon="add"
           label={t.createEnvelope}
-          onPress={() => router.navigate('/draft/new')}
+          onPress={() => router.navigate(routes.newDraft)}
         />
       )}
     </EmptyState>

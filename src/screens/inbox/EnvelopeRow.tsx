@@ -9,10 +9,11 @@ import { EnvelopeStatusPill } from '@/components/EnvelopeStatusPill';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useAccount } from '@/contexts/account';
+import { useFormat, useLocale } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
 import { INBOX_TEXTS } from '@/lang/inbox';
-import { dotted } from '@/lang/texts';
-import { useFormat, useLocale } from '@/lang/use-texts';
+import { joinWithDots } from '@/lang/texts';
+import { routes } from '@/routes';
 import { radius, space } from '@/theme';
 import { ProgressMarks } from './ProgressMarks';
 
@@ -43,7 +44,7 @@ export const EnvelopeRow = memo(function EnvelopeRow(props: Props): ReactNode {
       onPress={() =>
         choosing
           ? onToggle?.(envelope.id)
-          : router.navigate(`/${isDraft ? 'draft' : 'envelope'}/${envelope.id}`)
+          : router.navigate(isDraft ? routes.draft(envelope.id) : routes.envelope(envelope.id))
       }
       style={({ pressed }) => [styles.row, checked && styles.checked, pressed && styles.pressed]}
     >
@@ -59,7 +60,7 @@ export const EnvelopeRow = memo(function EnvelopeRow(props: Props): ReactNode {
           {envelope.title}
         </Text>
         <Text variant="caption" tone="neutral">
-          {dotted(
+          {joinWithDots(
             (me ? ROLE_NAMES[me.role] : INBOX_TEXTS.creator)[locale],
             me?.character && CHARACTER_NAMES[me.character][locale],
             format.recent(envelope.updatedAt),

@@ -4,9 +4,9 @@ import { INBOX_FILTERS } from '@core/schemas/envelope';
 import type { InboxTab } from '@/api/inbox';
 import { Chips } from '@/components/Chips';
 import { layout } from '@/components/Frame';
+import { useTexts } from '@/contexts/language';
 import { INBOX_TAB_TEXTS, INBOX_TEXTS } from '@/lang/inbox';
 import { formatNumber } from '@/lang/texts';
-import { useTexts } from '@/lang/use-texts';
 import { COLUMN_WIDTH, space } from '@/theme';
 
 const TABS: InboxTab[] = ['all', ...INBOX_FILTERS];

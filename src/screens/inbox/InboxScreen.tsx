@@ -2,16 +2,18 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_TITLE_LENGTH } from '@core/limits';
-import { rewindInbox, useInbox, type InboxTab } from '@/api/inbox';
+import { trimAndRefreshInbox, useInbox, type InboxTab } from '@/api/inbox';
 import { layout } from '@/components/Frame';
 import { QueryState } from '@/components/QueryState';
 import { RoundButton } from '@/components/RoundButton';
+import { TabScreen } from '@/components/TabScreen';
 import { TextField } from '@/components/TextField';
+import { useAccount } from '@/contexts/account';
+import { useTexts } from '@/contexts/language';
 import { useSystemBack } from '@/device/use-system-back';
 import { INBOX_TEXTS } from '@/lang/inbox';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
-import { useTexts } from '@/lang/use-texts';
-import { TabScreen } from '@/screens/tabs/TabScreen';
+import { routes } from '@/routes';
 import { space } from '@/theme';
 import { EmptyInbox } from './EmptyInbox';
 import { EnvelopeList } from './EnvelopeList';
@@ -26,8 +28,8 @@ export function InboxScreen(): ReactNode {
   const titles = useTexts(NAVIGATION_TEXTS);
   const router = useRouter();
   const [tab, setTab] = useState<InboxTab>('all');
-  const { typed, setTyped, words } = useSearch();
-  const query = useInbox(tab, words);
+  const { typed, setTyped, searchTerm } = useSearch();
+  const query = useInbox(useAccount(), tab, searchTerm);
   const selection = useSelection(query);
   const closeSearch = (): void => setTyped(null);
   useSystemBack(selection.active ? selection.end : typed !== null && closeSearch);
@@ -45,13 +47,13 @@ export function InboxScreen(): ReactNode {
           <RoundButton
             icon="qr-code-outline"
             label={t.verify}
-            onPress={() => router.navigate('/verify')}
+            onPress={() => router.navigate(routes.verify)}
           />
           <RoundButton
             variant="primary"
             icon="add"
             label={t.newEnvelope}
-            onPress={() => router.navigate('/draft/new')}
+            onPress={() => router.navigate(routes.newDraft)}
           />
         </>
       }
@@ -85,12 +87,12 @@ export function InboxScreen(): ReactNode {
       <QueryState query={query}>
         {({ envelopes }) => (
           <EnvelopeList
-            key={`${tab} ${words}`}
+            key={`${tab} ${searchTerm}`}
             query={query}
             envelopes={selection.active ? selection.signable : envelopes}
             selection={selection}
-            empty={<EmptyInbox reason={words ? 'search' : tab} />}
-            onTopReached={() => selection.active || rewindInbox(tab, words)}
+            empty={<EmptyInbox reason={searchTerm ? 'search' : tab} />}
+            onTopReached={() => selection.active || trimAndRefreshInbox(tab, searchTerm)}
           />
         )}
       </QueryState>

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Progress } from '@core/rules/turn';
 import { Text } from '@/components/Text';
+import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
 import { INBOX_TEXTS } from '@/lang/inbox';
-import { useTexts } from '@/lang/use-texts';
 import { radius, space } from '@/theme';
 
 const MAX_MARKS = 5;

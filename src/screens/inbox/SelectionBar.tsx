@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '@/components/Frame';
 import { TextButton } from '@/components/TextButton';
+import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
 import { INBOX_TEXTS } from '@/lang/inbox';
-import { useTexts } from '@/lang/use-texts';
 import { space } from '@/theme';
 import { MAX_BATCH, type Selection } from './use-selection';
 

@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
+import { useColumnAboveTabBar } from '@/components/TabScreen';
 import { Text } from '@/components/Text';
+import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
 import { INBOX_TEXTS } from '@/lang/inbox';
-import { useTexts } from '@/lang/use-texts';
-import { useColumnAboveTabBar } from '@/screens/tabs/TabScreen';
+import { routes } from '@/routes';
 import { space } from '@/theme';
 import { MAX_BATCH, type Selection } from './use-selection';
 
@@ -21,7 +22,7 @@ export function SelectionFooter({ selection }: { selection: Selection }): ReactN
   const missing = count === 0 ? t.chooseSome : null;
 
   function review(): void {
-    router.navigate({ pathname: '/batch-sign', params: { ids: selection.chosenIds.join(',') } });
+    router.navigate(routes.batchSign(selection.chosenIds));
     selection.end();
   }
 

@@ -8,7 +8,7 @@ interface Search {
   typed: string | null;
   setTyped: (typed: string | null) => void;
   /** What to ask the server for, once the typing pauses. */
-  words: string;
+  searchTerm: string;
 }
 
 export function useSearch(): Search {
@@ -20,5 +20,5 @@ export function useSearch(): Search {
     return () => clearTimeout(timer);
   }, [typed]);
 
-  return { typed, setTyped, words: typed ? settled : '' };
+  return { typed, setTyped, searchTerm: typed ? settled : '' };
 }

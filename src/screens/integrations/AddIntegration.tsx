@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
 import { FieldSheet } from '@/components/FieldSheet';
+import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
-import { useTexts } from '@/lang/use-texts';
 import type { Integration } from './integration';
 import { SecretSheet } from './SecretSheet';
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { NewApiToken } from '@core/schemas/integration';
 import { api } from '@/api/client';
 import { queryKeys } from '@/api/query-keys';
+import { useFormat, useTexts } from '@/contexts/language';
 import { API_TOKEN_TEXTS, INTEGRATION_STATE_TEXTS } from '@/lang/integrations';
-import { dotted } from '@/lang/texts';
-import { useFormat, useTexts } from '@/lang/use-texts';
+import { joinWithDots } from '@/lang/texts';
 import { IntegrationScreen } from './IntegrationScreen';
 
 export function ApiTokensScreen(): ReactNode {
@@ -18,7 +18,7 @@ export function ApiTokensScreen(): ReactNode {
       list={() => api('listApiTokens')}
       describe={({ name, createdAt, lastUsedAt }) => ({
         name,
-        state: dotted(
+        state: joinWithDots(
           t.created(format.date(createdAt)),
           lastUsedAt ? t.lastUsed(format.dateTime(lastUsedAt)) : t.neverUsed,
         ),

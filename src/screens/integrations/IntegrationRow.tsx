@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Row } from '@/components/Row';
 import { TextButton } from '@/components/TextButton';
-import { useTexts } from '@/lang/use-texts';
+import { useTexts } from '@/contexts/language';
 import type { Integration } from './integration';
 
 interface Props<Item extends { id: string }> {

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useTexts } from '@/lang/use-texts';
+import { useTexts } from '@/contexts/language';
 import { AddIntegration } from './AddIntegration';
 import type { Integration } from './integration';
 import { IntegrationRow } from './IntegrationRow';

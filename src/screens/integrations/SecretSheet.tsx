@@ -6,9 +6,9 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
 import { SECRET_TEXTS } from '@/lang/integrations';
-import { useTexts } from '@/lang/use-texts';
 
 interface Props {
   title: string;

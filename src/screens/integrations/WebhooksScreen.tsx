@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { NewWebhook } from '@core/schemas/integration';
 import { api } from '@/api/client';
 import { queryKeys } from '@/api/query-keys';
+import { useFormat, useTexts } from '@/contexts/language';
 import { INTEGRATION_STATE_TEXTS, WEBHOOK_TEXTS } from '@/lang/integrations';
-import { useFormat, useTexts } from '@/lang/use-texts';
 import { IntegrationScreen } from './IntegrationScreen';
 
 export function WebhooksScreen(): ReactNode {

@@ -5,10 +5,11 @@ import type { EventType, FeedEvent } from '@core/schemas/event';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useAccount } from '@/contexts/account';
+import { useFormat, useLocale, useTexts } from '@/contexts/language';
 import { makeStyles, useColors } from '@/contexts/theme';
 import { eventText } from '@/lang/event-text';
 import { NOTIFICATIONS_TEXTS } from '@/lang/notifications';
-import { useFormat, useLocale, useTexts } from '@/lang/use-texts';
+import { routes } from '@/routes';
 import { radius, space, tint, type Tone } from '@/theme';
 
 type Mark = [IconName, Tone];
@@ -47,7 +48,7 @@ export const EventRow = memo(function EventRow({ event, unread }: Props): ReactN
   return (
     <Pressable
       role="button"
-      onPress={() => router.navigate(`/envelope/${event.envelopeId}`)}
+      onPress={() => router.navigate(routes.envelope(event.envelopeId))}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <View style={[styles.mark, { backgroundColor: tint(colors[tone]) }]}>

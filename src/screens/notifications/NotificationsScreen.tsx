@@ -2,21 +2,21 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useFeed, useOlderEvents } from '@/api/feed';
 import { useOnline } from '@/api/use-online';
+import { EmptyState } from '@/components/EmptyState';
 import { ListEnd } from '@/components/ListEnd';
 import { Notice } from '@/components/Notice';
-import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
+import { TabScreen, useColumnAboveTabBar } from '@/components/TabScreen';
 import { TextButton } from '@/components/TextButton';
 import { useRefreshControl } from '@/components/use-refresh-control';
+import { useTexts } from '@/contexts/language';
 import { usePreferences } from '@/contexts/preferences';
+import { useNoticePermission } from '@/features/notifications/use-notice-permission';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
 import { NOTIFICATIONS_TEXTS } from '@/lang/notifications';
-import { useTexts } from '@/lang/use-texts';
-import { TabScreen, useColumnAboveTabBar } from '@/screens/tabs/TabScreen';
 import { space } from '@/theme';
 import { EventRow } from './EventRow';
-import { useNoticePermission } from './use-notice-permission';
-import { useReadOnSight } from './use-read-on-sight';
+import { useMarkReadWhileVisible } from './use-mark-read-while-visible';
 
 export function NotificationsScreen(): ReactNode {
   const t = useTexts(NOTIFICATIONS_TEXTS);
@@ -25,7 +25,7 @@ export function NotificationsScreen(): ReactNode {
   const online = useOnline();
   const feed = useFeed();
   const older = useOlderEvents();
-  const fresh = useReadOnSight(feed.data);
+  const fresh = useMarkReadWhileVisible(feed.data);
   const refreshControl = useRefreshControl(feed.refetch);
   const permission = useNoticePermission();
   const offerNotices = usePreferences().notices && permission.status === 'undetermined';

@@ -10,8 +10,8 @@ import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { Hash } from '@/components/Hash';
 import { Text } from '@/components/Text';
+import { useFormat, useLocale, useTexts } from '@/contexts/language';
 import { PACKAGE_TEXTS } from '@/lang/package';
-import { useFormat, useLocale, useTexts } from '@/lang/use-texts';
 
 interface Props {
   envelope: Envelope;

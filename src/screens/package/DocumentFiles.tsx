@@ -2,17 +2,17 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { EnvelopeDocument } from '@core/schemas/document';
+import { loadDocumentFile } from '@/api/document-files';
 import { Card } from '@/components/Card';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Row } from '@/components/Row';
+import { useTexts } from '@/contexts/language';
 import { useColors } from '@/contexts/theme';
 import { withoutPdfExtension } from '@/device/file-name';
-import { loadDocumentFile } from '@/device/files';
 import { shareFile } from '@/device/share';
+import { openDocument } from '@/features/envelope/open-document';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { PACKAGE_TEXTS } from '@/lang/package';
-import { useTexts } from '@/lang/use-texts';
-import { openDocument } from '../envelope/open-document';
 
 export function DocumentFiles({ document }: { document: EnvelopeDocument }): ReactNode {
   const t = useTexts(PACKAGE_TEXTS);

@@ -6,18 +6,18 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Segmented } from '@/components/Segmented';
 import { TextButton } from '@/components/TextButton';
+import { useTexts } from '@/contexts/language';
+import { EnvelopeHero } from '@/features/envelope/EnvelopeHero';
+import { openDocument } from '@/features/envelope/open-document';
+import { useOpenEnvelope } from '@/features/envelope/use-open-envelope';
 import { PACKAGE_TEXTS } from '@/lang/package';
-import { useTexts } from '@/lang/use-texts';
-import { EnvelopeHero } from '../envelope/EnvelopeHero';
-import { openDocument } from '../envelope/open-document';
-import { useFollowedEnvelope } from '../envelope/use-followed-envelope';
 import { DocumentEvidence } from './DocumentEvidence';
 import { DocumentFiles } from './DocumentFiles';
 
 const PARTS = ['documents', 'evidence'] as const;
 
 export function PackageScreen({ id }: { id: string }): ReactNode {
-  const query = useFollowedEnvelope(id);
+  const query = useOpenEnvelope(id);
   return (
     <Screen onRefresh={query.refetch}>
       <QueryState query={query}>{envelope => <Package envelope={envelope} />}</QueryState>

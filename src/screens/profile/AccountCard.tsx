@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { UserChanges } from '@core/schemas/account';
-import { useUpdateAccount } from '@/api/account';
 import { Card } from '@/components/Card';
 import { FieldSheet } from '@/components/FieldSheet';
 import { Row } from '@/components/Row';
 import { useAccount } from '@/contexts/account';
+import { useTexts } from '@/contexts/language';
+import { useUpdateAccount } from '@/features/account/use-update-account';
 import { COMMON_TEXTS } from '@/lang/common';
 import { PROFILE_TEXTS } from '@/lang/profile';
 import { SIGN_IN_TEXTS } from '@/lang/sign-in';
-import { useTexts } from '@/lang/use-texts';
 
 export function AccountCard(): ReactNode {
   const t = useTexts(PROFILE_TEXTS);

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
+import { useTexts } from '@/contexts/language';
 import { usePreferences } from '@/contexts/preferences';
 import { APPEARANCE_TEXTS, PROFILE_TEXTS } from '@/lang/profile';
-import { useTexts } from '@/lang/use-texts';
 
 const APPEARANCES = [
   { value: 'system', icon: 'phone-portrait-outline' },

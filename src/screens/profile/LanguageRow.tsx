@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Row } from '@/components/Row';
 import { Segmented } from '@/components/Segmented';
+import { useTexts } from '@/contexts/language';
 import { usePreferences } from '@/contexts/preferences';
 import { PROFILE_TEXTS } from '@/lang/profile';
-import { useTexts } from '@/lang/use-texts';
 
 const LANGUAGES = [
   { value: 'es', label: 'ES', accessibilityLabel: 'Español' },

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Row } from '@/components/Row';
 import { Toggle } from '@/components/Toggle';
+import { useTexts } from '@/contexts/language';
 import { usePreferences } from '@/contexts/preferences';
+import { useNoticePermission } from '@/features/notifications/use-notice-permission';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
 import { PROFILE_TEXTS } from '@/lang/profile';
-import { useTexts } from '@/lang/use-texts';
-import { useNoticePermission } from '@/screens/notifications/use-notice-permission';
 
 export function NoticesRow(): ReactNode {
   const t = useTexts(PROFILE_TEXTS);

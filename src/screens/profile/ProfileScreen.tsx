@@ -1,15 +1,16 @@
-import { useRouter } from 'expo-router';
+import { useRouter, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
+import { TabScreen, useColumnAboveTabBar } from '@/components/TabScreen';
+import { useTexts } from '@/contexts/language';
 import { API_TOKEN_TEXTS, WEBHOOK_TEXTS } from '@/lang/integrations';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
 import { PROFILE_TEXTS } from '@/lang/profile';
-import { useTexts } from '@/lang/use-texts';
-import { CredentialRow } from '@/screens/credential/CredentialRow';
-import { TabScreen, useColumnAboveTabBar } from '@/screens/tabs/TabScreen';
+import { routes } from '@/routes';
 import { space } from '@/theme';
+import { CredentialRow } from './CredentialRow';
 import { AccountCard } from './AccountCard';
 import { AppearanceRow } from './AppearanceRow';
 import { LanguageRow } from './LanguageRow';
@@ -23,7 +24,7 @@ export function ProfileScreen(): ReactNode {
   const webhooks = useTexts(WEBHOOK_TEXTS);
   const router = useRouter();
   const column = useColumnAboveTabBar();
-  const open = (page: string) => () => router.navigate(`/account/${page}`);
+  const open = (route: Href) => () => router.navigate(route);
 
   return (
     <TabScreen title={titles.profile}>
@@ -41,17 +42,27 @@ export function ProfileScreen(): ReactNode {
           <AppearanceRow />
         </Card>
         <Card>
-          <Row icon="code-slash-outline" title={tokens.title} chevron onPress={open('tokens')} />
+          <Row
+            icon="code-slash-outline"
+            title={tokens.title}
+            chevron
+            onPress={open(routes.apiTokens)}
+          />
           <Row
             icon="git-network-outline"
             title={webhooks.title}
             chevron
-            onPress={open('webhooks')}
+            onPress={open(routes.webhooks)}
           />
         </Card>
         <Card>
-          <Row icon="help-circle-outline" title={t.help} chevron onPress={open('help')} />
-          <Row icon="information-circle-outline" title={t.about} chevron onPress={open('about')} />
+          <Row icon="help-circle-outline" title={t.help} chevron onPress={open(routes.help)} />
+          <Row
+            icon="information-circle-outline"
+            title={t.about}
+            chevron
+            onPress={open(routes.about)}
+          />
         </Card>
         <Card>
           <SignOutRow />

@@ -4,8 +4,9 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Row } from '@/components/Row';
 import { useSheets } from '@/components/use-sheets';
 import { useSession } from '@/contexts/account';
+import { useTexts } from '@/contexts/language';
 import { PROFILE_TEXTS } from '@/lang/profile';
-import { useTexts } from '@/lang/use-texts';
+import { routes } from '@/routes';
 
 export function SignOutRow(): ReactNode {
   const t = useTexts(PROFILE_TEXTS);
@@ -15,7 +16,7 @@ export function SignOutRow(): ReactNode {
 
   function leave(): void {
     // Whoever signs in next starts from the Inbox.
-    router.replace('/sign-in');
+    router.replace(routes.signIn);
     void signOut();
   }
 

@@ -1,14 +1,15 @@
 import { useRouter } from 'expo-router';
 import { use, useEffect, useEffectEvent } from 'react';
 import type { FeedEvent } from '@core/schemas/event';
-import { useAccountSync } from '@/api/account';
 import { applyDelivery } from '@/api/feed';
 import { useAppInView, useOnline } from '@/api/use-online';
 import { useAccount } from '@/contexts/account';
 import { NotificationChannelContext } from '@/contexts/notification-channel';
 import { usePreferences } from '@/contexts/preferences';
 import { notices } from '@/device/notices';
+import { useAccountSync } from '@/features/account/use-account-sync';
 import { eventText } from '@/lang/event-text';
+import { routes } from '@/routes';
 
 const MAX_NOTICES_AT_ONCE = 3;
 
@@ -41,7 +42,7 @@ export function LiveUpdates(): null {
     });
   }, [channel, online, inView]);
 
-  useEffect(() => notices.onOpen(id => router.navigate(`/envelope/${id}`)), [router]);
+  useEffect(() => notices.onOpen(id => router.navigate(routes.envelope(id))), [router]);
 
   return null;
 }

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { useTexts } from '@/contexts/language';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
-import { useTexts } from '@/lang/use-texts';
+import { routes } from '@/routes';
 
 export function NotFoundScreen(): ReactNode {
   const t = useTexts(NAVIGATION_TEXTS);
@@ -12,7 +13,7 @@ export function NotFoundScreen(): ReactNode {
   return (
     <Screen leading="none">
       <EmptyState icon="compass" title={t.notFound} message={t.checkTheLink}>
-        <Button label={t.goToInbox} onPress={() => router.dismissTo('/')} />
+        <Button label={t.goToInbox} onPress={() => router.dismissTo(routes.inbox)} />
       </EmptyState>
     </Screen>
   );

@@ -5,11 +5,10 @@ import { useEffect, type ReactNode } from 'react';
 import { useSession } from '@/contexts/account';
 import { usePreferences } from '@/contexts/preferences';
 import { matchSystemControls } from '@/device/system-controls';
+import { SignInGuard } from '@/features/sign-in/SignInGuard';
+import { opensWithoutSignIn } from '@/routes';
 import { palettes, type Colors } from '@/theme';
 import { LiveUpdates } from './LiveUpdates';
-import { SignInGuard } from './SignInGuard';
-
-const OPEN_ROUTES = /^(verify(\/|$)|\+not-found$)/;
 
 function navigationTheme(base: Theme, { screen, card, text, hairline, primary }: Colors): Theme {
   return {
@@ -36,7 +35,7 @@ export function RootStack(): ReactNode {
       <Stack
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) =>
-          OPEN_ROUTES.test(route.name) ? children : <SignInGuard>{children}</SignInGuard>
+          opensWithoutSignIn(route.name) ? children : <SignInGuard>{children}</SignInGuard>
         }
       />
       {user && <LiveUpdates key={user.id} />}

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import type { User } from '@core/schemas/account';
-import { followDevice } from '@/api/follow-device';
+import { watchNetworkAndFocus } from '@/api/network-and-focus';
 import { keepReadsSaved, restoreReads } from '@/api/offline-cache';
 import { storedChoices, type Choices } from '@/contexts/preferences';
 import { restoreSession } from '@/contexts/saved-session';
@@ -32,7 +32,7 @@ export function useStartUp(): Restored | null {
   const [restored, setRestored] = useState<Restored | null>(null);
 
   useEffect(() => {
-    followDevice();
+    watchNetworkAndFocus();
     void restore().then(setRestored);
   }, []);
 

@@ -6,10 +6,10 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Sheet } from '@/components/Sheet';
 import { Timeline } from '@/components/Timeline';
+import { useTexts } from '@/contexts/language';
+import { canRetry, type JobProgress } from '@/features/signing/signing-run';
 import { COMMON_TEXTS } from '@/lang/common';
 import { SIGN_TEXTS } from '@/lang/sign';
-import { useTexts } from '@/lang/use-texts';
-import { canRetry, type JobProgress } from './signing-run';
 import { useStageSteps } from './use-stage-steps';
 
 interface Props {

@@ -7,13 +7,13 @@ import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Notice } from '@/components/Notice';
+import { useLocale, useTexts } from '@/contexts/language';
+import { AddCredentialButton } from '@/features/credential/AddCredentialButton';
+import type { Signer } from '@/features/credential/credential-crypto';
+import { UnlockForm } from '@/features/credential/UnlockForm';
+import type { DocumentHashes } from '@/features/signing/document-hashes';
 import { COMMON_TEXTS } from '@/lang/common';
 import { SIGN_TEXTS } from '@/lang/sign';
-import { useLocale, useTexts } from '@/lang/use-texts';
-import type { Signer } from '../credential/key-code';
-import { UnlockForm } from '../credential/UnlockForm';
-import { AddCredentialButton } from './AddCredentialButton';
-import type { DocumentHashes } from './document-hashes';
 
 interface Props {
   credential: LocalCredential | null;

@@ -11,17 +11,17 @@ import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useTexts } from '@/contexts/language';
+import { AddCredentialButton } from '@/features/credential/AddCredentialButton';
+import type { Signer } from '@/features/credential/credential-crypto';
+import { ValidityNotice } from '@/features/credential/ValidityNotice';
+import { useReturnToEnvelope } from '@/features/envelope/use-return-to-envelope';
+import { documentHashesQuery } from '@/features/signing/document-hashes';
+import { DocumentHash } from '@/features/signing/DocumentHash';
+import type { SigningJob } from '@/features/signing/signing-run';
 import { SIGN_TEXTS } from '@/lang/sign';
-import { useTexts } from '@/lang/use-texts';
-import type { Signer } from '../credential/key-code';
-import { ValidityNotice } from '../credential/ValidityNotice';
-import { AddCredentialButton } from './AddCredentialButton';
-import { documentHashesQuery } from './document-hashes';
-import { DocumentHash } from './DocumentHash';
 import { SignerCard } from './SignerCard';
 import { SignFooter } from './SignFooter';
-import type { SigningJob } from './signing-run';
-import { useReturnToEnvelope } from './use-return-to-envelope';
 
 interface Props {
   envelope: Envelope;

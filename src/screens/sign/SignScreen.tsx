@@ -5,15 +5,15 @@ import { useEnvelope } from '@/api/envelopes';
 import { useSigningTurnedOff } from '@/api/signing-capability';
 import { QueryScreen } from '@/components/QueryScreen';
 import { useAccount } from '@/contexts/account';
-import { SigningTurnedOff } from '../credential/SigningTurnedOff';
-import { useCredential } from '../credential/use-credential';
-import { CannotAct } from './CannotAct';
+import { SigningTurnedOff } from '@/features/credential/SigningTurnedOff';
+import { useCredential } from '@/features/credential/use-credential';
+import { useReturnToEnvelope } from '@/features/envelope/use-return-to-envelope';
+import { CannotAct } from '@/features/signing/CannotAct';
+import type { SigningJob } from '@/features/signing/signing-run';
+import { standingIn } from '@/features/signing/standing';
+import { useSigning } from '@/features/signing/use-signing';
 import { ProgressSheet } from './ProgressSheet';
 import { SignForm } from './SignForm';
-import type { SigningJob } from './signing-run';
-import { standingIn } from './standing';
-import { useReturnToEnvelope } from './use-return-to-envelope';
-import { useSigning } from './use-signing';
 
 export function SignScreen({ id }: { id: string }): ReactNode {
   const envelope = useEnvelope(id);

@@ -6,8 +6,8 @@ import { CHARACTER_NAMES } from '@core/messages/terms';
 import type { Participant } from '@core/schemas/participant';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
+import { useLocale, useTexts } from '@/contexts/language';
 import { SIGN_TEXTS } from '@/lang/sign';
-import { useLocale, useTexts } from '@/lang/use-texts';
 import { space } from '@/theme';
 
 interface Props {

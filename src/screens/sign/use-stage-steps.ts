@@ -1,8 +1,8 @@
 import { progressOf } from '@core/rules/turn';
 import type { TimelineStep } from '@/components/Timeline';
+import { useErrorText, useFormat, useTexts } from '@/contexts/language';
+import type { JobProgress } from '@/features/signing/signing-run';
 import { SIGN_TEXTS } from '@/lang/sign';
-import { useErrorText, useFormat, useTexts } from '@/lang/use-texts';
-import type { JobProgress } from './signing-run';
 
 const STAGES = ['checking', 'timestamping', 'conserving', 'done'] as const;
 

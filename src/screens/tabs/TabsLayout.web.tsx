@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
+import { useTexts } from '@/contexts/language';
 import { useColors } from '@/contexts/theme';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
-import { useTexts } from '@/lang/use-texts';
 import { COLUMN_WIDTH, fonts, ROW_HEIGHT, space, typography } from '@/theme';
 import { useTabs } from './use-tabs';
 

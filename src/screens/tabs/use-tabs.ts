@@ -1,7 +1,7 @@
 import { useUnreadCount } from '@/api/feed';
+import { useTexts } from '@/contexts/language';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
 import { badgeText } from '@/lang/texts';
-import { useTexts } from '@/lang/use-texts';
 
 const TABS = [
   { route: 'index', text: 'inbox', icon: 'file-tray', symbol: 'tray' },

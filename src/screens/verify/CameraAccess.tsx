@@ -1,12 +1,12 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState, Linking, Platform } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
+import { useTexts } from '@/contexts/language';
 import { useCameraPermissions } from '@/device/qr-scanner';
 import { COMMON_TEXTS } from '@/lang/common';
 import { SCAN_TEXTS } from '@/lang/scan';
-import { useTexts } from '@/lang/use-texts';
-import { useEffect, useState, type ReactNode } from 'react';
-import { AppState, Linking, Platform } from 'react-native';
 import { FileInsteadButton } from './FileInsteadButton';
 import { Viewfinder } from './Viewfinder';
 

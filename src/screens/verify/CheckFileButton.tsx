@@ -1,11 +1,11 @@
+import type { ReactNode } from 'react';
 import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Text } from '@/components/Text';
+import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
-import { useTexts } from '@/lang/use-texts';
 import { VERIFY_TEXTS } from '@/lang/verify';
-import type { ReactNode } from 'react';
 import type { FileCheck } from './use-file-check';
 
 interface Props {

@@ -1,14 +1,14 @@
+import type { ReactNode } from 'react';
+import { CHECK_LABELS } from '@core/messages/report';
+import type { Report } from '@core/schemas/report';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { Hash } from '@/components/Hash';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
+import { useFormat, useTexts } from '@/contexts/language';
 import { REPORT_TEXTS } from '@/lang/report';
-import { useFormat, useTexts } from '@/lang/use-texts';
-import { CHECK_LABELS } from '@core/messages/report';
-import type { Report } from '@core/schemas/report';
-import type { ReactNode } from 'react';
-import { ApprovalCard, SignerCard } from './ActCards';
+import { ApprovalCard, SignerCard } from './EvidenceCards';
 import { RESULT_LOOKS } from './looks';
 
 function nameOf({ signers, approvals }: Report, id: string | null): string | undefined {

@@ -1,14 +1,14 @@
+import type { ReactNode } from 'react';
+import { ASPECT_NAMES, CHECK_LABELS, RESULT_NAMES } from '@core/messages/report';
+import type { CheckResult, Report } from '@core/schemas/report';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { Hash } from '@/components/Hash';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
+import { useFormat, useTexts } from '@/contexts/language';
 import { REPORT_TEXTS } from '@/lang/report';
-import { dotted } from '@/lang/texts';
-import { useFormat, useTexts } from '@/lang/use-texts';
-import { ASPECT_NAMES, CHECK_LABELS, RESULT_NAMES } from '@core/messages/report';
-import type { CheckResult, Report } from '@core/schemas/report';
-import type { ReactNode } from 'react';
+import { joinWithDots } from '@/lang/texts';
 import { RESULT_LOOKS } from './looks';
 
 const ASPECTS = [
@@ -42,7 +42,7 @@ function Checks({ report, of }: { report: Report; of: string | null }): ReactNod
             key={index}
             title={labels[name]}
             result={result}
-            words={dotted(results[result], detail)}
+            words={joinWithDots(results[result], detail)}
           />
         ))}
     </Card>

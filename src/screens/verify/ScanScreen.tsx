@@ -1,8 +1,8 @@
+import { lazy, Suspense, type ReactNode } from 'react';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
-import { useTexts } from '@/lang/use-texts';
+import { useTexts } from '@/contexts/language';
 import { VERIFY_TEXTS } from '@/lang/verify';
-import { lazy, Suspense, type ReactNode } from 'react';
 
 const CameraAccess = lazy(async () => ({ default: (await import('./CameraAccess')).CameraAccess }));
 

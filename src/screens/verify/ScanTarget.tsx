@@ -1,8 +1,8 @@
-import { useColors } from '@/contexts/theme';
-import { opacity, radius } from '@/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useColors } from '@/contexts/theme';
+import { opacity, radius } from '@/theme';
 
 const HALF = 110;
 const CURVE = radius.sheet;

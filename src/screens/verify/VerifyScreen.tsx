@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -5,10 +7,9 @@ import { Hero } from '@/components/Hero';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { useTexts } from '@/lang/use-texts';
+import { useTexts } from '@/contexts/language';
 import { VERIFY_TEXTS } from '@/lang/verify';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { routes } from '@/routes';
 import { CheckFileButton } from './CheckFileButton';
 import { ReportScreen } from './ReportScreen';
 import { useFileCheck } from './use-file-check';
@@ -29,7 +30,7 @@ export function VerifyScreen(): ReactNode {
             icon="qr-code-outline"
             label={t.scan}
             disabled={!online}
-            onPress={() => router.push('/verify/scan')}
+            onPress={() => router.push(routes.scan)}
           />
         </>
       }

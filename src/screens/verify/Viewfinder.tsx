@@ -1,17 +1,18 @@
-import { serverUrl } from '@/api/client';
-import { Notice } from '@/components/Notice';
-import { RoundButton } from '@/components/RoundButton';
-import { Text } from '@/components/Text';
-import { makeStyles } from '@/contexts/theme';
-import { haptics } from '@/device/haptics';
-import { QrScanner } from '@/device/qr-scanner';
-import { SCAN_TEXTS } from '@/lang/scan';
-import { useTexts } from '@/lang/use-texts';
-import { radius, space } from '@/theme';
 import { router, useIsFocused } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { serverUrl } from '@/api/client';
+import { Notice } from '@/components/Notice';
+import { RoundButton } from '@/components/RoundButton';
+import { Text } from '@/components/Text';
+import { useTexts } from '@/contexts/language';
+import { makeStyles } from '@/contexts/theme';
+import { haptics } from '@/device/haptics';
+import { QrScanner } from '@/device/qr-scanner';
+import { SCAN_TEXTS } from '@/lang/scan';
+import { routes } from '@/routes';
+import { radius, space } from '@/theme';
 import { FileInsteadButton } from './FileInsteadButton';
 import { readScannedCode } from './scanned-code';
 import { ScanTarget } from './ScanTarget';
@@ -31,7 +32,7 @@ export function Viewfinder({ onFailure }: { onFailure: () => void }): ReactNode 
     const code = readScannedCode(text, serverUrl(''));
     if (code.kind === 'record') {
       haptics.success();
-      router.replace(`/verify/${code.token}`);
+      router.replace(routes.record(code.token));
     } else {
       haptics.failure();
       setRefusal(code.kind === 'foreign' ? t.foreignCode : t.otherService(code.host));

@@ -1,6 +1,6 @@
+import type { CheckResult, Verdict } from '@core/schemas/report';
 import type { IconName } from '@/components/Icon';
 import type { Tone } from '@/theme';
-import type { CheckResult, Verdict } from '@core/schemas/report';
 
 interface Look {
   tone: Tone;

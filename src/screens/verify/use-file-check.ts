@@ -1,12 +1,13 @@
-import { discardFile, pickFiles, uploadFile } from '@/device/files';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { MAX_PACKAGE_BYTES } from '@core/limits';
+import type { Report } from '@core/schemas/report';
+import { uploadFile } from '@/api/uploads';
+import { discardFile, pickFiles } from '@/device/files';
 import type { LocalFile } from '@/device/files-shared';
 import { haptics } from '@/device/haptics';
 import { ExplainedError } from '@/lang/explained-error';
 import { VERIFY_TEXTS } from '@/lang/verify';
-import { MAX_PACKAGE_BYTES } from '@core/limits';
-import type { Report } from '@core/schemas/report';
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 
 export interface CheckedFile {
   fileName: string;

@@ -1,7 +1,7 @@
-import { DocumentScreen } from '@/screens/document/DocumentScreen';
-import { typedPageNumber } from '@/screens/document/page-number';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { DocumentScreen } from '@/screens/document/DocumentScreen';
+import { typedPageNumber } from '@/screens/document/page-number';
 
 type Params = { id: string; documentId: string; copy?: string; page?: string };
 

@@ -1,0 +1,57 @@
+import { pathOf } from '@core/api/call';
+import { throwIfRefused } from '@core/api/client';
+import { findKeptFile, keepFile, wipeFiles } from '@/device/files';
+import type { LocalFile } from '@/device/files-shared';
+import { authorizedFetch } from './client';
+import { UnreachableError } from './unreachable-error';
+
+const DOCUMENT_COPIES = {
+  original: { call: 'downloadOriginal', extension: 'pdf', mediaType: 'application/pdf' },
+  signed: { call: 'downloadSigned', extension: 'pdf', mediaType: 'application/pdf' },
+  evidence: { call: 'downloadEvidence', extension: 'zip', mediaType: 'application/zip' },
+} as const;
+
+export type DocumentCopy = keyof typeof DOCUMENT_COPIES;
+
+const runningDownloads = new Map<string, Promise<LocalFile>>();
+let untilWiped = new AbortController();
+
+/** Earlier releases kept their files under this name too. */
+function keptName(documentId: string, copy: DocumentCopy): string {
+  return `${encodeURIComponent(documentId)}.${copy}.${DOCUMENT_COPIES[copy].extension}`;
+}
+
+/** When a connection drops, Android's fetch hands over what had arrived, with no error. */
+function isCutShort({ headers }: Response, content: ArrayBuffer): boolean {
+  const promised = headers.has('content-encoding') ? 0 : Number(headers.get('content-length'));
+  return content.byteLength < promised;
+}
+
+async function download(id: string, copy: DocumentCopy): Promise<LocalFile> {
+  const { call, mediaType } = DOCUMENT_COPIES[copy];
+  const { signal } = untilWiped;
+  const response = await authorizedFetch(pathOf(call, { id }), { signal });
+  await throwIfRefused(response);
+  const content = await response.arrayBuffer().catch((cause: unknown) => {
+    throw new UnreachableError(cause);
+  });
+  if (signal.aborted || isCutShort(response, content)) throw new UnreachableError();
+  return keepFile({ name: keptName(id, copy), mediaType, content });
+}
+
+/** A stored file never changes, so it is downloaded once and then read offline too. */
+export async function loadDocumentFile(documentId: string, copy: DocumentCopy): Promise<LocalFile> {
+  const name = keptName(documentId, copy);
+  const known = findKeptFile(name) ?? runningDownloads.get(name);
+  if (known) return known;
+  const downloading = download(documentId, copy).finally(() => runningDownloads.delete(name));
+  runningDownloads.set(name, downloading);
+  return downloading;
+}
+
+/** Stops the running downloads first, so that none brings a file back afterwards. */
+export async function wipeDocumentFiles(): Promise<void> {
+  untilWiped.abort();
+  untilWiped = new AbortController();
+  wipeFiles();
+}

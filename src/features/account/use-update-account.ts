@@ -1,0 +1,20 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { User, UserChanges } from '@core/schemas/account';
+import { api } from '@/api/client';
+import { queryClient } from '@/api/query-client';
+import { queryKeys } from '@/api/query-keys';
+import { useSession } from '@/contexts/account';
+
+export function useUpdateAccount(): UseMutationResult<User, Error, UserChanges> {
+  const { updateUser } = useSession();
+  return useMutation({
+    // One at a time, so that the last reply holds every change.
+    scope: { id: 'account' },
+    mutationFn: body => api('updateMe', { body }),
+    async onSuccess(user) {
+      await queryClient.cancelQueries({ queryKey: queryKeys.account });
+      queryClient.setQueryData(queryKeys.account, user);
+      updateUser(user);
+    },
+  });
+}

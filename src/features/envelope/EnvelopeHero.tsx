@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { isCreator } from '@core/rules/state';
+import { progressOf } from '@core/rules/turn';
+import type { Envelope } from '@core/schemas/envelope';
+import { EnvelopeStatusPill } from '@/components/EnvelopeStatusPill';
+import { Hero } from '@/components/Hero';
+import { TestEvidencePill } from '@/components/TestEvidencePill';
+import { useAccount } from '@/contexts/account';
+import { useFormat, useTexts } from '@/contexts/language';
+import { ENVELOPE_TEXTS } from '@/lang/envelope';
+
+const NO_BREAK_SPACE = '\u00A0';
+
+const DISCS = {
+  draft: { icon: 'pencil', tone: 'neutral' },
+  in_progress: { icon: 'mail', tone: 'primary' },
+  completed: { icon: 'shield-checkmark', tone: 'good' },
+  voided: { icon: 'ban', tone: 'bad' },
+} as const;
+
+export function EnvelopeHero({ envelope }: { envelope: Envelope }): ReactNode {
+  const t = useTexts(ENVELOPE_TEXTS);
+  const date = useFormat()
+    .date(envelope.sentAt ?? envelope.createdAt)
+    .replaceAll(' ', NO_BREAK_SPACE);
+  const mine = isCreator(envelope, useAccount());
+  const { done, required } = progressOf(envelope);
+  return (
+    <Hero
+      {...DISCS[envelope.status]}
+      title={envelope.title}
+      subtitle={
+        mine ? t.sentByYou(date) : t.sentBy(envelope.ownerName || envelope.ownerEmail, date)
+      }
+    >
+      <EnvelopeStatusPill envelope={envelope} raised detail={t.signedCount(done, required)} />
+      {envelope.signatures.some(signature => signature.testEvidence) && <TestEvidencePill />}
+    </Hero>
+  );
+}

@@ -1,0 +1,58 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { CodeRequest } from '@core/schemas/account';
+import { api } from '@/api/client';
+import { Button } from '@/components/Button';
+import { FormField } from '@/components/FormField';
+import { SubmitButton } from '@/components/SubmitButton';
+import { useSchemaForm } from '@/components/use-schema-form';
+import { useTexts } from '@/contexts/language';
+import { SIGN_IN_TEXTS } from '@/lang/sign-in';
+import { routes } from '@/routes';
+import { StepFrame } from './StepFrame';
+
+interface Props {
+  email: string;
+  onSent: (email: string) => void;
+}
+
+export function EmailStep({ email, onSent }: Props): ReactNode {
+  const t = useTexts(SIGN_IN_TEXTS);
+  const router = useRouter();
+  const form = useSchemaForm(CodeRequest, { email });
+  const request = useMutation({
+    mutationFn: (body: { email: string }) => api('requestCode', { body }),
+    onSuccess: (_, body) => onSent(body.email),
+  });
+  const submit = form.handleSubmit(body => request.isPending || request.mutate(body));
+
+  return (
+    <StepFrame
+      title="Lacre"
+      message={t.promise}
+      aside={
+        <Button
+          variant="secondary"
+          icon="shield-checkmark-outline"
+          label={t.verifyDocument}
+          onPress={() => router.push(routes.verify)}
+        />
+      }
+    >
+      <FormField
+        control={form.control}
+        name="email"
+        label={t.email}
+        placeholder={t.emailExample}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={() => submit()}
+      />
+      <SubmitButton label={t.sendCode} mutation={request} onPress={submit} />
+    </StepFrame>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Href } from 'expo-router';
+
+/** Stands in a draft's route until the server has given the draft an id. */
+export const NEW_DRAFT_ID = 'new';
+
+function envelopePath(id: string): string {
+  return `/envelope/${encodeURIComponent(id)}`;
+}
+
+/** Every address in the app. Each one matches a file in `src/app/`. */
+export const routes = {
+  inbox: '/',
+  signIn: '/sign-in',
+
+  newDraft: `/draft/${NEW_DRAFT_ID}`,
+  draft: (id: string): Href => `/draft/${encodeURIComponent(id)}`,
+
+  envelope: (id: string): Href => envelopePath(id),
+  sign: (envelopeId: string): Href => `${envelopePath(envelopeId)}/sign`,
+  approve: (envelopeId: string): Href => `${envelopePath(envelopeId)}/approve`,
+  package: (envelopeId: string): Href => `${envelopePath(envelopeId)}/package`,
+  document(document: { id: string; envelopeId: string }, copy?: 'original' | 'signed'): Href {
+    const path = `${envelopePath(document.envelopeId)}/document/${encodeURIComponent(document.id)}`;
+    return copy === 'signed' ? `${path}?copy=signed` : path;
+  },
+  batchSign: (envelopeIds: string[]): Href => ({
+    pathname: '/batch-sign',
+    params: { ids: envelopeIds.join(',') },
+  }),
+
+  credential: '/credential',
+  /** Returns to the signing screen once the e.firma is saved. */
+  credentialForSigning: '/credential?for=signing',
+  apiTokens: '/account/tokens',
+  webhooks: '/account/webhooks',
+  help: '/account/help',
+  about: '/account/about',
+
+  verify: '/verify',
+  scan: '/verify/scan',
+  record: (token: string): Href => `/verify/${encodeURIComponent(token)}`,
+};
+
+/** The reverse of `routes.record`, for the address in an evidence page's QR code. */
+export function recordTokenIn(path: string): string | undefined {
+  return /^\/verify\/([\w-]{16,128})\/?$/.exec(path)?.[1];
+}
+
+/** Takes a route's name, which is its file's path in `src/app/`. */
+export function opensWithoutSignIn(routeName: string): boolean {
+  return /^(verify(\/|$)|\+not-found$)/.test(routeName);
+}

@@ -1,0 +1,24 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { participantOf } from '@core/rules/state';
+import type { Envelope } from '@core/schemas/envelope';
+import { api } from '@/api/client';
+import { refreshEnvelope } from '@/api/envelopes';
+import { useOnline } from '@/api/use-online';
+import { useAccount } from '@/contexts/account';
+
+export function useRecordFirstView(envelope: Envelope): void {
+  const { id } = envelope;
+  const me = participantOf(envelope, useAccount());
+  // Someone who read ahead of their turn counts as having viewed it only once the turn has come.
+  const unseen = me?.viewedAt === null || me?.status === 'notified';
+  const unrecorded = useOnline() && envelope.status === 'in_progress' && unseen;
+  const { mutate: record } = useMutation({
+    mutationFn: () => api('viewEnvelope', { id }),
+    onSuccess: () => refreshEnvelope(id),
+  });
+
+  useEffect(() => {
+    if (unrecorded) record();
+  }, [unrecorded, record]);
+}

@@ -18,6 +18,8 @@ export const ERROR_STATUS = {
   too_many_follow_ups: 409,
   too_many_webhooks: 409,
   not_draft: 409,
+  draft_changed: 409,
+  idempotency_conflict: 409,
   not_in_progress: 409,
   not_your_turn: 409,
   not_correctable: 409,
@@ -57,6 +59,7 @@ const CODE_OF_REASON = {
   pdf_too_large: 'too_large',
   pdf_too_complex: 'too_large',
   reminded_recently: 'rate_limited',
+  unknown_field: 'invalid_request',
   session_required: 'forbidden',
   webhook_url_refused: 'invalid_request',
 } as const satisfies Record<string, ErrorCode>;
@@ -91,3 +94,10 @@ export class LacreError extends Error {
     this.details = details;
   }
 }
+
+/** Throws what a rule found, if it found anything. */
+export function refuseIf(problem: Problem | null): void {
+  if (problem) throw new LacreError(problem);
+}
+
+export const notFound = (): LacreError => new LacreError('not_found');

@@ -9,6 +9,8 @@ export const MAX_PARTICIPANTS = 100;
 export const MAX_COMMENTS = 500;
 export const MAX_FOLLOW_UPS = 500;
 export const MAX_WEBHOOKS = 10;
+/** The participants of all the envelopes that one account sends. */
+export const MAX_RECIPIENTS_AN_HOUR = 10_000;
 
 /**
  * The largest evidence file. The original is in it loose, attached, and as a reading copy of up to
@@ -22,6 +24,7 @@ export const MAX_NAME_LENGTH = 120;
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_COMMENT_LENGTH = 1000;
 export const MAX_REASON_LENGTH = 500;
+export const MAX_IDEMPOTENCY_KEY_LENGTH = 255;
 
 export const SIGN_IN_CODE_DIGITS = 8;
 export const SIGN_IN_CODE_MINUTES = 10;

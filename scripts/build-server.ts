@@ -17,6 +17,7 @@ export async function buildServer(output = 'dist/server'): Promise<void> {
     entryPoints: {
       lacre: 'server/lacre.ts',
       'pdf-worker': 'server/platform/pdf-work/pdf-worker.ts',
+      'seal-worker': 'server/platform/pdf-work/seal-worker.ts',
     },
     outdir,
     tsconfig: 'tsconfig.node.json',

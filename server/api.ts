@@ -4,10 +4,6 @@ import { updateMe } from './features/accounts/update-me';
 import { createApiToken } from './features/api-tokens/create-api-token';
 import { listApiTokens } from './features/api-tokens/list-api-tokens';
 import { revokeApiToken } from './features/api-tokens/revoke-api-token';
-import { requestCode } from './features/sign-in/request-code';
-import { signOut } from './features/sign-in/sign-out';
-import { sweepSignIns } from './features/sign-in/sweep-sign-ins';
-import { verifyCode } from './features/sign-in/verify-code';
 import { deleteComment } from './features/comments/delete-comment';
 import { listComments } from './features/comments/list-comments';
 import { postComment } from './features/comments/post-comment';
@@ -28,20 +24,14 @@ import { viewEnvelope } from './features/envelopes/view-envelope';
 import { voidEnvelope } from './features/envelopes/void-envelope';
 import { listEvents } from './features/feed/list-events';
 import { markEventsRead } from './features/feed/mark-events-read';
-import { bindCalls } from './http/bind-calls';
-import { sendError } from './http/errors';
-import type { Handlers } from './http/handler';
-import { buildOpenApi } from './http/openapi';
 import { listEnvelopes } from './features/inbox/list-envelopes';
-import { sendEnvelopeMail } from './features/mail/send-envelope-mail';
 import { addParticipant } from './features/participants/add-participant';
 import { removeParticipant } from './features/participants/remove-participant';
 import { updateParticipant } from './features/participants/update-participant';
-import type { AnyJob } from './platform/jobs/job';
-import type { Services } from './platform/services';
-import { enforceDeadline } from './features/reminders/enforce-deadline';
-import { remindEnvelope, remindWhenDue } from './features/reminders/remind-envelope';
-import { sealDocument } from './features/sealing/seal-document';
+import { remindEnvelope } from './features/reminders/remind-envelope';
+import { requestCode } from './features/sign-in/request-code';
+import { endSession, signOut } from './features/sign-in/sign-out';
+import { verifyCode } from './features/sign-in/verify-code';
 import { approveEnvelope } from './features/signing/approve-envelope';
 import { rejectEnvelope } from './features/signing/reject-envelope';
 import { signEnvelope } from './features/signing/sign-envelope';
@@ -49,8 +39,13 @@ import { getSealedRecord } from './features/verifications/get-sealed-record';
 import { verifyFile } from './features/verifications/verify-file';
 import { createWebhook } from './features/webhooks/create-webhook';
 import { deleteWebhook } from './features/webhooks/delete-webhook';
-import { deliverWebhook } from './features/webhooks/deliver-webhook';
 import { listWebhooks } from './features/webhooks/list-webhooks';
+import { bindCalls } from './http/bind-calls';
+import { sendError } from './http/errors';
+import type { Handlers } from './http/handler';
+import { buildOpenApi } from './http/openapi';
+import type { Services } from './platform/services';
+import { presentUser } from './store/accounts/present-user';
 
 const HANDLERS: Handlers = {
   async checkHealth({ services }) {
@@ -58,11 +53,12 @@ const HANDLERS: Handlers = {
     return { status: 'ok' };
   },
   getCapabilities: async ({ services }) => ({ browserSigning: services.settings.browserSigning }),
-  getMe: async ({ caller }) => caller,
+  getMe: async ({ caller }) => presentUser(caller),
   downloadSeals: ({ services }) => services.seals.certificatesPem(),
   requestCode,
   verifyCode,
   signOut,
+  endSession,
   updateMe,
   listEnvelopes,
   createEnvelope,
@@ -106,15 +102,4 @@ export async function registerApi(fastify: FastifyInstance, services: Services):
   bindCalls(fastify, services, HANDLERS);
   const openApi = buildOpenApi();
   fastify.get('/openapi.json', async () => openApi);
-}
-
-export function jobHandlers(): AnyJob[] {
-  return [
-    sealDocument,
-    sendEnvelopeMail,
-    deliverWebhook,
-    remindWhenDue,
-    enforceDeadline,
-    sweepSignIns,
-  ];
 }

@@ -9,12 +9,14 @@ import { createLimiter } from './platform/limiter';
 import type { Log } from './platform/log';
 import { createMailer } from './platform/mail/mailer';
 import { createPdfWork } from './platform/pdf-work/pdf-work';
+import { createSealer } from './platform/pdf-work/sealer';
 import { openSeals } from './platform/seals/seals';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings/settings';
-import { releaseFile } from './platform/storage/discard-file';
 import { openStorage } from './platform/storage/open-storage';
 import { openWakeups } from './platform/wakeups/wakeups';
+import { MIGRATIONS } from './schema/migrations';
+import { releaseFile } from './store/stored-files';
 
 type Surroundings = { clock: Clock; log: Log };
 
@@ -23,7 +25,7 @@ async function servicesOver(
   settings: Settings,
   { clock, log }: Surroundings,
 ): Promise<Services> {
-  await migrate(database);
+  await migrate(database, MIGRATIONS);
   const seals = await openSeals(database, settings, clock);
   const certificates = await seals.certificates();
   const trust = withSeals(await loadTrust(settings.trustFolder), certificates);
@@ -47,7 +49,8 @@ async function servicesOver(
     mailer: createMailer(settings.mail),
     limiter: createLimiter(database, clock),
     authorities: createAuthorities(settings.authorities, trust, clock),
-    pdfWork: createPdfWork({ settings, storage, trust, seals, clock }),
+    pdfWork: createPdfWork({ settings, trust, seals }),
+    sealer: createSealer({ settings, storage, trust, seals, clock }),
   };
 }
 
@@ -62,8 +65,10 @@ export async function openServices(settings: Settings, given: Surroundings): Pro
   }
 }
 
-export async function closeServices({ pdfWork, wakeups, database }: Services): Promise<void> {
+export async function closeServices(services: Services): Promise<void> {
+  const { pdfWork, sealer, wakeups, database } = services;
   pdfWork.close();
+  sealer.close();
   await wakeups.close();
   await database.destroy();
 }

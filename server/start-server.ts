@@ -1,16 +1,15 @@
 import { systemClock, type Clock } from '@core/clock';
 import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { jobHandlers, registerApi } from './api';
-import { startJobRunner } from './platform/jobs/job-runner';
-import { sweepRateLimits } from './platform/limiter';
-import { createLog, type Log } from './platform/log';
+import { registerApi } from './api';
+import { JOB_HANDLERS } from './job-handlers';
 import { closeServices, openServices } from './open-services';
+import { startJobRunner } from './platform/jobs/job-runner';
+import { createLog, type Log } from './platform/log';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings/settings';
-import { discardFile } from './platform/storage/discard-file';
 import { startScratchSweep } from './platform/storage/scratch';
-import { createWebServer, drainWebServer } from './platform/web/web-server';
+import { createWebServer, drainWebServer } from './web/web-server';
 
 const SHUTDOWN_GRACE_MS = 20_000;
 
@@ -32,7 +31,7 @@ async function serve(services: Services): Promise<RunningServer> {
   const { port } = fastify.server.address() as AddressInfo;
   settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${port}`);
 
-  const jobs = await startJobRunner(services, [...jobHandlers(), discardFile, sweepRateLimits]);
+  const jobs = await startJobRunner(services, JOB_HANDLERS);
   const stopSweeping = startScratchSweep(settings, log);
 
   async function shutDown(): Promise<void> {

@@ -1,21 +1,7 @@
 import type * as v from 'valibot';
-import { CALLS } from './calls';
+import { CALLS, type Call } from './calls';
 
-export type Method = 'GET' | 'POST' | 'PATCH' | 'DELETE';
-
-export interface Call {
-  route: `${Method} /${string}`;
-  /** `open` needs no token and `session` refuses API tokens. Without it, either token will do. */
-  access?: 'open' | 'session';
-  query?: v.GenericSchema;
-  body?: v.GenericSchema;
-  /** The parts of a multipart body, in order. */
-  multipart?: readonly string[];
-  /** A call with neither `reply` nor `file` answers 204. */
-  reply?: v.GenericSchema;
-  /** The media type of a download. */
-  file?: string;
-}
+export type Method = Call['route'] extends `${infer Name} /${string}` ? Name : never;
 
 type Calls = typeof CALLS;
 export type CallName = keyof Calls;
@@ -36,7 +22,9 @@ export type Parsed<Name extends CallName, Part extends 'query' | 'body' | 'reply
 
 type Sent<Name extends CallName, Part extends 'query' | 'body'> =
   Calls[Name] extends Record<Part, infer Schema extends v.GenericSchema>
-    ? Record<Part, v.InferInput<Schema>>
+    ? object extends v.InferInput<Schema>
+      ? Partial<Record<Part, v.InferInput<Schema>>>
+      : Record<Part, v.InferInput<Schema>>
     : Partial<Record<Part, undefined>>;
 
 /** What a client passes: the path's parameters by name, beside `query` and `body`. */

@@ -3,6 +3,7 @@ import {
   Capabilities,
   CodeAnswer,
   CodeRequest,
+  EndedSession,
   Session,
   User,
   UserChanges,
@@ -16,6 +17,7 @@ import {
   InboxQuery,
   NewEnvelope,
   ReasonRequest,
+  SendRequest,
 } from '../schemas/envelope';
 import { FeedPage, FeedQuery, FeedReadMark } from '../schemas/event';
 import {
@@ -29,7 +31,24 @@ import {
 import { NewParticipant, Participant, ParticipantChanges } from '../schemas/participant';
 import { Report, SealedRecord } from '../schemas/report';
 import { ApproveRequest, SignRequest } from '../schemas/signature';
-import type { Call } from './call';
+
+type Fields = v.GenericSchema & { entries: v.ObjectEntries };
+
+export interface Call {
+  route: `${'GET' | 'POST' | 'PATCH' | 'DELETE'} /${string}`;
+  /** `open` needs no token and `session` refuses API tokens. Without it, either token will do. */
+  access?: 'open' | 'session';
+  query?: Fields;
+  body?: Fields;
+  /** The parts of a multipart body, in order. */
+  multipart?: Record<string, 'required' | 'optional'>;
+  /** A call with neither `reply` nor `file` answers 204. */
+  reply?: v.GenericSchema;
+  /** Its reply holds a secret that is shown only this once. */
+  revealsSecret?: boolean;
+  /** The media type of a download. */
+  file?: string;
+}
 
 function listOf<Item extends v.GenericSchema>(
   item: Item,
@@ -45,6 +64,7 @@ export const CALLS = {
   requestCode: { route: 'POST /auth/code', access: 'open', body: CodeRequest },
   verifyCode: { route: 'POST /auth/verify', access: 'open', body: CodeAnswer, reply: Session },
   signOut: { route: 'POST /auth/sign-out', access: 'session' },
+  endSession: { route: 'POST /auth/end-session', access: 'open', body: EndedSession },
   getMe: { route: 'GET /me', reply: User },
   updateMe: { route: 'PATCH /me', access: 'session', body: UserChanges, reply: User },
 
@@ -53,7 +73,7 @@ export const CALLS = {
   getEnvelope: { route: 'GET /envelopes/:id', reply: Envelope },
   updateEnvelope: { route: 'PATCH /envelopes/:id', body: EnvelopeChanges, reply: Envelope },
   deleteEnvelope: { route: 'DELETE /envelopes/:id' },
-  sendEnvelope: { route: 'POST /envelopes/:id/send', reply: Envelope },
+  sendEnvelope: { route: 'POST /envelopes/:id/send', body: SendRequest, reply: Envelope },
   voidEnvelope: { route: 'POST /envelopes/:id/void', body: ReasonRequest, reply: Envelope },
   remindEnvelope: { route: 'POST /envelopes/:id/remind', reply: Envelope },
   duplicateEnvelope: { route: 'POST /envelopes/:id/duplicate', reply: Envelope },
@@ -87,7 +107,12 @@ export const CALLS = {
 
   uploadDocument: {
     route: 'POST /documents',
-    multipart: ['envelopeId', 'file'],
+    multipart: {
+      envelopeId: 'required',
+      fileName: 'optional',
+      position: 'optional',
+      file: 'required',
+    },
     reply: EnvelopeDocument,
   },
   deleteDocument: { route: 'DELETE /documents/:id' },
@@ -107,7 +132,12 @@ export const CALLS = {
   listEvents: { route: 'GET /events', query: FeedQuery, reply: FeedPage },
   markEventsRead: { route: 'POST /events/read', access: 'session', body: FeedReadMark },
 
-  verifyFile: { route: 'POST /verifications', access: 'open', multipart: ['file'], reply: Report },
+  verifyFile: {
+    route: 'POST /verifications',
+    access: 'open',
+    multipart: { file: 'required' },
+    reply: Report,
+  },
   getSealedRecord: { route: 'GET /verifications/:token', access: 'open', reply: SealedRecord },
   downloadSeals: { route: 'GET /seals.pem', access: 'open', file: 'application/x-pem-file' },
 
@@ -117,6 +147,7 @@ export const CALLS = {
     access: 'session',
     body: NewApiToken,
     reply: CreatedApiToken,
+    revealsSecret: true,
   },
   revokeApiToken: { route: 'DELETE /api-tokens/:id', access: 'session' },
 
@@ -126,6 +157,7 @@ export const CALLS = {
     access: 'session',
     body: NewWebhook,
     reply: CreatedWebhook,
+    revealsSecret: true,
   },
   deleteWebhook: { route: 'DELETE /webhooks/:id', access: 'session' },
 } as const satisfies Record<string, Call>;

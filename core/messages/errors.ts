@@ -54,6 +54,14 @@ export const ERROR_MESSAGES: Record<Problem, Translated> = {
     en: 'This envelope has been sent and cannot be changed or deleted',
     es: 'Este sobre ya se envió y no se puede modificar ni eliminar',
   },
+  draft_changed: {
+    en: 'This draft has changed since you last saw it. Check it and send it again',
+    es: 'Este borrador cambió desde la última vez que lo viste. Revísalo y vuelve a enviarlo',
+  },
+  idempotency_conflict: {
+    en: 'This Idempotency-Key was already used for another request',
+    es: 'Esta Idempotency-Key ya se usó para otra solicitud',
+  },
   not_in_progress: { en: 'This envelope is not in progress', es: 'Este sobre no está en curso' },
   not_your_turn: {
     en: 'It is not your turn to act on this envelope',
@@ -170,6 +178,7 @@ export const ERROR_MESSAGES: Record<Problem, Translated> = {
     en: 'This file takes too much time or memory to open. Save or export it again',
     es: 'Este archivo requiere demasiado tiempo o memoria para abrirse. Guárdalo o expórtalo de nuevo',
   },
+  unknown_field: { en: 'This call has no such field', es: 'Esta llamada no tiene ese campo' },
   session_required: {
     en: 'An API token cannot do this. Sign in with a code',
     es: 'Un token de API no puede hacer esto. Inicia sesión con un código',

@@ -1,3 +1,4 @@
+import type { CorrectableField } from '@core/schemas/participant';
 import type { ErrorCode } from '../errors';
 import { MAX_DOCUMENTS, MAX_PARTICIPANTS } from '../limits';
 import { isPastDeadline } from './schedule';
@@ -28,8 +29,6 @@ export function participantProblem(
   if (others.some(other => other.email === email)) return 'duplicate_email';
   return others.length >= MAX_PARTICIPANTS ? 'too_many_participants' : null;
 }
-
-export type CorrectableField = 'email' | 'name' | 'expectedTaxId';
 
 /**
  * Statements name everyone's tax ID, so the first act freezes those. A reviewer is known by e-mail

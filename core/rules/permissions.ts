@@ -1,10 +1,10 @@
+import type { EnvelopeStatus, Permission } from '@core/schemas/envelope';
+import type { Role } from '@core/schemas/participant';
 import type { ErrorCode } from '../errors';
-import type { EnvelopeStatus } from '../schemas/envelope';
-import type { Role } from '../schemas/participant';
 import { isCreator, participantOf, type Caller, type EnvelopeState } from './state';
 import { actionFor } from './turn';
 
-interface Permission {
+interface Rule {
   by: readonly (Role | 'creator')[];
   /** Any status, where none is listed. */
   during?: readonly EnvelopeStatus[];
@@ -20,24 +20,24 @@ function hasNotActed(envelope: EnvelopeState, caller: Caller): boolean {
   return participantOf(envelope, caller)?.status !== 'done';
 }
 
-const PERMISSIONS = {
+const RULES: Record<Permission, Rule> = {
   read: { by: ['creator', 'signatory', 'reviewer', 'observer'] },
-  /** Change, send or delete a draft. */
   edit: { by: ['creator'], during: ['draft'] },
   comment: { by: ['creator', 'signatory', 'reviewer'], during: ['draft', 'in_progress'] },
   sign: { by: ['signatory'], during: ['in_progress'], turnAllows: isInTurn },
   approve: { by: ['reviewer'], during: ['in_progress'], turnAllows: isInTurn },
   reject: { by: ['signatory', 'reviewer'], during: ['in_progress'], turnAllows: hasNotActed },
-  /** Void, remind, correct a participant, move the deadline. */
   manage: { by: ['creator'], during: ['in_progress'] },
   duplicate: { by: ['creator'] },
-} as const satisfies Record<string, Permission>;
-
-export type Act = keyof typeof PERMISSIONS;
+};
 
 /** Why the caller may not do this now, or null where they may. */
-export function refusalOf(act: Act, envelope: EnvelopeState, caller: Caller): ErrorCode | null {
-  const { by, during, turnAllows }: Permission = PERMISSIONS[act];
+export function refusalOf(
+  permission: Permission,
+  envelope: EnvelopeState,
+  caller: Caller,
+): ErrorCode | null {
+  const { by, during, turnAllows } = RULES[permission];
   const participant = participantOf(envelope, caller);
   const creator = isCreator(envelope, caller);
 
@@ -50,6 +50,6 @@ export function refusalOf(act: Act, envelope: EnvelopeState, caller: Caller): Er
   return turnAllows && !turnAllows(envelope, caller) ? 'not_your_turn' : null;
 }
 
-export function may(act: Act, envelope: EnvelopeState, caller: Caller): boolean {
-  return refusalOf(act, envelope, caller) === null;
+export function may(permission: Permission, envelope: EnvelopeState, caller: Caller): boolean {
+  return refusalOf(permission, envelope, caller) === null;
 }

@@ -2,7 +2,10 @@ import type { Envelope } from '../schemas/envelope';
 import type { Participant } from '../schemas/participant';
 
 /** As little of a participant as the rules read, so that rows and replies both fit. */
-export type ParticipantState = Pick<Participant, 'id' | 'email' | 'role' | 'orderIndex' | 'status'>;
+export type ParticipantState = Pick<
+  Participant,
+  'id' | 'userId' | 'email' | 'role' | 'orderIndex' | 'status'
+>;
 
 export interface EnvelopeState<P extends ParticipantState = ParticipantState> extends Pick<
   Envelope,
@@ -16,11 +19,14 @@ export interface Caller {
   email: string;
 }
 
+/** An address stands for its participant only until an account has taken that place. */
 export function participantOf<P extends ParticipantState>(
   envelope: EnvelopeState<P>,
   caller: Caller,
 ): P | undefined {
-  return envelope.participants.find(participant => participant.email === caller.email);
+  return envelope.participants.find(
+    ({ email, userId }) => email === caller.email && (userId ?? caller.id) === caller.id,
+  );
 }
 
 export function isCreator(envelope: EnvelopeState, caller: Caller): boolean {

@@ -18,13 +18,13 @@ export function participantsInTurn<P extends ParticipantState>(envelope: Envelop
     : waiting.filter(participant => participant.role === waiting[0]?.role);
 }
 
-/** Those whose turn came with the change from one state to the next. */
+/** Those whose turn came with the change from one state to the next, or passed to a new address. */
 export function participantsCalled<P extends ParticipantState>(
   before: EnvelopeState,
   after: EnvelopeState<P>,
 ): P[] {
-  const already = new Set(participantsInTurn(before).map(participant => participant.id));
-  return participantsInTurn(after).filter(participant => !already.has(participant.id));
+  const already = new Set(participantsInTurn(before).map(({ email }) => email));
+  return participantsInTurn(after).filter(({ email }) => !already.has(email));
 }
 
 /** Those still `pending` who should now hear of the envelope. */

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { LOCALES } from '../locale';
-import { Email, Id, Name, orBlank, TaxId, Time, TypedCode } from './fields';
+import { Email, Id, Name, orBlank, Sha256, TaxId, Time, TypedCode } from './fields';
 
 export const User = v.object({
   id: Id,
@@ -18,6 +18,10 @@ export const CodeAnswer = v.object({ email: Email, code: TypedCode });
 
 export const Session = v.object({ token: v.string(), user: User });
 export type Session = v.InferOutput<typeof Session>;
+
+export const EndedSession = v.object({
+  tokenHash: v.pipe(Sha256, v.description('The SHA-256 of the session’s token.')),
+});
 
 export const UserChanges = v.partial(
   v.object({ fullName: Name, taxId: orBlank(TaxId), locale: v.picklist(LOCALES) }),

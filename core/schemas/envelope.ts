@@ -20,8 +20,26 @@ export type EnvelopeStatus = (typeof ENVELOPE_STATUSES)[number];
 export const INBOX_FILTERS = ['to_act', 'waiting', 'completed', 'drafts', 'voided'] as const;
 export type InboxFilter = (typeof INBOX_FILTERS)[number];
 
+export const VOID_CAUSES = ['creator', 'rejection', 'deadline'] as const;
+export type VoidCause = (typeof VOID_CAUSES)[number];
+
+export const PERMISSIONS = [
+  'read',
+  /** Change, send or delete a draft. */
+  'edit',
+  'comment',
+  'sign',
+  'approve',
+  'reject',
+  /** Void, remind, correct a participant, move the deadline. */
+  'manage',
+  'duplicate',
+] as const;
+export type Permission = (typeof PERMISSIONS)[number];
+
 export const Envelope = v.object({
   id: Id,
+  revision: v.pipe(Count, v.description('Rises with every change to it or its parts.')),
   ownerId: Id,
   ownerName: v.string(),
   ownerEmail: v.string(),
@@ -30,7 +48,7 @@ export const Envelope = v.object({
   ordering: v.picklist(ORDERINGS),
   status: v.picklist(ENVELOPE_STATUSES),
   voidReason: v.nullable(v.string()),
-  voidCause: v.nullable(v.picklist(['creator', 'rejection', 'deadline'])),
+  voidCause: v.nullable(v.picklist(VOID_CAUSES)),
   deadlineAt: v.nullable(Time),
   reminderEveryDays: v.nullable(Count),
   lastRemindedAt: v.pipe(v.nullable(Time), v.description('When the creator last reminded.')),
@@ -39,11 +57,19 @@ export const Envelope = v.object({
   sentAt: v.nullable(Time),
   completedAt: v.nullable(Time),
   voidedAt: v.nullable(Time),
+  sealingHeldUp: v.pipe(
+    v.boolean(),
+    v.description('Making its signed files has failed, and is being tried again.'),
+  ),
   documents: v.array(EnvelopeDocument),
   participants: v.array(Participant),
   signatures: v.array(Signature),
   commentCount: Count,
   myAction: v.nullable(v.picklist(['sign', 'approve'])),
+  myPermissions: v.pipe(
+    v.array(v.picklist(PERMISSIONS)),
+    v.description('What the caller may do now.'),
+  ),
 });
 export type Envelope = v.InferOutput<typeof Envelope>;
 
@@ -66,6 +92,10 @@ export const EnvelopeChanges = v.partial(
   }),
 );
 export type EnvelopeChanges = v.InferOutput<typeof EnvelopeChanges>;
+
+export const SendRequest = v.object({
+  revision: v.optional(v.pipe(Count, v.description('Sends only if the draft is still at it.'))),
+});
 
 export const ReasonRequest = v.object({ reason: Reason });
 

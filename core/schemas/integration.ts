@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { says, saysTooLong } from '../messages/fields';
-import { Id, Name, Time } from './fields';
+import { Count, Id, Name, Time } from './fields';
 
 export const NewApiToken = v.object({ name: Name });
 
@@ -18,12 +18,23 @@ export const NewWebhook = v.object({
   url: v.pipe(v.string(), v.trim(), v.maxLength(2000, saysTooLong), v.url(says('url'))),
 });
 
+export const WEBHOOK_FAILURES = [
+  'status',
+  'timeout',
+  'unreachable',
+  'certificate',
+  'private_address',
+] as const;
+export type WebhookFailure = (typeof WEBHOOK_FAILURES)[number];
+
 export const Webhook = v.object({
   id: Id,
-  url: v.string(),
+  url: v.pipe(v.string(), v.description('With `***` for any password in it.')),
   createdAt: Time,
   lastAttemptAt: v.nullable(Time),
   lastAttemptDelivered: v.nullable(v.boolean()),
+  lastAttemptFailure: v.nullable(v.picklist(WEBHOOK_FAILURES)),
+  lastAttemptStatus: v.pipe(v.nullable(Count), v.description('The HTTP status that it answered.')),
 });
 export type Webhook = v.InferOutput<typeof Webhook>;
 

@@ -18,6 +18,23 @@ export type Character = (typeof CHARACTERS)[number];
 export const PARTICIPANT_STATUSES = ['pending', 'notified', 'viewed', 'done', 'rejected'] as const;
 export type ParticipantStatus = (typeof PARTICIPANT_STATUSES)[number];
 
+export const MAIL_OCCASIONS = [
+  'invitation',
+  'turn',
+  'reminder',
+  'deadline',
+  'completed',
+  'voided',
+] as const;
+export type MailOccasion = (typeof MAIL_OCCASIONS)[number];
+
+/** `sent` means that the mail server took it. */
+export const MAIL_STATUSES = ['waiting', 'sent', 'failed'] as const;
+export type MailStatus = (typeof MAIL_STATUSES)[number];
+
+export const CORRECTABLE_FIELDS = ['email', 'name', 'expectedTaxId'] as const;
+export type CorrectableField = (typeof CORRECTABLE_FIELDS)[number];
+
 export const Participant = v.object({
   id: Id,
   envelopeId: Id,
@@ -35,6 +52,16 @@ export const Participant = v.object({
   mailUndelivered: v.pipe(
     v.boolean(),
     v.description('The last mail to this address failed. Told to the creator alone.'),
+  ),
+  lastMail: v.pipe(
+    v.nullable(
+      v.object({ occasion: v.picklist(MAIL_OCCASIONS), status: v.picklist(MAIL_STATUSES) }),
+    ),
+    v.description('The last mail queued for them. Told to the creator alone.'),
+  ),
+  correctableFields: v.pipe(
+    v.array(v.picklist(CORRECTABLE_FIELDS)),
+    v.description('What the caller may correct, now that the envelope has been sent.'),
   ),
 });
 export type Participant = v.InferOutput<typeof Participant>;

@@ -26,7 +26,7 @@ export type Signature = v.InferOutput<typeof Signature>;
 export const SignRequest = v.object({
   certificate: base64Of(MAX_CERTIFICATE_BYTES),
   signatures: v.pipe(
-    v.array(v.object({ documentId: Id, sha256: Sha256, signature: SignatureValue })),
+    v.array(v.strictObject({ documentId: Id, sha256: Sha256, signature: SignatureValue })),
     v.maxLength(MAX_DOCUMENTS),
   ),
   statementSignature: SignatureValue,

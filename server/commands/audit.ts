@@ -1,5 +1,5 @@
-import { Command } from 'commander';
 import { readDataSettings } from '@server/platform/settings/read-settings';
+import { Command } from 'commander';
 
 const PROGRESS_EVERY_MS = 2000;
 

@@ -1,6 +1,6 @@
-import { Command } from 'commander';
 import { backUp, restore } from '@server/operations/backup';
 import { readDataSettings } from '@server/platform/settings/read-settings';
+import { Command } from 'commander';
 
 export function backupCommand(): Command {
   return new Command('backup')

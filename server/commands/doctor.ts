@@ -1,5 +1,5 @@
-import { Command } from 'commander';
 import { readSettings } from '@server/platform/settings/read-settings';
+import { Command } from 'commander';
 
 async function doctor(): Promise<void> {
   const settings = readSettings(process.env);

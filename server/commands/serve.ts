@@ -1,8 +1,8 @@
+import { readSettings } from '@server/platform/settings/read-settings';
 import { Command } from 'commander';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { readSettings } from '@server/platform/settings/read-settings';
 
 /** This file lies two folders below the package's root, as source and once bundled. */
 const PACKAGED_WEB_FOLDER = join(import.meta.dirname, '../../dist/web');

@@ -1,12 +1,12 @@
-import { routeOf, type Call, type CallName } from '@core/api/call';
-import { CALLS } from '@core/api/calls';
+import { routeOf, type CallName } from '@core/api/call';
+import { CALLS, type Call } from '@core/api/calls';
+import { notFound } from '@core/errors';
+import type { Services } from '@server/platform/services';
+import { authenticate, type Identity } from '@server/store/accounts/authenticate';
 import type { FastifyInstance } from 'fastify';
 import type { IncomingMessage } from 'node:http';
-import { authenticate } from '@server/store/accounts/authenticate';
-import type { Services } from '@server/platform/services';
-import { notFound } from './errors';
-import type { Context, Handlers, Identity } from './handler';
-import { parseInput } from './parse-input';
+import type { Context, Handlers } from './handler';
+import { parseFields } from './parse-input';
 import { requestLocale } from './request-locale';
 
 /** Every path parameter is an id or a token, in hex. */
@@ -50,8 +50,9 @@ function bindCall<Name extends CallName>(
       const answer = await handlers[name]({
         ...request.getDecorator<Identity | null>('identity'),
         params: readParams(request.params),
-        query: call.query && parseInput(call.query, withoutBlanks(request.query), locale),
-        body: call.body && parseInput(call.body, request.body ?? {}, locale),
+        query: parseFields(call.query, withoutBlanks(request.query), locale),
+        body: parseFields(call.body, request.body ?? {}, locale),
+        name,
         services,
         locale,
         request,

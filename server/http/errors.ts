@@ -1,16 +1,9 @@
-import { ERROR_STATUS, LacreError, type Problem } from '@core/errors';
+import { ERROR_STATUS, LacreError } from '@core/errors';
 import { ERROR_MESSAGES } from '@core/messages/errors';
 import type { ErrorReply } from '@core/schemas/error';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import { requestLocale } from './request-locale';
-
-/** Throws what a rule in core found, if it found anything. */
-export function refuseIf(problem: Problem | null): void {
-  if (problem) throw new LacreError(problem);
-}
-
-export const notFound = (): LacreError => new LacreError('not_found');
 
 const FrameworkRefusal = v.object({ statusCode: v.pipe(v.number(), v.maxValue(499)) });
 
@@ -27,7 +20,8 @@ export function reportError(thrown: unknown, request: FastifyRequest): ErrorRepl
   const { code, problem, details } = asLacreError(thrown);
   if (ERROR_STATUS[code] >= 500) request.log.error({ err: thrown }, 'Call failed');
   const { field, cause } = details;
-  const isAboutField = problem === 'invalid_request' && field !== undefined;
+  const isAboutField =
+    ['invalid_request', 'unknown_field'].includes(problem) && field !== undefined;
   const text =
     isAboutField && v.isValiError(cause)
       ? cause.message

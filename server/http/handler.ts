@@ -1,25 +1,25 @@
 import type { CallName, ParamsOf, Parsed } from '@core/api/call';
 import type { CALLS } from '@core/api/calls';
 import type { Locale } from '@core/locale';
-import type { User } from '@core/schemas/account';
+import type { Services } from '@server/platform/services';
+import type { Identity } from '@server/store/accounts/authenticate';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Readable } from 'node:stream';
-import type { Services } from '@server/platform/services';
 
-export interface Identity {
-  caller: User;
-  tokenId: string;
-}
-
-/** One call, with its input validated and, unless it is open, its caller known. */
-export type Context<Name extends CallName> = {
+/** What every call has, whichever it is. */
+export interface CallContext {
+  name: CallName;
   services: Services;
-  params: ParamsOf<Name>;
-  query: Parsed<Name, 'query'>;
-  body: Parsed<Name, 'body'>;
   locale: Locale;
   request: FastifyRequest;
   reply: FastifyReply;
+}
+
+/** One call, with its input validated and, unless it is open, its caller known. */
+export type Context<Name extends CallName> = CallContext & {
+  params: ParamsOf<Name>;
+  query: Parsed<Name, 'query'>;
+  body: Parsed<Name, 'body'>;
 } & ((typeof CALLS)[Name] extends { access: 'open' } ? unknown : Identity);
 
 type Answer<Name extends CallName> = (typeof CALLS)[Name] extends { file: string }

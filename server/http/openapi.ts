@@ -1,5 +1,6 @@
-import { routeOf, type Call, type CallName } from '@core/api/call';
-import { CALLS } from '@core/api/calls';
+import { routeOf, type CallName } from '@core/api/call';
+import { CALLS, type Call } from '@core/api/calls';
+import { MAX_IDEMPOTENCY_KEY_LENGTH } from '@core/limits';
 import { User } from '@core/schemas/account';
 import { EnvelopeDocument } from '@core/schemas/document';
 import { Envelope } from '@core/schemas/envelope';
@@ -12,7 +13,7 @@ import {
   type ConversionConfig,
   type JsonSchema,
 } from '@valibot/to-json-schema';
-import type { GenericSchema } from 'valibot';
+import { is, type GenericSchema } from 'valibot';
 
 const NAMED = { User, Envelope, Document: EnvelopeDocument, Participant, Signature, ErrorReply };
 
@@ -35,22 +36,31 @@ const json = (schema: GenericSchema): object => ({
   'application/json': { schema: convert(schema) },
 });
 
-function parametersOf({ route, query }: Call): object[] {
+const IDEMPOTENCY_KEY = {
+  name: 'Idempotency-Key',
+  in: 'header',
+  description: 'For a day, a repeat with this key gets the first reply and does nothing more.',
+  schema: { type: 'string', maxLength: MAX_IDEMPOTENCY_KEY_LENGTH },
+};
+
+function parametersOf({ route, query, access }: Call): object[] {
   const inPath = [...route.matchAll(/:(\w+)/g)];
   const inQuery = Object.entries((query && convert(query).properties) ?? {});
   return [
     ...inPath.map(([, name]) => ({ name, in: 'path', required: true, schema: { type: 'string' } })),
     ...inQuery.map(([name, schema]) => ({ name, in: 'query', schema })),
+    ...(access === 'open' || route.startsWith('GET') ? [] : [IDEMPOTENCY_KEY]),
   ];
 }
 
 function requestBodyOf({ body, multipart }: Call): object | undefined {
-  if (!multipart) return body && { required: true, content: json(body) };
-  const parts = multipart.map(name => [
+  if (!multipart) return body && { required: !is(body, {}), content: json(body) };
+  const parts = Object.keys(multipart).map(name => [
     name,
     { type: 'string', format: name === 'file' ? 'binary' : undefined },
   ]);
-  const schema = { type: 'object', required: multipart, properties: Object.fromEntries(parts) };
+  const required = Object.keys(multipart).filter(name => multipart[name] === 'required');
+  const schema = { type: 'object', required, properties: Object.fromEntries(parts) };
   return { required: true, content: { 'multipart/form-data': { schema } } };
 }
 

@@ -1,8 +1,9 @@
+import { CALLS, type Call } from '@core/api/calls';
 import { LacreError, type Problem } from '@core/errors';
 import type { MultipartFile } from '@fastify/multipart';
-import type { FastifyRequest } from 'fastify';
-import type { Services } from '@server/platform/services';
 import type { ScratchFile } from '@server/platform/storage/storage';
+import type { CallContext } from './handler';
+import { refuseUnknownFields } from './parse-input';
 
 /** Room for the parts' headers and the text fields. */
 const FRAMING_BYTES = 64 * 1024;
@@ -21,7 +22,7 @@ function malformed(cause?: unknown): never {
 
 /** Streams a multipart body's one file to disk. */
 export async function receiveUpload<Target, Result>(
-  { request, services }: { request: FastifyRequest; services: Services },
+  { name, request, services }: CallContext,
   { maxBytes, whenLarger, admit, use }: Upload<Target, Result>,
 ): Promise<Result> {
   if (Number(request.headers['content-length']) > maxBytes + FRAMING_BYTES) {
@@ -32,10 +33,14 @@ export async function receiveUpload<Target, Result>(
     const part = (await request.file({ limits }).catch(malformed)) ?? malformed();
     // The parser would read on to the end of the file, however far off that is.
     part.file.once('limit', () => part.file.destroy());
+    const { multipart = {} }: Call = CALLS[name];
+    refuseUnknownFields(part.fields, Object.keys(multipart));
     const target = await admit(part);
     return await services.storage
       .receive(part.file, file => {
         if (part.file.truncated) throw new LacreError(whenLarger);
+        // Fields that follow the file have been seen only now.
+        refuseUnknownFields(part.fields, Object.keys(multipart));
         return use(file, target);
       })
       .catch((error: unknown) => {

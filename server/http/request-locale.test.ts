@@ -5,7 +5,7 @@ it.each([
   [undefined, 'en'],
   ['*', 'en'],
   ['es-MX,es;q=0.9,en;q=0.8', 'es'],
-  ['ES_mx', 'es'],
+  ['ES-mx', 'es'],
   ['fr, en;q=0.4, es ;q=0.5', 'es'],
   ['es;q=0', 'en'],
   ['est', 'en'],

@@ -1,14 +1,8 @@
-import { LOCALES, type Locale } from '@core/locale';
+import type { Locale } from '@core/locale';
 import type { FastifyRequest } from 'fastify';
+import Negotiator from 'negotiator';
 
 export function requestLocale({ headers }: Pick<FastifyRequest, 'headers'>): Locale {
-  const accepted = (headers['accept-language'] ?? '')
-    .toLowerCase()
-    .split(',')
-    .map(range => ({
-      locale: LOCALES.find(locale => locale === range.trim().split(/[-_; ]/)[0]),
-      weight: Number(/q=([\d.]+)/.exec(range)?.[1] ?? 1),
-    }));
-  const known = accepted.filter(({ locale, weight }) => locale && weight > 0);
-  return known.sort((a, b) => b.weight - a.weight)[0]?.locale ?? 'en';
+  // The first one offered is the answer to a request that accepts any.
+  return new Negotiator({ headers }).language(['en', 'es']) === 'es' ? 'es' : 'en';
 }

@@ -6,12 +6,12 @@ import { checkSignatory } from '@evidence/verify/check-signatory';
 import { Checklist } from '@evidence/verify/checklist';
 import { formatNumbered } from '@evidence/verify/formats';
 import { verifyFile } from '@evidence/verify/verify-file';
-import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { describeError } from '@server/platform/describe-error';
 import type { Services } from '@server/platform/services';
-import type { DocumentRow } from '@server/schema/tables';
-import { loadProofs } from '@server/store/envelopes/load-proofs';
 import { HOUR_MS } from '@server/platform/time';
+import type { DocumentRow } from '@server/schema/envelope-rows';
+import { loadProofs } from '@server/store/envelopes/load-proofs';
+import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 
 export type AuditTools = Pick<Services, 'database' | 'storage' | 'trust' | 'clock'>;
 

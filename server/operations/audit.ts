@@ -1,12 +1,12 @@
 import { systemClock } from '@core/clock';
 import { loadTrust, withSeals } from '@evidence/trust/trust-store';
-import { existsSync } from 'node:fs';
-import { loadEnvelopes } from '@server/store/envelopes/stored-envelope';
 import { openDatabase, type Database } from '@server/platform/database/database';
 import { sealCertificates } from '@server/platform/seals/seals';
 import type { DataSettings } from '@server/platform/settings/settings';
 import { SetupError } from '@server/platform/setup-error';
 import { openStorage } from '@server/platform/storage/open-storage';
+import { loadEnvelopes } from '@server/store/envelopes/stored-envelope';
+import { existsSync } from 'node:fs';
 import { auditEnvelope, type AuditTools } from './audit-envelope';
 
 const PAGE_SIZE = 500;

@@ -1,12 +1,12 @@
+import type { DataSettings } from '@server/platform/settings/settings';
+import { SetupError } from '@server/platform/setup-error';
+import { scratchFolder } from '@server/platform/storage/scratch';
+import { syncToDisk } from '@server/platform/sync-to-disk';
 import Sqlite from 'better-sqlite3';
 import { existsSync } from 'node:fs';
 import { chmod, cp, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
 import * as v from 'valibot';
-import type { DataSettings } from '@server/platform/settings/settings';
-import { SetupError } from '@server/platform/setup-error';
-import { scratchFolder } from '@server/platform/storage/scratch';
-import { syncToDisk } from '@server/platform/sync-to-disk';
 
 const LABEL_FILE = 'backup.json';
 const Label = v.pipe(

@@ -4,8 +4,6 @@ import { createAuthorities } from '@evidence/authorities/authorities';
 import { isInForce, parseCertificate } from '@evidence/pki/certificate';
 import { ensure } from '@evidence/pki/ensure';
 import { loadTrust, type Purpose, type TrustStore } from '@evidence/trust/trust-store';
-import { randomBytes, X509Certificate } from 'node:crypto';
-import { mkdir } from 'node:fs/promises';
 import { openDatabase } from '@server/platform/database/database';
 import { migrate } from '@server/platform/database/migrate';
 import { describeError } from '@server/platform/describe-error';
@@ -13,6 +11,9 @@ import { createMailer } from '@server/platform/mail/mailer';
 import { openOperatorsKey } from '@server/platform/seals/seals';
 import type { Settings } from '@server/platform/settings/settings';
 import { openStorage } from '@server/platform/storage/open-storage';
+import { MIGRATIONS } from '@server/schema/migrations';
+import { randomBytes, X509Certificate } from 'node:crypto';
+import { mkdir } from 'node:fs/promises';
 
 interface Examination {
   name: string;
@@ -30,7 +31,7 @@ const isCurrent = (der: Uint8Array): boolean => isInForce(parseCertificate(der),
 async function tryDatabase(settings: Settings): Promise<void> {
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
   const database = openDatabase(settings.database);
-  await migrate(database).finally(() => database.destroy());
+  await migrate(database, MIGRATIONS).finally(() => database.destroy());
 }
 
 async function tryStorage(settings: Settings): Promise<void> {

@@ -2,11 +2,12 @@ import type { Clock } from '@core/clock';
 import type { Authorities } from '@evidence/authorities/authorities';
 import type { TrustStore } from '@evidence/trust/trust-store';
 import type { Database } from './database/database';
-import type { Jobs } from './jobs/job';
+import type { Jobs } from './jobs/job-queue';
 import type { Limiter } from './limiter';
 import type { Log } from './log';
 import type { Mailer } from './mail/mailer';
 import type { PdfWork } from './pdf-work/pdf-work';
+import type { Sealer } from './pdf-work/sealer';
 import type { Seals } from './seals/seals';
 import type { Settings } from './settings/settings';
 import type { Storage } from './storage/storage';
@@ -26,5 +27,6 @@ export interface Services {
   authorities: Authorities;
   trust: TrustStore;
   pdfWork: PdfWork;
+  sealer: Sealer;
   seals: Seals;
 }

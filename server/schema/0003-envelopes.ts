@@ -1,5 +1,5 @@
-import type { Kysely } from 'kysely';
 import { bytesType } from '@server/platform/database/dialect';
+import type { Kysely } from 'kysely';
 import { createIndex, idColumn, optional, reference, required } from './columns';
 
 export async function createEnvelopeTables(database: Kysely<unknown>): Promise<void> {

@@ -1,5 +1,5 @@
-import type { Kysely } from 'kysely';
 import { identityColumn } from '@server/platform/database/dialect';
+import type { Kysely } from 'kysely';
 import { createIndex, optional, reference, required } from './columns';
 
 export async function createActivityTables(database: Kysely<unknown>): Promise<void> {

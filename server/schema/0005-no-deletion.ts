@@ -1,5 +1,5 @@
-import type { Kysely } from 'kysely';
 import { refuse, type Refusal } from '@server/platform/database/dialect';
+import type { Kysely } from 'kysely';
 
 const changes = (columns: string): string =>
   `(${columns

@@ -1,12 +1,18 @@
 import type { Migrations } from '@server/platform/database/migrate';
+import { createPlatformTables } from '@server/platform/database/platform-tables';
 import { createAccountTables } from './0002-accounts';
 import { createEnvelopeTables } from './0003-envelopes';
 import { createActivityTables } from './0004-activity';
 import { protectSignedRecords } from './0005-no-deletion';
+import { addRepeatsAndChanges } from './0006-repeats-and-changes';
+import { addNamesAndDeliveries } from './0007-names-and-deliveries';
 
-export const FEATURE_MIGRATIONS: Migrations = {
+export const MIGRATIONS: Migrations = {
+  '0001-platform': createPlatformTables,
   '0002-accounts': createAccountTables,
   '0003-envelopes': createEnvelopeTables,
   '0004-activity': createActivityTables,
   '0005-no-deletion': protectSignedRecords,
+  '0006-repeats-and-changes': addRepeatsAndChanges,
+  '0007-names-and-deliveries': addNamesAndDeliveries,
 };

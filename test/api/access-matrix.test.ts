@@ -49,6 +49,7 @@ const MATRIX = {
   getCapabilities: always('++++++'),
   requestCode: always('++++++'),
   verifyCode: always('cccccc'),
+  endSession: always('++++++'),
   verifyFile: always('++++++'),
   downloadSeals: always('++++++'),
   getSealedRecord: 'nnnnnn nnnnnn nnnnnn ++++++ nnnnnn',
@@ -136,6 +137,7 @@ function inputFor(name, envelope) {
   const participant = { id, participantId: participants[0].id };
   const inputs = {
     requestCode: { body: { email: `${randomUUID()}@example.com` } },
+    endSession: { body: { tokenHash: '0'.repeat(64) } },
     verifyCode: { body: { email: creator.email, code: '00000000' } },
     verifyFile: { form: formOf({}, PDF) },
     updateMe: { body: { locale: 'en' } },

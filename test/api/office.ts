@@ -2,6 +2,7 @@ import { createDraft, signRequest } from '@test/support/envelopes';
 import { textPdf } from '@test/support/pdfs';
 import { codeFrom, signIn } from '@test/support/people';
 import { startTestSandbox } from '@test/support/sandbox';
+import { waitFor } from '@test/support/wait-for';
 import { formOf, strictClientOf } from './strict-client';
 
 export const OTHER_TAX_ID = 'CAÑF770131PA3';
@@ -42,8 +43,18 @@ export function draft(creator, participants = [], { files = [PDF], ...fields } =
   return createDraft(creator, { title: 'Lease', documents, participants, ...fields });
 }
 
+/** The envelope once its mail has gone out, so that it changes no more by itself. */
+export function settled(creator, { id }) {
+  return waitFor('its mail to go out', async () => {
+    const envelope = await creator.call('getEnvelope', { id });
+    const isWaiting = envelope.participants.some(({ lastMail }) => lastMail?.status === 'waiting');
+    return isWaiting ? undefined : envelope;
+  });
+}
+
 export async function send(creator, participants, fields?) {
-  return creator.call('sendEnvelope', await draft(creator, participants, fields));
+  const { id } = await draft(creator, participants, fields);
+  return settled(creator, await creator.call('sendEnvelope', { id }));
 }
 
 export const uploadOf = (envelope, file = PDF, name?) => ({

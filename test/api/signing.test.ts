@@ -1,6 +1,6 @@
 import { sha256Hex } from '@evidence/pki/digest';
 import { gatherSignatures } from '@server/features/signing/gather-signatures';
-import { recordAct } from '@server/features/signing/record-act';
+import { recordSigning } from '@server/features/signing/record-signing';
 import { MINUTE_MS } from '@server/platform/time';
 import {
   approve,
@@ -185,9 +185,9 @@ function signWhile({ id, body: request }, meanwhile) {
     await meanwhile();
     return evidence;
   }
-  return recordAct(
-    { services, caller: first },
-    { envelopeId: id, act: 'sign', fingerprint: '', gather },
+  return recordSigning(
+    { services, caller: first, params: { id }, request: { headers: {} } },
+    { permission: 'sign', fingerprint: '', gather },
   );
 }
 

@@ -19,7 +19,7 @@ import { startFaultyBucket } from './support/faulty-bucket';
 const bucket = await startFaultyBucket();
 const env = { ...bucket.env, LACRE_TIMEOUT_MS: '2000', LACRE_LOG_LEVEL: 'silent' };
 const sandbox = await startTestSandbox({ env });
-const { database, pdfWork, trust } = sandbox.server.services;
+const { database, sealer, trust } = sandbox.server.services;
 const signer = await signIn(sandbox);
 afterAll(() => sandbox.close().then(bucket.close));
 
@@ -68,8 +68,8 @@ describe.each([
     async service => {
       const envelope = await newEnvelope();
       let mend!: () => void;
-      const { seal } = pdfWork;
-      const spy = vi.spyOn(pdfWork, 'seal').mockImplementation((...task) => {
+      const { seal } = sealer;
+      const spy = vi.spyOn(sealer, 'seal').mockImplementation((...task) => {
         spy.mockRestore();
         mend = breakDown(service, fault);
         return seal(...task);

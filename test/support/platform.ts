@@ -6,6 +6,7 @@ import type { Services } from '@server/platform/services';
 import { readDataSettings } from '@server/platform/settings/read-settings';
 import type { DataSettings } from '@server/platform/settings/settings';
 import { openWakeups } from '@server/platform/wakeups/wakeups';
+import { MIGRATIONS } from '@server/schema/migrations';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -29,7 +30,7 @@ export async function connectTo(settings: DataSettings, clock = () => new Date()
   const database = openDatabase(settings.database);
   const wakeups = await openWakeups(settings.database, log);
   onTestFinished(() => wakeups.close().then(() => database.destroy()));
-  await migrate(database);
+  await migrate(database, MIGRATIONS);
   return { settings, clock, log, database, wakeups, jobs: createJobs(wakeups, clock) } as Services;
 }
 

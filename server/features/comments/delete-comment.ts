@@ -1,27 +1,30 @@
-import { LacreError } from '@core/errors';
-import { changeEnvelope } from '@server/store/envelopes/access';
-import { notFound } from '@server/http/errors';
+import { LacreError, notFound } from '@core/errors';
+import { changeEnvelope } from '@server/consequences/change-envelope';
 import type { Handler } from '@server/http/handler';
-import { countComment } from './count-comment';
+import { inTransaction } from '@server/http/idempotency';
+import { saveDocument } from '@server/store/envelopes/save-envelope';
+import { findById } from '@server/store/envelopes/stored-envelope';
 
-export const deleteComment: Handler<'deleteComment'> = async context => {
-  const { id } = context.params;
-  const comment = await context.services.database
+export const deleteComment: Handler<'deleteComment'> = inTransaction(async call => {
+  const { transaction, caller, params } = call;
+  const comment = await transaction
     .selectFrom('comments')
     .innerJoin('documents', 'documents.id', 'comments.documentId')
     .select(['authorId', 'documentId', 'envelopeId'])
-    .where('comments.id', '=', id)
+    .where('comments.id', '=', params.id)
     .executeTakeFirstOrThrow(notFound);
 
-  await changeEnvelope(context, comment.envelopeId, 'comment', async change => {
-    if (comment.authorId !== context.caller.id) throw new LacreError('forbidden');
-    await change.transaction
+  await changeEnvelope(call, comment.envelopeId, 'comment', async ({ envelope, now }) => {
+    if (comment.authorId !== caller.id) throw new LacreError('forbidden');
+    await transaction
       .updateTable('comments')
-      .set({ deletedAt: change.now })
-      .where('id', '=', id)
+      .set({ deletedAt: now })
+      .where('id', '=', params.id)
       .where('deletedAt', 'is', null)
       .returning('id')
       .executeTakeFirstOrThrow(notFound);
-    await countComment(change, comment.documentId, -1);
+    const { id, commentCount } = findById(envelope.documents, comment.documentId);
+    await saveDocument(transaction, id, { commentCount: commentCount - 1 });
+    return [{ type: 'edited' }];
   });
-};
+});

@@ -1,15 +1,31 @@
-import { envelopeIdOf } from '../documents/envelope-id';
-import { readEnvelope } from '@server/store/envelopes/access';
 import type { Handler } from '@server/http/handler';
+import { readEnvelope } from '@server/store/envelopes/access';
+import { nameIn } from '@server/store/envelopes/people';
+import { envelopeIdOfDocument } from '@server/store/envelopes/stored-envelope';
 
-export const listComments: Handler<'listComments'> = async context => {
-  await readEnvelope(context, await envelopeIdOf(context));
-  const items = await context.services.database
+export const listComments: Handler<'listComments'> = async call => {
+  const { database } = call.services;
+  const envelope = await readEnvelope(call, await envelopeIdOfDocument(database, call.params.id));
+  const rows = await database
     .selectFrom('comments')
-    .select(['id', 'documentId', 'authorId', 'authorName', 'page', 'body', 'createdAt'])
-    .where('documentId', '=', context.params.id)
+    .innerJoin('users', 'users.id', 'comments.authorId')
+    .select([
+      'comments.id',
+      'documentId',
+      'authorId',
+      'page',
+      'body',
+      'comments.createdAt',
+      'email',
+    ])
+    .where('documentId', '=', call.params.id)
     .where('deletedAt', 'is', null)
     .orderBy('sequence')
     .execute();
-  return { items };
+  return {
+    items: rows.map(({ email, ...comment }) => ({
+      ...comment,
+      authorName: nameIn(envelope, email),
+    })),
+  };
 };

@@ -1,41 +1,43 @@
 import { LacreError } from '@core/errors';
 import { MAX_COMMENTS } from '@core/limits';
-import { randomUUID } from 'node:crypto';
-import { envelopeIdOf } from '../documents/envelope-id';
-import { changeEnvelope } from '@server/store/envelopes/access';
-import { findById } from '@server/store/envelopes/stored-envelope';
-import { nameIn, recordEvents } from '../feed/record-events';
+import { changeEnvelope } from '@server/consequences/change-envelope';
 import type { Handler } from '@server/http/handler';
-import { countComment } from './count-comment';
+import { inTransaction } from '@server/http/idempotency';
+import type { Database } from '@server/platform/database/database';
+import { nameIn } from '@server/store/envelopes/people';
+import { saveDocument } from '@server/store/envelopes/save-envelope';
+import { envelopeIdOfDocument, findById } from '@server/store/envelopes/stored-envelope';
+import { randomUUID } from 'node:crypto';
 
-export const postComment: Handler<'postComment'> = async context =>
-  changeEnvelope(context, await envelopeIdOf(context), 'comment', async change => {
-    const { caller, body } = context;
-    const {
-      id: documentId,
-      pageCount,
-      fileName,
-    } = findById(change.envelope.documents, context.params.id);
+/** Deleted ones count too: each is a line of the audit trail, which must fit in a sealed file. */
+async function limitComments(transaction: Database, documentId: string): Promise<void> {
+  const { count } = await transaction
+    .selectFrom('comments')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('documentId', '=', documentId)
+    .executeTakeFirstOrThrow();
+  if (count >= MAX_COMMENTS) throw new LacreError('too_many_comments');
+}
+
+export const postComment: Handler<'postComment'> = inTransaction(async call => {
+  const { services, transaction, caller, body } = call;
+  const documentId = call.params.id;
+  const envelopeId = await envelopeIdOfDocument(transaction, documentId);
+  const createdAt = services.clock().toISOString();
+  const comment = { ...body, id: randomUUID(), documentId, authorId: caller.id, createdAt };
+
+  const after = await changeEnvelope(call, envelopeId, 'comment', async ({ envelope }) => {
+    const { fileName, pageCount, commentCount } = findById(envelope.documents, documentId);
     if (body.page > pageCount) throw new LacreError('invalid_request', { field: 'page' });
-    // Deleted ones count too: each is a line of the audit trail, which must fit in a sealed file.
-    const earlier = await change.transaction
-      .selectFrom('comments')
-      .select(({ fn }) => fn.countAll<number>().as('count'))
-      .where('documentId', '=', documentId)
-      .executeTakeFirstOrThrow();
-    if (earlier.count >= MAX_COMMENTS) throw new LacreError('too_many_comments');
+    await limitComments(transaction, documentId);
 
-    const comment = {
-      ...body,
-      id: randomUUID(),
-      documentId,
-      authorId: caller.id,
-      authorName: nameIn(change.envelope, caller),
-      createdAt: change.now,
-    };
-    await change.transaction.insertInto('comments').values(comment).execute();
-    await countComment(change, documentId, 1);
+    await transaction
+      .insertInto('comments')
+      .values({ ...comment, authorName: nameIn(envelope, caller.email) })
+      .execute();
+    await saveDocument(transaction, documentId, { commentCount: commentCount + 1 });
     const details = { documentId, document: fileName, page: String(body.page) };
-    await recordEvents(change, [{ type: 'commented', details }]);
-    return comment;
+    return [{ type: 'commented', details }];
   });
+  return { ...comment, authorName: nameIn(after, caller.email) };
+});

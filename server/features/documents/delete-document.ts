@@ -1,29 +1,16 @@
-import { changeEnvelope, type Change } from '@server/store/envelopes/access';
-import { orderDocuments } from '../envelopes/order-parts';
-import { saveChange } from '../envelopes/save-change';
-import { findById } from '@server/store/envelopes/stored-envelope';
+import { changeEnvelope } from '@server/consequences/change-envelope';
 import type { Handler } from '@server/http/handler';
-import { releaseFile } from '@server/platform/storage/discard-file';
-import type { DocumentRow } from '@server/schema/tables';
-import { envelopeIdOf } from './envelope-id';
+import { inTransaction } from '@server/http/idempotency';
+import { orderDocuments, removeDocument } from '@server/store/envelopes/save-envelope';
+import { envelopeIdOfDocument, findById } from '@server/store/envelopes/stored-envelope';
 
-export async function removeDocument(
-  { services, transaction }: Change,
-  { id, storageKey }: DocumentRow,
-): Promise<void> {
-  await transaction.deleteFrom('comments').where('documentId', '=', id).execute();
-  await transaction.deleteFrom('documents').where('id', '=', id).execute();
-  await releaseFile(services, transaction, storageKey);
-}
-
-export const deleteDocument: Handler<'deleteDocument'> = async context =>
-  changeEnvelope(context, await envelopeIdOf(context), 'edit', async change => {
-    const { documents } = change.envelope;
-    const document = findById(documents, context.params.id);
-    await removeDocument(change, document);
-    await orderDocuments(
-      change.transaction,
-      documents.filter(other => other !== document),
-    );
-    await saveChange(change);
+export const deleteDocument: Handler<'deleteDocument'> = inTransaction(async call => {
+  const { services, transaction, params } = call;
+  const envelopeId = await envelopeIdOfDocument(transaction, params.id);
+  await changeEnvelope(call, envelopeId, 'edit', async ({ envelope: { documents } }) => {
+    await removeDocument(services, transaction, findById(documents, params.id));
+    const rest = documents.map(({ id }) => id).filter(id => id !== params.id);
+    await orderDocuments(transaction, rest);
+    return [{ type: 'edited' }];
   });
+});

@@ -1,24 +1,26 @@
 import { LacreError } from '@core/errors';
 import type { Translated } from '@core/locale';
-import { readEnvelope } from '@server/store/envelopes/access';
-import { findById } from '@server/store/envelopes/stored-envelope';
 import type { Handler } from '@server/http/handler';
-import { envelopeIdOf } from './envelope-id';
+import { readEnvelope } from '@server/store/envelopes/access';
+import { envelopeIdOfDocument, findById } from '@server/store/envelopes/stored-envelope';
 import { attachmentHeader } from './file-names';
 
 function download(
   column: 'storageKey' | 'signedStorageKey' | 'evidenceStorageKey',
   ending: Translated,
 ): Handler<'downloadOriginal'> {
-  return async context => {
-    const envelope = await readEnvelope(context, await envelopeIdOf(context));
-    const document = findById(envelope.documents, context.params.id);
+  return async call => {
+    const envelope = await readEnvelope(
+      call,
+      await envelopeIdOfDocument(call.services.database, call.params.id),
+    );
+    const document = findById(envelope.documents, call.params.id);
     const key = document[column];
     if (key === null) throw new LacreError('not_ready');
-    const { stream, sizeBytes } = await context.services.storage.open(key);
-    context.reply.headers({
+    const { stream, sizeBytes } = await call.services.storage.open(key);
+    call.reply.headers({
       'content-length': sizeBytes,
-      'content-disposition': attachmentHeader(document.fileName, ending[context.locale]),
+      'content-disposition': attachmentHeader(document.fileName, ending[call.locale]),
     });
     return stream;
   };

@@ -24,7 +24,7 @@ it('makes a well-formed header of any name', () => {
   fc.assert(
     fc.property(fc.string({ unit: anyUnit, maxLength: 300 }), name => {
       expect(attachmentHeader(tidyFileName(name), '.pdf')).toMatch(
-        /^attachment; filename="[\w .()-]*\.pdf"; filename\*=UTF-8''[\w%.!~-]+\.pdf$/,
+        /^attachment; filename=("?)[\w .()-]*\.pdf\1(; filename\*=UTF-8''[\w%!#$&+.^`|~-]+\.pdf)?$/,
       );
     }),
     { numRuns: 500 },

@@ -1,4 +1,5 @@
 import { toLine } from '@core/text';
+import * as contentDisposition from 'content-disposition';
 
 const MAX_STEM_LENGTH = 150;
 
@@ -21,9 +22,5 @@ export function attachmentHeader(fileName: string, ending: string): string {
     .normalize('NFD')
     .replace(/\p{M}/gu, '')
     .replace(/[^\w .()-]/gu, '_');
-  const encoded = encodeURIComponent(name).replace(
-    /['()]/g,
-    mark => `%${mark.charCodeAt(0).toString(16)}`,
-  );
-  return `attachment; filename="${ascii}"; filename*=UTF-8''${encoded}`;
+  return contentDisposition.create(name, { fallback: ascii });
 }

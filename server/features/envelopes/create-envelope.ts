@@ -1,39 +1,31 @@
-import { DEFAULT_REMINDER_DAYS } from '@core/limits';
-import type { NewEnvelope } from '@core/schemas/envelope';
-import { randomUUID } from 'node:crypto';
+import type { Envelope, NewEnvelope } from '@core/schemas/envelope';
+import { changeEnvelope } from '@server/consequences/change-envelope';
 import type { Handler } from '@server/http/handler';
+import { inTransaction } from '@server/http/idempotency';
 import type { Database } from '@server/platform/database/database';
-import type { Acting, Change } from '@server/store/envelopes/access';
+import type { Services } from '@server/platform/services';
+import type { UserRow } from '@server/schema/account-rows';
 import { ensureSender } from '@server/store/accounts/ensure-sender';
 import { presentEnvelope } from '@server/store/envelopes/present-envelope';
-import { saveChange } from './save-change';
-import { loadEnvelope } from '@server/store/envelopes/stored-envelope';
+import { insertDraft, type LockedEnvelope } from '@server/store/envelopes/save-envelope';
 
-export async function insertDraft(
-  { services, caller }: Acting,
-  transaction: Database,
+/** `fill` adds whatever the draft starts with. */
+export async function createDraft(
+  call: { services: Services; transaction: Database; caller: UserRow },
   fields: NewEnvelope,
-): Promise<Change> {
-  ensureSender({ services, caller });
-  const id = randomUUID();
-  const now = services.clock().toISOString();
-  await transaction
-    .insertInto('envelopes')
-    .values({
-      reminderEveryDays: DEFAULT_REMINDER_DAYS,
-      ...fields,
-      id,
-      ownerId: caller.id,
-      status: 'draft',
-      createdAt: now,
-      updatedAt: now,
-    })
-    .execute();
-  return { services, caller, transaction, now, envelope: await loadEnvelope(transaction, id) };
+  fill?: (draft: LockedEnvelope) => Promise<void>,
+): Promise<Envelope> {
+  const { services, transaction, caller } = call;
+  ensureSender(services.settings, caller.email);
+  const createdAt = services.clock().toISOString();
+  const id = await insertDraft(transaction, { ...fields, ownerId: caller.id, createdAt });
+  const draft = await changeEnvelope(call, id, 'edit', async locked => {
+    await fill?.(locked);
+    return [{ type: 'edited' }];
+  });
+  return presentEnvelope(draft, caller);
 }
 
-export const createEnvelope: Handler<'createEnvelope'> = context =>
-  context.services.database.transaction().execute(async transaction => {
-    const draft = await insertDraft(context, transaction, context.body);
-    return presentEnvelope(await saveChange(draft), context.caller);
-  });
+export const createEnvelope: Handler<'createEnvelope'> = inTransaction(call =>
+  createDraft(call, call.body),
+);

@@ -1,15 +1,33 @@
+import { LacreError, refuseIf } from '@core/errors';
+import { MAX_RECIPIENTS_AN_HOUR } from '@core/limits';
 import { sendProblem } from '@core/rules/contents';
-import { refuseIf } from '@server/http/errors';
+import { changeEnvelope } from '@server/consequences/change-envelope';
 import type { Handler } from '@server/http/handler';
-import { changeEnvelope } from '@server/store/envelopes/access';
+import { inTransaction } from '@server/http/idempotency';
+import { HOUR_MS } from '@server/platform/time';
 import { ensureSender } from '@server/store/accounts/ensure-sender';
 import { presentEnvelope } from '@server/store/envelopes/present-envelope';
-import { saveChange } from './save-change';
+import { saveEnvelope } from '@server/store/envelopes/save-envelope';
 
-export const sendEnvelope: Handler<'sendEnvelope'> = context =>
-  changeEnvelope(context, context.params.id, 'edit', async change => {
-    ensureSender(context);
-    refuseIf(sendProblem(change.envelope, new Date(change.now)));
-    const fields = { status: 'in_progress', sentAt: change.now } as const;
-    return presentEnvelope(await saveChange(change, fields, [{ type: 'sent' }]), context.caller);
+/** Counted in participants, since each is mailed. */
+const SENDING_PER_ACCOUNT = { max: MAX_RECIPIENTS_AN_HOUR, windowMs: HOUR_MS };
+
+export const sendEnvelope: Handler<'sendEnvelope'> = inTransaction(async call => {
+  const { services, transaction, caller, params, body } = call;
+  const sent = await changeEnvelope(call, params.id, 'edit', async ({ envelope, now }) => {
+    const { id, revision, ownerName, participants } = envelope;
+    ensureSender(services.settings, caller.email);
+    if ((body.revision ?? revision) !== revision) throw new LacreError('draft_changed');
+    refuseIf(sendProblem(envelope, new Date(now)));
+    const cost = { transaction, uses: participants.length };
+    await services.limiter.hit(`sending:${caller.id}`, SENDING_PER_ACCOUNT, cost);
+
+    await saveEnvelope(transaction, id, {
+      status: 'in_progress',
+      sentAt: now,
+      senderName: ownerName,
+    });
+    return [{ type: 'sent' }];
   });
+  return presentEnvelope(sent, caller);
+});

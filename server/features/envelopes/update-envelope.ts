@@ -1,33 +1,72 @@
+import { LacreError, refuseIf } from '@core/errors';
 import { may, refusalOf } from '@core/rules/permissions';
-import { refuseIf } from '@server/http/errors';
+import { isPastDeadline } from '@core/rules/schedule';
+import type { EnvelopeChanges } from '@core/schemas/envelope';
+import { changeEnvelope } from '@server/consequences/change-envelope';
+import type { Happening } from '@server/consequences/outcome';
 import type { Handler } from '@server/http/handler';
-import { isScheduleAlone, rescheduleEnvelope } from '../reminders/reschedule-envelope';
-import { lockEnvelope } from '@server/store/envelopes/access';
-import { orderDocuments, orderParticipants, sameMembers } from './order-parts';
+import { inTransaction } from '@server/http/idempotency';
 import { presentEnvelope } from '@server/store/envelopes/present-envelope';
-import { saveChange } from './save-change';
+import {
+  orderDocuments,
+  orderParticipants,
+  saveEnvelope,
+  type LockedEnvelope,
+} from '@server/store/envelopes/save-envelope';
 
-export const updateEnvelope: Handler<'updateEnvelope'> = context =>
-  lockEnvelope(context, context.params.id, async change => {
-    const { caller, body } = context;
-    const { envelope, transaction } = change;
-    if (isScheduleAlone(body) && may('manage', envelope, caller)) {
-      return presentEnvelope(await rescheduleEnvelope(change, body), caller);
-    }
+const SCHEDULE = ['deadlineAt', 'reminderEveryDays'] as const;
 
-    refuseIf(refusalOf('edit', envelope, caller));
-    const { documentOrder, participantOrder, ...fields } = body;
-    if (documentOrder) {
-      await orderDocuments(
-        transaction,
-        sameMembers(envelope.documents, documentOrder, 'documentOrder'),
-      );
+function isScheduleAlone(changes: EnvelopeChanges): boolean {
+  const given = SCHEDULE.filter(field => field in changes);
+  return given.length > 0 && given.length === Object.keys(changes).length;
+}
+
+async function reschedule(
+  { transaction, envelope, now }: LockedEnvelope,
+  changes: EnvelopeChanges,
+): Promise<Happening[]> {
+  const wanted = { ...envelope, ...changes };
+  const changed = SCHEDULE.filter(field => wanted[field] !== envelope[field]);
+  if (changed.length === 0) return [];
+  if (isPastDeadline(wanted, new Date(now))) {
+    throw new LacreError('deadline_passed', { field: 'deadlineAt' });
+  }
+  await saveEnvelope(transaction, envelope.id, changes);
+  const details = Object.fromEntries(changed.map(field => [field, String(wanted[field] ?? '-')]));
+  return [{ type: 'rescheduled', details }];
+}
+
+/** An order must name each of the parts once. */
+function checkOrder(ids: string[], parts: { id: string }[], field: string): void {
+  if (ids.length !== parts.length || !parts.every(({ id }) => ids.includes(id))) {
+    throw new LacreError('invalid_request', { field });
+  }
+}
+
+async function editDraft(
+  { transaction, envelope, now }: LockedEnvelope,
+  { documentOrder, participantOrder, ...fields }: EnvelopeChanges,
+): Promise<Happening[]> {
+  if (documentOrder) {
+    checkOrder(documentOrder, envelope.documents, 'documentOrder');
+    await orderDocuments(transaction, documentOrder);
+  }
+  if (participantOrder) {
+    checkOrder(participantOrder, envelope.participants, 'participantOrder');
+    await orderParticipants(transaction, participantOrder);
+  }
+  await saveEnvelope(transaction, envelope.id, { ...fields, updatedAt: now });
+  return [{ type: 'edited' }];
+}
+
+export const updateEnvelope: Handler<'updateEnvelope'> = inTransaction(async call => {
+  const { caller, params, body } = call;
+  const after = await changeEnvelope(call, params.id, 'read', locked => {
+    if (isScheduleAlone(body) && may('manage', locked.envelope, caller)) {
+      return reschedule(locked, body);
     }
-    if (participantOrder) {
-      await orderParticipants(
-        transaction,
-        sameMembers(envelope.participants, participantOrder, 'participantOrder'),
-      );
-    }
-    return presentEnvelope(await saveChange(change, fields), caller);
+    refuseIf(refusalOf('edit', locked.envelope, caller));
+    return editDraft(locked, body);
   });
+  return presentEnvelope(after, caller);
+});

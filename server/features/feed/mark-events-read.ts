@@ -1,27 +1,37 @@
 import type { Handler } from '@server/http/handler';
+import { inTransaction } from '@server/http/idempotency';
+import { signalChange } from '@server/store/change-signals';
 
-export const markEventsRead: Handler<'markEventsRead'> = ({ services, caller: { email }, body }) =>
-  services.database.transaction().execute(async transaction => {
-    const feed = await transaction
-      .selectFrom('feeds')
-      .selectAll()
-      .where('email', '=', email)
-      .forUpdate()
-      .executeTakeFirst();
-    const readPosition = Math.min(Number(body.cursor), feed?.lastPosition ?? 0);
-    if (!feed || readPosition <= feed.readPosition) return;
+export const markEventsRead: Handler<'markEventsRead'> = inTransaction(async call => {
+  const { transaction, body } = call;
+  const { email } = call.caller;
+  const feed = await transaction
+    .selectFrom('feeds')
+    .selectAll()
+    .where('email', '=', email)
+    .forUpdate()
+    .executeTakeFirst();
+  if (!feed) return;
+  const first = Math.max(Number(body.from ?? 0), feed.readPosition + 1);
+  const last = Math.min(Number(body.cursor), feed.lastPosition);
 
-    const { numUpdatedRows } = await transaction
-      .updateTable('feedEntries')
-      .set({ unread: 0 })
-      .where('email', '=', email)
-      .where('position', '>', feed.readPosition)
-      .where('position', '<=', readPosition)
-      .where('unread', '=', 1)
-      .executeTakeFirst();
-    await transaction
-      .updateTable('feeds')
-      .set({ readPosition, unreadCount: feed.unreadCount - Number(numUpdatedRows) })
-      .where('email', '=', email)
-      .execute();
-  });
+  const { numUpdatedRows } = await transaction
+    .updateTable('feedEntries')
+    .set({ unread: 0 })
+    .where('email', '=', email)
+    .where('position', '>=', first)
+    .where('position', '<=', last)
+    .where('unread', '=', 1)
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) return;
+
+  await transaction
+    .updateTable('feeds')
+    .set({
+      readPosition: first === feed.readPosition + 1 ? last : feed.readPosition,
+      unreadCount: feed.unreadCount - Number(numUpdatedRows),
+    })
+    .where('email', '=', email)
+    .execute();
+  await signalChange(call, [email], { subject: 'feed' });
+});

@@ -1,10 +1,10 @@
 import { LacreError } from '@core/errors';
 import { may } from '@core/rules/permissions';
-import { sql, type RawBuilder } from 'kysely';
+import { searchWords } from '@core/search';
+import type { Handler } from '@server/http/handler';
 import { presentEnvelope } from '@server/store/envelopes/present-envelope';
 import { loadEnvelopes } from '@server/store/envelopes/stored-envelope';
-import type { Handler } from '@server/http/handler';
-import { searchWords } from './search-text';
+import { sql, type RawBuilder } from 'kysely';
 
 const PAGE_SIZE = 25;
 

@@ -1,15 +1,12 @@
 import type { Locale } from '@core/locale';
 import { CHARACTER_NAMES } from '@core/messages/terms';
 import { participantsInTurn } from '@core/rules/turn';
-import {
-  addressesOf,
-  type StoredEnvelope,
-  type StoredParticipant,
-} from '@server/store/envelopes/stored-envelope';
-import { ENVELOPE_WORDS, type Facts } from './envelope-words';
+import type { MailOccasion } from '@core/schemas/participant';
 import type { Letter } from '@server/platform/mail/render-letter';
-
-export type Occasion = 'invitation' | 'turn' | 'reminder' | 'completed' | 'voided';
+import type { ParticipantRow } from '@server/schema/envelope-rows';
+import { addressesOf } from '@server/store/envelopes/people';
+import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
+import { ENVELOPE_WORDS, type Facts } from './envelope-words';
 
 interface Addressing {
   to: string;
@@ -17,7 +14,7 @@ interface Addressing {
   url: string;
 }
 
-function factsOf(envelope: StoredEnvelope, locale: Locale, reader?: StoredParticipant): Facts {
+function factsOf(envelope: StoredEnvelope, locale: Locale, reader?: ParticipantRow): Facts {
   const { deadlineAt, participants } = envelope;
   const format = {
     dateStyle: 'long',
@@ -37,7 +34,7 @@ function factsOf(envelope: StoredEnvelope, locale: Locale, reader?: StoredPartic
 
 /** Null where the envelope has moved on since the mail was queued, and it would mislead. */
 export function envelopeLetter(
-  occasion: Occasion,
+  occasion: MailOccasion,
   envelope: StoredEnvelope,
   { to, locale, url }: Addressing,
 ): Letter | null {
@@ -56,8 +53,10 @@ export function envelopeLetter(
   }
 
   if (!reader || reader.status === 'done' || envelope.status !== 'in_progress') return null;
+  if (occasion === 'deadline' && !envelope.deadlineAt) return null;
   const { label, note, ...invitation } = words.invitation[reader.role];
-  const { subject, opening } = occasion === 'turn' ? words.turn : invitation;
+  const { subject, opening } =
+    occasion === 'turn' || occasion === 'deadline' ? words[occasion] : invitation;
   const mustWait = reader.role === 'signatory' && !participantsInTurn(envelope).includes(reader);
   return {
     subject: occasion === 'reminder' ? `${words.reminder}: ${subject}` : subject,
@@ -66,7 +65,7 @@ export function envelopeLetter(
     action: { label, url },
     notes: [
       ...(mustWait ? [words.afterReview] : []),
-      ...(envelope.deadlineAt ? [words.deadline] : []),
+      ...(envelope.deadlineAt && occasion !== 'deadline' ? [words.deadlineNote] : []),
       note,
       words.signIn,
     ],

@@ -1,5 +1,5 @@
 import type { Locale } from '@core/locale';
-import type { Envelope } from '@core/schemas/envelope';
+import type { VoidCause } from '@core/schemas/envelope';
 import type { Role } from '@core/schemas/participant';
 
 export interface Facts {
@@ -15,11 +15,12 @@ export interface Facts {
 interface Words {
   invitation: Record<Role, { subject: string; opening: string; label: string; note: string }>;
   turn: { subject: string; opening: string };
+  deadline: { subject: string; opening: string };
   completed: { subject: string; opening: string; label: string; note: string };
-  voided: Record<'subject' | 'label' | 'note' | NonNullable<Envelope['voidCause']>, string>;
+  voided: Record<'subject' | 'label' | 'note' | VoidCause, string>;
   reminder: string;
   afterReview: string;
-  deadline: string;
+  deadlineNote: string;
   signIn: string;
 }
 
@@ -59,6 +60,10 @@ function english({
       subject: `It is your turn to sign “${title}”`,
       opening: `The review is over. ${sent} to sign as ${character}, and you can sign now.`,
     },
+    deadline: {
+      subject: `New deadline for “${title}”`,
+      opening: `${sender} (${senderEmail}) set the deadline of “${title}” to ${deadline} (Mexico City time). It will be voided if it is not finished by then.`,
+    },
     completed: {
       subject: `Everyone has signed “${title}”`,
       opening: `“${title}” is complete. The signed PDFs and their evidence files are ready.`,
@@ -75,7 +80,7 @@ function english({
     },
     reminder: 'Reminder',
     afterReview: 'It is being reviewed first. We will write again when you can sign.',
-    deadline: `Deadline: ${deadline} (Mexico City time).`,
+    deadlineNote: `Deadline: ${deadline} (Mexico City time).`,
     signIn: 'Sign in with the address that received this e-mail.',
   };
 }
@@ -116,6 +121,10 @@ function spanish({
       subject: `Es tu turno de firmar “${title}”`,
       opening: `La revisión terminó. ${sent} para que firmes como ${character}, y ya puedes hacerlo.`,
     },
+    deadline: {
+      subject: `Nueva fecha límite para “${title}”`,
+      opening: `${sender} (${senderEmail}) fijó la fecha límite de “${title}” para el ${deadline} (hora de la Ciudad de México). Si no se completa para entonces, quedará anulado.`,
+    },
     completed: {
       subject: `Todos firmaron “${title}”`,
       opening: `Se completó “${title}”. Los PDF firmados y sus archivos de evidencia están listos.`,
@@ -132,7 +141,7 @@ function spanish({
     },
     reminder: 'Recordatorio',
     afterReview: 'Primero pasa por revisión. Te escribiremos de nuevo cuando puedas firmar.',
-    deadline: `Fecha límite: ${deadline} (hora de la Ciudad de México).`,
+    deadlineNote: `Fecha límite: ${deadline} (hora de la Ciudad de México).`,
     signIn: 'Inicia sesión con la dirección que recibió este correo.',
   };
 }

@@ -1,45 +1,44 @@
-import { localeOf } from '@server/store/accounts/locale-of';
-import { lockEnvelope, type Change } from '@server/store/envelopes/access';
-import { loadEnvelope } from '@server/store/envelopes/stored-envelope';
-import { recordEvents } from '../feed/record-events';
+import { changeEnvelopeAsService } from '@server/consequences/change-envelope';
 import type { Job } from '@server/platform/jobs/job';
+import type { JobPayloads } from '@server/platform/jobs/job-queue';
+import { renderLetter } from '@server/platform/mail/render-letter';
 import type { Services } from '@server/platform/services';
 import { MINUTE_MS } from '@server/platform/time';
-import { envelopeLetter, type Occasion } from './envelope-letter';
-import { renderLetter } from '@server/platform/mail/render-letter';
+import { localeOf } from '@server/store/accounts/locale-of';
+import { saveParticipant } from '@server/store/envelopes/save-envelope';
+import { loadEnvelope } from '@server/store/envelopes/stored-envelope';
+import { envelopeLetter } from './envelope-letter';
 
-interface QueuedMail {
-  occasion: Occasion;
-  envelopeId: string;
-  to: string;
-}
+type QueuedMail = JobPayloads['send-envelope-mail'];
 
-function noteDelivery(
+/** Notes what became of a mail, for the creator to see. Null means that it was no longer needed. */
+function noteResult(
   services: Services,
-  { envelopeId, to }: QueuedMail,
-  failed: boolean,
+  { envelopeId, occasion, to }: QueuedMail,
+  result: 'sent' | 'failed' | null,
 ): Promise<void> {
-  return lockEnvelope({ services }, envelopeId, async change => {
-    const { participants, ownerEmail } = change.envelope;
-    const participant = participants.find(({ email }) => email === to);
-    if (!participant || Boolean(participant.mailUndelivered) === failed) return;
-    await change.transaction
-      .updateTable('participants')
-      .set({ mailUndelivered: Number(failed) })
-      .where('id', '=', participant.id)
-      .execute();
-    if (!failed) return;
-    const details = { subject: participant.name, email: to };
-    await recordEvents(change, [{ type: 'mail_undelivered', details, readers: [ownerEmail] }]);
+  return changeEnvelopeAsService(services, envelopeId, async ({ transaction, envelope }) => {
+    const participant = envelope.participants.find(({ email }) => email === to);
+    if (!participant) return [];
+    const { id, name, mailOccasion, mailStatus, mailUndelivered } = participant;
+    await saveParticipant(transaction, id, {
+      // A mail that was queued later may still be waiting.
+      mailStatus: mailOccasion === occasion ? result : mailStatus,
+      mailUndelivered: result === null ? mailUndelivered : Number(result === 'failed'),
+    });
+    return result === 'failed' && !mailUndelivered
+      ? [{ type: 'mail_undelivered', details: { subject: name, email: to } }]
+      : [{ type: 'mail_settled' }];
   });
 }
 
-export const sendEnvelopeMail: Job<QueuedMail> = {
+export const sendEnvelopeMail: Job<'send-envelope-mail'> = {
   kind: 'send-envelope-mail',
   concurrency: 8,
   // About two days of tries.
   maxAttempts: 600,
   maxBackoffMs: 5 * MINUTE_MS,
+
   async run(services, mail) {
     const { database, mailer, settings } = services;
     const { occasion, envelopeId, to } = mail;
@@ -47,27 +46,11 @@ export const sendEnvelopeMail: Job<QueuedMail> = {
     const locale = await localeOf(database, [to, envelope.ownerEmail]);
     const url = `${settings.publicUrl}/envelope/${envelopeId}`;
     const letter = envelopeLetter(occasion, envelope, { to, locale, url });
-    if (!letter) return;
+    if (!letter) return noteResult(services, mail, null);
 
-    const failed = (await mailer.send({ to, ...renderLetter(letter, locale) })) === 'undeliverable';
-    const failedBefore = envelope.participants.some(
-      each => each.email === to && each.mailUndelivered,
-    );
-    if (failed !== failedBefore) await noteDelivery(services, mail, failed);
+    const answer = await mailer.send({ to, ...renderLetter(letter, locale) });
+    await noteResult(services, mail, answer === 'sent' ? 'sent' : 'failed');
   },
-  giveUp: (services, mail) => noteDelivery(services, mail, true),
-};
 
-export async function queueMail(
-  { services, transaction, envelope }: Change,
-  occasion: Occasion,
-  recipients: string[],
-): Promise<void> {
-  for (const to of recipients) {
-    await services.jobs.enqueue(transaction, sendEnvelopeMail, {
-      occasion,
-      envelopeId: envelope.id,
-      to,
-    });
-  }
-}
+  giveUp: (services, mail) => noteResult(services, mail, 'failed'),
+};

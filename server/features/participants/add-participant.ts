@@ -1,40 +1,20 @@
+import { refuseIf } from '@core/errors';
 import { participantProblem } from '@core/rules/contents';
-import type { NewParticipant } from '@core/schemas/participant';
-import { randomUUID } from 'node:crypto';
-import { changeEnvelope, type Change } from '@server/store/envelopes/access';
-import { presentEnvelope } from '@server/store/envelopes/present-envelope';
-import { saveChange } from '../envelopes/save-change';
-import { findById } from '@server/store/envelopes/stored-envelope';
-import { refuseIf } from '@server/http/errors';
+import { changeEnvelope } from '@server/consequences/change-envelope';
 import type { Handler } from '@server/http/handler';
+import { inTransaction } from '@server/http/idempotency';
+import { presentEnvelope } from '@server/store/envelopes/present-envelope';
+import { insertParticipant } from '@server/store/envelopes/save-envelope';
+import { findById } from '@server/store/envelopes/stored-envelope';
+import { randomUUID } from 'node:crypto';
 
-export async function insertParticipant(
-  { transaction, envelope }: Change,
-  {
-    email,
-    name,
-    role,
-    character,
-    expectedTaxId,
-    orderIndex,
-  }: NewParticipant & { orderIndex: number },
-): Promise<string> {
+export const addParticipant: Handler<'addParticipant'> = inTransaction(async call => {
   const id = randomUUID();
-  const person = { email, name, role, character, expectedTaxId, orderIndex };
-  await transaction
-    .insertInto('participants')
-    .values({ ...person, id, envelopeId: envelope.id, status: 'pending', mailUndelivered: 0 })
-    .execute();
-  return id;
-}
-
-export const addParticipant: Handler<'addParticipant'> = context =>
-  changeEnvelope(context, context.params.id, 'edit', async change => {
-    const { participants } = change.envelope;
-    refuseIf(participantProblem(participants, context.body.email));
-    const id = await insertParticipant(change, {
-      ...context.body,
-      orderIndex: participants.length,
-    });
-    return findById(presentEnvelope(await saveChange(change), context.caller).participants, id);
+  const draft = await changeEnvelope(call, call.params.id, 'edit', async locked => {
+    const { participants } = locked.envelope;
+    refuseIf(participantProblem(participants, call.body.email));
+    await insertParticipant(locked, { ...call.body, id, orderIndex: participants.length });
+    return [{ type: 'edited' }];
   });
+  return findById(presentEnvelope(draft, call.caller).participants, id);
+});

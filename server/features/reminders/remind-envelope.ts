@@ -1,36 +1,35 @@
 import { LacreError } from '@core/errors';
 import { isPastDeadline, secondsUntilReminder } from '@core/rules/schedule';
 import { participantsInTurn } from '@core/rules/turn';
-import { changeEnvelope, lockEnvelope, type Change } from '@server/store/envelopes/access';
-import { presentEnvelope } from '@server/store/envelopes/present-envelope';
-import { saveChange } from '../envelopes/save-change';
-import { addressesOf, type StoredEnvelope } from '@server/store/envelopes/stored-envelope';
+import { changeEnvelope, changeEnvelopeAsService } from '@server/consequences/change-envelope';
+import type { Happening } from '@server/consequences/outcome';
 import type { Handler } from '@server/http/handler';
-import { queueMail } from '../mail/send-envelope-mail';
+import { inTransaction } from '@server/http/idempotency';
 import type { Job } from '@server/platform/jobs/job';
-import type { EnvelopeRow } from '@server/schema/tables';
 import { DAY_MS, later } from '@server/platform/time';
+import { presentEnvelope } from '@server/store/envelopes/present-envelope';
+import { saveEnvelope, type LockedEnvelope } from '@server/store/envelopes/save-envelope';
+import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 
 /** An envelope that everyone has forgotten must not send mail for ever. */
 const ABANDONED_AFTER_MS = 90 * DAY_MS;
 
-async function remind(change: Change, fields: Partial<EnvelopeRow> = {}): Promise<StoredEnvelope> {
-  const inTurn = participantsInTurn(change.envelope);
-  const calls = inTurn.map(({ email }) => email);
-  await queueMail(change, 'reminder', calls);
-  const details = { subject: inTurn.map(({ name }) => name).join(', ') };
-  const readers = addressesOf(change.envelope, inTurn);
-  return saveChange(change, fields, [{ type: 'reminded', details, readers, calls }]);
+function reminderOf(envelope: StoredEnvelope): Happening {
+  const names = participantsInTurn(envelope).map(({ name }) => name);
+  return { type: 'reminded', details: { subject: names.join(', ') } };
 }
 
-export const remindEnvelope: Handler<'remindEnvelope'> = context =>
-  changeEnvelope(context, context.params.id, 'manage', async change => {
-    const retryAfterSeconds = secondsUntilReminder(change.envelope, new Date(change.now));
+export const remindEnvelope: Handler<'remindEnvelope'> = inTransaction(async call => {
+  const after = await changeEnvelope(call, call.params.id, 'manage', async ({ envelope, now }) => {
+    const retryAfterSeconds = secondsUntilReminder(envelope, new Date(now));
     if (retryAfterSeconds > 0) throw new LacreError('reminded_recently', { retryAfterSeconds });
-    return presentEnvelope(await remind(change, { lastRemindedAt: change.now }), context.caller);
+    await saveEnvelope(call.transaction, envelope.id, { lastRemindedAt: now });
+    return [reminderOf(envelope)];
   });
+  return presentEnvelope(after, call.caller);
+});
 
-function isDue({ envelope, now }: Change): boolean {
+function isDue({ envelope, now }: LockedEnvelope): boolean {
   const { status, nextReminderAt, sentAt, participants } = envelope;
   if (status !== 'in_progress' || nextReminderAt === null || nextReminderAt > now) return false;
   const steps = [sentAt, ...participants.map(({ actedAt }) => actedAt)];
@@ -38,10 +37,10 @@ function isDue({ envelope, now }: Change): boolean {
   return isAlive && !isPastDeadline(envelope, new Date(now));
 }
 
-export const remindWhenDue: Job<{ envelopeId: string }> = {
+export const remindWhenDue: Job<'remind-when-due'> = {
   kind: 'remind-when-due',
   run: (services, { envelopeId }) =>
-    lockEnvelope({ services }, envelopeId, async change => {
-      if (isDue(change)) await remind(change);
-    }),
+    changeEnvelopeAsService(services, envelopeId, async locked =>
+      isDue(locked) ? [reminderOf(locked.envelope)] : [],
+    ),
 };

@@ -1,11 +1,74 @@
+import type { EventType } from '@core/schemas/event';
+import { CORRECTABLE_FIELDS } from '@core/schemas/participant';
 import type { AuditEvent } from '@evidence/package/manifest';
-import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import type { Database } from '@server/platform/database/database';
+import type { EventRow } from '@server/schema/activity-rows';
+import { addressesOf, masked, nameIn } from '@server/store/envelopes/people';
+import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 
-/** Evidence names a signatory as their certificate does, never as anyone typed. */
-function certifiedName({ participants, signatures }: StoredEnvelope, email: string): string | null {
-  const participant = participants.find(each => each.email === email);
-  return signatures.find(each => each.participantId === participant?.id)?.certHolderName ?? null;
+type Details = AuditEvent['details'];
+type DetailsRule = (details: Partial<Details>, envelope: StoredEnvelope) => Partial<Details>;
+
+/** What was corrected away may be a stranger's: only what still stands in the envelope is shown. */
+function maskFormerValues(
+  details: Partial<Details>,
+  { participants }: StoredEnvelope,
+): Partial<Details> {
+  const current = participants.flatMap(person => CORRECTABLE_FIELDS.map(field => person[field]));
+  const shown = (value: string): string => (current.includes(value) ? value : masked(value));
+  const change = (field: string): string | undefined =>
+    details[field]?.split(' -> ').map(shown).join(' -> ');
+  return Object.fromEntries(
+    ['subject', ...CORRECTABLE_FIELDS].map(field => [field, change(field)]),
+  );
+}
+
+function dropFormerNames(
+  { subject }: Partial<Details>,
+  { participants }: StoredEnvelope,
+): Partial<Details> {
+  const names = new Set(participants.map(({ name }) => name));
+  const reminded = [...names].filter(name => `, ${subject}, `.includes(`, ${name}, `));
+  return { subject: reminded.join(', ') };
+}
+
+const noDetails: DetailsRule = () => ({});
+
+/**
+ * A signed PDF goes to every participant, and from them to anyone. So it holds these events with
+ * these details, and nothing that is added to the trail later unless it is listed here.
+ */
+const SEALED_EVENTS: Partial<Record<EventType, DetailsRule>> = {
+  sent: noDetails,
+  viewed: noDetails,
+  approved: noDetails,
+  signed: noDetails,
+  completed: noDetails,
+  commented: ({ document, page }) => ({ document, page }),
+  rescheduled: ({ deadlineAt, reminderEveryDays }) => ({ deadlineAt, reminderEveryDays }),
+  corrected: maskFormerValues,
+  reminded: dropFormerNames,
+};
+
+function actorAt(email: string, envelope: StoredEnvelope): AuditEvent['actor'] {
+  const participant = envelope.participants.find(each => each.email === email);
+  const signature = envelope.signatures.find(each => each.participantId === participant?.id);
+  return {
+    // Evidence names a signatory as their certificate does, never as anyone typed.
+    name: signature?.certHolderName ?? nameIn(envelope, email),
+    email: addressesOf(envelope).includes(email) ? email : masked(email),
+  };
+}
+
+function sealedEvent(event: EventRow, envelope: StoredEnvelope): AuditEvent[] {
+  const { type, createdAt, actorEmail } = event;
+  const details = SEALED_EVENTS[type]?.(JSON.parse(event.details) as Details, envelope);
+  if (!details) return [];
+  const given = Object.entries(details).filter((entry): entry is [string, string] =>
+    Boolean(entry[1]),
+  );
+  const actor = actorEmail ? actorAt(actorEmail, envelope) : null;
+  return [{ type, at: createdAt, actor, details: Object.fromEntries(given) }];
 }
 
 /** It ends at completion, so that every document's is the same whenever it is sealed. */
@@ -20,10 +83,5 @@ export async function loadAuditTrail(
     .orderBy('sequence')
     .execute();
   const end = events.findIndex(({ type }) => type === 'completed') + 1;
-  return events.slice(0, end).map(({ type, createdAt, actorName, actorEmail: email, ...row }) => {
-    const { documentId, ...details } = JSON.parse(row.details) as AuditEvent['details'];
-    const actor =
-      actorName && email ? { name: certifiedName(envelope, email) ?? actorName, email } : null;
-    return { type, at: createdAt, actor, details };
-  });
+  return events.slice(0, end).flatMap(event => sealedEvent(event, envelope));
 }

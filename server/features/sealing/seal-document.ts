@@ -1,19 +1,18 @@
 import { actingOrder } from '@core/rules/turn';
 import type { ManifestEnvelope } from '@evidence/package/manifest';
-import { randomBytes } from 'node:crypto';
-import { lockEnvelope, type Change } from '@server/store/envelopes/access';
+import { changeEnvelopeAsService, type Operation } from '@server/consequences/change-envelope';
+import type { Job } from '@server/platform/jobs/job';
+import type { Services } from '@server/platform/services';
+import type { DocumentRow } from '@server/schema/envelope-rows';
+import { loadProofs } from '@server/store/envelopes/load-proofs';
+import { saveDocument, saveEnvelope } from '@server/store/envelopes/save-envelope';
 import {
-  addressesOf,
   findById,
   loadEnvelope,
   type StoredEnvelope,
 } from '@server/store/envelopes/stored-envelope';
-import { recordEvents } from '../feed/record-events';
-import { queueMail } from '../mail/send-envelope-mail';
-import type { Job } from '@server/platform/jobs/job';
-import type { DocumentRow } from '@server/schema/tables';
+import { randomBytes } from 'node:crypto';
 import { loadAuditTrail } from './load-audit-trail';
-import { loadProofs } from '@server/store/envelopes/load-proofs';
 
 function factsOf(envelope: StoredEnvelope): ManifestEnvelope {
   const { id, title, ordering, sentAt, completedAt, documents, participants } = envelope;
@@ -30,53 +29,59 @@ function factsOf(envelope: StoredEnvelope): ManifestEnvelope {
   };
 }
 
-async function attachSealedFiles(
-  change: Change,
-  documentId: string,
-  files: Partial<DocumentRow>,
-): Promise<void> {
-  const unsealed = change.envelope.documents.filter(({ signedStorageKey }) => !signedStorageKey);
-  // Another attempt got there first. No row names this one's files, so they will be discarded.
-  if (!unsealed.some(({ id }) => id === documentId)) return;
-  await change.transaction
-    .updateTable('documents')
-    .set(files)
-    .where('id', '=', documentId)
-    .execute();
-  if (unsealed.length > 1) return;
-  await queueMail(change, 'completed', addressesOf(change.envelope));
-  await recordEvents(change, [{ type: 'sealed', quiet: true }]);
+function attachSealedFiles(documentId: string, files: Partial<DocumentRow>): Operation {
+  return async ({ transaction, envelope }) => {
+    const unsealed = envelope.documents.filter(({ signedStorageKey }) => !signedStorageKey);
+    // Another attempt got there first. No row names this one's files, so they will be discarded.
+    if (!unsealed.some(({ id }) => id === documentId)) return [];
+    await saveDocument(transaction, documentId, files);
+    return [{ type: unsealed.length === 1 ? 'sealed' : 'edited' }];
+  };
+}
+
+const noteHeldUp: Operation = async ({ transaction, envelope, now }) => {
+  if (envelope.sealingFailedAt) return [];
+  await saveEnvelope(transaction, envelope.id, { sealingFailedAt: now });
+  return [{ type: 'edited' }];
+};
+
+async function seal(services: Services, envelopeId: string, documentId: string): Promise<void> {
+  const envelope = await loadEnvelope(services.database, envelopeId);
+  const document = findById(envelope.documents, documentId);
+  if (document.signedStorageKey) return;
+
+  const verificationToken = randomBytes(16).toString('hex');
+  const { signed, evidence, testEvidence } = await services.sealer.seal(
+    { key: document.storageKey, sha256: document.sha256 },
+    {
+      ...(await loadProofs(services, documentId)),
+      document,
+      envelope: factsOf(envelope),
+      auditTrail: await loadAuditTrail(services.database, envelope),
+      verificationUrl: `${services.settings.publicUrl}/verify/${verificationToken}`,
+    },
+  );
+  const files = {
+    signedStorageKey: signed.key,
+    signedSha256: signed.sha256,
+    evidenceStorageKey: evidence.key,
+    evidenceSha256: evidence.sha256,
+    verificationToken,
+    testEvidence: Number(testEvidence),
+  };
+  await changeEnvelopeAsService(services, envelopeId, attachSealedFiles(documentId, files));
 }
 
 /** It has no last attempt: a completed envelope is tried until it is sealed. */
-export const sealDocument: Job<{ envelopeId: string; documentId: string }> = {
+export const sealDocument: Job<'seal-document'> = {
   kind: 'seal-document',
   concurrency: ({ settings }) => settings.pdfWorkers,
   async run(services, { envelopeId, documentId }) {
-    const envelope = await loadEnvelope(services.database, envelopeId);
-    const document = findById(envelope.documents, documentId);
-    if (document.signedStorageKey) return;
-
-    const verificationToken = randomBytes(16).toString('hex');
-    const { signed, evidence, testEvidence } = await services.pdfWork.seal(
-      { key: document.storageKey, sha256: document.sha256 },
-      {
-        ...(await loadProofs(services, documentId)),
-        document,
-        envelope: factsOf(envelope),
-        auditTrail: await loadAuditTrail(services.database, envelope),
-        verificationUrl: `${services.settings.publicUrl}/verify/${verificationToken}`,
-      },
-    );
-    await lockEnvelope({ services }, envelopeId, change =>
-      attachSealedFiles(change, documentId, {
-        signedStorageKey: signed.key,
-        signedSha256: signed.sha256,
-        evidenceStorageKey: evidence.key,
-        evidenceSha256: evidence.sha256,
-        verificationToken,
-        testEvidence: Number(testEvidence),
-      }),
-    );
+    try {
+      await seal(services, envelopeId, documentId);
+    } catch (error) {
+      await changeEnvelopeAsService(services, envelopeId, noteHeldUp);
+      throw error;
+    }
   },
 };

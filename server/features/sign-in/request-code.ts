@@ -1,10 +1,10 @@
 import { SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_MINUTES } from '@core/limits';
-import { randomInt } from 'node:crypto';
 import type { Handler } from '@server/http/handler';
-import { codeLetter } from './code-letter';
 import { renderLetter } from '@server/platform/mail/render-letter';
 import { HOUR_MS, later, MINUTE_MS } from '@server/platform/time';
 import { hashSecret } from '@server/store/accounts/tokens';
+import { randomInt } from 'node:crypto';
+import { codeLetter } from './code-letter';
 
 const TRIES = 5;
 const CODES_PER_EMAIL = { max: 10, windowMs: HOUR_MS };

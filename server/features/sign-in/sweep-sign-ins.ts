@@ -1,7 +1,7 @@
 import type { Job } from '@server/platform/jobs/job';
 import { HOUR_MS } from '@server/platform/time';
 
-export const sweepSignIns: Job = {
+export const sweepSignIns: Job<'sweep-sign-ins'> = {
   kind: 'sweep-sign-ins',
   everyMs: HOUR_MS,
   async run({ database, clock }) {

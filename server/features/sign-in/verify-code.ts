@@ -1,8 +1,9 @@
 import { LacreError } from '@core/errors';
-import { randomUUID } from 'node:crypto';
 import type { Handler } from '@server/http/handler';
 import { HOUR_MS } from '@server/platform/time';
+import { presentUser } from '@server/store/accounts/present-user';
 import { hashSecret, issueToken } from '@server/store/accounts/tokens';
+import { randomUUID } from 'node:crypto';
 
 const TRIES_PER_NETWORK_ADDRESS = { max: 6000, windowMs: HOUR_MS };
 
@@ -40,7 +41,7 @@ export const verifyCode: Handler<'verifyCode'> = async ({ services, body, locale
       name: '',
       createdAt,
     });
-    return { token, user };
+    return { token, user: presentUser(user) };
   });
   if (!session) throw new LacreError('invalid_code');
   return session;

@@ -1,9 +1,9 @@
 import { checkAutograph } from '@evidence/pages/autograph';
 import { collectApprovalProof } from '@evidence/proofs/collect-approval-proof';
-import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import type { Handler } from '@server/http/handler';
 import type { Services } from '@server/platform/services';
-import { recordAct, type Evidence } from './record-act';
+import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
+import { recordSigning, type Evidence } from './record-signing';
 
 async function gatherApproval(
   { authorities, storage }: Services,
@@ -32,13 +32,12 @@ async function gatherApproval(
   };
 }
 
-export const approveEnvelope: Handler<'approveEnvelope'> = context => {
-  const autograph = Buffer.from(context.body.autograph, 'base64');
-  return recordAct(context, {
-    envelopeId: context.params.id,
-    act: 'approve',
-    fingerprint: context.body.autograph,
+export const approveEnvelope: Handler<'approveEnvelope'> = call => {
+  const autograph = Buffer.from(call.body.autograph, 'base64');
+  return recordSigning(call, {
+    permission: 'approve',
+    fingerprint: call.body.autograph,
     gather: (envelope, participantId) =>
-      gatherApproval(context.services, { envelope, participantId, autograph }),
+      gatherApproval(call.services, { envelope, participantId, autograph }),
   });
 };

@@ -6,10 +6,10 @@ import {
   collectSignatoryProofs,
   type CollectionContext,
 } from '@evidence/proofs/collect-signatory-proofs';
-import pLimit from 'p-limit';
-import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import type { Services } from '@server/platform/services';
-import type { Evidence } from './record-act';
+import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
+import pLimit from 'p-limit';
+import type { Evidence } from './record-signing';
 
 // Each open file hashes a chunk in every turn of the event loop, and other calls wait behind them.
 const HASHED_AT_ONCE = 3;

@@ -1,16 +1,24 @@
-import { changeEnvelope } from '@server/store/envelopes/access';
-import { presentEnvelope } from '@server/store/envelopes/present-envelope';
-import { saveAsVoided } from '../envelopes/void-envelope';
+import { changeEnvelope } from '@server/consequences/change-envelope';
 import type { Handler } from '@server/http/handler';
+import { inTransaction } from '@server/http/idempotency';
+import { presentEnvelope } from '@server/store/envelopes/present-envelope';
+import { saveAsVoided } from '@server/store/envelopes/save-envelope';
 
-export const rejectEnvelope: Handler<'rejectEnvelope'> = context =>
-  changeEnvelope(context, context.params.id, 'reject', async change => {
-    const { caller, body } = context;
-    await change.transaction
+export const rejectEnvelope: Handler<'rejectEnvelope'> = inTransaction(async call => {
+  const { transaction, caller, params } = call;
+  const { reason } = call.body;
+  const voided = await changeEnvelope(call, params.id, 'reject', async locked => {
+    await transaction
       .updateTable('participants')
-      .set({ status: 'rejected', rejectReason: body.reason, actedAt: change.now })
-      .where('envelopeId', '=', change.envelope.id)
+      .set({ status: 'rejected', rejectReason: reason, actedAt: locked.now })
+      .where('envelopeId', '=', params.id)
       .where('email', '=', caller.email)
       .execute();
-    return presentEnvelope(await saveAsVoided(change, 'rejection', body.reason), caller);
+    await saveAsVoided(locked, 'rejection', reason);
+    return [
+      { type: 'rejected', details: { reason } },
+      { type: 'voided', details: { reason } },
+    ];
   });
+  return presentEnvelope(voided, caller);
+});

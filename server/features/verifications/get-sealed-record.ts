@@ -1,6 +1,6 @@
-import type { NotNull } from 'kysely';
-import { notFound } from '@server/http/errors';
+import { notFound } from '@core/errors';
 import type { Handler } from '@server/http/handler';
+import type { NotNull } from 'kysely';
 
 export const getSealedRecord: Handler<'getSealedRecord'> = async ({ services, params }) => {
   const { envelopeId, testEvidence, ...record } = await services.database

@@ -103,9 +103,9 @@ it('opens no connection to a name that resolves to loopback, unless that is allo
       resolvingTo('127.0.0.1'),
     );
 
-  await expect(post('hook.example.com', false)).rejects.toThrow('private address');
-  await expect(post('127.0.0.1', false)).rejects.toThrow('not allowed');
+  expect(await post('hook.example.com', false)).toMatchObject({ failure: 'private_address' });
+  expect(await post('127.0.0.1', false)).toMatchObject({ failure: 'private_address' });
   expect(connections).toBe(0);
-  await expect(post('hook.example.com', true)).rejects.toThrow();
+  expect(await post('hook.example.com', true)).toMatchObject({ failure: 'unreachable' });
   expect(connections).toBe(1);
 });

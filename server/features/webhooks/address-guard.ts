@@ -1,8 +1,10 @@
+import { isLoopback } from '@server/platform/loopback';
 import ipaddr from 'ipaddr.js';
 import type { LookupFunction } from 'node:net';
-import { isLoopback } from '@server/platform/loopback';
 
 const GLOBAL_IPV6 = ipaddr.IPv6.parseCIDR('2000::/3');
+
+export class PrivateAddressError extends Error {}
 
 export function isPublicAddress(address: string): boolean {
   const parsed = ipaddr.process(address);
@@ -25,6 +27,6 @@ export function publicOnly(lookup: LookupFunction): LookupFunction {
       if (error) return done(error, []);
       const addresses = typeof found === 'string' ? [found] : found.map(({ address }) => address);
       if (addresses.every(isPublicAddress)) return done(null, found, family);
-      done(new Error(`${hostname} has a private address`), []);
+      done(new PrivateAddressError(`${hostname} has a private address`), []);
     });
 }

@@ -1,11 +1,15 @@
-import { notFound } from '@server/http/errors';
+import { notFound } from '@core/errors';
 import type { Handler } from '@server/http/handler';
+import { inTransaction } from '@server/http/idempotency';
+import { signalChange } from '@server/store/change-signals';
 
-export const deleteWebhook: Handler<'deleteWebhook'> = async ({ services, caller, params }) => {
-  await services.database
+export const deleteWebhook: Handler<'deleteWebhook'> = inTransaction(async call => {
+  const { transaction, caller, params } = call;
+  await transaction
     .deleteFrom('webhooks')
     .where('id', '=', params.id)
     .where('userId', '=', caller.id)
     .returning('id')
     .executeTakeFirstOrThrow(notFound);
-};
+  await signalChange(call, [caller.email], { subject: 'webhooks' });
+});

@@ -1,29 +1,49 @@
-import type { EventType } from '@core/schemas/event';
-import { Webhook } from 'standardwebhooks';
-import type { Change } from '@server/store/envelopes/access';
 import type { Job } from '@server/platform/jobs/job';
+import type { Services } from '@server/platform/services';
 import { HOUR_MS } from '@server/platform/time';
-import { postWebhook } from './post-webhook';
+import { signalChange } from '@server/store/change-signals';
+import { Webhook } from 'standardwebhooks';
+import { postWebhook, type DeliveryResult } from './post-webhook';
 
-interface AnnouncedEvent {
-  id: string;
-  type: EventType;
-  actorName: string | null;
-  actorEmail: string | null;
-  details: Record<string, string>;
+interface Attempt extends DeliveryResult {
+  webhookId: string;
+  ownerEmail: string;
+  startedAt: string;
 }
 
-export const deliverWebhook: Job<{ webhookId: string; eventId: string; body: string }> = {
+/** A slow failure can end after a later attempt has succeeded, and must not replace its result. */
+function noteAttempt(services: Services, attempt: Attempt): Promise<void> {
+  const { webhookId, ownerEmail, startedAt, failure, status } = attempt;
+  return services.database.transaction().execute(async transaction => {
+    await transaction
+      .updateTable('webhooks')
+      .set({
+        lastAttemptAt: startedAt,
+        lastAttemptDelivered: Number(failure === null),
+        lastAttemptFailure: failure,
+        lastAttemptStatus: status,
+      })
+      .where('id', '=', webhookId)
+      .where(row => row('lastAttemptAt', 'is', null).or('lastAttemptAt', '<=', startedAt))
+      .execute();
+    await signalChange({ services, transaction }, [ownerEmail], { subject: 'webhooks' });
+  });
+}
+
+export const deliverWebhook: Job<'deliver-webhook'> = {
   kind: 'deliver-webhook',
   concurrency: 16,
   // About three days of tries.
   maxAttempts: 32,
   maxBackoffMs: 4 * HOUR_MS,
-  async run({ database, clock, settings }, { webhookId, eventId, body }) {
+
+  async run(services, { webhookId, eventId, body }) {
+    const { database, clock, settings } = services;
     const webhook = await database
       .selectFrom('webhooks')
-      .select(['url', 'secret'])
-      .where('id', '=', webhookId)
+      .innerJoin('users', 'users.id', 'webhooks.userId')
+      .select(['url', 'secret', 'email'])
+      .where('webhooks.id', '=', webhookId)
       .executeTakeFirst();
     if (!webhook) return;
 
@@ -35,42 +55,10 @@ export const deliverWebhook: Job<{ webhookId: string; eventId: string; body: str
       'webhook-timestamp': String(Math.floor(now.getTime() / 1000)),
       'webhook-signature': new Webhook(webhook.secret).sign(eventId, now, body),
     };
-    let delivered = false;
-    try {
-      await postWebhook(new URL(webhook.url), {
-        headers,
-        body,
-        allowPrivate: settings.allowPrivateWebhooks,
-      });
-      delivered = true;
-    } finally {
-      await database
-        .updateTable('webhooks')
-        .set({ lastAttemptAt: now.toISOString(), lastAttemptDelivered: Number(delivered) })
-        .where('id', '=', webhookId)
-        .execute();
-    }
+    const allowPrivate = settings.allowPrivateWebhooks;
+    const result = await postWebhook(new URL(webhook.url), { headers, body, allowPrivate });
+    const startedAt = now.toISOString();
+    await noteAttempt(services, { ...result, webhookId, ownerEmail: webhook.email, startedAt });
+    if (result.failure) throw new Error(`Not delivered: ${result.status ?? result.failure}`);
   },
 };
-
-/** An account's webhooks hear of the envelopes that it created. */
-export async function queueWebhooks(
-  { services, transaction, envelope, now }: Change,
-  { id: eventId, type, ...about }: AnnouncedEvent,
-): Promise<void> {
-  const webhooks = await transaction
-    .selectFrom('webhooks')
-    .select('id')
-    .where('userId', '=', envelope.ownerId)
-    .execute();
-  const data = {
-    envelopeId: envelope.id,
-    title: envelope.title,
-    status: envelope.status,
-    ...about,
-  };
-  const body = JSON.stringify({ type: `envelope.${type}`, timestamp: now, data });
-  for (const { id: webhookId } of webhooks) {
-    await services.jobs.enqueue(transaction, deliverWebhook, { webhookId, eventId, body });
-  }
-}

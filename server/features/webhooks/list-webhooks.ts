@@ -1,16 +1,12 @@
 import type { Handler } from '@server/http/handler';
+import { presentWebhook } from './present-webhook';
 
 export const listWebhooks: Handler<'listWebhooks'> = async ({ services, caller }) => {
   const rows = await services.database
     .selectFrom('webhooks')
-    .select(['id', 'url', 'createdAt', 'lastAttemptAt', 'lastAttemptDelivered'])
+    .selectAll()
     .where('userId', '=', caller.id)
     .orderBy('createdAt', 'desc')
     .execute();
-  return {
-    items: rows.map(row => ({
-      ...row,
-      lastAttemptDelivered: row.lastAttemptAt ? Boolean(row.lastAttemptDelivered) : null,
-    })),
-  };
+  return { items: rows.map(presentWebhook) };
 };

@@ -1,11 +1,8 @@
-import type { FeatureTables } from '@server/schema/tables';
 import { CamelCasePlugin, Kysely } from 'kysely';
 import type { DatabaseSettings } from '../settings/settings';
-import type { PlatformTables } from './platform-tables';
+import type { Tables } from './platform-tables';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
-
-type Tables = FeatureTables & PlatformTables;
 
 /**
  * The database, or a transaction on it. Names are camelCase here and snake_case in SQL.

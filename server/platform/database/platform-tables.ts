@@ -1,7 +1,12 @@
 import type { Generated, Kysely } from 'kysely';
 import { bytesType, identityColumn } from './dialect';
 
-export interface PlatformTables {
+/** 0 or 1: SQLite has no booleans. */
+export type Flag = number;
+
+/** The platform's own tables. The files in `schema/` add the product's to this interface. */
+export interface Tables {
+  migrations: { name: string };
   jobs: {
     id: Generated<number>;
     kind: string;

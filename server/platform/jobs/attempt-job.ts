@@ -1,6 +1,7 @@
 import { describeError } from '../describe-error';
 import type { Services } from '../services';
 import type { AnyJob } from './job';
+import type { JobKind, JobPayloads } from './job-queue';
 import { LEASE_MS, removeJob, renewLease, requeue, type Lease } from './job-table';
 
 const FIRST_BACKOFF_MS = 1000;
@@ -15,7 +16,7 @@ export async function attemptJob(services: Services, job: AnyJob, lease: Lease):
   const { database, clock } = services;
   const log = services.log.child({ job: job.kind, jobId: lease.id, attempt: lease.attempts });
   const after = (ms: number): string => new Date(clock().getTime() + ms).toISOString();
-  const payload: unknown = JSON.parse(lease.payload);
+  const payload = JSON.parse(lease.payload) as JobPayloads[JobKind];
   const heartbeat = setInterval(() => {
     renewLease(database, lease).catch((err: unknown) => log.warn({ err }, 'Lease not renewed'));
   }, LEASE_MS / 3).unref();

@@ -14,7 +14,7 @@ async function runnerOf(jobs: AnyJob[], install?: DataSettings) {
     ...services,
     runner,
     enqueue: (job: AnyJob, payload: unknown = null, options = {}) =>
-      services.jobs.enqueue(services.database, job, payload, options),
+      services.jobs.enqueue(services.database, job.kind, payload, options),
     async pass(ms: number) {
       now += ms;
       await runner.runDue();
@@ -33,11 +33,13 @@ describe('jobs', () => {
     const job = { kind: 'note', run: vi.fn() };
     const { database, jobs, pass } = await runnerOf([job]);
     const failing = database.transaction().execute(async transaction => {
-      await jobs.enqueue(transaction, job, 'lost');
+      await jobs.enqueue(transaction, job.kind, 'lost');
       throw new Error('refused');
     });
     await expect(failing).rejects.toThrow('refused');
-    await database.transaction().execute(transaction => jobs.enqueue(transaction, job, 'kept'));
+    await database
+      .transaction()
+      .execute(transaction => jobs.enqueue(transaction, job.kind, 'kept'));
     await pass(0);
     expect(job.run.mock.calls.map(([, payload]) => payload)).toEqual(['kept']);
   });

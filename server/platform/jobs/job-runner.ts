@@ -63,7 +63,7 @@ export async function startJobRunner(services: Services, jobs: AnyJob[]): Promis
   // SQLite has one server, so any lease found at its start is a dead process's.
   if (settings.database.kind === 'sqlite') await releaseAllLeases(database);
   for (const job of jobs.filter(({ everyMs }) => everyMs !== undefined)) {
-    await services.jobs.enqueue(database, job, null, { uniqueKey: 'periodic' });
+    await services.jobs.enqueue(database, job.kind, null, { uniqueKey: 'periodic' });
   }
 
   const kinds = jobs.map(job => job.kind);

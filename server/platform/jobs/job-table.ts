@@ -2,9 +2,9 @@ import { systemClock, type Clock } from '@core/clock';
 import type { Updateable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../database/database';
-import type { PlatformTables } from '../database/platform-tables';
+import type { Tables } from '../database/platform-tables';
 import type { Wakeups } from '../wakeups/wakeups';
-import type { Jobs } from './job';
+import type { Jobs } from './job-queue';
 
 export const LEASE_MS = 30_000;
 
@@ -22,7 +22,7 @@ const leaseEnd = (): string => new Date(systemClock().getTime() + LEASE_MS).toIS
 
 export function createJobs(wakeups: Pick<Wakeups, 'publish'>, clock: Clock): Jobs {
   return {
-    async enqueue(transaction, { kind }, payload, { runAt = clock(), uniqueKey } = {}) {
+    async enqueue(transaction, kind, payload, { runAt = clock(), uniqueKey } = {}) {
       await transaction
         .insertInto('jobs')
         .values({
@@ -65,7 +65,7 @@ export function leaseNext(database: Database, kind: string, now: Date): Promise<
     .executeTakeFirst();
 }
 
-type Changes = Updateable<PlatformTables['jobs']>;
+type Changes = Updateable<Tables['jobs']>;
 
 async function update(database: Database, lease: Lease, changes: Changes): Promise<void> {
   await database

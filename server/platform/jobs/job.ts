@@ -1,10 +1,9 @@
-import type { Database } from '../database/database';
 import type { Services } from '../services';
+import type { JobKind, JobPayloads } from './job-queue';
 
 /** A kind of background work. It runs at least once, so running it twice must do no harm. */
-export interface Job<Payload = null> {
-  /** Stored with every row: never rename it. */
-  kind: string;
+export interface Job<Kind extends JobKind> {
+  kind: Kind;
   /** How many run at once on one server. One unless given. */
   concurrency?: number | ((services: Services) => number);
   /** Without it, the job is retried for ever. */
@@ -13,25 +12,9 @@ export interface Job<Payload = null> {
   maxBackoffMs?: number;
   /** Makes the job periodic: it runs on one server at this interval, with no payload. */
   everyMs?: number;
-  run(services: Services, payload: Payload): Promise<void>;
+  run(services: Services, payload: JobPayloads[Kind]): Promise<void>;
   /** Called once the last attempt has failed. */
-  giveUp?(services: Services, payload: Payload, error: unknown): Promise<void>;
+  giveUp?(services: Services, payload: JobPayloads[Kind], error: unknown): Promise<void>;
 }
 
-export type AnyJob = Job<unknown>;
-
-export interface EnqueueOptions {
-  runAt?: Date;
-  /** While a job of this kind and key is queued or running, another is not added. */
-  uniqueKey?: string;
-}
-
-export interface Jobs {
-  /** Pass the transaction of the act that calls for the job: both commit, or neither. */
-  enqueue<Payload>(
-    transaction: Database,
-    job: Job<Payload>,
-    payload: Payload,
-    options?: EnqueueOptions,
-  ): Promise<void>;
-}
+export type AnyJob = Job<JobKind>;

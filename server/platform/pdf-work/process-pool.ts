@@ -1,13 +1,21 @@
 import { LacreError } from '@core/errors';
 import { fork, type ChildProcess } from 'node:child_process';
 import { getPriority, setPriority } from 'node:os';
-import { dirname } from 'node:path';
+import { dirname, extname, join } from 'node:path';
 import type { TaskReply, TaskRequest, TaskTable } from './serve-tasks';
 import type { Caps } from './watchdog';
 
 const IDLE_MS = 5 * 60 * 1000;
 /** For work that hangs without computing. Longer than any run of calls to the authorities. */
 const HUNG_MS = 5 * 60 * 1000;
+
+/** What the TypeScript loader takes, where a worker runs from source. */
+export const LOADER_MB = import.meta.url.endsWith('.ts') ? 200 : 0;
+
+/** A worker's file lies beside this one, as source and once bundled. */
+export function workerEntry(name: string): string {
+  return join(import.meta.dirname, name + extname(import.meta.filename));
+}
 
 export interface ProcessPool<Tasks extends TaskTable> {
   /** Takes an idle process or starts one: the caller bounds how many run at once. */

@@ -6,8 +6,8 @@ import { readSealKey } from '@evidence/pki/pkcs12';
 import { makeSealKey, type SealKey } from '@evidence/pki/seal-key';
 import type { Database } from '../database/database';
 import { lockName } from '../database/lock-name';
-import { SetupError } from '../setup-error';
 import type { Settings } from '../settings/settings';
+import { SetupError } from '../setup-error';
 
 export interface Seals {
   current: SealKey;

@@ -1,17 +1,37 @@
 import { LacreError } from '@core/errors';
-import type { Identity } from '@server/http/handler';
 import type { Services } from '@server/platform/services';
-import type { TokenKind } from '@server/schema/tables';
-import { HOUR_MS, later } from '@server/platform/time';
+import { HOUR_MS, MINUTE_MS } from '@server/platform/time';
+import type { TokenKind, UserRow } from '@server/schema/account-rows';
+import { signalChange } from '../change-signals';
 import { expiryOf, hashSecret } from './tokens';
 
+export interface Identity {
+  caller: UserRow;
+  tokenId: string;
+}
+
+export function bearerToken(authorization: string | undefined): string {
+  const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
+  if (!token) throw new LacreError('unauthenticated');
+  return token;
+}
+
+/**
+ * Noting every use would make a write of every read. An API token's last use is shown to the
+ * minute, and a session's only puts off its expiry.
+ */
+function isUseWorthNoting(kind: TokenKind, lastUsedAt: string | null, now: string): boolean {
+  const period = (time: string): number =>
+    Math.floor(Date.parse(time) / (kind === 'api' ? MINUTE_MS : HOUR_MS));
+  return lastUsedAt === null || period(lastUsedAt) < period(now);
+}
+
 export async function authenticate(
-  { database, clock }: Services,
+  services: Services,
   authorization: string | undefined,
   requiredKind?: TokenKind,
 ): Promise<Identity> {
-  const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
-  if (!token) throw new LacreError('unauthenticated');
+  const { database, clock } = services;
   const row = await database
     .selectFrom('accessTokens as token')
     .innerJoin('users', 'users.id', 'token.userId')
@@ -23,7 +43,7 @@ export async function authenticate(
       'lastUsedAt',
       'expiresAt',
     ])
-    .where('tokenHash', '=', hashSecret(token))
+    .where('tokenHash', '=', hashSecret(bearerToken(authorization)))
     .executeTakeFirstOrThrow(() => new LacreError('unauthenticated'));
 
   const { tokenId, issuedAt, kind, lastUsedAt, expiresAt, ...caller } = row;
@@ -31,13 +51,16 @@ export async function authenticate(
   if (expiresAt !== null && expiresAt <= now) throw new LacreError('unauthenticated');
   if (requiredKind && kind !== requiredKind) throw new LacreError('session_required');
 
-  // At most hourly, so that reads stay reads.
-  if (lastUsedAt === null || later(lastUsedAt, HOUR_MS) <= now) {
-    await database
-      .updateTable('accessTokens')
-      .set({ lastUsedAt: now, expiresAt: expiryOf({ kind, createdAt: issuedAt }, now) })
-      .where('id', '=', tokenId)
-      .execute();
+  if (isUseWorthNoting(kind, lastUsedAt, now)) {
+    await database.transaction().execute(async transaction => {
+      await transaction
+        .updateTable('accessTokens')
+        .set({ lastUsedAt: now, expiresAt: expiryOf({ kind, createdAt: issuedAt }, now) })
+        .where('id', '=', tokenId)
+        .execute();
+      if (kind !== 'api') return;
+      await signalChange({ services, transaction }, [caller.email], { subject: 'api_tokens' });
+    });
   }
   return { caller, tokenId };
 }

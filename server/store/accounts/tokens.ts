@@ -1,7 +1,7 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { Database } from '@server/platform/database/database';
-import type { TokenKind } from '@server/schema/tables';
 import { DAY_MS, later } from '@server/platform/time';
+import type { TokenKind } from '@server/schema/account-rows';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
 const SESSION_IDLE_MS = 30 * DAY_MS;
 const SESSION_LIFE_MS = 90 * DAY_MS;

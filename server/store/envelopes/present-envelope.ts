@@ -1,47 +1,106 @@
+import { correctableFields } from '@core/rules/contents';
+import { may } from '@core/rules/permissions';
 import { isCreator, type Caller } from '@core/rules/state';
 import { actionFor } from '@core/rules/turn';
 import type { EnvelopeDocument } from '@core/schemas/document';
-import type { Envelope } from '@core/schemas/envelope';
-import type { DocumentRow } from '@server/schema/tables';
-import type { StoredEnvelope, StoredParticipant } from './stored-envelope';
+import { PERMISSIONS, type Envelope } from '@core/schemas/envelope';
+import type { Participant } from '@core/schemas/participant';
+import type { Signature } from '@core/schemas/signature';
+import type { DocumentRow, ParticipantRow } from '@server/schema/envelope-rows';
+import type { SignatureFacts, StoredEnvelope } from './stored-envelope';
+
+// Every field of a reply is named here, so a new column is shown to nobody until someone adds it.
 
 function presentDocument(row: DocumentRow): EnvelopeDocument {
-  const {
-    base,
-    signedSha256,
-    evidenceStorageKey,
-    evidenceSha256,
-    verificationToken,
-    testEvidence,
-    ...shown
-  } = row;
-  return shown;
+  return {
+    id: row.id,
+    envelopeId: row.envelopeId,
+    position: row.position,
+    fileName: row.fileName,
+    storageKey: row.storageKey,
+    sizeBytes: row.sizeBytes,
+    pageCount: row.pageCount,
+    sha256: row.sha256,
+    signedStorageKey: row.signedStorageKey,
+    commentCount: row.commentCount,
+  };
 }
 
-/** Otherwise adding any address to a draft would tell whether it has an account. */
-function shownUserId(
-  { userId, viewedAt, actedAt }: StoredParticipant,
+function presentParticipant(
+  row: ParticipantRow,
+  envelope: StoredEnvelope,
   caller: Caller,
-): string | null {
-  return userId === caller.id || viewedAt || actedAt ? userId : null;
+): Participant {
+  const { mailOccasion: occasion, mailStatus: status } = row;
+  const forCreator = isCreator(envelope, caller);
+  return {
+    id: row.id,
+    envelopeId: row.envelopeId,
+    userId: row.userId ?? (row.email === caller.email ? caller.id : null),
+    email: row.email,
+    name: row.name,
+    role: row.role,
+    character: row.character,
+    expectedTaxId: row.expectedTaxId,
+    orderIndex: row.orderIndex,
+    status: row.status,
+    viewedAt: row.viewedAt,
+    actedAt: row.actedAt,
+    rejectReason: row.rejectReason,
+    mailUndelivered: forCreator && Boolean(row.mailUndelivered),
+    lastMail: forCreator && occasion && status ? { occasion, status } : null,
+    correctableFields: forCreator ? correctableFields(envelope, row) : [],
+  };
+}
+
+function presentSignature(row: SignatureFacts): Signature {
+  return {
+    id: row.id,
+    participantId: row.participantId,
+    documentId: row.documentId,
+    kind: row.kind,
+    certHolderName: row.certHolderName,
+    certSerial: row.certSerial,
+    certSubjectTaxId: row.certSubjectTaxId,
+    certNotAfter: row.certNotAfter,
+    ocspStatus: row.ocspStatus,
+    timestampAt: row.timestampAt,
+    conservationRecordId: row.conservationRecordId,
+    testEvidence: Boolean(row.testEvidence),
+    createdAt: row.createdAt,
+  };
 }
 
 /** The envelope as a reply shows it to this caller. */
-export function presentEnvelope(stored: StoredEnvelope, caller: Caller): Envelope {
-  const { searchText, nextReminderAt, documents, participants, signatures, ...fields } = stored;
+export function presentEnvelope(envelope: StoredEnvelope, caller: Caller): Envelope {
+  const { documents, participants, signatures } = envelope;
   return {
-    ...fields,
+    id: envelope.id,
+    revision: envelope.revision,
+    ownerId: envelope.ownerId,
+    ownerName: envelope.ownerName,
+    ownerEmail: envelope.ownerEmail,
+    title: envelope.title,
+    message: envelope.message,
+    ordering: envelope.ordering,
+    status: envelope.status,
+    voidReason: envelope.voidReason,
+    voidCause: envelope.voidCause,
+    deadlineAt: envelope.deadlineAt,
+    reminderEveryDays: envelope.reminderEveryDays,
+    lastRemindedAt: envelope.lastRemindedAt,
+    createdAt: envelope.createdAt,
+    updatedAt: envelope.updatedAt,
+    sentAt: envelope.sentAt,
+    completedAt: envelope.completedAt,
+    voidedAt: envelope.voidedAt,
+    sealingHeldUp:
+      envelope.sealingFailedAt !== null && documents.some(row => !row.signedStorageKey),
     documents: documents.map(presentDocument),
-    participants: participants.map(participant => ({
-      ...participant,
-      userId: shownUserId(participant, caller),
-      mailUndelivered: isCreator(stored, caller) && Boolean(participant.mailUndelivered),
-    })),
-    signatures: signatures.map(({ envelopeId, ...facts }) => ({
-      ...facts,
-      testEvidence: Boolean(facts.testEvidence),
-    })),
+    participants: participants.map(row => presentParticipant(row, envelope, caller)),
+    signatures: signatures.map(presentSignature),
     commentCount: documents.reduce((sum, document) => sum + document.commentCount, 0),
-    myAction: actionFor(stored, caller),
+    myAction: actionFor(envelope, caller),
+    myPermissions: PERMISSIONS.filter(permission => may(permission, envelope, caller)),
   };
 }

@@ -1,20 +1,25 @@
-import type { Signature } from '@core/schemas/signature';
-import { notFound } from '@server/http/errors';
+import { notFound } from '@core/errors';
 import type { Database } from '@server/platform/database/database';
-import type { DocumentRow, EnvelopeRow, ParticipantRow, SignatureRow } from '@server/schema/tables';
+import type {
+  DocumentRow,
+  EnvelopeRow,
+  ParticipantRow,
+  SignatureRow,
+} from '@server/schema/envelope-rows';
 
-export interface StoredParticipant extends ParticipantRow {
-  userId: string | null;
-}
+export type SignatureFacts = Omit<
+  SignatureRow,
+  'documentP7s' | 'timestampToken' | 'conservationRecord'
+>;
 
 /** An envelope's rows, less the bytes of its evidence. It fits the rules in core. */
 export interface StoredEnvelope extends EnvelopeRow {
+  /** The name that it was sent under or, for a draft, would be. */
   ownerName: string;
   ownerEmail: string;
-  searchText: string;
   documents: DocumentRow[];
-  participants: StoredParticipant[];
-  signatures: Pick<SignatureRow, keyof Signature | 'envelopeId'>[];
+  participants: ParticipantRow[];
+  signatures: SignatureFacts[];
 }
 
 /** In the order of `ids`, with four queries however many there are. */
@@ -24,19 +29,12 @@ export async function loadEnvelopes(database: Database, ids: string[]): Promise<
     .selectFrom('envelopes')
     .innerJoin('users', 'users.id', 'envelopes.ownerId')
     .selectAll('envelopes')
-    .select(['users.fullName as ownerName', 'users.email as ownerEmail'])
+    .select(['users.fullName as accountName', 'users.email as ownerEmail'])
     .where('envelopes.id', 'in', ids)
     .execute();
   const participants = await database
     .selectFrom('participants')
     .selectAll()
-    .select(row =>
-      row
-        .selectFrom('users')
-        .select('users.id')
-        .whereRef('users.email', '=', 'participants.email')
-        .as('userId'),
-    )
     .where('envelopeId', 'in', ids)
     .orderBy('orderIndex')
     .execute();
@@ -58,12 +56,15 @@ export async function loadEnvelopes(database: Database, ids: string[]): Promise<
 
   return envelopes
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
-    .map(envelope => {
+    .map(({ accountName, ...envelope }) => {
       const isOwn = (row: { envelopeId: string }): boolean => row.envelopeId === envelope.id;
+      const people = participants.filter(isOwn);
+      // A creator who takes part goes by the name that they listed, so that they have only one.
+      const listedName = people.find(({ email }) => email === envelope.ownerEmail)?.name;
       return {
         ...envelope,
-        ownerName: envelope.ownerName || envelope.ownerEmail,
-        participants: participants.filter(isOwn),
+        ownerName: envelope.senderName ?? listedName ?? (accountName || envelope.ownerEmail),
+        participants: people,
         documents: documents.filter(isOwn),
         signatures: signatures.filter(isOwn),
       };
@@ -80,10 +81,11 @@ export function findById<Row extends { id: string }>(rows: Row[], id: string): R
   return found;
 }
 
-/** The creator's address and these participants', each once. */
-export function addressesOf(
-  envelope: StoredEnvelope,
-  participants = envelope.participants,
-): string[] {
-  return [...new Set([envelope.ownerEmail, ...participants.map(({ email }) => email)])];
+export async function envelopeIdOfDocument(database: Database, id: string): Promise<string> {
+  const { envelopeId } = await database
+    .selectFrom('documents')
+    .select('envelopeId')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  return envelopeId;
 }

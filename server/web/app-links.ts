@@ -1,5 +1,5 @@
+import type { Settings } from '@server/platform/settings/settings';
 import type { FastifyInstance } from 'fastify';
-import type { Settings } from '../settings/settings';
 
 const APP_PATHS = ['/envelope/*', '/verify/*'];
 

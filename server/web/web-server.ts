@@ -1,7 +1,7 @@
+import { sendError } from '@server/http/errors';
+import type { Services } from '@server/platform/services';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
-import { sendError } from '@server/http/errors';
-import type { Services } from '../services';
 import { registerAppLinks } from './app-links';
 import { registerBrowserBuild } from './browser-build';
 import { requireTls } from './require-tls';

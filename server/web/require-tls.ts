@@ -1,6 +1,6 @@
 import { LacreError } from '@core/errors';
+import { isLoopback } from '@server/platform/loopback';
 import type { FastifyInstance } from 'fastify';
-import { isLoopback } from '../loopback';
 
 /** Behind a proxy the port speaks plain HTTP: serve only what the proxy says came over TLS. */
 export function requireTls(fastify: FastifyInstance): void {

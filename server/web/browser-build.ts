@@ -1,8 +1,8 @@
 import { LacreError } from '@core/errors';
 import fastifyStatic from '@fastify/static';
+import type { Settings } from '@server/platform/settings/settings';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { basename } from 'node:path';
-import type { Settings } from '../settings/settings';
 import { VIEWER_HEADERS } from './security-headers';
 
 const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;

@@ -1,9 +1,10 @@
-import type { Database } from '../database/database';
-import type { Job } from '../jobs/job';
-import type { Services } from '../services';
+import type { Database } from '@server/platform/database/database';
+import type { Job } from '@server/platform/jobs/job';
+import type { Services } from '@server/platform/services';
+import { DAY_MS } from '@server/platform/time';
 
 /** Far longer than any call that may be about to write a row that names the file. */
-const GRACE_MS = 24 * 60 * 60 * 1000;
+const GRACE_MS = DAY_MS;
 
 /** Every column that holds a storage key. A file that none of them names is removed. */
 export const KEY_COLUMNS = [
@@ -21,7 +22,7 @@ async function isFileInUse(database: Database, key: string): Promise<boolean> {
   return false;
 }
 
-export const discardFile: Job<{ key: string }> = {
+export const discardFile: Job<'discard-file'> = {
   kind: 'discard-file',
   maxBackoffMs: GRACE_MS,
   async run({ database, storage }, { key }) {
@@ -36,5 +37,5 @@ export function releaseFile(
   key: string,
 ): Promise<void> {
   const runAt = new Date(clock().getTime() + GRACE_MS);
-  return jobs.enqueue(transaction, discardFile, { key }, { runAt });
+  return jobs.enqueue(transaction, 'discard-file', { key }, { runAt });
 }

@@ -1,5 +1,8 @@
-import { withoutSeparators } from '@core/tax-id';
-import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
+import type { EnvelopeDocument } from './schemas/document';
+import type { Envelope } from './schemas/envelope';
+import type { Participant } from './schemas/participant';
+import type { Signature } from './schemas/signature';
+import { withoutSeparators } from './tax-id';
 
 /** Words without case, accents or hyphens, so that "Peña" is "pena" and a tax ID is one word. */
 export function searchWords(text: string): string[] {
@@ -10,7 +13,14 @@ export function searchWords(text: string): string[] {
   return [...new Set(plain.split(/\s+/).map(withoutSeparators))].filter(Boolean);
 }
 
-export function searchTextOf(envelope: StoredEnvelope): string {
+interface Searchable extends Pick<Envelope, 'title' | 'ownerName' | 'ownerEmail'> {
+  documents: Pick<EnvelopeDocument, 'fileName'>[];
+  participants: Pick<Participant, 'name' | 'email' | 'expectedTaxId'>[];
+  signatures: Pick<Signature, 'certHolderName' | 'certSubjectTaxId'>[];
+}
+
+/** An envelope matches a search when each of the search's words occurs in this text. */
+export function searchTextOf(envelope: Searchable): string {
   const texts = [
     envelope.title,
     envelope.ownerName,

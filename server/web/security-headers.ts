@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet';
+import { isLoopback } from '@server/platform/loopback';
+import type { Settings } from '@server/platform/settings/settings';
 import type { FastifyInstance } from 'fastify';
-import { isLoopback } from '../loopback';
-import type { Settings } from '../settings/settings';
 
 const SELF = "'self'";
 const NONE = "'none'";

@@ -1,6 +1,6 @@
 import { connectTo, newInstall } from '@test/support/platform';
 import { expect, it } from 'vitest';
-import { KEY_COLUMNS } from './discard-file';
+import { KEY_COLUMNS } from './stored-files';
 
 const OTHER_KEYS = ['jobs.unique_key', 'seals.private_key'];
 const snakeCase = (name: string) => name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);

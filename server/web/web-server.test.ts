@@ -4,10 +4,10 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliDecompressSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
-import { compressWeb } from '@scripts/compress-web';
-import { createLog } from '../log';
-import type { Services } from '../services';
-import type { Settings } from '../settings/settings';
+import { compressWeb } from '../../scripts/compress-web';
+import { createLog } from '@server/platform/log';
+import type { Services } from '@server/platform/services';
+import type { Settings } from '@server/platform/settings/settings';
 import { createWebServer } from './web-server';
 
 const HASH = 'a'.repeat(32);

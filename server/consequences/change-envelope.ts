@@ -1,0 +1,130 @@
+import { refuseIf } from '@core/errors';
+import { refusalOf } from '@core/rules/permissions';
+import { participantOf, type Caller } from '@core/rules/state';
+import type { Permission } from '@core/schemas/envelope';
+import type { Database } from '@server/platform/database/database';
+import type { Services } from '@server/platform/services';
+import { signalChange } from '@server/store/change-signals';
+import { lockEnvelope } from '@server/store/envelopes/access';
+import { readersOf } from '@server/store/envelopes/people';
+import {
+  saveEnvelope,
+  saveParticipant,
+  type LockedEnvelope,
+} from '@server/store/envelopes/save-envelope';
+import { loadEnvelope, type StoredEnvelope } from '@server/store/envelopes/stored-envelope';
+import { writeAuditTrail } from './audit-trail';
+import { updateFeeds } from './feeds';
+import { updateInboxes } from './inbox-entries';
+import { queueMail } from './mail';
+import { hasHappened, isCreatorsOwn, queueJob, type Happening, type Outcome } from './outcome';
+import { setTimers } from './timers';
+import { queueWebhooks } from './webhooks';
+
+/** Checks, writes, and returns what happened: nothing, if it found nothing to do. */
+export type Operation = (locked: LockedEnvelope) => Promise<Happening[]>;
+
+type Writer = Pick<Outcome, 'services' | 'transaction' | 'caller'>;
+
+/** These bring a sent envelope to the top of the Inbox. Any change does so for a draft. */
+const MOVES_IT_ON: Happening['type'][] = [
+  'approved',
+  'signed',
+  'voided',
+  'corrected',
+  'reminded',
+  'rescheduled',
+];
+
+async function applyConsequences(outcome: Outcome): Promise<void> {
+  await queueMail(outcome);
+  await setTimers(outcome);
+  await queueSealing(outcome);
+  await updateInboxes(outcome);
+  const events = await writeAuditTrail(outcome);
+  await queueWebhooks(outcome, events);
+  // Last, as these two hold each reader's feed until the commit.
+  await signalReaders(outcome);
+  await updateFeeds(outcome, events);
+}
+
+async function queueSealing(outcome: Outcome): Promise<void> {
+  if (!hasHappened(outcome, 'completed')) return;
+  const { id: envelopeId, documents } = outcome.after;
+  for (const { id: documentId } of documents) {
+    await queueJob(outcome, 'seal-document', { envelopeId, documentId });
+  }
+}
+
+/** Also those whose turn has not come, and anyone who has just lost access. */
+function signalReaders(outcome: Outcome): Promise<void> {
+  const { before, after, happenings } = outcome;
+  const readers = readersOf(after);
+  const told = happenings.every(isCreatorsOwn)
+    ? [after.ownerEmail]
+    : [...readersOf(before), ...readers];
+  return signalChange(outcome, told, {
+    subject: 'envelope',
+    envelopeId: after.id,
+    revisionFor: email => (readers.includes(email) ? after.revision : null),
+  });
+}
+
+async function runOperation(
+  { services, transaction, caller }: Writer,
+  before: StoredEnvelope,
+  operation: Operation,
+): Promise<StoredEnvelope> {
+  const now = services.clock().toISOString();
+  const happenings = await operation({ transaction, envelope: before, now });
+  if (happenings.length === 0) return before;
+
+  const movesOn =
+    before.status === 'draft' || happenings.some(({ type }) => MOVES_IT_ON.includes(type));
+  await saveEnvelope(transaction, before.id, {
+    revision: before.revision + 1,
+    updatedAt: movesOn ? now : before.updatedAt,
+  });
+  const after = await loadEnvelope(transaction, before.id);
+  await applyConsequences({ services, transaction, caller, now, before, after, happenings });
+  return after;
+}
+
+/** From a participant's first call on a sent envelope, their place in it is their account's. */
+async function bindAccount(
+  transaction: Database,
+  envelope: StoredEnvelope,
+  caller: Caller,
+): Promise<void> {
+  const participant = participantOf(envelope, caller);
+  if (envelope.status === 'draft' || !participant || participant.userId) return;
+  participant.userId = caller.id;
+  await saveParticipant(transaction, participant.id, { userId: caller.id });
+}
+
+/**
+ * Runs a caller's operation under the envelope's lock, then all that follows from it. Their
+ * permission is checked once the lock is held, so that the answer cannot go stale.
+ */
+export async function changeEnvelope(
+  writer: Required<Writer>,
+  id: string,
+  permission: Permission,
+  operation: Operation,
+): Promise<StoredEnvelope> {
+  const envelope = await lockEnvelope(writer.transaction, id);
+  refuseIf(refusalOf(permission, envelope, writer.caller));
+  await bindAccount(writer.transaction, envelope, writer.caller);
+  return runOperation(writer, envelope, operation);
+}
+
+/** The same for a job, in a transaction of its own. */
+export function changeEnvelopeAsService(
+  services: Services,
+  id: string,
+  operation: Operation,
+): Promise<void> {
+  return services.database.transaction().execute(async transaction => {
+    await runOperation({ services, transaction }, await lockEnvelope(transaction, id), operation);
+  });
+}

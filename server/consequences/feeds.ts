@@ -1,0 +1,88 @@
+import { participantsInTurn } from '@core/rules/turn';
+import { addressesOf, readersOf } from '@server/store/envelopes/people';
+import type { RecordedEvent } from './audit-trail';
+import { calledToAct, hasHappened, isCreatorsOwn, type Outcome } from './outcome';
+
+/** Whose feeds show an event. Someone who has not been invited yet hears only of a void. */
+function audienceOf(event: RecordedEvent, outcome: Outcome): string[] {
+  const { after } = outcome;
+  if (isCreatorsOwn({ type: event.type })) return [after.ownerEmail];
+  switch (event.type) {
+    case 'reminded':
+      return addressesOf(after, participantsInTurn(after));
+    case 'rejected':
+      return addressesOf(after);
+    case 'voided':
+      // A rejection is two events in the audit trail, and one piece of news.
+      return hasHappened(outcome, 'rejected') ? [] : addressesOf(after);
+    default:
+      return addressesOf(
+        after,
+        after.participants.filter(({ status }) => status !== 'pending'),
+      );
+  }
+}
+
+async function appendEvent(event: RecordedEvent, outcome: Outcome): Promise<void> {
+  const { transaction, caller } = outcome;
+  const audience = audienceOf(event, outcome);
+  if (audience.length === 0) return;
+  const called = calledToAct(outcome).map(({ email }) => email);
+  // It is no news to whoever caused it. Nor is sealing, which comes right after completion.
+  const alreadyKnow = audience.filter(email => event.type === 'sealed' || email === caller?.email);
+
+  const feeds = await transaction
+    .updateTable('feeds')
+    .set(row => ({
+      lastPosition: row('lastPosition', '+', 1),
+      unreadCount: row
+        .case()
+        .when(row.or(alreadyKnow.map(email => row('email', '=', email))))
+        .then(row.ref('unreadCount'))
+        .else(row('unreadCount', '+', 1))
+        .end(),
+    }))
+    .where('email', 'in', audience)
+    .returning(['email', 'lastPosition as position'])
+    .execute();
+  await transaction
+    .insertInto('feedEntries')
+    .values(
+      feeds.map(({ email, position }) => ({
+        email,
+        position,
+        eventSequence: event.sequence,
+        yourTurn: Number(called.includes(email)),
+        unread: Number(!alreadyKnow.includes(email)),
+      })),
+    )
+    .execute();
+}
+
+/** Takes the envelope out of the feed of an address that no longer takes part in it. */
+async function withdrawFrom(email: string, { transaction, after }: Outcome): Promise<void> {
+  const events = transaction
+    .selectFrom('events')
+    .select('sequence')
+    .where('envelopeId', '=', after.id);
+  const removed = await transaction
+    .deleteFrom('feedEntries')
+    .where('email', '=', email)
+    .where('eventSequence', 'in', events)
+    .returning('unread')
+    .execute();
+  const unread = removed.filter(entry => entry.unread).length;
+  await transaction
+    .updateTable('feeds')
+    .set(feed => ({ unreadCount: feed('unreadCount', '-', unread) }))
+    .where('email', '=', email)
+    .execute();
+}
+
+/** The notices that people read. Signalling the change has made, locked and woken these feeds. */
+export async function updateFeeds(outcome: Outcome, events: RecordedEvent[]): Promise<void> {
+  const readers = readersOf(outcome.after);
+  const gone = readersOf(outcome.before).filter(email => !readers.includes(email));
+  for (const email of gone) await withdrawFrom(email, outcome);
+  for (const event of events) await appendEvent(event, outcome);
+}

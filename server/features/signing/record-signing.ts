@@ -1,0 +1,126 @@
+import { LacreError, notFound, refuseIf } from '@core/errors';
+import { refusalOf } from '@core/rules/permissions';
+import { isPastDeadline } from '@core/rules/schedule';
+import { participantOf } from '@core/rules/state';
+import { progressOf } from '@core/rules/turn';
+import type { Envelope } from '@core/schemas/envelope';
+import { buildStatement, type Instrument } from '@core/statement';
+import { sha256Hex } from '@evidence/pki/digest';
+import { changeEnvelope } from '@server/consequences/change-envelope';
+import type { Happening } from '@server/consequences/outcome';
+import type { Context } from '@server/http/handler';
+import { writeOnce } from '@server/http/idempotency';
+import type { Database } from '@server/platform/database/database';
+import type { SignatureRow, StatementRow } from '@server/schema/envelope-rows';
+import { readEnvelope } from '@server/store/envelopes/access';
+import { presentEnvelope } from '@server/store/envelopes/present-envelope';
+import {
+  saveEnvelope,
+  saveParticipant,
+  type LockedEnvelope,
+} from '@server/store/envelopes/save-envelope';
+import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
+import type { Insertable } from 'kysely';
+import { randomUUID } from 'node:crypto';
+
+/** What the authorities have vouched for, ready to be stored. */
+export interface Evidence {
+  instrument: Instrument;
+  shared: Omit<Insertable<StatementRow>, 'participantId' | 'envelopeId' | 'requestSha256'>;
+  signatures: Omit<Insertable<SignatureRow>, 'id' | 'participantId' | 'envelopeId' | 'createdAt'>[];
+}
+
+type SigningCall = Context<'signEnvelope' | 'approveEnvelope'>;
+
+interface Signing {
+  permission: 'sign' | 'approve';
+  /** The same for every repeat of one call. */
+  fingerprint: string;
+  gather(envelope: StoredEnvelope, participantId: string): Promise<Evidence>;
+}
+
+function hashOfRequest({ permission, fingerprint }: Signing): string {
+  return sha256Hex(Buffer.from(`${permission} ${fingerprint}`));
+}
+
+/** The caller's participant id if they may sign now, or null if this very call has succeeded. */
+async function checkTurn(
+  { services, caller }: SigningCall,
+  database: Database,
+  envelope: StoredEnvelope,
+  signing: Signing,
+): Promise<string | null> {
+  const participant = participantOf(envelope, caller);
+  if (participant?.status === 'done') {
+    const stored = await database
+      .selectFrom('acts')
+      .select('requestSha256')
+      .where('participantId', '=', participant.id)
+      .executeTakeFirstOrThrow();
+    if (stored.requestSha256 === hashOfRequest(signing)) return null;
+  }
+  refuseIf(refusalOf(signing.permission, envelope, caller));
+  // The job that voids the envelope may be late.
+  if (isPastDeadline(envelope, services.clock())) throw new LacreError('deadline_passed');
+  if (!participant) throw notFound();
+  return participant.id;
+}
+
+async function storeEvidence(
+  { transaction, envelope, now }: LockedEnvelope,
+  participantId: string,
+  signing: Signing,
+  evidence: Evidence,
+): Promise<Happening[]> {
+  // A correction may have changed the statement while the authorities were being asked.
+  const statement = buildStatement(envelope, participantId, evidence.instrument);
+  if (Buffer.compare(statement, evidence.shared.statement) !== 0) {
+    throw new LacreError('invalid_signature');
+  }
+
+  const owner = { envelopeId: envelope.id, participantId };
+  await transaction
+    .insertInto('acts')
+    .values({ ...evidence.shared, ...owner, requestSha256: hashOfRequest(signing) })
+    .execute();
+  await transaction
+    .insertInto('signatures')
+    .values(
+      evidence.signatures.map(row => ({ ...row, ...owner, id: randomUUID(), createdAt: now })),
+    )
+    .execute();
+  await saveParticipant(transaction, participantId, { status: 'done', actedAt: now });
+
+  const signed: Happening = { type: signing.permission === 'sign' ? 'signed' : 'approved' };
+  const { done, required } = progressOf(envelope);
+  if (done + 1 < required) return [signed];
+  await saveEnvelope(transaction, envelope.id, { status: 'completed', completedAt: now });
+  return [signed, { type: 'completed' }];
+}
+
+/**
+ * Records a signature or an approval. It asks the authorities with no transaction open, then
+ * checks again and writes all or nothing.
+ */
+export function recordSigning(call: SigningCall, signing: Signing): Promise<Envelope> {
+  const { services, caller, params } = call;
+  return writeOnce<Envelope>(call, async commit => {
+    const before = await readEnvelope(call, params.id);
+    const signerId = await checkTurn(call, services.database, before, signing);
+    const evidence = signerId === null ? null : await signing.gather(before, signerId);
+
+    return commit(async transaction => {
+      const after = await changeEnvelope(
+        { ...call, transaction },
+        params.id,
+        'read',
+        async locked => {
+          const participantId = await checkTurn(call, transaction, locked.envelope, signing);
+          if (participantId === null || evidence === null) return [];
+          return storeEvidence(locked, participantId, signing, evidence);
+        },
+      );
+      return presentEnvelope(after, caller);
+    });
+  });
+}

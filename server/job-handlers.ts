@@ -1,0 +1,22 @@
+import { sendEnvelopeMail } from './features/mail/send-envelope-mail';
+import { enforceDeadline } from './features/reminders/enforce-deadline';
+import { remindWhenDue } from './features/reminders/remind-envelope';
+import { sealDocument } from './features/sealing/seal-document';
+import { sweepSignIns } from './features/sign-in/sweep-sign-ins';
+import { deliverWebhook } from './features/webhooks/deliver-webhook';
+import type { AnyJob } from './platform/jobs/job';
+import { sweepRateLimits } from './platform/jobs/sweep-rate-limits';
+import { sweepIdempotentReplies } from './store/idempotent-replies';
+import { discardFile } from './store/stored-files';
+
+export const JOB_HANDLERS: AnyJob[] = [
+  sealDocument,
+  sendEnvelopeMail,
+  deliverWebhook,
+  remindWhenDue,
+  enforceDeadline,
+  discardFile,
+  sweepSignIns,
+  sweepIdempotentReplies,
+  sweepRateLimits,
+];

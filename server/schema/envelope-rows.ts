@@ -1,0 +1,125 @@
+import type { EnvelopeStatus, Ordering, VoidCause } from '@core/schemas/envelope';
+import type {
+  Character,
+  MailOccasion,
+  MailStatus,
+  ParticipantStatus,
+  Role,
+} from '@core/schemas/participant';
+import type { Base } from '@evidence/package/manifest';
+import type { Flag } from '@server/platform/database/platform-tables';
+
+export interface EnvelopeRow {
+  id: string;
+  ownerId: string;
+  /** The creator's name at sending. Null in a draft. */
+  senderName: string | null;
+  /** Counts every change to the envelope or its parts. */
+  revision: number;
+  title: string;
+  message: string | null;
+  ordering: Ordering;
+  status: EnvelopeStatus;
+  voidReason: string | null;
+  voidCause: VoidCause | null;
+  deadlineAt: string | null;
+  reminderEveryDays: number | null;
+  lastRemindedAt: string | null;
+  nextReminderAt: string | null;
+  createdAt: string;
+  updatedAt: string;
+  sentAt: string | null;
+  completedAt: string | null;
+  voidedAt: string | null;
+  /** When an attempt to seal it first failed. */
+  sealingFailedAt: string | null;
+  searchText: string;
+}
+
+export interface ParticipantRow {
+  id: string;
+  envelopeId: string;
+  /** The account that opened the envelope at this address. Nobody else can take its place. */
+  userId: string | null;
+  email: string;
+  name: string;
+  role: Role;
+  character: Character | null;
+  expectedTaxId: string | null;
+  orderIndex: number;
+  status: ParticipantStatus;
+  viewedAt: string | null;
+  actedAt: string | null;
+  rejectReason: string | null;
+  /** The last mail queued for them, and what has become of it. */
+  mailOccasion: MailOccasion | null;
+  mailStatus: MailStatus | null;
+  /** The last mail that was tried failed. It stays set while a newer one waits. */
+  mailUndelivered: Flag;
+}
+
+export interface DocumentRow {
+  id: string;
+  envelopeId: string;
+  position: number;
+  fileName: string;
+  storageKey: string;
+  sizeBytes: number;
+  pageCount: number;
+  sha256: string;
+  base: Base;
+  commentCount: number;
+  signedStorageKey: string | null;
+  signedSha256: string | null;
+  evidenceStorageKey: string | null;
+  evidenceSha256: string | null;
+  verificationToken: string | null;
+  testEvidence: Flag | null;
+}
+
+/** What one person's signing or approval yields once, whatever the number of documents. */
+export interface StatementRow {
+  participantId: string;
+  envelopeId: string;
+  /** Tells a repeat of the call that succeeded from any other. */
+  requestSha256: string;
+  statement: Uint8Array;
+  statementTsr: Uint8Array;
+  statementP7s: Uint8Array | null;
+  certificate: Uint8Array | null;
+  chainPem: string | null;
+  ocspResponse: Uint8Array | null;
+  autographKey: string | null;
+  autographSha256: string | null;
+}
+
+export interface SignatureRow {
+  id: string;
+  envelopeId: string;
+  participantId: string;
+  documentId: string;
+  kind: 'advanced' | 'autograph';
+  certHolderName: string | null;
+  certSerial: string | null;
+  certSubjectTaxId: string | null;
+  certNotAfter: string | null;
+  ocspStatus: 'good' | null;
+  timestampAt: string;
+  conservationRecordId: string;
+  testEvidence: Flag;
+  createdAt: string;
+  /** Holds the signature value. Null for an autograph. */
+  documentP7s: Uint8Array | null;
+  timestampToken: Uint8Array;
+  conservationRecord: Uint8Array;
+}
+
+declare module '@server/platform/database/platform-tables' {
+  interface Tables {
+    envelopes: EnvelopeRow;
+    participants: ParticipantRow;
+    documents: DocumentRow;
+    acts: StatementRow;
+    signatures: SignatureRow;
+  }
+}

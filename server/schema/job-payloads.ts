@@ -1,0 +1,14 @@
+import type { MailOccasion } from '@core/schemas/participant';
+
+declare module '@server/platform/jobs/job-queue' {
+  interface JobPayloads {
+    'seal-document': { envelopeId: string; documentId: string };
+    'send-envelope-mail': { occasion: MailOccasion; envelopeId: string; to: string };
+    'deliver-webhook': { webhookId: string; eventId: string; body: string };
+    'remind-when-due': { envelopeId: string };
+    'enforce-deadline': { envelopeId: string };
+    'discard-file': { key: string };
+    'sweep-sign-ins': null;
+    'sweep-idempotent-replies': null;
+  }
+}

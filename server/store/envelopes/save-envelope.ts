@@ -1,0 +1,119 @@
+import { DEFAULT_REMINDER_DAYS } from '@core/limits';
+import type { NewEnvelope, VoidCause } from '@core/schemas/envelope';
+import type { NewParticipant } from '@core/schemas/participant';
+import type { Database } from '@server/platform/database/database';
+import type { Services } from '@server/platform/services';
+import type { DocumentRow, EnvelopeRow, ParticipantRow } from '@server/schema/envelope-rows';
+import { randomUUID } from 'node:crypto';
+import { releaseFile } from '../stored-files';
+import type { StoredEnvelope } from './stored-envelope';
+
+/** A transaction that holds one envelope's lock. */
+export interface LockedEnvelope {
+  transaction: Database;
+  /** As it was when the lock was taken. */
+  envelope: StoredEnvelope;
+  now: string;
+}
+
+/** Returns the new draft's id. */
+export async function insertDraft(
+  transaction: Database,
+  fields: NewEnvelope & Pick<EnvelopeRow, 'ownerId' | 'createdAt'>,
+): Promise<string> {
+  const id = randomUUID();
+  await transaction
+    .insertInto('envelopes')
+    .values({
+      reminderEveryDays: DEFAULT_REMINDER_DAYS,
+      ...fields,
+      id,
+      status: 'draft',
+      revision: 0,
+      searchText: '',
+      updatedAt: fields.createdAt,
+    })
+    .execute();
+  return id;
+}
+
+export async function saveEnvelope(
+  transaction: Database,
+  id: string,
+  fields: Partial<EnvelopeRow>,
+): Promise<void> {
+  await transaction.updateTable('envelopes').set(fields).where('id', '=', id).execute();
+}
+
+export function saveAsVoided(
+  { transaction, envelope, now }: LockedEnvelope,
+  voidCause: VoidCause,
+  voidReason: string,
+): Promise<void> {
+  const fields = { status: 'voided', voidCause, voidReason, voidedAt: now } as const;
+  return saveEnvelope(transaction, envelope.id, fields);
+}
+
+export async function insertParticipant(
+  { transaction, envelope }: LockedEnvelope,
+  participant: NewParticipant & Pick<ParticipantRow, 'id' | 'orderIndex'>,
+): Promise<void> {
+  const { id, email, name, role, character, expectedTaxId, orderIndex } = participant;
+  const person = { id, email, name, role, character, expectedTaxId, orderIndex };
+  await transaction
+    .insertInto('participants')
+    .values({ ...person, envelopeId: envelope.id, status: 'pending', mailUndelivered: 0 })
+    .execute();
+}
+
+export async function saveParticipant(
+  transaction: Database,
+  id: string,
+  fields: Partial<ParticipantRow>,
+): Promise<void> {
+  await transaction.updateTable('participants').set(fields).where('id', '=', id).execute();
+}
+
+export async function orderParticipants(transaction: Database, ids: string[]): Promise<void> {
+  for (const [orderIndex, id] of ids.entries()) {
+    await saveParticipant(transaction, id, { orderIndex });
+  }
+}
+
+type UploadedDocument = Pick<
+  DocumentRow,
+  'id' | 'position' | 'fileName' | 'storageKey' | 'sha256' | 'sizeBytes' | 'pageCount' | 'base'
+>;
+
+export async function insertDocument(
+  { transaction, envelope }: LockedEnvelope,
+  { id, position, fileName, storageKey, sha256, sizeBytes, pageCount, base }: UploadedDocument,
+): Promise<void> {
+  const original = { id, position, fileName, storageKey, sha256, sizeBytes, pageCount, base };
+  await transaction
+    .insertInto('documents')
+    .values({ ...original, envelopeId: envelope.id, commentCount: 0 })
+    .execute();
+}
+
+export async function saveDocument(
+  transaction: Database,
+  id: string,
+  fields: Partial<DocumentRow>,
+): Promise<void> {
+  await transaction.updateTable('documents').set(fields).where('id', '=', id).execute();
+}
+
+export async function orderDocuments(transaction: Database, ids: string[]): Promise<void> {
+  for (const [position, id] of ids.entries()) await saveDocument(transaction, id, { position });
+}
+
+export async function removeDocument(
+  services: Services,
+  transaction: Database,
+  { id, storageKey }: DocumentRow,
+): Promise<void> {
+  await transaction.deleteFrom('comments').where('documentId', '=', id).execute();
+  await transaction.deleteFrom('documents').where('id', '=', id).execute();
+  await releaseFile(services, transaction, storageKey);
+}

@@ -4,28 +4,8 @@ import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
-import { builtinModules } from 'node:module';
 import tseslint from 'typescript-eslint';
-
-const TESTS = ['**/*.test.*', 'test/**'];
-const LAYERS = ['src', 'viewer', 'core', 'evidence', 'server', 'dev', 'test', 'bench'];
-const NODE = `^(node:.*|${builtinModules.join('|')})$`;
-const REACT = '^(react|react-native|expo|@expo|@react-native)([-/].*)?$';
-const DATABASE_AND_WEB = '^(kysely|pg|better-sqlite3|fastify|@fastify)(/.*)?$';
-
-/** Imports run one way: a layer sees itself, the layers that it lists and no banned package. */
-function layer(name, mayImport, bannedPackages) {
-  const others = LAYERS.filter(other => other !== name && !mayImport.includes(other));
-  const aliases = others.map(other => (other === 'src' ? '@' : `@${other}`));
-  const folders = `^(${aliases.join('|')}|(\\.\\./)+(${others.join('|')}))/`;
-  const message = `${name}/ may not depend on this: see docs/architecture.md.`;
-  const patterns = [folders, ...bannedPackages].map(regex => ({ regex, message }));
-  return {
-    files: [`${name}/**`],
-    ignores: TESTS,
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
-  };
-}
+import { IMPORT_RULES, TESTS } from './scripts/import-rules.js';
 
 export default defineConfig(
   globalIgnores(['dist', '.expo', '.sandbox', '.tools', 'android', 'ios', 'screenshots']),
@@ -56,11 +36,7 @@ export default defineConfig(
     settings: { react: { version: 'detect' } },
     rules: { 'react/prop-types': 'off' },
   },
-  layer('core', [], [NODE, REACT]),
-  layer('viewer', [], [NODE, REACT]),
-  layer('src', ['core', 'viewer'], [NODE]),
-  layer('evidence', ['core'], [REACT, DATABASE_AND_WEB]),
-  layer('server', ['core', 'evidence'], [REACT]),
+  IMPORT_RULES,
   {
     files: TESTS,
     languageOptions: { globals: globals.jest },

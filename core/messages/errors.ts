@@ -1,4 +1,3 @@
-import type { Problem } from '../errors';
 import {
   MAX_AUTOGRAPH_SIDE,
   MAX_COMMENTS,
@@ -12,7 +11,8 @@ import type { Translated } from '../locale';
 
 const MAX_PDF_MEGABYTES = MAX_PDF_BYTES / 1024 / 1024;
 
-export const ERROR_MESSAGES: Record<Problem, Translated> = {
+/** One for each `Problem` in errors.ts. */
+export const ERROR_MESSAGES = {
   invalid_request: { en: 'The request is not valid', es: 'La solicitud no es válida' },
   unauthenticated: { en: 'Sign in to continue', es: 'Inicia sesión para continuar' },
   invalid_code: {
@@ -203,4 +203,4 @@ export const ERROR_MESSAGES: Record<Problem, Translated> = {
     en: 'A reminder went out less than an hour ago',
     es: 'Ya se envió un recordatorio hace menos de una hora',
   },
-};
+} satisfies Record<string, Translated>;

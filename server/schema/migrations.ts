@@ -6,6 +6,8 @@ import { createActivityTables } from './0004-activity';
 import { protectSignedRecords } from './0005-no-deletion';
 import { addRepeatsAndChanges } from './0006-repeats-and-changes';
 import { addNamesAndDeliveries } from './0007-names-and-deliveries';
+import { addFairShares } from './0008-fair-shares';
+import { createPurchaseTables } from './0009-purchases';
 
 export const MIGRATIONS: Migrations = {
   '0001-platform': createPlatformTables,
@@ -15,4 +17,6 @@ export const MIGRATIONS: Migrations = {
   '0005-no-deletion': protectSignedRecords,
   '0006-repeats-and-changes': addRepeatsAndChanges,
   '0007-names-and-deliveries': addNamesAndDeliveries,
+  '0008-fair-shares': addFairShares,
+  '0009-purchases': createPurchaseTables,
 };

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { CodeGenerator, withAppDelegate } from 'expo/config-plugins';
 import spanish from './assets/locales/es.json';
 import { description, version } from './package.json';
 
@@ -11,6 +12,34 @@ const LINKED_PATHS = ['/envelope/', '/verify/'];
 function linkedHosts(serverUrl: string | undefined): string[] {
   const server = serverUrl ? new URL(serverUrl) : null;
   return server?.protocol === 'https:' ? [server.hostname] : [];
+}
+
+const EXCLUDE_DOCUMENTS_SWIFT = `    do {
+      var documents = URL.documentsDirectory
+      var values = URLResourceValues()
+      values.isExcludedFromBackup = true
+      try documents.setResourceValues(values)
+    } catch {
+      NSLog("Could not exclude Documents from backups: %@", error.localizedDescription)
+    }`;
+
+/**
+ * Opened PDFs are kept in the Documents folder, which iOS backs up unless it is marked. No Expo
+ * module sets that mark, so the app delegate does, at every launch.
+ */
+function withDocumentsOutOfBackups(config: ExpoConfig): ExpoConfig {
+  return withAppDelegate(config, delegate => {
+    delegate.modResults.contents = CodeGenerator.mergeContents({
+      tag: 'documents-out-of-backups',
+      src: delegate.modResults.contents,
+      newSrc: EXCLUDE_DOCUMENTS_SWIFT,
+      // Prebuild fails if Expo's template no longer has this line.
+      anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
+      offset: 0,
+      comment: '//',
+    }).contents;
+    return delegate;
+  });
 }
 
 const hosts = linkedHosts(process.env.EXPO_PUBLIC_SERVER_URL);
@@ -34,6 +63,8 @@ const config: ExpoConfig = {
       CFBundleAllowMixedLocalizations: true,
       CFBundleDevelopmentRegion: 'es',
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // AsyncStorage holds the saved reads and unsent comments.
+      RCTAsyncStorageExcludeFromBackup: true,
     },
   },
   android: {
@@ -79,4 +110,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withDocumentsOutOfBackups(config);

@@ -2,7 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { safeFileName } from './file-name';
 
-/** Outside the cache, which the system may empty while the phone is offline. */
+/**
+ * Outside the cache, which the system may empty while the phone is offline. app.config.ts keeps it
+ * out of backups.
+ */
 export function keptFolder(): Directory {
   return new Directory(Paths.document, 'documents-v1');
 }

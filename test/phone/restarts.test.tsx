@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import { addCredential, exhaustPasswordAttempts } from '../acceptance/driver';
 import { waitFor } from '../support/wait-for';
 import type { Device } from './device';
@@ -45,6 +45,20 @@ it('reads and shares an opened envelope after a cold start, offline and days lat
   );
   await app.press(/View signed PDF/);
   await app.seeInDocument('Contrato');
+});
+
+it('opens a PDF offline that version 1.0.0 kept', async () => {
+  const { download } = await backend();
+  const { signer, envelope } = await envelopeToSign();
+  const [{ id }] = envelope.documents;
+  const earlier = await launchApp({ as: signer });
+  await waitFor('the Inbox to be saved', () => storedOn(earlier.device).includes(envelope.title));
+  await earlier.setAirplaneMode(true);
+  const folder = `${earlier.device.disk}/document/documents-v1`;
+  mkdirSync(folder);
+  writeFileSync(`${folder}/${id}.original.pdf`, await download(signer, id, 'original'));
+
+  await earlier.restart(`/envelope/${envelope.id}/document/${id}`).seeInDocument('Contrato');
 });
 
 it('stays locked out after a restart', async () => {

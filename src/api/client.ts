@@ -19,6 +19,13 @@ export function updateRequestContext(changes: Partial<RequestContext>): void {
   Object.assign(requestContext, changes);
 }
 
+/** No later request carries the token that this returns. */
+export function takeToken(): string | null {
+  const { token } = requestContext;
+  requestContext.token = null;
+  return token;
+}
+
 export function serverUrl(path: string): string {
   return secureOrigin(serverAddress()) + path;
 }

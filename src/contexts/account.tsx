@@ -1,11 +1,12 @@
 import { createContext, use, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import type { Session, User } from '@core/schemas/account';
-import { api, updateRequestContext } from '@/api/client';
+import { updateRequestContext } from '@/api/client';
 import { usePreferences } from './preferences';
-import { forgetToken, saveSession, storedOwner, wipeAccount } from './saved-session';
+import { dropToken, saveSession, storedOwner, wipeAccount } from './saved-session';
 
 interface SessionActions {
   signIn: (session: Session) => Promise<void>;
+  /** Works offline too: the server is told as soon as it can be reached. */
   signOut: () => Promise<void>;
   /** Takes the account as the server has just returned it. */
   updateUser: (user: User) => void;
@@ -32,7 +33,7 @@ export function AccountProvider({ restored, children }: Props): ReactNode {
       locale,
       onTokenRefused() {
         setUser(null);
-        void forgetToken();
+        void dropToken();
       },
     });
   }, [locale]);
@@ -48,8 +49,6 @@ export function AccountProvider({ restored, children }: Props): ReactNode {
         setUser(session.user);
       },
       async signOut() {
-        // Leaving a device must work without a network; the token then expires unused.
-        api('signOut').catch(() => undefined);
         setUser(null);
         await wipeAccount();
       },

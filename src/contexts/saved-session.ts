@@ -1,7 +1,8 @@
 import type { Session, User } from '@core/schemas/account';
-import { updateRequestContext } from '@/api/client';
+import { takeToken, updateRequestContext } from '@/api/client';
 import { wipeDocumentFiles } from '@/api/document-files';
 import { wipeReads } from '@/api/offline-cache';
+import { queueSessionEnd } from '@/api/sessions-to-end';
 import { wipeCredential } from '@/device/credential-store';
 import { notices } from '@/device/notices';
 import { restartWhenChangedElsewhere } from '@/device/other-tabs';
@@ -24,15 +25,21 @@ export async function restoreSession(): Promise<User | null> {
   return token ? owner : null;
 }
 
-export async function forgetToken(): Promise<void> {
-  updateRequestContext({ token: null });
+/** The only way that a token leaves the device, so that none stays alive on the server. */
+export async function dropToken(): Promise<void> {
+  const inUse = takeToken();
+  const stored = await secureStorage.read(TOKEN_KEY).catch(() => null);
+  for (const token of new Set([inUse, stored])) {
+    if (token) await queueSessionEnd(token);
+  }
   await secureStorage.remove(TOKEN_KEY);
 }
 
 export async function wipeAccount(): Promise<void> {
   await Promise.all([
-    forgetToken(),
+    // First, so that if the app is closed midway its next start finishes the wipe.
     storedOwner.clear(),
+    dropToken(),
     wipeCredential(),
     wipeReads(),
     wipeDocumentFiles(),
@@ -42,7 +49,8 @@ export async function wipeAccount(): Promise<void> {
 }
 
 export async function saveSession({ token, user }: Session): Promise<void> {
-  if ((await storedOwner.load())?.id !== user.id) await wipeAccount();
+  if ((await storedOwner.load())?.id === user.id) await dropToken();
+  else await wipeAccount();
   await Promise.all([secureStorage.write(TOKEN_KEY, token), storedOwner.save(user)]);
   updateRequestContext({ token });
 }

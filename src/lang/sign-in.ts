@@ -9,6 +9,10 @@ export const SIGN_IN_TEXTS = {
   email: { en: 'E-mail', es: 'Correo electrónico' },
   emailExample: { en: 'name@example.com', es: 'nombre@ejemplo.com' },
   sendCode: { en: 'Send me a code', es: 'Enviarme un código' },
+  sessionEndDelayed: {
+    en: 'You are signed out on this device, but the server has not confirmed it yet. Lacre keeps trying whenever it is open.',
+    es: 'Tu sesión se cerró en este dispositivo, pero el servidor aún no lo confirma. Lacre lo sigue intentando siempre que está abierto.',
+  },
   verifyDocument: { en: 'Verify a document', es: 'Verificar un documento' },
   checkMail: { en: 'Check your mail', es: 'Revisa tu correo' },
   codeSent: (email: string) => ({

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { button, field, signInOnPage, text } from '../support/browser';
 import { startBrowserSuite } from '../support/browser-suite';
 import { sendEnvelope, signatory } from '../support/envelopes';
-import { codeFrom, signIn } from '../support/people';
+import { clientOf, codeFrom, signIn, type Person } from '../support/people';
 import { waitFor } from '../support/wait-for';
 
 const { sandbox, open } = await startBrowserSuite();
@@ -20,6 +20,20 @@ async function openWithSavedEnvelope() {
   );
   return { xochilt, page };
 }
+
+async function signOutOnPage(page: Page) {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+}
+
+const sessionEnds = (person: Person) =>
+  waitFor('the token to die', async () => (await person.send('/me')).status === 401);
+
+const sessionsToEnd = (page: Page) =>
+  page.evaluate(() => JSON.parse(localStorage['lacre.v1.sessions-to-end']));
+
+const unconfirmed = (page: Page) => text(page, 'the server has not confirmed it yet');
 
 it('explains a bad address and a bad code, and takes both as people type them', async () => {
   const page = await open({ path: '/sign-in' });
@@ -83,11 +97,9 @@ it('signs out of every tab, kills the token and leaves nothing of the account', 
   await otherTab.goto('/');
   await text(otherTab, 'Private lease').waitFor();
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await button(page, 'Sign out').click();
-  await button(page.getByRole('dialog'), 'Sign out').click();
+  await signOutOnPage(page);
   for (const tab of [page, otherTab]) await field(tab, 'E-mail').waitFor();
-  await waitFor('the token to die', async () => (await xochilt.send('/me')).status === 401);
+  await sessionEnds(xochilt);
   for (const trace of ['Private lease', xochilt.email, xochilt.token]) {
     expect(await stored(page)).not.toContain(trace);
   }
@@ -95,6 +107,77 @@ it('signs out of every tab, kills the token and leaves nothing of the account', 
   await signInOnPage(page, sandbox, { email: xochilt.email });
   await text(page, 'Private lease').waitFor();
 });
+
+it('signs out offline, keeps nothing that signs in, and ends the session once connected', async () => {
+  const { xochilt, page } = await openWithSavedEnvelope();
+  await page.context().setOffline(true);
+  await signOutOnPage(page);
+  await unconfirmed(page).waitFor();
+  expect((await xochilt.send('/me')).status).toBe(200);
+  expect(await stored(page)).not.toContain(xochilt.token);
+  const [kept] = await sessionsToEnd(page);
+  expect((await clientOf(sandbox, kept).send('/me')).status).toBe(401);
+
+  await page.context().setOffline(false);
+  await sessionEnds(xochilt);
+  await unconfirmed(page).waitFor({ state: 'hidden' });
+  expect(await sessionsToEnd(page)).toEqual([]);
+});
+
+it('ends every session that was left, after a reload and under the next account', async () => {
+  const { xochilt, page } = await openWithSavedEnvelope();
+  const tokenOnPage = () => page.evaluate(() => localStorage['lacre.v1.token']);
+  const signInAsFernando = async () => {
+    await signInOnPage(page, sandbox, { email: fernando.email });
+    return clientOf(sandbox, await waitFor('the new token', tokenOnPage));
+  };
+  await page.route('**/auth/end-session', route => route.fulfill({ status: 502 }));
+  await signOutOnPage(page);
+  const second = await signInAsFernando();
+  await signOutOnPage(page);
+  const current = await signInAsFernando();
+  expect(await sessionsToEnd(page)).toHaveLength(2);
+
+  await page.unroute('**/auth/end-session');
+  await page.reload();
+  await sessionEnds(xochilt);
+  await sessionEnds(second);
+  expect((await current.send('/me')).status).toBe(200);
+});
+
+it('ends the session even when storage is full', async () => {
+  const xochilt = await signIn(sandbox);
+  const page = await open({ as: xochilt });
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      if (key.endsWith('sessions-to-end')) throw new DOMException('Full', 'QuotaExceededError');
+      setItem.call(this, key, value);
+    };
+  });
+  await signOutOnPage(page);
+  await sessionEnds(xochilt);
+  expect(await stored(page)).not.toContain(xochilt.token);
+});
+
+it.each(['the same person', 'someone else'])(
+  'ends a stored session when %s signs in over it',
+  async who => {
+    const xochilt = await signIn(sandbox);
+    const page = await open();
+    await field(page, 'E-mail').waitFor();
+    // As when the keychain could not be read at the start.
+    await page.evaluate(saved => void Object.assign(localStorage, saved), {
+      'lacre.v1.token': xochilt.token,
+      'lacre.v1.account': JSON.stringify(xochilt.user),
+    });
+    const { email } = who === 'someone else' ? await signIn(sandbox, 'kemper') : xochilt;
+    await signInOnPage(page, sandbox, { email });
+    await sessionEnds(xochilt);
+    await page.reload();
+    await button(page, 'Create envelope').waitFor();
+  },
+);
 
 it('asks for sign-in when the session ends, and shows the next account nothing of the last', async () => {
   const { xochilt, page } = await openWithSavedEnvelope();

@@ -3,8 +3,10 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { CodeRequest } from '@core/schemas/account';
 import { api } from '@/api/client';
+import { useSessionEndDelayed } from '@/api/sessions-to-end';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
+import { Notice } from '@/components/Notice';
 import { SubmitButton } from '@/components/SubmitButton';
 import { useSchemaForm } from '@/components/use-schema-form';
 import { useTexts } from '@/contexts/language';
@@ -20,6 +22,7 @@ interface Props {
 export function EmailStep({ email, onSent }: Props): ReactNode {
   const t = useTexts(SIGN_IN_TEXTS);
   const router = useRouter();
+  const sessionEndDelayed = useSessionEndDelayed();
   const form = useSchemaForm(CodeRequest, { email });
   const request = useMutation({
     mutationFn: (body: { email: string }) => api('requestCode', { body }),
@@ -53,6 +56,7 @@ export function EmailStep({ email, onSent }: Props): ReactNode {
         onSubmitEditing={() => submit()}
       />
       <SubmitButton label={t.sendCode} mutation={request} onPress={submit} />
+      {sessionEndDelayed && <Notice tone="waiting" icon="time" message={t.sessionEndDelayed} />}
     </StepFrame>
   );
 }

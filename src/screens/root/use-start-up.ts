@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import type { User } from '@core/schemas/account';
 import { watchNetworkAndFocus } from '@/api/network-and-focus';
 import { keepReadsSaved, restoreReads } from '@/api/offline-cache';
+import { keepEndingSessions } from '@/api/sessions-to-end';
 import { storedChoices, type Choices } from '@/contexts/preferences';
 import { restoreSession } from '@/contexts/saved-session';
 import * as textFonts from '@/device/font-files';
@@ -38,6 +39,7 @@ export function useStartUp(): Restored | null {
 
   useEffect(() => (restored ? keepReadsSaved() : undefined), [restored]);
   useEffect(() => (restored ? keepStoreSaved() : undefined), [restored]);
+  useEffect(() => (restored ? keepEndingSessions() : undefined), [restored]);
 
   return fontsLoaded || fontError ? restored : null;
 }

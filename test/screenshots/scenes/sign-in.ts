@@ -3,6 +3,7 @@ import { COMMON_TEXTS } from '@/lang/common';
 import { INBOX_TEXTS } from '@/lang/inbox';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
 import { NOTIFICATIONS_TEXTS } from '@/lang/notifications';
+import { PROFILE_TEXTS } from '@/lang/profile';
 import { SIGN_IN_TEXTS as T } from '@/lang/sign-in';
 import { button, field, text } from '../../support/browser';
 import { codeFrom } from '../../support/people';
@@ -38,4 +39,11 @@ export default async function signIn({ sandbox, locale, open, say, shoot }: Stag
   await page.getByRole('tab', { name: say(NAVIGATION_TEXTS.notifications) }).click();
   await text(page, say(NOTIFICATIONS_TEXTS.empty)).waitFor();
   await shoot(page, 'notifications-empty');
+
+  await page.getByRole('tab', { name: say(NAVIGATION_TEXTS.profile) }).click();
+  await page.context().setOffline(true);
+  await button(page, say(PROFILE_TEXTS.signOut)).click();
+  await button(page.getByRole('dialog'), say(PROFILE_TEXTS.signOut)).click();
+  await text(page, say(T.sessionEndDelayed)).waitFor();
+  await shoot(page, 'signed-out-offline');
 }

@@ -34,6 +34,7 @@ export const FeedEvent = v.object({
   subjectName: v.pipe(v.nullable(v.string()), v.description('Who was corrected or not reached.')),
   reason: v.nullable(v.string()),
   documentId: v.nullable(Id),
+  documentName: v.nullable(v.string()),
   page: v.nullable(Count),
   yourTurn: v.pipe(v.boolean(), v.description('This event called the reader to act.')),
   unread: v.boolean(),

@@ -49,7 +49,8 @@ async function readEntries(
     .execute();
 
   return rows.map(row => {
-    const { subject, reason, documentId, page } = JSON.parse(row.details) as Record<string, string>;
+    const details = JSON.parse(row.details) as Record<string, string>;
+    const { subject, reason, documentId, document, page } = details;
     return {
       id: row.id,
       cursor: String(row.position),
@@ -62,6 +63,7 @@ async function readEntries(
       subjectName: subject ?? null,
       reason: reason ?? null,
       documentId: documentId ?? null,
+      documentName: document ?? null,
       page: page ? Number(page) : null,
       yourTurn: Boolean(row.yourTurn),
       unread: Boolean(row.unread),

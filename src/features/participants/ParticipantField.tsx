@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import type { CorrectableField } from '@core/rules/contents';
+import type { CorrectableField } from '@core/schemas/participant';
 import { FormField } from '@/components/FormField';
 import { useTexts } from '@/contexts/language';
 import { PARTICIPANT_FORM_TEXTS } from '@/lang/participant-form';

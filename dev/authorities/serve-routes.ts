@@ -23,6 +23,8 @@ export interface RouteServer {
   url: string;
   /** Replaces the service's fault; an empty one mends it. */
   setFault(service: AuthorityService, fault: Fault): void;
+  /** How many true answers each service has given. */
+  counts(): Record<AuthorityService, number>;
   close(): Promise<void>;
 }
 
@@ -30,6 +32,7 @@ type Reply = [status: number, body: Buffer | string, contentType?: string];
 
 export async function serveRoutes(routes: Record<string, Route>, port = 0): Promise<RouteServer> {
   const faults = new Map<AuthorityService, Fault>();
+  const counts = { ocsp: 0, timestamp: 0, conservation: 0 };
 
   async function replyTo(request: IncomingMessage): Promise<Reply> {
     const body = Buffer.concat(await request.toArray());
@@ -42,7 +45,9 @@ export async function serveRoutes(routes: Record<string, Route>, port = 0): Prom
     if (delayMs) await sleep(delayMs, undefined, { ref: false });
     if (down) return [503, 'Service unavailable'];
     if (nonsense) return [200, '<html><body>Sitio en mantenimiento</body></html>', 'text/html'];
-    return [200, route.answer(body), route.contentType];
+    const answer = route.answer(body);
+    counts[route.service] += 1;
+    return [200, answer, route.contentType];
   }
 
   const server = createServer(async (request, response) => {
@@ -57,6 +62,7 @@ export async function serveRoutes(routes: Record<string, Route>, port = 0): Prom
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     setFault: (service, fault) => void faults.set(service, fault),
+    counts: () => ({ ...counts }),
     async close() {
       const closed = once(server.close(), 'close');
       server.closeAllConnections();

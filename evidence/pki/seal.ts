@@ -5,10 +5,9 @@ import { CONTENT } from './cms-oids';
 import { sha256 } from './digest';
 import { ensure } from './ensure';
 import type { SealKey } from './seal-key';
+import { MAX_TIMESTAMP_BYTES } from './token';
 import { signAttributes, writeCms } from './write-cms';
 
-/** A token with a chain of three 4,096-bit certificates takes about half of this. */
-export const MAX_TIMESTAMP_BYTES = 16 * 1024;
 const SIGNER_INFO_BYTES = 2 * 1024;
 
 export interface Seal {

@@ -6,6 +6,9 @@ import { childrenOf, readElement, TAG, withTag } from './der';
 import { ensure } from './ensure';
 import { readCms, type Cms } from './read-cms';
 
+/** A token with a chain of three 4,096-bit certificates takes about half of this. */
+export const MAX_TIMESTAMP_BYTES = 16 * 1024;
+
 /** An RFC 3161 token, read and not yet checked. A NOM-151 record holds one too. */
 export interface Token {
   der: Uint8Array;

@@ -1,9 +1,10 @@
 import { id_kp_OCSPSigning, id_kp_timeStamping } from '@peculiar/asn1-x509';
 import { mkdir } from 'node:fs/promises';
 import { parseCertificate, type Certificate } from '../pki/certificate';
+import { PURPOSES, type Purpose } from './anchor';
 import { KNOWN_AUTHORITIES, type KnownAuthority } from './known-authorities';
 import { addTrustNotes } from './trust-notes';
-import { lineageOf, loadTrust, PURPOSES, saveAnchor, type Purpose } from './trust-store';
+import { lineageOf, loadTrust, saveAnchor } from './trust-store';
 
 export interface Intent {
   /** Without it, only what leads to a recognised authority finds its place. */

@@ -1,7 +1,7 @@
 import { isSignedBy, schemeNamed } from '../pki/algorithms';
 import { isInForce, parseCertificate, type Certificate } from '../pki/certificate';
 import { ensure, UntrustedError } from '../pki/ensure';
-import type { Anchor } from './trust-store';
+import type { Anchor } from './anchor';
 
 const MAX_ISSUERS = 6;
 

@@ -1,4 +1,4 @@
-import type { Purpose } from './trust-store';
+import type { Purpose } from './anchor';
 
 export interface KnownAuthority {
   name: string;

@@ -3,18 +3,11 @@ import { existsSync } from 'node:fs';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseCertificate, toPem, type Certificate } from '../pki/certificate';
+import { PURPOSES, type Anchor, type Purpose } from './anchor';
 import { readCertificatesAt } from './certificate-files';
 import { isIssuedBy } from './chain';
 import { KNOWN_AUTHORITIES } from './known-authorities';
 import { readTrustNotes } from './trust-notes';
-
-export const PURPOSES = ['signers', 'ocsp', 'timestamps', 'records', 'seals'] as const;
-export type Purpose = (typeof PURPOSES)[number];
-
-export interface Anchor {
-  der: Uint8Array;
-  production: boolean;
-}
 
 /** A trust folder's contents, as plain data. */
 export interface TrustStore extends Record<Purpose, Anchor[]> {

@@ -1,7 +1,8 @@
 import { authority, makeIdentity } from '@dev/authorities/identity';
 import { parseCertificate, toPem } from '@evidence/pki/certificate';
 import { addTrustNotes } from '@evidence/trust/trust-notes';
-import { loadTrust, PURPOSES, saveAnchor } from '@evidence/trust/trust-store';
+import { PURPOSES } from '@evidence/trust/anchor';
+import { loadTrust, saveAnchor } from '@evidence/trust/trust-store';
 import { scratchFolder } from '@test/support/pki';
 import { runCommand } from '@test/support/run-command';
 import { hasSamples, readSample, samplePath } from '@test/support/samples';

@@ -1,9 +1,9 @@
 import { toLine } from '@core/text';
 import { parseCertificate, type Certificate } from '@evidence/pki/certificate';
 import { addAnchors, type Refusal } from '@evidence/trust/add-anchors';
+import { PURPOSES, type Anchor, type Purpose } from '@evidence/trust/anchor';
 import { readCertificatesAt } from '@evidence/trust/certificate-files';
 import { KNOWN_AUTHORITIES } from '@evidence/trust/known-authorities';
-import { PURPOSES, type Anchor, type Purpose } from '@evidence/trust/trust-store';
 import { SetupError } from '@server/platform/setup-error';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { asSetupError, configuredTrustFolder, openTrustFolder, trustOption } from './trust-folder';

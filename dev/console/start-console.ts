@@ -62,6 +62,7 @@ export async function startConsole(
     standIns.setFault(service, fault);
     return reply.code(204).send();
   });
+  fastify.get('/counts', async () => authorities.counts());
   registerDownloads(fastify, authorities);
 
   return { url: await fastify.listen({ host: '127.0.0.1', port }), close: () => fastify.close() };

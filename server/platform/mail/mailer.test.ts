@@ -7,16 +7,16 @@ import { createMailer } from './mailer';
 
 vi.mock('../loopback', { spy: true });
 
-/** A mail server without TLS, which answers a recipient such as 550@ with that code. */
-async function mailerOfPlainServer() {
+/** A mail server without TLS, which gives every recipient this refusal, if any. */
+async function mailerOfPlainServer(refusal = '') {
   const onData = vi.fn((stream, _session, done) => stream.on('end', done).resume());
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
-    onRcptTo({ address }, _session, done) {
-      const responseCode = parseInt(address);
-      done(responseCode ? Object.assign(new Error('No'), { responseCode }) : null);
+    onRcptTo(_recipient, _session, done) {
+      const responseCode = parseInt(refusal);
+      done(responseCode ? Object.assign(new Error(refusal.slice(4)), { responseCode }) : null);
     },
     onData,
   });
@@ -28,11 +28,45 @@ async function mailerOfPlainServer() {
 }
 
 describe('the mailer', () => {
-  it('tells an address that will never work from a failure worth retrying', async () => {
+  it('says when a mail was taken', async () => {
     const { sendTo } = await mailerOfPlainServer();
     expect(await sendTo('signer@example.com')).toBe('sent');
-    expect(await sendTo('550@example.com')).toBe('undeliverable');
-    await expect(sendTo('451@example.com')).rejects.toMatchObject({ code: 'mail_unavailable' });
+  });
+
+  it.each([
+    '550 5.1.1 <sender@example.com>: Recipient address rejected: User unknown in relay recipient table',
+    '501 5.1.3 Bad recipient address syntax',
+    '556 5.1.10 Domain does not accept mail',
+    '550 5.2.1 Mailbox disabled',
+    '550 5.4.1 Recipient address rejected: Access denied',
+    '550 Unrouteable address',
+    '550 <relay@example.com>: no such mailbox',
+  ])('gives an address up after %s', async refusal => {
+    const { sendTo } = await mailerOfPlainServer(refusal);
+    expect(await sendTo('signer@example.com')).toBe('undeliverable');
+  });
+
+  it.each([
+    '451 4.3.0 Try again later',
+    '450 4.1.1 Recipient address rejected: unverified address',
+    '554 5.7.1 <signer@example.com>: Relay access denied',
+    '554 5.7.1 <signer@example.com>: Recipient address rejected: Access denied',
+    '553 5.7.1 <firma@example.com>: Sender address rejected: not owned by user',
+    '550 5.7.1 Unable to relay',
+    '550 5.1.0 <firma@example.com>: Sender address rejected: User unknown',
+    '553 5.1.8 Domain of address firma@example.com does not exist',
+    '550 5.4.5 Daily quota exceeded',
+    '530 Authentication required',
+    '550 relay not permitted',
+    '550 Sender verify failed',
+    '550 Client host 5.1.1.9 is blocked',
+    "553 sorry, that domain isn't in my list of allowed rcpthosts (#5.7.1)",
+  ])('takes %s for an outage, and keeps its words', async refusal => {
+    const { sendTo } = await mailerOfPlainServer(refusal);
+    await expect(sendTo('signer@example.com')).rejects.toMatchObject({
+      code: 'mail_unavailable',
+      cause: { response: refusal },
+    });
   });
 
   it('sends nothing to a server that is not local and offers no TLS', async () => {

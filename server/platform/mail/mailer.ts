@@ -1,8 +1,8 @@
 import { LacreError } from '@core/errors';
 import { createTransport } from 'nodemailer';
-import * as v from 'valibot';
 import { isLoopback } from '../loopback';
 import type { MailSettings } from '../settings/settings';
+import { blamesRecipient } from './blames-recipient';
 
 export interface Mail {
   to: string;
@@ -20,11 +20,6 @@ export interface Mailer {
   /** Connects and signs in, sending nothing. */
   check(): Promise<void>;
 }
-
-const RefusedRecipient = v.object({
-  command: v.literal('RCPT TO'),
-  responseCode: v.pipe(v.number(), v.minValue(550)),
-});
 
 export function createMailer({ url, from, timeoutMs }: MailSettings): Mailer {
   const { protocol, hostname, port, username, password } = new URL(url);
@@ -58,7 +53,7 @@ export function createMailer({ url, from, timeoutMs }: MailSettings): Mailer {
         });
         return 'sent';
       } catch (cause) {
-        if (v.is(RefusedRecipient, cause)) return 'undeliverable';
+        if (blamesRecipient(cause)) return 'undeliverable';
         throw new LacreError('mail_unavailable', { cause });
       }
     },

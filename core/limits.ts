@@ -28,6 +28,7 @@ export const MAX_IDEMPOTENCY_KEY_LENGTH = 255;
 
 export const SIGN_IN_CODE_DIGITS = 8;
 export const SIGN_IN_CODE_MINUTES = 10;
+export const SIGN_IN_CODE_TRIES = 5;
 export const MAX_EVENT_WAIT_SECONDS = 25;
 
 export const MANUAL_REMINDER_GAP_MS = 60 * 60 * 1000;

@@ -19,6 +19,18 @@ export const ERROR_MESSAGES = {
     en: 'The code is wrong or has expired',
     es: 'El código es incorrecto o ya venció',
   },
+  too_many_wrong_codes: {
+    en: 'Too many wrong codes. Ask for a new one',
+    es: 'Demasiados códigos incorrectos. Pide uno nuevo',
+  },
+  email_undeliverable: {
+    en: 'The mail server refuses this address. Check how it is spelled',
+    es: 'El servidor de correo rechaza esta dirección. Revisa que esté bien escrita',
+  },
+  account_suspended: {
+    en: 'This account is suspended. Ask whoever runs this service',
+    es: 'Esta cuenta está suspendida. Consulta a quien administra el servicio',
+  },
   forbidden: { en: 'Your role does not allow this', es: 'Tu rol no permite hacer esto' },
   sender_not_allowed: {
     en: 'This account can sign here but not send envelopes. Ask whoever runs this service',
@@ -117,6 +129,10 @@ export const ERROR_MESSAGES = {
   rate_limited: {
     en: 'Too many attempts. Wait a while and try again',
     es: 'Demasiados intentos. Espera un poco e inténtalo de nuevo',
+  },
+  uploads_busy: {
+    en: 'Too many files are being received right now. Try again in a moment',
+    es: 'Se están recibiendo demasiados archivos. Inténtalo de nuevo en un momento',
   },
   internal_error: {
     en: 'Something went wrong on our side, try again',

@@ -16,37 +16,59 @@ interface HitOptions {
 }
 
 export interface Limiter {
-  /** Counts uses across all servers, and throws `rate_limited` past the limit. */
-  hit(key: string, limit: Limit, options?: HitOptions): Promise<void>;
+  /** Counts uses across all servers, and refuses none. */
+  count(
+    key: string,
+    windowMs: number,
+    options?: HitOptions,
+  ): Promise<{ hits: number; resetsAt: string }>;
+  /** Counts, and throws `rate_limited` past the limit. Returns the uses so far. */
+  hit(key: string, limit: Limit, options?: HitOptions): Promise<number>;
+  /** Takes back one use that came to nothing. */
+  refund(key: string): Promise<void>;
 }
 
+/** Keys hold e-mails and network addresses, which the table has no need to know. */
+const hashKey = (key: string): string => createHash('sha256').update(key).digest('base64url');
+
 export function createLimiter(database: Database, clock: Clock): Limiter {
+  const count: Limiter['count'] = (key, windowMs, { uses = 1, transaction = database } = {}) => {
+    const now = clock();
+    const nextReset = new Date(now.getTime() + windowMs).toISOString();
+    return transaction
+      .insertInto('rateLimits')
+      .values({ key: hashKey(key), hits: uses, resetsAt: nextReset })
+      .onConflict(conflict =>
+        conflict.column('key').doUpdateSet(row => {
+          const lapsed = row.case().when('rateLimits.resetsAt', '<=', now.toISOString());
+          return {
+            hits: lapsed
+              .then(uses)
+              .else(row('rateLimits.hits', '+', uses))
+              .end(),
+            resetsAt: lapsed.then(nextReset).else(row.ref('rateLimits.resetsAt')).end(),
+          };
+        }),
+      )
+      .returning(['hits', 'resetsAt'])
+      .executeTakeFirstOrThrow();
+  };
+
   return {
-    async hit(name, { max, windowMs }, { uses = 1, transaction = database } = {}) {
-      const now = clock();
-      const nextReset = new Date(now.getTime() + windowMs).toISOString();
-      // Names hold e-mails and network addresses, which this table has no need to know.
-      const key = createHash('sha256').update(name).digest('base64url');
-      const { hits, resetsAt } = await transaction
-        .insertInto('rateLimits')
-        .values({ key, hits: uses, resetsAt: nextReset })
-        .onConflict(conflict =>
-          conflict.column('key').doUpdateSet(row => {
-            const lapsed = row.case().when('rateLimits.resetsAt', '<=', now.toISOString());
-            return {
-              hits: lapsed
-                .then(uses)
-                .else(row('rateLimits.hits', '+', uses))
-                .end(),
-              resetsAt: lapsed.then(nextReset).else(row.ref('rateLimits.resetsAt')).end(),
-            };
-          }),
-        )
-        .returning(['hits', 'resetsAt'])
-        .executeTakeFirstOrThrow();
-      if (hits <= max) return;
-      const retryAfterSeconds = Math.ceil((Date.parse(resetsAt) - now.getTime()) / 1000);
+    count,
+    async hit(key, { max, windowMs }, options) {
+      const { hits, resetsAt } = await count(key, windowMs, options);
+      if (hits <= max) return hits;
+      const retryAfterSeconds = Math.ceil((Date.parse(resetsAt) - clock().getTime()) / 1000);
       throw new LacreError('rate_limited', { retryAfterSeconds });
+    },
+    async refund(key) {
+      await database
+        .updateTable('rateLimits')
+        .set(row => ({ hits: row('hits', '-', 1) }))
+        .where('key', '=', hashKey(key))
+        .where('hits', '>', 0)
+        .execute();
     },
   };
 }

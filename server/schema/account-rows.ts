@@ -9,12 +9,24 @@ export interface UserRow {
   taxId: string | null;
   locale: Locale;
   createdAt: string;
+  suspendedAt: string | null;
 }
 
 export interface SignInCodeRow {
+  /** A hash of the e-mail and the network that asked. */
+  id: string;
   email: string;
   codeHash: string;
+  /** For the network that asked. */
   triesLeft: number;
+  /** For all other networks together. */
+  triesLeftElsewhere: number;
+  expiresAt: string;
+}
+
+export interface SignInNetworkRow {
+  /** A hash of the e-mail and a network from which its owner has signed in. */
+  id: string;
   expiresAt: string;
 }
 
@@ -55,6 +67,7 @@ declare module '@server/platform/database/platform-tables' {
   interface Tables {
     users: UserRow;
     signInCodes: SignInCodeRow;
+    signInNetworks: SignInNetworkRow;
     accessTokens: AccessTokenRow;
     webhooks: WebhookRow;
     idempotentReplies: IdempotentReplyRow;

@@ -6,7 +6,8 @@ export const sweepSignIns: Job<'sweep-sign-ins'> = {
   everyMs: HOUR_MS,
   async run({ database, clock }) {
     const now = clock().toISOString();
-    await database.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
-    await database.deleteFrom('accessTokens').where('expiresAt', '<=', now).execute();
+    for (const table of ['signInCodes', 'signInNetworks', 'accessTokens'] as const) {
+      await database.deleteFrom(table).where('expiresAt', '<=', now).execute();
+    }
   },
 };

@@ -1,30 +1,16 @@
 import { LacreError } from '@core/errors';
 import type { Handler } from '@server/http/handler';
-import { HOUR_MS } from '@server/platform/time';
 import { presentUser } from '@server/store/accounts/present-user';
-import { hashSecret, issueToken } from '@server/store/accounts/tokens';
+import { issueToken } from '@server/store/accounts/tokens';
 import { randomUUID } from 'node:crypto';
-
-const TRIES_PER_NETWORK_ADDRESS = { max: 6000, windowMs: HOUR_MS };
+import { checkCode } from './check-code';
 
 export const verifyCode: Handler<'verifyCode'> = async ({ services, body, locale, request }) => {
   const { email, code } = body;
-  await services.limiter.hit(`tries-from:${request.ip}`, TRIES_PER_NETWORK_ADDRESS);
+  await checkCode(services, { email, ip: request.ip }, code);
   const createdAt = services.clock().toISOString();
 
-  const session = await services.database.transaction().execute(async transaction => {
-    const live = await transaction
-      .updateTable('signInCodes')
-      .set(row => ({ triesLeft: row('triesLeft', '-', 1) }))
-      .where('email', '=', email)
-      .where('triesLeft', '>', 0)
-      .where('expiresAt', '>', createdAt)
-      .returning('codeHash')
-      .executeTakeFirst();
-    // Throwing here would roll the spent try back.
-    if (live?.codeHash !== hashSecret(`${email} ${code}`)) return null;
-
-    await transaction.deleteFrom('signInCodes').where('email', '=', email).execute();
+  return services.database.transaction().execute(async transaction => {
     await transaction
       .insertInto('users')
       .values({ id: randomUUID(), email, fullName: '', locale, createdAt })
@@ -35,6 +21,8 @@ export const verifyCode: Handler<'verifyCode'> = async ({ services, body, locale
       .selectAll()
       .where('email', '=', email)
       .executeTakeFirstOrThrow();
+    // Said only now, so that nobody but the mailbox's owner learns of it.
+    if (user.suspendedAt) throw new LacreError('account_suspended');
     const { token } = await issueToken(transaction, {
       userId: user.id,
       kind: 'session',
@@ -43,6 +31,4 @@ export const verifyCode: Handler<'verifyCode'> = async ({ services, body, locale
     });
     return { token, user: presentUser(user) };
   });
-  if (!session) throw new LacreError('invalid_code');
-  return session;
 };

@@ -55,8 +55,9 @@ function readAndroidApp(env: Environment): Settings['appLinks']['android'] {
 
 function readSeal(env: Environment): Settings['seal'] {
   if (!env.has('LACRE_SEAL_P12') && !env.has('LACRE_SEAL_PASSWORD')) return null;
-  const pkcs12 = env.required('LACRE_SEAL_P12', 'the file that LACRE_SEAL_PASSWORD opens');
-  return pkcs12 ? { pkcs12, password: env.optional('LACRE_SEAL_PASSWORD') ?? '' } : null;
+  const file = env.required('LACRE_SEAL_P12', 'the file that LACRE_SEAL_PASSWORD opens');
+  const password = env.optional('LACRE_SEAL_PASSWORD') ?? '';
+  return file ? { path: file.path, pkcs12: file.bytes, password } : null;
 }
 
 export function readDataSettings(variables: NodeJS.ProcessEnv): DataSettings {

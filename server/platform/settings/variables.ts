@@ -38,11 +38,11 @@ const Path = v.pipe(
   Text,
   v.transform(path => resolve(path)),
 );
-const File = v.pipe(
+const NamedFile = v.pipe(
   Text,
-  v.rawTransform<string, Buffer>(({ dataset, addIssue, NEVER }) => {
+  v.rawTransform<string, { path: string; bytes: Buffer }>(({ dataset, addIssue, NEVER }) => {
     try {
-      return readFileSync(dataset.value);
+      return { path: resolve(dataset.value), bytes: readFileSync(dataset.value) };
     } catch (error) {
       // Someone may have pasted a key where its path belongs.
       const [reason] = describeError(error).split(',');
@@ -50,6 +50,10 @@ const File = v.pipe(
       return NEVER;
     }
   }),
+);
+const File = v.pipe(
+  NamedFile,
+  v.transform(({ bytes }) => bytes),
 );
 const Flag = v.pipe(Text, v.parseBoolean(undefined, 'must be true or false'));
 const WebUrl = urlOf('https', 'http');
@@ -95,6 +99,11 @@ export const VARIABLES = {
   LACRE_RECORD_URL: TlsUrl,
   LACRE_RECORD_HEADERS: Headers,
   LACRE_RECORD_POLICY: Oid,
+  LACRE_RECORD_PROVIDER: v.pipe(Text, v.toLowerCase()),
+  LACRE_RECORD_USER: Text,
+  LACRE_RECORD_PASSWORD: Text,
+  LACRE_RECORD_ENTITY: Text,
+  LACRE_RECORD_TOKEN: Text,
   LACRE_RECORD_TEMPLATE: v.pipe(
     File,
     v.transform(bytes => new TextDecoder().decode(bytes)),
@@ -106,7 +115,7 @@ export const VARIABLES = {
   LACRE_RECORD_CONTENT_TYPE: Text,
   LACRE_RECORD_REPLY_FIELD: Text,
   LACRE_TIMEOUT_MS: wholeNumber(100, 60_000),
-  LACRE_SEAL_P12: File,
+  LACRE_SEAL_P12: NamedFile,
   LACRE_SEAL_PASSWORD: Text,
   LACRE_WEB_DIR: Path,
   LACRE_SENDERS: v.pipe(

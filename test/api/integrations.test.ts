@@ -1,5 +1,6 @@
 import { ERROR_STATUS } from '@core/errors';
 import { EVENT_TYPES } from '@core/schemas/event';
+import { deliverWebhook } from '@server/features/webhooks/deliver-webhook';
 import { signatory as asSignatory, sign } from '@test/support/envelopes';
 import { eventually, folderForTest } from '@test/support/platform';
 import { execFile } from 'node:child_process';
@@ -22,7 +23,7 @@ async function addWebhook(owner, statuses = []) {
   const server = createServer(async (request, response) => {
     const body = await text(request);
     received.push({ ...JSON.parse(body), body, path: request.url, headers: request.headers });
-    response.writeHead(statuses.shift() ?? 204, { location: '/elsewhere' }).end();
+    response.writeHead((await statuses.shift()) ?? 204, { location: '/elsewhere' }).end();
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const webhook = await owner.call('createWebhook', {
@@ -42,7 +43,10 @@ it('shows an API token once, notes its use, and revokes it', async () => {
 
   const program = strictClientOf(office.url, token);
   expect((await program.call('getMe')).id).toBe(owner.id);
-  expect((await owner.call('listApiTokens')).items[0].lastUsedAt).not.toBeNull();
+  await office.advance(2 * 60_000);
+  const usedAfter = office.inMs(0);
+  await program.call('getMe');
+  expect((await owner.call('listApiTokens')).items[0].lastUsedAt >= usedAfter).toBe(true);
   await owner.call('revokeApiToken', listed);
   expect(await program.outcome('getMe')).toBe('401 unauthenticated');
 });
@@ -63,6 +67,41 @@ describe('a webhook', () => {
       headers: { 'webhook-id': received[0].headers['webhook-id'] },
     };
     expect(received).toMatchObject([same, same]);
+  });
+
+  it('gives the cause of its last failure', async () => {
+    const owner = await office.signIn('Creator');
+    await addWebhook(owner, Array(50).fill(410));
+    await send(owner, [asSignatory(owner)]);
+    await office.runDueJobs();
+    expect((await owner.call('listWebhooks')).items).toMatchObject([
+      { lastAttemptDelivered: false, lastAttemptFailure: 'status', lastAttemptStatus: 410 },
+    ]);
+  });
+
+  it('keeps a newer success over an older failure that ends after it', async () => {
+    const owner = await office.signIn('Creator');
+    let endFirst;
+    const { id, received } = await addWebhook(owner, [new Promise(end => (endFirst = end))]);
+    const deliver = () =>
+      deliverWebhook.run(office.services, { webhookId: id, eventId: id, body: '{}' });
+    const slow = deliver();
+    await eventually(() => expect(received).toHaveLength(1));
+    await office.advance(1000);
+    await deliver();
+    endFirst(500);
+    await expect(slow).rejects.toThrow('500');
+    expect((await owner.call('listWebhooks')).items).toMatchObject([
+      { lastAttemptDelivered: true },
+    ]);
+  });
+
+  it('does not show the password in its URL', async () => {
+    const owner = await office.signIn('Creator');
+    const url = office.url.replace('//', '//erp:hunter2@');
+    const created = await owner.call('createWebhook', { body: { url } });
+    const { items } = await owner.call('listWebhooks');
+    expect([created.url, items[0].url]).toEqual(Array(2).fill(`${url.replace('hunter2', '***')}/`));
   });
 
   it('hears only of its owner’s envelopes, and nothing once deleted', async () => {

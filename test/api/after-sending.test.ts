@@ -1,4 +1,4 @@
-import { MAX_FOLLOW_UPS } from '@core/limits';
+import { MAX_FOLLOW_UPS, MAX_RECIPIENTS_AN_HOUR } from '@core/limits';
 import { sendEnvelopeMail } from '@server/features/mail/send-envelope-mail';
 import { DAY_MS, HOUR_MS } from '@server/platform/time';
 import {
@@ -131,6 +131,31 @@ describe('mail', () => {
     expect(await isUndelivered(creator, envelope)).toBe(false);
   });
 
+  it('is waiting until the mail server has taken it', async () => {
+    const mistyped = { ...second, email: 'second@example.invalid' };
+    const { id } = await draft(creator, [asSignatory(first), asSignatory(mistyped)], {
+      ordering: 'parallel',
+    });
+    const lastMail = async (reader = creator) =>
+      (await reader.call('getEnvelope', { id })).participants.map(
+        person => person.lastMail && `${person.lastMail.occasion} ${person.lastMail.status}`,
+      );
+
+    for (const [call, occasion] of [
+      ['sendEnvelope', 'invitation'],
+      ['remindEnvelope', 'reminder'],
+    ]) {
+      office.setFault('mail', { down: true });
+      await creator.call(call, { id });
+      await office.advance(HOUR_MS);
+      expect(await lastMail()).toEqual([`${occasion} waiting`, `${occasion} waiting`]);
+      office.setFault('mail', {});
+      await office.advance(HOUR_MS);
+      expect(await lastMail()).toEqual([`${occasion} sent`, `${occasion} failed`]);
+    }
+    expect(await lastMail(first)).toEqual([null, null]);
+  });
+
   it('that was given up on is shown until one arrives', async () => {
     const envelope = await send(creator, [asSignatory(first)]);
     await office.runDueJobs();
@@ -182,6 +207,21 @@ describe('a deadline', () => {
     expect(await auditTrailOf(office, envelope)).toEqual(['sent', 'rescheduled', 'voided']);
     expect(await feedOf(second, envelope)).toMatchObject([{ type: 'voided', actorId: null }]);
     expect((await office.mailAbout(envelope, creator))[0].text).toContain('its deadline passed');
+  });
+
+  it('that is set after sending is mailed to those who must act', async () => {
+    const participants = [asSignatory(first), asSignatory(second), asObserver(third)];
+    const envelope = await send(creator, participants, { ordering: 'parallel' });
+    await sign(first, envelope);
+    await creator.call('updateEnvelope', {
+      ...envelope,
+      body: { deadlineAt: office.inMs(DAY_MS) },
+    });
+    const told = async person =>
+      (await office.mailAbout(envelope, person)).some(({ subject }) =>
+        /^New deadline/.test(subject),
+      );
+    expect(await Promise.all([first, second, third].map(told))).toEqual([false, true, false]);
   });
 
   it('stops signing even when the job that voids is late', async () => {
@@ -274,4 +314,14 @@ it('a creator cannot lengthen the audit trail until it no longer seals', async (
     participants: [{ name: 'Last' }],
   });
   expect(await creator.call('duplicateEnvelope', { id })).toMatchObject({ status: 'draft' });
+});
+
+it('limits the people whom one account sends to in an hour', async () => {
+  const limit = { max: MAX_RECIPIENTS_AN_HOUR, windowMs: HOUR_MS };
+  await office.services.limiter.hit(`sending:${creator.id}`, limit, { uses: limit.max - 1 });
+  const envelope = await draft(creator, [asSignatory(first), asSignatory(second)]);
+  expect(await creator.outcome('sendEnvelope', envelope)).toBe('429 rate_limited');
+  expect((await send(first, [asSignatory(second)])).status).toBe('in_progress');
+  await office.advance(HOUR_MS);
+  expect(await creator.outcome('sendEnvelope', envelope)).toBe('200');
 });

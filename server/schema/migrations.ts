@@ -8,6 +8,7 @@ import { addRepeatsAndChanges } from './0006-repeats-and-changes';
 import { addNamesAndDeliveries } from './0007-names-and-deliveries';
 import { addFairShares } from './0008-fair-shares';
 import { createPurchaseTables } from './0009-purchases';
+import { createRevokedSeals } from './0010-revoked-seals';
 
 export const MIGRATIONS: Migrations = {
   '0001-platform': createPlatformTables,
@@ -19,4 +20,5 @@ export const MIGRATIONS: Migrations = {
   '0007-names-and-deliveries': addNamesAndDeliveries,
   '0008-fair-shares': addFairShares,
   '0009-purchases': createPurchaseTables,
+  '0010-revoked-seals': createRevokedSeals,
 };

@@ -1,15 +1,42 @@
 import * as v from 'valibot';
+import { CHARACTERS } from '../format-1/participant';
 import { Count, Sha256, Time } from './fields';
-import { CHARACTERS } from './participant';
 
 export const VERDICTS = ['valid', 'invalid', 'untrusted', 'unsigned'] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
-/** The checks that decide whether a file is intact. */
-export const INTEGRITY_CHECKS = ['archive', 'seal', 'coverage', 'manifest', 'original'] as const;
+/** Why a file is not valid. docs/verifying.md describes each. */
+export const REASONS = [
+  // invalid
+  'incomplete',
+  'changed',
+  'appended',
+  'newer_format',
+  'failed_proof',
+  'extra_file',
+  'missing_file',
+  'changed_file',
+  'ambiguous_archive',
+  'unsupported_archive',
+  // untrusted
+  'unknown_seal',
+  'unknown_authority',
+  'unknown_record_policy',
+  // unsigned
+  'other_signatures',
+  'no_signatures',
+  'other_archive',
+  'other_file',
+  'empty',
+] as const;
+export type Reason = (typeof REASONS)[number];
 
 export const CHECK_NAMES = [
-  ...INTEGRITY_CHECKS,
+  'archive',
+  'seal',
+  'coverage',
+  'manifest',
+  'original',
   'seal_trust',
   'seal_timestamp',
   'file_record',
@@ -69,10 +96,27 @@ export type ReportedApproval = v.InferOutput<typeof ReportedApproval>;
 
 export const Report = v.object({
   verdict: v.picklist(VERDICTS),
-  intact: v.pipe(v.boolean(), v.description('Nothing has changed since the file was sealed.')),
-  valid: v.pipe(v.boolean(), v.description('It is intact, and every proof in it holds.')),
+  reason: v.pipe(
+    v.nullable(v.picklist(REASONS)),
+    v.description('The gravest cause of the verdict. Null where it is `valid`.'),
+  ),
+  reasonFile: v.pipe(
+    v.nullable(v.string()),
+    v.description('The file of a ZIP that is extra, missing or changed.'),
+  ),
+  intact: v.pipe(
+    v.boolean(),
+    v.description(
+      'A trusted seal shows that nothing has changed. Without it, `document` is only what the file says of itself.',
+    ),
+  ),
+  valid: v.pipe(v.boolean(), v.description('Every check passed: the verdict is `valid`.')),
   trusted: v.pipe(v.boolean(), v.description('Its seal and its authorities are trusted here.')),
   testEvidence: v.pipe(v.boolean(), v.description('It rests on an authority meant for tests.')),
+  readingCopy: v.pipe(
+    v.boolean(),
+    v.description('The pages shown are a copy, and the original that was signed is attached.'),
+  ),
   document: v.nullable(
     v.object({
       envelopeId: v.string(),

@@ -96,6 +96,17 @@ describe('a conservation record', () => {
     expect(outcome).toMatch(new RegExp(`^conservation_unavailable.*${cause}`));
   });
 
+  test.each([[[]], [[TIMESTAMP_POLICY]]])(
+    'must have the configured policy, though the trust folder lists %j',
+    async recordPolicies => {
+      const store = { ...trust, recordPolicies };
+      expect(await outcomeOf(client({}, store).conserve(DIGEST))).toBe('accepted');
+      const other = await issuer(TIMESTAMP_POLICY, { signer: recordProvider });
+      const conservation = { ...other, policy: RECORD_POLICY };
+      expect(await outcomeOf(client({ conservation }, store).conserve(DIGEST))).toMatch('policy');
+    },
+  );
+
   test('needs the provider’s root as well as the provider', async () => {
     const records = [{ der: recordProvider.certificate.der, production: true }];
     expect(await outcomeOf(client({}, { ...trust, records }).conserve(DIGEST))).toMatch(

@@ -5,6 +5,7 @@ import { encode, oid, readElement, sequence, TAG } from '../pki/der';
 import { ensure } from '../pki/ensure';
 import { MAX_TIMESTAMP_BYTES, readToken, tokenIn, type Token } from '../pki/token';
 import type { Standing } from '../trust/chain';
+import { withRecordPolicy } from '../trust/trust-store';
 import { checkFreshness, type AuthorityContext } from './context';
 import { post, type Message } from './post';
 import { fillTemplate, recordInReply } from './record-template';
@@ -77,5 +78,5 @@ export async function requestRecord(
   );
   checkPolicy(token, policy);
   checkFreshness(token.time, clock);
-  return toStamp(record, token, checkRecord(token, digest, trust));
+  return toStamp(record, token, checkRecord(token, digest, withRecordPolicy(trust, policy)));
 }

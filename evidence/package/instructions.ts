@@ -1,6 +1,8 @@
 import type { Locale, Translated } from '@core/locale';
 import { OPENSSL_STEPS } from './openssl-steps';
 
+const TRUST_NOTES = '{"format": 1, "confirmed": [], "recordPolicies": ["<OID>"]}';
+
 const INTRODUCTION: Translated = {
   en: `LACRE EVIDENCE FILE, FORMAT 1
 
@@ -24,6 +26,8 @@ timestamps/   the time-stamp authority's root
 records/      the record provider's own certificate, and the Secretaría de Economía's root
 seals/        the operator's seal certificates, from /seals.pem on their server
 ocsp/         only where the operator trusts a status responder directly
+trust.json    the OID of the policy that the provider publishes for its NOM-151 records:
+              ${TRUST_NOTES}
 
 Evidence that verifies only under test authorities has no legal value.
 
@@ -34,10 +38,9 @@ With Lacre:    lacre verify signed.pdf --trust /path/to/trust
 Without it, you need OpenSSL 3 and a POSIX shell, and no network. The lines below that start
 with "|" are one script. Read it first, as you would any script that came with a file, or
 take this README from a source that you trust: its script fits any file of format 1. Then,
-in the unpacked folder:
+in the unpacked folder, to which it adds nothing:
 
-  sed -n 's/^| //p' README.txt > verify.sh
-  TRUST=/path/to/trust sh verify.sh
+  TRUST=/path/to/trust sh -c "$(sed -n 's/^| //p' README.txt)"
 
 The evidence is good only if the last line is "VERIFICADO / VERIFIED".`,
   es: `ARCHIVO DE EVIDENCIA DE LACRE, FORMATO 1
@@ -62,20 +65,21 @@ timestamps/   la raíz de la autoridad de sellado de tiempo
 records/      el certificado del PSC que emite las constancias y la raíz de la Secretaría de Economía
 seals/        los certificados del sello del operador, de /seals.pem en su servidor
 ocsp/         solo si el operador confía directamente en un servicio de consulta de estado
+trust.json    el OID de la política que el PSC publica para sus constancias NOM-151:
+              ${TRUST_NOTES}
 
 La evidencia que solo se verifica con autoridades de prueba no tiene valor legal.
 
 CÓMO VERIFICAR
 
-Con Lacre:    lacre verify signed.pdf --trust /ruta/de/confianza
+Con Lacre:    lacre verify signed.pdf --trust /ruta/de/confianza --lang es
 
 Sin Lacre, bastan OpenSSL 3 y un shell POSIX, sin conexión. Las líneas de abajo que empiezan
 con "|" forman un solo script. Léalo antes, como cualquier script que llegue con un archivo, o
 tome este LEEME de una fuente de su confianza: su script sirve para todo archivo de formato 1.
-Después, en la carpeta descomprimida:
+Después, en la carpeta descomprimida, a la que no añade nada:
 
-  sed -n 's/^| //p' LEEME.txt > verify.sh
-  TRUST=/ruta/de/confianza sh verify.sh
+  TRUST=/ruta/de/confianza sh -c "$(sed -n 's/^| //p' LEEME.txt)"
 
 La evidencia es correcta solo si la última línea dice "VERIFICADO / VERIFIED".`,
 };

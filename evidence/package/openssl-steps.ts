@@ -18,6 +18,7 @@ W=$(mktemp -d); trap 'rm -r "$W"' EXIT
 for use in signers timestamps records seals; do cat "$TRUST/$use"/*.pem > "$W/$use"; done
 cat "$TRUST"/ocsp/*.pem > "$W/ocsp" 2> /dev/null || true
 ONLY="-no-CApath -no-CAstore -partial_chain -purpose any"
+refuse() { echo "NO VERIFICADO / NOT VERIFIED: $*" >&2; exit 1; }
 sha() { openssl dgst -sha256 -r "$1" | cut -c 1-64; }
 asn1() { openssl asn1parse -inform DER -in "$@"; }
 seconds() { # of the first time after label $1, with GNU or BSD date
@@ -27,8 +28,8 @@ seconds() { # of the first time after label $1, with GNU or BSD date
 time_of() { openssl ts -reply -in "$1" -text 2> /dev/null | seconds 'Time stamp'; }`,
   },
   {
-    en: 'Define the checks. Each is made as of its time stamp, so it holds after certificates\nexpire. A record is checked with "cms", because providers’ certificates lack the usage\nthat "ts" asks for: its signer must be in records/, and its imprint is compared.',
-    es: 'Defina las comprobaciones. Cada una se hace a la fecha de su sello de tiempo, así que\nvale aunque los certificados venzan. Una constancia se comprueba con "cms", porque los\ncertificados de los PSC no tienen el uso que pide "ts": su emisor debe estar en\nrecords/ y se compara su huella.',
+    en: 'Define the checks. Each is made as of its time stamp, so it holds after certificates\nexpire. A record is checked with "cms", because providers’ certificates lack the usage\nthat "ts" asks for: its signer must be in records/, its policy in trust.json, and its\nimprint is compared.',
+    es: 'Defina las comprobaciones. Cada una se hace a la fecha de su sello de tiempo, así que\nvale aunque los certificados venzan. Una constancia se comprueba con "cms", porque los\ncertificados de los PSC no tienen el uso que pide "ts": su emisor debe estar en\nrecords/, su política en trust.json, y se compara su huella.',
     commands: String.raw`
 stamp() { # $1 is a time stamp over the file $2
   openssl ts -verify -in "$1" -data "$2" -CAfile "$W/timestamps" -partial_chain \
@@ -39,6 +40,9 @@ record() { # $1 is a NOM-151 record over the file $2
   openssl cms -verify -inform DER -in "$W/token" -nointern -certfile "$W/records" \
     -CAfile "$W/records" $ONLY -attime "$(time_of "$1")" -out "$W/info"
   asn1 "$W/info" | grep -qi "d=2 .*OCTET STRING.*:$(sha "$2")$"
+  policy=$(asn1 "$W/info" | sed -n 's/^.*d=1 .* OBJECT *://p')
+  grep -qsF "\"$policy\"" "$TRUST/trust.json" ||
+    refuse "política ausente de / policy not in trust.json: $policy"
 }
 signature() { # $1 signs the file $2, has the time stamp $3 and chains to $4
   cms=$1 content=$2 tsr=$3 roots=$4; shift 4
@@ -76,8 +80,8 @@ record signed.pdf.nom151.tsr signed.pdf
 while read -r file from size; do part "$from" "$size" | cmp - "$file"; done < "$W/index"`,
   },
   {
-    en: 'Every signatory that the statements name signed the original and the statement, with a\ncertificate that has their tax ID and was not revoked within minutes of signing.',
-    es: 'Cada firmante que nombran las declaraciones firmó el original y la declaración, con un\ncertificado que tiene su RFC y que no estaba revocado a minutos de la firma.',
+    en: 'Every signatory that the statements name signed the original and the statement, with an\ne.firma (not an invoice seal, CSD) that has their tax ID and was not revoked within minutes\nof signing.',
+    es: 'Cada firmante que nombran las declaraciones firmó el original y la declaración, con una\ne.firma (no un sello de facturación, CSD) que tiene su RFC y que no estaba revocada a\nminutos de la firma.',
     commands: String.raw`
 set -- signatures/*/statement.txt; sed 3,4d "$1" > "$W/envelope"
 awk -v to="$W/ca" '/BEGIN/ { n++ } { print > (to n) }' chain.pem
@@ -88,6 +92,9 @@ while read -r role id character rfc; do
   echo "== $role $id $character $rfc"
   openssl x509 -in "$W/signer" -noout -subject -nameopt multiline,utf8,-esc_msb > "$W/name"
   grep commonName "$W/name"; grep "x500UniqueIdentifier .* $rfc" "$W/name"
+  openssl x509 -in "$W/signer" -noout -ext keyUsage | grep -v 'Certificate Sign' |
+    grep -q 'Digital Signature, Non Repudiation, .*Data Encipherment, Key Agreement' ||
+    refuse "no es una / not an e.firma: $rfc"
   statement "$S" certificate certificate.cer
   set -- "$W/signers" -nointern -certfile "$W/signer"
   signature "$S/document.p7s" original.pdf "$S/document.tsr" "$@"

@@ -12,11 +12,16 @@ export interface SealedPdf {
   /** False where something was added after sealing. */
   coversWholeFile: boolean;
   original: Uint8Array;
+  /** The original is attached, and the pages shown are not its own bytes. */
+  isReadingCopy: boolean;
   attachments: EvidenceFiles;
 }
 
-/** `damaged`: it bears a seal that no longer fits the file, as after being cut or saved again. */
-export type OpenedPdf = SealedPdf | { state: 'unsigned' } | { state: 'damaged' };
+/**
+ * `cut`: it ends before the bytes that its seal covers do.
+ * `damaged`: it bears a seal that no longer fits the file, as after being saved again.
+ */
+export type OpenedPdf = SealedPdf | { state: 'unsigned' | 'cut' | 'damaged' };
 
 const MAX_ENTRIES_BYTES = 1024 * 1024;
 
@@ -28,7 +33,7 @@ export function openSealedPdf(file: Uint8Array): OpenedPdf {
   return readSeal(pdf, start) ?? { state: 'damaged' };
 }
 
-function readSeal(pdf: Buffer, start: number): SealedPdf | null {
+function readSeal(pdf: Buffer, start: number): OpenedPdf | null {
   const valueStart = pdf.indexOf('<', start);
   if (valueStart < 0 || valueStart - start > MAX_ENTRIES_BYTES) return null;
   const valueEnd = pdf.indexOf('>', valueStart) + 1;
@@ -37,7 +42,8 @@ function readSeal(pdf: Buffer, start: number): SealedPdf | null {
 
   const [, gapStart, gapEnd, tailLength = 0] = entries.byteRange;
   const end = valueEnd + tailLength;
-  if (gapStart !== valueStart || gapEnd !== valueEnd || end > pdf.length) return null;
+  if (gapStart !== valueStart || gapEnd !== valueEnd) return null;
+  if (end > pdf.length) return { state: 'cut' };
 
   const cms = withoutPadding(pdf.toString('latin1', valueStart + 1, valueEnd - 1));
   const attachments = filesAt(entries.places, pdf.subarray(0, start));
@@ -50,7 +56,8 @@ function readSeal(pdf: Buffer, start: number): SealedPdf | null {
     .update(pdf.subarray(valueEnd, end))
     .digest();
   const coversWholeFile = end === pdf.length;
-  return { state: 'sealed', cms, digest, coversWholeFile, original, attachments };
+  const isReadingCopy = original.byteOffset !== pdf.byteOffset;
+  return { state: 'sealed', cms, digest, coversWholeFile, original, isReadingCopy, attachments };
 }
 
 // The signature's value is the one part that the seal does not sign, so nothing may hide in it.

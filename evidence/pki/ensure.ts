@@ -3,6 +3,9 @@ export class UntrustedError extends Error {
   override name = 'UntrustedError';
 }
 
+/** A trusted provider issued the token, under a policy that is not listed as one for records. */
+export class UntrustedPolicyError extends UntrustedError {}
+
 export function ensure(condition: unknown, otherwise: string): asserts condition {
   if (!condition) throw new Error(otherwise);
 }

@@ -1,5 +1,4 @@
 import { id_kp_OCSPSigning, id_kp_timeStamping } from '@peculiar/asn1-x509';
-import { mkdir } from 'node:fs/promises';
 import { parseCertificate, type Certificate } from '../pki/certificate';
 import { PURPOSES, type Purpose } from './anchor';
 import { KNOWN_AUTHORITIES, type KnownAuthority } from './known-authorities';
@@ -86,8 +85,7 @@ export async function addAnchors(
   const confirmed = outcome.added
     .filter(({ certificate }) => !intent.forTests && isConfirmed(certificate))
     .map(({ certificate, purpose }) => `${purpose}/${certificate.fingerprint}`);
-  if (outcome.added.length > 0) {
-    await mkdir(folder, { recursive: true });
+  if (outcome.added.length > 0 || certificates.length === 0) {
     await addTrustNotes(folder, { confirmed, recordPolicies: intent.recordPolicies });
   }
   for (const { certificate, purpose } of outcome.added)

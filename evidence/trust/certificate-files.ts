@@ -1,7 +1,7 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { certificatesIn, parseCertificate, type Certificate } from '../pki/certificate';
-import { isArchive, readArchive } from '../verify/archive';
+import { checkUnpackable, isArchive, listArchive, unpack } from '../verify/archive';
 
 function isCertificateName(file: string): boolean {
   return /^[^.].*\.(cer|crt|der|pem)$/i.test(path.basename(file));
@@ -22,8 +22,11 @@ async function readPlace(place: string): Promise<Certificate[]> {
   }
   const bytes = await readFile(place);
   if (!isArchive(bytes)) return readCertificateFile(place, bytes);
-  const entries = (await readArchive(bytes)).files.filter(entry => isCertificateName(entry.path));
-  return entries.flatMap(entry => readCertificateFile(entry.path, entry.read()));
+  const entries = (await listArchive(bytes)).filter(
+    entry => !entry.isFolder && isCertificateName(entry.path),
+  );
+  checkUnpackable(entries);
+  return entries.flatMap(entry => readCertificateFile(entry.path, unpack(entry)));
 }
 
 /** The distinct certificates in files, folders and ZIP files. */

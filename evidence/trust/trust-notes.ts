@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readFile, rename, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import * as v from 'valibot';
 
@@ -24,18 +25,24 @@ export async function readTrustNotes(folder: string): Promise<TrustNotes> {
   return notes.output;
 }
 
+/** Writes nothing where all of it is there already, so that a read-only folder will do. */
 export async function addTrustNotes(folder: string, added: Partial<TrustNotes>): Promise<void> {
   const earlier = await readTrustNotes(folder);
   const union = (key: keyof TrustNotes): string[] => [
     ...new Set([...earlier[key], ...(added[key] ?? [])]),
   ];
+  const adds = (key: keyof TrustNotes): boolean =>
+    union(key).some(each => !earlier[key].includes(each));
+  if (!adds('confirmed') && !adds('recordPolicies')) return;
+
   const notes = {
     format: 1,
     confirmed: union('confirmed'),
     recordPolicies: union('recordPolicies'),
   };
   const file = path.join(folder, FILE_NAME);
-  const draft = `${file}.${process.pid}`;
+  const draft = `${file}.${randomUUID()}`;
+  await mkdir(folder, { recursive: true });
   await writeFile(draft, `${JSON.stringify(notes, null, 2)}\n`);
   await rename(draft, file);
 }

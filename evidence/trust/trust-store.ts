@@ -11,7 +11,7 @@ import { readTrustNotes } from './trust-notes';
 
 /** A trust folder's contents, as plain data. */
 export interface TrustStore extends Record<Purpose, Anchor[]> {
-  /** The policies that a conservation record may have; any, where none is listed. */
+  /** The policies that a conservation record may have. With none listed, no record is trusted. */
   recordPolicies: string[];
 }
 
@@ -58,6 +58,11 @@ export async function loadTrust(folder: string): Promise<TrustStore> {
 export function withSeals(trust: TrustStore, certificates: readonly Uint8Array[]): TrustStore {
   const added = certificates.map(der => ({ der, production: true }));
   return { ...trust, seals: [...trust.seals, ...added] };
+}
+
+/** A server trusts the policy that it buys its records under, whatever its folder lists. */
+export function withRecordPolicy(trust: TrustStore, policy: string): TrustStore {
+  return { ...trust, recordPolicies: [...new Set([...trust.recordPolicies, policy])] };
 }
 
 /** Puts a certificate in a trust folder, whole or not at all. Doing it again changes nothing. */

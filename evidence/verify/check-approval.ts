@@ -3,16 +3,19 @@ import { approvalPath, type ApprovalFile } from '../package/layout';
 import type { ManifestParticipant } from '../package/manifest';
 import { checkRecord, checkTimestamp } from '../pki/check-token';
 import { sameBytes, sha256, sha256Hex } from '../pki/digest';
-import { ensure, UntrustedError } from '../pki/ensure';
+import { ensure } from '../pki/ensure';
 import { readToken, tokenIn } from '../pki/token';
 import { fileIn, type SealedContents } from './check-contents';
-import { lazily, orNull, worstResult, type Checklist } from './checklist';
+import { lazily, orNull, type Checklist } from './checklist';
+
+/** Its result also depends on the seal, which alone says who approved. */
+export type ApprovalFacts = Omit<ReportedApproval, 'result'>;
 
 export function checkApproval(
   { id, email }: ManifestParticipant,
-  { format, envelope, files, trust, isVouchedFor }: SealedContents,
+  { format, envelope, files, trust }: SealedContents,
   list: Checklist,
-): ReportedApproval {
+): ApprovalFacts {
   const file = (name: ApprovalFile): Uint8Array => fileIn(files, approvalPath(id, name));
   const digest = lazily(() => sha256(file('statement.txt')));
   const stamp = lazily(() => readToken(tokenIn(file('statement.tsr'))));
@@ -24,7 +27,6 @@ export function checkApproval(
       sameBytes(format.buildStatement(envelope, id, instrument), file('statement.txt')),
       'Its statement names another autograph, other signers or other documents',
     );
-    if (!isVouchedFor) throw new UntrustedError('Only a trusted seal can say who approved');
   });
   list.runAnchored('timestamp', () => checkTimestamp(stamp(), digest(), trust));
   list.runAnchored('record', () => checkRecord(record(), digest(), trust));
@@ -34,6 +36,5 @@ export function checkApproval(
     email,
     timestampAt: orNull(() => stamp().time.toISOString()),
     conservationRecordId: orNull(record)?.serial ?? null,
-    result: worstResult(list.checks),
   };
 }

@@ -17,8 +17,6 @@ export interface SealedContents {
   files: EvidenceFiles;
   /** Of the recovered original itself, whatever the manifest says. */
   originalDigest: Buffer;
-  /** A trusted seal holds over these contents. */
-  isVouchedFor: boolean;
   trust: TrustStore;
 }
 

@@ -1,10 +1,13 @@
 import type { Check, CheckName, CheckResult } from '@core/schemas/report';
 import { UntrustedError } from '../pki/ensure';
 import type { Standing } from '../trust/chain';
+import { causeOf, type Cause } from './reasons';
 
 /** Runs named checks and keeps their results. A check fails by throwing, whatever it throws. */
 export class Checklist {
   readonly checks: Check[] = [];
+  /** One for each check that did not pass. */
+  readonly causes: Cause[] = [];
   testEvidence = false;
 
   constructor(private readonly participantId: string | null = null) {}
@@ -28,6 +31,7 @@ export class Checklist {
   }
 
   fail(name: CheckName, error: unknown): void {
+    this.causes.push(causeOf(name, error));
     this.checks.push({
       name,
       result: error instanceof UntrustedError ? 'untrusted' : 'failed',

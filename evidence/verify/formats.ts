@@ -11,6 +11,7 @@ import type { TBSCertificate } from '@peculiar/asn1-x509';
 import type * as v from 'valibot';
 import { pathsOf } from '../package/layout';
 import { Manifest } from '../package/manifest';
+import { ExplainedFailure } from './reasons';
 
 /** All that may differ from one format to the next. The checks are written once, over this. */
 export interface EvidenceFormat {
@@ -37,6 +38,7 @@ const FORMATS: Partial<Record<number, EvidenceFormat>> = {
 /** The rules of the format that a manifest names. */
 export function formatNumbered(number: number): EvidenceFormat {
   const format = FORMATS[number];
-  if (!format) throw new Error(`Evidence of format ${number} needs a newer release of Lacre`);
-  return format;
+  if (format) return format;
+  const detail = `Evidence of format ${number} needs a newer release of Lacre`;
+  throw new ExplainedFailure('newer_format', detail);
 }

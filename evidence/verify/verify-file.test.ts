@@ -68,11 +68,28 @@ test.each([
   ['signers', ['chain', 'ocsp']],
   ['timestamps', ['seal_timestamp', 'timestamp']],
   ['records', ['file_record', 'record']],
-  ['seals', ['approval', 'seal_trust']],
+  [
+    'seals',
+    [
+      'approval',
+      'archive',
+      'completeness',
+      'coverage',
+      'manifest',
+      'original',
+      'seal',
+      'seal_trust',
+    ],
+  ],
 ])('the anchors for %s count for nothing under another purpose', async (purpose, checks) => {
   const misplaced = { ...sealing.trust, [purpose]: [], ocsp: sealing.trust[purpose] };
   const report = await reportOn(sealed.evidenceZip, misplaced);
-  expect(report).toMatchObject({ verdict: 'untrusted', intact: true, valid: true, trusted: false });
+  expect(report).toMatchObject({
+    verdict: 'untrusted',
+    intact: purpose !== 'seals',
+    valid: false,
+    trusted: false,
+  });
   expect(checksThat('untrusted', report)).toEqual(checks);
 });
 

@@ -1,21 +1,28 @@
-import { INTEGRITY_CHECKS, type Check, type CheckName, type Report } from '@core/schemas/report';
-import { SIGNED_PDF, SIGNED_PDF_RECORD } from '../package/layout';
+import type { Check, CheckName, Report } from '@core/schemas/report';
+import { SIGNED_PDF_RECORD } from '../package/layout';
 import { asBuffer } from '../pdf/bytes';
-import { openSealedPdf, type SealedPdf } from '../pdf/open-sealed-pdf';
+import type { SealedPdf } from '../pdf/open-sealed-pdf';
 import { checkRecord } from '../pki/check-token';
 import { sha256 } from '../pki/digest';
 import { readToken, tokenIn } from '../pki/token';
 import type { TrustStore } from '../trust/trust-store';
-import { isArchive, readArchive, type Archive } from './archive';
-import { checkApproval } from './check-approval';
-import { asEvidenceFile, checkLooseFiles, readEntry } from './check-archive';
+import { checkApproval, type ApprovalFacts } from './check-approval';
+import { checkLooseFiles, looseFile } from './check-archive';
 import { checkCompleteness, checkFileHashes, checkOriginal, readManifest } from './check-contents';
 import { checkSeal } from './check-seal';
 import { checkSignatory } from './check-signatory';
 import { Checklist, lazily, orNull, worstResult } from './checklist';
 import { formatNumbered } from './formats';
+import { openFile, type SealedFile } from './open-file';
+import { gravestOf } from './reasons';
 
 const VERDICT_OF = { passed: 'valid', failed: 'invalid', untrusted: 'untrusted' } as const;
+
+/** The checks that decide whether a file is intact. */
+const INTEGRITY_CHECKS: CheckName[] = ['archive', 'seal', 'coverage', 'manifest', 'original'];
+
+/** Anyone can pass these with a seal of their own, so they count only under a trusted one. */
+const RESTING_ON_THE_SEAL: CheckName[] = [...INTEGRITY_CHECKS, 'completeness', 'approval'];
 
 export interface Verification {
   report: Report;
@@ -23,60 +30,53 @@ export interface Verification {
   original: Uint8Array | null;
 }
 
-interface Findings extends Pick<Report, 'document' | 'seal' | 'signers' | 'approvals'> {
+interface Findings extends Pick<Report, 'readingCopy' | 'document' | 'seal' | 'signers'> {
+  approvals: ApprovalFacts[];
   file: Checklist;
   people: Checklist[];
 }
 
 /** Checks a signed PDF or an evidence file against `trust` alone: no network, and no clock. */
 export async function verifyFile(bytes: Uint8Array, trust: TrustStore): Promise<Verification> {
-  const file = new Checklist();
   const findings: Findings = {
-    file,
+    file: new Checklist(),
     people: [],
+    readingCopy: false,
     document: null,
     seal: null,
     signers: [],
     approvals: [],
   };
-  const opened = await openFile(asBuffer(bytes), file);
-  if (!opened) return { report: toReport(findings), original: null };
-
-  const { pdf, signedDigest, archive } = opened;
-  const seal = checkSeal(pdf, trust, file);
-  findings.seal = seal && { ...seal, signedSha256: signedDigest.toString('hex') };
-  checkContents(pdf, trust, findings);
-  if (archive) {
-    file.run('archive', () => checkLooseFiles(archive, pdf));
-    file.runAnchored('file_record', () =>
-      checkRecord(readToken(tokenIn(readEntry(archive, SIGNED_PDF_RECORD))), signedDigest, trust),
-    );
+  const opened = await openFile(asBuffer(bytes));
+  if (opened.state === 'unsigned') {
+    return { report: { ...toReport(findings), reason: opened.reason }, original: null };
   }
+  if (opened.state === 'broken') {
+    findings.file.fail(opened.check, opened.error);
+    return { report: toReport(findings), original: null };
+  }
+  checkSealedFile(opened, trust, findings);
   const report = toReport(findings);
-  return { report, original: report.valid ? pdf.original : null };
+  return { report, original: report.verdict === 'invalid' ? null : opened.pdf.original };
 }
 
-async function openFile(
-  bytes: Buffer,
-  list: Checklist,
-): Promise<{ pdf: SealedPdf; signedDigest: Buffer; archive: Archive | null } | null> {
-  let archive: Archive | null = null;
-  let signedPdf = bytes;
-  if (isArchive(bytes)) {
-    try {
-      archive = asEvidenceFile(await readArchive(bytes));
-      if (!archive) return null;
-      signedPdf = readEntry(archive, SIGNED_PDF);
-    } catch (error) {
-      list.fail('archive', error);
-      return null;
-    }
-  }
-  const pdf = openSealedPdf(signedPdf);
-  if (pdf.state === 'sealed') return { pdf, signedDigest: sha256(signedPdf), archive };
-  if (pdf.state === 'damaged') list.fail('seal', 'The file was cut, changed or saved again');
-  else if (archive) list.fail('seal', `${SIGNED_PDF} has no seal`);
-  return null;
+function checkSealedFile(
+  { signedPdf, pdf, looseFiles }: SealedFile,
+  trust: TrustStore,
+  findings: Findings,
+): void {
+  const { file } = findings;
+  const signedDigest = sha256(signedPdf);
+  const seal = checkSeal(pdf, trust, file);
+  findings.seal = seal && { ...seal, signedSha256: signedDigest.toString('hex') };
+  findings.readingCopy = pdf.isReadingCopy;
+  checkContents(pdf, trust, findings);
+  if (!looseFiles) return;
+  file.run('archive', () => checkLooseFiles(looseFiles, pdf));
+  file.runAnchored('file_record', () => {
+    const record = readToken(tokenIn(looseFile(looseFiles, SIGNED_PDF_RECORD)));
+    return checkRecord(record, signedDigest, trust);
+  });
 }
 
 function checkContents(
@@ -92,7 +92,10 @@ function checkContents(
 
   const { envelope, document } = manifest;
   const originalDigest = sha256(original);
+  const format = formatNumbered(manifest.format);
+  const contents = { format, envelope, files, originalDigest, trust };
   file.run('original', () => checkOriginal(manifest, originalDigest));
+  file.run('completeness', () => checkCompleteness(contents));
   findings.document = {
     envelopeId: envelope.id,
     envelopeTitle: envelope.title,
@@ -101,10 +104,6 @@ function checkContents(
     completedAt: envelope.completedAt,
   };
 
-  const isVouchedFor = hasPassed('seal', file.checks) && hasPassed('seal_trust', file.checks);
-  const format = formatNumbered(manifest.format);
-  const contents = { format, envelope, files, originalDigest, trust, isVouchedFor };
-  file.run('completeness', () => checkCompleteness(contents));
   for (const participant of envelope.participants) {
     const list = new Checklist(participant.id);
     if (participant.role === 'signatory') signers.push(checkSignatory(participant, contents, list));
@@ -117,19 +116,32 @@ function hasPassed(wanted: CheckName, checks: Check[]): boolean {
   return checks.some(({ name, result }) => name === wanted && result === 'passed');
 }
 
-function toReport({ file, people, ...facts }: Findings): Report {
+function withoutSealsWord(check: Check): Check {
+  return check.result === 'passed' && RESTING_ON_THE_SEAL.includes(check.name)
+    ? { ...check, result: 'untrusted', detail: 'Only a trusted, unbroken seal can vouch for this' }
+    : check;
+}
+
+function toReport({ file, people, approvals, ...facts }: Findings): Report {
   const lists = [file, ...people];
-  const checks = lists.flatMap(list => list.checks);
-  const integrity = checks.filter(({ name }) => INTEGRITY_CHECKS.some(each => each === name));
-  const intact = hasPassed('seal', checks) && worstResult(integrity) === 'passed';
-  const result = worstResult(checks);
+  const isSealSound = hasPassed('seal', file.checks) && hasPassed('seal_trust', file.checks);
+  const found = lists.flatMap(list => list.checks);
+  const checks = isSealSound ? found : found.map(withoutSealsWord);
+  const resultOf = (belongs: (check: Check) => boolean): Check['result'] =>
+    worstResult(checks.filter(belongs));
+  const verdict = checks.length === 0 ? 'unsigned' : VERDICT_OF[worstResult(checks)];
   return {
-    verdict: checks.length === 0 ? 'unsigned' : VERDICT_OF[result],
-    intact,
-    valid: intact && result !== 'failed',
-    trusted: hasPassed('seal_trust', checks) && checks.every(check => check.result !== 'untrusted'),
+    verdict,
+    ...(gravestOf(lists.flatMap(list => list.causes)) ?? { reason: null, reasonFile: null }),
+    intact: isSealSound && resultOf(({ name }) => INTEGRITY_CHECKS.includes(name)) === 'passed',
+    valid: verdict === 'valid',
+    trusted: isSealSound && checks.every(check => check.result !== 'untrusted'),
     testEvidence: lists.some(list => list.testEvidence),
     ...facts,
+    approvals: approvals.map(approval => ({
+      ...approval,
+      result: resultOf(check => check.participantId === approval.participantId),
+    })),
     checks,
   };
 }

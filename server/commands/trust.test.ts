@@ -65,6 +65,19 @@ test('a root is for tests if added so, or if only copied into the folder', async
   expect(await standings()).toEqual({ signers: [false], timestamps: [false] });
 });
 
+test('a provider added without a policy is told to need one, which can be added alone', async () => {
+  const { out } = await trust('add', rootFile, ...CONFIRMED, '--for', 'records');
+  expect(out).toMatch(/no record is trusted.*lacre trust add --policy/s);
+  await expect(trust('add')).rejects.toThrow('--policy');
+  for (const time of ['first', 'second']) {
+    expect((await trust('add', '--policy', '2.999.1')).out, time).toContain('policies:\n  2.999.1');
+  }
+  expect(await loadTrust(folder)).toMatchObject({
+    records: [{ production: true }],
+    recordPolicies: ['2.999.1'],
+  });
+});
+
 const pem = toPem([below.certificate.der, root.certificate.der]);
 const zip = new JSZip()
   .file('CA/ROOT.CER', root.certificate.der)

@@ -56,10 +56,22 @@ function describeAnchor({ der, production }: Anchor): string {
   return describe(certificate, `${production ? 'production' : 'tests only'}, until ${lastDay}`);
 }
 
+function describePolicies(policies: string[]): string {
+  const none =
+    'none, so no record is trusted: ask your provider for its NOM-151 policy, and run\n' +
+    '  lacre trust add --policy <oid>';
+  return `record policies:\n  ${policies.join('\n  ') || none}`;
+}
+
 async function add(paths: string[], options: AddOptions): Promise<void> {
   const folder = folderFrom(options);
   const certificates = await readCertificatesAt(...paths).catch(asSetupError);
-  if (certificates.length === 0) throw new SetupError('No .cer, .crt, .der or .pem file was found');
+  if (paths.length === 0 && !options.policy) {
+    throw new SetupError('Name the certificates to add, or a record policy with --policy');
+  }
+  if (paths.length > 0 && certificates.length === 0) {
+    throw new SetupError('No .cer, .crt, .der or .pem file was found');
+  }
   const { added, refused } = await addAnchors(folder, certificates, {
     purpose: options.for,
     fingerprints: options.fingerprint ?? [],
@@ -67,13 +79,16 @@ async function add(paths: string[], options: AddOptions): Promise<void> {
     forTests: options.test ?? false,
   }).catch(asSetupError);
 
-  if (added.length > 0) {
+  if (added.length > 0 || paths.length === 0) {
     const trust = await openTrustFolder(folder);
     for (const purpose of new Set(added.map(each => each.purpose))) {
       const anchors = trust[purpose].filter(({ der }) =>
         added.some(each => each.certificate.der.equals(der)),
       );
       console.log([`Added to ${purpose}:`, ...anchors.map(describeAnchor)].join('\n'));
+    }
+    if (options.policy || added.some(({ purpose }) => purpose === 'records')) {
+      console.log(describePolicies(trust.recordPolicies));
     }
     console.log('A running server reads the folder again when it restarts.');
   }
@@ -89,7 +104,7 @@ async function list(options: { trust?: string }): Promise<void> {
   for (const purpose of PURPOSES) {
     console.log(`${purpose}:\n${trust[purpose].map(describeAnchor).join('\n') || '  none'}`);
   }
-  console.log(`record policies:\n  ${trust.recordPolicies.join('\n  ') || 'any'}`);
+  console.log(describePolicies(trust.recordPolicies));
 }
 
 export function trustCommand(): Command {
@@ -99,14 +114,14 @@ export function trustCommand(): Command {
   trust
     .command('add')
     .description('import certificates; SAT’s and the Secretaría de Economía’s are recognised')
-    .argument('<paths...>', 'certificates in DER or PEM, or folders or ZIP files of them')
+    .argument('[paths...]', 'certificates in DER or PEM, or folders or ZIP files of them')
     .addOption(new Option('--for <purpose>', 'what to trust them for').choices(PURPOSES))
     .option(
       '--fingerprint <sha256>',
       'confirm one that is not recognised; repeatable',
       addFingerprint,
     )
-    .option('--policy <oid>', 'accept only records of this policy; repeatable', addPolicy)
+    .option('--policy <oid>', 'trust NOM-151 records of this policy; repeatable', addPolicy)
     .option('--test', 'for tests only: evidence that rests on them has no legal value')
     .addOption(trustOption())
     .action(add);

@@ -1,10 +1,14 @@
 import type { Locale, Translated } from '@core/locale';
 import {
   APPROVAL_NOTE,
-  ASPECT_NAMES,
+  ASPECT_ANSWERS,
+  aspectsOf,
   CHECK_LABELS,
   explainVerdict,
+  READING_COPY_NOTE,
   RESULT_NAMES,
+  SIGNED_THE_ORIGINAL,
+  UNCONFIRMED_FACTS,
   VERDICT_NAMES,
 } from '@core/messages/report';
 import { CHARACTER_NAMES, TEST_EVIDENCE } from '@core/messages/terms';
@@ -45,27 +49,31 @@ export function describeReport(report: Report, locale: Locale): string {
       );
 
   const person = (
-    act: ReportedSigner | ReportedApproval,
+    proofs: ReportedSigner | ReportedApproval,
     who: (string | null)[],
     more: Facts = {},
   ): string[] => [
-    `${MARKS[act.result]} ${toLine(who.filter(Boolean).join(' · '))}`,
-    ...facts({ ...more, timestamp: act.timestampAt, record: act.conservationRecordId }),
-    ...problems(act.participantId),
+    `${MARKS[proofs.result]} ${toLine(who.filter(Boolean).join(' · '))}`,
+    ...facts({ ...more, timestamp: proofs.timestampAt, record: proofs.conservationRecordId }),
+    ...problems(proofs.participantId),
   ];
 
-  const { verdict, document, seal } = report;
-  const aspects = verdict === 'unsigned' ? [] : (['intact', 'valid', 'trusted'] as const);
+  const { verdict, intact, document, seal } = report;
+  const aspects = verdict === 'unsigned' ? [] : aspectsOf(report);
+  const lineIf = (applies: boolean, text: Translated): string[] => (applies ? [text[locale]] : []);
   const sections = [
     [
       VERDICT_NAMES[verdict][locale].toUpperCase(),
       explainVerdict(report)[locale],
-      ...(report.testEvidence ? [TEST_EVIDENCE[locale]] : []),
+      ...lineIf(report.readingCopy, READING_COPY_NOTE),
+      ...lineIf(report.testEvidence, TEST_EVIDENCE),
     ],
-    aspects.map(
-      aspect => `${report[aspect] ? MARKS.passed : MARKS.failed} ${ASPECT_NAMES[aspect][locale]}`,
-    ),
+    aspects.map(({ name, result }) => {
+      const answer = result === 'passed' ? '' : `: ${ASPECT_ANSWERS[result][locale]}`;
+      return `${MARKS[result]} ${name[locale]}${answer}`;
+    }),
     [
+      ...lineIf(!intact && Boolean(document ?? seal), UNCONFIRMED_FACTS),
       ...facts({
         envelope: document?.envelopeTitle,
         document: document?.fileName,
@@ -76,6 +84,7 @@ export function describeReport(report: Report, locale: Locale): string {
       }),
       ...problems(null),
     ],
+    lineIf(!intact && report.signers.length > 0, SIGNED_THE_ORIGINAL),
     ...report.signers.map(signer =>
       person(
         signer,

@@ -1,4 +1,6 @@
+import { sealDocument } from '@evidence/package/seal-document';
 import { sha256Hex } from '@evidence/pki/digest';
+import { makeSealKey } from '@evidence/pki/seal-key';
 import { scratchFolder } from '@test/support/pki';
 import { flipped } from '@test/support/reports';
 import { runCommand } from '@test/support/run-command';
@@ -24,6 +26,32 @@ test('says who signed a valid file, in either language', async () => {
   expect(out).toMatch(/^VALID\n.*\nTest evidence: no legal value/);
   expect(out).toContain('✓ FERNANDO CASTILLO ÑABARRO · CAÑF770131PA3 · Witness');
   expect((await verify(pdf, '--lang', 'es')).out).toMatch(/^VÁLIDO.*Testigo/s);
+});
+
+test('leads with an unknown seal, and ticks nothing that rests on it', async () => {
+  const sealKey = await makeSealKey('Lacre sandbox', new Date());
+  const envelope = { ...input.envelope, title: 'Pagaré por un millón' };
+  const forged = await sealDocument({ ...input, envelope }, { ...sealing.tools, sealKey });
+  const { out } = await verify(scratch.write('forged.pdf', forged.signedPdf));
+  expect(out.match(/✓ \S+/g)).toEqual(['✓ XOCHILT', '✓ FERNANDO']);
+  expect(out).toMatch(/^NOT CONFIRMED\nThis file’s seal is not trusted here/);
+  expect(out).toMatch(/only what the file says of itself.\n +Envelope +Pagaré/);
+  expect(out).toMatch(/may not be what its pages show.\n\n✓ XOCHILT/);
+});
+
+test('says that the pages are a reading copy, and only then', async () => {
+  const again = await sealing.seal({ original: signedPdf, reviewers: [] });
+  const copy = scratch.write('copy.pdf', again.signedPdf);
+  expect((await verify(copy)).out).toMatch(/^VALID\n.*\nThe pages shown are a reading copy/);
+  expect((await verify(copy, '--lang', 'es')).out).toContain('copia de lectura');
+  expect((await verify(pdf)).out).not.toContain('reading copy');
+});
+
+test('gives the cause of a refusal first, in the reader’s language', async () => {
+  const cut = scratch.write('cut.pdf', signedPdf.subarray(0, signedPdf.length * 0.95));
+  expect((await verify(cut, '--lang', 'es')).out).toMatch(
+    /^NO VÁLIDO\nEste archivo está incompleto/,
+  );
 });
 
 test('text from the file cannot drive the terminal', async () => {

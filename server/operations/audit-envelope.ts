@@ -64,7 +64,6 @@ async function auditProofs(
     envelope,
     trust: tools.trust,
     originalDigest: Buffer.from(document.sha256, 'hex'),
-    isVouchedFor: true,
     files: new Map([
       ...Object.entries(signatures).flatMap(([id, proof]) => signatureFiles(id, proof)),
       ...Object.entries(approvals).flatMap(([id, proof]) => approvalFiles(id, proof)),
@@ -78,11 +77,18 @@ async function auditProofs(
   });
 }
 
-async function auditSeal({ storage, trust }: AuditTools, document: DocumentRow): Promise<string[]> {
-  if (!document.signedStorageKey) return [];
-  const { report } = await verifyFile(await storage.read(document.signedStorageKey), trust);
-  if (report.verdict === 'valid') return [];
-  return [`its signed PDF is ${report.verdict}`, ...failuresIn(report.checks, 'signed PDF')];
+async function auditSealedFile(
+  { storage, trust }: AuditTools,
+  { signedSha256 }: DocumentRow,
+  name: string,
+  key: string | null,
+): Promise<string[]> {
+  if (!key) return [];
+  const { report } = await verifyFile(await storage.read(key), trust);
+  if (report.verdict !== 'valid') {
+    return [`its ${name} is ${report.verdict}`, ...failuresIn(report.checks, name)];
+  }
+  return report.seal?.signedSha256 === signedSha256 ? [] : [`its ${name} is another document’s`];
 }
 
 /** Whatever is wrong with one envelope's rows, files, signatures and seals. */
@@ -95,7 +101,9 @@ export async function auditEnvelope(
     const audits = [
       auditFiles(tools, document),
       auditProofs(tools, envelope, document),
-      auditSeal(tools, document),
+      auditSealedFile(tools, document, 'signed PDF', document.signedStorageKey),
+      // The conservation record over the signed PDF is kept here alone.
+      auditSealedFile(tools, document, 'evidence file', document.evidenceStorageKey),
     ].map(audit => audit.catch((error: unknown) => [`not verified: ${describeError(error)}`]));
     const found = (await Promise.all(audits)).flat();
     problems.push(...found.map(problem => `document ${document.id}: ${problem}`));

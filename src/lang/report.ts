@@ -14,10 +14,22 @@ export const REPORT_TEXTS = {
     es: 'Este no es el archivo al que corresponde el código QR.',
   },
   anotherDocument: { en: 'Valid, but another document', es: 'Válido, pero es otro documento' },
+  notCompared: { en: 'Valid, but not compared', es: 'Válido, pero sin comparar' },
+  codeIsUnknown: {
+    en: 'This file could not be compared with the QR code: this service has no record with that code. The paper that carries it may be another document.',
+    es: 'No se pudo comparar este archivo con el código QR: este servicio no tiene un registro con ese código. El papel que lo lleva puede ser otro documento.',
+  },
+  codeDidNotLoad: {
+    en: 'This file could not be compared with the QR code, because its record did not load. It may be another document.',
+    es: 'No se pudo comparar este archivo con el código QR porque su registro no cargó. Puede ser otro documento.',
+  },
+  comparingWithCode: {
+    en: 'Loading the QR code’s record, to compare it with this file.',
+    es: 'Cargando el registro del código QR para compararlo con este archivo.',
+  },
+  compareAgain: { en: 'Compare again', es: 'Volver a comparar' },
   problems: { en: 'What failed', es: 'Qué falló' },
   summary: { en: 'Summary', es: 'Resumen' },
-  yes: { en: 'Yes', es: 'Sí' },
-  no: { en: 'No', es: 'No' },
   file: { en: 'File', es: 'Archivo' },
   document: { en: 'Document', es: 'Documento' },
   envelope: { en: 'Envelope', es: 'Sobre' },
@@ -35,5 +47,6 @@ export const REPORT_TEXTS = {
   serial: { en: 'Certificate serial', es: 'Número de serie del certificado' },
   issuer: { en: 'Issued by', es: 'Emitido por' },
   sealedBy: { en: 'Sealed by', es: 'Sellado por' },
+  sealsOwnName: { en: 'Name on the seal, not confirmed', es: 'Nombre en el sello, sin confirmar' },
   sealFingerprint: { en: 'Seal’s certificate · SHA-256', es: 'Certificado del sello · SHA-256' },
 } satisfies Texts;

@@ -1,8 +1,10 @@
 import { button, pickFiles, text } from '@test/support/browser';
 import { startBrowserSuite } from '@test/support/browser-suite';
 import { signIn } from '@test/support/people';
+import { rezipped } from '@test/support/reports';
 import { startSealing } from '@test/support/sealed-package';
 import { signedDocument } from '@test/support/signed-document';
+import { otherProductsPdf, signedReadingCopy } from '@test/support/verified-files';
 import { clausesPdf } from '@test/support/viewer-pdfs';
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
@@ -99,8 +101,66 @@ test('another service’s code is named and not followed', async () => {
   expect(page.url()).toBe(`${sandbox.url}/verify`);
 });
 
-test('a made-up token has no record', async () => {
+test('a file is not plainly valid beside a code that has no record', async () => {
   const page = await open({ path: `/verify/${'0'.repeat(32)}` });
   await text(page, 'There is no such record').waitFor();
-  expect(await button(page, 'Check the file').isEnabled()).toBe(true);
+  await pickFiles(button(page, 'Check the file'), ours.signed);
+  await text(page, xochilt.taxId).waitFor();
+  expect(await saysValid(page)).toBe(false);
+  await text(page, 'could not be compared with the QR code: this service has no record').waitFor();
+});
+
+test('nor beside a code whose record did not load, until it does', async () => {
+  const page = await open({ path: '/verify' });
+  const recordCall = '**/verifications/*';
+  await page.route(recordCall, route => route.fulfill({ status: 500, body: '' }));
+  await page.goto(ours.recordPath);
+  await pickFiles(button(page, 'Check the file'), ours.signed);
+  await text(page, xochilt.taxId).waitFor();
+  expect(await saysValid(page)).toBe(false);
+  await text(page, 'could not be compared with the QR code, because its record').waitFor();
+  expect(await saysValid(page)).toBe(false);
+
+  await page.unroute(recordCall);
+  await button(page, 'Compare again').click();
+  await text(page, 'This is the file that the QR code names').waitFor();
+  expect(await saysValid(page)).toBe(true);
+});
+
+test('each refusal gives its cause in Spanish, without scrolling on a small phone', async () => {
+  const page = await open({ path: '/verify', locale: 'es' });
+  await page.setViewportSize({ width: 320, height: 568 });
+  const { signed, evidence } = ours;
+  for (const [name, bytes, cause] of [
+    ['Cortado.pdf', signed.bytes.subarray(0, signed.bytes.length * 0.95), 'está incompleto'],
+    ['Otro.pdf', otherProductsPdf(), 'firma de otro producto'],
+    [
+      'Con extra.zip',
+      await rezipped(evidence.bytes, zip => zip.file('verify.sh', '')),
+      'verify.sh',
+    ],
+    ['Ajeno.pdf', theirs, 'cualquiera pudo haberlo hecho'],
+  ]) {
+    await pickFiles(button(page, 'Elegir un archivo'), { name, bytes });
+    const { y, height } = await text(page, cause).boundingBox();
+    const footer = await button(page, 'Verificar otro archivo').boundingBox();
+    expect(y + height, name).toBeLessThan(footer.y);
+    await button(page, 'Cerrar').click();
+  }
+});
+
+test('under an unknown seal, neither the title nor the summary is confirmed', async () => {
+  const page = await open({ path: '/verify' });
+  await pickFiles(button(page, 'Choose a file'), { name: 'Ajeno.pdf', bytes: theirs });
+  await text(page, 'only what the file says of itself').waitFor();
+  await text(page, 'Details').click();
+  await text(page, 'Unchanged since it was sealed').waitFor();
+  expect(await text(page, /^Yes$/).count()).toBe(0);
+});
+
+test('a reading copy is called one', async () => {
+  const page = await open({ path: '/verify' });
+  await pickFiles(button(page, 'Choose a file'), await signedReadingCopy(xochilt));
+  await text(page, 'The pages shown are a reading copy').waitFor();
+  expect(await saysValid(page)).toBe(true);
 });

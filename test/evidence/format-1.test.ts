@@ -1,8 +1,10 @@
+import { instructionsIn } from '@evidence/package/instructions';
 import { sha256Hex } from '@evidence/pki/digest';
 import { loadTrust } from '@evidence/trust/trust-store';
 import { verifyFile } from '@evidence/verify/verify-file';
-import { followInstructions, unpackIn } from '@test/support/pdf-tools';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { followInstructions } from '@test/support/instructions';
+import { unpackIn } from '@test/support/pdf-tools';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
@@ -20,6 +22,7 @@ it.each([
   expect(report).toMatchObject({
     verdict: 'valid',
     testEvidence: true,
+    readingCopy: name === 'reading-copy.pdf',
     signers: [
       { name: 'FERNANDO CASTILLO ÑABARRO', taxId: 'CAÑF770131PA3', character: 'witness' },
       { taxId: 'EKU9003173C9', representativeTaxId: 'VADA800927DJ3' },
@@ -29,10 +32,16 @@ it.each([
   expect(sha256Hex(original)).toBe(originalSha256);
 });
 
-it('evidence.zip of format 1 still verifies with its own openssl commands', async () => {
-  const scratch = mkdtempSync(path.join(tmpdir(), 'lacre-format-'));
-  onTestFinished(() => rmSync(scratch, { recursive: true }));
-  const folder = await unpackIn(scratch, readFileSync(fixture('evidence.zip')));
-  const { verified, output } = followInstructions(folder, fixture('trust'));
-  expect(verified, output).toBe(true);
-});
+it.each(['its own', 'today’s'])(
+  'evidence.zip of format 1 still verifies with %s openssl commands',
+  async whose => {
+    const scratch = mkdtempSync(path.join(tmpdir(), 'lacre-format-'));
+    onTestFinished(() => rmSync(scratch, { recursive: true }));
+    const folder = await unpackIn(scratch, readFileSync(fixture('evidence.zip')));
+    const todays = path.join(scratch, 'today.txt');
+    writeFileSync(todays, instructionsIn('en'));
+    const file = whose === 'today’s' ? todays : 'README.txt';
+    const { verified, output } = followInstructions(folder, fixture('trust'), file);
+    expect(verified, output).toBe(true);
+  },
+);

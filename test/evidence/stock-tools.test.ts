@@ -1,17 +1,20 @@
+import { buildStatement } from '@core/statement';
+import { newRsaKey } from '@dev/authorities/identity';
+import { RECORD_POLICY, TIMESTAMP_POLICY, writeTokenResponse } from '@dev/authorities/tokens';
 import { sealDocument } from '@evidence/package/seal-document';
-import { sha256 } from '@evidence/pki/digest';
+import { parseCertificate } from '@evidence/pki/certificate';
+import { sha256, sha256Hex } from '@evidence/pki/digest';
 import { makeSealKey } from '@evidence/pki/seal-key';
+import { writeCms } from '@evidence/pki/write-cms';
 import { saveAnchor } from '@evidence/trust/trust-store';
-import {
-  attachmentKeysOf,
-  attachmentOf,
-  followInstructions,
-  signaturesOf,
-  unpackIn,
-} from '@test/support/pdf-tools';
+import { verifyFile } from '@evidence/verify/verify-file';
+import { followInstructions } from '@test/support/instructions';
+import { attachmentKeysOf, attachmentOf, signaturesOf, unpackIn } from '@test/support/pdf-tools';
 import { autographPng } from '@test/support/pdfs';
+import { checksThat } from '@test/support/reports';
 import { hasSamples, readSample, samplePath } from '@test/support/samples';
 import { PARTY, REPRESENTATIVE, startSealing, WITNESS } from '@test/support/sealed-package';
+import { sign } from 'node:crypto';
 import { appendFileSync, cpSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
@@ -66,6 +69,22 @@ describe('the openssl commands in the instructions', () => {
     expect(output.match(/Response verify OK/g)).toHaveLength(2);
   });
 
+  it.each(['README.txt', 'LEEME.txt'])('of %s leave the folder as it was', async file => {
+    const folder = await unpacked();
+    const before = readdirSync(folder, { recursive: true });
+    expect(followInstructions(folder, sealing.trustFolder, file).verified).toBe(true);
+    expect(readdirSync(folder, { recursive: true })).toEqual(before);
+  });
+
+  it('fail where the trust folder lists no record policy', async () => {
+    const trustFolder = path.join(sealing.dataDir, 'no-policy');
+    cpSync(sealing.trustFolder, trustFolder, { recursive: true });
+    rmSync(path.join(trustFolder, 'trust.json'));
+    const { verified, output } = followInstructions(await unpacked(), trustFolder);
+    expect(verified).toBe(false);
+    expect(output).toContain(`trust.json: ${RECORD_POLICY}`);
+  });
+
   it.skipIf(!hasSamples)('verify signatures by SAT’s own test credentials', async () => {
     const sat = await startSealing({
       clock: () => new Date('2026-06-01T12:00:00Z'),
@@ -115,11 +134,56 @@ describe('the openssl commands in the instructions', () => {
   });
 
   describe('fail, even under a genuine seal, on', () => {
-    async function verifiesWith(group: 'signatures' | 'approvals', id: string, changes: object) {
+    async function sealedWith(group: 'signatures' | 'approvals', id: string, changes: object) {
       const proofs = { ...input[group], [id]: { ...input[group][id], ...changes } };
-      const sealed = await sealDocument({ ...input, [group]: proofs }, sealing.tools);
-      return followInstructions(await unpacked(sealed.evidenceZip), sealing.trustFolder).verified;
+      return (await sealDocument({ ...input, [group]: proofs }, sealing.tools)).evidenceZip;
     }
+    const verifies = async (zip: Uint8Array) =>
+      followInstructions(await unpacked(zip), sealing.trustFolder).verified;
+    const verifiesWith = async (...change) => verifies(await sealedWith(...change));
+
+    /** The witness's proofs as a server that checked no certificate's kind would gather them. */
+    async function proofsWith(kind: 'good' | 'csd') {
+      const { authorities } = sealing.tools;
+      const privateKey = await newRsaKey();
+      const request = { ...WITNESS, password: 'unused', kind, privateKey };
+      const { certificate } = await sealing.sandbox.issueCredential(request);
+      const { chain, ocspResponse } = await authorities.checkSigner(certificate);
+      const instrument = { kind: 'certificate', sha256: sha256Hex(certificate) };
+      const statement = buildStatement(input.envelope, witness, instrument);
+      const proofs = { certificate, ocspResponse, statement };
+      for (const [name, content] of Object.entries({ document: input.original, statement })) {
+        const signature = sign('sha256', content, privateKey);
+        const { token, response } = await authorities.timestamp(sha256(signature));
+        const signer = parseCertificate(certificate);
+        proofs[`${name}P7s`] = writeCms({ signer, signature, chain, timestampToken: token });
+        proofs[`${name}Tsr`] = response;
+      }
+      return {
+        ...proofs,
+        record: (await authorities.conserve(sha256(proofs.documentP7s))).response,
+      };
+    }
+
+    it('a signature made with an invoice seal', async () => {
+      expect(await verifiesWith('signatures', witness, await proofsWith('good'))).toBe(true);
+      const zip = await sealedWith('signatures', witness, await proofsWith('csd'));
+      const { report } = await verifyFile(zip, sealing.trust);
+      expect(checksThat('failed', report)).toEqual(['identity']);
+      expect(await verifies(zip)).toBe(false);
+    });
+
+    it('a token of the record provider’s under another policy', async () => {
+      const digest = sha256(input.signatures[witness].documentP7s);
+      const { recordProvider } = sealing.sandbox.identities;
+      const verifiesUnder = (policy: string) =>
+        verifiesWith('signatures', witness, {
+          record: writeTokenResponse({ digest, policy, time: now }, recordProvider),
+        });
+      expect(await verifiesUnder(RECORD_POLICY)).toBe(true);
+      expect(await verifiesUnder(TIMESTAMP_POLICY)).toBe(false);
+      expect(await verifiesUnder(RECORD_POLICY.slice(0, -1))).toBe(false);
+    });
 
     it.each([
       'documentP7s',

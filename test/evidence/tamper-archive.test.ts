@@ -1,6 +1,7 @@
 import { verifyFile } from '@evidence/verify/verify-file';
 import { checksThat, flipped, rezipped } from '@test/support/reports';
 import { startSealing } from '@test/support/sealed-package';
+import { entriesOf, rawZip } from '@test/support/zips';
 import JSZip from 'jszip';
 import { constants, deflateRawSync } from 'node:zlib';
 import { afterAll, expect, test } from 'vitest';
@@ -85,7 +86,7 @@ test('a file that the ZIP’s directory does not list, or lists by another name'
   unlisted.writeUInt16LE(unlisted.readUInt16LE(countAt) - 1, countAt);
   await expectFailure(unlisted, 'archive', 'not among its files');
   const renamed = flipped(evidenceZip, Buffer.from(evidenceZip).indexOf('original.pdf'));
-  await expectFailure(renamed, 'archive', 'not among its files');
+  await expectFailure(renamed, 'archive', 'The two headers of original.pdf disagree');
 });
 
 test('a download that was cut short', async () => {
@@ -95,7 +96,7 @@ test('a download that was cut short', async () => {
 test.each([
   ['signed.pdf', 0xfffffff0, 'signed.pdf is too large'],
   ['signed.pdf', 100_000, 'signed.pdf does not unpack to its stated size'],
-  ['original.pdf', 0xfffffff0, 'original.pdf is not the sealed one'],
+  ['original.pdf', 0xfffffff0, 'original.pdf is too large'],
   ['original.pdf', input.original.length, 'original.pdf does not unpack to its stated size'],
 ])(
   '8 GB of zeros as %s, stated as %i bytes, are not inflated',
@@ -103,12 +104,14 @@ test.each([
     const block = deflateRawSync(Buffer.alloc(8 * 1024 * 1024), {
       finishFlush: constants.Z_FULL_FLUSH,
     });
-    const file = await rezipped(evidenceZip, zip =>
-      zip.file(name, Buffer.concat(Array(1024).fill(block))),
-    );
-    const header = file.lastIndexOf(`${name}PK`) - 46;
-    file.writeUInt16LE(8, header + 10);
-    file.writeUInt32LE(statedSize, header + 24);
+    const bomb = {
+      name,
+      method: 8,
+      data: Buffer.concat(Array(1024).fill(block)),
+      size: statedSize,
+    };
+    const entries = await entriesOf(evidenceZip);
+    const file = rawZip(entries.map(entry => (entry.name === name ? bomb : entry)));
 
     const before = process.resourceUsage().maxRSS;
     await expectFailure(file, 'archive', detail);

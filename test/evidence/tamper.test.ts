@@ -1,4 +1,4 @@
-import { explainVerdict } from '@core/messages/report';
+import { aspectsOf, explainVerdict } from '@core/messages/report';
 import { writeOcspAnswer } from '@dev/authorities/responder';
 import { RECORD_POLICY, writeTokenResponse } from '@dev/authorities/tokens';
 import { newRsaKey } from '@dev/authorities/identity';
@@ -122,6 +122,15 @@ describe('changed and sealed again with the operator’s key', () => {
     await expectFailure(await resealed(change), checks);
   });
 
+  test.each([
+    ['newer_format', (_, manifest) => (manifest.format = 99), ['untrusted', 'untrusted', 'passed']],
+    ['failed_proof', witnesses('ocsp.der'), ['passed', 'failed', 'passed']],
+  ])('%s is not put down to a change after sealing', async (reason, change, aspects) => {
+    const { report } = await verify(await resealed(change));
+    expect(report.reason).toBe(reason);
+    expect(aspectsOf(report).map(({ result }) => result)).toEqual(aspects);
+  });
+
   test('a character, with every statement rewritten to match', async () => {
     const file = await resealed((files, { envelope }) => {
       envelope.participants[2].character = 'party';
@@ -209,11 +218,27 @@ test('other pages around genuine attachments, under another seal, prove only the
   });
   const { report, original: recovered } = await verify(file);
 
-  expect(report).toMatchObject({ verdict: 'untrusted', intact: true, valid: true, trusted: false });
-  expect(checksThat('untrusted', report)).toEqual(['approval', 'seal_trust']);
+  expect(report).toMatchObject({
+    verdict: 'untrusted',
+    reason: 'unknown_seal',
+    intact: false,
+    valid: false,
+    trusted: false,
+  });
+  expect(aspectsOf(report).map(({ result }) => result)).toEqual(Array(3).fill('untrusted'));
+  expect(checksThat('untrusted', report)).toEqual([
+    'approval',
+    'completeness',
+    'coverage',
+    'manifest',
+    'original',
+    'seal',
+    'seal_trust',
+  ]);
+  expect(report.approvals).toMatchObject([{ result: 'untrusted' }]);
   expect(report.signers).toMatchObject(
     [PARTY, WITNESS].map(({ name }) => ({ name, result: 'passed' })),
   );
-  expect(explainVerdict(report).en).toContain('The pages shown, and whether anyone is missing');
+  expect(explainVerdict(report).en).toMatch(/^This file’s seal is not trusted here/);
   expect(sha256Hex(recovered)).toBe(input.document.sha256);
 });

@@ -30,12 +30,16 @@ function scan(app, data: string) {
   );
 }
 
-it('scans a code signed out, buzzes once for each, and checks the record’s file', async () => {
+async function signedPdf() {
   const { sandbox, signIn, sendEnvelope, signatory, sign, whenSealed, download } = await backend();
   const signer = await signIn(sandbox);
   const envelope = await sendEnvelope(signer, { participants: [signatory(signer)] });
   await whenSealed(signer, await sign(signer, envelope));
-  const bytes = await download(signer, envelope.documents[0].id, 'signed');
+  return download(signer, envelope.documents[0].id, 'signed');
+}
+
+it('scans a code signed out, buzzes once for each, and checks the record’s file', async () => {
+  const bytes = await signedPdf();
   const printed = execFileSync('pdftotext', ['-', '-'], { input: bytes, encoding: 'utf8' });
 
   Object.assign(mockCamera, { status: 'undetermined', answer: 'granted' });
@@ -56,6 +60,21 @@ it('scans a code signed out, buzzes once for each, and checks the record’s fil
   await app.see('This is the file that the QR code names');
   await app.see(/^Valid$/);
   expect(readdirSync(app.device.disk, { recursive: true }).join()).not.toContain('.pdf');
+});
+
+it('says that a file could not be compared with a code that has no record', async () => {
+  const bytes = await signedPdf();
+  const app = await launchApp({ path: `/verify/${'0'.repeat(32)}` });
+  await app.see('There is no such record');
+  await app.pickFiles('Check the file', { name: 'Firmado.pdf', bytes });
+  await app.see('could not be compared with the QR code');
+  await app.see('Valid, but not compared');
+
+  await app.pickFiles('Check another file', {
+    name: 'Cortado.pdf',
+    bytes: bytes.subarray(0, -900),
+  });
+  await app.see('This file is incomplete');
 });
 
 it('offers the settings after a refusal, and scans on the return from them', async () => {

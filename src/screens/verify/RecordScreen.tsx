@@ -18,6 +18,7 @@ import { useFormat, useTexts } from '@/contexts/language';
 import { REPORT_TEXTS } from '@/lang/report';
 import { VERIFY_TEXTS } from '@/lang/verify';
 import { CheckFileButton } from './CheckFileButton';
+import type { CodeRecord } from './CodeNotice';
 import { ReportScreen } from './ReportScreen';
 import { useFileCheck } from './use-file-check';
 
@@ -54,7 +55,14 @@ export function RecordScreen({ token }: { token: string }): ReactNode {
   });
   const isUnknown = query.error instanceof LacreError && query.error.code === 'not_found';
 
-  if (check.result) return <ReportScreen {...check.result} check={check} record={query.data} />;
+  function codeRecord(): CodeRecord {
+    if (isUnknown) return { state: 'unknown' };
+    if (query.data) return { state: 'found', record: query.data };
+    if (query.isFetching) return { state: 'loading' };
+    return { state: 'unavailable', retry: () => void query.refetch() };
+  }
+
+  if (check.result) return <ReportScreen {...check.result} check={check} code={codeRecord()} />;
   return (
     <Screen footer={<CheckFileButton check={check} label={t.checkTheFile} help={t.fileHelp} />}>
       {isUnknown ? (

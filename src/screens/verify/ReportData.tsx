@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { CHECK_LABELS } from '@core/messages/report';
+import { CHECK_LABELS, SIGNED_THE_ORIGINAL, UNCONFIRMED_FACTS } from '@core/messages/report';
 import type { Report } from '@core/schemas/report';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { Hash } from '@/components/Hash';
+import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
-import { useFormat, useTexts } from '@/contexts/language';
+import { useFormat, useLocale, useTexts } from '@/contexts/language';
 import { REPORT_TEXTS } from '@/lang/report';
 import { ApprovalCard, SignerCard } from './EvidenceCards';
 import { RESULT_LOOKS } from './looks';
@@ -20,7 +21,8 @@ export function ReportData({ report }: { report: Report }): ReactNode {
   const t = useTexts(REPORT_TEXTS);
   const checkLabels = useTexts(CHECK_LABELS);
   const format = useFormat();
-  const { document, signers, approvals } = report;
+  const locale = useLocale();
+  const { intact, document, signers, approvals } = report;
   const failures = report.checks.filter(check => check.result === 'failed');
 
   return (
@@ -42,6 +44,7 @@ export function ReportData({ report }: { report: Report }): ReactNode {
       )}
       {signers.length > 0 && (
         <Section title={t.signatories} icon="people-outline">
+          {!intact && <Notice tone="waiting" message={SIGNED_THE_ORIGINAL[locale]} />}
           {signers.map(signer => (
             <SignerCard key={signer.participantId} signer={signer} verdict={report.verdict} />
           ))}
@@ -60,6 +63,7 @@ export function ReportData({ report }: { report: Report }): ReactNode {
       )}
       {document && (
         <Section title={t.document} icon="document-text-outline">
+          {!intact && <Notice tone="waiting" message={UNCONFIRMED_FACTS[locale]} />}
           <Card padded>
             <Fact label={t.envelope} value={document.envelopeTitle} />
             <Fact label={t.file} value={document.fileName} />

@@ -1,21 +1,15 @@
 import type { ReactNode } from 'react';
-import { ASPECT_NAMES, CHECK_LABELS, RESULT_NAMES } from '@core/messages/report';
+import { ASPECT_ANSWERS, aspectsOf, CHECK_LABELS, RESULT_NAMES } from '@core/messages/report';
 import type { CheckResult, Report } from '@core/schemas/report';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { Hash } from '@/components/Hash';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
-import { useFormat, useTexts } from '@/contexts/language';
+import { useFormat, useLocale, useTexts } from '@/contexts/language';
 import { REPORT_TEXTS } from '@/lang/report';
 import { joinWithDots } from '@/lang/texts';
 import { RESULT_LOOKS } from './looks';
-
-const ASPECTS = [
-  { aspect: 'intact', otherwise: 'failed' },
-  { aspect: 'valid', otherwise: 'failed' },
-  { aspect: 'trusted', otherwise: 'untrusted' },
-] as const;
 
 function ResultRow(props: { title: string; result: CheckResult; words: string }): ReactNode {
   const { icon, tone } = RESULT_LOOKS[props.result];
@@ -51,7 +45,7 @@ function Checks({ report, of }: { report: Report; of: string | null }): ReactNod
 
 export function ReportDetails({ report }: { report: Report }): ReactNode {
   const t = useTexts(REPORT_TEXTS);
-  const aspectNames = useTexts(ASPECT_NAMES);
+  const locale = useLocale();
   const format = useFormat();
   const { seal } = report;
 
@@ -59,12 +53,12 @@ export function ReportDetails({ report }: { report: Report }): ReactNode {
     <>
       <Section title={t.summary} icon="shield-outline">
         <Card>
-          {ASPECTS.map(({ aspect, otherwise }) => (
+          {aspectsOf(report).map(({ name, result }) => (
             <ResultRow
-              key={aspect}
-              title={aspectNames[aspect]}
-              result={report[aspect] ? 'passed' : otherwise}
-              words={report[aspect] ? t.yes : t.no}
+              key={name.en}
+              title={name[locale]}
+              result={result}
+              words={ASPECT_ANSWERS[result][locale]}
             />
           ))}
         </Card>
@@ -73,7 +67,7 @@ export function ReportDetails({ report }: { report: Report }): ReactNode {
         <Checks report={report} of={null} />
         {seal && (
           <Card padded>
-            <Fact label={t.sealedBy} value={seal.name} />
+            <Fact label={report.intact ? t.sealedBy : t.sealsOwnName} value={seal.name} />
             {seal.sealedAt && <Fact label={t.timestamp} value={format.exactTime(seal.sealedAt)} />}
             <Hash label={t.sealFingerprint} value={seal.fingerprint} />
             <Hash label={t.signedHash} value={seal.signedSha256} />

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { explainVerdict, VERDICT_NAMES } from '@core/messages/report';
-import type { SealedRecord } from '@core/schemas/report';
+import { explainVerdict, READING_COPY_NOTE, VERDICT_NAMES } from '@core/messages/report';
 import { Hero } from '@/components/Hero';
 import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
@@ -11,6 +10,7 @@ import { Text } from '@/components/Text';
 import { useLocale, useTexts } from '@/contexts/language';
 import { REPORT_TEXTS } from '@/lang/report';
 import { CheckFileButton } from './CheckFileButton';
+import { CodeNotice, isFileOf, type CodeRecord } from './CodeNotice';
 import { VERDICT_LOOKS } from './looks';
 import { ReportData } from './ReportData';
 import { ReportDetails } from './ReportDetails';
@@ -18,19 +18,21 @@ import type { CheckedFile, FileCheck } from './use-file-check';
 
 interface Props extends CheckedFile {
   check: FileCheck;
-  /** The record that a QR code led to, which the file may or may not belong to. */
-  record?: SealedRecord;
+  /** Set where a QR code led here. The file may or may not be that code's. */
+  code?: CodeRecord;
 }
 
-export function ReportScreen({ fileName, report, check, record }: Props): ReactNode {
+export function ReportScreen({ fileName, report, check, code }: Props): ReactNode {
   const t = useTexts(REPORT_TEXTS);
   const locale = useLocale();
   const [view, setView] = useState<'data' | 'details'>('data');
-  const isAnotherFile = record !== undefined && record.signedSha256 !== report.seal?.signedSha256;
+  const isValid = report.verdict === 'valid';
   // A green disc would vouch for the paper that carries the code.
-  const isValidButOther = isAnotherFile && report.verdict === 'valid';
-  const { disc, tone, icon } = VERDICT_LOOKS[isValidButOther ? 'untrusted' : report.verdict];
-  const verdict = isValidButOther ? t.anotherDocument : VERDICT_NAMES[report.verdict][locale];
+  const isValidButUnmatched = isValid && code !== undefined && !isFileOf(code, report);
+  const { disc, tone, icon } = VERDICT_LOOKS[isValidButUnmatched ? 'untrusted' : report.verdict];
+  const unmatched = code?.state === 'found' ? t.anotherDocument : t.notCompared;
+  const verdict = isValidButUnmatched ? unmatched : VERDICT_NAMES[report.verdict][locale];
+  const explanation = explainVerdict(report)[locale];
 
   return (
     <Screen
@@ -42,13 +44,16 @@ export function ReportScreen({ fileName, report, check, record }: Props): ReactN
         <Pill raised tone={tone} icon={icon} label={verdict} />
         {report.testEvidence && <TestEvidencePill />}
       </Hero>
-      {isAnotherFile && <Notice tone="bad" icon="qr-code" message={t.isAnotherFile} />}
-      {record && !isAnotherFile && report.intact && (
-        <Notice tone="good" icon="qr-code" message={t.isTheRecordsFile} />
+      {!isValid && <Notice tone={tone} message={explanation} />}
+      {code && <CodeNotice code={code} report={report} />}
+      {report.readingCopy && (
+        <Notice tone="primary" icon="copy" message={READING_COPY_NOTE[locale]} />
       )}
-      <Text role="alert" variant="detail" tone="neutral" center>
-        {explainVerdict(report)[locale]}
-      </Text>
+      {isValid && (
+        <Text role="alert" variant="detail" tone="neutral" center>
+          {explanation}
+        </Text>
+      )}
       {report.verdict !== 'unsigned' && (
         <>
           <Segmented

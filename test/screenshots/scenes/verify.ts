@@ -3,7 +3,10 @@ import { SCAN_TEXTS } from '@/lang/scan';
 import { VERIFY_TEXTS } from '@/lang/verify';
 import { button, pickFiles, text } from '@test/support/browser';
 import { fileOf } from '@test/support/envelopes';
+import { rezipped } from '@test/support/reports';
+import { startSealing } from '@test/support/sealed-package';
 import { signedDocument } from '@test/support/signed-document';
+import { otherProductsPdf, signedReadingCopy } from '@test/support/verified-files';
 import { encode } from 'uqr';
 import type { Scenes } from '../scene';
 
@@ -26,7 +29,10 @@ const PAPER_CAMERA = `{
 }`;
 
 const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open, shoot }) => {
-  const { signed, tampered, recordPath } = await signedDocument([xochilt, kemper], [fernando]);
+  const { signed, evidence, tampered, recordPath } = await signedDocument(
+    [xochilt, kemper],
+    [fernando],
+  );
   const page = await open({ path: '/verify' });
   async function check(label, file, scene: string) {
     await pickFiles(button(page, say(label)), file);
@@ -41,6 +47,21 @@ const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open
   await shoot(page, 'verify-details');
   await check(REPORT_TEXTS.checkAnother, tampered, 'verify-tampered');
   await check(REPORT_TEXTS.checkAnother, await fileOf('Borrador.pdf'), 'verify-unsigned');
+  await check(REPORT_TEXTS.checkAnother, await signedReadingCopy(xochilt), 'verify-reading-copy');
+
+  const otherService = await startSealing();
+  const { signedPdf: theirs } = await otherService.seal().finally(otherService.close);
+  const extra = 'Anexo_Contrato_Arrendamiento_Local_2027_definitivo.pdf';
+  for (const [scene, name, bytes] of [
+    ['incomplete', 'Contrato.pdf', signed.bytes.subarray(0, signed.bytes.length * 0.95)],
+    ['other-signatures', 'Pagaré.pdf', otherProductsPdf()],
+    ['extra-file', evidence.name, await rezipped(evidence.bytes, zip => zip.file(extra, ''))],
+    ['unknown-seal', 'Contrato ajeno.pdf', theirs],
+  ]) {
+    await check(REPORT_TEXTS.checkAnother, { name, bytes }, `verify-${scene}`);
+  }
+  await text(page, say(REPORT_TEXTS.details)).click();
+  await shoot(page, 'verify-unknown-seal-details');
 
   await page.goto(recordPath);
   await text(page, say(VERIFY_TEXTS.recordExists)).waitFor();
@@ -53,6 +74,7 @@ const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open
   await page.goto(`/verify/${'0'.repeat(32)}`);
   await text(page, say(VERIFY_TEXTS.noRecord)).waitFor();
   await shoot(page, 'verify-no-record');
+  await check(VERIFY_TEXTS.checkTheFile, signed, 'verify-not-compared');
 
   await page.addInitScript(PAPER_CAMERA);
   await page.goto('/verify/scan');

@@ -10,5 +10,6 @@ declare module '@server/platform/jobs/job-queue' {
     'discard-file': { key: string };
     'sweep-sign-ins': null;
     'sweep-idempotent-replies': null;
+    'sweep-purchases': null;
   }
 }

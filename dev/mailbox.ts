@@ -28,7 +28,14 @@ function refusal(responseCode: number, message: string): Error {
   return Object.assign(new Error(message), { responseCode });
 }
 
-/** An SMTP server that keeps what it receives. Addresses under `.invalid` bounce. */
+function refusalOf(recipient: string): Error | undefined {
+  if (recipient.endsWith('.invalid')) return refusal(550, 'No such mailbox');
+  // What Postfix tells a client that has not signed in.
+  if (recipient.endsWith('@no-relay.test')) return refusal(554, '5.7.1 Relay access denied');
+  return undefined;
+}
+
+/** An SMTP server that keeps what it receives. */
 export async function startMailbox(dataDir: string): Promise<Mailbox> {
   const file = path.join(dataDir, 'mailbox.jsonl');
   const lines = readFileSync(file, { encoding: 'utf8', flag: 'a+' }).split('\n').slice(0, -1);
@@ -55,8 +62,7 @@ export async function startMailbox(dataDir: string): Promise<Mailbox> {
     disableReverseLookup: true,
     closeTimeout: 1,
     onMailFrom: (_sender, _session, done) => void admitSender().then(() => done(), done),
-    onRcptTo: ({ address }, _session, done) =>
-      done(address.endsWith('.invalid') ? refusal(550, 'No such mailbox') : undefined),
+    onRcptTo: ({ address }, _session, done) => done(refusalOf(address)),
     onData(message, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
       receive(message, recipients).then(() => done(), done);

@@ -29,6 +29,7 @@ export async function startStandIns(options: AuthorityOptions): Promise<StandIns
     mailbox,
     env: {
       LACRE_DATA_DIR: options.dataDir,
+      LACRE_SENDERS: '*',
       LACRE_SMTP_URL: mailbox.url,
       LACRE_MAIL_FROM: 'Lacre <lacre@example.com>',
       LACRE_OCSP_URL: ocsp.url,

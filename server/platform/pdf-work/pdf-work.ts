@@ -13,10 +13,10 @@ import type { Caps } from './watchdog';
 const MAX_WAITING_VERIFICATIONS = 32;
 const HALF_SHARE_NICENESS = 3;
 
-const CAPS: Record<keyof PdfTasks, Caps> = {
+const CAPS = {
   inspect: { computeMs: 4000, memoryMb: 512 + LOADER_MB },
   verify: { computeMs: 4000, memoryMb: 640 + LOADER_MB },
-};
+} satisfies Record<string, Caps>;
 
 /** Opens the files that people bring, in other processes. A file that passes their caps is `pdf_too_complex`. */
 export interface PdfWork {

@@ -14,6 +14,7 @@ const REQUIRED = {
   LACRE_TIMESTAMP_URL: 'http://tsa.example.com',
   LACRE_RECORD_URL: 'https://psc.example.com',
   LACRE_RECORD_POLICY: '2.999.1',
+  LACRE_SENDERS: '@example.com',
 };
 const GOOD = { ...REQUIRED, LACRE_TRUSTED_PROXIES: '127.0.0.1' };
 
@@ -59,6 +60,13 @@ describe('settings', () => {
   });
 
   it.each([
+    ['*', null],
+    ['*@Example.com, ana@example.org', ['@example.com', 'ana@example.org']],
+  ])('reads the senders %s', (LACRE_SENDERS, senders) => {
+    expect(readSettings({ ...GOOD, LACRE_SENDERS }).senders).toEqual(senders);
+  });
+
+  it.each([
     [{ LACRE_TRUSTED_PROXIES: '' }, 'plain HTTP is for loopback only'],
     [
       { LACRE_TRUSTED_PROXIES: '', LACRE_PUBLIC_URL: 'http://localhost', LACRE_HOST: '0.0.0.0' },
@@ -72,7 +80,10 @@ describe('settings', () => {
     [{ LACRE_RECORD_HEADERS: 'X-Key: a' }, 'must be a JSON object'],
     [{ LACRE_SEAL_P12: '/no/such/file' }, 'readable file'],
     [{ LACRE_PORT: '80a' }, 'whole number'],
-    [{ LACRE_SENDERS: 'example.com' }, 'e-mail addresses or @domains'],
+    [{ LACRE_SENDERS: 'example.com' }, 'e-mail addresses, @domains or *'],
+    [{ LACRE_SENDERS: '@*.example.com' }, 'e-mail addresses, @domains or *'],
+    [{ LACRE_SENDERS: ',' }, 'must name someone'],
+    [{ LACRE_SENDERS: ' ' }, 'LACRE_SENDERS is required'],
     [{ LACRE_BROWSER_SIGNING: 'maybe' }, 'true or false'],
   ])('refuses %o', (changes, why) => {
     expect(problemsOf({ ...GOOD, ...changes })).toEqual([expect.stringContaining(why)]);

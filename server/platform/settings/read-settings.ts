@@ -60,6 +60,12 @@ function readSeal(env: Environment): Settings['seal'] {
   return file ? { path: file.path, pkcs12: file.bytes, password } : null;
 }
 
+function readSenders(env: Environment): Settings['senders'] {
+  const purpose = 'who may send envelopes, such as @example.com, or * for everyone';
+  const senders = env.required('LACRE_SENDERS', purpose) || [];
+  return senders.includes('*') ? null : senders;
+}
+
 export function readDataSettings(variables: NodeJS.ProcessEnv): DataSettings {
   return Environment.read(variables, readData);
 }
@@ -77,7 +83,7 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     authorities: readAuthorities(env, readTimeout(env)),
     seal: readSeal(env),
     webFolder: readWebFolder(env),
-    senders: env.optional('LACRE_SENDERS') ?? null,
+    senders: readSenders(env),
     browserSigning: env.optional('LACRE_BROWSER_SIGNING') ?? true,
     allowPrivateWebhooks: env.optional('LACRE_ALLOW_PRIVATE_WEBHOOKS') ?? false,
     appLinks: {

@@ -121,7 +121,10 @@ export const VARIABLES = {
   LACRE_SENDERS: v.pipe(
     Text,
     v.toLowerCase(),
-    listOf(item => /^[^@]*@[^@]+\.[^@]+$/.test(item), 'e-mail addresses or @domains'),
+    // A domain is often written *@example.com.
+    v.transform(text => text.replace(/(?<![^\s,])\*@/g, '@')),
+    listOf(item => /^(\*|[^@]*@[^@*]+\.[^@*]+)$/.test(item), 'e-mail addresses, @domains or *'),
+    v.nonEmpty('must name someone, or be * for everyone'),
   ),
   LACRE_BROWSER_SIGNING: Flag,
   LACRE_ALLOW_PRIVATE_WEBHOOKS: Flag,

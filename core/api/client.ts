@@ -10,8 +10,10 @@ export interface ApiRequest {
   body?: string;
 }
 
+export type ApiResponse = Pick<Response, 'ok' | 'status' | 'headers' | 'json'>;
+
 /** Sends one request to the server, adding its address and the caller's token. */
-export type Transport = (path: string, request: ApiRequest) => Promise<Response>;
+export type Transport = (path: string, request: ApiRequest) => Promise<ApiResponse>;
 
 export type ApiClient = <Name extends CallName>(
   name: Name,
@@ -34,7 +36,7 @@ export function errorFromReply(body: unknown, retryAfter?: string | null): Lacre
   return error;
 }
 
-export async function throwIfRefused(response: Response): Promise<void> {
+export async function throwIfRefused(response: ApiResponse): Promise<void> {
   if (response.ok) return;
   const body: unknown = await response.json().catch(() => null);
   throw errorFromReply(body, response.headers.get('retry-after'));

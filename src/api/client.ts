@@ -1,11 +1,11 @@
 import type { Method } from '@core/api/call';
-import { createApiClient } from '@core/api/client';
+import { createApiClient, type ApiClient } from '@core/api/client';
 import type { Locale } from '@core/locale';
 import { serverAddress } from '@/device/server-address';
 import { secureOrigin } from './server-origin';
 import { UnreachableError } from './unreachable-error';
 
-const CALL_TIMEOUT_MS = 60_000;
+const CALL_TIMEOUT_MS = 30_000;
 
 interface RequestContext {
   token: string | null;
@@ -17,6 +17,10 @@ const requestContext: RequestContext = { token: null, locale: 'es', onTokenRefus
 
 export function updateRequestContext(changes: Partial<RequestContext>): void {
   Object.assign(requestContext, changes);
+}
+
+export function currentToken(): string | null {
+  return requestContext.token;
 }
 
 /** No later request carries the token that this returns. */
@@ -42,19 +46,45 @@ export interface RawRequest {
   signal?: AbortSignal;
 }
 
-/** For streams and files. The reply comes back whatever its status. */
+/** A proxy answers for a server that it cannot reach, and never in the server's own JSON. */
+export function isFromGateway(status: number, isJson: boolean): boolean {
+  return status > 500 && !isJson;
+}
+
+function unreachable(cause?: unknown): never {
+  throw new UnreachableError(cause);
+}
+
+/** For streams and files. The server's reply comes back whatever its status. */
 export async function authorizedFetch(path: string, request: RawRequest = {}): Promise<Response> {
   const { token } = requestContext;
   const headers = { ...requestHeaders(), ...request.headers };
-  const response = await fetch(serverUrl(path), { ...request, headers }).catch((cause: unknown) => {
-    throw new UnreachableError(cause);
-  });
+  const response = await fetch(serverUrl(path), { ...request, headers }).catch(unreachable);
+  const isJson = /json/.test(response.headers.get('content-type') ?? '');
+  if (isFromGateway(response.status, isJson)) unreachable();
   // A late refusal of an earlier session's token must not end this one.
   if (response.status === 401 && token && token === requestContext.token)
     requestContext.onTokenRefused();
   return response;
 }
 
-export const api = createApiClient((path, request) =>
-  authorizedFetch(path, { ...request, signal: AbortSignal.timeout(CALL_TIMEOUT_MS) }),
-);
+export function clientWithHeaders(headers: Record<string, string>): ApiClient {
+  return createApiClient(async (path, request) => {
+    const response = await authorizedFetch(path, {
+      ...request,
+      headers: { ...request.headers, ...headers },
+      signal: AbortSignal.timeout(CALL_TIMEOUT_MS),
+    });
+    const { ok, status } = response;
+    // A reply that is cut short is no answer either.
+    return {
+      ok,
+      status,
+      headers: response.headers,
+      json: () => response.json().catch(unreachable),
+    };
+  });
+}
+
+/** For reads, and for calls that need no session. Other writes go through a writer. */
+export const api = clientWithHeaders({});

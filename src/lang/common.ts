@@ -20,6 +20,10 @@ export const COMMON_TEXTS = {
     en: 'Could not reach the server. Check your connection and try again',
     es: 'No se pudo conectar con el servidor. Revisa tu conexión e inténtalo de nuevo',
   },
+  unconfirmed: {
+    en: 'Could not reach the server to confirm this. It is safe to try again',
+    es: 'No se pudo conectar con el servidor para confirmarlo. Puedes reintentar sin que se duplique',
+  },
   insecureServer: {
     en: 'This app has no secure (https) server address. Ask whoever runs Lacre for you',
     es: 'Esta app no tiene una dirección de servidor segura (https). Consulta a quien administra Lacre',

@@ -14,6 +14,7 @@ import { useAccount } from '@/contexts/account';
 import { useTexts } from '@/contexts/language';
 import { EnvelopeHero } from '@/features/envelope/EnvelopeHero';
 import { useOpenEnvelope } from '@/features/envelope/use-open-envelope';
+import { useRecordFirstView } from '@/features/envelope/use-record-first-view';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
 import { routes } from '@/routes';
@@ -22,7 +23,6 @@ import { DocumentList } from './DocumentList';
 import { EnvelopeNotices } from './EnvelopeNotices';
 import { EnvelopeSheets, type EnvelopeSheet } from './EnvelopeSheets';
 import { ParticipantProgress } from './ParticipantProgress';
-import { useRecordFirstView } from './use-record-first-view';
 
 export function EnvelopeScreen({ id }: { id: string }): ReactNode {
   return (

@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { participantOf } from '@core/rules/state';
 import type { Envelope } from '@core/schemas/envelope';
-import { api } from '@/api/client';
 import { refreshEnvelope } from '@/api/envelopes';
 import { useOnline } from '@/api/use-online';
+import { useWriter } from '@/api/writes';
 import { useAccount } from '@/contexts/account';
 
 export function useRecordFirstView(envelope: Envelope): void {
@@ -13,8 +13,9 @@ export function useRecordFirstView(envelope: Envelope): void {
   // Someone who read ahead of their turn counts as having viewed it only once the turn has come.
   const unseen = me?.viewedAt === null || me?.status === 'notified';
   const unrecorded = useOnline() && envelope.status === 'in_progress' && unseen;
+  const write = useWriter();
   const { mutate: record } = useMutation({
-    mutationFn: () => api('viewEnvelope', { id }),
+    mutationFn: () => write('viewEnvelope', { id }),
     onSuccess: () => refreshEnvelope(id),
   });
 

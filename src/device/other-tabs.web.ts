@@ -1,6 +1,8 @@
+export function whenChangedElsewhere(storageKey: string, listener: () => void): void {
+  window.addEventListener('storage', ({ key }) => key === storageKey && listener());
+}
+
 /** Tabs share their storage but not their memory, which only a restart is sure to empty. */
 export function restartWhenChangedElsewhere(storageKey: string): void {
-  window.onstorage = ({ key }) => {
-    if (key === storageKey) window.location.reload();
-  };
+  whenChangedElsewhere(storageKey, () => window.location.reload());
 }

@@ -1,9 +1,11 @@
 import { combineSlices, configureStore, createAction } from '@reduxjs/toolkit';
-import { storedValue } from '@/device/stored-value';
+import { whenChangedElsewhere } from '@/device/other-tabs';
+import { storageKey, storedValue } from '@/device/stored-value';
 import { commentDraftsSlice } from './comment-drafts';
 import { keyLockoutSlice } from './key-lockout';
+import { readingPlacesSlice } from './reading-places';
 
-const slices = combineSlices(keyLockoutSlice, commentDraftsSlice);
+const slices = combineSlices(keyLockoutSlice, commentDraftsSlice, readingPlacesSlice);
 
 export type RootState = ReturnType<typeof slices>;
 
@@ -19,13 +21,23 @@ export const store = configureStore<RootState>({
 
 export type AppDispatch = typeof store.dispatch;
 
+let isRestoring = false;
+
 export async function restoreStore(): Promise<void> {
-  store.dispatch(replaced((await storedState.load()) ?? {}));
+  const saved = await storedState.load();
+  // Saving it back could undo what another tab has saved since.
+  isRestoring = true;
+  store.dispatch(replaced(saved ?? {}));
+  isRestoring = false;
 }
 
-/** Saves every change at once, so that closing the app cannot shake off a lockout. */
+/**
+ * Saves every change at once, so that closing the app cannot shake off a lockout, and takes in what
+ * other tabs save.
+ */
 export function keepStoreSaved(): () => void {
-  return store.subscribe(() => void storedState.save(store.getState()));
+  whenChangedElsewhere(storageKey('state'), () => void restoreStore());
+  return store.subscribe(() => isRestoring || void storedState.save(store.getState()));
 }
 
 export async function wipeStore(): Promise<void> {

@@ -6,5 +6,6 @@ export const STEP_STATE_TEXTS = {
   current: { en: 'Current step', es: 'Paso actual' },
   working: { en: 'Under way', es: 'En proceso' },
   pending: { en: 'Not started', es: 'Sin iniciar' },
+  unknown: { en: 'Not confirmed', es: 'Sin confirmar' },
   failed: { en: 'Stopped', es: 'Detenido' },
 } satisfies Texts;

@@ -29,7 +29,8 @@ import { addParticipant } from './features/participants/add-participant';
 import { removeParticipant } from './features/participants/remove-participant';
 import { updateParticipant } from './features/participants/update-participant';
 import { remindEnvelope } from './features/reminders/remind-envelope';
-import { requestCode } from './features/sign-in/request-code';
+import { getInvitation } from './features/sign-in/get-invitation';
+import { requestCode, requestInvitationCode } from './features/sign-in/request-code';
 import { endSession, signOut } from './features/sign-in/sign-out';
 import { verifyCode } from './features/sign-in/verify-code';
 import { approveEnvelope } from './features/signing/approve-envelope';
@@ -57,6 +58,8 @@ const HANDLERS: Handlers = {
   downloadSeals: ({ services }) => services.seals.certificatesPem(),
   requestCode,
   verifyCode,
+  getInvitation,
+  requestInvitationCode,
   signOut,
   endSession,
   updateMe,

@@ -28,6 +28,7 @@ import {
   NewWebhook,
   Webhook,
 } from '../schemas/integration';
+import { Invitation } from '../schemas/invitation';
 import { NewParticipant, Participant, ParticipantChanges } from '../schemas/participant';
 import { Report, SealedRecord } from '../schemas/report';
 import { ApproveRequest, SignRequest } from '../schemas/signature';
@@ -63,6 +64,8 @@ export const CALLS = {
 
   requestCode: { route: 'POST /auth/code', access: 'open', body: CodeRequest },
   verifyCode: { route: 'POST /auth/verify', access: 'open', body: CodeAnswer, reply: Session },
+  getInvitation: { route: 'GET /invitations/:token', access: 'open', reply: Invitation },
+  requestInvitationCode: { route: 'POST /invitations/:token/code', access: 'open' },
   signOut: { route: 'POST /auth/sign-out', access: 'session' },
   endSession: { route: 'POST /auth/end-session', access: 'open', body: EndedSession },
   getMe: { route: 'GET /me', reply: User },

@@ -14,7 +14,18 @@ export type User = v.InferOutput<typeof User>;
 
 export const CodeRequest = v.object({ email: Email });
 
-export const CodeAnswer = v.object({ email: Email, code: TypedCode });
+export const CodeAnswer = v.object({
+  email: v.optional(Email),
+  invitation: v.optional(
+    v.pipe(
+      v.string(),
+      v.hexadecimal(),
+      v.toLowerCase(),
+      v.description('A link’s token, in place of `email`.'),
+    ),
+  ),
+  code: TypedCode,
+});
 
 export const Session = v.object({ token: v.string(), user: User });
 export type Session = v.InferOutput<typeof Session>;

@@ -59,6 +59,10 @@ export const Participant = v.object({
     ),
     v.description('The last mail queued for them. Told to the creator alone.'),
   ),
+  invitationUrl: v.pipe(
+    v.nullable(v.string()),
+    v.description('Their link, once sent. It grants nothing by itself. Told to the creator alone.'),
+  ),
   correctableFields: v.pipe(
     v.array(v.picklist(CORRECTABLE_FIELDS)),
     v.description('What the caller may correct, now that the envelope has been sent.'),

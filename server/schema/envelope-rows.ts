@@ -51,6 +51,8 @@ export interface ParticipantRow {
   viewedAt: string | null;
   actedAt: string | null;
   rejectReason: string | null;
+  /** The end of their link. A corrected address gets a new one. */
+  invitationToken: string;
   /** The last mail queued for them, and what has become of it. */
   mailOccasion: MailOccasion | null;
   mailStatus: MailStatus | null;

@@ -9,6 +9,7 @@ import { addNamesAndDeliveries } from './0007-names-and-deliveries';
 import { addFairShares } from './0008-fair-shares';
 import { createPurchaseTables } from './0009-purchases';
 import { createRevokedSeals } from './0010-revoked-seals';
+import { addInvitations } from './0011-invitations';
 
 export const MIGRATIONS: Migrations = {
   '0001-platform': createPlatformTables,
@@ -21,4 +22,5 @@ export const MIGRATIONS: Migrations = {
   '0008-fair-shares': addFairShares,
   '0009-purchases': createPurchaseTables,
   '0010-revoked-seals': createRevokedSeals,
+  '0011-invitations': addInvitations,
 };

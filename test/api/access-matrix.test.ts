@@ -49,6 +49,8 @@ const MATRIX = {
   getCapabilities: always('++++++'),
   requestCode: always('++++++'),
   verifyCode: always('cccccc'),
+  getInvitation: 'nnnnnn ++++++ ++++++ ++++++ ++++++',
+  requestInvitationCode: 'nnnnnn ++++++ ++++++ ++++++ ++++++',
   endSession: always('++++++'),
   verifyFile: always('++++++'),
   downloadSeals: always('++++++'),
@@ -114,6 +116,10 @@ const NOTE = { page: 1, body: 'Check clause 4' };
 async function envelopeIn(state) {
   const envelope = await creator.call('duplicateEnvelope', template);
   const comment = await creator.call('postComment', { ...envelope.documents[0], body: NOTE });
+  const guest = await creator.call('addParticipant', {
+    ...envelope,
+    body: asObserver({ email: `${randomUUID()}@example.com`, name: 'Guest' }),
+  });
   if (state !== 'draft') await creator.call('sendEnvelope', envelope);
   if (state === 'to sign' || state === 'completed') await approve(reviewer, envelope);
   if (state === 'completed') await sign(signatory, envelope).then(office.runDueJobs);
@@ -124,8 +130,19 @@ async function envelopeIn(state) {
     .select('verificationToken')
     .where('envelopeId', '=', envelope.id)
     .executeTakeFirstOrThrow();
+  const { invitationToken } = await office.services.database
+    .selectFrom('participants')
+    .select('invitationToken')
+    .where('id', '=', guest.id)
+    .executeTakeFirstOrThrow();
   const signing = await signingOf(signatory, envelope, secondCredential);
-  return { ...envelope, comment, signing, token: verificationToken ?? '0'.repeat(32) };
+  return {
+    ...envelope,
+    comment,
+    signing,
+    invitationToken,
+    token: verificationToken ?? '0'.repeat(32),
+  };
 }
 
 function inputFor(name, envelope) {
@@ -137,6 +154,8 @@ function inputFor(name, envelope) {
   const participant = { id, participantId: participants[0].id };
   const inputs = {
     requestCode: { body: { email: `${randomUUID()}@example.com` } },
+    getInvitation: { token: envelope.invitationToken },
+    requestInvitationCode: { token: envelope.invitationToken },
     endSession: { body: { tokenHash: '0'.repeat(64) } },
     verifyCode: { body: { email: creator.email, code: '00000000' } },
     verifyFile: { form: formOf({}, PDF) },

@@ -23,7 +23,7 @@ export async function createDraft(
     await fill?.(locked);
     return [{ type: 'edited' }];
   });
-  return presentEnvelope(draft, caller);
+  return presentEnvelope(draft, call);
 }
 
 export const createEnvelope: Handler<'createEnvelope'> = inTransaction(call =>

@@ -29,5 +29,5 @@ export const sendEnvelope: Handler<'sendEnvelope'> = inTransaction(async call =>
     });
     return [{ type: 'sent' }];
   });
-  return presentEnvelope(sent, caller);
+  return presentEnvelope(sent, call);
 });

@@ -68,5 +68,5 @@ export const updateEnvelope: Handler<'updateEnvelope'> = inTransaction(async cal
     refuseIf(refusalOf('edit', locked.envelope, caller));
     return editDraft(locked, body);
   });
-  return presentEnvelope(after, caller);
+  return presentEnvelope(after, call);
 });

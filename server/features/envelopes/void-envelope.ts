@@ -10,5 +10,5 @@ export const voidEnvelope: Handler<'voidEnvelope'> = inTransaction(async call =>
     await saveAsVoided(locked, 'creator', reason);
     return [{ type: 'voided', details: { reason } }];
   });
-  return presentEnvelope(voided, call.caller);
+  return presentEnvelope(voided, call);
 });

@@ -49,7 +49,7 @@ export const listEnvelopes: Handler<'listEnvelopes'> = async ({ services, caller
     // A correction may have taken the caller off an envelope since its entry was read.
     items: envelopes
       .filter(envelope => may('read', envelope, caller))
-      .map(envelope => presentEnvelope(envelope, caller)),
+      .map(envelope => presentEnvelope(envelope, { services, caller })),
     nextCursor: last ? `${last.updatedAt}_${last.envelopeId}` : null,
     toActCount,
   };

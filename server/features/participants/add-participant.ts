@@ -16,5 +16,5 @@ export const addParticipant: Handler<'addParticipant'> = inTransaction(async cal
     await insertParticipant(locked, { ...call.body, id, orderIndex: participants.length });
     return [{ type: 'edited' }];
   });
-  return findById(presentEnvelope(draft, call.caller).participants, id);
+  return findById(presentEnvelope(draft, call).participants, id);
 });

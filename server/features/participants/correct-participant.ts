@@ -3,6 +3,7 @@ import { correctableFields } from '@core/rules/contents';
 import { CORRECTABLE_FIELDS, type NewParticipant } from '@core/schemas/participant';
 import type { Happening } from '@server/consequences/outcome';
 import type { ParticipantRow } from '@server/schema/envelope-rows';
+import { newInvitationToken } from '@server/store/envelopes/invitations';
 import { saveParticipant, type LockedEnvelope } from '@server/store/envelopes/save-envelope';
 
 /** Nothing that the old address did or received carries over to the new one. */
@@ -29,8 +30,11 @@ export async function correctParticipant(
   const frozen = changed.find(field => !correctableFields(envelope, stored).includes(field));
   if (frozen) throw new LacreError('not_correctable', { field: frozen });
 
-  const hasMoved = changed.includes('email');
-  await saveParticipant(transaction, stored.id, { ...wanted, ...(hasMoved && NOT_YET_INVITED) });
+  const afresh = changed.includes('email') && {
+    ...NOT_YET_INVITED,
+    invitationToken: newInvitationToken(),
+  };
+  await saveParticipant(transaction, stored.id, { ...wanted, ...afresh });
 
   const details: Record<string, string> = { subject: wanted.name };
   for (const field of changed) details[field] = `${stored[field]} -> ${wanted[field]}`;

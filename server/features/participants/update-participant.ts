@@ -27,5 +27,5 @@ export const updateParticipant: Handler<'updateParticipant'> = inTransaction(asy
     await saveParticipant(transaction, stored.id, wanted);
     return [{ type: 'edited' }];
   });
-  return findById(presentEnvelope(after, caller).participants, params.participantId);
+  return findById(presentEnvelope(after, call).participants, params.participantId);
 });

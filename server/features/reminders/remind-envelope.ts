@@ -26,7 +26,7 @@ export const remindEnvelope: Handler<'remindEnvelope'> = inTransaction(async cal
     await saveEnvelope(call.transaction, envelope.id, { lastRemindedAt: now });
     return [reminderOf(envelope)];
   });
-  return presentEnvelope(after, call.caller);
+  return presentEnvelope(after, call);
 });
 
 function isDue({ envelope, now }: LockedEnvelope): boolean {

@@ -1,20 +1,36 @@
 import { LacreError } from '@core/errors';
-import type { Handler } from '@server/http/handler';
+import type { Context, Handler } from '@server/http/handler';
 import { presentUser } from '@server/store/accounts/present-user';
 import { issueToken } from '@server/store/accounts/tokens';
+import { findInvitation } from '@server/store/envelopes/invitations';
 import { randomUUID } from 'node:crypto';
 import { checkCode } from './check-code';
 
-export const verifyCode: Handler<'verifyCode'> = async ({ services, body, locale, request }) => {
-  const { email, code } = body;
-  await checkCode(services, { email, ip: request.ip }, code);
+/** Whose code it is and, where an invitation says so, what they are called. */
+async function personNamedIn({
+  services,
+  body,
+}: Context<'verifyCode'>): Promise<{ email: string; name: string }> {
+  const { email, invitation } = body;
+  if (email && !invitation) return { email, name: '' };
+  if (invitation && !email)
+    return (await findInvitation(services.database, invitation)).participant;
+  throw new LacreError('invalid_request', { field: 'email' });
+}
+
+export const verifyCode: Handler<'verifyCode'> = async call => {
+  const { services, body, locale, request } = call;
+  const { email, name } = await personNamedIn(call);
+  await checkCode(services, { email, ip: request.ip }, body.code);
   const createdAt = services.clock().toISOString();
 
   return services.database.transaction().execute(async transaction => {
     await transaction
       .insertInto('users')
-      .values({ id: randomUUID(), email, fullName: '', locale, createdAt })
-      .onConflict(conflict => conflict.column('email').doNothing())
+      .values({ id: randomUUID(), email, fullName: name, locale, createdAt })
+      .onConflict(conflict =>
+        conflict.column('email').doUpdateSet({ fullName: name }).where('users.fullName', '=', ''),
+      )
       .execute();
     const user = await transaction
       .selectFrom('users')

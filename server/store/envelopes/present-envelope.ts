@@ -7,9 +7,15 @@ import { PERMISSIONS, type Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
 import type { Signature } from '@core/schemas/signature';
 import type { DocumentRow, ParticipantRow } from '@server/schema/envelope-rows';
+import { invitationUrlOf } from './invitations';
 import type { SignatureFacts, StoredEnvelope } from './stored-envelope';
 
 // Every field of a reply is named here, so a new column is shown to nobody until someone adds it.
+
+interface Reader {
+  caller: Caller;
+  services: { settings: { publicUrl: string } };
+}
 
 function presentDocument(row: DocumentRow): EnvelopeDocument {
   return {
@@ -29,7 +35,7 @@ function presentDocument(row: DocumentRow): EnvelopeDocument {
 function presentParticipant(
   row: ParticipantRow,
   envelope: StoredEnvelope,
-  caller: Caller,
+  { caller, services }: Reader,
 ): Participant {
   const { mailOccasion: occasion, mailStatus: status } = row;
   const forCreator = isCreator(envelope, caller);
@@ -49,6 +55,8 @@ function presentParticipant(
     rejectReason: row.rejectReason,
     mailUndelivered: forCreator && Boolean(row.mailUndelivered),
     lastMail: forCreator && occasion && status ? { occasion, status } : null,
+    invitationUrl:
+      forCreator && envelope.status !== 'draft' ? invitationUrlOf(row, services.settings) : null,
     correctableFields: forCreator ? correctableFields(envelope, row) : [],
   };
 }
@@ -72,7 +80,10 @@ function presentSignature(row: SignatureFacts): Signature {
 }
 
 /** The envelope as a reply shows it to this caller. */
-export function presentEnvelope(envelope: StoredEnvelope, caller: Caller): Envelope {
+export function presentEnvelope(envelope: StoredEnvelope, given: Reader | Caller): Envelope {
+  const reader =
+    'caller' in given ? given : { caller: given, services: { settings: { publicUrl: '' } } };
+  const { caller } = reader;
   const { documents, participants, signatures } = envelope;
   return {
     id: envelope.id,
@@ -97,7 +108,7 @@ export function presentEnvelope(envelope: StoredEnvelope, caller: Caller): Envel
     sealingHeldUp:
       envelope.sealingFailedAt !== null && documents.some(row => !row.signedStorageKey),
     documents: documents.map(presentDocument),
-    participants: participants.map(row => presentParticipant(row, envelope, caller)),
+    participants: participants.map(row => presentParticipant(row, envelope, reader)),
     signatures: signatures.map(presentSignature),
     commentCount: documents.reduce((sum, document) => sum + document.commentCount, 0),
     myAction: actionFor(envelope, caller),

@@ -6,6 +6,7 @@ import type { Services } from '@server/platform/services';
 import type { DocumentRow, EnvelopeRow, ParticipantRow } from '@server/schema/envelope-rows';
 import { randomUUID } from 'node:crypto';
 import { releaseFile } from '../stored-files';
+import { newInvitationToken } from './invitations';
 import type { StoredEnvelope } from './stored-envelope';
 
 /** A transaction that holds one envelope's lock. */
@@ -62,7 +63,13 @@ export async function insertParticipant(
   const person = { id, email, name, role, character, expectedTaxId, orderIndex };
   await transaction
     .insertInto('participants')
-    .values({ ...person, envelopeId: envelope.id, status: 'pending', mailUndelivered: 0 })
+    .values({
+      ...person,
+      envelopeId: envelope.id,
+      status: 'pending',
+      mailUndelivered: 0,
+      invitationToken: newInvitationToken(),
+    })
     .execute();
 }
 

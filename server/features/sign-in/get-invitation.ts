@@ -1,0 +1,22 @@
+import type { Handler } from '@server/http/handler';
+import { findInvitation } from '@server/store/envelopes/invitations';
+import { masked } from '@server/store/envelopes/people';
+
+export const getInvitation: Handler<'getInvitation'> = async ({ services, params }) => {
+  const { envelope, participant } = await findInvitation(services.database, params.token);
+  const { role, email } = participant;
+  // The domain stays, to tell its owner which of their mailboxes to open.
+  const maskedEmail = email.replace(/^[^@]*/, masked);
+  return {
+    participantId: participant.id,
+    senderName: envelope.ownerName,
+    senderEmail: envelope.ownerEmail,
+    title: envelope.title,
+    role,
+    maskedEmail,
+    documentCount: envelope.documents.length,
+    deadlineAt: envelope.deadlineAt,
+    status: envelope.status,
+    awaited: envelope.status === 'in_progress' && role !== 'observer' && !participant.actedAt,
+  };
+};

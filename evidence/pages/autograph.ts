@@ -1,40 +1,77 @@
 import { LacreError } from '@core/errors';
-import { MAX_AUTOGRAPH_BYTES } from '@core/limits';
+import { MAX_AUTOGRAPH_BYTES, MAX_AUTOGRAPH_SIDE, MAX_PARTICIPANTS } from '@core/limits';
 import { PNG } from 'pngjs';
 import { asBuffer } from '../pdf/bytes';
+import { ensure } from '../pki/ensure';
 
-export interface GrayImage {
+interface Size {
   width: number;
   height: number;
+}
+
+interface Area extends Size {
+  left: number;
+  top: number;
+}
+
+export interface GrayImage extends Size {
   /** A byte a pixel, row by row; 255 is paper. */
   pixels: Uint8Array;
 }
 
-const MAX_PIXELS = 4 * 1024 * 1024;
+const MEGAPIXEL = 1024 * 1024;
+const MAX_PIXELS = 4 * MEGAPIXEL;
+/** Decoding this many takes under half of the time that sealing a document is allowed. */
+const MAX_PIXELS_IN_ALL = MAX_PARTICIPANTS * MEGAPIXEL;
+/** About 450 dots an inch in its panel, and smaller than the largest PNG however noisy it is. */
+const MAX_DRAWN: Size = { width: 1400, height: 350 };
 const LIGHTEST_INK = 200;
 
 /** Refuses any PNG that an evidence page could not show. */
 export function checkAutograph(png: Uint8Array): void {
-  readAutograph(png);
-}
-
-/** The autograph as it looks on white paper, cut to its strokes. */
-export function readAutograph(png: Uint8Array): GrayImage {
   try {
-    return cropToInk(onPaper(decode(asBuffer(png))));
+    readAutograph(png);
   } catch (cause) {
+    if (cause instanceof LacreError) throw cause;
     throw new LacreError('autograph_unusable', { field: 'autograph', cause });
   }
 }
 
+/** The autograph as it looks on white paper, cut to its strokes and no finer than it is printed. */
+export function readAutograph(png: Uint8Array): GrayImage {
+  const size = sizeOf(png);
+  if (!hasFittingSides(size)) throw new LacreError('autograph_too_large', { field: 'autograph' });
+  const pixels = size.width * size.height;
+  ensure(png.length <= MAX_AUTOGRAPH_BYTES && pixels > 0 && pixels <= MAX_PIXELS, 'Out of bounds');
+  const image = onPaper(PNG.sync.read(asBuffer(png)));
+  return shrink(image, inkedArea(image));
+}
+
+/** Reads as many stored autographs as sealing has time for, smallest first. The rest are null. */
+export function readAutographs(pngs: readonly Uint8Array[]): (GrayImage | null)[] {
+  const fitting = pngs
+    .map((png, index) => ({ png, index, ...sizeOf(png) }))
+    .filter(hasFittingSides);
+  fitting.sort((a, b) => a.width * a.height - b.width * b.height);
+  const images = pngs.map((): GrayImage | null => null);
+  let pixels = 0;
+  for (const { png, index, width, height } of fitting) {
+    pixels += width * height;
+    if (pixels <= MAX_PIXELS_IN_ALL) images[index] = readAutograph(png);
+  }
+  return images;
+}
+
 // The decoder inflates as much as the last header asks for, and without bound when interlaced.
-function decode(png: Buffer): PNG {
-  const [width, height, interlaced] = [png.readUInt32BE(16), png.readUInt32BE(20), png[28]];
-  const hasOneHeader = png.lastIndexOf('\0\0\0\rIHDR') === 8;
-  const isBounded = png.length <= MAX_AUTOGRAPH_BYTES && width * height <= MAX_PIXELS;
-  if (!hasOneHeader || !isBounded || width * height === 0 || interlaced)
-    throw new Error('Not a plain PNG of a fitting size');
-  return PNG.sync.read(png);
+function sizeOf(bytes: Uint8Array): Size {
+  const png = asBuffer(bytes);
+  ensure(png.lastIndexOf('\0\0\0\rIHDR') === 8 && png[28] === 0, 'Not a plain PNG');
+  return { width: png.readUInt32BE(16), height: png.readUInt32BE(20) };
+}
+
+/** The decoder's cost is by the row as well as by the pixel. */
+function hasFittingSides({ width, height }: Size): boolean {
+  return Math.max(width, height) <= MAX_AUTOGRAPH_SIDE;
 }
 
 function onPaper({ width, height, data }: PNG): GrayImage {
@@ -47,23 +84,35 @@ function onPaper({ width, height, data }: PNG): GrayImage {
   return { width, height, pixels };
 }
 
-function cropToInk(image: GrayImage): GrayImage {
-  const rowAt = (y: number): Uint8Array =>
-    image.pixels.subarray(y * image.width, (y + 1) * image.width);
-  const isInk = (pixel: number): boolean => pixel <= LIGHTEST_INK;
-  let [left, right, top, bottom] = [Infinity, -1, Infinity, -1];
-  for (let y = 0; y < image.height; y++) {
-    const first = rowAt(y).findIndex(isInk);
-    if (first < 0) continue;
-    left = Math.min(left, first);
-    right = Math.max(right, rowAt(y).findLastIndex(isInk));
-    top = Math.min(top, y);
-    bottom = y;
+function inkedArea({ width, height, pixels }: GrayImage): Area {
+  let [left, right, top, bottom] = [width, -1, height, -1];
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      if ((pixels[y * width + x] ?? 255) > LIGHTEST_INK) continue;
+      left = Math.min(left, x);
+      right = Math.max(right, x);
+      top = Math.min(top, y);
+      bottom = y;
+    }
   }
-  if (bottom < 0) throw new Error('The image is blank');
+  ensure(bottom >= 0, 'The image is blank');
+  return { left, top, width: right - left + 1, height: bottom - top + 1 };
+}
 
-  const [width, height] = [right - left + 1, bottom - top + 1];
-  const pixels = new Uint8Array(width * height);
-  for (let y = 0; y < height; y++) pixels.set(rowAt(top + y).subarray(left, right + 1), y * width);
-  return { width, height, pixels };
+/** The area alone, with each square of pixels averaged into one. */
+function shrink(image: GrayImage, area: Area): GrayImage {
+  const side = Math.ceil(Math.max(area.width / MAX_DRAWN.width, area.height / MAX_DRAWN.height));
+  const [width, height] = [Math.ceil(area.width / side), Math.ceil(area.height / side)];
+  const [sums, counts] = [new Uint32Array(width * height), new Uint32Array(width * height)];
+  for (let y = 0; y < area.height; y++) {
+    const from = (area.top + y) * image.width + area.left;
+    const row = Math.floor(y / side) * width;
+    for (let x = 0; x < area.width; x++) {
+      const square = row + Math.floor(x / side);
+      sums[square] = (sums[square] ?? 0) + (image.pixels[from + x] ?? 0);
+      counts[square] = (counts[square] ?? 0) + 1;
+    }
+  }
+  const means = sums.map((sum, square) => Math.round(sum / (counts[square] ?? 1)));
+  return { width, height, pixels: new Uint8Array(means) };
 }

@@ -9,7 +9,7 @@ import { readOcspAnswer } from '../pki/ocsp';
 import { readCms } from '../pki/read-cms';
 import { tokenIn } from '../pki/token';
 import type { ApprovalProof, SignatoryProof } from '../proofs/proofs';
-import { readAutograph } from './autograph';
+import { readAutographs, type GrayImage } from './autograph';
 import { paragraph, stack, type Block } from './blocks';
 import { card, columns, field, FULL, HALF, heading, THIRD } from './cards';
 import { formatTime } from './formats';
@@ -70,8 +70,8 @@ function signatoryCard({ participant, proof }: Act<SignatoryProof>, label: Trans
   ]);
 }
 
-function autographPanel(png: Uint8Array): Block {
-  const image = readAutograph(png);
+function autographPanel(image: GrayImage | null): Block {
+  if (!image) return paragraph(inBoth(WORDS.autographAttached), TEXT.note, HALF);
   const { height: room, margin } = AUTOGRAPH;
   const scale = Math.min((HALF - 2 * margin) / image.width, (room - 2 * margin) / image.height, 1);
   const [width, height] = [Math.max(image.width * scale, 1), Math.max(image.height * scale, 1)];
@@ -84,19 +84,24 @@ function autographPanel(png: Uint8Array): Block {
   };
 }
 
-function reviewerCard({ participant, proof }: Act<ApprovalProof>, label: Translated): Block {
+function reviewerCard(
+  { participant, proof }: Act<ApprovalProof>,
+  label: Translated,
+  autograph: GrayImage | null,
+): Block {
   const person = [
     field(label, participant.name, { style: TEXT.name }),
     field(WORDS.email, participant.email),
   ];
   return card([
-    columns(stack(person, 6), autographPanel(proof.autograph)),
+    columns(stack(person, 6), autographPanel(autograph)),
     columns(...stampAndRecord(proof, HALF)),
     paragraph(inBoth(APPROVAL_NOTE), TEXT.note, FULL),
   ]);
 }
 
 export function peopleSection({ signatures, approvals }: Acts): Block[] {
+  const autographs = readAutographs(approvals.map(({ proof }) => proof.autograph));
   return [
     heading(WORDS.signatures),
     ...signatures.map((act, index) =>
@@ -104,7 +109,11 @@ export function peopleSection({ signatures, approvals }: Acts): Block[] {
     ),
     ...(approvals.length > 0 ? [heading(WORDS.approvals)] : []),
     ...approvals.map((act, index) =>
-      reviewerCard(act, numbered(ROLE_NAMES.reviewer, index, approvals.length)),
+      reviewerCard(
+        act,
+        numbered(ROLE_NAMES.reviewer, index, approvals.length),
+        autographs[index] ?? null,
+      ),
     ),
   ];
 }

@@ -21,6 +21,10 @@ export const WORDS = {
   timestamp: { es: 'Sello de tiempo', en: 'Time stamp' },
   record: { es: 'Constancia NOM-151', en: 'Record ID' },
   approvals: { es: 'Aprobaciones con firma autógrafa', en: 'Approvals by autograph' },
+  autographAttached: {
+    es: 'Por su tamaño, la firma solo consta en su adjunto autograph.png',
+    en: 'Too large to print: see its attachment autograph.png',
+  },
   eventsLeftOut: {
     es: 'Eventos que solo constan en manifest.json',
     en: 'Events only in manifest.json',
@@ -31,6 +35,7 @@ export const WORDS = {
   address: { es: 'Dirección de verificación', en: 'Verification address' },
   seal: { es: 'Sello del operador', en: 'Operator’s seal' },
   readingCopy: { es: 'Copia de lectura', en: 'Reading copy' },
+  attachedOnly: { es: 'El documento va adjunto', en: 'The document is attached' },
 } satisfies Record<string, Translated>;
 
 export const PASSAGES = {
@@ -41,6 +46,14 @@ export const PASSAGES = {
   readingCopy: {
     es: 'Las páginas anteriores son una copia de lectura, porque el archivo ya tenía firmas o protección, o requería reparación. Lo firmado es el adjunto original.pdf, que está intacto y conserva las firmas que ya tuviera.',
     en: 'The pages before this one are a reading copy, as the file was already signed or protected, or needed repair. What was signed is the attachment original.pdf, which is untouched and keeps any earlier signatures.',
+  },
+  attachedOnly: {
+    es: 'Lo firmado es el adjunto original.pdf, que también está en el archivo de evidencia. Sus páginas no se copian aquí porque, por la forma en que está hecho, podrían verse distintas de las que se firmaron.',
+    en: 'What was signed is the attachment original.pdf, which is also in the evidence file. Its pages are not copied here because, given how it is built, they might not look like those that were signed.',
+  },
+  acrobat: {
+    es: 'Acrobat puede decir que la validez de este sello es desconocida porque su certificado no está en la lista de Adobe: para verificarlo, cargue este PDF en la dirección de arriba.',
+    en: 'Acrobat may call this seal’s validity unknown because its certificate is not on Adobe’s list: to verify it, upload this PDF at the address above.',
   },
   howToVerify: {
     es: 'La evidencia es el archivo electrónico, no su impresión. El código QR solo confirma que el registro existe: para comprobar las firmas, cargue este PDF en la dirección de abajo o siga las instrucciones del adjunto LEEME.txt, que no requieren de Lacre ni de conexión.',

@@ -1,7 +1,8 @@
-import { PdfDict, type PDF, type PdfRef } from '@libpdf/core';
 import type { Acts } from '../package/acts';
 import type { Manifest } from '../package/manifest';
-import { deflatedStream, dict } from '../pdf/objects';
+import { deflatedStream, Dict, dict, type Ref } from '../pdf/objects';
+import { declaredPageCount } from '../pdf/page-tree';
+import type { PdfUpdate } from '../pdf/update';
 import { auditSection } from './audit-section';
 import type { GrayImage } from './autograph';
 import type { Canvas } from './canvas';
@@ -16,13 +17,13 @@ const PAGE_BOX = [0, 0, PAGE.width, PAGE.height];
 
 /** Draws the evidence pages, with their fonts and images added to `pdf`. */
 export function evidencePages(
-  pdf: PDF,
+  pdf: PdfUpdate,
   manifest: Manifest,
   acts: Acts,
   sealCertificate: Uint8Array,
-): PdfDict[] {
+): Dict[] {
   const canvases = paginate([
-    ...summarySection(manifest),
+    ...summarySection(manifest, declaredPageCount(pdf) > 0),
     ...peopleSection(acts),
     ...auditSection(manifest.auditTrail),
     ...verificationSection(manifest.verificationUrl, sealCertificate),
@@ -31,7 +32,7 @@ export function evidencePages(
 
   const Font = embedFonts(pdf, canvases);
   return canvases.map(canvas => {
-    const XObject = new PdfDict(
+    const XObject = new Dict(
       Array.from(canvas.images, ([name, image]) => [name, embedImage(pdf, image)]),
     );
     return dict({
@@ -39,15 +40,17 @@ export function evidencePages(
       MediaBox: PAGE_BOX,
       CropBox: PAGE_BOX,
       Rotate: 0,
+      // Without a list of its own, pdf.js would draw that of the page tree's root.
+      Annots: [],
       Resources: dict({ Font, XObject }),
       Contents: pdf.register(deflatedStream(canvas.toString())),
     });
   });
 }
 
-function embedFonts(pdf: PDF, canvases: readonly Canvas[]): PdfDict {
+function embedFonts(pdf: PdfUpdate, canvases: readonly Canvas[]): Dict {
   const weights: Weight[] = ['Medium', 'Bold'];
-  return new PdfDict(
+  return new Dict(
     weights.map(weight => {
       const used = new Set(canvases.flatMap(canvas => [...canvas.characters[weight]]));
       return [weight, typeface(weight).embed(pdf, used)];
@@ -55,7 +58,7 @@ function embedFonts(pdf: PDF, canvases: readonly Canvas[]): PdfDict {
   );
 }
 
-function embedImage(pdf: PDF, { width, height, pixels }: GrayImage): PdfRef {
+function embedImage(pdf: PdfUpdate, { width, height, pixels }: GrayImage): Ref {
   const entries = dict({
     Type: 'XObject',
     Subtype: 'Image',

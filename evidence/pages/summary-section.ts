@@ -23,14 +23,10 @@ function opening(verificationUrl: string): Block {
   );
 }
 
-function readingCopyNotice(): Block {
-  const title = bilingual(WORDS.readingCopy, { ...TEXT.strong, color: COLOR.waiting });
-  const notice = card(
-    [title, passage(PASSAGES.readingCopy, FULL)],
-    COLOR.waitingTint,
-    COLOR.waiting,
-  );
-  return stack([space(10), notice]);
+function notice(subject: 'readingCopy' | 'attachedOnly'): Block {
+  const title = bilingual(WORDS[subject], { ...TEXT.strong, color: COLOR.waiting });
+  const text = passage(PASSAGES[subject], FULL);
+  return stack([space(10), card([title, text], COLOR.waitingTint, COLOR.waiting)]);
 }
 
 function describeFile({ document, envelope }: Manifest): string {
@@ -42,11 +38,13 @@ function describeFile({ document, envelope }: Manifest): string {
   ].join(' · ');
 }
 
-export function summarySection(manifest: Manifest): Block[] {
+export function summarySection(manifest: Manifest, followsPages: boolean): Block[] {
   const { document, envelope, verificationUrl } = manifest;
   return [
     opening(verificationUrl),
-    ...(document.base === 'rewritten' ? [readingCopyNotice()] : []),
+    ...(document.base === 'rewritten'
+      ? [notice(followsPages ? 'readingCopy' : 'attachedOnly')]
+      : []),
     heading(WORDS.document),
     card([
       field(WORDS.envelope, envelope.title, {
@@ -75,6 +73,7 @@ export function verificationSection(verificationUrl: string, sealCertificate: Ui
       passage(PASSAGES.howToVerify, FULL),
       field(WORDS.address, verificationUrl, { width: FULL }),
       field(WORDS.seal, name, { width: FULL, note: `SHA-256 ${fingerprint}` }),
+      passage(PASSAGES.acrobat, FULL),
     ]),
   ];
 }

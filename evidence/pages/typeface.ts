@@ -1,7 +1,9 @@
-import { PDF, PdfArray, PdfDict, PdfStream, type PdfObject, type PdfRef } from '@libpdf/core';
+import { PDF, PdfDict, PdfStream, type PdfObject } from '@libpdf/core';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { deflatedStream } from '../pdf/objects';
+import { deflatedStream, Dict, Ref, Stream, type Value } from '../pdf/objects';
+import { hexString } from '../pdf/strings';
+import type { PdfUpdate } from '../pdf/update';
 
 const FONT_FILES = {
   Medium: '@expo-google-fonts/montserrat/500Medium/Montserrat_500Medium.ttf',
@@ -19,12 +21,12 @@ export interface Glyph {
   width: number;
 }
 
-type Embed = (target: PDF) => PdfObject;
+type Embed = (target: PdfUpdate) => Value;
 
 export interface Typeface {
   glyph(character: string): Glyph | undefined;
   /** Adds a subset with these characters to a PDF, and returns the font's reference. */
-  embed(target: PDF, characters: Iterable<string>): PdfObject;
+  embed(target: PdfUpdate, characters: Iterable<string>): Value;
 }
 
 const loaded: Partial<Record<Weight, Typeface>> = {};
@@ -64,19 +66,36 @@ function subset(file: Uint8Array, characters: string): Embed {
   const font = source.embedFont(file);
   font.encodeText(characters);
   source.fonts.finalize(true);
-  const packed = new Map<PdfRef, PdfObject>();
-  for (const [ref, object] of source.context.registry.entries()) {
-    packed.set(ref, object instanceof PdfStream ? deflatedStream(object.data, object) : object);
-  }
 
-  function copy(object: PdfObject, target: PDF): PdfObject {
-    const referred = object.type === 'ref' && packed.get(object);
-    if (referred) return target.register(copy(referred, target));
-    if (object instanceof PdfArray)
-      return new PdfArray([...object].map(item => copy(item, target)));
-    if (!(object instanceof PdfDict)) return object;
-    const entries = new PdfDict([...object].map(([key, value]) => [key, copy(value, target)]));
-    return object instanceof PdfStream ? new PdfStream(entries, object.data) : entries;
+  function convert(object: PdfObject | null): Value {
+    switch (object?.type) {
+      case 'ref':
+        return new Ref(object.objectNumber);
+      case 'name':
+        return object.value;
+      case 'number':
+        return Number(object.value.toFixed(5));
+      case 'string':
+        return hexString(object.bytes);
+      case 'array':
+        return object.toArray().map(convert);
+    }
+    if (!(object instanceof PdfDict)) return null;
+    const entries = new Dict([...object].map(([key, value]) => [key.value, convert(value)]));
+    return object instanceof PdfStream ? deflatedStream(object.data, entries) : entries;
   }
-  return target => copy(font.ref, target);
+  const packed = new Map<number, Value>();
+  for (const [ref, object] of source.context.registry.entries())
+    packed.set(ref.objectNumber, convert(object));
+
+  function copy(value: Value, target: PdfUpdate): Value {
+    const entriesOf = (entries: Dict): Dict =>
+      new Dict(Array.from(entries, ([key, entry]) => [key, copy(entry, target)]));
+    if (value instanceof Ref)
+      return target.register(copy(packed.get(value.number) ?? null, target));
+    if (value instanceof Stream) return new Stream(entriesOf(value.dict), value.data);
+    if (Array.isArray(value)) return value.map(item => copy(item, target));
+    return value instanceof Dict ? entriesOf(value) : value;
+  }
+  return target => copy(convert(font.ref), target);
 }

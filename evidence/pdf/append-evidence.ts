@@ -1,20 +1,26 @@
-import { PdfRef, type PDF, type PdfDict } from '@libpdf/core';
+import { LacreError } from '@core/errors';
 import { ORIGINAL_PDF, type EvidenceFiles } from '../package/layout';
 import type { Base } from '../package/manifest';
+import { sha256 } from '../pki/digest';
 import { attachFiles } from './attachments';
 import { asBuffer } from './bytes';
-import { keepExact } from './exact-values';
-import { loadPdf } from './load-pdf';
+import { dict, Ref, type Dict } from './objects';
 import { appendPages } from './page-tree';
+import { Parser } from './parser';
+import { PdfFile } from './pdf-file';
 import { makeReadingCopy } from './reading-copy';
 import { addSealField, SealDictionary } from './seal-field';
+import type { FilePlace } from './seal-syntax';
+import { hexString } from './strings';
+import { survey, type Survey } from './survey';
+import { identityOf, PdfUpdate } from './update';
+import { PdfWriter } from './writer';
 
 /** A parsed base. It takes one update. */
 export interface OpenBase {
   kind: Base;
   original: Uint8Array;
-  bytes: Uint8Array;
-  pdf: PDF;
+  pdf: PdfUpdate;
 }
 
 export interface EvidenceUpdate {
@@ -25,7 +31,7 @@ export interface EvidenceUpdate {
   capacity: number;
   attachments: EvidenceFiles;
   /** Pages that inherit nothing, whose resources are already in the base's PDF. */
-  pages: readonly PdfDict[];
+  pages: readonly Dict[];
 }
 
 /** A whole signed PDF, but for the seal's value. */
@@ -34,40 +40,79 @@ export interface UnsealedPdf {
   seal: SealDictionary;
 }
 
+/**
+ * The base for a stored document, which may have been accepted under other rules. It is of the kind
+ * chosen at upload where that keeps the pages as they are, or else a reading copy. Where neither is
+ * sure to, it has no pages, and the original is only attached.
+ */
 export async function openBase(original: Uint8Array, kind: Base): Promise<OpenBase> {
-  const bytes = kind === 'original' ? original : await makeReadingCopy(original);
-  const pdf = await loadPdf(bytes);
-  const blocker = pdf.isEncrypted ? 'encrypted' : pdf.canSaveIncrementally();
-  if (blocker) throw new Error(`Nothing can be appended to this file: ${blocker}`);
+  try {
+    return baseFor(original, await survey(asBuffer(original)), kind);
+  } catch (error) {
+    if (!(error instanceof LacreError)) throw error;
+    return { kind: 'rewritten', original, pdf: new PdfUpdate(PdfFile.open(fileWithoutPages())) };
+  }
+}
 
-  // Asking for the last number that the trailer reserves makes new objects start after it.
-  const reserved = pdf.context.info.trailer.getNumber('Size')?.value ?? 1;
-  pdf.getObject(PdfRef.of(reserved - 1));
-  return { kind, original, bytes, pdf };
+function fileWithoutPages(): Buffer {
+  const [Root, Pages] = [new Ref(1), new Ref(2)];
+  const writer = PdfWriter.newFile();
+  writer.writeObject(Root, dict({ Type: 'Catalog', Pages }));
+  writer.writeObject(Pages, dict({ Type: 'Pages', Kids: [], Count: 0 }));
+  return writer.finish(dict({ Root }));
+}
+
+export function baseFor(original: Uint8Array, surveyed: Survey, wanted: Base): OpenBase {
+  const { file, gaps, isAppendable } = surveyed;
+  if (wanted === 'rewritten' || !isAppendable)
+    return { kind: 'rewritten', original, pdf: new PdfUpdate(PdfFile.open(makeReadingCopy(file))) };
+
+  const pdf = new PdfUpdate(file);
+  // A reference that leads nowhere would send poppler scanning, and into the attachments.
+  for (const number of gaps) pdf.put(new Ref(number), null);
+  return { kind: 'original', original, pdf };
 }
 
 /** The base followed by one incremental update: pages, attachments and the seal's field. */
-export async function appendEvidence(
+export function appendEvidence(
   { kind, original, pdf }: OpenBase,
   { label, date, capacity, attachments, pages }: EvidenceUpdate,
-): Promise<UnsealedPdf> {
-  const [firstPage] = pages;
+): UnsealedPdf {
+  const added = new Map(pages.map(page => [pdf.register(page), page]));
+  const [firstPage] = added;
   if (!firstPage) throw new Error('The seal needs a page');
-  appendPages(pdf, pages);
-  const places =
-    kind === 'original'
-      ? [
-          { path: ORIGINAL_PDF, offset: 0, length: original.length },
-          ...attachFiles(pdf, attachments, label, date),
-        ]
-      : attachFiles(pdf, new Map([[ORIGINAL_PDF, original], ...attachments]), label, date);
-  const seal = new SealDictionary(places, date, capacity);
-  addSealField(pdf, firstPage, label, seal);
-  // A portfolio opens on its list of files, and would hide the pages.
-  pdf.getCatalog().delete('Collection');
-  keepExact(pdf.getCatalog());
+  appendPages(pdf, added);
 
-  const bytes = asBuffer(await pdf.save({ incremental: true, compressStreams: false }));
+  const isPrefix = kind === 'original';
+  const files = isPrefix ? attachments : new Map([[ORIGINAL_PDF, original], ...attachments]);
+  const attached = attachFiles(pdf, files, label, date);
+  const sealRef = addSealField(pdf, firstPage, label);
+  // A portfolio opens on its list of files, and would hide the pages.
+  pdf.catalog.delete('Collection');
+
+  const { bytes: baseBytes, table } = pdf.base;
+  const trailer = identityOf(pdf.base)
+    .set('Root', pdf.register(pdf.catalog))
+    .set('Prev', table.start);
+  const id = hexString(sha256(Buffer.from(label)).subarray(0, 16));
+  if (!trailer.has('ID')) trailer.set('ID', [id, id]);
+
+  const writer = new PdfWriter(baseBytes);
+  const places: FilePlace[] = [];
+  if (isPrefix) places.push({ path: ORIGINAL_PDF, offset: 0, length: original.length });
+  for (const [ref, value] of pdf.objects) {
+    const offset = writer.writeObject(ref, value);
+    const file = attached.get(ref);
+    if (file) places.push({ ...file, offset });
+  }
+  // Coming last, the seal knows every file's place, and no text of the uploader's follows it.
+  const seal = new SealDictionary(places, date, capacity);
+  writer.frameObject(sealRef, () => {
+    seal.writeTo(writer);
+  });
+
+  const form = new Parser(baseBytes, table.start).takes('xref') ? 'text' : 'stream';
+  const bytes = writer.finish(trailer, form);
   seal.fillByteRange(bytes);
   return { bytes, seal };
 }

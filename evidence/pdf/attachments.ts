@@ -1,19 +1,16 @@
-import { PdfDict, PdfStream, PdfString, type PDF, type PdfObject } from '@libpdf/core';
 import path from 'node:path';
 import type { EvidenceFiles } from '../package/layout';
-import { keepExact } from './exact-values';
-import {
-  dict,
-  dictAt,
-  itemsOf,
-  pdfDate,
-  resolverOf,
-  type PdfWriter,
-  type Resolve,
-} from './objects';
+import { Dict, dict, Stream, type Ref, type Token, type Value } from './objects';
+import type { PdfFile } from './pdf-file';
+import { unlessAmbiguous } from './refusals';
 import type { FilePlace } from './seal-syntax';
+import { asciiString, bytesOf, isString, pdfDate } from './strings';
+import type { PdfUpdate } from './update';
 
-type NamedFile = [key: PdfString, specification: PdfObject];
+type NamedFile = [key: Token, specification: Value];
+
+/** By the stream that holds each one. */
+type AttachedFiles = Map<Ref, Omit<FilePlace, 'offset'>>;
 
 const MEDIA_TYPES: Record<string, string> = {
   '.pdf': 'application/pdf',
@@ -26,61 +23,46 @@ const MEDIA_TYPES: Record<string, string> = {
   '.der': 'application/ocsp-response',
 };
 
-/** An uncompressed attachment that notes where it is written. */
-class PlacedFile extends PdfStream {
-  readonly place: FilePlace;
-
-  constructor(filePath: string, contents: Uint8Array, date: Date) {
-    const Subtype = MEDIA_TYPES[path.extname(filePath)] ?? 'application/octet-stream';
-    const Params = dict({ Size: contents.length, ModDate: pdfDate(date) });
-    super(dict({ Type: 'EmbeddedFile', Subtype, Params }), contents);
-    this.place = { path: filePath, offset: 0, length: contents.length };
-  }
-
-  override toBytes(writer: PdfWriter): void {
-    super.toBytes(writer);
-    this.place.offset = writer.position - '\nendstream'.length - this.place.length;
-  }
-}
-
-/**
- * Adds the files beside the document's own attachments, under keys that start with `label`.
- * The places that it returns get their offsets when the PDF is saved.
- */
+/** Adds the files, uncompressed, beside the document's own, under keys that start with `label`. */
 export function attachFiles(
-  pdf: PDF,
+  pdf: PdfUpdate,
   files: EvidenceFiles,
   label: string,
   date: Date,
-): FilePlace[] {
-  const resolve = resolverOf(pdf);
-  const names = pdf.getCatalog().getDict('Names', resolve)?.clone() ?? new PdfDict();
-  const streams = [...files].map(([name, contents]) => new PlacedFile(name, contents, date));
+): AttachedFiles {
+  const { base, catalog } = pdf;
+  const names = new Dict(unlessAmbiguous(() => base.dictAt(catalog.get('Names'))));
+  const all = unlessAmbiguous(() => namedFilesOf(base, names.get('EmbeddedFiles'))) ?? [];
 
-  const added = streams.map((stream): NamedFile => {
+  const attached: AttachedFiles = new Map();
+  for (const [filePath, contents] of files) {
+    const Subtype = MEDIA_TYPES[path.extname(filePath)] ?? 'application/octet-stream';
+    const Params = dict({ Size: contents.length, ModDate: pdfDate(date) });
+    const entries = dict({ Type: 'EmbeddedFile', Subtype: Subtype.replace('/', '#2F'), Params });
+    const stream = pdf.register(new Stream(entries, contents));
+    attached.set(stream, { path: filePath, length: contents.length });
+
     // Viewers save an attachment under its file name, which can hold no folders.
-    const fileName = PdfString.fromString(stream.place.path.replaceAll('/', '_'));
-    const EF = dict({ F: pdf.register(stream) });
-    const specification = dict({ Type: 'Filespec', F: fileName, UF: fileName, EF });
-    return [PdfString.fromString(`${label}/${stream.place.path}`), pdf.register(specification)];
-  });
-  const all = [...namedFilesOf(names.getDict('EmbeddedFiles', resolve), resolve), ...added];
-  all.sort(([a], [b]) => Buffer.compare(a.bytes, b.bytes));
+    const F = asciiString(filePath.replaceAll('/', '_'));
+    const specification = dict({ Type: 'Filespec', F, UF: F, EF: dict({ F: stream }) });
+    all.push([asciiString(`${label}/${filePath}`), pdf.register(specification)]);
+  }
+  all.sort(([a], [b]) => Buffer.compare(bytesOf(a), bytesOf(b)));
 
   names.set('EmbeddedFiles', dict({ Names: all.flat() }));
-  pdf.getCatalog().set('Names', pdf.register(keepExact(names)));
-  return streams.map(stream => stream.place);
+  catalog.set('Names', pdf.register(names));
+  return attached;
 }
 
-function namedFilesOf(tree: PdfDict | undefined, resolve: Resolve): NamedFile[] {
+function namedFilesOf(file: PdfFile, tree: Value | undefined): NamedFile[] {
   const found: NamedFile[] = [];
-  const nodes = new Set([tree]);
+  const nodes = new Set([file.dictAt(tree)]);
   for (const node of nodes) {
-    for (const kid of itemsOf(node, 'Kids', resolve)) nodes.add(dictAt(kid, resolve));
-    const pairs = node?.getArray('Names', resolve);
-    for (let index = 0; pairs && index < pairs.length; index += 2) {
-      const [key, specification] = [pairs.at(index, resolve), pairs.at(index + 1)];
-      if (key?.type === 'string' && specification) found.push([key, specification]);
+    for (const kid of file.itemsAt(node?.get('Kids'))) nodes.add(file.dictAt(kid));
+    const pairs = file.itemsAt(node?.get('Names'));
+    for (let index = 0; index < pairs.length; index += 2) {
+      const [key, specification] = [file.resolve(pairs[index]), pairs[index + 1]];
+      if (isString(key) && specification) found.push([key, specification]);
     }
   }
   return found;

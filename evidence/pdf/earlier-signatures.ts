@@ -1,54 +1,31 @@
-import { PdfArray, PdfName, PdfNumber, type PDF, type PdfDict } from '@libpdf/core';
-import { dictAt, itemsOf, resolverOf, type Resolve } from './objects';
+import type { Dict, Ref } from './objects';
+import type { PdfFile } from './pdf-file';
 
-const FIELD_KEYS = ['FT', 'T', 'TU', 'V', 'Ff', 'Lock', 'SV', 'Parent', 'MK', 'DA', 'DR'];
-const READ_ONLY_AND_LOCKED = 64 | 128;
+const READ_ONLY = 1;
 
-/** Saving afresh breaks signatures, so each keeps only its picture, as a stamp on its page. */
-export function reduceSignaturesToAppearance(pdf: PDF, pages: readonly PdfDict[]): void {
-  const resolve = resolverOf(pdf);
-  const catalog = pdf.getCatalog();
-  catalog.delete('Perms');
-  catalog.delete('DSS');
+/**
+ * Saving afresh breaks signatures, so each signed field loses its value and is made read-only. It
+ * stays a field, with its picture: as any other annotation, viewers would draw it in another order.
+ * Returns the fields that it changed.
+ */
+export function reduceSignaturesToAppearance(file: PdfFile, pages: readonly Ref[]): Dict[] {
+  const form = file.dictAt(file.catalog.get('AcroForm'));
+  const widgets = pages.flatMap(page => file.itemsAt(file.dictAt(page)?.get('Annots')));
+  const listed = [...file.itemsAt(form?.get('Fields')), ...widgets];
+  const fields = new Set(listed.map(item => file.dictAt(item)));
 
-  const form = catalog.getDict('AcroForm', resolve);
-  if (form) dropSignedFields(form, 'Fields', resolve, new Set());
+  const signed: Dict[] = [];
+  for (const field of fields) {
+    if (!field) continue;
+    const parent = file.dictAt(field.get('Parent'));
+    fields.add(parent);
+    for (const kid of file.itemsAt(field.get('Kids'))) fields.add(file.dictAt(kid));
 
-  for (const page of pages.filter(candidate => candidate.has('Annots'))) {
-    const shown = itemsOf(page, 'Annots', resolve).filter(item => {
-      const annotation = dictAt(item, resolve);
-      if (!annotation || !isSignedWidget(annotation, resolve)) return true;
-      turnIntoStamp(annotation, resolve);
-      return annotation.has('AP');
-    });
-    page.set('Annots', new PdfArray(shown));
+    const type = file.resolve(field.get('FT') ?? parent?.get('FT'));
+    if (type !== 'Sig' || !file.dictAt(field.get('V'))?.has('ByteRange')) continue;
+    field.delete('V');
+    field.set('Ff', Number(file.resolve(field.get('Ff') ?? parent?.get('Ff'))) | READ_ONLY);
+    signed.push(field);
   }
-}
-
-function isSigned(field: PdfDict | undefined, resolve: Resolve): boolean {
-  return field?.getDict('V', resolve)?.has('ByteRange') ?? false;
-}
-
-function isSignedWidget(widget: PdfDict, resolve: Resolve): boolean {
-  return isSigned(widget, resolve) || isSigned(widget.getDict('Parent', resolve), resolve);
-}
-
-function dropSignedFields(owner: PdfDict, key: string, resolve: Resolve, seen: Set<PdfDict>): void {
-  if (seen.has(owner) || !owner.has(key)) return;
-  seen.add(owner);
-  const kept = itemsOf(owner, key, resolve).filter(
-    item => !isSigned(dictAt(item, resolve), resolve),
-  );
-  owner.set(key, new PdfArray(kept));
-  for (const item of kept) {
-    const field = dictAt(item, resolve);
-    if (field) dropSignedFields(field, 'Kids', resolve, seen);
-  }
-}
-
-function turnIntoStamp(widget: PdfDict, resolve: Resolve): void {
-  for (const key of FIELD_KEYS) widget.delete(key);
-  widget.set('Subtype', PdfName.of('Stamp'));
-  const flags = widget.getNumber('F', resolve)?.value ?? 0;
-  widget.set('F', PdfNumber.of(flags | READ_ONLY_AND_LOCKED));
+  return signed;
 }

@@ -1,65 +1,80 @@
 import { LacreError } from '@core/errors';
-import { PdfStream } from '@libpdf/core';
+import { PdfDict, PdfName, PdfNumber, PdfStream } from '@libpdf/core';
 import { constants, inflateSync } from 'node:zlib';
-import { dict } from './objects';
+import { asBuffer } from './bytes';
+import { Dict, type Stream, type Value } from './objects';
+import { ambiguous } from './refusals';
 
 const MAX_STREAM_BYTES = 32 * 1024 * 1024;
 const MAX_TOTAL_BYTES = 160 * 1024 * 1024;
-const MAX_DICTIONARY_BYTES = 16 * 1024;
 
-const STRUCTURE = /\/(ObjStm|XRef)\b|\/W\s*\[(\s*\d){3}\s*\]/;
-const FILTER = /\/(Flate|LZW|RunLength|ASCII85|ASCIIHex)Decode\b/g;
-const WORST_GROWTH: Record<string, number> = { LZW: 2560, RunLength: 64, ASCII85: 4 };
+const WORST_GROWTH = new Map<Value, number>([
+  ['FlateDecode', 1],
+  ['LZWDecode', 2560],
+  ['RunLengthDecode', 64],
+  ['ASCII85Decode', 4],
+  ['ASCIIHexDecode', 1],
+]);
 
-/**
- * The parser inflates object and cross-reference streams with no bound, so they are measured
- * first. Pages, fonts and images are never inflated here, whatever their size.
- */
-export function refuseInflationBombs(file: Buffer): void {
-  let total = 0;
-  for (const { dictionary, data } of streamsOf(file)) {
-    if (!STRUCTURE.test(dictionary)) continue;
-    const filters = [...dictionary.matchAll(FILTER)].map(([, name = '']) => name);
-    total += filters.reduce(decodeWithinBound, data).length;
-    if (total > MAX_TOTAL_BYTES) throw new LacreError('pdf_too_complex');
+function listAt({ dict }: Stream, key: string): Value[] {
+  const value = dict.get(key) ?? [];
+  return Array.isArray(value) ? value : [value];
+}
+
+/** Whether the data is deflated and complete, so that no decoder reads on after it. */
+export function endsByItself(stream: Stream): boolean {
+  if (listAt(stream, 'Filter')[0] !== 'FlateDecode') return false;
+  try {
+    inflateSync(stream.data, { maxOutputLength: MAX_STREAM_BYTES });
+    return true;
+  } catch {
+    return false;
   }
 }
 
-function* streamsOf(file: Buffer): Generator<{ dictionary: string; data: Uint8Array }> {
-  let from = 0;
-  for (let at = file.indexOf('stream'); at >= 0; at = file.indexOf('stream', from)) {
-    const before = file.toString('latin1', Math.max(from, at - MAX_DICTIONARY_BYTES), at);
-    const keyword = /^stream(\r\n|\r|\n)/.exec(file.toString('latin1', at, at + 8))?.[0];
-    from = at + (keyword ?? 'stream').length;
-    if (!keyword || before.endsWith('end')) continue;
+/** Decodes the streams that hold one file's objects and tables, within a bound on them all. */
+export class Inflater {
+  private total = 0;
 
-    const end = file.indexOf('endstream', from);
-    if (end < 0) return;
-    const dictionary = withoutEscapes(before.slice(Math.max(0, before.lastIndexOf('endobj'))));
-    yield { dictionary, data: file.subarray(from, end) };
-    from = end + 'endstream'.length;
+  decode(stream: Stream): Buffer {
+    if (stream.dict.has('F') || stream.dict.has('DP')) throw ambiguous('A filter is abbreviated');
+    const parameters = listAt(stream, 'DecodeParms');
+    let { data } = stream;
+    for (const [index, filter] of listAt(stream, 'Filter').entries()) {
+      const growth = WORST_GROWTH.get(filter);
+      if (typeof filter !== 'string' || !growth) throw ambiguous('A filter is unknown');
+      if (data.length * growth > MAX_TOTAL_BYTES) throw new LacreError('pdf_too_complex');
+      data = undoFilter(data, filter, numbersIn(parameters[index] ?? new Dict()));
+    }
+    this.total += data.length;
+    if (this.total > MAX_TOTAL_BYTES) throw new LacreError('pdf_too_complex');
+    return asBuffer(data);
   }
 }
 
-function withoutEscapes(names: string): string {
-  return names.replace(/#([0-9a-f]{2})/gi, (_, hex: string) =>
-    String.fromCharCode(Number.parseInt(hex, 16)),
+function numbersIn(parameters: Value): PdfDict {
+  if (!(parameters instanceof Dict)) throw ambiguous('A filter’s parameters are not in place');
+  return new PdfDict(
+    Array.from(parameters, ([key, value]) => {
+      if (typeof value !== 'number') throw ambiguous('A filter’s parameter is not a number');
+      return [key, PdfNumber.of(value)];
+    }),
   );
 }
 
-function decodeWithinBound(data: Uint8Array, filter: string): Uint8Array {
-  if (data.length * (WORST_GROWTH[filter] ?? 1) > MAX_TOTAL_BYTES)
-    throw new LacreError('pdf_too_complex');
+function undoFilter(data: Uint8Array, filter: string, DecodeParms: PdfDict): Uint8Array {
   try {
-    return filter === 'Flate'
-      ? inflateSync(data, {
-          maxOutputLength: MAX_STREAM_BYTES,
-          finishFlush: constants.Z_SYNC_FLUSH,
-        })
-      : new PdfStream(dict({ Filter: `${filter}Decode` }), data).getDecodedData();
+    // The library inflates with no bound, so it gets only what has been measured here.
+    if (filter === 'FlateDecode') {
+      const inflated = inflateSync(data, {
+        maxOutputLength: MAX_STREAM_BYTES,
+        finishFlush: constants.Z_SYNC_FLUSH,
+      });
+      if (!DecodeParms.has('Predictor')) return inflated;
+    }
+    return PdfStream.fromDict({ Filter: PdfName.of(filter), DecodeParms }, data).getDecodedData();
   } catch (cause) {
     if (cause instanceof RangeError) throw new LacreError('pdf_too_complex', { cause });
-    // Encrypted or broken: the parser decides what that means.
-    return new Uint8Array();
+    throw ambiguous('A stream cannot be decoded');
   }
 }

@@ -1,52 +1,58 @@
-import {
-  PdfArray,
-  PdfDict,
-  PdfName,
-  PdfNumber,
-  PdfStream,
-  PdfString,
-  type PDF,
-  type PdfObject,
-  type PdfRef,
-} from '@libpdf/core';
 import { deflateSync } from 'node:zlib';
 
-/** What the library hands to each object as it saves a file. */
-export type PdfWriter = Parameters<PdfDict['toBytes']>[0];
+export class Ref {
+  constructor(
+    public number: number,
+    public generation = 0,
+  ) {}
 
-export type Resolve = (ref: PdfRef) => PdfObject | null;
-
-/** A PDF value in short: a string stands for a name. */
-type Value = PdfObject | string | number | readonly Value[];
-
-function toObject(value: Value): PdfObject {
-  if (typeof value === 'string') return PdfName.of(value);
-  if (typeof value === 'number') return PdfNumber.of(value);
-  return 'type' in value ? value : new PdfArray(value.map(toObject));
+  toString(): string {
+    return `${this.number} ${this.generation} R`;
+  }
 }
 
-export function dict(entries: Record<string, Value>): PdfDict {
-  return new PdfDict(Object.entries(entries).map(([key, value]) => [key, toObject(value)]));
+/** A string, fraction, boolean or stray word. It is written back with the bytes it was read from. */
+export class Token {
+  constructor(readonly text: string) {}
+
+  toString(): string {
+    return this.text;
+  }
 }
 
-export function deflatedStream(data: Uint8Array | string, entries = new PdfDict()): PdfStream {
-  return new PdfStream([...entries, ['Filter', PdfName.FlateDecode]], deflateSync(data));
+export class Dict extends Map<string, Value> {}
+
+export class Stream {
+  constructor(
+    readonly dict: Dict,
+    readonly data: Uint8Array,
+  ) {}
 }
 
-export function pdfDate(date: Date): PdfString {
-  return PdfString.fromString(`D:${date.toISOString().slice(0, 19).replace(/\D/g, '')}Z`);
+/** A string stands for a name, with its `#` escapes in place: names are bytes, in no encoding. */
+export type Value = null | number | string | Token | Ref | Value[] | Dict | Stream;
+
+export function dict(entries: Record<string, Value>): Dict {
+  return new Dict(Object.entries(entries));
 }
 
-export function resolverOf(pdf: PDF): Resolve {
-  return ref => pdf.getObject(ref);
+export function without(source: Dict, ...keys: string[]): Dict {
+  return new Dict([...source].filter(([key]) => !keys.includes(key)));
 }
 
-/** The items of an array entry; none where it is missing or is something else. */
-export function itemsOf(owner: PdfDict | undefined, key: string, resolve: Resolve): PdfObject[] {
-  return owner?.getArray(key, resolve)?.toArray() ?? [];
+export function deflatedStream(data: Uint8Array | string, entries = new Dict()): Stream {
+  return new Stream(new Dict(entries).set('Filter', 'FlateDecode'), deflateSync(data));
 }
 
-export function dictAt(value: PdfObject | undefined, resolve: Resolve): PdfDict | undefined {
-  const object = value?.type === 'ref' ? resolve(value) : value;
-  return object?.type === 'dict' ? object : undefined;
+/** A value in PDF syntax, a character for each byte. Of a stream, only the dictionary. */
+export function syntaxOf(value: Value): string {
+  if (typeof value === 'string') return `/${value}`;
+  if (Array.isArray(value)) return `[${value.map(syntaxOf).join(' ')}]`;
+  if (value instanceof Stream)
+    return syntaxOf(new Dict(value.dict).set('Length', value.data.length));
+  if (!(value instanceof Dict)) return String(value);
+
+  let entries = '';
+  for (const [key, entry] of value) entries += `/${key} ${syntaxOf(entry)}`;
+  return `<<${entries}>>`;
 }

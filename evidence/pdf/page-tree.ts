@@ -1,63 +1,74 @@
 import { LacreError } from '@core/errors';
-import { PdfArray, PdfName, PdfNumber, type PDF, type PdfDict, type PdfRef } from '@libpdf/core';
-import { keepExact } from './exact-values';
-import { dictAt, itemsOf, resolverOf } from './objects';
+import { Dict, Ref, type Value } from './objects';
+import type { PdfFile } from './pdf-file';
+import { ambiguous, damaged } from './refusals';
+import type { PdfUpdate } from './update';
 
 const MAX_PAGES = 50_000;
 const MAX_DEPTH = 256;
 
-function rootOf(pdf: PDF): { ref: PdfRef; node: PdfDict } {
-  const ref = pdf.getCatalog().getRef('Pages');
-  const node = dictAt(ref, resolverOf(pdf));
-  if (!ref || !node?.has('Kids')) throw new Error('The file has no page tree');
+export interface PageTree {
+  root: Dict;
+  /** In order. */
+  pages: Ref[];
+  /** The nodes that named no type, and have been given theirs. */
+  mended: Dict[];
+}
+
+function rootOf(file: PdfFile): { ref: Ref; node: Dict } {
+  const ref = file.catalog.get('Pages');
+  const node = file.dictAt(ref);
+  if (!(ref instanceof Ref) || !node?.has('Kids') || file.resolve(node.get('Type')) === 'Page')
+    throw damaged('The file has no page tree');
   return { ref, node };
 }
 
-/**
- * Every page in order. Counts and types that viewers would disagree on are set right on the way,
- * which `pdf.hasChanges()` then tells.
- */
-export function mendPageTree(pdf: PDF): PdfDict[] {
-  const resolve = resolverOf(pdf);
-  const pages: PdfDict[] = [];
-  const branches = new Set<PdfDict>();
+export function readPageTree(file: PdfFile): PageTree {
+  const pages: Ref[] = [];
+  const mended: Dict[] = [];
+  const branches = new Set<Dict>();
+  const miscounted = new Set<Dict>();
 
-  function visit(node: PdfDict | undefined, depth: number): void {
-    if (!node) throw new Error('A page is missing');
+  function visit(ref: Value, depth: number): void {
+    const node = file.dictAt(ref);
+    if (!(ref instanceof Ref) || !node) throw damaged('A page is missing');
     if (branches.has(node) || depth > MAX_DEPTH || pages.length >= MAX_PAGES)
       throw new LacreError('pdf_too_complex');
 
-    const declared = node.getName('Type', resolve)?.value;
-    const type = declared ?? (node.has('Kids') ? 'Pages' : 'Page');
-    if (!declared) node.set('Type', PdfName.of(type));
+    if (!node.has('Type')) mended.push(node.set('Type', node.has('Kids') ? 'Pages' : 'Page'));
+    const type = file.resolve(node.get('Type'));
     if (type === 'Page') {
-      pages.push(node);
+      pages.push(ref);
       return;
     }
-    if (type !== 'Pages') throw new Error(`A page is a ${type}`);
+    if (type !== 'Pages' || !Array.isArray(file.resolve(node.get('Kids'))))
+      throw damaged('The page tree holds something else');
 
     branches.add(node);
     const first = pages.length;
-    for (const kid of itemsOf(node, 'Kids', resolve)) visit(dictAt(kid, resolve), depth + 1);
-    const count = pages.length - first;
-    if (node.getNumber('Count', resolve)?.value !== count) node.set('Count', PdfNumber.of(count));
+    for (const kid of file.itemsAt(node.get('Kids'))) visit(kid, depth + 1);
+    if (file.resolve(node.get('Count')) !== pages.length - first) miscounted.add(node);
   }
 
-  visit(rootOf(pdf).node, 0);
-  if (pages.length === 0) throw new Error('The file has no pages');
-  return pages;
+  const root = rootOf(file);
+  visit(root.ref, 0);
+  if (pages.length === 0) throw damaged('The file has no pages');
+  // Viewers go by the counts, so setting one right could bring out a page that nobody saw.
+  if (miscounted.size > 0) throw ambiguous('The pages are miscounted');
+  if (new Set(pages.map(page => page.number)).size < pages.length)
+    throw ambiguous('A page is listed twice');
+  return { root: root.node, pages, mended };
 }
 
-export function declaredPageCount(pdf: PDF): number {
-  return rootOf(pdf).node.getNumber('Count', resolverOf(pdf))?.value ?? 0;
+/** The number of pages in the base. */
+export function declaredPageCount({ base }: PdfUpdate): number {
+  return Number(base.resolve(rootOf(base).node.get('Count')));
 }
 
-/** The library's own addPage flattens the tree, which changes pages that inherit from a branch. */
-export function appendPages(pdf: PDF, pages: readonly PdfDict[]): void {
-  const { ref, node } = rootOf(pdf);
-  for (const page of pages) page.set('Parent', ref);
-  const added = pages.map(page => pdf.register(page));
-  node.set('Kids', new PdfArray([...itemsOf(node, 'Kids', resolverOf(pdf)), ...added]));
-  node.set('Count', PdfNumber.of(declaredPageCount(pdf) + pages.length));
-  keepExact(node);
+/** The pages hang from the root, so that no branch, and nothing that is inherited, changes. */
+export function appendPages(pdf: PdfUpdate, pages: ReadonlyMap<Ref, Dict>): void {
+  const { ref, node } = rootOf(pdf.base);
+  for (const page of pages.values()) page.set('Parent', ref);
+  const kids = [...pdf.base.itemsAt(node.get('Kids')), ...pages.keys()];
+  pdf.put(ref, new Dict(node).set('Kids', kids).set('Count', declaredPageCount(pdf) + pages.size));
 }

@@ -1,43 +1,49 @@
-import { PdfArray, PdfDict, type PDF, type PdfObject, type PdfRef } from '@libpdf/core';
+import { Dict, Ref, Stream, type Value } from './objects';
+import type { PdfFile } from './pdf-file';
+import { unlessAmbiguous } from './refusals';
 
-/** Calls `follow` once for each object number that the roots lead to, and goes on from its result. */
-export function followReferences(
-  roots: readonly PdfObject[],
-  follow: (ref: PdfRef) => PdfObject | null,
-  seen = new Set<number>(),
-): void {
-  const pending = [...roots];
-  for (let object = pending.pop(); object; object = pending.pop()) {
-    if (object instanceof PdfDict) for (const [, value] of object) pending.push(value);
-    if (object instanceof PdfArray) for (const item of object) pending.push(item);
-    if (object.type !== 'ref' || seen.has(object.objectNumber)) continue;
+type EntryCheck = (key: string, value: Value) => void;
 
-    seen.add(object.objectNumber);
-    const target = follow(object);
-    if (target) pending.push(target);
+/** All the objects that some values lead to. It grows with each call, and reads nothing twice. */
+export class Reach {
+  /** By object number. */
+  readonly objects = new Map<number, { ref: Ref; value: Value }>();
+  /** Every reference that leads to nothing readable. */
+  readonly lost: Ref[] = [];
+
+  constructor(private readonly file: PdfFile) {}
+
+  /** Refuses a malformed object, and shows `check` each dictionary entry on the way. */
+  addStrictly(roots: readonly Value[], check: EntryCheck): void {
+    this.add(roots, ref => this.file.read(ref), check);
   }
-}
 
-/**
- * Such a reference shows nothing to those who sign. An update would give it an object, such as the
- * manifest with the sender's own words, and the signed pages would then show that too.
- */
-export function refersToFutureObject(pdf: PDF): boolean {
-  const firstFree = pdf.context.registry.nextObjectNumber;
-  // The tags are never drawn, and may outnumber all other objects a hundredfold.
-  const drawn = [...pdf.getCatalog()].filter(([key]) => key.value !== 'StructTreeRoot');
-  let found = false;
-  followReferences(
-    drawn.map(([, value]) => value),
-    ref => {
-      found ||= ref.objectNumber >= firstFree;
-      try {
-        return found ? null : pdf.getObject(ref);
-      } catch {
-        // Viewers pass over an object that is broken, and so does sealing.
-        return null;
-      }
-    },
-  );
-  return found;
+  /** Counts a malformed object as lost. */
+  addLeniently(roots: readonly Value[]): void {
+    this.add(roots, ref => unlessAmbiguous(() => this.file.read(ref)));
+  }
+
+  private add(
+    roots: readonly Value[],
+    read: (ref: Ref) => Value | undefined,
+    check?: EntryCheck,
+  ): void {
+    const pending = [...roots];
+    for (let next = pending.pop(); next !== undefined; next = pending.pop()) {
+      if (next instanceof Ref) {
+        const value = read(next);
+        if (value === undefined) this.lost.push(next);
+        else if (!this.objects.has(next.number)) {
+          this.objects.set(next.number, { ref: next, value });
+          pending.push(value);
+        }
+      } else if (next instanceof Dict) {
+        next.forEach((value, key) => {
+          check?.(key, value);
+          pending.push(value);
+        });
+      } else if (next instanceof Stream) pending.push(next.dict);
+      else if (Array.isArray(next)) for (const item of next) pending.push(item);
+    }
+  }
 }

@@ -1,12 +1,13 @@
-import { PdfArray, PdfDict, PdfNumber, PdfString, type PDF } from '@libpdf/core';
-import { keepExact } from './exact-values';
-import { dict, itemsOf, pdfDate, resolverOf, type PdfWriter } from './objects';
+import { Dict, dict, without, type Ref } from './objects';
 import { sealEntries, type FilePlace } from './seal-syntax';
+import { asciiString, pdfDate } from './strings';
+import type { PdfUpdate } from './update';
+import type { PdfWriter } from './writer';
 
 const PRINT_AND_LOCKED = 4 | 128;
 
 /** The seal's signature dictionary. It is saved with blanks, and notes where they are. */
-export class SealDictionary extends PdfDict {
+export class SealDictionary {
   private entriesStart = 0;
   valueStart = 0;
   valueEnd = 0;
@@ -16,19 +17,17 @@ export class SealDictionary extends PdfDict {
     readonly places: readonly FilePlace[],
     private readonly date: Date,
     private readonly capacity: number,
-  ) {
-    super();
-  }
+  ) {}
 
-  override toBytes(writer: PdfWriter): void {
-    writer.writeAscii('<<\n/Type /Sig\n/Filter /Adobe.PPKLite\n/SubFilter /ETSI.CAdES.detached\n');
-    writer.writeAscii(`/Reason (Sello del operador)\n/M (${pdfDate(this.date).asString()})\n`);
+  writeTo(writer: PdfWriter): void {
+    writer.write('<<\n/Type /Sig\n/Filter /Adobe.PPKLite\n/SubFilter /ETSI.CAdES.detached\n');
+    writer.write(`/Reason (Sello del operador)\n/M ${pdfDate(this.date).text}\n`);
     this.entriesStart = writer.position;
-    writer.writeAscii(sealEntries(this.places, []));
+    writer.write(sealEntries(this.places, []));
     this.valueStart = writer.position;
-    writer.writeBytes(Buffer.from(`<${'00'.repeat(this.capacity)}>`));
+    writer.write(`<${'00'.repeat(this.capacity)}>`);
     this.valueEnd = writer.position;
-    writer.writeAscii('\n>>');
+    writer.write('\n>>');
   }
 
   fillByteRange(saved: Buffer): void {
@@ -43,30 +42,26 @@ export class SealDictionary extends PdfDict {
   }
 }
 
-/** Adds an invisible signature field that holds the seal. */
-export function addSealField(pdf: PDF, page: PdfDict, name: string, seal: SealDictionary): void {
-  const resolve = resolverOf(pdf);
-  const field = dict({
-    Type: 'Annot',
-    Subtype: 'Widget',
-    FT: 'Sig',
-    T: PdfString.fromString(name),
-    Rect: [0, 0, 0, 0],
-    F: PRINT_AND_LOCKED,
-  });
-  const pageRef = pdf.context.getRef(page);
-  if (pageRef) field.set('P', pageRef);
-  const fieldRef = pdf.register(field);
-  page.set('Annots', new PdfArray([fieldRef]));
+/** Adds an invisible signature field, and returns the reference that the seal must be written as. */
+export function addSealField(pdf: PdfUpdate, [pageRef, page]: [Ref, Dict], name: string): Ref {
+  const seal = pdf.reserve();
+  const field = pdf.register(
+    dict({
+      Type: 'Annot',
+      Subtype: 'Widget',
+      FT: 'Sig',
+      T: asciiString(name),
+      Rect: [0, 0, 0, 0],
+      F: PRINT_AND_LOCKED,
+      P: pageRef,
+      V: seal,
+    }),
+  );
+  page.set('Annots', [field]);
 
-  const form = pdf.getCatalog().getDict('AcroForm', resolve)?.clone() ?? new PdfDict();
-  form.set('Fields', new PdfArray([...itemsOf(form, 'Fields', resolve), fieldRef]));
-  form.set('SigFlags', PdfNumber.of(3));
   // Given an XFA twin of the form, Acrobat shows that, without the evidence pages or the seal.
-  form.delete('XFA');
-  pdf.getCatalog().set('AcroForm', pdf.register(keepExact(form)));
-
-  // Objects are saved in the order they were added. Coming last, the seal knows every file's
-  // place, and no text of the uploader's follows it.
-  field.set('V', pdf.register(seal));
+  const form = without(pdf.base.dictAt(pdf.catalog.get('AcroForm')) ?? new Dict(), 'XFA');
+  form.set('Fields', [...pdf.base.itemsAt(form.get('Fields')), field]).set('SigFlags', 3);
+  pdf.catalog.set('AcroForm', pdf.register(form));
+  return seal;
 }

@@ -26,6 +26,21 @@ export function rawStream(data: string | Buffer, entries = '') {
   return `<< ${entries} /Length ${data.length} >>\nstream\n${data.toString('latin1')}\nendstream`;
 }
 
+/** A file whose catalog lies in an object stream, which a reader therefore has to decode. */
+export function catalogInStream(data: Buffer, entries: string) {
+  const body = `%PDF-1.7\n1 0 obj\n${rawStream(data, `/Type /ObjStm /N 1 /First 4 ${entries}`)}\nendobj\n`;
+  const rows = Buffer.from('01000900' + '02000100', 'hex');
+  const xref = rawStream(rows, '/Type /XRef /Size 4 /Index [1 2] /W [1 2 1] /Root 2 0 R');
+  return Buffer.from(
+    `${body}3 0 obj\n${xref}\nendobj\nstartxref\n${body.length}\n%%EOF\n`,
+    'latin1',
+  );
+}
+
+export function edited(pdf: Buffer, from: RegExp | string, to) {
+  return Buffer.from(pdf.toString('latin1').replace(from, to), 'latin1');
+}
+
 /** A looping stroke on a clear ground, as a signature pad exports it. */
 export function autographPng(width = 600, height = 240, ink = [17, 24, 39, 255]) {
   const png = new PNG({ width, height });

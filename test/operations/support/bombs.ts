@@ -1,4 +1,4 @@
-import { rawPdf, rawStream } from '@test/support/pdfs';
+import { catalogInStream, rawPdf } from '@test/support/pdfs';
 import JSZip from 'jszip';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
@@ -12,17 +12,6 @@ const pages = (...kids: number[]) =>
 const gigabyteDeflated = await buffer(
   Readable.from(Array(1024).fill(MEGABYTE)).pipe(createDeflate({ strategy: constants.Z_RLE })),
 );
-
-/** A file whose catalog lies in an object stream, which a reader therefore has to decode. */
-function catalogInStream(data: Buffer, entries: string) {
-  const body = `%PDF-1.7\n1 0 obj\n${rawStream(data, `/Type /ObjStm /N 1 /First 4 ${entries}`)}\nendobj\n`;
-  const rows = Buffer.from('01000900' + '02000100', 'hex');
-  const xref = rawStream(rows, '/Type /XRef /Size 4 /Index [1 2] /W [1 2 1] /Root 2 0 R');
-  return Buffer.from(
-    `${body}3 0 obj\n${xref}\nendobj\nstartxref\n${body.length}\n%%EOF\n`,
-    'latin1',
-  );
-}
 
 /** Stored, then relabelled as deflated: it declares a thousandth of its real size. */
 async function lyingZip() {

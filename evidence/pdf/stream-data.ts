@@ -1,0 +1,33 @@
+import { endsByItself } from './inflation';
+import { Dict, Stream, Token, type Value } from './objects';
+import type { Parser } from './parser';
+import { ambiguous } from './refusals';
+
+const OBJECT_END = '\r\nendstream\r\nendobj';
+/** pdf.js takes these, too, for the end of a stream whose length is wrong. */
+const MISSPELT_ENDS = ['endsteam', 'endstrea'];
+
+/** Reads what follows an object's header: a value, and its data if it is a stream. */
+export function readBody(parser: Parser, resolve: (value: Value) => Value): Value {
+  const value = parser.value();
+  if (!(value instanceof Dict) || !parser.takes('stream')) return value;
+  parser.skipLine();
+
+  const { bytes, position: start } = parser;
+  const length = resolve(value.get('Length') ?? null);
+  if (length instanceof Token) throw ambiguous('A stream’s length is not a plain number');
+  const declaredEnd = start + (typeof length === 'number' ? length : 0);
+  parser.position = declaredEnd;
+  if (parser.takes('endstream')) return new Stream(value, bytes.subarray(start, declaredEnd));
+
+  const end = bytes.indexOf('endstream', start);
+  const data = bytes.subarray(start, end);
+  if (end < 0 || MISSPELT_ENDS.some(word => data.includes(word)))
+    throw ambiguous('A stream has no clear end');
+  // Poppler believes a length that is too great, and would draw whatever comes to lie there.
+  const stream = new Stream(value, data);
+  if (declaredEnd > end + OBJECT_END.length && !endsByItself(stream))
+    throw ambiguous('A stream’s length runs past its object');
+  parser.position = end + 'endstream'.length;
+  return stream;
+}

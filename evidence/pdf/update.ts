@@ -1,0 +1,49 @@
+import { Dict, Ref, type Value } from './objects';
+import type { PdfFile } from './pdf-file';
+import { unlessAmbiguous } from './refusals';
+import { bytesOf, hexString, isString } from './strings';
+
+/** The trailer entries that pass from a file to its copy or update. They hold no text. */
+export function identityOf(file: PdfFile): Dict {
+  const { trailer } = file.table;
+  const identity = new Dict();
+  const info = trailer.get('Info');
+  if (info instanceof Ref && file.holds(info)) identity.set('Info', info);
+  const ids = unlessAmbiguous(() => file.itemsAt(trailer.get('ID')).filter(isString));
+  if (ids?.length === 2) identity.set('ID', ids.map(bytesOf).map(hexString));
+  return identity;
+}
+
+/** The lowest number that the table neither lists nor reserves. */
+export function firstUnusedNumber({ table }: PdfFile): number {
+  const size = table.trailer.get('Size');
+  let first = typeof size === 'number' ? size : 1;
+  for (const number of table.places.keys()) first = Math.max(first, number + 1);
+  return first;
+}
+
+/** The objects of one incremental update, in the order that they will be written. */
+export class PdfUpdate {
+  readonly objects = new Map<Ref, Value>();
+  /** A new object. The base's catalog stays as it is, for whatever refers to it. */
+  readonly catalog: Dict;
+  private nextNumber: number;
+
+  constructor(readonly base: PdfFile) {
+    this.catalog = new Dict(base.catalog);
+    this.nextNumber = firstUnusedNumber(base);
+  }
+
+  reserve(): Ref {
+    return new Ref(this.nextNumber++);
+  }
+
+  put(ref: Ref, value: Value): Ref {
+    this.objects.set(ref, value);
+    return ref;
+  }
+
+  register(value: Value): Ref {
+    return this.put(this.reserve(), value);
+  }
+}

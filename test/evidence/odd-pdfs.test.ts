@@ -1,0 +1,34 @@
+import { inspectPdf } from '@evidence/pdf/inspect-pdf';
+import { viewersThatDiffer } from '@test/support/page-pictures';
+import { startSealing } from '@test/support/sealed-package';
+import fc from 'fast-check';
+import { afterAll, expect, it } from 'vitest';
+import { oddPdf, recipes } from './odd-pdfs/generate';
+import { sealerOfStored } from './seal-stored';
+
+const FILES = Number(process.env.LACRE_ODD_PDFS ?? 120);
+
+const sealing = await startSealing();
+afterAll(() => sealing.close());
+
+it('an odd file is refused, or looks the same once sealed', { timeout: FILES * 2000 }, async () => {
+  const seal = await sealerOfStored(sealing);
+  const outcomes = { original: 0, rewritten: 0 };
+  const faults = [];
+  for (const recipe of fc.sample(recipes, FILES)) {
+    const original = oddPdf(recipe, sealing.dataDir);
+    const facts = await inspectPdf(original).catch(error => error);
+    const outcome = facts.base ?? facts.problem;
+    if (outcome) outcomes[outcome] = (outcomes[outcome] ?? 0) + 1;
+    else faults.push(`${facts}: ${JSON.stringify(recipe)}`);
+    if (!facts.base) continue;
+
+    const viewers = await viewersThatDiffer(original, await seal(original, facts), facts.pageCount);
+    if (viewers.length > 0) faults.push(`Differs in ${viewers}: ${JSON.stringify(recipe)}`);
+  }
+
+  console.table({ generated: FILES, ...outcomes, faults: faults.length });
+  expect(faults).toEqual([]);
+  // Refusing every file would keep the rule too.
+  expect(Math.min(outcomes.original, outcomes.rewritten)).toBeGreaterThan(FILES / 10);
+});

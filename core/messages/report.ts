@@ -112,6 +112,10 @@ const EXPLANATIONS: Record<Reason, Translated | ((file: string) => Translated)> 
     en: 'Lacre cannot unpack this ZIP: it has a password, an unusual compression or too much in it. Unpack it yourself and check the signed PDF.',
     es: 'Lacre no puede descomprimir este ZIP: tiene contraseña, una compresión poco común o demasiado contenido. Descomprímelo y verifica el PDF firmado.',
   },
+  revoked_seal: {
+    en: 'This file’s seal was revoked, as someone else may have its key. The pages shown, the title and whether anyone is missing are unconfirmed: ask the service that sealed it.',
+    es: 'El sello de este archivo se revocó porque alguien más podría tener su llave. No se confirman las páginas que muestra, el título ni si falta alguien: consulta al servicio que lo selló.',
+  },
   unknown_seal: {
     en: 'This file’s seal is not trusted here, so anyone could have made it. The pages shown, the title and whether anyone is missing are unconfirmed.',
     es: 'El sello de este archivo no es de confianza aquí, así que cualquiera pudo haberlo hecho. No se confirman las páginas que muestra, el título ni si falta alguien.',

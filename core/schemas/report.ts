@@ -19,6 +19,7 @@ export const REASONS = [
   'ambiguous_archive',
   'unsupported_archive',
   // untrusted
+  'revoked_seal',
   'unknown_seal',
   'unknown_authority',
   'unknown_record_policy',

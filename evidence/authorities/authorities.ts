@@ -1,7 +1,8 @@
 import type { Clock } from '@core/clock';
 import { LacreError, type ErrorCode } from '@core/errors';
-import type { TrustStore } from '../trust/trust-store';
+import type { TrustSource, TrustStore } from '../trust/trust-store';
 import { checkSigner, probeResponder, type SignerStanding } from './check-signer';
+import type { AuthorityContext } from './context';
 import { requestRecord, requestTimestamp, type Stamp } from './request-token';
 import type { AuthoritySettings } from './settings';
 
@@ -16,22 +17,25 @@ export interface Authorities {
   probeOcsp(): Promise<void>;
 }
 
-function failAs(code: ErrorCode): (cause: unknown) => never {
-  return cause => {
-    throw cause instanceof LacreError ? cause : new LacreError(code, { cause });
-  };
-}
-
 export function createAuthorities(
   settings: AuthoritySettings,
-  trust: TrustStore,
+  trust: TrustStore | TrustSource,
   clock: Clock,
 ): Authorities {
-  const context = { settings, trust, clock };
+  async function ask<Answer>(
+    failure: ErrorCode,
+    request: (context: AuthorityContext) => Promise<Answer>,
+  ): Promise<Answer> {
+    const context = { settings, clock, trust: typeof trust === 'function' ? await trust() : trust };
+    return request(context).catch((cause: unknown) => {
+      throw cause instanceof LacreError ? cause : new LacreError(failure, { cause });
+    });
+  }
+
   return {
-    checkSigner: der => checkSigner(der, context).catch(failAs('certificate_untrusted')),
-    timestamp: digest => requestTimestamp(digest, context).catch(failAs('timestamp_unavailable')),
-    conserve: digest => requestRecord(digest, context).catch(failAs('conservation_unavailable')),
-    probeOcsp: () => probeResponder(context).catch(failAs('certificate_status_unavailable')),
+    checkSigner: der => ask('certificate_untrusted', context => checkSigner(der, context)),
+    timestamp: digest => ask('timestamp_unavailable', context => requestTimestamp(digest, context)),
+    conserve: digest => ask('conservation_unavailable', context => requestRecord(digest, context)),
+    probeOcsp: () => ask('certificate_status_unavailable', probeResponder),
   };
 }

@@ -25,6 +25,7 @@ signers/      SAT's roots and issuing authorities
 timestamps/   the time-stamp authority's root
 records/      the record provider's own certificate, and the Secretaría de Economía's root
 seals/        the operator's seal certificates, from /seals.pem on their server
+revoked/      only where the operator has revoked a seal: its certificate, one to a file
 ocsp/         only where the operator trusts a status responder directly
 trust.json    the OID of the policy that the provider publishes for its NOM-151 records:
               ${TRUST_NOTES}
@@ -64,6 +65,7 @@ signers/      las raíces y autoridades emisoras del SAT
 timestamps/   la raíz de la autoridad de sellado de tiempo
 records/      el certificado del PSC que emite las constancias y la raíz de la Secretaría de Economía
 seals/        los certificados del sello del operador, de /seals.pem en su servidor
+revoked/      solo si el operador revocó un sello: su certificado, uno por archivo
 ocsp/         solo si el operador confía directamente en un servicio de consulta de estado
 trust.json    el OID de la política que el PSC publica para sus constancias NOM-151:
               ${TRUST_NOTES}

@@ -75,7 +75,12 @@ tail -c +5 "$W/wrapped" | openssl cms -cmsout -inform DER -outform DER -out "$W/
 at=$(asn1 "$W/seal" | grep -A 2 timeStampToken | sed -n '3s/^ *\([0-9]*\):.*/\1/p')
 asn1 "$W/seal" -offset "$at" -noout -out "$W/token"
 openssl ts -reply -token_in -in "$W/token" -out "$W/seal.tsr"
-signature "$W/seal" "$W/sealed" "$W/seal.tsr" "$W/seals"
+signature "$W/seal" "$W/sealed" "$W/seal.tsr" "$W/seals" -signer "$W/sealer"
+key_of() { openssl x509 -in "$1" -noout -pubkey; }
+for revoked in "$TRUST"/revoked/*.pem; do
+  test ! -e "$revoked" || test "$(key_of "$revoked")" != "$(key_of "$W/sealer")" ||
+    refuse "sello revocado / revoked seal"
+done
 record signed.pdf.nom151.tsr signed.pdf
 while read -r file from size; do part "$from" "$size" | cmp - "$file"; done < "$W/index"`,
   },

@@ -121,3 +121,8 @@ export function certificatesIn(file: Uint8Array): Buffer[] {
 export function isInForce({ notBefore, notAfter }: Certificate, at: Date): boolean {
   return notBefore <= at && at <= notAfter;
 }
+
+/** As YYYY-MM-DD, in UTC. */
+export function lastDayOf({ notAfter }: Certificate): string {
+  return notAfter.toISOString().slice(0, 10);
+}

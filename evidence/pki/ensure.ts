@@ -6,6 +6,9 @@ export class UntrustedError extends Error {
 /** A trusted provider issued the token, under a policy that is not listed as one for records. */
 export class UntrustedPolicyError extends UntrustedError {}
 
+/** The seal's key is known to have been compromised. */
+export class RevokedSealError extends UntrustedError {}
+
 export function ensure(condition: unknown, otherwise: string): asserts condition {
   if (!condition) throw new Error(otherwise);
 }

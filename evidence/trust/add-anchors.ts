@@ -3,7 +3,7 @@ import { parseCertificate, type Certificate } from '../pki/certificate';
 import { PURPOSES, type Purpose } from './anchor';
 import { KNOWN_AUTHORITIES, type KnownAuthority } from './known-authorities';
 import { addTrustNotes } from './trust-notes';
-import { lineageOf, loadTrust, saveAnchor } from './trust-store';
+import { isRevoked, lineageOf, loadTrust, saveAnchor } from './trust-store';
 
 export interface Intent {
   /** Without it, only what leads to a recognised authority finds its place. */
@@ -15,7 +15,12 @@ export interface Intent {
 }
 
 export type Refusal =
-  'no_purpose' | 'unconfirmed' | 'test_authority' | 'not_an_authority' | 'delegated_responder';
+  | 'no_purpose'
+  | 'unconfirmed'
+  | 'test_authority'
+  | 'not_an_authority'
+  | 'delegated_responder'
+  | 'revoked';
 
 export interface Placement {
   certificate: Certificate;
@@ -51,6 +56,7 @@ export async function addAnchors(
     intent.fingerprints.includes(fingerprint);
 
   function refusalOf({ certificate, purpose }: Placement): Refusal | null {
+    if (isRevoked(certificate.der, trust)) return 'revoked';
     if (purpose === 'signers' && !certificate.isAuthority) {
       const isResponder = certificate.extendedUsages.includes(id_kp_OCSPSigning);
       return isResponder ? 'delegated_responder' : 'not_an_authority';

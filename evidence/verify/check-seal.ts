@@ -4,11 +4,11 @@ import { isInForce } from '../pki/certificate';
 import { checkSignedAttributes, checkSigningCertificate, timestampTokenOf } from '../pki/check-cms';
 import { checkTimestamp } from '../pki/check-token';
 import { sha256 } from '../pki/digest';
-import { ensure, UntrustedError } from '../pki/ensure';
+import { ensure, RevokedSealError, UntrustedError } from '../pki/ensure';
 import { readCms } from '../pki/read-cms';
 import { readToken } from '../pki/token';
 import { anchorFor } from '../trust/chain';
-import type { TrustStore } from '../trust/trust-store';
+import { isRevoked, type TrustStore } from '../trust/trust-store';
 import { lazily, orNull, type Checklist } from './checklist';
 
 type SealFacts = Omit<NonNullable<Report['seal']>, 'signedSha256'>;
@@ -25,6 +25,8 @@ export function checkSeal(pdf: SealedPdf, trust: TrustStore, list: Checklist): S
   // Pinned, never chained: the authority behind a seal issues certificates to others too.
   list.run('seal_trust', () => {
     const { signer } = cms();
+    if (isRevoked(signer.der, trust))
+      throw new RevokedSealError(`The seal “${signer.name}” was revoked`);
     if (anchorFor(signer, trust.seals)) return;
     throw new UntrustedError(`The seal “${signer.name}” is not among the trusted seals`);
   });

@@ -1,6 +1,6 @@
 import type { CheckName, Reason, Report } from '@core/schemas/report';
 import { toLine } from '@core/text';
-import { UntrustedError, UntrustedPolicyError } from '../pki/ensure';
+import { RevokedSealError, UntrustedError, UntrustedPolicyError } from '../pki/ensure';
 
 /** Why a file is not valid, as its report gives it. */
 export interface Cause extends Pick<Report, 'reasonFile'> {
@@ -35,6 +35,7 @@ const GRAVEST_FIRST: Reason[] = [
   'missing_file',
   'failed_proof',
   'extra_file',
+  'revoked_seal',
   'unknown_seal',
   'unknown_authority',
   'unknown_record_policy',
@@ -42,6 +43,7 @@ const GRAVEST_FIRST: Reason[] = [
 
 function reasonFor(check: CheckName, error: unknown): Reason {
   if (error instanceof ExplainedFailure) return error.reason;
+  if (error instanceof RevokedSealError) return 'revoked_seal';
   if (error instanceof UntrustedPolicyError) return 'unknown_record_policy';
   if (error instanceof UntrustedError) {
     return check === 'seal_trust' ? 'unknown_seal' : 'unknown_authority';

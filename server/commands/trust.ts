@@ -1,11 +1,10 @@
-import { toLine } from '@core/text';
-import { parseCertificate, type Certificate } from '@evidence/pki/certificate';
+import { lastDayOf, parseCertificate } from '@evidence/pki/certificate';
 import { addAnchors, type Refusal } from '@evidence/trust/add-anchors';
 import { PURPOSES, type Anchor, type Purpose } from '@evidence/trust/anchor';
 import { readCertificatesAt } from '@evidence/trust/certificate-files';
-import { KNOWN_AUTHORITIES } from '@evidence/trust/known-authorities';
 import { SetupError } from '@server/platform/setup-error';
 import { Command, InvalidArgumentError, Option } from 'commander';
+import { describeCertificate, parseFingerprint } from './certificate-text';
 import { asSetupError, configuredTrustFolder, openTrustFolder, trustOption } from './trust-folder';
 
 interface AddOptions {
@@ -23,15 +22,13 @@ const REFUSALS: Record<Refusal, string> = {
   unconfirmed: `It is not recognised for this purpose: ${CONFIRM}.`,
   test_authority:
     'It belongs to SAT’s test set, whose private keys are public. Only --test adds it.',
+  revoked: 'Its key is in the folder’s revoked/, and is never trusted again.',
   not_an_authority: 'Signers are trusted through their authority, and this is not one.',
   delegated_responder: 'It is not needed: an authority’s own OCSP responder is trusted through it.',
 };
 
 function addFingerprint(typed: string, earlier: string[] = []): string[] {
-  // Also as openssl and browsers show it.
-  const digits = typed.replace(/^.*=|[\s:\p{Cf}-]/gu, '').toLowerCase();
-  if (/^[0-9a-f]{64}$/.test(digits)) return [...earlier, digits];
-  throw new InvalidArgumentError('A SHA-256 fingerprint has 64 hexadecimal digits.');
+  return [...earlier, parseFingerprint(typed)];
 }
 
 function addPolicy(typed: string, earlier: string[] = []): string[] {
@@ -45,15 +42,13 @@ function folderFrom({ trust }: { trust?: string }): string {
   return folder;
 }
 
-function describe({ name, fingerprint }: Certificate, note: string): string {
-  const known = KNOWN_AUTHORITIES[fingerprint];
-  return `  ${toLine(name)}${known ? ` (${known.name})` : ''}\n    ${fingerprint}\n    ${note}`;
-}
-
 function describeAnchor({ der, production }: Anchor): string {
   const certificate = parseCertificate(der);
-  const lastDay = certificate.notAfter.toISOString().slice(0, 10);
-  return describe(certificate, `${production ? 'production' : 'tests only'}, until ${lastDay}`);
+  const lastDay = lastDayOf(certificate);
+  return describeCertificate(
+    certificate,
+    `${production ? 'production' : 'tests only'}, until ${lastDay}`,
+  );
 }
 
 function describePolicies(policies: string[]): string {
@@ -90,11 +85,10 @@ async function add(paths: string[], options: AddOptions): Promise<void> {
     if (options.policy || added.some(({ purpose }) => purpose === 'records')) {
       console.log(describePolicies(trust.recordPolicies));
     }
-    console.log('A running server reads the folder again when it restarts.');
   }
   if (refused.length > 0) console.error('Not added:');
   for (const { certificate, refusal } of refused) {
-    console.error(describe(certificate, REFUSALS[refusal]));
+    console.error(describeCertificate(certificate, REFUSALS[refusal]));
     if (refusal !== 'delegated_responder') process.exitCode = 1;
   }
 }
@@ -104,6 +98,10 @@ async function list(options: { trust?: string }): Promise<void> {
   for (const purpose of PURPOSES) {
     console.log(`${purpose}:\n${trust[purpose].map(describeAnchor).join('\n') || '  none'}`);
   }
+  const revoked = trust.revokedSeals.map(der =>
+    describeCertificate(parseCertificate(der), 'never trusted'),
+  );
+  if (revoked.length > 0) console.log(['revoked seals:', ...revoked].join('\n'));
   console.log(describePolicies(trust.recordPolicies));
 }
 

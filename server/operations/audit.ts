@@ -1,13 +1,12 @@
 import { systemClock } from '@core/clock';
-import { loadTrust, withSeals } from '@evidence/trust/trust-store';
-import { openDatabase, type Database } from '@server/platform/database/database';
-import { sealCertificates } from '@server/platform/seals/seals';
+import { loadTrust } from '@evidence/trust/trust-store';
+import type { Database } from '@server/platform/database/database';
+import { listSeals, withStoredSeals } from '@server/platform/seals/seal-table';
 import type { DataSettings } from '@server/platform/settings/settings';
-import { SetupError } from '@server/platform/setup-error';
 import { openStorage } from '@server/platform/storage/open-storage';
 import { loadEnvelopes } from '@server/store/envelopes/stored-envelope';
-import { existsSync } from 'node:fs';
 import { auditEnvelope, type AuditTools } from './audit-envelope';
+import { openInstall } from './open-install';
 
 const PAGE_SIZE = 500;
 
@@ -37,19 +36,13 @@ async function auditById(tools: AuditTools, id: string): Promise<AuditedEnvelope
   };
 }
 
-/** Goes through every envelope, changing nothing. The servers may be running. */
+/** Goes through every envelope, and changes none. The servers may be running. */
 export async function* audit(
   settings: DataSettings,
 ): AsyncGenerator<AuditedEnvelope & { total: number }> {
-  if (settings.database.kind === 'sqlite' && !existsSync(settings.database.file)) {
-    throw new SetupError(`${settings.dataDir} holds no database.`);
-  }
-  const database = openDatabase(settings.database);
+  const database = await openInstall(settings);
   try {
-    const trust = withSeals(
-      await loadTrust(settings.trustFolder),
-      await sealCertificates(database),
-    );
+    const trust = withStoredSeals(await loadTrust(settings.trustFolder), await listSeals(database));
     const tools = { database, trust, storage: await openStorage(settings), clock: systemClock };
     const { total } = await database
       .selectFrom('envelopes')

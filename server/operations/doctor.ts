@@ -9,12 +9,12 @@ import { openDatabase } from '@server/platform/database/database';
 import { migrate } from '@server/platform/database/migrate';
 import { describeError } from '@server/platform/describe-error';
 import { createMailer } from '@server/platform/mail/mailer';
-import { openOperatorsKey } from '@server/platform/seals/seals';
+import { openOperatorsKey } from '@server/platform/seals/operators-key';
 import type { Settings } from '@server/platform/settings/settings';
 import { openStorage } from '@server/platform/storage/open-storage';
 import { MIGRATIONS } from '@server/schema/migrations';
 import { randomBytes, X509Certificate } from 'node:crypto';
-import { mkdir } from 'node:fs/promises';
+import { mkdir, readFile } from 'node:fs/promises';
 
 interface Examination {
   name: string;
@@ -66,7 +66,7 @@ function ownCertificates({ tls, seal }: Settings): Examination[] {
       inForce(
         'seal',
         'Check LACRE_SEAL_P12.',
-        async () => (await openOperatorsKey(seal)).certificate,
+        async () => openOperatorsKey(await readFile(seal.path), seal.password).certificate,
       ),
   ].filter(examination => examination !== null);
 }

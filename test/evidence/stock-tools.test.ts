@@ -6,7 +6,7 @@ import { parseCertificate } from '@evidence/pki/certificate';
 import { sha256, sha256Hex } from '@evidence/pki/digest';
 import { makeSealKey } from '@evidence/pki/seal-key';
 import { writeCms } from '@evidence/pki/write-cms';
-import { saveAnchor } from '@evidence/trust/trust-store';
+import { saveAnchor, saveRevocation } from '@evidence/trust/trust-store';
 import { verifyFile } from '@evidence/verify/verify-file';
 import { followInstructions } from '@test/support/instructions';
 import { attachmentKeysOf, attachmentOf, signaturesOf, unpackIn } from '@test/support/pdf-tools';
@@ -83,6 +83,22 @@ describe('the openssl commands in the instructions', () => {
     const { verified, output } = followInstructions(await unpacked(), trustFolder);
     expect(verified).toBe(false);
     expect(output).toContain(`trust.json: ${RECORD_POLICY}`);
+  });
+
+  it('fail on a revoked seal, though seals/ still holds it', async () => {
+    const trustFolder = path.join(sealing.dataDir, 'revocations');
+    cpSync(sealing.trustFolder, trustFolder, { recursive: true });
+    const folder = await unpacked();
+    await saveRevocation(trustFolder, (await makeSealKey('Another', now)).certificate);
+    expect(followInstructions(folder, trustFolder).verified).toBe(true);
+
+    const { certificate } = sealing.tools.sealKey;
+    await saveRevocation(trustFolder, certificate);
+    await saveAnchor(trustFolder, 'seals', certificate);
+    expect(followInstructions(folder, trustFolder)).toEqual({
+      verified: false,
+      output: expect.stringContaining('revoked seal'),
+    });
   });
 
   it.skipIf(!hasSamples)('verify signatures by SAT’s own test credentials', async () => {

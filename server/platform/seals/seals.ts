@@ -1,94 +1,72 @@
 import type { Clock } from '@core/clock';
-import { isInForce, parseCertificate } from '@evidence/pki/certificate';
-import { sha256Hex } from '@evidence/pki/digest';
-import { toPem } from '@evidence/pki/pem';
-import { readSealKey } from '@evidence/pki/pkcs12';
-import { makeSealKey, type SealKey } from '@evidence/pki/seal-key';
+import { toPem } from '@evidence/pki/certificate';
+import type { SealKey } from '@evidence/pki/seal-key';
+import { addTrustNotes } from '@evidence/trust/trust-notes';
+import { isRevoked, type TrustStore } from '@evidence/trust/trust-store';
 import type { Database } from '../database/database';
-import { lockName } from '../database/lock-name';
+import { createLog, type Log } from '../log';
 import type { Settings } from '../settings/settings';
-import { SetupError } from '../setup-error';
+import { followOperatorsKey } from './operators-key';
+import { ownKey } from './own-key';
+import { listSeals, withStoredSeals } from './seal-table';
+import { copySealsTo, followTrustFolder } from './trust-folder';
 
+/**
+ * Each call asks the database, so that a revocation holds at once on every server.
+ * None may be made inside a transaction.
+ */
 export interface Seals {
   current: SealKey;
-  /** Every seal that any server of this install has used, oldest first. */
   certificates(): Promise<Uint8Array[]>;
+  /** The key to seal with now. Throws while the operator's own is revoked or out of force. */
+  key(): Promise<SealKey>;
+  /** The trust folder, with every seal that any server of this install has used or revoked. */
+  trust(): Promise<TrustStore>;
+  /** Those of the install's seals that are not revoked, oldest first. */
   certificatesPem(): Promise<string>;
-}
-
-async function record(
-  database: Database,
-  { certificate, privateKey }: { certificate: Uint8Array; privateKey?: Uint8Array },
-  now: Date,
-): Promise<void> {
-  await database
-    .insertInto('seals')
-    .values({
-      fingerprint: sha256Hex(certificate),
-      certificate: Buffer.from(certificate),
-      privateKey: privateKey ? Buffer.from(privateKey) : null,
-      createdAt: now.toISOString(),
-    })
-    .onConflict(conflict => conflict.column('fingerprint').doNothing())
-    .execute();
-}
-
-export async function openOperatorsKey(seal: NonNullable<Settings['seal']>): Promise<SealKey> {
-  try {
-    return await readSealKey(seal.pkcs12, seal.password);
-  } catch (cause) {
-    throw new SetupError('LACRE_SEAL_P12 does not open with LACRE_SEAL_PASSWORD', { cause });
-  }
-}
-
-/** The operator's key is never stored, and it retires the one that Lacre made. */
-async function adopt(transaction: Database, key: SealKey, now: Date): Promise<SealKey> {
-  if (!isInForce(parseCertificate(key.certificate), now)) {
-    throw new SetupError('The certificate in LACRE_SEAL_P12 is not in force: it can seal nothing.');
-  }
-  await transaction.updateTable('seals').set({ privateKey: null }).execute();
-  await record(transaction, { certificate: key.certificate }, now);
-  return key;
-}
-
-/** Kept in the database, so that every server and every backup has the same one. */
-async function ownKey(transaction: Database, publicUrl: string, now: Date): Promise<SealKey> {
-  const kept = await transaction
-    .selectFrom('seals')
-    .select(['certificate', 'privateKey'])
-    .where('privateKey', 'is not', null)
-    .$narrowType<{ privateKey: Buffer }>()
-    .executeTakeFirst();
-  if (kept) return { ...kept, chain: [] };
-  const made = await makeSealKey(`Lacre (${new URL(publicUrl).hostname})`, now);
-  await record(transaction, made, now);
-  return made;
-}
-
-export async function sealCertificates(database: Database): Promise<Uint8Array[]> {
-  const rows = await database
-    .selectFrom('seals')
-    .select('certificate')
-    .orderBy('createdAt')
-    .execute();
-  return rows.map(row => row.certificate);
+  /** Lets `lacre verify`, which reads only the folder, give the same verdicts as the server. */
+  updateTrustFolder(): Promise<void>;
 }
 
 export async function openSeals(
   database: Database,
   settings: Settings,
   clock: Clock,
+  log: Log = createLog(settings.logLevel),
 ): Promise<Seals> {
-  const operatorsKey = settings.seal && (await openOperatorsKey(settings.seal));
-  const current = await database.transaction().execute(async transaction => {
-    await lockName(transaction, 'seals');
-    return operatorsKey
-      ? adopt(transaction, operatorsKey, clock())
-      : ownKey(transaction, settings.publicUrl, clock());
-  });
+  const readFolder = followTrustFolder(settings, log);
+  const trust = async (): Promise<TrustStore> =>
+    withStoredSeals(await readFolder(), await listSeals(database));
+  const context = { database, trust, clock, log };
+  const key = settings.seal
+    ? followOperatorsKey(settings.seal, context)
+    : () => ownKey(settings.publicUrl, context);
+
+  async function certificates(): Promise<Uint8Array[]> {
+    // Whoever comes for the list just after a revocation must find the successor in it.
+    if (!settings.seal) await key();
+    const trusted = await trust();
+    const all = (await listSeals(database)).map(seal => seal.certificate);
+    return all.filter(certificate => !isRevoked(certificate, trusted));
+  }
+
+  async function updateTrustFolder(): Promise<void> {
+    const { trustFolder, authorities } = settings;
+    await copySealsTo(trustFolder, await listSeals(database));
+    await addTrustNotes(trustFolder, { recordPolicies: [authorities.conservation.policy] });
+  }
+
+  const current = await key();
+  // The server does without it, so the folder may be read-only.
+  await updateTrustFolder().catch((err: unknown) =>
+    log.warn({ err }, 'Could not update the trust folder'),
+  );
   return {
     current,
-    certificates: () => sealCertificates(database),
-    certificatesPem: async () => toPem(await sealCertificates(database)),
+    certificates,
+    key,
+    trust,
+    certificatesPem: async () => toPem(await certificates()),
+    updateTrustFolder,
   };
 }

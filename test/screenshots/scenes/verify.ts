@@ -1,6 +1,7 @@
 import { REPORT_TEXTS } from '@/lang/report';
 import { SCAN_TEXTS } from '@/lang/scan';
 import { VERIFY_TEXTS } from '@/lang/verify';
+import { verifyFile } from '@evidence/verify/verify-file';
 import { button, pickFiles, text } from '@test/support/browser';
 import { fileOf } from '@test/support/envelopes';
 import { rezipped } from '@test/support/reports';
@@ -51,6 +52,11 @@ const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open
 
   const otherService = await startSealing();
   const { signedPdf: theirs } = await otherService.seal().finally(otherService.close);
+  // Revoking the sandbox's own seal would change the other scenes.
+  const theirTrustRevoked = {
+    ...otherService.trust,
+    revokedSeals: [otherService.tools.sealKey.certificate],
+  };
   const extra = 'Anexo_Contrato_Arrendamiento_Local_2027_definitivo.pdf';
   for (const [scene, name, bytes] of [
     ['incomplete', 'Contrato.pdf', signed.bytes.subarray(0, signed.bytes.length * 0.95)],
@@ -75,6 +81,13 @@ const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open
   await text(page, say(VERIFY_TEXTS.noRecord)).waitFor();
   await shoot(page, 'verify-no-record');
   await check(VERIFY_TEXTS.checkTheFile, signed, 'verify-not-compared');
+
+  await page.route('**/verifications', async route => {
+    const { report } = await verifyFile(theirs, theirTrustRevoked);
+    await route.fulfill({ json: report });
+  });
+  await page.goto('/verify');
+  await check(VERIFY_TEXTS.chooseFile, { ...signed, bytes: theirs }, 'verify-revoked-seal');
 
   await page.addInitScript(PAPER_CAMERA);
   await page.goto('/verify/scan');

@@ -7,7 +7,7 @@ import { space } from '@/theme';
 import { Icon, ICON_SIZE } from './Icon';
 import { Text } from './Text';
 
-export type StepState = 'done' | 'current' | 'working' | 'pending' | 'failed';
+export type StepState = 'done' | 'current' | 'working' | 'pending' | 'failed' | 'unknown';
 
 export interface TimelineStep {
   key: string;
@@ -23,6 +23,7 @@ const MARKS = {
   current: { name: 'radio-button-on', tone: 'primary' },
   pending: { name: 'ellipse-outline', tone: 'neutral' },
   failed: { name: 'close-circle', tone: 'bad' },
+  unknown: { name: 'help-circle', tone: 'waiting' },
 } as const;
 
 /** Steps joined by a line. It brings its own padding, for a Card that has none. */

@@ -14,7 +14,7 @@ export const WALKS = readdirSync(path.join(import.meta.dirname, 'scenes')).map(f
 // The last is the size that a walk goes on in.
 const VIEWPORTS = [
   { width: 1280, height: 800 },
-  { width: 320, height: 640 },
+  { width: 320, height: 568 },
   { width: 390, height: 844 },
 ];
 const SHEET_SLIDE_MS = 450;

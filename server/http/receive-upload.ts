@@ -11,6 +11,10 @@ const FRAMING_BYTES = 64 * 1024;
 interface Upload<Target, Result> {
   maxBytes: number;
   whenLarger: Problem;
+  /** Whose upload it is: an account, or a network for open calls. */
+  party: string;
+  /** One party may have as many bytes on a server at once as this many of the largest files. */
+  filesAtOnce: number;
   /** Runs before the file is read, so that a refusal is quick. */
   admit(part: MultipartFile): Promise<Target>;
   use(file: ScratchFile, target: Target): Promise<Result>;
@@ -20,14 +24,12 @@ function malformed(cause?: unknown): never {
   throw new LacreError('invalid_request', { field: 'file', cause });
 }
 
-/** Streams a multipart body's one file to disk. */
-export async function receiveUpload<Target, Result>(
+async function receiveFile<Target, Result>(
   { name, request, services }: CallContext,
   { maxBytes, whenLarger, admit, use }: Upload<Target, Result>,
 ): Promise<Result> {
-  if (Number(request.headers['content-length']) > maxBytes + FRAMING_BYTES) {
-    throw new LacreError(whenLarger);
-  }
+  // The parser would wait for ever for a caller who has already left.
+  if (request.raw.destroyed) malformed();
   const limits = { fileSize: maxBytes, files: 1, fields: 8, fieldSize: 4096 };
   try {
     const part = (await request.file({ limits }).catch(malformed)) ?? malformed();
@@ -52,4 +54,17 @@ export async function receiveUpload<Target, Result>(
     // Most clients read no answer until they have sent all of their body.
     request.raw.unpipe().resume();
   }
+}
+
+/** Streams a multipart body's one file to disk, if there is room for the length that it declares. */
+export async function receiveUpload<Target, Result>(
+  call: CallContext,
+  upload: Upload<Target, Result>,
+): Promise<Result> {
+  const { maxBytes, whenLarger, party, filesAtOnce } = upload;
+  const largestBody = maxBytes + FRAMING_BYTES;
+  const sizeBytes = Number(call.request.headers['content-length'] ?? largestBody);
+  if (sizeBytes > largestBody) throw new LacreError(whenLarger);
+  const needed = { room: call.name, party, sizeBytes, shareBytes: filesAtOnce * largestBody };
+  return call.services.storage.holdRoom(needed, () => receiveFile(call, upload));
 }

@@ -63,7 +63,7 @@ async function addDocument(
   { envelopeId, fileName, position = MAX_DOCUMENTS }: Target,
 ): Promise<EnvelopeDocument> {
   const { services, caller } = call;
-  const inspected = await services.pdfWork.inspect(file);
+  const inspected = await services.pdfWork.inspect(file, caller.id);
   const { key: storageKey } = await services.storage.keep(file);
   const document = { ...file, ...inspected, id: randomUUID(), fileName, storageKey };
 
@@ -86,6 +86,8 @@ export const uploadDocument: Handler<'uploadDocument'> = call =>
   receiveUpload(call, {
     maxBytes: MAX_PDF_BYTES,
     whenLarger: 'pdf_too_large',
+    party: call.caller.id,
+    filesAtOnce: MAX_DOCUMENTS,
     admit: part => admit(call, part),
     use(file, target) {
       // Not its position, which a retry works out again from the documents that are there by then.

@@ -1,18 +1,60 @@
-import pLimit from 'p-limit';
-
 const LARGE_FILE_BYTES = 5 * 1024 * 1024;
 
 export interface Lane {
-  run<Result>(sizeBytes: number, work: () => Promise<Result>): Promise<Result>;
-  waiting(): number;
+  /** `party` is whose work it is: an account, or a network for open calls. */
+  run<Result>(sizeBytes: number, work: () => Promise<Result>, party?: string): Promise<Result>;
 }
 
-/** Large files get half of the slots, which bounds memory and lets small ones overtake them. */
+interface Task {
+  isLarge: boolean;
+  start(): void;
+}
+
+/**
+ * Parties take the slots in turn, however much each has waiting. Large files get half of the
+ * slots, which bounds memory and lets small ones overtake them.
+ */
 export function createLane(slots: number): Lane {
-  const any = pLimit(slots);
-  const large = pLimit(Math.ceil(slots / 2));
+  const free = { any: slots, large: Math.ceil(slots / 2) };
+  /** In the order of their turns. */
+  const waiting = new Map<string, Set<Task>>();
+
+  function sendToBack(party: string): void {
+    const tasks = waiting.get(party);
+    waiting.delete(party);
+    if (tasks?.size) waiting.set(party, tasks);
+  }
+
+  function fillSlots(): void {
+    // The loop meets a party again once it has been sent to the back.
+    for (const [party, tasks] of waiting) {
+      if (free.any === 0) return;
+      const task = [...tasks].find(({ isLarge }) => !isLarge || free.large > 0);
+      if (!task) continue;
+      tasks.delete(task);
+      sendToBack(party);
+      free.any -= 1;
+      if (task.isLarge) free.large -= 1;
+      task.start();
+    }
+  }
+
   return {
-    run: (sizeBytes, work) => (sizeBytes > LARGE_FILE_BYTES ? large(() => any(work)) : any(work)),
-    waiting: () => any.pendingCount + large.pendingCount,
+    async run(sizeBytes, work, party = '') {
+      const isLarge = sizeBytes > LARGE_FILE_BYTES;
+      await new Promise<void>(start => {
+        waiting.set(party, (waiting.get(party) ?? new Set<Task>()).add({ isLarge, start }));
+        fillSlots();
+      });
+      try {
+        return await work();
+      } finally {
+        free.any += 1;
+        if (isLarge) free.large += 1;
+        // Behind those who came while this task ran.
+        sendToBack(party);
+        fillSlots();
+      }
+    },
   };
 }

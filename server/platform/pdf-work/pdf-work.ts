@@ -1,4 +1,3 @@
-import { LacreError } from '@core/errors';
 import type { Report } from '@core/schemas/report';
 import type { PdfFacts } from '@evidence/pdf/inspect-pdf';
 import { withSeals, type TrustStore } from '@evidence/trust/trust-store';
@@ -10,7 +9,6 @@ import type { PdfTasks } from './pdf-worker';
 import { createProcessPool, LOADER_MB, workerEntry } from './process-pool';
 import type { Caps } from './watchdog';
 
-const MAX_WAITING_VERIFICATIONS = 32;
 const HALF_SHARE_NICENESS = 3;
 
 const CAPS = {
@@ -20,8 +18,8 @@ const CAPS = {
 
 /** Opens the files that people bring, in other processes. A file that passes their caps is `pdf_too_complex`. */
 export interface PdfWork {
-  inspect(file: ScratchFile): Promise<PdfFacts>;
-  verify(file: ScratchFile): Promise<Report>;
+  inspect(file: ScratchFile, accountId: string): Promise<PdfFacts>;
+  verify(file: ScratchFile, network: string): Promise<Report>;
   close(): void;
 }
 
@@ -41,15 +39,12 @@ export function createPdfWork({
   const verifying = createLane(settings.pdfWorkers);
 
   return {
-    inspect: ({ path, sizeBytes }) =>
-      inspecting.run(sizeBytes, () => ownPool.run('inspect', path, CAPS.inspect)),
+    inspect: ({ path, sizeBytes }, accountId) =>
+      inspecting.run(sizeBytes, () => ownPool.run('inspect', path, CAPS.inspect), accountId),
 
-    async verify({ path, sizeBytes }) {
+    async verify({ path, sizeBytes }, network) {
       const task = { path, trust: withSeals(trust, await seals.certificates()) };
-      if (verifying.waiting() >= MAX_WAITING_VERIFICATIONS) {
-        throw new LacreError('rate_limited', { retryAfterSeconds: 10 });
-      }
-      return verifying.run(sizeBytes, () => openPool.run('verify', task, CAPS.verify));
+      return verifying.run(sizeBytes, () => openPool.run('verify', task, CAPS.verify), network);
     },
 
     close() {

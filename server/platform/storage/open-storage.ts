@@ -10,6 +10,7 @@ import { createDiskStore } from './disk-store';
 import { createS3Store } from './s3-store';
 import { scratchFolder, withScratchPath } from './scratch';
 import type { ScratchFile, Storage } from './storage';
+import { createUploadRoom } from './upload-room';
 
 const WRITE_BUFFER_BYTES = 1024 * 1024;
 
@@ -61,6 +62,7 @@ export async function openStorage(
       .catch(unavailable);
 
   const storage: Storage = {
+    holdRoom: createUploadRoom(),
     receive: (source, use) =>
       withScratchPath(settings, async path => use(await writeMeasured(source, path))),
     async keep(content) {

@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import type { HoldRoom } from './upload-room';
 
 export interface Measured {
   sizeBytes: number;
@@ -21,6 +22,7 @@ export interface OpenedFile {
 
 /** Write-once files under keys that the storage chooses. Its failures are `storage_unavailable`. */
 export interface Storage {
+  holdRoom: HoldRoom;
   /** Streams bytes to a temporary file, which lasts until `use` has finished. */
   receive<Result>(source: Readable, use: (file: ScratchFile) => Promise<Result>): Promise<Result>;
   /** Resolves once the file is durable. If no row names its key a day later, it is removed. */

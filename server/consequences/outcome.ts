@@ -47,12 +47,12 @@ export function calledToAct(outcome: Outcome): ParticipantRow[] {
     : participantsCalled(outcome.before, outcome.after);
 }
 
-/** Queues work for the envelope, to commit with the operation. */
+/** Queues work for the envelope, to commit with the operation. It counts as its creator's. */
 export function queueJob<Kind extends JobKind>(
-  { services, transaction }: Outcome,
+  { services, transaction, after }: Outcome,
   kind: Kind,
   payload: JobPayloads[Kind],
   runAt?: Date,
 ): Promise<void> {
-  return services.jobs.enqueue(transaction, kind, payload, { runAt });
+  return services.jobs.enqueue(transaction, kind, payload, { runAt, accountId: after.ownerId });
 }

@@ -25,6 +25,10 @@ async function keepCodesByNetwork(database: Kysely<unknown>): Promise<void> {
 
 export async function addFairShares(database: Kysely<unknown>): Promise<void> {
   await keepCodesByNetwork(database);
-  await database.schema.alterTable('jobs').addColumn('accountId', 'text').execute();
+  await database.schema
+    .alterTable('jobs')
+    .addColumn('accountId', 'text', column => column.notNull().defaultTo(''))
+    .execute();
+  await createIndex(database, 'jobs', 'kind', 'accountId', 'runAt', 'id');
   await database.schema.alterTable('users').addColumn('suspendedAt', 'text').execute();
 }

@@ -1,6 +1,8 @@
+import type { Database } from '@server/platform/database/database';
 import type { Job } from '@server/platform/jobs/job';
 import type { Services } from '@server/platform/services';
 import { HOUR_MS } from '@server/platform/time';
+import type { UserRow, WebhookRow } from '@server/schema/account-rows';
 import { signalChange } from '@server/store/change-signals';
 import { Webhook } from 'standardwebhooks';
 import { postWebhook, type DeliveryResult } from './post-webhook';
@@ -9,6 +11,17 @@ interface Attempt extends DeliveryResult {
   webhookId: string;
   ownerEmail: string;
   startedAt: string;
+}
+
+type OwnedWebhook = Pick<WebhookRow, 'url' | 'secret'> & Pick<UserRow, 'email' | 'suspendedAt'>;
+
+function findWebhook(database: Database, id: string): Promise<OwnedWebhook | undefined> {
+  return database
+    .selectFrom('webhooks')
+    .innerJoin('users', 'users.id', 'webhooks.userId')
+    .select(['url', 'secret', 'email', 'suspendedAt'])
+    .where('webhooks.id', '=', id)
+    .executeTakeFirst();
 }
 
 /** A slow failure can end after a later attempt has succeeded, and must not replace its result. */
@@ -32,19 +45,20 @@ function noteAttempt(services: Services, attempt: Attempt): Promise<void> {
 
 export const deliverWebhook: Job<'deliver-webhook'> = {
   kind: 'deliver-webhook',
-  concurrency: 16,
+  // A delivery that hangs costs only a socket.
+  concurrency: 512,
+  concurrencyPerAccount: 16,
   // About three days of tries.
   maxAttempts: 32,
   maxBackoffMs: 4 * HOUR_MS,
 
+  async isHeld({ database }, { webhookId }) {
+    return Boolean((await findWebhook(database, webhookId))?.suspendedAt);
+  },
+
   async run(services, { webhookId, eventId, body }) {
     const { database, clock, settings } = services;
-    const webhook = await database
-      .selectFrom('webhooks')
-      .innerJoin('users', 'users.id', 'webhooks.userId')
-      .select(['url', 'secret', 'email'])
-      .where('webhooks.id', '=', webhookId)
-      .executeTakeFirst();
+    const webhook = await findWebhook(database, webhookId);
     if (!webhook) return;
 
     const now = clock();

@@ -10,6 +10,8 @@ export interface Tables {
   jobs: {
     id: Generated<number>;
     kind: string;
+    /** Empty for the service's own work. */
+    accountId: Generated<string>;
     /** JSON. */
     payload: string;
     uniqueKey: string | null;

@@ -2,7 +2,7 @@ import { describeError } from '../describe-error';
 import type { Services } from '../services';
 import type { AnyJob } from './job';
 import type { JobKind, JobPayloads } from './job-queue';
-import { LEASE_MS, removeJob, renewLease, requeue, type Lease } from './job-table';
+import { holdJob, LEASE_MS, removeJob, renewLease, requeue, type Lease } from './job-table';
 
 const FIRST_BACKOFF_MS = 1000;
 const DEFAULT_MAX_BACKOFF_MS = 60_000;
@@ -22,6 +22,7 @@ export async function attemptJob(services: Services, job: AnyJob, lease: Lease):
   }, LEASE_MS / 3).unref();
 
   try {
+    if (await job.isHeld?.(services, payload)) return await holdJob(database, lease, clock());
     await job.run(services, payload);
   } catch (err) {
     log.warn({ err }, 'Job failed');

@@ -12,6 +12,8 @@ export type JobKind = keyof JobPayloads;
 
 export interface EnqueueOptions {
   runAt?: Date;
+  /** Whose work it is, since accounts take turns. The service's own unless given. */
+  accountId?: string;
   /** While a job of this kind and key is queued or running, another is not added. */
   uniqueKey?: string;
 }

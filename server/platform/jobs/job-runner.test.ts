@@ -1,9 +1,12 @@
 import { onCluster } from '@test/support/cluster-data';
 import { connectTo, eventually, newInstall } from '@test/support/platform';
+import fc from 'fast-check';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import type { DataSettings } from '../settings/settings';
+import { DAY_MS } from '../time';
 import type { AnyJob } from './job';
 import { startJobRunner } from './job-runner';
+import { resumeHeldJobs } from './job-table';
 
 async function runnerOf(jobs: AnyJob[], install?: DataSettings) {
   let now = Date.parse('2026-03-01T12:00:00Z');
@@ -91,6 +94,56 @@ describe('jobs', () => {
     open();
     await pass(0);
     expect(wait).toHaveBeenCalledTimes(6);
+  });
+
+  it('takes accounts in turn, and each one’s jobs in order', async () => {
+    const job = { kind: 'mail', run: vi.fn() };
+    const { enqueue, clock, pass } = await runnerOf([job]);
+    const queue = fc.array(fc.constantFrom('', 'a', 'b', 'c'), { maxLength: 12 });
+    const takesTurns = fc.asyncProperty(queue, async accounts => {
+      job.run.mockClear();
+      const runAt = new Date(clock().getTime() + 1);
+      const places = accounts.map((id, at) => accounts.slice(0, at).filter(x => x === id).length);
+      for (const [at, accountId] of accounts.entries()) {
+        await enqueue(job, places[at], { runAt, accountId });
+      }
+      await pass(1);
+      expect(job.run.mock.calls.map(([, place]) => place)).toEqual(places.sort((a, b) => a - b));
+    });
+    await fc.assert(takesTurns, { numRuns: 15 });
+  });
+
+  it('gives the first free slot of any server to an account that has just come', async () => {
+    const started = [];
+    const ends = [];
+    const run = (_, name) => new Promise(end => started.push(name) && ends.push(end));
+    const job = { kind: 'seal', concurrency: 2, run: vi.fn(run) };
+    const install = await newInstall();
+    const { enqueue, pass } = await runnerOf([job], install);
+    if (onCluster) await runnerOf([job], install);
+    const slots = onCluster ? 4 : 2;
+    for (let count = 0; count < 12; count++) await enqueue(job, 'bulk', { accountId: 'b' });
+    await eventually(() => expect(started).toHaveLength(slots));
+    await enqueue(job, 'bystander', { accountId: 'a' });
+    ends[0]();
+    await eventually(() => expect(started).toHaveLength(slots + 1));
+    job.run.mockResolvedValue();
+    ends.forEach(end => end());
+    await pass(0);
+    expect(started.at(-1)).toBe('bystander');
+  });
+
+  it('puts a held job aside without spending its attempts', async () => {
+    const isHeld = vi.fn().mockResolvedValue(true);
+    const job = { kind: 'mail', maxAttempts: 2, isHeld, run: vi.fn().mockRejectedValue('down') };
+    const { database, clock, enqueue, pass } = await runnerOf([job]);
+    await enqueue(job);
+    for (let day = 0; day < 3; day++) await pass(DAY_MS);
+    expect(job.run).not.toHaveBeenCalled();
+    isHeld.mockResolvedValue(false);
+    await resumeHeldJobs(database, clock());
+    for (const ms of [0, 1000, 2000]) await pass(ms);
+    expect(job.run).toHaveBeenCalledTimes(2);
   });
 
   it('takes over a lapsed lease, and leaves a live one alone', async () => {

@@ -1,18 +1,27 @@
 import { systemClock, type Clock } from '@core/clock';
-import type { Updateable } from 'kysely';
+import type { SelectQueryBuilder, Updateable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../database/database';
 import type { Tables } from '../database/platform-tables';
+import { DAY_MS, later } from '../time';
 import type { Wakeups } from '../wakeups/wakeups';
 import type { Jobs } from './job-queue';
 
 export const LEASE_MS = 30_000;
+/** In place of an error, on a job that has been put aside. */
+const HELD = 'held';
 
 export interface Lease {
   id: number;
   leaseId: string | null;
+  accountId: string;
   payload: string;
   attempts: number;
+}
+
+interface Due {
+  kind: string;
+  now: Date;
 }
 
 export const topicOfJob = (kind: string): string => `job:${kind}`;
@@ -22,11 +31,12 @@ const leaseEnd = (): string => new Date(systemClock().getTime() + LEASE_MS).toIS
 
 export function createJobs(wakeups: Pick<Wakeups, 'publish'>, clock: Clock): Jobs {
   return {
-    async enqueue(transaction, kind, payload, { runAt = clock(), uniqueKey } = {}) {
+    async enqueue(transaction, kind, payload, { runAt = clock(), uniqueKey, accountId = '' } = {}) {
       await transaction
         .insertInto('jobs')
         .values({
           kind,
+          accountId,
           payload: JSON.stringify(payload ?? null),
           uniqueKey: uniqueKey === undefined ? null : `${kind}:${uniqueKey}`,
           runAt: runAt.toISOString(),
@@ -39,15 +49,49 @@ export function createJobs(wakeups: Pick<Wakeups, 'publish'>, clock: Clock): Job
   };
 }
 
-export function leaseNext(database: Database, kind: string, now: Date): Promise<Lease | undefined> {
-  const next = database
+function freeJobs(
+  database: Database,
+  { kind, now }: Due,
+): SelectQueryBuilder<Tables, 'jobs', object> {
+  return database
     .selectFrom('jobs')
-    .select('id')
     .where('kind', '=', kind)
     .where('runAt', '<=', now.toISOString())
     .where(job =>
       job('leasedUntil', 'is', null).or('leasedUntil', '<', systemClock().toISOString()),
-    )
+    );
+}
+
+/**
+ * Each account that has a job due, going once round from the one after `last`. Every step is a
+ * jump in the index, so the length of one account's queue costs the others nothing.
+ */
+export async function* accountsInTurn(
+  database: Database,
+  due: Due,
+  last: string,
+): AsyncGenerator<string> {
+  // Spares an idle server a walk past every account's future timers.
+  if (!(await hasDueJobs(database, [due.kind], due.now))) return;
+  const accounts = freeJobs(database, due).select('accountId').orderBy('accountId').limit(1);
+  for (const side of ['>', '<='] as const) {
+    const onSide = accounts.where('accountId', side, last);
+    let next = await onSide.executeTakeFirst();
+    while (next) {
+      yield next.accountId;
+      next = await onSide.where('accountId', '>', next.accountId).executeTakeFirst();
+    }
+  }
+}
+
+export function leaseNext(
+  database: Database,
+  due: Due,
+  accountId: string,
+): Promise<Lease | undefined> {
+  const next = freeJobs(database, due)
+    .select('id')
+    .where('accountId', '=', accountId)
     .orderBy('runAt')
     .orderBy('id')
     .limit(1)
@@ -61,7 +105,7 @@ export function leaseNext(database: Database, kind: string, now: Date): Promise<
       attempts: job('attempts', '+', 1),
     }))
     .where('id', '=', next)
-    .returning(['id', 'leaseId', 'payload', 'attempts'])
+    .returning(['id', 'leaseId', 'accountId', 'payload', 'attempts'])
     .executeTakeFirst();
 }
 
@@ -82,6 +126,21 @@ export function renewLease(database: Database, lease: Lease): Promise<void> {
 
 export function requeue(database: Database, lease: Lease, changes: Changes): Promise<void> {
   return update(database, lease, { ...changes, leaseId: null, leasedUntil: null });
+}
+
+/** Puts the job aside for a day, or until `resumeHeldJobs`. */
+export function holdJob(database: Database, lease: Lease, now: Date): Promise<void> {
+  const attempts = lease.attempts - 1;
+  return requeue(database, lease, { runAt: later(now, DAY_MS), attempts, lastError: HELD });
+}
+
+/** Those that must still wait are put aside again. */
+export async function resumeHeldJobs(database: Database, now: Date): Promise<void> {
+  await database
+    .updateTable('jobs')
+    .set({ runAt: now.toISOString() })
+    .where('lastError', '=', HELD)
+    .execute();
 }
 
 export async function removeJob(database: Database, { id }: Lease): Promise<void> {

@@ -1,0 +1,139 @@
+import { MAX_DOCUMENTS, MAX_PACKAGE_BYTES, MAX_PDF_BYTES } from '@core/limits';
+import { onCluster } from '@test/support/cluster-data';
+import { observer, signatory } from '@test/support/envelopes';
+import { FILE_PART, openUpload } from '@test/support/open-upload';
+import { eventually } from '@test/support/platform';
+import { addReceiver } from '@test/support/receiver';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+import { draft, openOffice, PDF, send, signInAll, uploadOf } from './office';
+import { formOf } from './strict-client';
+
+const office = await openOffice({
+  env: {
+    LACRE_TRUSTED_PROXIES: '127.0.0.1',
+    LACRE_ALLOW_PRIVATE_WEBHOOKS: 'true',
+    LACRE_LOG_LEVEL: 'silent',
+  },
+});
+afterAll(() => office.close());
+
+const SERVERS = onCluster ? 2 : 1;
+const many = (length, make) => Array.from({ length }, (_, index) => make(index));
+
+describe('mail', () => {
+  it('sends another account’s invitation and a sign-in code ahead of a long queue', async () => {
+    const [bulk, bystander] = await signInAll(office, 'Bulk', 'Bystander');
+    const crowd = many(99, index => observer({ email: `${index}@crowd.example`, name: 'Crowd' }));
+    const guest = { ...bystander, email: 'guest@example.com' };
+    const long = await draft(bulk, [signatory(bulk), ...crowd]);
+    const short = await draft(bystander, [signatory(guest)]);
+
+    office.mailbox.setFault({ delayMs: 2000 });
+    await bulk.call('sendEnvelope', long);
+    await bystander.call('sendEnvelope', short);
+    await office.codeFor('late@example.com');
+    office.mailbox.setFault({});
+    await office.runDueJobs();
+
+    const newestFirst = office.mailbox.mailTo().map(({ to }) => to);
+    expect(newestFirst.indexOf(guest.email)).toBeGreaterThan(30);
+    expect(newestFirst.indexOf('late@example.com')).toBeGreaterThan(30);
+  });
+
+  it('takes a relay that refuses this server for an outage, and keeps trying', async () => {
+    const creator = await office.signIn('Creator');
+    const body = { email: 'ana@no-relay.test' };
+    expect(await office.nobody.outcome('requestCode', { body })).toBe('503 mail_unavailable');
+
+    const envelope = await draft(creator, [signatory({ ...creator, ...body })]);
+    await creator.call('sendEnvelope', envelope);
+    for (const ms of [0, 60_000]) await office.advance(ms);
+    const jobs = office.services.database.selectFrom('jobs').select(['attempts', 'lastError']);
+    const [queued] = await jobs.where('payload', 'like', '%no-relay%').execute();
+    expect(queued.attempts).toBeGreaterThan(1);
+    expect(queued.lastError).toContain('554 5.7.1 Relay access denied');
+  });
+});
+
+it('delivers other accounts’ webhooks while one account’s hang', async () => {
+  const [stuck, bystander] = await signInAll(office, 'Stuck', 'Bystander');
+  const hanging = await addReceiver(stuck, { hangs: true });
+  const working = await addReceiver(bystander);
+  onTestFinished(async () => {
+    await stuck.call('deleteWebhook', hanging);
+    for (const receiver of [hanging, working]) receiver.close();
+  });
+  const waiting = await draft(bystander, [signatory(bystander)]);
+  const [{ id }] = (await send(stuck, [signatory(stuck)])).documents;
+  await Promise.all(
+    many(80, () => stuck.call('postComment', { id, body: { page: 1, body: '?' } })),
+  );
+  await eventually(() => expect(hanging.types.length).toBeGreaterThanOrEqual(16 * SERVERS));
+
+  await Promise.all([working.nextDelivery(), bystander.call('sendEnvelope', waiting)]);
+  expect(hanging.types).toHaveLength(16 * SERVERS);
+});
+
+describe('uploads in flight', () => {
+  const from = ip => ({ 'x-forwarded-for': ip, 'x-forwarded-proto': 'https' });
+  const verifyFrom = ip => office.nobody.outcome('verifyFile', { form: formOf({}, PDF) }, from(ip));
+
+  function holdOpen(count, path, ...request) {
+    const uploads = many(count, () => openUpload(office.url + path, ...request));
+    const hangUp = () => uploads.forEach(upload => upload.hangUp());
+    onTestFinished(hangUp);
+    return {
+      hangUp,
+      sent: Promise.all(uploads.map(({ sent }) => sent)),
+      refusals: () => uploads.flatMap(({ status }) => status ?? []),
+    };
+  }
+
+  async function uploader() {
+    const person = await office.signIn('Uploader');
+    const envelope = await draft(person, [], { files: [] });
+    const field = `--x\r\ncontent-disposition: form-data; name="envelopeId"\r\n\r\n${envelope.id}\r\n`;
+    const headers = { authorization: `Bearer ${person.token}` };
+    return {
+      holdOpen: (count, start = field + FILE_PART) =>
+        holdOpen(count, '/documents', MAX_PDF_BYTES, headers, start),
+      upload: () => person.outcome('uploadDocument', uploadOf(envelope)),
+    };
+  }
+
+  it('refuses a network’s files past its share before they are sent, and nobody else’s', async () => {
+    const size = Math.floor(MAX_PACKAGE_BYTES / 7);
+    const { refusals } = holdOpen(60, '/verifications', size, from('2001:db8:1:1::1'));
+    await eventually(() => expect(refusals()).toEqual(Array(60 - 7 * SERVERS).fill(429)));
+    expect(await verifyFrom('2001:db8:1:2::1')).toBe('429 rate_limited');
+    expect(await verifyFrom('2001:db8:2::1')).toBe('200');
+  });
+
+  it('lets an account send a whole envelope at once, and no more', async () => {
+    const [eager, bystander] = [await uploader(), await uploader()];
+    const { refusals } = eager.holdOpen(50);
+    await eventually(() =>
+      expect(refusals()).toEqual(Array(50 - MAX_DOCUMENTS * SERVERS).fill(429)),
+    );
+    expect(await bystander.upload()).toBe('200');
+  });
+
+  it.each([
+    ['before its first part', '-'],
+    ['inside its file', undefined],
+  ])('frees the room of an upload that breaks off %s', async (_, start) => {
+    const unlucky = await uploader();
+    for (let round = 0; round < 3; round++) {
+      const { sent, hangUp } = unlucky.holdOpen(MAX_DOCUMENTS, start);
+      await sent;
+      if (round > 0) await office.nobody.call('checkHealth');
+      hangUp();
+    }
+    await eventually(async () => {
+      const { sent, refusals, hangUp } = unlucky.holdOpen(MAX_DOCUMENTS * SERVERS);
+      await sent;
+      await unlucky.upload().finally(hangUp);
+      expect(refusals()).toEqual([]);
+    });
+  });
+});

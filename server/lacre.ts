@@ -5,6 +5,7 @@ import { auditCommand } from './commands/audit';
 import { backupCommand, restoreCommand } from './commands/backup';
 import { doctorCommand } from './commands/doctor';
 import { serveCommand } from './commands/serve';
+import { reinstateCommand, suspendCommand } from './commands/suspend';
 import { trustCommand } from './commands/trust';
 import { verifyCommand } from './commands/verify';
 import { describeError } from './platform/describe-error';
@@ -17,6 +18,8 @@ const program = new Command('lacre')
   .addCommand(verifyCommand())
   .addCommand(doctorCommand())
   .addCommand(trustCommand())
+  .addCommand(suspendCommand())
+  .addCommand(reinstateCommand())
   .addCommand(backupCommand())
   .addCommand(restoreCommand())
   .addCommand(auditCommand());

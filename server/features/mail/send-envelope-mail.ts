@@ -5,6 +5,7 @@ import { renderLetter } from '@server/platform/mail/render-letter';
 import type { Services } from '@server/platform/services';
 import { MINUTE_MS } from '@server/platform/time';
 import { localeOf } from '@server/store/accounts/locale-of';
+import { isCreatorSuspended } from '@server/store/accounts/suspension';
 import { saveParticipant } from '@server/store/envelopes/save-envelope';
 import { loadEnvelope } from '@server/store/envelopes/stored-envelope';
 import { envelopeLetter } from './envelope-letter';
@@ -38,6 +39,10 @@ export const sendEnvelopeMail: Job<'send-envelope-mail'> = {
   // About two days of tries.
   maxAttempts: 600,
   maxBackoffMs: 5 * MINUTE_MS,
+
+  // People get what they have signed, whatever has become of its sender.
+  isHeld: async (services, mail) =>
+    mail.occasion !== 'completed' && isCreatorSuspended(services, mail),
 
   async run(services, mail) {
     const { database, mailer, settings } = services;

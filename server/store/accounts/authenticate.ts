@@ -44,6 +44,8 @@ export async function authenticate(
       'expiresAt',
     ])
     .where('tokenHash', '=', hashSecret(bearerToken(authorization)))
+    // A sign-in that raced with the suspension may have left a token.
+    .where('suspendedAt', 'is', null)
     .executeTakeFirstOrThrow(() => new LacreError('unauthenticated'));
 
   const { tokenId, issuedAt, kind, lastUsedAt, expiresAt, ...caller } = row;

@@ -6,6 +6,7 @@ import { JOB_HANDLERS } from './job-handlers';
 import { closeServices, openServices } from './open-services';
 import { startJobRunner } from './platform/jobs/job-runner';
 import { createLog, type Log } from './platform/log';
+import { startCertificateWatch } from './platform/seals/certificate-watch';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings/settings';
 import { startScratchSweep } from './platform/storage/scratch';
@@ -33,11 +34,12 @@ async function serve(services: Services): Promise<RunningServer> {
 
   const jobs = await startJobRunner(services, JOB_HANDLERS);
   const stopSweeping = startScratchSweep(settings, log);
+  const stopWatching = startCertificateWatch(services);
 
   async function shutDown(): Promise<void> {
     stopSweeping();
     await Promise.race([
-      Promise.all([drainWebServer(fastify), wakeups.close(), jobs.stop()]),
+      Promise.all([drainWebServer(fastify), wakeups.close(), jobs.stop(), stopWatching()]),
       sleep(SHUTDOWN_GRACE_MS, undefined, { ref: false }),
     ]);
     fastify.server.closeAllConnections();

@@ -118,7 +118,7 @@ function hasPassed(wanted: CheckName, checks: Check[]): boolean {
 
 function withoutSealsWord(check: Check): Check {
   return check.result === 'passed' && RESTING_ON_THE_SEAL.includes(check.name)
-    ? { ...check, result: 'untrusted', detail: 'Only a trusted, unbroken seal can vouch for this' }
+    ? { ...check, result: 'untrusted' }
     : check;
 }
 

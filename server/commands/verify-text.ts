@@ -43,9 +43,8 @@ export function describeReport(report: Report, locale: Locale): string {
   const problems = (participantId: string | null): string[] =>
     report.checks
       .filter(check => check.participantId === participantId && check.result !== 'passed')
-      .map(
-        ({ name, result, detail }) =>
-          `  ${MARKS[result]} ${RESULT_NAMES[result][locale]}: ${CHECK_LABELS[name][locale]} (${name}). ${toLine(detail ?? '')}`,
+      .map(({ name, result, detail }) =>
+        `  ${MARKS[result]} ${RESULT_NAMES[result][locale]}: ${CHECK_LABELS[name][locale]} (${name}). ${toLine(detail ?? '')}`.trimEnd(),
       );
 
   const person = (

@@ -17,6 +17,9 @@ function outcome(status: ocsp.OCSPResponseStatus, ...body: Buffer[]): Buffer {
   return sequence(encode(TAG.enumerated, Buffer.of(status)), ...body);
 }
 
+/** RFC 6960's answer to a client that the responder does not admit. It comes with HTTP 200. */
+export const UNAUTHORIZED = outcome(ocsp.OCSPResponseStatus.unauthorized);
+
 function statusOf(kind: CredentialKind, revocationTime: Date): ocsp.CertStatus {
   if (kind === 'revoked') {
     return new ocsp.CertStatus({ revoked: new ocsp.RevokedInfo({ revocationTime }) });

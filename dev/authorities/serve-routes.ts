@@ -15,8 +15,17 @@ export interface Fault {
 export interface Route {
   service: AuthorityService;
   contentType: string;
-  authorization?: string;
-  answer(request: Buffer): Buffer | string;
+  answer(body: Buffer, request: IncomingMessage): Buffer | string;
+}
+
+/** Thrown by a route that replies with something other than what was asked for. */
+export class Declined extends Error {
+  constructor(
+    readonly status: number,
+    readonly body = '',
+  ) {
+    super(`HTTP ${status}`);
+  }
 }
 
 export interface RouteServer {
@@ -30,29 +39,29 @@ export interface RouteServer {
 
 type Reply = [status: number, body: Buffer | string, contentType?: string];
 
+/** A route's key is its method and path. A last `*` stands for any name. */
 export async function serveRoutes(routes: Record<string, Route>, port = 0): Promise<RouteServer> {
   const faults = new Map<AuthorityService, Fault>();
   const counts = { ocsp: 0, timestamp: 0, conservation: 0 };
 
   async function replyTo(request: IncomingMessage): Promise<Reply> {
     const body = Buffer.concat(await request.toArray());
-    const route = routes[request.url ?? ''];
-    if (!route || request.method !== 'POST') return [404, 'Not found'];
-    if (route.authorization && route.authorization !== request.headers.authorization) {
-      return [401, 'Unauthorized'];
-    }
+    const key = `${request.method} ${request.url}`;
+    const route = routes[key] ?? routes[key.replace(/[^/]+$/, '*')];
+    if (!route) return [404, 'Not found'];
     const { down, delayMs, nonsense } = faults.get(route.service) ?? {};
     if (delayMs) await sleep(delayMs, undefined, { ref: false });
     if (down) return [503, 'Service unavailable'];
     if (nonsense) return [200, '<html><body>Sitio en mantenimiento</body></html>', 'text/html'];
-    const answer = route.answer(body);
+    const answer = route.answer(body, request);
     counts[route.service] += 1;
     return [200, answer, route.contentType];
   }
 
   const server = createServer(async (request, response) => {
     const [status, body, contentType = 'text/plain'] = await replyTo(request).catch(
-      (error: unknown): Reply => [400, String(error)],
+      (error: unknown): Reply =>
+        error instanceof Declined ? [error.status, error.body] : [400, String(error)],
     );
     response.statusCode = status;
     response.setHeader('content-type', contentType).end(body);

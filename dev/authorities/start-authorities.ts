@@ -7,16 +7,14 @@ import { saveAnchor } from '@evidence/trust/trust-store';
 import path from 'node:path';
 import { issueCredential, type CredentialRequest, type IssuedCredential } from './credentials';
 import { loadIdentities, type Identities } from './identities';
-import { FRONT_HEADERS, RECORD_FRONTS } from './record-fronts';
-import { answerOcsp } from './responder';
+import { providerRoutes } from './provider-routes';
+import { answerOcsp, UNAUTHORIZED } from './responder';
 import { serveRoutes, type Route, type RouteServer } from './serve-routes';
 import { issueTlsCertificate, type TlsCertificate } from './tls-certificate';
 import { readTokenQuery, RECORD_POLICY, TIMESTAMP_POLICY, writeTokenResponse } from './tokens';
 
 const TIMEOUT_MS = 10_000;
 const TIMESTAMP_REPLY = 'application/timestamp-reply';
-
-type FrontName = keyof typeof RECORD_FRONTS;
 
 export interface AuthorityOptions {
   dataDir: string;
@@ -28,8 +26,6 @@ export interface AuthorityOptions {
 
 export interface SandboxAuthorities extends Omit<RouteServer, 'url'> {
   settings: AuthoritySettings;
-  /** Settings for the same record issuer behind SOAP or JSON. */
-  recordFront(name: FrontName): AuthoritySettings['conservation'];
   trustFolder: string;
   identities: Identities;
   issueCredential(request: CredentialRequest): Promise<IssuedCredential>;
@@ -57,22 +53,18 @@ function routesFor(own: Identities, extra: Certificate[], clock: Clock): Record<
   // Like real records, these echo no nonce.
   const record = (digest: Uint8Array): Buffer =>
     writeTokenResponse({ digest, policy: RECORD_POLICY, time: clock() }, own.recordProvider);
-  const front = (name: FrontName): Route => {
-    const { template, digestIn, wrap } = RECORD_FRONTS[name];
-    return {
-      ...FRONT_HEADERS,
-      service: 'conservation',
-      contentType: template.contentType,
-      answer: request => wrap(record(digestIn(request.toString())).toString('base64')),
-    };
-  };
   return {
-    '/ocsp': {
+    'POST /ocsp': {
       service: 'ocsp',
       contentType: 'application/ocsp-response',
       answer: request => answerOcsp(request, own, extra, clock()),
     },
-    '/timestamp': {
+    'POST /ocsp/restricted': {
+      service: 'ocsp',
+      contentType: 'application/ocsp-response',
+      answer: () => UNAUTHORIZED,
+    },
+    'POST /timestamp': {
       service: 'timestamp',
       contentType: TIMESTAMP_REPLY,
       answer(request) {
@@ -80,13 +72,12 @@ function routesFor(own: Identities, extra: Certificate[], clock: Clock): Record<
         return writeTokenResponse(terms, own.timestamper);
       },
     },
-    '/records': {
+    'POST /records': {
       service: 'conservation',
       contentType: TIMESTAMP_REPLY,
       answer: request => record(readTokenQuery(request).digest),
     },
-    '/records/soap': front('soap'),
-    '/records/json': front('json'),
+    ...providerRoutes(record),
   };
 }
 
@@ -107,12 +98,6 @@ export async function startAuthorities(options: AuthorityOptions): Promise<Sandb
       conservation: { url: `${url}/records`, policy: RECORD_POLICY },
       timeoutMs: TIMEOUT_MS,
     },
-    recordFront: name => ({
-      url: `${url}/records/${name}`,
-      headers: FRONT_HEADERS,
-      policy: RECORD_POLICY,
-      template: RECORD_FRONTS[name].template,
-    }),
     trustFolder,
     identities,
     issueCredential: request => issueCredential(request, identities.signerIssuer, clock()),

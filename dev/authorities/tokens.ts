@@ -3,6 +3,7 @@ import { CONTENT } from '@evidence/pki/cms-oids';
 import { childrenOf, encode, octetsOf, oid, readElement, sequence, TAG } from '@evidence/pki/der';
 import { sha256 } from '@evidence/pki/digest';
 import { ensure } from '@evidence/pki/ensure';
+import { grantedResponse } from '@evidence/pki/token';
 import { signAttributes, writeCms } from '@evidence/pki/write-cms';
 import { randomBytes, randomInt } from 'node:crypto';
 import type { Identity } from './identity';
@@ -12,7 +13,6 @@ export const TIMESTAMP_POLICY = '1.3.6.1.4.1.32473.3161';
 export const RECORD_POLICY = '1.3.6.1.4.1.32473.151';
 
 const GENERALIZED_TIME = 0x18;
-const GRANTED = sequence(encode(TAG.integer, Buffer.of(0)));
 
 export interface TokenQuery {
   digest: Uint8Array;
@@ -50,8 +50,7 @@ export function writeTokenResponse(
   );
   const type = CONTENT.timestampInfo;
   const signed = signAttributes(signer.certificate, signer.privateKey, type, sha256(info));
-  return sequence(
-    GRANTED,
+  return grantedResponse(
     writeCms({ ...signed, chain: signer.chain, content: { type, bytes: info } }),
   );
 }

@@ -97,3 +97,14 @@ test('the probe tells a responder from any other page', async () => {
   const page = client({ ocsp: { url: await answering(() => '<html></html>') } });
   expect(await outcomeOf(page.probeOcsp())).toMatch(/^certificate_status_unavailable/);
 });
+
+test.each([
+  [1, 'answered malformedRequest'],
+  [2, 'answered internalError'],
+  [3, 'accepted'],
+  [5, 'answered sigRequired'],
+  [6, 'answered unauthorized'],
+])('the probe of a responder whose status is %i: %s', async (status, outcome) => {
+  const url = await answering(() => Buffer.of(0x30, 3, 0x0a, 1, status));
+  expect(await outcomeOf(client({ ocsp: { url } }).probeOcsp())).toMatch(outcome);
+});

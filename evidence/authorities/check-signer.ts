@@ -2,12 +2,12 @@ import { LacreError } from '@core/errors';
 import { randomBytes } from 'node:crypto';
 import { parseCertificate, type Certificate } from '../pki/certificate';
 import { checkResponder, statusIn, type CertificateStatus } from '../pki/check-ocsp';
-import { childrenOf, encode, readElement, TAG, withTag } from '../pki/der';
+import { encode, readElement, TAG } from '../pki/der';
 import { ensure } from '../pki/ensure';
-import { certificateId, readOcspAnswer, writeOcspRequest } from '../pki/ocsp';
+import { certificateId, ocspOutcome, readOcspAnswer, writeOcspRequest } from '../pki/ocsp';
 import { checkChain, type Chain, type Standing } from '../trust/chain';
 import { checkFreshness, type AuthorityContext } from './context';
-import { post } from './post';
+import { post } from './http';
 
 /** A certificate under a trusted authority, with a fresh and authentic "good" for it. */
 export interface SignerStanding extends Standing {
@@ -75,11 +75,15 @@ export async function checkSigner(
   };
 }
 
-/** With no signer at hand, all that can be learned is that the address speaks OCSP. */
+/** With no signer at hand, all that can be learned is that the responder does not turn us away. */
 export async function probeResponder(context: AuthorityContext): Promise<void> {
-  const [anchor] = context.trust.signers;
-  ensure(anchor, 'No authority is trusted for signers');
-  const authority = parseCertificate(anchor.der);
+  const newestFirst = context.trust.signers
+    .map(({ der }) => parseCertificate(der))
+    .sort((a, b) => b.notAfter.getTime() - a.notAfter.getTime());
+  // A responder answers for the authorities that issue to people, and may refuse a root.
+  const authority = newestFirst.find(each => !each.issuer.equals(each.subject)) ?? newestFirst[0];
+  ensure(authority, 'No authority is trusted for signers');
   const { response } = await askResponder(authority, authority, context);
-  withTag(TAG.enumerated, childrenOf(readElement(response))[0]);
+  // The question is about no real certificate, which SAT answers with tryLater.
+  if (ocspOutcome(response) !== 'tryLater') readOcspAnswer(response);
 }

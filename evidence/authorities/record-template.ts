@@ -1,34 +1,38 @@
-import { XMLParser } from 'fast-xml-parser';
-import { ensure } from '../pki/ensure';
-import type { Message } from './post';
+import type { Message } from './http';
+import { textsIn } from './reply-texts';
 import type { RecordTemplate } from './settings';
+
+const HASH_HEX = /{{\s*hashHex\s*}}/g;
+const REQUEST = /{{\s*request\s*}}/g;
+
+export function hasHashHex(url: string): boolean {
+  return url.search(HASH_HEX) >= 0;
+}
+
+export function hasRequest({ body }: RecordTemplate): boolean {
+  return body.search(REQUEST) >= 0;
+}
+
+export function withHashHex(text: string, digest: Uint8Array): string {
+  return text.replace(HASH_HEX, Buffer.from(digest).toString('hex'));
+}
 
 export function fillTemplate(
   template: RecordTemplate,
   request: Buffer,
   digest: Uint8Array,
 ): Message {
-  const body = template.body
-    .replace(/{{\s*request\s*}}/g, request.toString('base64'))
-    .replace(/{{\s*hashHex\s*}}/g, Buffer.from(digest).toString('hex'))
+  const body = withHashHex(template.body, digest)
+    .replace(REQUEST, request.toString('base64'))
     .replace(/{{\s*hashBase64\s*}}/g, Buffer.from(digest).toString('base64'));
   return { contentType: template.contentType, body: Buffer.from(body) };
 }
 
-/** Every text in a parsed reply, with the names that lead to it: `.a.b`. */
-function textsIn(node: unknown, path = ''): [path: string, text: string][] {
-  if (typeof node === 'string') return [[path, node]];
-  return Object.entries(node ?? {}).flatMap(([name, child]) => textsIn(child, `${path}.${name}`));
-}
-
+/** Empty where the reply has no such field. */
 export function recordInReply({ replyField }: RecordTemplate, reply: Buffer): Buffer {
-  const text = new TextDecoder().decode(reply).trim();
-  const isXml = text.startsWith('<');
-  const tree: unknown = isXml
-    ? new XMLParser({ removeNSPrefix: true, parseTagValue: false, htmlEntities: true }).parse(text)
-    : JSON.parse(text);
-  const wanted = isXml ? replyField.replace(/[^.]*:/g, '') : replyField;
-  const [, record] = textsIn(tree).find(([path]) => path.endsWith(`.${wanted}`)) ?? [];
-  ensure(record, `The reply has nothing in “${replyField}”`);
+  // XML names are read without their namespace prefixes.
+  const names = [replyField, replyField.replace(/[^.]*:/g, '')];
+  const [, record = ''] =
+    textsIn(reply).find(([path]) => names.some(name => path.endsWith(`.${name}`))) ?? [];
   return Buffer.from(record, 'base64');
 }

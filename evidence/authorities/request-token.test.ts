@@ -14,7 +14,7 @@ import { readToken, tokenIn } from '../pki/token';
 
 const NOW = new Date('2026-06-01T12:00:00.190Z');
 const DIGEST = sha256(Buffer.from('contrato'));
-const { sandbox, client, trust } = await testAuthorities(() => NOW);
+const { sandbox, client, trust, scratch } = await testAuthorities(() => NOW);
 const { timestamper, timestampRoot, recordProvider, recordRoot } = sandbox.identities;
 const stamping = [extendedUsage([id_kp_timeStamping], true)];
 
@@ -114,12 +114,36 @@ describe('a conservation record', () => {
     );
   });
 
-  test.each(['soap', 'json'] as const)('comes through a %s front, given its header', async name => {
-    const conservation = sandbox.recordFront(name);
-    const { response } = await client({ conservation }).conserve(DIGEST);
-    expect(readToken(tokenIn(response)).imprint).toEqual(DIGEST);
-    const anonymous = client({ conservation: { ...conservation, headers: {} } });
-    expect(await outcomeOf(anonymous.conserve(DIGEST))).toMatch('HTTP 401');
+  const recordAt = (time: Date) =>
+    writeTokenResponse({ digest: DIGEST, policy: RECORD_POLICY, time }, recordProvider);
+
+  test('that comes as a bare token is kept as a whole answer, which openssl reads', async () => {
+    const token = tokenIn(recordAt(NOW));
+    const conservation = { url: await answering(() => token), policy: RECORD_POLICY };
+    scratch.write('record.tsr', (await client({ conservation }).conserve(DIGEST)).response);
+    scratch.openssl('ts -reply -in record.tsr -token_out -out token.der');
+    expect(scratch.read('token.der')).toEqual(token);
+  });
+
+  test.each([
+    [-600, 'accepted'],
+    [6, 'over 5 minutes'],
+  ])('at its hash’s address, dated %i minutes from now: %s', async (minutes, outcome) => {
+    const origin = await answering((_, __, { method, url }) =>
+      `${method} ${url}` === `GET /${DIGEST.toString('hex')}.der`
+        ? recordAt(minutesAfter(NOW, minutes))
+        : 'No',
+    );
+    const conservation = { url: `${origin}/{{hashHex}}.der`, policy: RECORD_POLICY };
+    expect(await outcomeOf(client({ conservation }).conserve(DIGEST))).toMatch(outcome);
+  });
+
+  test('is found in a prefixed XML element, broken into lines', async () => {
+    const lines = recordAt(NOW).toString('base64').replace(/.{76}/g, '$&&#13;\n');
+    const url = await answering(() => `<n:a xmlns:n="urn:n"><n:Sello>${lines}</n:Sello></n:a>`);
+    const template = { body: '{{request}}', contentType: 'text/plain', replyField: 'n:Sello' };
+    const provider = client({ conservation: { url, policy: RECORD_POLICY, template } });
+    expect(await outcomeOf(provider.conserve(DIGEST))).toBe('accepted');
   });
 
   test('is asked for by a base64 hash, and found in a list after a byte-order mark', async () => {
@@ -136,11 +160,13 @@ describe('a conservation record', () => {
     expect(await outcomeOf(provider.conserve(DIGEST))).toBe('accepted');
   });
 
-  test('that is not in the named field says so', async () => {
-    const front = sandbox.recordFront('soap');
-    const conservation = { ...front, template: { ...front.template, replyField: 'Sello' } };
-    expect(await outcomeOf(client({ conservation }).conserve(DIGEST))).toMatch(
-      'nothing in “Sello”',
-    );
+  test.each([
+    ['{"file":"0 créditos"}', 'no record in “file”: “file: 0 créditos”'],
+    ['{"file":null,"code":9}', 'no record in “file”: “code: 9”'],
+    ['Servicio suspendido', 'no record in “file”: “Servicio suspendido”'],
+  ])('that is refused with %s gives the provider’s words', async (reply, words) => {
+    const template = { body: '{{hashHex}}', contentType: 'text/plain', replyField: 'file' };
+    const conservation = { url: await answering(() => reply), policy: RECORD_POLICY, template };
+    expect(await outcomeOf(client({ conservation }).conserve(DIGEST))).toContain(words);
   });
 });

@@ -7,8 +7,8 @@ import { MAX_TIMESTAMP_BYTES, readToken, tokenIn, type Token } from '../pki/toke
 import type { Standing } from '../trust/chain';
 import { withRecordPolicy } from '../trust/trust-store';
 import { checkFreshness, type AuthorityContext } from './context';
-import { post, type Message } from './post';
-import { fillTemplate, recordInReply } from './record-template';
+import { fetchRecord } from './fetch-record';
+import { post, type Message } from './http';
 
 const SEND_CERTIFICATES = encode(TAG.boolean, Buffer.of(0xff));
 
@@ -62,21 +62,20 @@ export async function requestTimestamp(
 
 export async function requestRecord(
   digest: Uint8Array,
-  { settings: { conservation, timeoutMs }, trust, clock }: AuthorityContext,
+  { settings, trust, clock }: AuthorityContext,
 ): Promise<Stamp> {
-  const { policy, template } = conservation;
+  const { policy } = settings.conservation;
   const query = writeQuery(digest, policy);
-  const message = template ? fillTemplate(template, query.body, digest) : query;
-  const reply = await post(conservation, message, timeoutMs);
-  const record = template ? recordInReply(template, reply) : reply;
-  const token = readToken(tokenIn(record));
+  const { response, askedBy } = await fetchRecord(digest, query, settings);
+  const token = readToken(tokenIn(response));
   // Providers drop the nonce, and one that is sent only a hash may add its own.
-  const sentNonce = !template || /{{\s*request\s*}}/.test(template.body);
   ensure(
-    !sentNonce || !token.nonce || token.nonce.equals(query.nonce),
+    askedBy !== 'request' || !token.nonce || token.nonce.equals(query.nonce),
     'The answer is to another request',
   );
   checkPolicy(token, policy);
-  checkFreshness(token.time, clock);
-  return toStamp(record, token, checkRecord(token, digest, withRecordPolicy(trust, policy)));
+  // An address always gives the same record, so a retry gets the one made for the first try.
+  const mayBeEarlier = askedBy === 'address' && token.time < clock();
+  if (!mayBeEarlier) checkFreshness(token.time, clock);
+  return toStamp(response, token, checkRecord(token, digest, withRecordPolicy(trust, policy)));
 }

@@ -16,6 +16,7 @@ export interface RecordTemplate {
 export interface AuthoritySettings {
   ocsp: Endpoint;
   timestamp: Endpoint & { policy?: string };
+  /** With `{{hashHex}}` in its URL and no template, a record is fetched with GET. */
   conservation: Endpoint & { policy: string; template?: RecordTemplate };
   /** For each call, from connecting to the last byte. */
   timeoutMs: number;

@@ -39,13 +39,17 @@ export function writeOcspRequest(reqCert: ocsp.CertID, nonce: Uint8Array): Buffe
   return serialize(new ocsp.OCSPRequest({ tbsRequest }));
 }
 
-export function readOcspAnswer(response: Uint8Array): OcspAnswer {
-  const [outcome, wrapped] = childrenOf(readElement(response));
+/** `successful`, or why the responder gives no status: `tryLater`, `unauthorized` and so on. */
+export function ocspOutcome(response: Uint8Array): string {
+  const [outcome] = childrenOf(readElement(response));
   const status = withTag(TAG.enumerated, outcome).content.readUInt8();
-  ensure(
-    status === ocsp.OCSPResponseStatus.successful,
-    `The responder answered ${ocsp.OCSPResponseStatus[status] ?? status}`,
-  );
+  return ocsp.OCSPResponseStatus[status] ?? String(status);
+}
+
+export function readOcspAnswer(response: Uint8Array): OcspAnswer {
+  const outcome = ocspOutcome(response);
+  ensure(outcome === 'successful', `The responder answered ${outcome}`);
+  const [, wrapped] = childrenOf(readElement(response));
   const [type, basic] = childrenOf(childrenOf(wrapped, TAG.context0)[0]);
   ensure(type?.der.equals(BASIC_RESPONSE), 'It is not a basic OCSP answer');
   const [body, algorithm, signature, certificates] = childrenOf(readElement(octetsOf(basic)));

@@ -2,7 +2,7 @@ import { AsnConvert } from '@peculiar/asn1-schema';
 import { PKIStatus, PKIStatusInfo, TSTInfo } from '@peculiar/asn1-tsp';
 import { SHA256_OID } from './algorithms';
 import { CONTENT } from './cms-oids';
-import { childrenOf, readElement, TAG, withTag } from './der';
+import { childrenOf, encode, readElement, sequence, TAG, withTag } from './der';
 import { ensure } from './ensure';
 import { readCms, type Cms } from './read-cms';
 
@@ -20,6 +20,23 @@ export interface Token {
   serial: string;
   time: Date;
   nonce: Buffer | null;
+}
+
+export function grantedResponse(token: Uint8Array): Buffer {
+  return sequence(sequence(encode(TAG.integer, Buffer.of(PKIStatus.granted))), token);
+}
+
+/** A whole answer, also where a provider sends the token alone. Null for what is neither. */
+export function asTokenResponse(bytes: Uint8Array): Buffer | null {
+  try {
+    const element = readElement(bytes);
+    const [first] = childrenOf(element);
+    // An answer starts with its status, and a token with its content type.
+    if (first?.tag === TAG.oid) return grantedResponse(element.der);
+    return first?.tag === TAG.sequence ? element.der : null;
+  } catch {
+    return null;
+  }
 }
 
 /** The token inside an authority's whole answer, as a .tsr file holds it. */

@@ -1,33 +1,34 @@
 import { systemClock } from '@core/clock';
 import { LacreError } from '@core/errors';
-import { createAuthorities } from '@evidence/authorities/authorities';
 import { isInForce, parseCertificate } from '@evidence/pki/certificate';
 import { ensure } from '@evidence/pki/ensure';
-import type { Purpose } from '@evidence/trust/anchor';
 import { loadTrust, type TrustStore } from '@evidence/trust/trust-store';
 import { openDatabase } from '@server/platform/database/database';
 import { migrate } from '@server/platform/database/migrate';
 import { describeError } from '@server/platform/describe-error';
 import { createMailer } from '@server/platform/mail/mailer';
-import { openOperatorsKey } from '@server/platform/seals/operators-key';
+import { sealWarnings } from '@server/platform/seals/expiry';
+import { checkOperatorsKey, openOperatorsKey } from '@server/platform/seals/operators-key';
+import { withStoredSeals } from '@server/platform/seals/seal-table';
 import type { Settings } from '@server/platform/settings/settings';
 import { openStorage } from '@server/platform/storage/open-storage';
 import { MIGRATIONS } from '@server/schema/migrations';
 import { randomBytes, X509Certificate } from 'node:crypto';
 import { mkdir, readFile } from 'node:fs/promises';
+import type { Examination, Findings } from './examination';
+import { authorityExaminations } from './examine-authorities';
+import { readStoredSeals } from './seals';
 
-interface Examination {
-  name: string;
-  remedy: string;
-  run(): Promise<unknown>;
+export interface DoctorOptions {
+  /** The path of a signer's certificate. */
+  certificate?: string;
+  mailTo?: string;
 }
 
-export interface Diagnosis {
+export interface Diagnosis extends Findings {
   name: string;
   failure: { reason: string; remedy: string } | null;
 }
-
-const isCurrent = (der: Uint8Array): boolean => isInForce(parseCertificate(der), systemClock());
 
 async function tryDatabase(settings: Settings): Promise<void> {
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
@@ -42,37 +43,50 @@ async function tryStorage(settings: Settings): Promise<void> {
   await storage.remove(key);
 }
 
-function trustIn(trust: TrustStore, purpose: Purpose, owner: string): Examination {
-  return {
-    name: `trust in ${purpose}`,
-    remedy: `Download ${owner}'s certificates and pass them to "lacre trust add".`,
-    run: async () =>
-      ensure(
-        trust[purpose].some(({ der }) => isCurrent(der)),
-        'None is in force',
-      ),
-  };
+async function tryMail(settings: Settings, to?: string): Promise<Findings> {
+  const mailer = createMailer(settings.mail);
+  await mailer.check();
+  if (!to)
+    return { note: 'accepts the connection; add --mail-to ADDRESS to see that it also relays' };
+  const text = 'lacre doctor sent this to check the mail server.';
+  const answer = await mailer.send({ to, subject: 'Lacre test message', text });
+  ensure(answer === 'sent', 'The mail server refuses this address');
+  return { note: `took a message for ${to}` };
 }
 
-function ownCertificates({ tls, seal }: Settings): Examination[] {
-  const inForce = (name: string, remedy: string, read: () => Promise<Uint8Array>): Examination => ({
-    name,
-    remedy,
-    run: async () => ensure(isCurrent(await read()), 'The certificate is not in force'),
-  });
+async function tryTls(certificate: Buffer): Promise<void> {
+  const { raw } = new X509Certificate(certificate);
+  ensure(isInForce(parseCertificate(raw), systemClock()), 'The certificate is not in force');
+}
+
+async function trySeal(
+  settings: Settings,
+  { path, password }: NonNullable<Settings['seal']>,
+  trust: TrustStore,
+): Promise<Findings> {
+  const key = openOperatorsKey(await readFile(path), password);
+  const stored = await readStoredSeals(settings);
+  checkOperatorsKey(key, withStoredSeals(trust, stored), systemClock());
+  return { warnings: sealWarnings(key.certificate, systemClock()) };
+}
+
+function ownCertificates(settings: Settings, trust: TrustStore): Examination[] {
+  const { tls, seal } = settings;
   return [
-    tls && inForce('TLS', 'Renew LACRE_TLS_CERT.', async () => new X509Certificate(tls.cert).raw),
-    seal &&
-      inForce(
-        'seal',
-        'Check LACRE_SEAL_P12.',
-        async () => openOperatorsKey(await readFile(seal.path), seal.password).certificate,
-      ),
+    tls && { name: 'TLS', remedy: 'Renew LACRE_TLS_CERT.', run: () => tryTls(tls.cert) },
+    seal && {
+      name: 'seal',
+      remedy: 'Check LACRE_SEAL_P12.',
+      run: () => trySeal(settings, seal, trust),
+    },
   ].filter(examination => examination !== null);
 }
 
-function examinations(settings: Settings, trust: TrustStore): Examination[] {
-  const authorities = createAuthorities(settings.authorities, trust, systemClock);
+function examinations(
+  settings: Settings,
+  trust: TrustStore,
+  options: DoctorOptions,
+): Examination[] {
   const writableFolder = 'Check that LACRE_DATA_DIR is writable and has room.';
   return [
     {
@@ -90,38 +104,23 @@ function examinations(settings: Settings, trust: TrustStore): Examination[] {
     },
     {
       name: 'SMTP',
-      remedy: 'Check LACRE_SMTP_URL. Off loopback the server must offer TLS.',
-      run: () => createMailer(settings.mail).check(),
+      remedy: 'Check LACRE_SMTP_URL and LACRE_MAIL_FROM. Off loopback the server must offer TLS.',
+      run: () => tryMail(settings, options.mailTo),
     },
-    trustIn(trust, 'signers', 'SAT'),
-    trustIn(trust, 'timestamps', 'your time-stamp authority'),
-    trustIn(trust, 'records', 'your record provider'),
-    {
-      name: 'OCSP',
-      remedy: 'Check LACRE_OCSP_URL, and that the responder admits this machine.',
-      run: () => authorities.probeOcsp(),
-    },
-    {
-      name: 'time stamps',
-      remedy: "Check LACRE_TIMESTAMP_*, the authority's root in the trust folder, and the clock.",
-      run: () => authorities.timestamp(randomBytes(32)),
-    },
-    {
-      name: 'conservation records',
-      remedy: "Check LACRE_RECORD_*, and the provider's certificate and root in the trust folder.",
-      run: () => authorities.conserve(randomBytes(32)),
-    },
-    ...ownCertificates(settings),
+    ...authorityExaminations(settings.authorities, trust, options.certificate),
+    ...ownCertificates(settings, trust),
   ];
 }
 
 /** Really uses each service that the settings name. */
-export async function* diagnose(settings: Settings): AsyncGenerator<Diagnosis> {
+export async function* diagnose(
+  settings: Settings,
+  options: DoctorOptions = {},
+): AsyncGenerator<Diagnosis> {
   const trust = await loadTrust(settings.trustFolder);
-  for (const { name, remedy, run } of examinations(settings, trust)) {
+  for (const { name, remedy, run } of examinations(settings, trust, options)) {
     try {
-      await run();
-      yield { name, failure: null };
+      yield { name, failure: null, ...(await run()) };
     } catch (error) {
       const reason = describeError((error instanceof LacreError && error.cause) || error);
       yield { name, failure: { reason, remedy } };

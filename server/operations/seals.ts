@@ -13,9 +13,13 @@ import { openInstall } from './open-install';
 
 export type ListedSeal = Pick<StoredSeal, 'certificate' | 'createdAt'> & { revoked: boolean };
 
-export async function sealsOf(settings: DataSettings): Promise<ListedSeal[]> {
+export async function readStoredSeals(settings: DataSettings): Promise<StoredSeal[]> {
   const database = await openInstall(settings);
-  const stored = await listSeals(database).finally(() => database.destroy());
+  return listSeals(database).finally(() => database.destroy());
+}
+
+export async function sealsOf(settings: DataSettings): Promise<ListedSeal[]> {
+  const stored = await readStoredSeals(settings);
   const trust = withStoredSeals(await loadTrust(settings.trustFolder), stored);
   return stored.map(({ certificate, createdAt }) => ({
     certificate,

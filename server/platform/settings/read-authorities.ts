@@ -1,3 +1,4 @@
+import { RECORD_PROVIDERS } from '@evidence/authorities/record-providers';
 import type { AuthoritySettings, Endpoint, RecordTemplate } from '@evidence/authorities/settings';
 import type { Environment } from './environment';
 import { isEncryptedOrLocal } from './variables';
@@ -27,6 +28,30 @@ function readTemplate(env: Environment): RecordTemplate | undefined {
   };
 }
 
+function readConservation(env: Environment): AuthoritySettings['conservation'] {
+  const endpoint = readEndpoint(env, 'RECORD', 'your provider of NOM-151 records');
+  const name = env.optional('LACRE_RECORD_PROVIDER');
+  const provider = name ? RECORD_PROVIDERS.get(name) : undefined;
+  if (name && !provider) {
+    env.refuse(
+      'LACRE_RECORD_PROVIDER',
+      `must be one of ${[...RECORD_PROVIDERS.keys()].join(', ')}`,
+    );
+  }
+  const policy =
+    env.optional('LACRE_RECORD_POLICY') ??
+    provider?.policy ??
+    env.required('LACRE_RECORD_POLICY', 'the policy OID of your provider’s records');
+  const template = readTemplate(env);
+  if (!provider || !endpoint.url) return { ...endpoint, policy, template };
+
+  const recipe = provider.connect(endpoint.url, field =>
+    env.required(`LACRE_RECORD_${field}`, `part of your account with ${name}`),
+  );
+  const headers = { ...recipe.headers, ...endpoint.headers };
+  return { url: recipe.url, headers, policy, template: template ?? recipe.template };
+}
+
 export function readAuthorities(env: Environment, timeoutMs: number): AuthoritySettings {
   return {
     ocsp: readEndpoint(env, 'OCSP', 'the responder for signers’ certificates'),
@@ -34,11 +59,7 @@ export function readAuthorities(env: Environment, timeoutMs: number): AuthorityS
       ...readEndpoint(env, 'TIMESTAMP', 'an RFC 3161 time-stamp authority'),
       policy: env.optional('LACRE_TIMESTAMP_POLICY'),
     },
-    conservation: {
-      ...readEndpoint(env, 'RECORD', 'your provider of NOM-151 records'),
-      policy: env.required('LACRE_RECORD_POLICY', 'the policy OID of your provider’s records'),
-      template: readTemplate(env),
-    },
+    conservation: readConservation(env),
     timeoutMs,
   };
 }

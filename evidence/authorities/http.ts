@@ -1,11 +1,15 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
+import { setTimeout as sleep } from 'node:timers/promises';
 import tls from 'node:tls';
 import { ensure } from '../pki/ensure';
+import { refusal } from './reply-texts';
 import type { Endpoint } from './settings';
 
 const MAX_REPLY_BYTES = 256 * 1024;
+const ACCEPTED = 202;
+const ASK_AGAIN_MS = 500;
 
 // Offered finite-field Diffie-Hellman, SAT's responder may pick a group that Node refuses.
 const CIPHERS = `${tls.DEFAULT_CIPHERS}:!DHE`;
@@ -17,18 +21,18 @@ export interface Message {
 
 async function send(
   endpoint: Endpoint,
-  message: Message,
+  message: Message | null,
   signal: AbortSignal,
 ): Promise<http.IncomingMessage> {
   const url = new URL(endpoint.url);
   const request = (url.protocol === 'https:' ? https : http).request(url, {
-    method: 'POST',
-    headers: { 'content-type': message.contentType, ...endpoint.headers },
+    method: message ? 'POST' : 'GET',
+    headers: { ...(message && { 'content-type': message.contentType }), ...endpoint.headers },
     ciphers: CIPHERS,
     signal,
   });
   // Once the reply has begun, its own stream reports what goes wrong.
-  request.on('error', () => {}).end(message.body);
+  request.on('error', () => {}).end(message?.body);
   try {
     const [reply] = await once(request, 'response');
     return reply;
@@ -50,20 +54,42 @@ async function readBody(reply: http.IncomingMessage): Promise<Buffer> {
   return Buffer.concat(chunks);
 }
 
-/** One bounded call to a configured address. A redirect is a failure, never followed. */
-export async function post(
+/** One call to a configured address. A redirect is a failure, never followed. */
+async function call(
   endpoint: Endpoint,
-  message: Message,
+  message: Message | null,
+  signal: AbortSignal,
+): Promise<{ status: number; body: Buffer }> {
+  const reply = await send(endpoint, message, signal);
+  const body = await readBody(reply);
+  const { statusCode: status = 0 } = reply;
+  if (status >= 200 && status < 300) return { status, body };
+  throw refusal(`The service answered HTTP ${status}`, body, { ...endpoint, ...message });
+}
+
+async function within(
   timeoutMs: number,
+  run: (signal: AbortSignal) => Promise<Buffer>,
 ): Promise<Buffer> {
   const signal = AbortSignal.timeout(timeoutMs);
   try {
-    const reply = await send(endpoint, message, signal);
-    const body = await readBody(reply);
-    const { statusCode = 0 } = reply;
-    ensure(statusCode >= 200 && statusCode < 300, `The service answered HTTP ${statusCode}`);
-    return body;
+    return await run(signal);
   } catch (error) {
     throw signal.aborted ? new Error(`No answer within ${timeoutMs} ms`) : error;
   }
+}
+
+export function post(endpoint: Endpoint, message: Message, timeoutMs: number): Promise<Buffer> {
+  return within(timeoutMs, async signal => (await call(endpoint, message, signal)).body);
+}
+
+/** Asks again while the service is still making what was asked for: it answers 202, or nothing. */
+export function getWhenReady(endpoint: Endpoint, timeoutMs: number): Promise<Buffer> {
+  return within(timeoutMs, async signal => {
+    for (;;) {
+      const { status, body } = await call(endpoint, null, signal);
+      if (status !== ACCEPTED && body.length > 0) return body;
+      await sleep(ASK_AGAIN_MS, undefined, { signal });
+    }
+  });
 }

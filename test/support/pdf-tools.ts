@@ -29,15 +29,6 @@ export async function unpackIn(parent: string, zip: Uint8Array) {
   return folder;
 }
 
-/** Runs the script in an unpacked evidence file's instructions, as those say to. */
-export function followInstructions(folder: string, trustFolder: string, file = 'README.txt') {
-  const typed = `grep '^  [sT].* verify.sh$' ${file} | sed 's|^  TRUST=[^ ]*||' | sh`;
-  const env = { ...process.env, TRUST: trustFolder };
-  const { status, stdout, stderr } = runTool('sh', ['-c', typed], { cwd: folder, env });
-  const verified = status === 0 && stdout.toString().endsWith('VERIFICADO / VERIFIED\n');
-  return { verified, output: `${stdout}${stderr}` };
-}
-
 /** A hash of the first pages as poppler paints them, form values and annotations included. */
 export function pictureOf(file: string, pageCount: number) {
   const resolution = pageCount > 20 ? '12' : '50';

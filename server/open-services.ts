@@ -10,6 +10,7 @@ import type { Log } from './platform/log';
 import { createMailer } from './platform/mail/mailer';
 import { createPdfWork } from './platform/pdf-work/pdf-work';
 import { createSealer } from './platform/pdf-work/sealer';
+import { createPurchases } from './platform/purchases/purchases';
 import { openSeals } from './platform/seals/seals';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings/settings';
@@ -36,6 +37,7 @@ async function servicesOver(
   const storage = await openStorage(settings, key => releaseFile({ jobs, clock }, database, key));
   const wakeups = await openWakeups(settings.database, log);
   const jobs = createJobs(wakeups, clock);
+  const authorities = createAuthorities(settings.authorities, trust, clock);
   return {
     settings,
     clock,
@@ -48,9 +50,10 @@ async function servicesOver(
     seals,
     mailer: createMailer(settings.mail),
     limiter: createLimiter(database, clock),
-    authorities: createAuthorities(settings.authorities, trust, clock),
+    authorities,
+    purchases: createPurchases(database, clock, log),
     pdfWork: createPdfWork({ settings, trust, seals }),
-    sealer: createSealer({ settings, storage, trust, seals, clock }),
+    sealer: createSealer({ settings, storage, authorities, trust, seals, clock }),
   };
 }
 

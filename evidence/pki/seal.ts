@@ -21,6 +21,13 @@ export function sealCapacity({ certificate, chain }: SealKey): number {
   return Buffer.concat([certificate, ...chain]).length + SIGNER_INFO_BYTES + MAX_TIMESTAMP_BYTES;
 }
 
+export function checkSealInForce({ certificate }: Pick<SealKey, 'certificate'>, time: Date): void {
+  ensure(
+    isInForce(parseCertificate(certificate), time),
+    'The seal’s certificate is not in force: replace it',
+  );
+}
+
 /** A PAdES B-T signature over the SHA-256 digest of a PDF's byte range. */
 export async function signSeal(
   digest: Uint8Array,
@@ -30,6 +37,6 @@ export async function signSeal(
   const key = createPrivateKey({ key: Buffer.from(privateKey), format: 'der', type: 'pkcs8' });
   const signed = signAttributes(parseCertificate(certificate), key, CONTENT.data, digest);
   const { token, time, testEvidence } = await authorities.timestamp(sha256(signed.signature));
-  ensure(isInForce(signed.signer, time), 'The seal’s certificate is not in force: replace it');
+  checkSealInForce({ certificate }, time);
   return { cms: writeCms({ ...signed, chain, timestampToken: token }), time, testEvidence };
 }

@@ -1,6 +1,6 @@
 import { buildStatement, type StatementEnvelope } from '@core/statement';
-import type { Authorities } from '../authorities/authorities';
 import { sha256, sha256Hex } from '../pki/digest';
+import type { Supplier } from './buy-once';
 import type { ApprovalProof } from './proofs';
 
 export interface Approval {
@@ -9,17 +9,18 @@ export interface Approval {
   autograph: Uint8Array;
 }
 
+/** The two authorities are asked in turn: if the first is down, the second is not paid. */
 export async function collectApprovalProof(
   { envelope, participantId, autograph }: Approval,
-  authorities: Authorities,
+  authorities: Supplier,
+  first: 'timestamp' | 'record' = 'timestamp',
 ): Promise<ApprovalProof> {
   const instrument = { kind: 'autograph', sha256: sha256Hex(autograph) } as const;
   const statement = buildStatement(envelope, participantId, instrument);
   const digest = sha256(statement);
-  const [stamp, record] = await Promise.all([
-    authorities.timestamp(digest),
-    authorities.conserve(digest),
-  ]);
+  const earlyRecord = first === 'record' ? await authorities.conserve(digest) : null;
+  const stamp = await authorities.timestamp(digest);
+  const record = earlyRecord ?? (await authorities.conserve(digest));
   return {
     autograph,
     statement,

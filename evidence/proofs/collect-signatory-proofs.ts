@@ -2,18 +2,18 @@ import type { Clock } from '@core/clock';
 import type { SignerCertificate } from '@core/credential/certificate';
 import { validityProblem } from '@core/credential/signer-checks';
 import { LacreError } from '@core/errors';
-import type { Authorities } from '../authorities/authorities';
 import type { SignerStanding } from '../authorities/check-signer';
 import type { Stamp } from '../authorities/request-token';
 import { isInForce, parseCertificate } from '../pki/certificate';
 import { isCloseToTimestamp } from '../pki/check-ocsp';
 import { sha256 } from '../pki/digest';
 import { writeCms } from '../pki/write-cms';
+import type { Supplier } from './buy-once';
 import { checkSubmission, type Submission } from './check-submission';
 import type { SignatoryProof } from './proofs';
 
 export interface CollectionContext {
-  authorities: Authorities;
+  authorities: Supplier;
   clock: Clock;
   onStage?: (stage: 'timestamping' | 'conserving') => void;
 }
@@ -21,6 +21,11 @@ export interface CollectionContext {
 export interface CollectedProofs {
   signer: SignerCertificate;
   proofs: (SignatoryProof & { documentId: string; signature: Uint8Array })[];
+}
+
+interface Signed {
+  signature: Buffer;
+  documentId?: string;
 }
 
 /** Verifiers judge as of the time stamp, which comes a moment after the server's own checks. */
@@ -42,11 +47,21 @@ export async function collectSignatoryProofs(
 ): Promise<CollectedProofs> {
   const checked = checkSubmission(submission, clock());
   const { signer, certificate } = checked;
-  const standing = await authorities.checkSigner(certificate.der);
-  const { chain, ocspResponse } = standing;
+  const overStatement: Signed = { signature: checked.statementSignature };
+  const standing = await authorities.checkSigner(
+    certificate.der,
+    [overStatement, ...checked.documents].map(each => ({
+      ...each,
+      digest: sha256(each.signature),
+    })),
+  );
+  const { chain, ocspResponse, ocspAt } = standing;
 
-  const stamped = async (signature: Buffer): Promise<{ stamp: Stamp; p7s: Buffer }> => {
-    const stamp = await authorities.timestamp(sha256(signature));
+  const stamped = async ({
+    signature,
+    documentId,
+  }: Signed): Promise<{ stamp: Stamp; p7s: Buffer }> => {
+    const stamp = await authorities.timestamp(sha256(signature), { documentId, ocspAt });
     checkAsOf(stamp.time, signer, standing);
     const p7s = writeCms({ signer: certificate, signature, chain, timestampToken: stamp.token });
     return { stamp, p7s };
@@ -54,10 +69,8 @@ export async function collectSignatoryProofs(
 
   onStage?.('timestamping');
   const [statement, documents] = await Promise.all([
-    stamped(checked.statementSignature),
-    Promise.all(
-      checked.documents.map(async each => ({ ...each, ...(await stamped(each.signature)) })),
-    ),
+    stamped(overStatement),
+    Promise.all(checked.documents.map(async each => ({ ...each, ...(await stamped(each)) }))),
   ]);
 
   onStage?.('conserving');

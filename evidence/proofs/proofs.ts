@@ -1,5 +1,5 @@
-/** What every act yields. Proofs are plain data, fit for a database row or a worker thread. */
-interface ActProof {
+/** What a signature and an approval both yield. It is plain data, fit for a row or a worker. */
+interface Proof {
   statement: Uint8Array;
   statementTsr: Uint8Array;
   /** The whole NOM-151 answer: over `documentP7s`, or over a reviewer's statement. */
@@ -11,7 +11,7 @@ interface ActProof {
 }
 
 /** One signer's evidence on one document. */
-export interface SignatoryProof extends ActProof {
+export interface SignatoryProof extends Proof {
   certificate: Uint8Array;
   /** The certificate's issuers, nearest first. */
   chain: Uint8Array[];
@@ -22,6 +22,6 @@ export interface SignatoryProof extends ActProof {
 }
 
 /** One reviewer's evidence, shared by all of the envelope's documents. */
-export interface ApprovalProof extends ActProof {
+export interface ApprovalProof extends Proof {
   autograph: Uint8Array;
 }

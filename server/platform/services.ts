@@ -8,6 +8,7 @@ import type { Log } from './log';
 import type { Mailer } from './mail/mailer';
 import type { PdfWork } from './pdf-work/pdf-work';
 import type { Sealer } from './pdf-work/sealer';
+import type { Purchases } from './purchases/purchases';
 import type { Seals } from './seals/seals';
 import type { Settings } from './settings/settings';
 import type { Storage } from './storage/storage';
@@ -25,6 +26,7 @@ export interface Services {
   limiter: Limiter;
   wakeups: Wakeups;
   authorities: Authorities;
+  purchases: Purchases;
   trust: TrustStore;
   pdfWork: PdfWork;
   sealer: Sealer;

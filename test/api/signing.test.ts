@@ -176,12 +176,8 @@ describe('an envelope', () => {
 /** Signs as the server does, with something happening between the authorities and the commit. */
 function signWhile({ id, body: request }, meanwhile) {
   const { services } = office;
-  async function gather(envelope, participantId) {
-    const evidence = await gatherSignatures(
-      services,
-      { envelope, participantId, request },
-      undefined,
-    );
+  async function gather(envelope, participantId, ledger) {
+    const evidence = await gatherSignatures(services, { envelope, participantId, request }, ledger);
     await meanwhile();
     return evidence;
   }
@@ -277,7 +273,8 @@ describe('signing is refused, and changes nothing,', async () => {
     const hash = async key => (reads++ < intactReads ? storage.hash(key) : '0'.repeat(64));
     const services = { ...office.services, storage: { ...storage, hash } };
     const submission = { envelope, participantId: envelope.participants[0].id, request: good.body };
-    await expect(gatherSignatures(services, submission, undefined)).rejects.toMatchObject({
+    const gather = ledger => gatherSignatures(services, submission, ledger);
+    await expect(services.purchases.claim(submission.participantId, gather)).rejects.toMatchObject({
       code: 'hash_mismatch',
     });
     expect(reads).toBe(intactReads + 2);

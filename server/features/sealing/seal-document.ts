@@ -1,5 +1,6 @@
 import { actingOrder } from '@core/rules/turn';
 import type { ManifestEnvelope } from '@evidence/package/manifest';
+import type { Ledger } from '@evidence/proofs/ledger';
 import { changeEnvelopeAsService, type Operation } from '@server/consequences/change-envelope';
 import type { Job } from '@server/platform/jobs/job';
 import type { Services } from '@server/platform/services';
@@ -13,6 +14,8 @@ import {
 } from '@server/store/envelopes/stored-envelope';
 import { randomBytes } from 'node:crypto';
 import { loadAuditTrail } from './load-audit-trail';
+
+const TOKEN_ENTRY = 'verification token';
 
 function factsOf(envelope: StoredEnvelope): ManifestEnvelope {
   const { id, title, ordering, sentAt, completedAt, documents, participants } = envelope;
@@ -29,8 +32,13 @@ function factsOf(envelope: StoredEnvelope): ManifestEnvelope {
   };
 }
 
-function attachSealedFiles(documentId: string, files: Partial<DocumentRow>): Operation {
+function attachSealedFiles(
+  { purchases }: Services,
+  documentId: string,
+  files: Partial<DocumentRow>,
+): Operation {
   return async ({ transaction, envelope }) => {
+    await purchases.forget(transaction, documentId);
     const unsealed = envelope.documents.filter(({ signedStorageKey }) => !signedStorageKey);
     // Another attempt got there first. No row names this one's files, so they will be discarded.
     if (!unsealed.some(({ id }) => id === documentId)) return [];
@@ -45,12 +53,24 @@ const noteHeldUp: Operation = async ({ transaction, envelope, now }) => {
   return [{ type: 'edited' }];
 };
 
-async function seal(services: Services, envelopeId: string, documentId: string): Promise<void> {
+/** It is printed in the PDF, so a seal that was paid for holds only with the same one. */
+function verificationTokenIn(ledger: Ledger): string {
+  const token = ledger.entries.get(TOKEN_ENTRY)?.content ?? randomBytes(16);
+  ledger.note(TOKEN_ENTRY, token);
+  return Buffer.from(token).toString('hex');
+}
+
+async function seal(
+  services: Services,
+  envelopeId: string,
+  documentId: string,
+  ledger: Ledger,
+): Promise<void> {
   const envelope = await loadEnvelope(services.database, envelopeId);
   const document = findById(envelope.documents, documentId);
   if (document.signedStorageKey) return;
 
-  const verificationToken = randomBytes(16).toString('hex');
+  const verificationToken = verificationTokenIn(ledger);
   const { signed, evidence, testEvidence } = await services.sealer.seal(
     { key: document.storageKey, sha256: document.sha256 },
     {
@@ -60,6 +80,7 @@ async function seal(services: Services, envelopeId: string, documentId: string):
       auditTrail: await loadAuditTrail(services.database, envelope),
       verificationUrl: `${services.settings.publicUrl}/verify/${verificationToken}`,
     },
+    ledger,
   );
   const files = {
     signedStorageKey: signed.key,
@@ -69,7 +90,11 @@ async function seal(services: Services, envelopeId: string, documentId: string):
     verificationToken,
     testEvidence: Number(testEvidence),
   };
-  await changeEnvelopeAsService(services, envelopeId, attachSealedFiles(documentId, files));
+  await changeEnvelopeAsService(
+    services,
+    envelopeId,
+    attachSealedFiles(services, documentId, files),
+  );
 }
 
 /** It has no last attempt: a completed envelope is tried until it is sealed. */
@@ -78,7 +103,9 @@ export const sealDocument: Job<'seal-document'> = {
   concurrency: ({ settings }) => settings.pdfWorkers,
   async run(services, { envelopeId, documentId }) {
     try {
-      await seal(services, envelopeId, documentId);
+      await services.purchases.claim(documentId, ledger =>
+        seal(services, envelopeId, documentId, ledger),
+      );
     } catch (error) {
       await changeEnvelopeAsService(services, envelopeId, noteHeldUp);
       throw error;

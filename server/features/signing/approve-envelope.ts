@@ -1,17 +1,29 @@
 import { checkAutograph } from '@evidence/pages/autograph';
+import { purchaseTimes } from '@evidence/proofs/buy-once';
 import { collectApprovalProof } from '@evidence/proofs/collect-approval-proof';
+import type { Ledger } from '@evidence/proofs/ledger';
 import type { Handler } from '@server/http/handler';
 import type { Services } from '@server/platform/services';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { recordSigning, type Evidence } from './record-signing';
+import { supplierFor } from './supplier';
 
 async function gatherApproval(
-  { authorities, storage }: Services,
+  services: Services,
   approval: { envelope: StoredEnvelope; participantId: string; autograph: Buffer },
+  ledger: Ledger,
 ): Promise<Evidence> {
   checkAutograph(approval.autograph);
-  const proof = await collectApprovalProof(approval, authorities);
-  const { key, sha256 } = await storage.keep(approval.autograph);
+  // Whatever can fail goes before what is paid for: storage, then the authority that failed last.
+  const { key, sha256 } = await services.storage.keep(approval.autograph);
+  const lacksRecord =
+    purchaseTimes(ledger, 'timestamp').length > purchaseTimes(ledger, 'record').length;
+  const supplier = supplierFor(services, ledger, 1);
+  const proof = await collectApprovalProof(
+    approval,
+    supplier,
+    lacksRecord ? 'record' : 'timestamp',
+  );
   return {
     instrument: { kind: 'autograph', sha256 },
     shared: {
@@ -37,7 +49,7 @@ export const approveEnvelope: Handler<'approveEnvelope'> = call => {
   return recordSigning(call, {
     permission: 'approve',
     fingerprint: call.body.autograph,
-    gather: (envelope, participantId) =>
-      gatherApproval(call.services, { envelope, participantId, autograph }),
+    gather: (envelope, participantId, ledger) =>
+      gatherApproval(call.services, { envelope, participantId, autograph }, ledger),
   });
 };

@@ -6,10 +6,12 @@ import {
   collectSignatoryProofs,
   type CollectionContext,
 } from '@evidence/proofs/collect-signatory-proofs';
+import type { Ledger } from '@evidence/proofs/ledger';
 import type { Services } from '@server/platform/services';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import pLimit from 'p-limit';
 import type { Evidence } from './record-signing';
+import { supplierFor } from './supplier';
 
 // Each open file hashes a chunk in every turn of the event loop, and other calls wait behind them.
 const HASHED_AT_ONCE = 3;
@@ -25,10 +27,13 @@ async function confirmHashes({ storage, log }: Services, envelope: StoredEnvelop
 export async function gatherSignatures(
   services: Services,
   submission: { envelope: StoredEnvelope; participantId: string; request: SignRequest },
-  onStage: CollectionContext['onStage'],
+  ledger: Ledger,
+  onStage?: CollectionContext['onStage'],
 ): Promise<Evidence> {
   await confirmHashes(services, submission.envelope);
-  const { signer, proofs } = await collectSignatoryProofs(submission, { ...services, onStage });
+  const authorities = supplierFor(services, ledger, submission.envelope.documents.length + 1);
+  const context = { authorities, clock: services.clock, onStage };
+  const { signer, proofs } = await collectSignatoryProofs(submission, context);
   await confirmHashes(services, submission.envelope);
 
   if (!proofs[0]) throw new LacreError('no_document');

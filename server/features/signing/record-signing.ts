@@ -6,6 +6,7 @@ import { progressOf } from '@core/rules/turn';
 import type { Envelope } from '@core/schemas/envelope';
 import { buildStatement, type Instrument } from '@core/statement';
 import { sha256Hex } from '@evidence/pki/digest';
+import type { Ledger } from '@evidence/proofs/ledger';
 import { changeEnvelope } from '@server/consequences/change-envelope';
 import type { Happening } from '@server/consequences/outcome';
 import type { Context } from '@server/http/handler';
@@ -36,7 +37,7 @@ interface Signing {
   permission: 'sign' | 'approve';
   /** The same for every repeat of one call. */
   fingerprint: string;
-  gather(envelope: StoredEnvelope, participantId: string): Promise<Evidence>;
+  gather(envelope: StoredEnvelope, participantId: string, ledger: Ledger): Promise<Evidence>;
 }
 
 function hashOfRequest({ permission, fingerprint }: Signing): string {
@@ -98,29 +99,45 @@ async function storeEvidence(
   return [signed, { type: 'completed' }];
 }
 
+/** Without evidence, it only answers the repeat of a call that has succeeded. */
+async function finishSigning(
+  call: SigningCall & { transaction: Database },
+  signing: Signing,
+  evidence: Evidence | null,
+): Promise<Envelope> {
+  const { services, transaction, params } = call;
+  const after = await changeEnvelope(call, params.id, 'read', async locked => {
+    const participantId = await checkTurn(call, transaction, locked.envelope, signing);
+    if (participantId === null || evidence === null) return [];
+    await services.purchases.forget(transaction, participantId);
+    return storeEvidence(locked, participantId, signing, evidence);
+  });
+  return presentEnvelope(after, call);
+}
+
 /**
- * Records a signature or an approval. It asks the authorities with no transaction open, then
- * checks again and writes all or nothing.
+ * Records a signature or an approval. A participant's calls take turns. Each asks the authorities
+ * with no transaction open, then checks again and writes all or nothing.
  */
 export function recordSigning(call: SigningCall, signing: Signing): Promise<Envelope> {
-  const { services, caller, params } = call;
-  return writeOnce<Envelope>(call, async commit => {
-    const before = await readEnvelope(call, params.id);
-    const signerId = await checkTurn(call, services.database, before, signing);
-    const evidence = signerId === null ? null : await signing.gather(before, signerId);
+  const { database, purchases } = call.services;
 
-    return commit(async transaction => {
-      const after = await changeEnvelope(
-        { ...call, transaction },
-        params.id,
-        'read',
-        async locked => {
-          const participantId = await checkTurn(call, transaction, locked.envelope, signing);
-          if (participantId === null || evidence === null) return [];
-          return storeEvidence(locked, participantId, signing, evidence);
-        },
-      );
-      return presentEnvelope(after, caller);
+  async function readTurn(): Promise<{ envelope: StoredEnvelope; signerId: string } | null> {
+    const envelope = await readEnvelope(call, call.params.id);
+    const signerId = await checkTurn(call, database, envelope, signing);
+    return signerId === null ? null : { envelope, signerId };
+  }
+
+  return writeOnce<Envelope>(call, async commit => {
+    const finish = (evidence: Evidence | null): Promise<Envelope> =>
+      commit(transaction => finishSigning({ ...call, transaction }, signing, evidence));
+
+    const onArrival = await readTurn();
+    if (!onArrival) return finish(null);
+    return purchases.claim(onArrival.signerId, async ledger => {
+      // A call that held the claim meanwhile may have done the work.
+      const turn = await readTurn();
+      return finish(turn && (await signing.gather(turn.envelope, turn.signerId, ledger)));
     });
   });
 }

@@ -20,5 +20,5 @@ export const rejectEnvelope: Handler<'rejectEnvelope'> = inTransaction(async cal
       { type: 'voided', details: { reason } },
     ];
   });
-  return presentEnvelope(voided, caller);
+  return presentEnvelope(voided, call);
 });

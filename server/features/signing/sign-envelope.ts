@@ -19,8 +19,8 @@ function sign(
   return recordSigning(call, {
     permission: 'sign',
     fingerprint: [request.certificate, request.statementSignature, ...signatures].join(' '),
-    gather: (envelope, participantId) =>
-      gatherSignatures(services, { envelope, participantId, request }, onStage),
+    gather: (envelope, participantId, ledger) =>
+      gatherSignatures(services, { envelope, participantId, request }, ledger, onStage),
   });
 }
 

@@ -1,46 +1,76 @@
-import { createAuthorities } from '@evidence/authorities/authorities';
-import type { AuthoritySettings } from '@evidence/authorities/settings';
-import { sealDocument } from '@evidence/package/seal-document';
-import type { SealedDocument, SealInput } from '@evidence/package/seal-input';
-import { sha256Hex } from '@evidence/pki/digest';
-import type { SealKey } from '@evidence/pki/seal-key';
-import type { TrustStore } from '@evidence/trust/trust-store';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { zipEvidence } from '@evidence/package/seal-document';
+import type { SealInput } from '@evidence/package/seal-input';
+import { layOutPdf, type SealTerms } from '@evidence/package/seal-pdf';
+import type { FilePlace } from '@evidence/pdf/seal-syntax';
+import { ensure } from '@evidence/pki/ensure';
+import { createHash } from 'node:crypto';
+import { createReadStream, createWriteStream, readFileSync, writeFileSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
 import type { ScratchFile } from '../storage/storage';
 import { serveTasks } from './serve-tasks';
 
-export type SealFacts = Omit<SealedDocument, 'signedPdf' | 'evidenceZip'>;
+const PRIVATE = { mode: 0o600 };
+const READ_BYTES = 1024 * 1024;
 
-interface SealTask {
-  paths: Record<'original' | 'signed' | 'evidence', string>;
-  input: Omit<SealInput, 'original'>;
-  sealKey: SealKey;
-  authorities: AuthoritySettings;
-  trust: TrustStore;
-  /** How far the server's clock is ahead of the machine's. */
-  clockOffsetMs: number;
+export type SealPaths = Record<'original' | 'signed' | 'evidence', string>;
+
+/** What the later steps need to know of the PDF at `paths.signed`. */
+export interface Layout {
+  /** What the seal signs. */
+  digest: Uint8Array;
+  /** Where the zeros that await the seal's value start, and how many there are. */
+  blank: { start: number; length: number };
+  places: readonly FilePlace[];
 }
 
-function write(path: string, bytes: Uint8Array, sha256 = sha256Hex(bytes)): ScratchFile {
-  writeFileSync(path, bytes, { mode: 0o600 });
-  return { path, sizeBytes: bytes.length, sha256 };
+type Task<Fields> = { paths: SealPaths } & Fields;
+
+async function measure(path: string): Promise<ScratchFile> {
+  const [file, hash] = [
+    createReadStream(path, { highWaterMark: READ_BYTES }),
+    createHash('sha256'),
+  ];
+  await pipeline(file, hash);
+  return { path, sizeBytes: file.bytesRead, sha256: hash.digest('hex') };
 }
 
-// Files cross by path, so that the server never holds one in memory.
+// Files cross by path, so that the server never holds one in memory. Between these steps the
+// server signs and buys, as no key or credential may enter a process that parses an upload.
 const tasks = {
-  async seal(task: SealTask): Promise<SealFacts & Record<'signed' | 'evidence', ScratchFile>> {
-    const { paths, input, sealKey } = task;
-    const clock = (): Date => new Date(Date.now() + task.clockOffsetMs);
-    const authorities = createAuthorities(task.authorities, task.trust, clock);
-    const { signedPdf, evidenceZip, ...facts } = await sealDocument(
-      { ...input, original: readFileSync(paths.original) },
-      { sealKey, authorities, clock },
-    );
-    return {
-      ...facts,
-      signed: write(paths.signed, signedPdf, facts.signedSha256),
-      evidence: write(paths.evidence, evidenceZip),
-    };
+  async layOut({
+    paths,
+    input,
+    terms,
+  }: Task<{ input: Omit<SealInput, 'original'>; terms: SealTerms }>): Promise<Layout> {
+    const original = readFileSync(paths.original);
+    const { bytes, digest, seal } = await layOutPdf({ ...input, original }, terms);
+    writeFileSync(paths.signed, bytes, PRIVATE);
+    const blank = { start: seal.valueStart + 1, length: seal.valueEnd - seal.valueStart - 2 };
+    return { digest, blank, places: seal.places };
+  },
+
+  async insertSeal({
+    paths,
+    layout,
+    cms,
+  }: Task<{ layout: Layout; cms: Uint8Array }>): Promise<ScratchFile> {
+    const { start, length } = layout.blank;
+    const value = Buffer.from(cms).toString('hex');
+    ensure(value.length <= length, 'The seal does not fit in the room left for it');
+    await pipeline([value], createWriteStream(paths.signed, { flags: 'r+', start }));
+    return measure(paths.signed);
+  },
+
+  async zip({
+    paths,
+    layout,
+    record,
+    date,
+  }: Task<{ layout: Layout; record: Uint8Array; date: Date }>): Promise<ScratchFile> {
+    const signed = { bytes: readFileSync(paths.signed), places: layout.places };
+    await writeFile(paths.evidence, zipEvidence(signed, record, date), PRIVATE);
+    return measure(paths.evidence);
   },
 };
 

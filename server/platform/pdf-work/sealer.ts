@@ -1,6 +1,11 @@
 import type { Clock } from '@core/clock';
 import { LacreError } from '@core/errors';
+import type { Authorities } from '@evidence/authorities/authorities';
 import type { SealInput } from '@evidence/package/seal-input';
+import { signLayoutOnce } from '@evidence/package/seal-once';
+import type { SealTerms } from '@evidence/package/seal-pdf';
+import { buyOnce } from '@evidence/proofs/buy-once';
+import type { Ledger } from '@evidence/proofs/ledger';
 import type { TrustStore } from '@evidence/trust/trust-store';
 import type { Seals } from '../seals/seals';
 import type { Settings } from '../settings/settings';
@@ -8,59 +13,82 @@ import { withScratchPath } from '../storage/scratch';
 import type { ScratchFile, Storage, StoredFile } from '../storage/storage';
 import { createLane } from './lane';
 import { createProcessPool, LOADER_MB, workerEntry } from './process-pool';
-import type { SealFacts, SealTasks } from './seal-worker';
+import type { Layout, SealPaths, SealTasks } from './seal-worker';
 import type { Caps } from './watchdog';
 
 /** Far more room than inspecting has, so that whatever was let in can be sealed. */
 const CAPS: Caps = { computeMs: 120_000, memoryMb: 1536 + LOADER_MB };
 
-/** Makes signed PDFs and evidence files, in processes of its own. */
+interface SealedFiles<File> {
+  signed: File;
+  evidence: File;
+  testEvidence: boolean;
+}
+
+/**
+ * Makes signed PDFs and evidence files. Workers handle the files, and get no key or credential.
+ * This process signs and buys, and sees only digests.
+ */
 export interface Sealer {
   /** Checks the stored original's hash, seals it and stores both results. */
   seal(
     original: Pick<StoredFile, 'key' | 'sha256'>,
     input: Omit<SealInput, 'original'>,
-  ): Promise<SealFacts & { signed: StoredFile; evidence: StoredFile }>;
+    ledger: Ledger,
+  ): Promise<SealedFiles<StoredFile>>;
   close(): void;
 }
 
 interface SealerNeeds {
   settings: Settings;
   storage: Storage;
+  authorities: Authorities;
   trust: TrustStore;
   seals: Seals;
   clock: Clock;
 }
 
-export function createSealer({ settings, storage, trust, seals, clock }: SealerNeeds): Sealer {
+export function createSealer(needs: SealerNeeds): Sealer {
+  const { settings, storage, authorities, trust, seals, clock } = needs;
   const pool = createProcessPool<SealTasks>(workerEntry('seal-worker'));
   const sealing = createLane(settings.pdfWorkers);
 
-  async function sealAt(
-    paths: Record<'original' | 'signed' | 'evidence', string>,
-    sizeBytes: number,
+  async function makeFiles(
+    paths: SealPaths,
     input: Omit<SealInput, 'original'>,
-  ): ReturnType<Sealer['seal']> {
-    const task = { paths, input, trust, sealKey: seals.current, authorities: settings.authorities };
-    const sealed = await sealing.run(sizeBytes, () =>
-      pool.run('seal', { ...task, clockOffsetMs: clock().getTime() - Date.now() }, CAPS),
+    ledger: Ledger,
+  ): Promise<SealedFiles<ScratchFile>> {
+    const tools = { sealKey: seals.current, authorities, trust, clock, ledger };
+    const layOut = (terms: SealTerms): Promise<Layout> =>
+      pool.run('layOut', { paths, input, terms }, CAPS);
+    const { terms, layout, cms } = await signLayoutOnce(input, layOut, tools);
+    const signed = await pool.run('insertSeal', { paths, layout, cms }, CAPS);
+    const record = await buyOnce(authorities, trust, ledger).conserve(
+      Buffer.from(signed.sha256, 'hex'),
     );
+    const contents = { paths, layout, record: record.response, date: clock() };
+    const evidence = await pool.run('zip', contents, CAPS);
+    return { signed, evidence, testEvidence: terms.testEvidence || record.testEvidence };
+  }
+
+  async function store(made: SealedFiles<ScratchFile>): Promise<SealedFiles<StoredFile>> {
     return {
-      ...sealed,
-      signed: await storage.keep(sealed.signed),
-      evidence: await storage.keep(sealed.evidence),
+      ...made,
+      signed: await storage.keep(made.signed),
+      evidence: await storage.keep(made.evidence),
     };
   }
 
   return {
-    async seal({ key, sha256 }, input) {
+    async seal({ key, sha256 }, input, ledger) {
       const { stream } = await storage.open(key);
       const sealCopy = (copy: ScratchFile): ReturnType<Sealer['seal']> => {
         if (copy.sha256 !== sha256) throw new LacreError('hash_mismatch');
         return withScratchPath(settings, signed =>
-          withScratchPath(settings, evidence =>
-            sealAt({ original: copy.path, signed, evidence }, copy.sizeBytes, input),
-          ),
+          withScratchPath(settings, evidence => {
+            const paths = { original: copy.path, signed, evidence };
+            return sealing.run(copy.sizeBytes, () => makeFiles(paths, input, ledger)).then(store);
+          }),
         );
       };
       return storage.receive(stream, sealCopy).finally(() => stream.destroy());

@@ -1,0 +1,83 @@
+import { systemClock } from '@core/clock';
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Database } from '../database/database';
+import { isPostgres } from '../database/dialect';
+import type { Log } from '../log';
+import { later } from '../time';
+
+declare module '../database/platform-tables' {
+  interface Tables {
+    claims: { subjectId: string; leaseId: string; leasedUntil: string };
+  }
+}
+
+/** The longest that a killed server's claim keeps a signer waiting. */
+export const CLAIM_MS = 10_000;
+const POLL_MS = 100;
+
+type Work<Result> = () => Promise<Result>;
+
+/** Runs work once no other is running for its subject, on any server. */
+export type Claim = <Result>(subjectId: string, work: Work<Result>) => Promise<Result>;
+
+/** Takes a lease that is free or has run out, or renews its own. */
+async function takeLease(database: Database, subjectId: string, leaseId: string): Promise<boolean> {
+  const now = systemClock();
+  const lease = { leaseId, leasedUntil: later(now, CLAIM_MS) };
+  const taken = await database
+    .insertInto('claims')
+    .values({ subjectId, ...lease })
+    .onConflict(conflict =>
+      conflict
+        .column('subjectId')
+        .doUpdateSet(lease)
+        .where(row =>
+          row('claims.leaseId', '=', leaseId).or('claims.leasedUntil', '<', now.toISOString()),
+        ),
+    )
+    .returning('leaseId')
+    .executeTakeFirst();
+  return taken !== undefined;
+}
+
+function claimAmongServers(database: Database, log: Log): Claim {
+  const warn = (err: unknown): void => log.warn({ err }, 'Could not update a claim');
+  return async (subjectId, work) => {
+    const leaseId = randomUUID();
+    const take = (): Promise<boolean> => takeLease(database, subjectId, leaseId);
+    while (!(await take())) await sleep(POLL_MS);
+
+    let renewal: Promise<unknown> | undefined;
+    const heartbeat = setInterval(() => (renewal = take().catch(warn)), CLAIM_MS / 4).unref();
+    try {
+      return await work();
+    } finally {
+      clearInterval(heartbeat);
+      await renewal;
+      await database
+        .deleteFrom('claims')
+        .where(row => row.and({ subjectId, leaseId }))
+        .execute()
+        .catch(warn);
+    }
+  };
+}
+
+export function createClaims(database: Database, log: Log): Claim {
+  // SQLite has one server, whose claims are its queues and end with it.
+  const claim: Claim = isPostgres(database)
+    ? claimAmongServers(database, log)
+    : (_subjectId, work) => work();
+  const lastInQueue = new Map<string, Promise<unknown>>();
+
+  return (subjectId, work) => {
+    const turn = Promise.allSettled([lastInQueue.get(subjectId)]).then(() =>
+      claim(subjectId, work),
+    );
+    lastInQueue.set(subjectId, turn);
+    return turn.finally(() => {
+      if (lastInQueue.get(subjectId) === turn) lastInQueue.delete(subjectId);
+    });
+  };
+}

@@ -3,7 +3,6 @@ import { LacreError } from '@core/errors';
 import type { Authorities } from '../authorities/authorities';
 import { evidencePages } from '../pages/evidence-pages';
 import { appendEvidence, openBase, type UnsealedPdf } from '../pdf/append-evidence';
-import { declaredPageCount } from '../pdf/page-tree';
 import { digestForSeal, type SealDigests } from '../pdf/seal-digests';
 import type { FilePlace } from '../pdf/seal-syntax';
 import { checkSealInForce, sealCapacity, signSeal } from '../pki/seal';
@@ -58,12 +57,11 @@ export async function layOutPdf(
   const { original, document } = input;
   const acts = actsOf(input);
   const sealing = { sealedAt: date.toISOString(), testEvidence };
-  const { manifest, attachments } = evidenceFiles(input, acts, sealing);
-
   const base = await openBase(original, document.base);
-  if (declaredPageCount(base.pdf) !== document.pageCount)
-    throw new Error(`The base lacks the ${document.pageCount} pages that were counted at upload`);
-  const unsealed = await appendEvidence(base, {
+  const described = { ...input, document: { ...document, base: base.kind } };
+  const { manifest, attachments } = evidenceFiles(described, acts, sealing);
+
+  const unsealed = appendEvidence(base, {
     label: `lacre-${document.id}`,
     date,
     capacity,

@@ -153,7 +153,7 @@ export async function startSealing({
   /** What a forger could make: any pages and any attachments, sealed with any key. */
   async function reseal({ original, attachments, shown = original, withKey = sealKey }) {
     const base = await openBase(shown, 'original');
-    const unsealed = await appendEvidence(
+    const unsealed = appendEvidence(
       shown === original ? base : { ...base, kind: 'rewritten', original },
       {
         label: 'resealed',

@@ -1,6 +1,5 @@
 import type { Clock } from '@core/clock';
 import { createAuthorities } from '@evidence/authorities/authorities';
-import { loadTrust, saveAnchor, withSeals } from '@evidence/trust/trust-store';
 import { mkdir } from 'node:fs/promises';
 import { openDatabase, type Database } from './platform/database/database';
 import { migrate } from './platform/database/migrate';
@@ -12,6 +11,7 @@ import { createPdfWork } from './platform/pdf-work/pdf-work';
 import { createSealer } from './platform/pdf-work/sealer';
 import { createPurchases } from './platform/purchases/purchases';
 import { openSeals } from './platform/seals/seals';
+import { followTrustFolder } from './platform/seals/trust-folder';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings/settings';
 import { openStorage } from './platform/storage/open-storage';
@@ -27,17 +27,16 @@ async function servicesOver(
   { clock, log }: Surroundings,
 ): Promise<Services> {
   await migrate(database, MIGRATIONS);
-  const seals = await openSeals(database, settings, clock);
-  const certificates = await seals.certificates();
-  const trust = withSeals(await loadTrust(settings.trustFolder), certificates);
-  // For `lacre verify`, which reads no database. The server does without if the folder is read-only.
-  await Promise.all(certificates.map(der => saveAnchor(settings.trustFolder, 'seals', der))).catch(
-    (err: unknown) => log.warn({ err }, 'Could not copy the seals to the trust folder'),
-  );
+  const seals = await openSeals(database, settings, clock, log);
+  const trust = await seals.trust();
   const storage = await openStorage(settings, key => releaseFile({ jobs, clock }, database, key));
   const wakeups = await openWakeups(settings.database, log);
   const jobs = createJobs(wakeups, clock);
-  const authorities = createAuthorities(settings.authorities, trust, clock);
+  const authorities = createAuthorities(
+    settings.authorities,
+    followTrustFolder(settings, log),
+    clock,
+  );
   return {
     settings,
     clock,
@@ -53,7 +52,7 @@ async function servicesOver(
     authorities,
     purchases: createPurchases(database, clock, log),
     pdfWork: createPdfWork({ settings, trust, seals }),
-    sealer: createSealer({ settings, storage, authorities, trust, seals, clock }),
+    sealer: createSealer({ settings, storage, authorities, seals, clock }),
   };
 }
 

@@ -18,7 +18,7 @@ async function gatherApproval(
   const { key, sha256 } = await services.storage.keep(approval.autograph);
   const lacksRecord =
     purchaseTimes(ledger, 'timestamp').length > purchaseTimes(ledger, 'record').length;
-  const supplier = supplierFor(services, ledger, 1);
+  const supplier = await supplierFor(services, ledger, 1);
   const proof = await collectApprovalProof(
     approval,
     supplier,

@@ -31,7 +31,7 @@ export async function gatherSignatures(
   onStage?: CollectionContext['onStage'],
 ): Promise<Evidence> {
   await confirmHashes(services, submission.envelope);
-  const authorities = supplierFor(services, ledger, submission.envelope.documents.length + 1);
+  const authorities = await supplierFor(services, ledger, submission.envelope.documents.length + 1);
   const context = { authorities, clock: services.clock, onStage };
   const { signer, proofs } = await collectSignatoryProofs(submission, context);
   await confirmHashes(services, submission.envelope);

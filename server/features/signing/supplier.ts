@@ -12,11 +12,11 @@ const PAID_ATTEMPTS_AN_HOUR = 3;
  * autograph or certificate, so one participant's new time stamps are limited. Records follow
  * stamps, and an attempt whose stamps are kept can always be finished.
  */
-export function supplierFor(
-  { authorities, trust, clock }: Services,
+export async function supplierFor(
+  { authorities, seals, clock }: Services,
   ledger: Ledger,
   stampsPerAttempt: number,
-): Supplier {
+): Promise<Supplier> {
   const oldestAllowed = purchaseTimes(ledger, 'timestamp').at(
     -PAID_ATTEMPTS_AN_HOUR * stampsPerAttempt,
   );
@@ -26,5 +26,5 @@ export function supplierFor(
     if (waitMs <= 0) return authorities.timestamp(digest);
     throw new LacreError('rate_limited', { retryAfterSeconds: Math.ceil(waitMs / 1000) });
   }
-  return buyOnce({ ...authorities, timestamp }, trust, ledger);
+  return buyOnce({ ...authorities, timestamp }, await seals.trust(), ledger);
 }

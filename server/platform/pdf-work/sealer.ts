@@ -4,9 +4,10 @@ import type { Authorities } from '@evidence/authorities/authorities';
 import type { SealInput } from '@evidence/package/seal-input';
 import { signLayoutOnce } from '@evidence/package/seal-once';
 import type { SealTerms } from '@evidence/package/seal-pdf';
+import { ensure } from '@evidence/pki/ensure';
 import { buyOnce } from '@evidence/proofs/buy-once';
 import type { Ledger } from '@evidence/proofs/ledger';
-import type { TrustStore } from '@evidence/trust/trust-store';
+import { isRevoked } from '@evidence/trust/trust-store';
 import type { Seals } from '../seals/seals';
 import type { Settings } from '../settings/settings';
 import { withScratchPath } from '../storage/scratch';
@@ -43,13 +44,17 @@ interface SealerNeeds {
   settings: Settings;
   storage: Storage;
   authorities: Authorities;
-  trust: TrustStore;
   seals: Seals;
   clock: Clock;
 }
 
-export function createSealer(needs: SealerNeeds): Sealer {
-  const { settings, storage, authorities, trust, seals, clock } = needs;
+export function createSealer({
+  settings,
+  storage,
+  authorities,
+  seals,
+  clock,
+}: SealerNeeds): Sealer {
   const pool = createProcessPool<SealTasks>(workerEntry('seal-worker'));
   const sealing = createLane(settings.pdfWorkers);
 
@@ -58,7 +63,8 @@ export function createSealer(needs: SealerNeeds): Sealer {
     input: Omit<SealInput, 'original'>,
     ledger: Ledger,
   ): Promise<SealedFiles<ScratchFile>> {
-    const tools = { sealKey: seals.current, authorities, trust, clock, ledger };
+    const [sealKey, trust] = [await seals.key(), await seals.trust()];
+    const tools = { sealKey, authorities, trust, clock, ledger };
     const layOut = (terms: SealTerms): Promise<Layout> =>
       pool.run('layOut', { paths, input, terms }, CAPS);
     const { terms, layout, cms } = await signLayoutOnce(input, layOut, tools);
@@ -68,6 +74,8 @@ export function createSealer(needs: SealerNeeds): Sealer {
     );
     const contents = { paths, layout, record: record.response, date: clock() };
     const evidence = await pool.run('zip', contents, CAPS);
+    // A document is sealed once, so never with a key that was revoked meanwhile.
+    ensure(!isRevoked(sealKey.certificate, await seals.trust()), 'The seal was revoked');
     return { signed, evidence, testEvidence: terms.testEvidence || record.testEvidence };
   }
 

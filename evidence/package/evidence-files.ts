@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { toPem } from '../pki/certificate';
 import { sha256Hex } from '../pki/digest';
 import type { ApprovalProof, SignatoryProof } from '../proofs/proofs';
-import type { Act, Acts } from './acts';
+import type { ParticipantProof, ParticipantProofs } from './participant-proofs';
 import { instructionsIn } from './instructions';
 import {
   approvalPath,
@@ -40,7 +40,7 @@ export function approvalFiles(id: string, proof: ApprovalProof): EvidenceFile[] 
   ];
 }
 
-function chainFile(signatures: Act<SignatoryProof>[]): EvidenceFile {
+function chainFile(signatures: ParticipantProof<SignatoryProof>[]): EvidenceFile {
   const issuers = signatures.flatMap(({ proof }) => proof.chain);
   const distinct = new Map(issuers.map(der => [sha256Hex(der), der]));
   return [CHAIN, Buffer.from(toPem([...distinct.values()]))];
@@ -49,7 +49,7 @@ function chainFile(signatures: Act<SignatoryProof>[]): EvidenceFile {
 /** The signed PDF's attachments, and the manifest that is the first of them. */
 export function evidenceFiles(
   { document, envelope, auditTrail, verificationUrl }: SealInput,
-  { signatures, approvals }: Acts,
+  { signatures, approvals }: ParticipantProofs,
   sealing: Pick<Manifest, 'sealedAt' | 'testEvidence'>,
 ): { manifest: Manifest; attachments: EvidenceFiles } {
   const files = [

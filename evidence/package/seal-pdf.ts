@@ -7,7 +7,7 @@ import { digestForSeal, type SealDigests } from '../pdf/seal-digests';
 import type { FilePlace } from '../pdf/seal-syntax';
 import { checkSealInForce, sealCapacity, signSeal } from '../pki/seal';
 import type { SealKey } from '../pki/seal-key';
-import { actsOf } from './acts';
+import { participantProofsOf } from './participant-proofs';
 import { evidenceFiles } from './evidence-files';
 import type { EvidenceFiles } from './layout';
 import type { SealInput } from './seal-input';
@@ -55,18 +55,18 @@ export async function layOutPdf(
   { date, testEvidence, certificate, capacity }: SealTerms,
 ): Promise<UnsealedPdf & SealDigests & { attachments: EvidenceFiles }> {
   const { original, document } = input;
-  const acts = actsOf(input);
+  const proofs = participantProofsOf(input);
   const sealing = { sealedAt: date.toISOString(), testEvidence };
   const base = await openBase(original, document.base);
   const described = { ...input, document: { ...document, base: base.kind } };
-  const { manifest, attachments } = evidenceFiles(described, acts, sealing);
+  const { manifest, attachments } = evidenceFiles(described, proofs, sealing);
 
   const unsealed = appendEvidence(base, {
     label: `lacre-${document.id}`,
     date,
     capacity,
     attachments,
-    pages: evidencePages(base.pdf, manifest, acts, certificate),
+    pages: evidencePages(base.pdf, manifest, proofs, certificate),
   });
 
   const digests = digestForSeal(unsealed);

@@ -1,4 +1,4 @@
-import type { Acts } from '../package/acts';
+import type { ParticipantProofs } from '../package/participant-proofs';
 import type { Manifest } from '../package/manifest';
 import { deflatedStream, Dict, dict, type Ref } from '../pdf/objects';
 import { declaredPageCount } from '../pdf/page-tree';
@@ -19,12 +19,12 @@ const PAGE_BOX = [0, 0, PAGE.width, PAGE.height];
 export function evidencePages(
   pdf: PdfUpdate,
   manifest: Manifest,
-  acts: Acts,
+  proofs: ParticipantProofs,
   sealCertificate: Uint8Array,
 ): Dict[] {
   const canvases = paginate([
     ...summarySection(manifest, declaredPageCount(pdf) > 0),
-    ...peopleSection(acts),
+    ...peopleSection(proofs),
     ...auditSection(manifest.auditTrail),
     ...verificationSection(manifest.verificationUrl, sealCertificate),
   ]);

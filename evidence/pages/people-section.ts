@@ -3,7 +3,7 @@ import { signedWithCompanyCredential } from '@core/credential/signer-checks';
 import type { Translated } from '@core/locale';
 import { APPROVAL_NOTE } from '@core/messages/report';
 import { CHARACTER_NAMES, ROLE_NAMES } from '@core/messages/terms';
-import type { Act, Acts } from '../package/acts';
+import type { ParticipantProof, ParticipantProofs } from '../package/participant-proofs';
 import { parseCertificate } from '../pki/certificate';
 import { readOcspAnswer } from '../pki/ocsp';
 import { readCms } from '../pki/read-cms';
@@ -42,7 +42,10 @@ function statusCheck({ ocspResponse }: SignatoryProof): Block {
   });
 }
 
-function signatoryCard({ participant, proof }: Act<SignatoryProof>, label: Translated): Block {
+function signatoryCard(
+  { participant, proof }: ParticipantProof<SignatoryProof>,
+  label: Translated,
+): Block {
   const { holderName, taxId, serial } = readCertificate(proof.certificate);
   const [issuer] = proof.chain.map(parseCertificate);
   const signerTaxId = participant.expectedTaxId ?? taxId;
@@ -85,7 +88,7 @@ function autographPanel(image: GrayImage | null): Block {
 }
 
 function reviewerCard(
-  { participant, proof }: Act<ApprovalProof>,
+  { participant, proof }: ParticipantProof<ApprovalProof>,
   label: Translated,
   autograph: GrayImage | null,
 ): Block {
@@ -100,17 +103,17 @@ function reviewerCard(
   ]);
 }
 
-export function peopleSection({ signatures, approvals }: Acts): Block[] {
+export function peopleSection({ signatures, approvals }: ParticipantProofs): Block[] {
   const autographs = readAutographs(approvals.map(({ proof }) => proof.autograph));
   return [
     heading(WORDS.signatures),
-    ...signatures.map((act, index) =>
-      signatoryCard(act, numbered(ROLE_NAMES.signatory, index, signatures.length)),
+    ...signatures.map((signature, index) =>
+      signatoryCard(signature, numbered(ROLE_NAMES.signatory, index, signatures.length)),
     ),
     ...(approvals.length > 0 ? [heading(WORDS.approvals)] : []),
-    ...approvals.map((act, index) =>
+    ...approvals.map((approval, index) =>
       reviewerCard(
-        act,
+        approval,
         numbered(ROLE_NAMES.reviewer, index, approvals.length),
         autographs[index] ?? null,
       ),

@@ -68,12 +68,12 @@ function startLoad([creator, checker, signer]: [Person, Person, Person]) {
       const current = await creator.api('getEnvelope', { id });
       return current.status === 'draft' ? creator.api('sendEnvelope', { id }) : current;
     });
-    for (const [person, act] of [
+    for (const [person, action] of [
       [checker, approve],
       [creator, sign],
       [signer, sign],
     ] as const) {
-      await insist(act.name, () => act(person, envelope));
+      await insist(action.name, () => action(person, envelope));
       entry.done.push(person.email);
     }
   }

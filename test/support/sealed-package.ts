@@ -69,10 +69,10 @@ function describeEnvelope(original, { title, fileName, signers, reviewers }, now
 
 function auditTrailOf({ participants, sentAt }) {
   const event = (type, actor) => ({ type, at: sentAt, actor, details: {} });
-  const acts = participants.map(each =>
+  const signings = participants.map(each =>
     event(each.role === 'reviewer' ? 'approved' : 'signed', each),
   );
-  return [event('sent', CREATOR), ...acts, event('completed', null)];
+  return [event('sent', CREATOR), ...signings, event('completed', null)];
 }
 
 /** Makes genuine packages, with the sandbox's authorities and no server. */

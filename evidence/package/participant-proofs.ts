@@ -2,22 +2,26 @@ import type { ApprovalProof, SignatoryProof } from '../proofs/proofs';
 import type { ManifestParticipant } from './manifest';
 import type { SealInput } from './seal-input';
 
-export interface Act<Proof> {
+export interface ParticipantProof<Proof> {
   participant: ManifestParticipant;
   proof: Proof;
 }
 
-export interface Acts {
-  signatures: Act<SignatoryProof>[];
-  approvals: Act<ApprovalProof>[];
+export interface ParticipantProofs {
+  signatures: ParticipantProof<SignatoryProof>[];
+  approvals: ParticipantProof<ApprovalProof>[];
 }
 
-/** Everyone who had to act, with their proof. Nothing is sealed while one is missing. */
-export function actsOf({ envelope, signatures, approvals }: SealInput): Acts {
-  function actsAs<Proof>(
+/** Every signatory and reviewer, with their proof. Nothing is sealed while one is missing. */
+export function participantProofsOf({
+  envelope,
+  signatures,
+  approvals,
+}: SealInput): ParticipantProofs {
+  function withProofs<Proof>(
     role: ManifestParticipant['role'],
     proofs: Record<string, Proof>,
-  ): Act<Proof>[] {
+  ): ParticipantProof<Proof>[] {
     return envelope.participants
       .filter(participant => participant.role === role)
       .map(participant => {
@@ -26,5 +30,8 @@ export function actsOf({ envelope, signatures, approvals }: SealInput): Acts {
         return { participant, proof };
       });
   }
-  return { signatures: actsAs('signatory', signatures), approvals: actsAs('reviewer', approvals) };
+  return {
+    signatures: withProofs('signatory', signatures),
+    approvals: withProofs('reviewer', approvals),
+  };
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useColors } from '@/contexts/theme';
 import { CONTROL_HEIGHT, opacity, radius, space } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const LOOKS = {
   primary: { ground: 'fill', edge: 'fill', ink: 'onFill' },
@@ -39,12 +40,12 @@ export function Button(props: Props): ReactNode {
           {disabledReason}
         </Text>
       ) : null}
-      <Pressable
+      <Touchable
         role="button"
         aria-label={props.accessibilityLabel ?? label}
         aria-busy={busy}
         disabled={disabled || busy}
-        onPress={() => onPress()}
+        onPress={onPress}
         style={({ pressed }) => [
           styles.button,
           { backgroundColor: colors[ground], borderColor: colors[edge] },
@@ -57,7 +58,7 @@ export function Button(props: Props): ReactNode {
         <Text variant="strong" center style={[styles.label, { color: colors[ink] }]}>
           {label}
         </Text>
-      </Pressable>
+      </Touchable>
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '@/contexts/theme';
 import { haptics } from '@/device/haptics';
 import { opacity, radius, TOUCH_TARGET } from '@/theme';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** One value out of a few. */
 export interface ChoiceProps<Value> {
@@ -28,7 +29,7 @@ export function ChoiceOptions<Value>(props: Props<Value>): ReactNode {
       {options.map(option => {
         const chosen = option.value === value;
         return (
-          <Pressable
+          <Touchable
             key={String(option.value)}
             role="radio"
             aria-checked={chosen}
@@ -45,7 +46,7 @@ export function ChoiceOptions<Value>(props: Props<Value>): ReactNode {
                 {option.label}
               </Text>
             </View>
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>

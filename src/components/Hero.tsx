@@ -8,6 +8,8 @@ import { Text } from './Text';
 interface Props {
   icon: IconName;
   tone: Tone;
+  /** The start of a sentence that the title ends. */
+  lead?: string;
   title: string;
   subtitle?: string | null;
   /** Pills. */
@@ -15,11 +17,16 @@ interface Props {
 }
 
 /** The top of a detail screen: a status disc, a title and its pills. */
-export function Hero({ icon, tone, title, subtitle, children }: Props): ReactNode {
+export function Hero({ icon, tone, lead, title, subtitle, children }: Props): ReactNode {
   return (
     <View style={styles.hero}>
       <Disc icon={icon} tone={tone} />
       <View style={styles.words}>
+        {lead ? (
+          <Text tone="neutral" center>
+            {lead}
+          </Text>
+        ) : null}
         <Text role="heading" variant="title" center>
           {title}
         </Text>

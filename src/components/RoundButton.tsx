@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles, useColors } from '@/contexts/theme';
 import { badgeText } from '@/lang/texts';
 import { opacity, radius, space, TOUCH_TARGET } from '@/theme';
 import { Glass } from './Glass';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props {
   icon: IconName;
@@ -13,18 +14,21 @@ interface Props {
   onPress: () => void;
   variant?: 'glass' | 'primary';
   disabled?: boolean;
+  repeatable?: boolean;
   badge?: number;
 }
 
-export function RoundButton({ icon, label, onPress, variant, disabled, badge }: Props): ReactNode {
+export function RoundButton(props: Props): ReactNode {
+  const { icon, label, onPress, variant, disabled, repeatable, badge } = props;
   const styles = useStyles();
   const colors = useColors();
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      repeatable={repeatable}
+      onPress={onPress}
       style={({ pressed }) => [pressed && styles.pressed, disabled && styles.disabled]}
     >
       {variant === 'primary' ? (
@@ -43,7 +47,7 @@ export function RoundButton({ icon, label, onPress, variant, disabled, badge }: 
           </Text>
         </View>
       ) : null}
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles } from '@/contexts/theme';
 import { opacity, ROW_HEIGHT, space, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
@@ -55,17 +56,17 @@ export function Row(props: Props): ReactNode {
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Pressable
+        <Touchable
           role={checked === undefined ? 'button' : 'radio'}
           aria-checked={checked}
           aria-expanded={expanded}
           aria-label={props.accessibilityLabel}
           disabled={disabled}
-          onPress={() => onPress()}
+          onPress={onPress}
           style={({ pressed }) => [body, pressed && styles.pressed, disabled && styles.disabled]}
         >
           {content}
-        </Pressable>
+        </Touchable>
       ) : (
         <View style={body}>{content}</View>
       )}

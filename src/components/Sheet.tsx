@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useColors } from '@/contexts/theme';
 import { COLUMN_WIDTH, opacity, radius, space } from '@/theme';
 import { SheetHeader } from './SheetHeader';
+import { oncePerDoubleTap } from './Touchable';
 
 const DISMISSING_DRAG = 80;
 
@@ -60,7 +61,7 @@ function OpenedSheet(props: Props): ReactNode {
     <Modal
       isVisible={visible}
       aria-label={title}
-      onBackdropPress={dismiss}
+      onBackdropPress={oncePerDoubleTap(dismiss)}
       onBackButtonPress={dismiss}
       // iOS drops whatever is presented before its own dismissal has ended.
       {...(onClosed &&

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
 import { COMMON_TEXTS } from '@/lang/common';
 import { radius, space, TOUCH_TARGET } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export function SheetHeader({
   title,
@@ -23,14 +24,14 @@ export function SheetHeader({
         {title}
       </Text>
       {onClose && (
-        <Pressable
+        <Touchable
           role="button"
           aria-label={t.dismiss}
-          onPress={() => onClose()}
+          onPress={onClose}
           style={({ pressed }) => [styles.close, pressed && styles.pressed]}
         >
           <Icon name="close" tone="neutral" />
-        </Pressable>
+        </Touchable>
       )}
     </View>
   );

@@ -14,7 +14,7 @@ export function Text({ variant = 'body', tone, center, style, ...rest }: Props):
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[styles[variant], { color }, center && styles.center, style]}
+      style={[styles.fitting, styles[variant], { color }, center && styles.center, style]}
       {...rest}
     />
   );
@@ -22,5 +22,7 @@ export function Text({ variant = 'body', tone, center, style, ...rest }: Props):
 
 const styles = StyleSheet.create({
   ...typography,
-  center: { textAlign: 'center', maxWidth: '100%' },
+  // As on a phone. A browser would keep a long unbroken name whole, and push its neighbours out.
+  fitting: { minWidth: 0, maxWidth: '100%', flexShrink: 0 },
+  center: { textAlign: 'center' },
 });

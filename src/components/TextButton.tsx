@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { opacity, space, TOUCH_TARGET, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
@@ -10,17 +11,19 @@ interface Props {
   tone?: Tone;
   icon?: IconName;
   disabled?: boolean;
+  repeatable?: boolean;
   accessibilityLabel?: string;
 }
 
 export function TextButton(props: Props): ReactNode {
   const { label, onPress, tone = 'primary', icon, disabled, accessibilityLabel = label } = props;
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={accessibilityLabel}
       disabled={disabled}
-      onPress={() => onPress()}
+      repeatable={props.repeatable}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         pressed && { opacity: opacity.pressed },
@@ -31,7 +34,7 @@ export function TextButton(props: Props): ReactNode {
       <Text variant="label" tone={tone} style={styles.label}>
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,11 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { Platform, Pressable, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { useTexts } from '@/contexts/language';
 import { makeStyles, useColors, useScheme } from '@/contexts/theme';
 import { COMMON_TEXTS } from '@/lang/common';
 import { radius, space, TOUCH_TARGET, typography } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -63,14 +64,14 @@ export function TextField(props: TextFieldProps): ReactNode {
           ]}
         />
         {secureTextEntry && (
-          <Pressable
+          <Touchable
             role="button"
             aria-label={revealed ? t.conceal : t.reveal}
             onPress={() => setRevealed(!revealed)}
             style={styles.eye}
           >
             <Icon name={revealed ? 'eye-off-outline' : 'eye-outline'} tone="neutral" />
-          </Pressable>
+          </Touchable>
         )}
       </View>
       {error ? (

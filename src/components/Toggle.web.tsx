@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles } from '@/contexts/theme';
 import { opacity, radius, TOUCH_TARGET } from '@/theme';
 import type { ToggleProps } from './Toggle';
+import { Touchable } from './Touchable';
 
 /** Drawn here, because the web's stock switch is too small for a thumb. */
 export function Toggle({ label, on, onChange }: ToggleProps): ReactNode {
   const styles = useStyles();
   return (
-    <Pressable
+    <Touchable
       role="switch"
       aria-label={label}
       aria-checked={on}
@@ -18,7 +19,7 @@ export function Toggle({ label, on, onChange }: ToggleProps): ReactNode {
       <View style={[styles.track, on && styles.on]}>
         <View style={styles.thumb} />
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 

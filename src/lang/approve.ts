@@ -10,6 +10,10 @@ export const APPROVE_TEXTS = {
   clear: { en: 'Clear', es: 'Borrar' },
   approve: { en: 'Approve', es: 'Aprobar' },
   drawFirst: { en: 'Draw your autograph to approve', es: 'Traza tu firma para aprobar' },
+  drawMore: {
+    en: 'A dot or a line is not enough: draw your whole autograph',
+    es: 'Un punto o una línea no basta: traza tu firma completa',
+  },
   confirmTitle: (count: number) => ({
     en: `Approve ${plural(count, 'document', 'documents')}?`,
     es: `¿Aprobar ${plural(count, 'documento', 'documentos')}?`,

@@ -41,6 +41,7 @@ it('takes a finger’s stroke but not a tap, and clears, undoes and redoes', asy
     screen.send('Input.dispatchTouchEvent', { type, touchPoints });
   await touch('touchStart', { x: x + 50, y: y + 180 });
   for (let up = 20; up <= 160; up += 20) await touch('touchMove', { x: x + 50, y: y + 180 - up });
+  await touch('touchMove', { x: x + 120, y: y + 160 });
   await touch('touchEnd');
   await enabled.waitFor();
 

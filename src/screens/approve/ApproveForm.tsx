@@ -32,6 +32,7 @@ export function ApproveForm({ envelope, onApprove }: Props): ReactNode {
   const leave = useReturnToEnvelope(envelope.id);
   const offlineReason = useOnline() ? null : common.needsConnection;
   const { strokes, add, clear, undo, redo } = useDrawing();
+  const advice = strokes.length === 0 ? t.drawFirst : t.drawMore;
 
   return (
     <Screen
@@ -42,7 +43,7 @@ export function ApproveForm({ envelope, onApprove }: Props): ReactNode {
         <Button
           icon="checkmark-circle"
           label={t.approve}
-          disabledReason={offlineReason ?? (isAutograph(strokes) ? null : t.drawFirst)}
+          disabledReason={offlineReason ?? (isAutograph(strokes) ? null : advice)}
           onPress={() => onApprove(strokes)}
         />
       }
@@ -50,8 +51,20 @@ export function ApproveForm({ envelope, onApprove }: Props): ReactNode {
       <Section title={t.autograph} icon="pencil-outline">
         <AutographPad strokes={strokes} onStroke={add} />
         <View style={styles.tools}>
-          <TextButton icon="arrow-undo" label={t.undo} disabled={!undo} onPress={() => undo?.()} />
-          <TextButton icon="arrow-redo" label={t.redo} disabled={!redo} onPress={() => redo?.()} />
+          <TextButton
+            repeatable
+            icon="arrow-undo"
+            label={t.undo}
+            disabled={!undo}
+            onPress={() => undo?.()}
+          />
+          <TextButton
+            repeatable
+            icon="arrow-redo"
+            label={t.redo}
+            disabled={!redo}
+            onPress={() => redo?.()}
+          />
           <TextButton
             icon="trash-outline"
             tone="bad"

@@ -12,6 +12,23 @@ it('takes neither taps nor a slip for an autograph', () => {
   expect(isAutograph([[at(0, 0), at(30, 40), at(60, 0)]])).toBe(true);
 });
 
+it('takes no single swipe for an autograph, but takes a cross', () => {
+  const swipe = (angle, bend) =>
+    Array.from({ length: 21 }, (_, step) => {
+      const [along, aside] = [step * 10, bend * Math.sin((step * Math.PI) / 20)];
+      return at(
+        along * Math.cos(angle) - aside * Math.sin(angle),
+        along * Math.sin(angle) + aside * Math.cos(angle),
+      );
+    });
+  fc.assert(
+    fc.property(fc.nat(359), fc.nat(40), (degrees, bend) => {
+      expect(isAutograph([swipe((degrees * Math.PI) / 180, bend), [at(5, 5)]])).toBe(false);
+    }),
+  );
+  expect(isAutograph([swipe(1, 0), swipe(2, 0)])).toBe(true);
+});
+
 it('keeps the ink on the pad, and ignores a resting finger', () => {
   expect(extendStroke([], at(-5, 900), PAD)).toEqual([at(0, 200)]);
   expect(extendStroke([at(10, 10)], at(10.5, 10.5), PAD)).toEqual([at(10, 10)]);

@@ -15,6 +15,9 @@ export const AUTOGRAPH_ASPECT = 2.4;
 
 const MIN_STEP = 1.5;
 const MIN_INK_LENGTH = 60;
+/** A swipe, even with a thumb's curve, is hardly longer than the way from its start to its end. */
+const MAX_SWIPE_DETOUR = 1.15;
+const MIN_MARK_LENGTH = 10;
 const MIN_BOX_WIDTH = 200;
 const BOX_MARGIN = 12;
 
@@ -48,9 +51,16 @@ function lengthOf(stroke: Stroke): number {
   }, 0);
 }
 
-/** A few taps or a slip of the finger are not an autograph. */
+function isSwipe(stroke: Stroke): boolean {
+  const ends = [...stroke.slice(0, 1), ...stroke.slice(-1)];
+  return lengthOf(stroke) <= MAX_SWIPE_DETOUR * lengthOf(ends);
+}
+
+/** A few taps, a slip of the finger or one swipe, as in trying to scroll, are not an autograph. */
 export function isAutograph(strokes: readonly Stroke[]): boolean {
-  return strokes.reduce((length, stroke) => length + lengthOf(stroke), 0) >= MIN_INK_LENGTH;
+  const marks = strokes.filter(stroke => lengthOf(stroke) >= MIN_MARK_LENGTH);
+  if (marks.length === 1 && marks.every(isSwipe)) return false;
+  return marks.reduce((length, stroke) => length + lengthOf(stroke), 0) >= MIN_INK_LENGTH;
 }
 
 /** The box of the image's shape that holds the ink at its centre. */

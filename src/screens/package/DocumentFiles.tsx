@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { distinctName } from '@core/distinct-name';
 import type { EnvelopeDocument } from '@core/schemas/document';
+import type { Envelope } from '@core/schemas/envelope';
 import { loadDocumentFile } from '@/api/document-files';
 import { Card } from '@/components/Card';
 import { ErrorNotice } from '@/components/ErrorNotice';
@@ -14,13 +16,20 @@ import { openDocument } from '@/features/envelope/open-document';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { PACKAGE_TEXTS } from '@/lang/package';
 
-export function DocumentFiles({ document }: { document: EnvelopeDocument }): ReactNode {
+interface Props {
+  envelope: Envelope;
+  document: EnvelopeDocument;
+}
+
+export function DocumentFiles({ envelope, document }: Props): ReactNode {
   const t = useTexts(PACKAGE_TEXTS);
   const { preparing, preparingFiles } = useTexts(ENVELOPE_TEXTS);
   const spinner = <ActivityIndicator aria-hidden color={useColors().primary} />;
   const exporting = useMutation({
     async mutationFn(copy: 'signed' | 'evidence') {
-      const name = t[`${copy}Name`](withoutPdfExtension(document.fileName));
+      const name = t[`${copy}Name`](
+        withoutPdfExtension(distinctName(document, envelope.documents)),
+      );
       await shareFile(await loadDocumentFile(document.id, copy), name);
     },
   });

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { distinctName } from '@core/distinct-name';
 import type { Envelope } from '@core/schemas/envelope';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
@@ -52,7 +53,7 @@ function Package({ envelope }: { envelope: Envelope }): ReactNode {
         <Section
           key={document.id}
           icon="document-text-outline"
-          title={document.fileName}
+          title={distinctName(document, envelope.documents)}
           action={
             part === 'evidence' &&
             document.signedStorageKey !== null && (
@@ -61,7 +62,7 @@ function Package({ envelope }: { envelope: Envelope }): ReactNode {
           }
         >
           {part === 'documents' ? (
-            <DocumentFiles document={document} />
+            <DocumentFiles envelope={envelope} document={document} />
           ) : (
             <DocumentEvidence envelope={envelope} document={document} />
           )}

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
+import { retryReporter } from './test/support/retry-reporter';
 
 const root = fileURLToPath(new URL('.', import.meta.url));
 
@@ -11,6 +12,7 @@ export default defineConfig({
     ],
   },
   test: {
+    reporters: ['default', retryReporter],
     setupFiles: ['test/support/seed-properties.ts'],
     testTimeout: 240_000,
     hookTimeout: 120_000,

@@ -1,0 +1,78 @@
+import { audit } from '@server/operations/audit';
+import { readSettings } from '@server/platform/settings/read-settings';
+import { HOUR_MS } from '@server/platform/time';
+import { startServer } from '@server/start-server';
+import { onCluster, placeData } from '@test/support/cluster-data';
+import { download, sign, whenSealed } from '@test/support/envelopes';
+import { clientOf, signIn } from '@test/support/people';
+import { folderForTest } from '@test/support/platform';
+import { startTestSandbox } from '@test/support/sandbox';
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import pg from 'pg';
+import { expect, it, onTestFinished } from 'vitest';
+import { verifyOnline } from '../support/verify-online';
+
+/** A sandbox's data folder as release 1.0.0 left it, with what that release last answered. */
+async function openReleasedInstall() {
+  const dataDir = folderForTest();
+  const archive = `release-1.0.0/${onCluster ? 'postgres' : 'sqlite'}.tar.gz`;
+  execFileSync('tar', ['-xzf', path.join(import.meta.dirname, archive), '-C', dataDir]);
+  const read = name => readFileSync(path.join(dataDir, name), 'utf8');
+  const env = {};
+  if (onCluster) {
+    env.LACRE_DATABASE_URL = (await placeData({ dataDir })).database.url;
+    const client = new pg.Client(env.LACRE_DATABASE_URL);
+    await client.connect();
+    await client.query(read('dump.sql'));
+    await client.end();
+  }
+  const released = JSON.parse(read('replies.json'));
+  const sandbox = await startTestSandbox({ dataDir, now: released.at, env, start: startServer });
+  onTestFinished(() => sandbox.close());
+  return { sandbox, released };
+}
+
+it('opens what release 1.0.0 stored, and finishes its half-signed envelope', async () => {
+  const { sandbox, released } = await openReleasedInstall();
+  const creator = clientOf(sandbox, released.apiToken);
+
+  const { items } = await creator.api('listEnvelopes');
+  expect(items).toMatchObject(
+    released.envelopes.map(envelope => ({
+      ...envelope,
+      // The creator took another name after these replies.
+      ...(envelope.status === 'draft' && { ownerName: expect.any(String) }),
+      participants: envelope.participants.map(({ userId, ...person }) => ({
+        ...person,
+        ...(person.actedAt && { userId }),
+      })),
+    })),
+  );
+  const feed = await clientOf(sandbox, released.sessionOfFirst).api('listEvents');
+  expect(feed).toMatchObject(released.feedOfFirst);
+
+  // The mail server was down when the second signatory's turn came.
+  const halfSigned = items.find(({ status }) => status === 'in_progress');
+  const { email, invitationUrl } = halfSigned.participants[1];
+  await sandbox.advance(HOUR_MS);
+  expect(await sandbox.mailTo(email)).toMatchObject([
+    { text: expect.stringContaining(invitationUrl) },
+  ]);
+  await sign(await signIn(sandbox, 'fernando', { email }), halfSigned);
+
+  const verdicts = [];
+  for (const envelope of items.filter(({ status }) => status !== 'draft')) {
+    for (const { id } of (await whenSealed(creator, envelope)).documents) {
+      for (const copy of ['signed', 'evidence']) {
+        verdicts.push((await verifyOnline(sandbox, await download(creator, id, copy))).verdict);
+      }
+    }
+  }
+  expect(verdicts).toEqual(Array(6).fill('valid'));
+
+  const problems = [];
+  for await (const audited of audit(readSettings(sandbox.env))) problems.push(audited.problems);
+  expect(problems).toEqual([[], [], []]);
+});

@@ -48,5 +48,5 @@ export function recordTokenIn(path: string): string | undefined {
 
 /** Takes a route's name, which is its file's path in `src/app/`. */
 export function opensWithoutSignIn(routeName: string): boolean {
-  return /^(verify(\/|$)|\+not-found$)/.test(routeName);
+  return /^(verify(\/|$)|envelope\/\[id]\/invitation\/|\+not-found$)/.test(routeName);
 }

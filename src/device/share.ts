@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import { scratchFile } from './files-folders';
 import type { LocalFile } from './files-shared';
 
@@ -11,4 +12,10 @@ export async function shareFile(file: LocalFile, name: string): Promise<void> {
   const copy = scratchFile(name);
   await new File(file.uri).copy(copy);
   await shareAsync(copy.uri, { dialogTitle: name });
+}
+
+export const canShareText: boolean = true;
+
+export async function shareText(message: string): Promise<void> {
+  await Share.share({ message });
 }

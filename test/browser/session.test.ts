@@ -57,7 +57,6 @@ it('explains a bad address and a bad code, and takes both as people type them', 
   );
   await text(page, 'A new code is on its way').waitFor();
   await field(page, 'Code').fill(` ${code.slice(0, 4)} ${code.slice(4)}`);
-  await button(page, 'Sign in').click();
   await button(page, 'Continue').click();
   await text(page, 'This is required').waitFor();
   await field(page, 'Full name').fill('Xochilt Casas Chavez');

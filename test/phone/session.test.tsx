@@ -7,7 +7,6 @@ async function signInOnPhone(app: Awaited<ReturnType<typeof launchApp>>, email: 
   const { sandbox, codeFrom } = await backend();
   await app.type('E-mail', email);
   await app.type('Code', await codeFrom(sandbox, email, () => app.press('Send me a code')));
-  await app.press('Sign in');
 }
 
 const sessionEnds = (person: Person) =>

@@ -96,7 +96,6 @@ export async function signInOnPage(
   await field(page, 'E-mail').fill(email);
   const code = await codeFrom(place, email, () => button(page, 'Send me a code').click());
   await field(page, 'Code').fill(code);
-  await button(page, 'Sign in').click();
   if (name) {
     await field(page, 'Full name').fill(name);
     await button(page, 'Continue').click();

@@ -16,27 +16,35 @@ import { useErrorText, useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
 import { SIGN_IN_TEXTS } from '@/lang/sign-in';
 import { fonts, space, typography } from '@/theme';
+import { forgetSentCode, sendCode, type Addressee } from './sent-code';
 import { StepFrame } from './StepFrame';
 
 const CodeForm = v.object({ code: SignInCode });
 
 interface Props {
-  email: string;
-  onChangeEmail: () => void;
+  to: Addressee;
+  /** As it may be shown. */
+  address: string;
+  backLabel: string;
+  onBack: () => void;
 }
 
-export function CodeStep({ email, onChangeEmail }: Props): ReactNode {
+export function CodeStep({ to, address, backLabel, onBack }: Props): ReactNode {
   const t = useTexts(SIGN_IN_TEXTS);
   const errorText = useErrorText();
   const { signIn } = useSession();
   const form = useSchemaForm(CodeForm, { code: '' });
 
   const answer = useMutation({
-    mutationFn: async (code: string) => signIn(await api('verifyCode', { body: { email, code } })),
+    async mutationFn(code: string) {
+      const session = await api('verifyCode', { body: { ...to, code } });
+      await forgetSentCode();
+      await signIn(session);
+    },
     onError: haptics.failure,
   });
   const resend = useMutation({
-    mutationFn: () => api('requestCode', { body: { email } }),
+    mutationFn: () => sendCode(to),
     onSuccess() {
       answer.reset();
       form.reset();
@@ -51,8 +59,8 @@ export function CodeStep({ email, onChangeEmail }: Props): ReactNode {
   return (
     <StepFrame
       title={t.checkMail}
-      message={t.codeSent(email)}
-      aside={<TextButton icon="chevron-back" label={t.changeEmail} onPress={onChangeEmail} />}
+      message={t.codeSent(address)}
+      aside={<TextButton icon="chevron-back" label={backLabel} onPress={onBack} />}
     >
       <FormField
         control={form.control}
@@ -65,7 +73,10 @@ export function CodeStep({ email, onChangeEmail }: Props): ReactNode {
         autoComplete="one-time-code"
         enterKeyHint="go"
         style={styles.code}
-        onChangeText={() => wrongCode && answer.reset()}
+        onChangeText={typed => {
+          if (v.is(SignInCode, typed)) void submit();
+          else if (wrongCode) answer.reset();
+        }}
         onSubmitEditing={() => submit()}
       />
       <SubmitButton

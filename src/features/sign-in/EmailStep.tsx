@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { CodeRequest } from '@core/schemas/account';
-import { api } from '@/api/client';
 import { useSessionEndDelayed } from '@/api/sessions-to-end';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
@@ -12,11 +11,12 @@ import { useSchemaForm } from '@/components/use-schema-form';
 import { useTexts } from '@/contexts/language';
 import { SIGN_IN_TEXTS } from '@/lang/sign-in';
 import { routes } from '@/routes';
+import { sendCode, type Addressee } from './sent-code';
 import { StepFrame } from './StepFrame';
 
 interface Props {
   email: string;
-  onSent: (email: string) => void;
+  onSent: (to: Addressee) => void;
 }
 
 export function EmailStep({ email, onSent }: Props): ReactNode {
@@ -24,10 +24,7 @@ export function EmailStep({ email, onSent }: Props): ReactNode {
   const router = useRouter();
   const sessionEndDelayed = useSessionEndDelayed();
   const form = useSchemaForm(CodeRequest, { email });
-  const request = useMutation({
-    mutationFn: (body: { email: string }) => api('requestCode', { body }),
-    onSuccess: (_, body) => onSent(body.email),
-  });
+  const request = useMutation({ mutationFn: sendCode, onSuccess: onSent });
   const submit = form.handleSubmit(body => request.isPending || request.mutate(body));
 
   return (

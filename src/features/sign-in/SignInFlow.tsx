@@ -1,8 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useSession } from '@/contexts/account';
+import { useTexts } from '@/contexts/language';
+import { SIGN_IN_TEXTS } from '@/lang/sign-in';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { NameStep } from './NameStep';
+import { useSentCode } from './sent-code';
 
 export function SignInFlow(): ReactNode {
   const { user } = useSession();
@@ -10,10 +13,22 @@ export function SignInFlow(): ReactNode {
 }
 
 function EmailThenCode(): ReactNode {
-  const [{ email, sent }, setRequest] = useState({ email: '', sent: false });
-  return sent ? (
-    <CodeStep email={email} onChangeEmail={() => setRequest({ email, sent: false })} />
-  ) : (
-    <EmailStep email={email} onSent={to => setRequest({ email: to, sent: true })} />
+  const t = useTexts(SIGN_IN_TEXTS);
+  const sent = useSentCode();
+  const [abandoned, setAbandoned] = useState('');
+  const { email } = sent.to;
+
+  if (!sent.isKnown) return null;
+  if (!email) return <EmailStep email={abandoned} onSent={sent.onSent} />;
+  return (
+    <CodeStep
+      to={sent.to}
+      address={email}
+      backLabel={t.changeEmail}
+      onBack={() => {
+        setAbandoned(email);
+        sent.abandon();
+      }}
+    />
   );
 }

@@ -23,12 +23,10 @@ export default async function signIn({ sandbox, locale, open, say, shoot }: Stag
 
   const code = await codeFrom(sandbox, email, () => button(page, say(COMMON_TEXTS.retry)).click());
   await field(page, say(T.code)).fill('00000000');
-  await button(page, say(T.signIn)).click();
   await text(page, say(ERROR_MESSAGES.invalid_code)).waitFor();
   await shoot(page, 'sign-in-wrong-code');
 
   await field(page, say(T.code)).fill(code);
-  await button(page, say(T.signIn)).click();
   await field(page, say(T.fullName)).fill('Xochilt Casas Chavez');
   await shoot(page, 'sign-in-name');
 

@@ -1,6 +1,5 @@
 import type { Report } from '@core/schemas/report';
 import type { PdfFacts } from '@evidence/pdf/inspect-pdf';
-import { withSeals, type TrustStore } from '@evidence/trust/trust-store';
 import type { Seals } from '../seals/seals';
 import type { Settings } from '../settings/settings';
 import type { ScratchFile } from '../storage/storage';
@@ -11,25 +10,26 @@ import type { Caps } from './watchdog';
 
 const HALF_SHARE_NICENESS = 3;
 
-const CAPS = {
+const CAPS: Record<keyof PdfTasks, Caps> = {
   inspect: { computeMs: 4000, memoryMb: 512 + LOADER_MB },
   verify: { computeMs: 4000, memoryMb: 640 + LOADER_MB },
-} satisfies Record<string, Caps>;
+  checkAutograph: { computeMs: 4000, memoryMb: 512 + LOADER_MB },
+};
 
 /** Opens the files that people bring, in other processes. A file that passes their caps is `pdf_too_complex`. */
 export interface PdfWork {
   inspect(file: ScratchFile, accountId: string): Promise<PdfFacts>;
   verify(file: ScratchFile, network: string): Promise<Report>;
+  checkAutograph(png: Uint8Array, accountId: string): Promise<void>;
   close(): void;
 }
 
 export function createPdfWork({
   settings,
-  trust,
   seals,
 }: {
   settings: Settings;
-  trust: TrustStore;
+  trust?: unknown;
   seals: Seals;
 }): PdfWork {
   const ownPool = createProcessPool<PdfTasks>(workerEntry('pdf-worker'));
@@ -37,14 +37,20 @@ export function createPdfWork({
   const openPool = createProcessPool<PdfTasks>(workerEntry('pdf-worker'), HALF_SHARE_NICENESS);
   const inspecting = createLane(settings.pdfWorkers);
   const verifying = createLane(settings.pdfWorkers);
+  const checkingAutographs = createLane(1);
 
   return {
     inspect: ({ path, sizeBytes }, accountId) =>
       inspecting.run(sizeBytes, () => ownPool.run('inspect', path, CAPS.inspect), accountId),
 
     async verify({ path, sizeBytes }, network) {
-      const task = { path, trust: withSeals(trust, await seals.certificates()) };
+      const task = { path, trust: await seals.trust() };
       return verifying.run(sizeBytes, () => openPool.run('verify', task, CAPS.verify), network);
+    },
+
+    checkAutograph(png, accountId) {
+      const check = (): Promise<void> => ownPool.run('checkAutograph', png, CAPS.checkAutograph);
+      return checkingAutographs.run(png.length, check, accountId);
     },
 
     close() {

@@ -1,4 +1,5 @@
 import type { Report } from '@core/schemas/report';
+import { checkAutograph } from '@evidence/pages/autograph';
 import { inspectPdf, type PdfFacts } from '@evidence/pdf/inspect-pdf';
 import type { TrustStore } from '@evidence/trust/trust-store';
 import { verifyFile } from '@evidence/verify/verify-file';
@@ -12,6 +13,8 @@ const tasks = {
   async verify({ path, trust }: { path: string; trust: TrustStore }): Promise<Report> {
     return (await verifyFile(readFileSync(path), trust)).report;
   },
+
+  checkAutograph: async (png: Uint8Array): Promise<void> => checkAutograph(png),
 };
 
 export type PdfTasks = typeof tasks;

@@ -30,16 +30,27 @@ describe('worker processes', () => {
   });
 
   it('keeps a process that was large from its start', async () => {
-    const large = createProcessPool(resolve('test/operations/support/unruly-worker.ts'));
+    const large = createProcessPool(resolve('test/operations/support/large-worker.ts'));
     onTestFinished(large.close);
-    vi.stubEnv('STARTING_MB', '300');
-    const first = await large.run('identify', null, ROOMY).finally(vi.unstubAllEnvs);
+    const first = await large.run('identify', null, ROOMY);
     expect(await large.run('identify', null, ROOMY)).toBe(first);
+  });
+
+  it('keeps the server’s secrets from a worker', async () => {
+    const fresh = createProcessPool(resolve('test/operations/support/unruly-worker.ts'));
+    onTestFinished(fresh.close);
+    vi.stubEnv('PGPASSWORD', 'hunter2');
+    const names = await fresh.run('listVariables', null, ROOMY).finally(vi.unstubAllEnvs);
+    expect(names).toContain('PATH');
+    expect(names).not.toContain('PGPASSWORD');
   });
 
   it('passes a refusal on, and keeps the process', async () => {
     const before = await pool.run('identify', null, ROOMY);
-    await expect(pool.run('refuse', null, ROOMY)).rejects.toMatchObject({ problem: 'pdf_damaged' });
+    await expect(pool.run('refuse', null, ROOMY)).rejects.toMatchObject({
+      problem: 'pdf_damaged',
+      details: { field: 'file' },
+    });
     expect(await pool.run('identify', null, ROOMY)).toBe(before);
   });
 });

@@ -6,8 +6,10 @@ import type { TaskReply, TaskRequest, TaskTable } from './serve-tasks';
 import type { Caps } from './watchdog';
 
 const IDLE_MS = 5 * 60 * 1000;
-/** For work that hangs without computing. Longer than any run of calls to the authorities. */
+/** For work that hangs without computing. */
 const HUNG_MS = 5 * 60 * 1000;
+/** A worker parses what strangers send, and any other variable may hold a secret. */
+const INHERITED_VARIABLES = ['PATH', 'LD_LIBRARY_PATH', 'TMPDIR', 'TZ', 'TSX_TSCONFIG_PATH'];
 
 /** What the TypeScript loader takes, where a worker runs from source. */
 export const LOADER_MB = import.meta.url.endsWith('.ts') ? 200 : 0;
@@ -29,12 +31,9 @@ export interface ProcessPool<Tasks extends TaskTable> {
 
 function startProcess(entry: string, niceness: number): ChildProcess {
   const loader = entry.endsWith('.ts') ? ['--import', 'tsx'] : [];
-  const withoutSettings = Object.entries(process.env).filter(
-    ([name]) => !name.startsWith('LACRE_'),
-  );
   const child = fork(entry, {
     cwd: dirname(entry),
-    env: Object.fromEntries(withoutSettings),
+    env: Object.fromEntries(INHERITED_VARIABLES.map(name => [name, process.env[name]])),
     execArgv: [...loader, '--expose-gc'],
     serialization: 'advanced',
     // A parser's warnings may quote the document.
@@ -99,7 +98,9 @@ export function createProcessPool<Tasks extends TaskTable>(
       const reply = await ask(child, { name, input, caps });
       if (reply.isBloated) retire(child);
       else idle.set(child, setTimeout(() => retire(child), IDLE_MS).unref());
-      if ('problem' in reply) throw new LacreError(reply.problem, { cause: reply.reason });
+      if ('problem' in reply) {
+        throw new LacreError(reply.problem, { field: reply.field, cause: reply.reason });
+      }
       return reply.result as Awaited<ReturnType<Tasks[Name]>>;
     },
     close() {

@@ -10,7 +10,7 @@ export interface TaskRequest {
   caps: Caps;
 }
 
-type Outcome = { result: unknown } | { problem: Problem; reason: string };
+type Outcome = { result: unknown } | { problem: Problem; field?: string; reason: string };
 /** A bloated process is not used again: its leftovers would count against the next file. */
 export type TaskReply = Outcome & { isBloated: boolean };
 
@@ -29,7 +29,11 @@ export function serveTasks(tasks: TaskTable): void {
       return { result: await guard(caps, async () => tasks[name]?.(input as never)) };
     } catch (error) {
       return error instanceof LacreError
-        ? { problem: error.problem, reason: describeError(error.cause ?? '') }
+        ? {
+            problem: error.problem,
+            field: error.details.field,
+            reason: describeError(error.cause ?? ''),
+          }
         : { problem: 'internal_error', reason: describeError(error) };
     }
   }

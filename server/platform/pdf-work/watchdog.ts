@@ -1,7 +1,7 @@
 import { Worker } from 'node:worker_threads';
 
 export interface Caps {
-  /** Time spent computing: waiting, for an authority or for a busy machine, does not count. */
+  /** Time spent computing: waiting for a busy machine does not count. */
   computeMs: number;
   /** The whole process's resident memory, which unlike a heap limit includes Buffers. */
   memoryMb: number;

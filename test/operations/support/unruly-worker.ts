@@ -2,13 +2,14 @@ import { LacreError } from '@core/errors';
 import { serveTasks } from '@server/platform/pdf-work/serve-tasks';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const leftovers = [Buffer.alloc(Number(process.env.STARTING_MB ?? 0) * 2 ** 20, 1)];
+const leftovers: Buffer[] = [];
 
 serveTasks({
   bloat: async () => leftovers.push(Buffer.alloc(260 * 2 ** 20, 1)),
   identify: async () => process.pid,
+  listVariables: async () => Object.keys(process.env),
   wait: () => sleep(800, 'rested'),
-  refuse: () => Promise.reject(new LacreError('pdf_damaged')),
+  refuse: () => Promise.reject(new LacreError('pdf_damaged', { field: 'file' })),
   async spin() {
     for (;;);
   },

@@ -1,0 +1,3 @@
+export const ballast = Buffer.alloc(300 * 2 ** 20, 1);
+
+await import('./unruly-worker');

@@ -78,7 +78,7 @@ async function addDocument(
   };
   return commit(async transaction => {
     const after = await changeEnvelope({ ...call, transaction }, envelopeId, 'edit', add);
-    return findById(presentEnvelope(after, caller).documents, document.id);
+    return findById(presentEnvelope(after, call).documents, document.id);
   });
 }
 

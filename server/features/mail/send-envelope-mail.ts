@@ -6,6 +6,7 @@ import type { Services } from '@server/platform/services';
 import { MINUTE_MS } from '@server/platform/time';
 import { localeOf } from '@server/store/accounts/locale-of';
 import { isCreatorSuspended } from '@server/store/accounts/suspension';
+import { invitationUrlOf } from '@server/store/envelopes/invitations';
 import { saveParticipant } from '@server/store/envelopes/save-envelope';
 import { loadEnvelope } from '@server/store/envelopes/stored-envelope';
 import { envelopeLetter } from './envelope-letter';
@@ -49,7 +50,10 @@ export const sendEnvelopeMail: Job<'send-envelope-mail'> = {
     const { occasion, envelopeId, to } = mail;
     const envelope = await loadEnvelope(database, envelopeId);
     const locale = await localeOf(database, [to, envelope.ownerEmail]);
-    const url = `${settings.publicUrl}/envelope/${envelopeId}`;
+    const participant = envelope.participants.find(({ email }) => email === to);
+    const url = participant
+      ? invitationUrlOf(participant, settings)
+      : `${settings.publicUrl}/envelope/${envelopeId}`;
     const letter = envelopeLetter(occasion, envelope, { to, locale, url });
     if (!letter) return noteResult(services, mail, null);
 

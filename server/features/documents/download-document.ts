@@ -1,3 +1,4 @@
+import { distinctName } from '@core/distinct-name';
 import { LacreError } from '@core/errors';
 import type { Translated } from '@core/locale';
 import type { Handler } from '@server/http/handler';
@@ -18,9 +19,10 @@ function download(
     const key = document[column];
     if (key === null) throw new LacreError('not_ready');
     const { stream, sizeBytes } = await call.services.storage.open(key);
+    const name = distinctName(document, envelope.documents);
     call.reply.headers({
       'content-length': sizeBytes,
-      'content-disposition': attachmentHeader(document.fileName, ending[call.locale]),
+      'content-disposition': attachmentHeader(name, ending[call.locale]),
     });
     return stream;
   };

@@ -4,6 +4,7 @@ import { description, version } from '../package.json';
 import { auditCommand } from './commands/audit';
 import { backupCommand, restoreCommand } from './commands/backup';
 import { doctorCommand } from './commands/doctor';
+import { sealCommand } from './commands/seal';
 import { serveCommand } from './commands/serve';
 import { reinstateCommand, suspendCommand } from './commands/suspend';
 import { trustCommand } from './commands/trust';
@@ -18,6 +19,7 @@ const program = new Command('lacre')
   .addCommand(verifyCommand())
   .addCommand(doctorCommand())
   .addCommand(trustCommand())
+  .addCommand(sealCommand())
   .addCommand(suspendCommand())
   .addCommand(reinstateCommand())
   .addCommand(backupCommand())

@@ -19,7 +19,7 @@ import { startFaultyBucket } from './support/faulty-bucket';
 const bucket = await startFaultyBucket();
 const env = { ...bucket.env, LACRE_TIMEOUT_MS: '2000', LACRE_LOG_LEVEL: 'silent' };
 const sandbox = await startTestSandbox({ env });
-const { database, sealer, trust } = sandbox.server.services;
+const { database, sealer, seals } = sandbox.server.services;
 const signer = await signIn(sandbox);
 afterAll(() => sandbox.close().then(bucket.close));
 
@@ -81,7 +81,10 @@ describe.each([
       });
       mend();
       await whenSealed(signer, envelope);
-      const { report } = await verifyFile(await download(signer, documentId, 'signed'), trust);
+      const { report } = await verifyFile(
+        await download(signer, documentId, 'signed'),
+        await seals.trust(),
+      );
       expect(report.verdict).toBe('valid');
     },
   );

@@ -57,7 +57,7 @@ function readSeal(env: Environment): Settings['seal'] {
   if (!env.has('LACRE_SEAL_P12') && !env.has('LACRE_SEAL_PASSWORD')) return null;
   const file = env.required('LACRE_SEAL_P12', 'the file that LACRE_SEAL_PASSWORD opens');
   const password = env.optional('LACRE_SEAL_PASSWORD') ?? '';
-  return file ? { path: file.path, pkcs12: file.bytes, password } : null;
+  return file ? { path: file.path, password } : null;
 }
 
 function readSenders(env: Environment): Settings['senders'] {

@@ -39,7 +39,7 @@ export interface Settings extends DataSettings {
   trustedProxies: string[];
   mail: MailSettings;
   authorities: AuthoritySettings;
-  seal: { path: string; pkcs12: Buffer; password: string } | null;
+  seal: { path: string; password: string } | null;
   webFolder: string | null;
   /** The addresses and @domains that may send envelopes. Null for everyone. */
   senders: string[] | null;

@@ -1,9 +1,9 @@
 import { systemClock } from '@core/clock';
-import { openExistingDatabase } from '@server/platform/database/database';
 import { createLog } from '@server/platform/log';
 import type { DataSettings } from '@server/platform/settings/settings';
 import { openWakeups } from '@server/platform/wakeups/wakeups';
 import { reinstateAccount, suspendAccount } from '@server/store/accounts/suspension';
+import { openInstall } from './open-install';
 
 /** The servers may be running: each reads the change at the account's next call or job. */
 export async function setSuspended(
@@ -11,7 +11,7 @@ export async function setSuspended(
   email: string,
   isSuspended: boolean,
 ): Promise<void> {
-  const database = openExistingDatabase(settings);
+  const database = await openInstall(settings);
   try {
     const wakeups = await openWakeups(settings.database, createLog('error'));
     const change = isSuspended ? suspendAccount : reinstateAccount;

@@ -1,7 +1,5 @@
 import { CamelCasePlugin, Kysely } from 'kysely';
-import { existsSync } from 'node:fs';
-import type { DatabaseSettings, DataSettings } from '../settings/settings';
-import { SetupError } from '../setup-error';
+import type { DatabaseSettings } from '../settings/settings';
 import type { Tables } from './platform-tables';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
@@ -18,12 +16,4 @@ export function openDatabase(settings: DatabaseSettings): Database {
       settings.kind === 'sqlite' ? sqliteDialect(settings.file) : postgresDialect(settings.url),
     plugins: [new CamelCasePlugin()],
   });
-}
-
-/** For commands: with a mistyped folder, SQLite would make an empty database there. */
-export function openExistingDatabase({ database, dataDir }: DataSettings): Database {
-  if (database.kind === 'sqlite' && !existsSync(database.file)) {
-    throw new SetupError(`${dataDir} holds no database.`);
-  }
-  return openDatabase(database);
 }

@@ -1,4 +1,5 @@
 import { LacreError } from '@core/errors';
+import type { Database } from '@server/platform/database/database';
 import type { Services } from '@server/platform/services';
 import { HOUR_MS, MINUTE_MS } from '@server/platform/time';
 import type { TokenKind, UserRow } from '@server/schema/account-rows';
@@ -65,4 +66,16 @@ export async function authenticate(
     });
   }
   return { caller, tokenId };
+}
+
+/** A token can be revoked while its call's body is still arriving, which can take minutes. */
+export async function ensureStillSignedIn(
+  transaction: Database,
+  { tokenId }: Identity,
+): Promise<void> {
+  await transaction
+    .selectFrom('accessTokens')
+    .select('id')
+    .where('id', '=', tokenId)
+    .executeTakeFirstOrThrow(() => new LacreError('unauthenticated'));
 }

@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
-import { retryReporter } from './test/support/retry-reporter';
+import { retryReporter } from './test/support/retry-reporter.ts';
 
 const root = fileURLToPath(new URL('.', import.meta.url));
 

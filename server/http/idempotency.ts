@@ -3,7 +3,11 @@ import { LacreError } from '@core/errors';
 import { MAX_IDEMPOTENCY_KEY_LENGTH } from '@core/limits';
 import { sha256Hex } from '@evidence/pki/digest';
 import type { Database } from '@server/platform/database/database';
-import { bearerToken, type Identity } from '@server/store/accounts/authenticate';
+import {
+  bearerToken,
+  ensureStillSignedIn,
+  type Identity,
+} from '@server/store/accounts/authenticate';
 import { findReply, lockReply, saveReply, type ReplyKey } from '@server/store/idempotent-replies';
 import * as v from 'valibot';
 import type { CallContext } from './handler';
@@ -47,7 +51,13 @@ export async function writeOnce<Reply>(
 ): Promise<Reply> {
   const { database, clock } = call.services;
   const key = keyOf(call);
-  if (!key) return run(write => database.transaction().execute(write));
+  // The token was checked before the body was read, which can take minutes.
+  const whileSignedIn: Commit<Reply> = write =>
+    database.transaction().execute(async transaction => {
+      await ensureStillSignedIn(transaction, call);
+      return write(transaction);
+    });
+  if (!key) return run(whileSignedIn);
 
   const requestSha256 = sha256Hex(Buffer.from(JSON.stringify([call.name, call.params, content])));
   const unlessAnswered = async (on: Database, work: () => Promise<Reply>): Promise<Reply> => {
@@ -57,7 +67,7 @@ export async function writeOnce<Reply>(
     return first.reply as Reply;
   };
   const commit: Commit<Reply> = write =>
-    database.transaction().execute(async transaction => {
+    whileSignedIn(async transaction => {
       await lockReply(transaction, key);
       return unlessAnswered(transaction, async () => {
         const reply = await write(transaction);

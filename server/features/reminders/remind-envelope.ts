@@ -7,6 +7,7 @@ import type { Handler } from '@server/http/handler';
 import { inTransaction } from '@server/http/idempotency';
 import type { Job } from '@server/platform/jobs/job';
 import { DAY_MS, later } from '@server/platform/time';
+import { isCreatorSuspended } from '@server/store/accounts/suspension';
 import { presentEnvelope } from '@server/store/envelopes/present-envelope';
 import { saveEnvelope, type LockedEnvelope } from '@server/store/envelopes/save-envelope';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
@@ -39,6 +40,7 @@ function isDue({ envelope, now }: LockedEnvelope): boolean {
 
 export const remindWhenDue: Job<'remind-when-due'> = {
   kind: 'remind-when-due',
+  isHeld: isCreatorSuspended,
   run: (services, { envelopeId }) =>
     changeEnvelopeAsService(services, envelopeId, async locked =>
       isDue(locked) ? [reminderOf(locked.envelope)] : [],

@@ -1,5 +1,5 @@
 import { lockName } from '@server/platform/database/lock-name';
-import { networkOf } from '@server/platform/network';
+import { networkOf, SITE_PREFIX } from '@server/platform/network';
 import type { Services } from '@server/platform/services';
 import { HOUR_MS } from '@server/platform/time';
 import { idOfClaimant, type Claimant } from './claimant';
@@ -10,8 +10,6 @@ const CODES_PER_EMAIL = { max: 100, windowMs: HOUR_MS };
 /** Past this many, the rest are rationed, so that it takes dozens of sites to use them up. */
 const CODES_BEFORE_RATIONING = 20;
 const RATION_PER_SITE = { max: 2, windowMs: HOUR_MS };
-/** The most that one IPv6 customer is usually given. */
-const SITE_PREFIX = 48;
 
 interface CodeAllowance {
   isRationed: boolean;

@@ -6,6 +6,7 @@ import type { EnvelopeDocument } from '@core/schemas/document';
 import { PERMISSIONS, type Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
 import type { Signature } from '@core/schemas/signature';
+import type { Services } from '@server/platform/services';
 import type { DocumentRow, ParticipantRow } from '@server/schema/envelope-rows';
 import { invitationUrlOf } from './invitations';
 import type { SignatureFacts, StoredEnvelope } from './stored-envelope';
@@ -14,7 +15,7 @@ import type { SignatureFacts, StoredEnvelope } from './stored-envelope';
 
 interface Reader {
   caller: Caller;
-  services: { settings: { publicUrl: string } };
+  services: Pick<Services, 'settings'>;
 }
 
 function presentDocument(row: DocumentRow): EnvelopeDocument {
@@ -80,9 +81,7 @@ function presentSignature(row: SignatureFacts): Signature {
 }
 
 /** The envelope as a reply shows it to this caller. */
-export function presentEnvelope(envelope: StoredEnvelope, given: Reader | Caller): Envelope {
-  const reader =
-    'caller' in given ? given : { caller: given, services: { settings: { publicUrl: '' } } };
+export function presentEnvelope(envelope: StoredEnvelope, reader: Reader): Envelope {
   const { caller } = reader;
   const { documents, participants, signatures } = envelope;
   return {

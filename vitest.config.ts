@@ -1,6 +1,5 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
-import { retryReporter } from './test/support/retry-reporter.ts';
 
 const root = fileURLToPath(new URL('.', import.meta.url));
 
@@ -12,7 +11,7 @@ export default defineConfig({
     ],
   },
   test: {
-    reporters: ['default', retryReporter],
+    reporters: ['default', './test/support/retry-reporter.ts'],
     setupFiles: ['test/support/seed-properties.ts'],
     testTimeout: 240_000,
     hookTimeout: 120_000,

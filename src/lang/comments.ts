@@ -3,6 +3,8 @@ import type { Texts } from './texts';
 export const COMMENT_TEXTS = {
   comments: (count: number) => ({ en: `Comments: ${count}`, es: `Comentarios: ${count}` }),
   hide: { en: 'Hide comments', es: 'Ocultar comentarios' },
+  expand: { en: 'Enlarge comments', es: 'Ampliar comentarios' },
+  shrink: { en: 'Shrink comments', es: 'Reducir comentarios' },
   onPage: (page: number) => ({
     en: `Comments on page ${page}`,
     es: `Comentarios, página ${page}`,

@@ -3,10 +3,16 @@ import type { Texts } from './texts';
 export const DOCUMENT_TEXTS = {
   document: { en: 'Document', es: 'Documento' },
   signedCopy: (fileName: string) => ({ en: `Signed · ${fileName}`, es: `Firmado · ${fileName}` }),
+  documentPosition: (number: number, count: number) => ({
+    en: `Document ${number} of ${count}`,
+    es: `Documento ${number} de ${count}`,
+  }),
+  nextDocument: { en: 'Next document', es: 'Siguiente documento' },
+  needsConnection: { en: 'Needs a connection', es: 'Requiere conexión' },
   page: { en: 'Page', es: 'Página' },
   pagePosition: (page: number, count: number) => ({
-    en: `Page ${page} / ${count}. Go to a page`,
-    es: `Página ${page} / ${count}. Ir a una página`,
+    en: `Page ${page} / ${count}. Page tools`,
+    es: `Página ${page} / ${count}. Herramientas de página`,
   }),
   previousPage: { en: 'Previous page', es: 'Página anterior' },
   nextPage: { en: 'Next page', es: 'Página siguiente' },

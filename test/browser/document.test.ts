@@ -26,8 +26,10 @@ const commentsOn = async ({ id }) => (await xochilt.api('listComments', { id }))
 
 test('turns pages, jumps and zooms by buttons, in a sandboxed frame', async () => {
   const page = await open({ as: fernando, path: documentPath(await sentDocument()) });
+  await text(page, '1 / 12').click();
   await button(page, 'Next page').click();
-  await text(page, '2 / 12').click();
+  await text(page, '2 / 12').waitFor();
+  await button(page, 'Go to a page').click();
   await field(page, 'Page number, 1 to 12').fill('13');
   await button(page, 'Go').click();
   await text(page, 'Enter a number from 1 to 12').waitFor();
@@ -62,7 +64,8 @@ test('comments follow the page, arrive live, and only their author deletes them'
   await button(page, 'Delete').click();
   await button(page, 'All 2').click();
   await text(page, 'Is this the <b>new</b> address?').click();
-  await text(page, '5 / 12').waitFor();
+  await button(page, 'This page').click();
+  await text(page, 'Comments on page 5').waitFor();
   expect((await commentsOn(document)).map(({ authorId }) => authorId)).not.toContain(
     fernando.user.id,
   );
@@ -132,7 +135,7 @@ test('the signed copy ends in its evidence pages', async () => {
   const page = await open({ as: xochilt, path: documentPath(document, '?copy=signed&page=3') });
   await viewerIn(page).getByText(xochilt.taxId).first().waitFor();
   await text(page, 'Comments are closed: the envelope is completed').waitFor();
-  expect(await text(page, /^3 \/ /).count()).toBe(1);
+  expect(await text(page, 'Comments on page 3').count()).toBe(1);
 });
 
 test('a document that was never opened reads offline, once its envelope has been', async () => {

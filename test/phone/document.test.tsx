@@ -7,6 +7,7 @@ async function phoneReading() {
   const reader = await signIn(sandbox);
   const [document] = (await sendEnvelope(reader, { participants: [signatory(reader)] })).documents;
   const app = await launchApp({ as: reader, path: documentPath(document) });
+  await app.press(/^Page 1 \/ /);
   await app.press('Next page');
   await app.see('2 / 2');
   return { app, reader, document };

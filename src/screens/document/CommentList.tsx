@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { DocumentComment } from '@core/schemas/comment';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import { useDeleteComment } from '@/api/comments';
@@ -54,11 +54,26 @@ export function CommentList({ document, query, page, mayDelete, onGoTo }: Props)
   const common = useTexts(COMMON_TEXTS);
   const account = useAccount();
   const list = useRef<ScrollView>(null);
+  const tops = useRef(new Map<string, number>());
   const deletion = useDeleteComment(document);
   const [idToDelete, setIdToDelete] = useState<string | null>(null);
   const comments = (query.data ?? [])
     .filter(comment => page === null || comment.page === page)
     .sort((a, b) => a.page - b.page);
+  const newest = comments.reduce<DocumentComment | undefined>(
+    (latest, comment) => (latest && latest.createdAt > comment.createdAt ? latest : comment),
+    undefined,
+  );
+
+  function showNewest(): void {
+    const y = newest && tops.current.get(newest.id);
+    if (y !== undefined) list.current?.scrollTo({ y, animated: false });
+  }
+
+  function measure({ id }: DocumentComment, { nativeEvent }: LayoutChangeEvent): void {
+    tops.current.set(id, nativeEvent.layout.y);
+    if (id === newest?.id) showNewest();
+  }
 
   function closeSheet(): void {
     setIdToDelete(null);
@@ -69,23 +84,24 @@ export function CommentList({ document, query, page, mayDelete, onGoTo }: Props)
     <>
       <ScrollView
         ref={list}
-        key={page}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
-        onContentSizeChange={() => page !== null && list.current?.scrollToEnd({ animated: false })}
+        onLayout={showNewest}
+        onContentSizeChange={showNewest}
       >
         {comments.length === 0 && <NoComments query={query} page={page} />}
         {comments.map(comment => {
           const isMine = comment.authorId === account.id;
           return (
-            <CommentRow
-              key={comment.id}
-              comment={comment}
-              author={isMine ? t.you : comment.authorName}
-              onGoTo={page === null ? onGoTo : undefined}
-              onDelete={isMine && mayDelete ? setIdToDelete : undefined}
-            />
+            <View key={comment.id} onLayout={event => measure(comment, event)}>
+              <CommentRow
+                comment={comment}
+                author={isMine ? t.you : comment.authorName}
+                onGoTo={page === null ? onGoTo : undefined}
+                onDelete={isMine && mayDelete ? setIdToDelete : undefined}
+              />
+            </View>
           );
         })}
       </ScrollView>

@@ -1,14 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { may } from '@core/rules/permissions';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import type { Envelope } from '@core/schemas/envelope';
 import { useComments } from '@/api/comments';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
-import { useAccount } from '@/contexts/account';
 import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
 import { COMMENT_TEXTS } from '@/lang/comments';
@@ -16,62 +14,84 @@ import { FLOATING_SHADOW, radius, space } from '@/theme';
 import { ClosedComments } from './ClosedComments';
 import { CommentComposer } from './CommentComposer';
 import { CommentList } from './CommentList';
+import type { CommentsPlace } from './comments-place';
+import { Tool } from './Tool';
+import type { CommentsPanelState } from './use-comments-panel';
 
 interface Props {
   envelope: Envelope;
   document: EnvelopeDocument;
   page: number;
-  isSidePanel: boolean;
+  panel: CommentsPanelState;
+  place: CommentsPlace;
   onGoTo: (page: number) => void;
-  onClose: () => void;
 }
-
-// A height that followed each page's comments would shift the pages as they are scrolled.
-const SHORT = 300;
-const TALL = 440;
 
 /** Unlike a sheet it leaves the pages free, so that people can read while they write. */
 export function CommentsPanel(props: Props): ReactNode {
-  const { envelope, document, page, isSidePanel, onGoTo, onClose } = props;
+  const { envelope, document, page, panel, onGoTo } = props;
+  const { side, ...size } = props.place;
+  const { isExpanded, canResize, isCramped } = panel;
   const t = useTexts(COMMENT_TEXTS);
   const styles = useStyles();
   const comments = useComments(document.id);
-  const mayComment = may('comment', envelope, useAccount());
+  const mayComment = envelope.myPermissions.includes('comment');
   const [showsAll, setShowsAll] = useState(false);
-  const height = useWindowDimensions().fontScale * (showsAll ? TALL : SHORT);
-  const dragDown = Gesture.Pan()
-    .enabled(!isSidePanel)
-    .activeOffsetY(space.xl)
+
+  const shrink = (): void =>
+    isExpanded && canResize ? panel.setExpanded(false) : panel.setOpen(false);
+  const drag = Gesture.Pan()
+    .enabled(side !== 'beside')
+    .activeOffsetY([-space.xl, space.xl])
     .runOnJS(true)
-    .onEnd(() => onClose());
+    .onEnd(({ translationY }) => (translationY < 0 ? panel.setExpanded(true) : shrink()));
+
+  function showPage(wanted: number): void {
+    onGoTo(wanted);
+    if (side === 'over') shrink();
+  }
 
   return (
     <SafeAreaView
       edges={['bottom']}
-      style={[styles.panel, isSidePanel ? styles.beside : [styles.below, { height }]]}
+      style={[
+        styles.panel,
+        size,
+        side === 'over' && styles.fill,
+        side === 'beside' && !isCramped && styles.card,
+      ]}
     >
-      <GestureDetector gesture={dragDown}>
+      <GestureDetector gesture={drag}>
         <View collapsable={false}>
-          {!isSidePanel && <View style={styles.handle} />}
+          {side !== 'beside' && !isCramped && <View style={styles.handle} />}
           <View style={styles.header}>
-            <Text role="heading" aria-level={2} variant="strong" style={styles.title}>
+            <Text role="heading" aria-level={2} variant="label" style={styles.fill}>
               {showsAll ? t.allTitle : t.onPage(page)}
             </Text>
             <TextButton
               label={showsAll ? t.thisPage : t.all(comments.data?.length ?? document.commentCount)}
               onPress={() => setShowsAll(!showsAll)}
             />
+            {canResize && (
+              <Tool
+                icon={isExpanded ? 'contract-outline' : 'expand-outline'}
+                label={isExpanded ? t.shrink : t.expand}
+                onPress={() => panel.setExpanded(!isExpanded)}
+              />
+            )}
+            <Tool icon="close" label={t.hide} onPress={() => panel.setOpen(false)} />
           </View>
         </View>
       </GestureDetector>
       <CommentList
+        key={showsAll ? 'all' : page}
         document={document}
         query={comments}
         page={showsAll ? null : page}
         mayDelete={mayComment}
-        onGoTo={onGoTo}
+        onGoTo={showPage}
       />
-      <View style={styles.footer}>
+      <View style={[styles.footer, isCramped && styles.lowFooter]}>
         {mayComment ? (
           <CommentComposer document={document} page={page} onGoTo={onGoTo} />
         ) : (
@@ -83,33 +103,29 @@ export function CommentsPanel(props: Props): ReactNode {
 }
 
 const useStyles = makeStyles(colors => ({
-  panel: { paddingTop: space.sm, backgroundColor: colors.card },
-  below: {
-    maxHeight: '72%',
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
+  fill: { flex: 1 },
+  panel: {
+    paddingTop: space.xs,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.card,
     boxShadow: FLOATING_SHADOW,
   },
-  beside: {
-    width: 360,
-    marginTop: space.xs,
-    marginRight: space.lg,
-    marginBottom: space.lg,
-    borderRadius: radius.card,
-  },
+  card: { marginVertical: space.md, marginRight: space.lg, borderRadius: radius.card },
   handle: {
     width: 40,
     height: 5,
     alignSelf: 'center',
+    marginTop: space.xs,
     borderRadius: radius.full,
     backgroundColor: colors.hairline,
   },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingLeft: space.lg + space.xs,
+    paddingRight: space.sm,
   },
-  title: { flex: 1, paddingLeft: space.xs },
   footer: { padding: space.lg, paddingTop: space.md },
+  lowFooter: { paddingTop: space.xs, paddingBottom: space.sm },
 }));

@@ -6,7 +6,6 @@ import { makeStyles } from '@/contexts/theme';
 import { ViewerFrame } from '@/device/viewer-frame';
 import type { ViewerEvent, ViewerFrameProps } from '@/device/viewer-frame-props';
 import { DOCUMENT_TEXTS } from '@/lang/document';
-import { PageControls } from './PageControls';
 import type { Viewer } from './use-viewer';
 import { useViewerAppearance } from './use-viewer-appearance';
 
@@ -17,7 +16,7 @@ interface Props extends Pick<ViewerFrameProps, 'file' | 'title'> {
 const NOT_SHOWN = { translated: DOCUMENT_TEXTS.notShown };
 
 export function PdfView({ file, title, viewer }: Props): ReactNode {
-  const { frameRef, position, setPosition, open, goTo, zoom } = viewer;
+  const { frameRef, setPosition, open } = viewer;
   const styles = useStyles();
   const appearance = useViewerAppearance(title);
   const [stage, setStage] = useState<'opening' | 'shown' | 'failed'>('opening');
@@ -45,9 +44,7 @@ export function PdfView({ file, title, viewer }: Props): ReactNode {
   return (
     <>
       <ViewerFrame ref={frameRef} file={file} title={title} onEvent={follow} />
-      {stage === 'shown' && position ? (
-        <PageControls position={position} onGoTo={goTo} onZoom={zoom} />
-      ) : (
+      {stage === 'opening' && (
         <View style={styles.cover}>
           <LoadingState />
         </View>

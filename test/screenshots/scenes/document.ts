@@ -3,7 +3,7 @@ import { COMMON_TEXTS } from '@/lang/common';
 import { DOCUMENT_TEXTS } from '@/lang/document';
 import { button, field, text } from '@test/support/browser';
 import { observer, sendEnvelope, sign, signatory, whenSealed } from '@test/support/envelopes';
-import { documentPath, drawnPage } from '@test/support/viewer-screen';
+import { documentPath, drawnPage, viewerIn } from '@test/support/viewer-screen';
 import type { Scenes } from '../scene';
 
 const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open, shoot }) => {
@@ -31,6 +31,8 @@ const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open
   await drawnPage(page, 2).waitFor();
   await shoot(page, 'document');
   await text(page, '1 / 2').click();
+  await shoot(page, 'document-tools');
+  await button(page, say(DOCUMENT_TEXTS.jumpTitle)).click();
   await shoot(page, 'document-jump');
   await button(page, say(COMMON_TEXTS.dismiss)).click();
   await button(page, say(COMMENT_TEXTS.comments(3))).click();
@@ -44,7 +46,7 @@ const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open
   await field(page, say(COMMENT_TEXTS.add)).fill(
     say({ en: 'And the parking?', es: '¿Y el estacionamiento?' }),
   );
-  await button(page, say(DOCUMENT_TEXTS.nextPage)).click();
+  await viewerIn(page).getByRole('document').press('End');
   await button(page, say(COMMENT_TEXTS.all(3))).click();
   await shoot(page, 'document-offline-draft');
 
@@ -54,6 +56,7 @@ const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open
   await button(observed, say(COMMON_TEXTS.retry)).waitFor();
   await shoot(observed, 'document-error');
   await button(observed, say(COMMON_TEXTS.retry)).click();
+  await text(observed, '1 / 2').click();
   await button(observed, say(DOCUMENT_TEXTS.zoomIn)).click();
   await button(observed, say(COMMENT_TEXTS.comments(3))).click();
   await shoot(observed, 'document-observer');

@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout } from '@/components/Frame';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useTexts } from '@/contexts/language';
+import { makeStyles } from '@/contexts/theme';
+import { DOCUMENT_TEXTS } from '@/lang/document';
+import { COLUMN_WIDTH, CONTROL_HEIGHT, radius, space } from '@/theme';
+import { PageTools } from './PageTools';
+import type { Viewer } from './use-viewer';
+
+interface Props {
+  viewer: Viewer;
+  commentsButton: ReactNode;
+  mainButton: ReactNode;
+}
+
+/** Lies below the pages, so that it covers none. Where it is narrow, the page number opens the tools. */
+export function ReaderBar({ viewer, commentsButton, mainButton }: Props): ReactNode {
+  const { position } = viewer;
+  const t = useTexts(DOCUMENT_TEXTS);
+  const styles = useStyles();
+  const [isWide, setIsWide] = useState(false);
+  const [wantsTools, setWantsTools] = useState<boolean>();
+  const showsTools = wantsTools ?? isWide;
+  const tools = showsTools && position && <PageTools viewer={viewer} position={position} />;
+
+  return (
+    <View
+      style={[layout.column, styles.bar]}
+      onLayout={event => setIsWide(event.nativeEvent.layout.width > COLUMN_WIDTH - space.xxl * 2)}
+    >
+      {!isWide && tools}
+      <View style={styles.row}>
+        {position ? (
+          <Touchable
+            role="button"
+            aria-label={t.pagePosition(position.page, position.pageCount)}
+            aria-expanded={showsTools}
+            onPress={() => setWantsTools(!showsTools)}
+            style={({ pressed }) => [styles.pill, pressed && styles.pressed]}
+          >
+            <Text variant="label" tone="primary" maxFontSizeMultiplier={1.3} style={styles.digits}>
+              {`${position.page} / ${position.pageCount}`}
+            </Text>
+          </Touchable>
+        ) : (
+          <View style={styles.pill} />
+        )}
+        {isWide && tools}
+        <View style={styles.round}>{commentsButton}</View>
+        <View style={styles.main}>{mainButton}</View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  bar: { gap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.sm },
+  pill: {
+    minWidth: 68,
+    height: CONTROL_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.full,
+    backgroundColor: colors.card,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  digits: { fontVariant: ['tabular-nums'] },
+  round: { height: CONTROL_HEIGHT, justifyContent: 'center' },
+  main: { flexGrow: 1, flexBasis: 140 },
+}));

@@ -8,6 +8,7 @@ import type { AnyJob } from './platform/jobs/job';
 import { sweepRateLimits } from './platform/jobs/sweep-rate-limits';
 import { sweepIdempotentReplies } from './store/idempotent-replies';
 import { discardFile } from './store/stored-files';
+import { sweepPurchases } from './store/sweep-purchases';
 
 export const JOB_HANDLERS: AnyJob[] = [
   sealDocument,
@@ -18,5 +19,6 @@ export const JOB_HANDLERS: AnyJob[] = [
   discardFile,
   sweepSignIns,
   sweepIdempotentReplies,
+  sweepPurchases,
   sweepRateLimits,
 ];

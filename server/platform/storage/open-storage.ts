@@ -6,6 +6,7 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import type { DataSettings } from '../settings/settings';
+import { digestOf } from './digest-of';
 import { createDiskStore } from './disk-store';
 import { createS3Store } from './s3-store';
 import { scratchFolder, withScratchPath } from './scratch';
@@ -33,12 +34,6 @@ async function writeMeasured(source: Readable, path: string): Promise<ScratchFil
     unavailable(error);
   });
   return { path, sizeBytes: file.bytesWritten, sha256: hash.digest('hex') };
-}
-
-async function hashOf(stream: Readable): Promise<string> {
-  const hash = createHash('sha256');
-  for await (const chunk of stream) hash.update(chunk as Uint8Array);
-  return hash.digest('hex');
 }
 
 /** `beforeKeep` hears of a key before its file exists, so that no crash can leave one unknown. */
@@ -76,7 +71,7 @@ export async function openStorage(
     },
     open: key => store.open(key).catch(unavailable),
     read: key => consume(key, buffer),
-    hash: key => consume(key, hashOf),
+    hash: key => consume(key, async stream => (await digestOf('sha256', stream)).toString('hex')),
     remove: key => store.remove(key).catch(unavailable),
   };
   return storage;

@@ -5,6 +5,8 @@ import https from 'node:https';
 import { pipeline } from 'node:stream/promises';
 import type { S3Settings } from '../settings/settings';
 import { CHUNK_BYTES, type FileStore } from './file-store';
+import { digestOf } from './digest-of';
+import { throwRefusal } from './s3-refusal';
 import type { ScratchFile } from './storage';
 
 /** A download also stands still while its own reader does, so it is given longer. */
@@ -25,6 +27,8 @@ export function createS3Store({ url, timeoutMs, ...account }: S3Settings): FileS
       headers: file && {
         'content-length': String(file.sizeBytes),
         'x-amz-content-sha256': file.sha256,
+        // Object Lock demands a checksum, and this is the one that every store knows.
+        'content-md5': (await digestOf('md5', createReadStream(file.path))).toString('base64'),
         'if-none-match': '*',
       },
     }).sign();
@@ -40,8 +44,7 @@ export function createS3Store({ url, timeoutMs, ...account }: S3Settings): FileS
         const succeeded =
           method === 'DELETE' ? statusCode === 204 : statusCode === 200 && response.headers.etag;
         if (succeeded) return resolve(response);
-        reject(new Error(`The store's answer to ${method} was unusable (status ${statusCode})`));
-        request.destroy();
+        resolve(throwRefusal(method, response).finally(() => request.destroy()));
       });
       if (!file) return void request.end();
       pipeline(createReadStream(file.path, { highWaterMark: CHUNK_BYTES }), request).catch(reject);

@@ -1,11 +1,18 @@
 import type { Fault } from '@dev/authorities/serve-routes';
+import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-/** A bucket that fails on demand. It checks no signature: the cluster run's real store does. */
+const NO_CHECKSUM =
+  'Content-MD5 OR x-amz-checksum- HTTP header is required for Put Object requests with Object Lock parameters';
+
+/**
+ * A bucket with Object Lock that fails on demand. It checks no signature: the cluster run's real
+ * store does.
+ */
 export async function startFaultyBucket() {
   const objects = new Map<string, Buffer>();
   let fault: Fault = {};
@@ -17,10 +24,24 @@ export async function startFaultyBucket() {
     await sleep(delayMs, undefined, { ref: false });
 
     const key = request.url!.slice(1);
-    if (request.method === 'PUT') objects.set(key, body);
-    if (request.method === 'DELETE') objects.delete(key);
+    const refuse = (status: number, code: string, message: string) =>
+      response
+        .writeHead(status, { 'content-type': 'application/xml' })
+        .end(`<Error><Code>${code}</Code><Message>${message}</Message><Key>${key}</Key></Error>`);
+    if (request.method === 'PUT') {
+      const checksum = request.headers['content-md5'];
+      if (!checksum) return refuse(400, 'InvalidRequest', NO_CHECKSUM);
+      if (checksum !== createHash('md5').update(body).digest('base64')) {
+        return refuse(400, 'BadDigest', 'The Content-MD5 did not match.');
+      }
+      objects.set(key, body);
+    }
+    if (request.method === 'DELETE') {
+      objects.delete(key);
+      return response.writeHead(204).end();
+    }
     const object = request.method === 'PUT' ? Buffer.of() : objects.get(key);
-    if (!object) return response.writeHead(request.method === 'DELETE' ? 204 : 404).end();
+    if (!object) return refuse(404, 'NoSuchKey', 'The specified key does not exist.');
     response.writeHead(200, { etag: '"1"', 'content-length': object.length }).end(object);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -1,0 +1,27 @@
+import { XMLParser } from 'fast-xml-parser';
+import type { IncomingMessage } from 'node:http';
+import * as v from 'valibot';
+
+const MAX_ERROR_LENGTH = 64 * 1024;
+
+const S3Error = v.object({
+  Error: v.object({ Code: v.string(), Message: v.optional(v.string(), '') }),
+});
+
+/** Only these two fields: the others can repeat the request, with its access key. */
+async function readCodeAndMessage(response: IncomingMessage): Promise<string> {
+  let body = '';
+  for await (const chunk of response.setEncoding('utf8')) {
+    body += chunk as string;
+    if (body.length > MAX_ERROR_LENGTH) break;
+  }
+  const parser = new XMLParser({ parseTagValue: false, htmlEntities: true });
+  const { Code, Message } = v.parse(S3Error, parser.parse(body)).Error;
+  return `${Code}: ${Message}`;
+}
+
+/** Throws for an answer that is no success, in the store's own words where it gives any. */
+export async function throwRefusal(method: string, response: IncomingMessage): Promise<never> {
+  const words = await readCodeAndMessage(response).catch(() => 'no S3 error in the answer');
+  throw new Error(`The store did not accept ${method} (status ${response.statusCode}): ${words}`);
+}

@@ -16,6 +16,10 @@ export class CredentialError extends Error {
   }
 }
 
+export function isWrongPassword(error: unknown): boolean {
+  return error instanceof CredentialError && error.problem === 'wrong_password';
+}
+
 /** Whatever a parser throws becomes `problem`. The cause is dropped, as it may quote key bytes. */
 export function readOr<Result>(problem: CredentialProblem, read: () => Result): Result {
   try {

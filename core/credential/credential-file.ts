@@ -1,29 +1,13 @@
 import { childrenOf, readElement, TAG, type Element } from '../encoding/der';
 import { encodedBlocks, type EncodedBlock } from '../encoding/pem';
 import { MAX_CREDENTIAL_FILE_BYTES } from '../limits';
-import { CredentialError, readOr, type CredentialProblem } from './credential-error';
+import { CredentialError, readOr } from './credential-error';
 
-export type CredentialPart = 'certificate' | 'key';
-type Content = CredentialPart | 'plain_key' | 'request' | 'pkcs12' | 'other';
+type Content = 'certificate' | 'key' | 'plain_key' | 'request' | 'pkcs12' | 'other';
 
 export interface CredentialBlock extends EncodedBlock {
   content: Content;
 }
-
-const PROBLEMS: Record<CredentialPart, Partial<Record<Content, CredentialProblem>>> = {
-  certificate: {
-    key: 'key_for_certificate',
-    plain_key: 'key_for_certificate',
-    request: 'certificate_request',
-    pkcs12: 'pkcs12_bundle',
-  },
-  key: {
-    plain_key: 'key_unencrypted',
-    certificate: 'certificate_for_key',
-    request: 'certificate_request',
-    pkcs12: 'pkcs12_bundle',
-  },
-};
 
 const TAG_NAMES: Record<number, string> = {
   [TAG.integer]: 'integer',
@@ -58,17 +42,14 @@ function identify(block: EncodedBlock): CredentialBlock {
   return { der: element.der, content: contentOf(element) };
 }
 
-/** Finds the certificate or the encrypted key in a file, or says what the file is instead. */
-export function findInFile(file: Uint8Array, wanted: CredentialPart): CredentialBlock {
-  const unreadable = `not_${wanted}` as const;
-  if (file.length > MAX_CREDENTIAL_FILE_BYTES) throw new CredentialError(unreadable);
+/** What a file holds, whatever it is called. Throws where it is neither DER nor PEM. */
+export function blocksIn(file: Uint8Array): CredentialBlock[] {
+  return file.length > MAX_CREDENTIAL_FILE_BYTES ? [] : encodedBlocks(file).map(identify);
+}
 
-  const blocks = readOr(unreadable, () => encodedBlocks(file).map(identify));
-  const found = blocks.find(block => block.content === wanted);
-  if (found) return found;
-
-  const mistake = Object.entries(PROBLEMS[wanted]).find(([content]) =>
-    blocks.some(block => block.content === content),
-  );
-  throw new CredentialError(mistake?.[1] ?? unreadable);
+export function findInFile(file: Uint8Array, wanted: 'certificate' | 'key'): CredentialBlock {
+  const missing = `not_${wanted}` as const;
+  const found = readOr(missing, () => blocksIn(file)).find(block => block.content === wanted);
+  if (!found) throw new CredentialError(missing);
+  return found;
 }

@@ -1,6 +1,6 @@
 import { AsnParser } from '@peculiar/asn1-schema';
 import { AlgorithmIdentifier } from '@peculiar/asn1-x509';
-import { hex } from '@scure/base';
+import { base64, hex } from '@scure/base';
 import {
   AES,
   CipherParams,
@@ -24,9 +24,7 @@ import {
 import type { EncodedBlock } from '../encoding/pem';
 import { CredentialError, readOr } from './credential-error';
 import { findInFile } from './credential-file';
-
-/** SAT uses 2,048. Many more than this would freeze a phone for minutes. */
-export const MAX_KEY_ROUNDS = 100_000;
+import { MAX_KEY_ROUNDS } from './limits';
 
 const PBES2 = '1.2.840.113549.1.5.13';
 const PBKDF2_OID = '1.2.840.113549.1.5.12';
@@ -96,12 +94,15 @@ function readTraditional({ der, encryption }: Required<EncodedBlock>): Encrypted
   return { engine, iv, ciphertext: der, deriveKey: secret => EvpKDF(secret, salt, { keySize }) };
 }
 
-/** All that can be checked in a key file without its password. */
-export function readEncryptedKey(file: Uint8Array): EncryptedKey {
-  const { der, encryption } = findInFile(file, 'key');
+function readKeyBlock({ der, encryption }: EncodedBlock): EncryptedKey {
   return readOr('not_key', () =>
     encryption ? readTraditional({ der, encryption }) : readPkcs8(der),
   );
+}
+
+/** All that can be checked in a key file without its password. */
+export function readEncryptedKey(file: Uint8Array): EncryptedKey {
+  return readKeyBlock(findInFile(file, 'key'));
 }
 
 /** A wrong password gives noise, not an error. The padding stays on: DER knows its own length. */
@@ -114,9 +115,17 @@ export function decryptWith(key: EncryptedKey, password: WordArray): Uint8Array 
   return hex.decode(plain.toString());
 }
 
-/** The part of a file that is worth keeping: its encrypted key, once it is known to be readable. */
-export function extractEncryptedKey(file: Uint8Array): Uint8Array {
-  readEncryptedKey(file);
-  const { der, encryption } = findInFile(file, 'key');
-  return encryption ? file : der;
+/** A file with this readable key alone: the one that it came in may hold an unencrypted copy. */
+export function keyFileOf(block: EncodedBlock): Uint8Array {
+  readKeyBlock(block);
+  if (!block.encryption) return block.der;
+  const pem = [
+    '-----BEGIN RSA PRIVATE KEY-----',
+    'Proc-Type: 4,ENCRYPTED',
+    `DEK-Info: ${block.encryption.cipherName},${block.encryption.ivHex}`,
+    '',
+    base64.encode(block.der),
+    '-----END RSA PRIVATE KEY-----',
+  ];
+  return Uint8Array.from(pem.join('\n'), character => character.charCodeAt(0));
 }

@@ -1,8 +1,18 @@
 import type { CertificateFacts } from './certificate';
 
-/** An e.firma as a device keeps it. The facts spare most screens from parsing the certificate. */
-export interface LocalCredential {
+export interface CredentialStatus {
+  /** They spare most screens from parsing the certificate. */
   facts: CertificateFacts;
+  /** A signature has been refused because SAT revoked it. */
+  revoked: boolean;
+}
+
+/** An e.firma as a device keeps it. */
+export interface LocalCredential extends CredentialStatus {
   certificateDer: Uint8Array;
   encryptedKey: Uint8Array;
+}
+
+export function credentialId({ facts }: Pick<CredentialStatus, 'facts'>): string {
+  return `${facts.taxId} ${facts.serial}`;
 }

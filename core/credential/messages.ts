@@ -1,4 +1,5 @@
 import type { Translated } from '../locale';
+import { MAX_CREDENTIAL_FILES, MAX_CREDENTIAL_ZIP_MEGABYTES } from './limits';
 
 export const CREDENTIAL_MESSAGES = {
   wrong_password: { en: 'Incorrect key password', es: 'Contraseña de la clave incorrecta' },
@@ -6,25 +7,45 @@ export const CREDENTIAL_MESSAGES = {
     en: 'This key does not belong to this certificate. If you renewed your e.firma, choose the two new files',
     es: 'Esta clave no corresponde a este certificado. Si renovaste tu e.firma, elige los dos archivos nuevos',
   },
-  key_for_certificate: {
-    en: 'This is a private key. The certificate is the .cer file',
-    es: 'Este archivo es una clave privada. El certificado es el archivo .cer',
-  },
-  certificate_for_key: {
-    en: 'This is a certificate. The private key is the .key file',
-    es: 'Este archivo es un certificado. La clave privada es el archivo .key',
-  },
   invoice_seal: {
-    en: 'This is an invoice seal (CSD), which signs only invoices. Choose the certificate of your e.firma',
-    es: 'Este es un sello digital (CSD), que solo sirve para facturar. Elige el certificado de tu e.firma',
+    en: 'This is an invoice seal (CSD), which signs only invoices. Choose the files of your e.firma',
+    es: 'Este es un sello digital (CSD), que solo sirve para facturar. Elige los archivos de tu e.firma',
   },
   certificate_request: {
-    en: 'This is the request (.req) that you sent to SAT. Choose the .cer that SAT gave you, and your .key',
-    es: 'Este es el requerimiento (.req) que enviaste al SAT. Elige el .cer que te entregó el SAT y tu .key',
+    en: 'This is the request (.req or .ren) that you sent to SAT. Choose the .cer that SAT gave you, and your .key',
+    es: 'Este es el requerimiento (.req o .ren) que enviaste al SAT. Elige el .cer que te entregó el SAT y tu .key',
   },
-  pkcs12_bundle: {
-    en: 'This is a .pfx or .p12 bundle. Choose the .cer and .key files that it was made from',
-    es: 'Este es un paquete .pfx o .p12. Elige los archivos .cer y .key con los que se creó',
+  not_credential: {
+    en: 'This is not part of an e.firma. Choose your .cer and .key, their ZIP or a .pfx',
+    es: 'Esto no es parte de una e.firma. Elige tu .cer y tu .key, su ZIP o un .pfx',
+  },
+  too_many_files: {
+    en: `These are more than ${MAX_CREDENTIAL_FILES} files. Choose only your .cer and .key`,
+    es: `Son más de ${MAX_CREDENTIAL_FILES} archivos. Elige solo tu .cer y tu .key`,
+  },
+  zip_without_credential: {
+    en: 'This ZIP holds no .cer, .key or .pfx file. If another ZIP is inside, extract that one',
+    es: 'Este ZIP no contiene archivos .cer, .key ni .pfx. Si trae otro ZIP dentro, extráelo',
+  },
+  zip_locked: {
+    en: 'This ZIP has a password of its own. Extract it, then choose the .cer and .key',
+    es: 'Este ZIP tiene su propia contraseña. Descomprímelo y elige el .cer y el .key',
+  },
+  zip_unreadable: {
+    en: 'This ZIP could not be opened. Extract it, then choose the .cer and .key',
+    es: 'No se pudo abrir este ZIP. Descomprímelo y elige el .cer y el .key',
+  },
+  zip_too_large: {
+    en: `This ZIP is larger than ${MAX_CREDENTIAL_ZIP_MEGABYTES} MB. Extract it, then choose the .cer and .key`,
+    es: `Este ZIP pesa más de ${MAX_CREDENTIAL_ZIP_MEGABYTES} MB. Descomprímelo y elige el .cer y el .key`,
+  },
+  bundle_unreadable: {
+    en: 'This .pfx is damaged, or of a kind that Lacre cannot open. Choose the .cer and .key that it was made from',
+    es: 'Este .pfx está dañado o es de un tipo que Lacre no puede abrir. Elige el .cer y el .key con los que se creó',
+  },
+  bundle_incomplete: {
+    en: 'This .pfx lacks the key or the certificate. Choose your .cer and .key',
+    es: 'A este .pfx le falta la clave o el certificado. Elige tu .cer y tu .key',
   },
   key_unencrypted: {
     en: 'This key has no password, so it is not safe to keep. Choose the original .key file',

@@ -1,8 +1,9 @@
-import { Hex, Latin1, Utf8, type WordArray } from 'crypto-es';
+import { Latin1 } from 'crypto-es';
 import { childrenOf, octetsOf, readElement, TAG, unsignedIntegerOf } from '../encoding/der';
 import type { RsaPublicKey } from './certificate';
 import { CredentialError, readOr } from './credential-error';
 import { decryptWith, readEncryptedKey } from './encrypted-key';
+import { isLatin1, spellingsOf } from './password-spellings';
 
 /** Named as in RFC 8017, section 3.2. */
 export interface RsaPrivateKey extends RsaPublicKey {
@@ -11,18 +12,6 @@ export interface RsaPrivateKey extends RsaPublicKey {
   dP: bigint;
   dQ: bigint;
   qInv: bigint;
-}
-
-/**
- * The bytes that a typed password may stand for. SAT's program writes an ñ in Latin-1 and OpenSSL
- * in UTF-8, some keyboards send it as two characters, and pasting brings spaces along.
- */
-function spellingsOf(password: string): WordArray[] {
-  const composed = password.normalize('NFC');
-  const spellings = [composed, password, composed.trim()].flatMap(text =>
-    /[\u0100-\uffff]/.test(text) ? [Utf8.parse(text)] : [Latin1.parse(text), Utf8.parse(text)],
-  );
-  return Array.from(new Set(spellings.map(String)), spelling => Hex.parse(spelling));
 }
 
 /** Every private key starts with a SEQUENCE, its length and version 0. Noise does not. */
@@ -59,8 +48,9 @@ function isConsistent({ modulus, exponent, p, q, dP, dQ, qInv }: RsaPrivateKey):
 
 export function decryptPrivateKey(keyFile: Uint8Array, password: string): RsaPrivateKey {
   const encrypted = readEncryptedKey(keyFile);
-  for (const spelling of readOr('wrong_password', () => spellingsOf(password))) {
-    const plain = readOr('key_damaged', () => decryptWith(encrypted, spelling));
+  const spellings = readOr('wrong_password', () => spellingsOf(password));
+  for (const spelling of spellings.filter(isLatin1)) {
+    const plain = readOr('key_damaged', () => decryptWith(encrypted, Latin1.parse(spelling)));
     if (!startsLikeKey(plain.subarray(0, 8))) continue;
     return readOr('key_damaged', () => {
       const key = parsePrivateKey(plain);

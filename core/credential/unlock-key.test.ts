@@ -3,7 +3,7 @@ import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto'
 import { describe, expect, it } from 'vitest';
 import { testAuthorities, XOCHILT } from '@test/support/pki';
 import { readCertificate } from './certificate';
-import { MAX_KEY_ROUNDS } from './encrypted-key';
+import { MAX_KEY_ROUNDS } from './limits';
 import { unlockKey } from './unlock-key';
 
 const { issue, privateKey, scratch } = await testAuthorities();

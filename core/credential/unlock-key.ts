@@ -1,5 +1,5 @@
 import type { SignerCertificate } from './certificate';
-import { CredentialError } from './credential-error';
+import { CredentialError, isWrongPassword } from './credential-error';
 import { decryptPrivateKey } from './private-key';
 import { createSigningKey, type SigningKey } from './signing-key';
 
@@ -14,4 +14,24 @@ export function unlockKey(
     throw new CredentialError('key_mismatch');
   }
   return createSigningKey(key);
+}
+
+/** Finds the certificate's key among several. `pause` is awaited before each try. */
+export async function unlockAnyKey(
+  keyFiles: readonly Uint8Array[],
+  password: string,
+  certificate: Pick<SignerCertificate, 'publicKey'>,
+  pause: () => Promise<void>,
+): Promise<{ keyFile: Uint8Array; key: SigningKey }> {
+  const failures: unknown[] = [];
+  for (const keyFile of keyFiles) {
+    await pause();
+    try {
+      return { keyFile, key: unlockKey(keyFile, password, certificate) };
+    } catch (error) {
+      failures.push(error);
+    }
+  }
+  // A key that stayed locked may still be the right one.
+  throw failures.find(isWrongPassword) ?? failures[0];
 }

@@ -3,13 +3,17 @@ import { Platform } from 'react-native';
 import { api } from './client';
 import { queryKeys } from './query-keys';
 
-/** Whether this is a browser, and the operator accepts signatures only from the phone app. */
-export function useSigningTurnedOff(): boolean {
-  const inBrowser = Platform.OS === 'web';
+/** False once the server has said that it accepts signatures only from the phone app. */
+export function useBrowserSigning(enabled = true): boolean {
   const { data } = useQuery({
     queryKey: queryKeys.capabilities,
     queryFn: () => api('getCapabilities'),
-    enabled: inBrowser,
+    enabled,
   });
-  return inBrowser && data?.browserSigning === false;
+  return data?.browserSigning !== false;
+}
+
+export function useSigningTurnedOff(): boolean {
+  const inBrowser = Platform.OS === 'web';
+  return !useBrowserSigning(inBrowser) && inBrowser;
 }

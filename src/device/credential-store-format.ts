@@ -19,23 +19,32 @@ const StoredCredential = v.pipe(
       notAfter: Moment,
       isEfirma: v.boolean(),
     }),
+    revoked: v.optional(v.boolean(), false),
     certificateDer: Bytes,
     encryptedKey: Bytes,
   }),
   v.transform(({ format, ...credential }) => credential),
 );
 
-export function encodeCredential({ facts, certificateDer, encryptedKey }: LocalCredential): string {
+function encodeCredential(credential: LocalCredential): string {
   return JSON.stringify({
     format: 1,
-    facts,
-    certificateDer: base64.encode(certificateDer),
-    encryptedKey: base64.encode(encryptedKey),
+    facts: credential.facts,
+    revoked: credential.revoked,
+    certificateDer: base64.encode(credential.certificateDer),
+    encryptedKey: base64.encode(credential.encryptedKey),
   });
 }
 
-/** Null when the system has dropped a part, so that the person is asked for their files again. */
-export function decodeCredential(text: string): LocalCredential | null {
-  const result = v.safeParse(StoredCredential, text);
-  return result.success ? result.output : null;
+/** One on each line, so the single credential that 1.0.0 stored is a list of one. */
+export function encodeCredentials(credentials: readonly LocalCredential[]): string {
+  return credentials.map(encodeCredential).join('\n');
+}
+
+/** Leaves out one of which the system has dropped a part, so that its files are asked for again. */
+export function decodeCredentials(text: string): LocalCredential[] {
+  return text.split('\n').flatMap(line => {
+    const result = v.safeParse(StoredCredential, line);
+    return result.success ? [result.output] : [];
+  });
 }

@@ -1,5 +1,5 @@
 import { beforeEach, expect, it, vi } from 'vitest';
-import { loadCredential, saveCredential, wipeCredential } from './credential-store';
+import { changeCredentials, loadCredentials, wipeCredential } from './credential-store';
 
 const keychain = vi.hoisted(() => ({ values: new Map(), changesLeft: Infinity }));
 
@@ -34,6 +34,7 @@ const facts = {
 };
 const credentialOf = size => ({
   facts,
+  revoked: false,
   certificateDer: new Uint8Array(size).fill(1),
   encryptedKey: new Uint8Array(size).fill(2),
 });
@@ -43,43 +44,46 @@ beforeEach(() => {
   Object.assign(keychain, { values: new Map(), changesLeft: Infinity });
 });
 
-it('keeps the last credential saved, and nothing once wiped', async () => {
-  expect(await loadCredential()).toBeNull();
-  for (const credential of [LARGE, LARGE, SMALL]) {
-    await saveCredential(credential);
-    expect(await loadCredential()).toEqual(credential);
-  }
-  await wipeCredential();
+const add = credential => changeCredentials(saved => [...saved, credential]);
+
+it('keeps every credential, even two saved at once, and nothing once wiped', async () => {
+  expect(await loadCredentials()).toEqual([]);
+  const all = [LARGE, { ...SMALL, revoked: true }];
+  await Promise.all(all.map(add));
+  expect(await loadCredentials()).toEqual(all);
+  await Promise.all([add(SMALL), wipeCredential()]);
   expect(keychain.values.size).toBe(0);
 });
 
-it.each([0, 1, 2, 3, 4, 5, 6, 7, 8])(
-  'loses nothing when a replacement fails after %i changes',
+it.each([0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11])(
+  'loses nothing when adding one fails after %i changes',
   async changes => {
-    const writesToSwitch = 6;
-    await saveCredential(SMALL);
+    const writesToSwitch = 9;
+    await add(SMALL);
     keychain.changesLeft = changes;
-    await expect(saveCredential(LARGE)).rejects.toThrow('The keychain failed');
-    expect(await loadCredential()).toEqual(changes < writesToSwitch ? SMALL : LARGE);
+    await expect(add(LARGE)).rejects.toThrow('The keychain failed');
+    expect(await loadCredentials()).toEqual(changes < writesToSwitch ? [SMALL] : [SMALL, LARGE]);
 
     keychain.changesLeft = Infinity;
-    await saveCredential(SMALL);
-    expect(await loadCredential()).toEqual(SMALL);
+    await changeCredentials(() => [SMALL]);
+    expect(await loadCredentials()).toEqual([SMALL]);
     await wipeCredential();
     expect(keychain.values.size).toBe(0);
   },
 );
 
-it('opens what format 1 stored', async () => {
+it('opens what version 1.0.0 stored, and keeps it beside a new one', async () => {
   keychain.values
     .set('credential.slot', 'b')
     .set('credential.b.0', `{"format":1,"facts":${JSON.stringify(facts)},"certifi`)
     .set('credential.b.1', 'cateDer":"AQEB","encryptedKey":"AgIC"}');
-  expect(await loadCredential()).toEqual(credentialOf(3));
+  expect(await loadCredentials()).toEqual([credentialOf(3)]);
+  await add(SMALL);
+  expect(await loadCredentials()).toEqual([credentialOf(3), SMALL]);
 });
 
-it('has no credential when the system has dropped a part', async () => {
-  await saveCredential(LARGE);
-  keychain.values.delete('credential.a.1');
-  expect(await loadCredential()).toBeNull();
+it('keeps the whole credentials when the system has dropped a part', async () => {
+  await changeCredentials(() => [SMALL, LARGE]);
+  keychain.values.delete('credential.a.5');
+  expect(await loadCredentials()).toEqual([SMALL]);
 });

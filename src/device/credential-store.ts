@@ -1,15 +1,18 @@
+import pLimit from 'p-limit';
 import type { LocalCredential } from '@core/credential/local-credential';
-import { decodeCredential, encodeCredential } from './credential-store-format';
+import { decodeCredentials, encodeCredentials } from './credential-store-format';
 import { secureStorage } from './secure-storage';
 
-// A credential is written in parts to the slot that is not in use, and then one small write
-// makes that slot the current one: a replacement that fails midway loses nothing.
+// The credentials are written in parts to the slot that is not in use, and then one small write
+// makes that slot the current one: a change that fails midway loses nothing.
 const SLOTS = ['a', 'b'] as const;
 type Slot = (typeof SLOTS)[number];
 const CURRENT_SLOT = 'credential.slot';
 
 // Some iOS releases refuse a value above 2,048 bytes.
 const PARTS = /.{1,1500}/gsu;
+
+const oneAtATime = pLimit(1);
 
 function partKey(slot: Slot, index: number): string {
   return `credential.${slot}.${index}`;
@@ -37,16 +40,16 @@ async function clearSlot(slot: Slot): Promise<void> {
   }
 }
 
-export async function loadCredential(): Promise<LocalCredential | null> {
+async function readCredentials(): Promise<LocalCredential[]> {
   const slot = await currentSlot();
-  return slot ? decodeCredential((await readParts(slot)).join('')) : null;
+  return slot ? decodeCredentials((await readParts(slot)).join('')) : [];
 }
 
-export async function saveCredential(credential: LocalCredential): Promise<void> {
+async function writeCredentials(credentials: LocalCredential[]): Promise<void> {
   const previous = await currentSlot();
   const slot = previous === 'a' ? 'b' : 'a';
   await clearSlot(slot);
-  const parts = encodeCredential(credential).match(PARTS) ?? [];
+  const parts = encodeCredentials(credentials).match(PARTS) ?? [];
   for (const [index, part] of parts.entries()) {
     await secureStorage.write(partKey(slot, index), part);
   }
@@ -54,7 +57,19 @@ export async function saveCredential(credential: LocalCredential): Promise<void>
   if (previous) await clearSlot(previous);
 }
 
-export async function wipeCredential(): Promise<void> {
-  await secureStorage.remove(CURRENT_SLOT);
-  await Promise.all(SLOTS.map(clearSlot));
+export function loadCredentials(): Promise<LocalCredential[]> {
+  return oneAtATime(readCredentials);
+}
+
+export function changeCredentials(
+  change: (saved: LocalCredential[]) => LocalCredential[],
+): Promise<void> {
+  return oneAtATime(async () => writeCredentials(change(await readCredentials())));
+}
+
+export function wipeCredential(): Promise<void> {
+  return oneAtATime(async () => {
+    await secureStorage.remove(CURRENT_SLOT);
+    await Promise.all(SLOTS.map(clearSlot));
+  });
 }

@@ -1,16 +1,18 @@
 import type { LocalCredential } from '@core/credential/local-credential';
 
-// A browser has no secure storage, so the credential lasts only as long as the page.
-let inMemory: LocalCredential | null = null;
+// A browser has no secure storage, so credentials last only as long as the page.
+let inMemory: LocalCredential[] = [];
 
-export async function loadCredential(): Promise<LocalCredential | null> {
+export async function loadCredentials(): Promise<LocalCredential[]> {
   return inMemory;
 }
 
-export async function saveCredential(credential: LocalCredential): Promise<void> {
-  inMemory = credential;
+export async function changeCredentials(
+  change: (saved: LocalCredential[]) => LocalCredential[],
+): Promise<void> {
+  inMemory = change(inMemory);
 }
 
 export async function wipeCredential(): Promise<void> {
-  inMemory = null;
+  inMemory = [];
 }

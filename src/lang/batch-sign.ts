@@ -2,14 +2,23 @@ import { plural, type Texts } from './texts';
 
 export const BATCH_SIGN_TEXTS = {
   title: { en: 'Sign several', es: 'Firmar varios' },
-  withCredential: (holder: string) => ({
-    en: `With the e.firma of ${holder}`,
-    es: `Con la e.firma de ${holder}`,
-  }),
   onePassword: {
-    en: 'Review each envelope, then enter your password once.',
-    es: 'Revisa cada sobre y escribe tu contraseña una sola vez.',
+    en: 'Review each envelope. You enter each e.firma’s password once.',
+    es: 'Revisa cada sobre. La contraseña de cada e.firma se escribe una sola vez.',
   },
+  step: (number: number, total: number, envelopes: number) => ({
+    en: `e.firma ${number} of ${total} · ${plural(envelopes, 'envelope', 'envelopes')}`,
+    es: `e.firma ${number} de ${total} · ${plural(envelopes, 'sobre', 'sobres')}`,
+  }),
+  next: { en: 'Continue', es: 'Continuar' },
+  skip: { en: 'Skip', es: 'Omitir' },
+  skipped: { en: 'You skipped its e.firma', es: 'Omitiste su e.firma' },
+  include: { en: 'Include it again', es: 'Volver a incluirla' },
+  addCredential: { en: 'Add that e.firma', es: 'Agregar esa e.firma' },
+  chooseForAll: (count: number) => ({
+    en: `Choose one e.firma for ${count} of them`,
+    es: `Elegir una e.firma para ${count} de ellos`,
+  }),
   totals: (envelopes: number, documents: number) => ({
     en: `${plural(envelopes, 'envelope', 'envelopes')} · ${plural(documents, 'document', 'documents')}`,
     es: `${plural(envelopes, 'sobre', 'sobres')} · ${plural(documents, 'documento', 'documentos')}`,
@@ -41,6 +50,32 @@ export const BATCH_SIGN_TEXTS = {
     en: `${done} of ${total} signed`,
     es: `${done} de ${total} firmados`,
   }),
+  someUnconfirmed: (count: number) => ({
+    en: `${plural(count, 'envelope is', 'envelopes are')} not confirmed`,
+    es: `${plural(count, 'sobre quedó', 'sobres quedaron')} sin confirmar`,
+  }),
+  confirmedCount: (done: number, total: number) => ({
+    en: `${done} of ${total} known to be signed`,
+    es: `${done} de ${total} con firma confirmada`,
+  }),
+  leftOutCount: (count: number) => ({
+    en: `${count} left out`,
+    es: `${plural(count, 'quedó', 'quedaron')} fuera`,
+  }),
+  wasLeftOut: { en: 'Left out', es: 'Quedó fuera' },
+  reviewRest: { en: 'Review what is left', es: 'Revisar lo que falta' },
+  stopping: { en: 'Stopping…', es: 'Deteniendo…' },
+  finishingBegun: {
+    en: 'Finishing those that had begun',
+    es: 'Terminando los que ya empezaron',
+  },
+  leaveTitle: { en: 'Stop signing?', es: '¿Dejar de firmar?' },
+  leaveMessage: {
+    en: 'Envelopes that have begun may still be signed. The rest stay in your Inbox.',
+    es: 'Los sobres que ya empezaron aún pueden quedar firmados. Los demás siguen en tu bandeja.',
+  },
+  leave: { en: 'Stop and close', es: 'Detener y cerrar' },
+  stay: { en: 'Keep signing', es: 'Seguir firmando' },
   stop: { en: 'Stop', es: 'Detener' },
   backToInbox: { en: 'Back to Inbox', es: 'Volver a la bandeja' },
 } satisfies Texts;

@@ -5,27 +5,56 @@ export const CREDENTIAL_TEXTS = {
   yours: { en: 'Your e.firma', es: 'Tu e.firma' },
   notAdded: { en: 'Add it to sign on this device', es: 'Agrégala para firmar en este dispositivo' },
   add: { en: 'Add your e.firma', es: 'Agrega tu e.firma' },
-  addAnother: { en: 'Use another e.firma', es: 'Usar otra e.firma' },
-  whichFiles: {
-    en: 'Choose the two files from SAT and enter their password.',
-    es: 'Elige los dos archivos del SAT y escribe su contraseña.',
-  },
-  replaces: (holder: string) => ({
-    en: `Once saved, it replaces that of ${holder}.`,
-    es: `Al guardarla, reemplaza la de ${holder}.`,
+  allYours: { en: 'Your e.firmas', es: 'Tus e.firmas' },
+  count: (count: number) => ({
+    en: `${plural(count, 'e.firma', 'e.firmas')} on this device`,
+    es: `${plural(count, 'e.firma', 'e.firmas')} en este dispositivo`,
   }),
-  certificate: { en: 'Certificate (.cer)', es: 'Certificado (.cer)' },
-  key: { en: 'Private key (.key)', es: 'Clave privada (.key)' },
-  chooseFile: { en: 'Choose the file', es: 'Elige el archivo' },
+  oneThatFits: {
+    en: 'When you sign, Lacre takes the one that the envelope asks for.',
+    es: 'Al firmar, Lacre toma la que pide el sobre.',
+  },
+  addAnother: { en: 'Add another e.firma', es: 'Agregar otra e.firma' },
+  useAnother: { en: 'Use another e.firma', es: 'Usar otra e.firma' },
+  choose: { en: 'Choose an e.firma', es: 'Elige una e.firma' },
+  howToAdd: {
+    en: 'Choose its files and enter their password.',
+    es: 'Elige sus archivos y escribe su contraseña.',
+  },
+  whichFiles: {
+    en: 'Choose the .cer and .key together, their ZIP or a .pfx',
+    es: 'Elige juntos el .cer y el .key, su ZIP o un .pfx',
+  },
+  keyMissing: {
+    en: 'That is the certificate. Its private key is still missing',
+    es: 'Ese es el certificado. Falta su clave privada',
+  },
+  keyChoose: { en: 'Choose the .key file', es: 'Elegir el archivo .key' },
+  certificateMissing: {
+    en: 'That is the private key. Its certificate is still missing',
+    es: 'Esa es la clave privada. Falta su certificado',
+  },
+  certificateChoose: { en: 'Choose the .cer file', es: 'Elegir el archivo .cer' },
+  chooseFiles: { en: 'Choose the files', es: 'Elegir los archivos' },
+  chooseOtherFiles: { en: 'Choose other files', es: 'Elegir otros archivos' },
+  key: { en: 'Private key', es: 'Clave privada' },
+  bundle: { en: 'Certificate and private key', es: 'Certificado y clave privada' },
+  bundlePassword: {
+    en: 'The one that was set when the .pfx was made',
+    es: 'La que se eligió al crear el .pfx',
+  },
   unreadableFile: {
     en: 'This file could not be read. Download it to this device and choose it again',
     es: 'No se pudo leer el archivo. Descárgalo en este dispositivo y elígelo de nuevo',
   },
-  chooseBoth: { en: 'Choose both files to continue', es: 'Elige los dos archivos para continuar' },
   save: { en: 'Save e.firma', es: 'Guardar e.firma' },
   notSaved: {
     en: 'The device’s secure storage did not accept the e.firma. Try again',
     es: 'El almacenamiento seguro del dispositivo no aceptó la e.firma. Inténtalo de nuevo',
+  },
+  notKept: {
+    en: 'The device’s secure storage did not accept the e.firma, so you will need its files next time.',
+    es: 'El almacenamiento seguro del dispositivo no aceptó la e.firma: necesitarás sus archivos la próxima vez.',
   },
   keptOnPhone: {
     en: 'Your key stays in this phone’s secure storage and is never sent. The password is never stored.',
@@ -59,6 +88,7 @@ export const CREDENTIAL_TEXTS = {
   expiring: { en: 'Expiring', es: 'Por vencer' },
   expired: { en: 'Expired', es: 'Vencida' },
   early: { en: 'Not valid yet', es: 'Aún no vigente' },
+  revoked: { en: 'Revoked', es: 'Revocada' },
   savedDate: (date: string) => ({ en: `Valid until ${date}`, es: `Vigente hasta el ${date}` }),
   expiringDate: (date: string) => ({ en: `Expires on ${date}`, es: `Vence el ${date}` }),
   expiredDate: (date: string) => ({ en: `Expired on ${date}`, es: `Venció el ${date}` }),
@@ -75,6 +105,15 @@ export const CREDENTIAL_TEXTS = {
     en: `This e.firma is valid from ${date}. If that day has come, check this device’s clock.`,
     es: `La vigencia de esta e.firma empieza el ${date}. Si ese día ya llegó, revisa el reloj del dispositivo.`,
   }),
+  revokedAdvice: {
+    en: 'This e.firma has been revoked and cannot sign. If you renewed it, add the new files.',
+    es: 'Esta e.firma está revocada y ya no puede firmar. Si la renovaste, agrega los archivos nuevos.',
+  },
+  renewSoon: (holder: string, date: string) => ({
+    en: `The e.firma of ${holder} expires on ${date}. Renew it with SAT before then.`,
+    es: `La e.firma de ${holder} vence el ${date}. Renuévala antes en el SAT.`,
+  }),
+  see: { en: 'See e.firma', es: 'Ver e.firma' },
 
   remove: { en: 'Remove from this device', es: 'Quitar de este dispositivo' },
   removeTitle: { en: 'Remove this e.firma?', es: '¿Quitar esta e.firma?' },

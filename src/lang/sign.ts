@@ -2,13 +2,20 @@ import { plural, type Texts } from './texts';
 
 export const SIGN_TEXTS = {
   sentBy: (name: string) => ({ en: `Sent by ${name}`, es: `Enviado por ${name}` }),
-  yourTurn: { en: 'Your turn to sign', es: 'Te toca firmar' },
-  character: { en: 'You sign as', es: 'Firmas como' },
-  credentialOf: { en: 'With the e.firma of', es: 'Con la e.firma de' },
-  taxId: { en: 'Tax ID', es: 'RFC' },
-  companyTaxId: { en: 'Company’s tax ID', es: 'RFC de la empresa' },
-  expectedTaxId: { en: 'Expected tax ID', es: 'RFC esperado' },
-  credentialTaxId: { en: 'Tax ID of this e.firma', es: 'RFC de esta e.firma' },
+  title: { en: 'Sign', es: 'Firmar' },
+  signAs: (character: string) => ({
+    en: `You sign as ${character}`,
+    es: `Firmas como ${character}`,
+  }),
+  taxId: (taxId: string) => ({ en: `Tax ID ${taxId}`, es: `RFC ${taxId}` }),
+  noneFits: (taxId: string) => ({
+    en: `This device has no e.firma for tax ID ${taxId}`,
+    es: `Este dispositivo no tiene la e.firma del RFC ${taxId}`,
+  }),
+  whichCompany: {
+    en: 'Say which company’s e.firma you sign with',
+    es: 'Indica con la e.firma de qué empresa firmas',
+  },
   askToCorrect: (name: string) => ({
     en: `If the expected tax ID is wrong, ask ${name} to correct it.`,
     es: `Si el RFC esperado está mal, pide a ${name} que lo corrija.`,
@@ -19,7 +26,8 @@ export const SIGN_TEXTS = {
     en: 'This device computes each SHA-256 hash from the file itself. You sign exactly these files.',
     es: 'Este dispositivo calcula cada huella SHA-256 a partir del propio archivo. Firmas exactamente estos archivos.',
   },
-  read: { en: 'Read', es: 'Leer' },
+  opened: { en: 'Opened', es: 'Abierto' },
+  notOpened: { en: 'Not opened', es: 'Sin abrir' },
   readDocument: (name: string) => ({ en: `Read ${name}`, es: `Leer ${name}` }),
   hashing: { en: 'Computing its hash…', es: 'Calculando su huella…' },
   notHashed: { en: 'Hash not computed', es: 'Huella sin calcular' },
@@ -40,6 +48,10 @@ export const SIGN_TEXTS = {
   signed: { en: 'Signed', es: 'Firmado' },
   notSigned: { en: 'Not signed', es: 'No se firmó' },
   unconfirmed: { en: 'Signature not confirmed', es: 'Firma sin confirmar' },
+  outcomeUnknown: {
+    en: 'No answer came, so it may or may not be signed. Retry is safe: nothing is signed twice',
+    es: 'No llegó respuesta: puede que se haya firmado o no. Reintenta con confianza: nada se firma dos veces',
+  },
   backToEnvelope: { en: 'Back to the envelope', es: 'Volver al sobre' },
 
   queued: { en: 'Waiting', es: 'En espera' },

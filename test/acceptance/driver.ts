@@ -21,16 +21,23 @@ export interface Driver {
   skipAhead(milliseconds: number): Promise<void>;
 }
 
-/** From the Sign screen to the e.firma's set-up, which returns by itself. */
-export async function addCredential(app: Driver, { certificate, key, password }: TestCredential) {
-  await app.press('Add your e.firma');
-  await app.pickFiles(/Certificate \(\.cer\)/, { name: 'efirma.cer', bytes: certificate });
-  await app.see('efirma.cer');
-  await app.pickFiles(/Private key \(\.key\)/, { name: 'efirma.key', bytes: key });
-  await app.see('efirma.key');
-  await app.type('Key password', password);
+export const filesOf = ({ certificate, key }: TestCredential): TestFile[] => [
+  { name: 'Claveprivada_FIEL_20230509_114423.key', bytes: key },
+  { name: 'efirma.cer', bytes: certificate },
+];
+
+/** On a signing screen. The password that signs will also save it. */
+export async function addCredential(app: Driver, credential: TestCredential) {
+  await app.pickFiles('Add your e.firma', ...filesOf(credential));
+  await app.see(/ · (Valid until|Expired on) /);
+}
+
+/** On the e.firma screen. */
+export async function saveCredential(app: Driver, credential: TestCredential) {
+  await app.pickFiles('Choose the files', ...filesOf(credential));
+  await app.type('Key password', credential.password);
   await app.press('Save e.firma');
-  await app.see('You sign as');
+  await app.see('Remove from this device');
 }
 
 export async function signWith(app: Driver, password: string) {

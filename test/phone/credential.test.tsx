@@ -1,70 +1,159 @@
-import { addCredential } from '../acceptance/driver';
+import { addCredential, filesOf, saveCredential, signWith } from '../acceptance/driver';
+import { pfxOf, zipOf } from '../support/credential-files';
 import { backend, launchApp } from './launch';
 
-async function phoneWithCredential(envelopeCount = 1) {
+async function signerWithEnvelopes(...taxIds: (string | undefined)[]) {
   const { sandbox, signIn, sendEnvelope, signatory } = await backend();
   const signer = await signIn(sandbox, 'kemper');
   const ids: string[] = [];
-  while (ids.length < envelopeCount) {
-    ids.push((await sendEnvelope(signer, { participants: [signatory(signer)] })).id);
+  for (const taxId of taxIds) {
+    const participants = [signatory(signer, 'party', taxId)];
+    ids.push((await sendEnvelope(signer, { participants })).id);
   }
+  const completed = async () =>
+    (await signer.api('listEnvelopes', { query: { filter: 'completed' } })).items;
+  return { signer, ids, signPaths: ids.map(id => `/envelope/${id}/sign`), completed };
+}
+
+const [OWN, CLIENT] = [undefined, 'CAÑF770131PA3'];
+const DAY_MS = 86_400_000;
+
+it('saves with the password that signs, and never the password', async () => {
+  const { signer, ids, signPaths, completed } = await signerWithEnvelopes(OWN, OWN, OWN);
   const credential = await signer.issueCredential({ password: 'contraseña de prueba' });
-  const app = await launchApp({ as: signer, path: `/envelope/${ids[0]}/sign` });
-  await addCredential(app, credential);
-  await app.see('With the e.firma of');
-  return { app, signer, credential, ids };
-}
+  const earlier = await launchApp({ as: signer, path: signPaths[0] });
+  await addCredential(earlier, credential);
+  await signWith(earlier, credential.password);
+  await earlier.see('Back to the envelope');
 
-async function chooseAnother(app, { certificate, key }) {
-  await app.press('Use another e.firma');
-  await app.pickFiles(/Certificate \(\.cer\)/, { name: 'new.cer', bytes: certificate });
-  await app.pickFiles(/Private key \(\.key\)/, { name: 'new.key', bytes: key });
-}
-
-it('signs a batch after a restart, with a saved e.firma whose password was not', async () => {
-  const { app: earlier, signer, credential, ids } = await phoneWithCredential(2);
   const { keychain, storage } = earlier.device;
   const [secure, plain] = [keychain, storage].map(store => [...store.values()].join(''));
   expect(secure).toContain(credential.key.toString('base64'));
   expect(plain).not.toContain('encryptedKey');
   expect(secure + plain).not.toContain(credential.password);
 
-  const app = earlier.restart(`/batch-sign?ids=${ids}`);
+  const app = earlier.restart(`/batch-sign?ids=${ids.slice(1)}`);
   await app.type('Key password', credential.password);
   await app.press('Sign 2 envelopes');
   await app.see('All signed');
-  const { items } = await signer.api('listEnvelopes', { query: { filter: 'completed' } });
-  expect(items).toHaveLength(2);
+  expect(await completed()).toHaveLength(3);
+});
+
+it('keeps one from a ZIP and one from a .pfx, and signs with whichever fits', async () => {
+  const { signer, signPaths, completed } = await signerWithEnvelopes(OWN, CLIENT);
+  const own = await signer.credential();
+  const files = [
+    await zipOf({ 'FIEL/a.cer': own.certificate, 'FIEL/a.key': own.key }),
+    pfxOf(await signer.issueCredential({ taxId: CLIENT }), 'piñata'),
+  ];
+  const passwords = [own.password, 'piñata'];
+  let app = await launchApp({ as: signer, path: '/credential' });
+  for (const [index, file] of files.entries()) {
+    await app.pickFiles('Choose the files', file);
+    await app.type('Key password', passwords[index]);
+    await app.press('Save e.firma');
+    await app.press('Add another e.firma');
+  }
+
+  for (const [index, path] of signPaths.entries()) {
+    app = app.restart(path);
+    await signWith(app, passwords[index]);
+    await app.see('Back to the envelope');
+  }
+  expect(await completed()).toHaveLength(2);
+  await app.restart('/profile').see('2 e.firmas on this device');
+});
+
+it('goes on with the e.firma and the wrong passwords that version 1.0.0 stored', async () => {
+  const { signer, signPaths, completed } = await signerWithEnvelopes(OWN);
+  const credential = await signer.credential();
+  const earlier = await launchApp({ as: signer });
+  await earlier.see('Arrendamiento 2027');
+  const stored = JSON.stringify({
+    format: 1,
+    facts: {
+      holderName: 'ESCUELA KEMPER URGATE',
+      taxId: signer.taxId,
+      representativeTaxId: null,
+      serial: '30001000000500003415',
+      notBefore: new Date(Date.now() - DAY_MS),
+      notAfter: new Date(Date.now() + 20 * DAY_MS),
+      isEfirma: true,
+    },
+    certificateDer: credential.certificate.toString('base64'),
+    encryptedKey: credential.key.toString('base64'),
+  });
+  const { keychain, storage } = earlier.device;
+  stored.match(/.{1,1500}/g).forEach((part, index) => keychain.set(`credential.a.${index}`, part));
+  keychain.set('credential.slot', 'a');
+  storage.set('lacre.v1.state', '{"keyLockout":{"failures":4,"lockedAt":null},"commentDrafts":{}}');
+
+  const app = earlier.restart(signPaths[0]);
+  await app.see('1 attempt left');
+  await app.see('Renew it with SAT before then');
+  await signWith(app, credential.password);
+  await app.see('Back to the envelope');
+  expect(await completed()).toHaveLength(1);
 });
 
 it('counts wrong passwords on Sign and on the setup together', async () => {
-  const { app, credential } = await phoneWithCredential();
+  const { signer, signPaths } = await signerWithEnvelopes(OWN);
+  const credential = await signer.credential();
+  const earlier = await launchApp({ as: signer, path: signPaths[0] });
+  await addCredential(earlier, credential);
   for (let attempt = 0; attempt < 4; attempt++) {
-    await app.type('Key password', `guess ${attempt}`);
-    await app.press('Sign 1 document');
-    await app.see('Incorrect key password');
+    await signWith(earlier, `guess ${attempt}`);
+    await earlier.see('Incorrect key password');
   }
-  await app.see('1 attempt left');
+  await earlier.see('1 attempt left');
 
-  await chooseAnother(app, credential);
+  const app = earlier.restart('/credential');
+  await app.pickFiles('Choose the files', ...filesOf(credential));
   await app.type('Key password', 'last guess');
   await app.press('Save e.firma');
   await app.see('Too many wrong passwords');
   expect(await app.button('Save e.firma')).toBe('disabled');
 });
 
-it('keeps the saved e.firma when secure storage refuses its replacement', async () => {
-  const { app: earlier, signer } = await phoneWithCredential();
-  const other = await signer.issueCredential({ name: 'ANOTHER HOLDER' });
-  await chooseAnother(earlier, other);
-  await earlier.type('Key password', other.password);
-  earlier.device.keychain.set = () => {
-    throw new Error('The keychain is full');
-  };
-  await earlier.press('Save e.firma');
-  await earlier.see('secure storage did not accept');
+it('remembers after a restart that an e.firma is revoked', async () => {
+  const { signer, signPaths } = await signerWithEnvelopes(OWN);
+  const revoked = await signer.issueCredential({ kind: 'revoked' });
+  const earlier = await launchApp({ as: signer, path: signPaths[0] });
+  await addCredential(earlier, revoked);
+  await signWith(earlier, revoked.password);
+  await earlier.see(`${signer.taxId} · Revoked`);
 
-  const app = earlier.restart('/credential');
+  const app = earlier.restart(signPaths[0]);
+  await app.see('The certificate has been revoked');
+  expect(await app.button('Sign 1 document')).toBe('absent');
+});
+
+it('loses no saved e.firma when secure storage refuses another, which still signs', async () => {
+  const { signer, signPaths, completed } = await signerWithEnvelopes(CLIENT);
+  const other = await signer.issueCredential({ name: 'ANOTHER HOLDER', taxId: CLIENT });
+  const fillKeychain = ({ device }) => {
+    device.keychain.set = () => {
+      throw new Error('The keychain is full');
+    };
+  };
+  let app = await launchApp({ as: signer, path: '/credential' });
+  await saveCredential(app, await signer.credential());
+  fillKeychain(app);
+  await app.press('Add another e.firma');
+  await app.pickFiles('Choose the files', ...filesOf(other));
+  await app.type('Key password', other.password);
+  await app.press('Save e.firma');
+  await app.see('secure storage did not accept');
+
+  app = app.restart(signPaths[0]);
+  await app.pickFiles('Use another e.firma', ...filesOf(other));
+  fillKeychain(app);
+  await signWith(app, other.password);
+  await app.see('Back to the envelope');
+  await app.see('you will need its files next time');
+  expect(await completed()).toHaveLength(1);
+
+  app = app.restart('/credential');
   await app.see(signer.name.toUpperCase());
   expect(await app.button('Remove from this device')).toBe('enabled');
 });

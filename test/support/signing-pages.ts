@@ -3,10 +3,13 @@ import type { Locale } from '@core/locale';
 import { APPROVE_TEXTS } from '@/lang/approve';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { SIGN_TEXTS } from '@/lang/sign';
+import { filesOf } from '../acceptance/driver';
 import { button, field, pickFiles } from './browser';
+import type { TestFile } from './envelopes';
 import type { TestCredential } from './people';
 
-const FILE_NAMES = { certificate: 'efirma.cer', key: 'Claveprivada_FIEL_20230509_114423.key' };
+type Opener =
+  'add' | 'useAnother' | 'chooseFiles' | 'chooseOtherFiles' | 'keyChoose' | 'certificateChoose';
 
 /** A hash as the screens print it. */
 export const grouped = (hash: string) => hash.match(/.{8}/g)!.join(' ');
@@ -16,29 +19,23 @@ export function signerOn(page: Page, locale: Locale = 'en') {
   const password = field(page, CREDENTIAL_TEXTS.password[locale]);
   const save = button(page, CREDENTIAL_TEXTS.save[locale]);
 
-  function pick(part: 'certificate' | 'key', bytes: Uint8Array) {
-    const row = page.getByRole('button', { name: CREDENTIAL_TEXTS[part][locale] });
-    return pickFiles(row, { name: FILE_NAMES[part], bytes });
-  }
-
-  async function enterCredential(credential: TestCredential) {
-    await pick('certificate', credential.certificate);
-    await pick('key', credential.key);
-    await password.fill(credential.password);
-    await save.click();
-  }
+  const pick = (opener: Opener, ...files: TestFile[]) =>
+    pickFiles(button(page, CREDENTIAL_TEXTS[opener][locale]), ...files);
 
   return {
     password,
     save,
     pick,
-    enterCredential,
 
-    /** From a signing screen, to the setup and back. */
-    async addCredential(credential: TestCredential, opener: 'add' | 'addAnother' = 'add') {
-      await button(page, CREDENTIAL_TEXTS[opener][locale]).click();
-      await enterCredential(credential);
-      await save.waitFor({ state: 'hidden' });
+    /** On a signing screen. */
+    addCredential: (credential: TestCredential, opener: Opener = 'add') =>
+      pick(opener, ...filesOf(credential)),
+
+    /** On the e.firma screen. */
+    async saveCredential(credential: TestCredential, opener: Opener = 'chooseFiles') {
+      await pick(opener, ...filesOf(credential));
+      await password.fill(credential.password);
+      await save.click();
     },
 
     async sign(typed: string, documentCount = 1) {

@@ -1,63 +1,81 @@
-import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
-import type { LocalCredential } from '@core/credential/local-credential';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+import { CredentialError, isWrongPassword } from '@core/credential/credential-error';
 import { Button } from '@/components/Button';
+import { ErrorNotice } from '@/components/ErrorNotice';
 import type { IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useErrorText, useTexts } from '@/contexts/language';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { LOCKOUT_SECONDS } from '@/store/key-lockout';
-import type { Signer } from './credential-crypto';
+import type { UnlockedCredential } from './credential-crypto';
+import { PickPrompt } from './PickPrompt';
 import { useKeyPassword } from './use-key-password';
+import type { Keyring, Locked } from './use-keyring';
 
 const FEW_ATTEMPTS = 2;
 
 interface Props {
-  /** Null until its files are chosen. */
-  credential: LocalCredential | null;
+  keyring: Keyring;
+  locked: Locked;
   label: string;
-  icon: IconName;
-  busy?: boolean;
+  icon?: IconName;
   disabledReason?: string | null;
-  onUnlocked: (signer: Signer, credential: LocalCredential) => void;
+  /** Another password is asked for next, so the keyboard stays. */
+  moreToCome?: boolean;
+  onUnlocked: (credential: UnlockedCredential) => void;
 }
 
 /** The key's password and the button that uses it, for a screen's footer. */
-export function UnlockForm({ credential, busy, onUnlocked, ...button }: Props): ReactNode {
+export function UnlockForm(props: Props): ReactNode {
+  const { keyring, locked, moreToCome, onUnlocked, ...button } = props;
   const t = useTexts(CREDENTIAL_TEXTS);
   const errorText = useErrorText();
-  const { secondsLeft, attemptsLeft, ...password } = useKeyPassword();
-  const locked = secondsLeft > 0;
+  const field = useRef<TextInput>(null);
+  const { secondsLeft, attemptsLeft, error, ...password } = useKeyPassword(keyring, locked);
+  const waiting = secondsLeft > 0;
+
+  useEffect(() => {
+    if (keyring.pickCount > 0) field.current?.focus();
+  }, [keyring.pickCount]);
 
   async function submit(): Promise<void> {
-    if (!credential || busy || button.disabledReason) return;
-    const signer = await password.unlock(credential);
-    if (!signer) return;
-    Keyboard.dismiss();
-    onUnlocked(signer, credential);
+    if (button.disabledReason) return;
+    const credential = await password.unlock();
+    if (!credential) return;
+    if (moreToCome) field.current?.focus();
+    else Keyboard.dismiss();
+    onUnlocked(credential);
   }
 
+  // No password mends a key that is damaged or someone else's.
+  if (error instanceof CredentialError && !isWrongPassword(error)) {
+    return <PickPrompt keyring={keyring} problem={error} />;
+  }
   return (
     <>
+      <ErrorNotice error={keyring.pickError} />
       <TextField
+        ref={field}
         secureTextEntry
         label={t.password}
         value={password.typed}
-        error={password.error ? errorText(password.error) : null}
-        editable={!locked}
+        error={error ? errorText(error) : null}
+        hint={locked === 'bundle' ? t.bundlePassword : null}
+        editable={!waiting}
         autoComplete="off"
         returnKeyType="go"
         submitBehavior="submit"
         onChangeText={password.type}
         onSubmitEditing={submit}
       />
-      {(locked || attemptsLeft <= FEW_ATTEMPTS) && (
+      {(waiting || attemptsLeft <= FEW_ATTEMPTS) && (
         <Text variant="label" tone="waiting" center>
-          {locked ? t.locked(secondsLeft) : t.attemptsLeft(attemptsLeft, LOCKOUT_SECONDS)}
+          {waiting ? t.locked(secondsLeft) : t.attemptsLeft(attemptsLeft, LOCKOUT_SECONDS)}
         </Text>
       )}
-      <Button {...button} busy={busy || password.unlocking} disabled={locked} onPress={submit} />
+      <Button {...button} busy={password.unlocking} disabled={waiting} onPress={submit} />
     </>
   );
 }

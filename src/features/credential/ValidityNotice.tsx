@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import type { CertificateFacts } from '@core/credential/certificate';
+import type { CredentialStatus } from '@core/credential/local-credential';
 import { Notice } from '@/components/Notice';
 import { useValidity } from './use-validity';
 
-export function ValidityNotice({ facts }: { facts: CertificateFacts }): ReactNode {
-  const { look, advice } = useValidity()(facts);
+export function ValidityNotice({ credential }: { credential: CredentialStatus }): ReactNode {
+  const { look, advice } = useValidity()(credential);
   return advice !== null && <Notice {...look} message={advice} />;
 }

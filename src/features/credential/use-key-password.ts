@@ -1,59 +1,60 @@
 import { useState } from 'react';
-import { CredentialError } from '@core/credential/credential-error';
-import type { LocalCredential } from '@core/credential/local-credential';
+import { isWrongPassword } from '@core/credential/credential-error';
 import { haptics } from '@/device/haptics';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { ExplainedError } from '@/lang/explained-error';
 import { useAppDispatch } from '@/store/hooks';
 import { passwordAccepted, passwordRefused } from '@/store/key-lockout';
-import type { Signer } from './credential-crypto';
-import { loadCredentialCrypto } from './load-credential-crypto';
+import type { UnlockedCredential } from './credential-crypto';
+import type { Keyring, Locked } from './use-keyring';
 import { useLockout, type Lockout } from './use-lockout';
 
 export interface KeyPassword extends Lockout {
   typed: string;
   type: (text: string) => void;
+  /** About these very files: it goes when others are picked or chosen. */
   error: unknown;
   unlocking: boolean;
   /** Null when the key stays locked; `error` or `secondsLeft` then says why. */
-  unlock: (credential: LocalCredential) => Promise<Signer | null>;
+  unlock: () => Promise<UnlockedCredential | null>;
 }
 
-/** Every attempt at a key's password goes through here, so that all count towards one lockout. */
-export function useKeyPassword(): KeyPassword {
+/** Every attempt at a key's password goes through here, so that all count towards the lockout. */
+export function useKeyPassword(keyring: Keyring, locked: Locked): KeyPassword {
+  const keyId = locked === 'bundle' ? locked : locked.id;
+  const files = `${keyId} ${keyring.pickCount}`;
   const dispatch = useAppDispatch();
-  const lockout = useLockout();
+  const lockout = useLockout(keyId);
   const [typed, setTyped] = useState('');
-  const [error, setError] = useState<unknown>(null);
+  const [failure, setFailure] = useState<{ files: string; error: unknown } | null>(null);
   const [unlocking, setUnlocking] = useState(false);
 
   function type(text: string): void {
     setTyped(text);
-    setError(null);
+    setFailure(null);
   }
 
   // Not a mutation: the query cache would keep the password and the unlocked key.
-  async function unlock(credential: LocalCredential): Promise<Signer | null> {
+  async function unlock(): Promise<UnlockedCredential | null> {
     if (unlocking || lockout.secondsLeft > 0) return null;
-    setError(null);
+    setFailure(null);
     setUnlocking(true);
     try {
       if (!typed) throw new ExplainedError(CREDENTIAL_TEXTS.enterPassword);
-      const signer = await (await loadCredentialCrypto()).unlockSigner(credential, typed);
-      dispatch(passwordAccepted());
+      const unlocked = await keyring.unlock(locked, typed);
+      dispatch(passwordAccepted({ keyId }));
       setTyped('');
-      return signer;
-    } catch (failure) {
-      if (failure instanceof CredentialError && failure.problem === 'wrong_password') {
-        dispatch(passwordRefused({ at: Date.now() }));
-      }
+      return unlocked;
+    } catch (error) {
+      if (isWrongPassword(error)) dispatch(passwordRefused({ keyId, at: Date.now() }));
       haptics.failure();
-      setError(failure);
+      setFailure({ files, error });
       return null;
     } finally {
       setUnlocking(false);
     }
   }
 
+  const error = failure?.files === files ? failure.error : null;
   return { ...lockout, typed, type, error, unlocking, unlock };
 }

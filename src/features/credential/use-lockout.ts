@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useAppSelector } from '@/store/hooks';
-import { MAX_PASSWORD_ATTEMPTS, secondsLocked } from '@/store/key-lockout';
+import { attemptsLeft, secondsLocked } from '@/store/key-lockout';
 
 const TICK_MS = 250;
 
@@ -10,7 +10,7 @@ export interface Lockout {
   attemptsLeft: number;
 }
 
-export function useLockout(): Lockout {
+export function useLockout(keyId: string): Lockout {
   const lockout = useAppSelector(state => state.keyLockout);
   const followClock = useCallback(
     (onTick: () => void) => {
@@ -21,6 +21,6 @@ export function useLockout(): Lockout {
   );
   return {
     secondsLeft: useSyncExternalStore(followClock, () => secondsLocked(lockout, Date.now())),
-    attemptsLeft: MAX_PASSWORD_ATTEMPTS - lockout.failures,
+    attemptsLeft: attemptsLeft(lockout, keyId),
   };
 }

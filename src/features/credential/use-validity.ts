@@ -1,4 +1,4 @@
-import type { CertificateFacts } from '@core/credential/certificate';
+import type { CredentialStatus } from '@core/credential/local-credential';
 import { useFormat, useTexts } from '@/contexts/language';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { validityOf, type Validity } from './validity';
@@ -7,6 +7,7 @@ const LOOKS = {
   saved: { tone: 'good', icon: 'checkmark-circle' },
   expiring: { tone: 'waiting', icon: 'time' },
   expired: { tone: 'bad', icon: 'close-circle' },
+  revoked: { tone: 'bad', icon: 'close-circle' },
   early: { tone: 'waiting', icon: 'time' },
 } as const;
 
@@ -20,15 +21,19 @@ interface ValidityLabels {
   advice: string | null;
 }
 
-export function useValidity(): (facts: CertificateFacts) => ValidityLabels {
+export function useValidity(): (credential: CredentialStatus) => ValidityLabels {
   const t = useTexts(CREDENTIAL_TEXTS);
   const format = useFormat();
-  return facts => {
-    const validity = validityOf(facts, new Date());
+  return credential => {
+    const { facts } = credential;
+    const validity = validityOf(credential, new Date());
+    const labels = { look: LOOKS[validity], word: t[validity] };
+    if (validity === 'revoked') {
+      return { ...labels, labelWithDate: t.revoked, advice: t.revokedAdvice };
+    }
     const date = format.date(validity === 'early' ? facts.notBefore : facts.notAfter);
     return {
-      look: LOOKS[validity],
-      word: t[validity],
+      ...labels,
       labelWithDate: t[`${validity}Date`](date),
       advice: validity === 'saved' ? null : t[`${validity}Advice`](date),
     };

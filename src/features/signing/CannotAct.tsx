@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { useTexts } from '@/contexts/language';
+import { useAccount } from '@/contexts/account';
+import { useLocale, useTexts } from '@/contexts/language';
 import { useReturnToEnvelope } from '@/features/envelope/use-return-to-envelope';
 import { SIGN_TEXTS } from '@/lang/sign';
-import type { Hindrance } from './standing';
+import { voidReasonText } from '@/lang/void-reason';
+import { hindranceOf } from './hindrance';
 
 const LOOKS = {
   alreadySigned: { icon: 'checkmark-circle', tone: 'good' },
@@ -16,18 +19,20 @@ const LOOKS = {
   notAsked: { icon: 'information-circle', tone: 'neutral' },
 } as const;
 
-interface Props {
-  envelope: Envelope;
-  hindrance: Hindrance;
-}
-
-export function CannotAct({ envelope, hindrance }: Props): ReactNode {
+/** In place of Sign or Approve, when that is not the envelope's `myAction`. */
+export function CannotAct({ envelope }: { envelope: Envelope; hindrance?: string }): ReactNode {
   const t = useTexts(SIGN_TEXTS);
+  const locale = useLocale();
   const leave = useReturnToEnvelope(envelope.id);
+  const hindrance = hindranceOf(envelope, useAccount());
   return (
-    <Screen leading="close" onLeave={leave}>
+    <Screen
+      leading="close"
+      onLeave={leave}
+      footer={<Button label={t.backToEnvelope} onPress={leave} />}
+    >
       <EmptyState {...LOOKS[hindrance]} title={t[hindrance]} message={envelope.title}>
-        <Button label={t.backToEnvelope} onPress={leave} />
+        {hindrance === 'voided' && <Notice tone="bad" message={voidReasonText(envelope)[locale]} />}
       </EmptyState>
     </Screen>
   );

@@ -1,41 +1,69 @@
 import { expect, it, vi } from 'vitest';
 import { LacreError } from '@core/errors';
-import { UnreachableError } from '@/api/unreachable-error';
+import { UnconfirmedError } from '@/api/unreachable-error';
 import { canRetry, runJobs } from './signing-run';
 
-const jobsFor = ids => ids.map(id => ({ envelope: { id }, stage: 'queued' }));
-const sign = async ({ envelope }) => ({ statementSignature: envelope.id });
+const envelopeOf = (id, signerStatus = 'notified', fields = {}) => ({
+  id,
+  status: 'in_progress',
+  participants: [{ id: 'me', status: signerStatus }],
+  ...fields,
+});
 
-it('lets no failure stop another envelope, and retries only what may go better', async () => {
-  const failures = {
-    voided: new LacreError('not_in_progress'),
-    outage: new LacreError('timestamp_unavailable'),
-    cut: new UnreachableError(),
+const jobsFor = (ids, makeRequest = async () => ({})) =>
+  ids.map(id => ({ envelope: envelopeOf(id), participantId: 'me', makeRequest, stage: 'queued' }));
+
+const run = (jobs, options) =>
+  runJobs(jobs, { signal: new AbortController().signal, onChange: vi.fn(), ...options });
+
+it('finds out what became of each failure, and lets none stop another envelope', async () => {
+  const cases = {
+    expired: [
+      new LacreError('not_in_progress'),
+      envelopeOf('expired', 'notified', { status: 'voided', voidCause: 'deadline' }),
+    ],
+    outage: [new LacreError('timestamp_unavailable'), envelopeOf('outage')],
+    stillAtWork: [new UnconfirmedError(), envelopeOf('stillAtWork')],
+    answerLost: [new UnconfirmedError(), envelopeOf('answerLost', 'done')],
+    signedElsewhere: [new LacreError('not_your_turn'), envelopeOf('signedElsewhere', 'done')],
   };
-  const ended = await runJobs(jobsFor(['voided', 'outage', 'cut', 'good']), sign, {
-    signal: new AbortController().signal,
-    onChange: vi.fn(),
+  const ended = await run(jobsFor([...Object.keys(cases), 'good']), {
+    read: async id => cases[id][1],
     async submit(id, _, onStage) {
-      if (id !== 'voided') onStage('timestamping');
-      if (failures[id]) throw failures[id];
-      return { id, status: 'completed' };
+      if (id === 'outage') onStage('timestamping');
+      if (cases[id]) throw cases[id][0];
+      return envelopeOf(id, 'done');
     },
   });
 
-  expect(ended.map(job => [job.stage, job.error, canRetry(job)])).toEqual([
-    ['checking', failures.voided, false],
-    ['timestamping', failures.outage, true],
-    ['timestamping', failures.cut, true],
-    ['done', undefined, false],
+  expect(ended.map(job => [job.stage, job.error?.message, job.unconfirmed, canRetry(job)])).toEqual(
+    [
+      ['checking', 'The deadline passed before everyone had signed.', false, false],
+      ['timestamping', 'Could not get a time stamp, try again', false, true],
+      ['checking', cases.stillAtWork[0].message, true, true],
+      ...Array(3).fill(['done', undefined, false, false]),
+    ],
+  );
+});
+
+it('sends nothing more once the server cannot be reached', async () => {
+  const unreachable = () => Promise.reject(new UnconfirmedError());
+  const ended = await run(jobsFor([...'abcde']), { submit: unreachable, read: unreachable });
+  expect(ended.map(job => job.unconfirmed ?? job.stage)).toEqual([
+    true,
+    true,
+    true,
+    'queued',
+    'queued',
   ]);
+  expect(ended.every(canRetry)).toBe(true);
 });
 
 it('once stopped, finishes what has begun and signs nothing more', async () => {
   const stop = new AbortController();
-  const signer = vi.fn(sign);
-  const ended = await runJobs(jobsFor([...'abcde']), signer, {
+  const makeRequest = vi.fn();
+  const ended = await run(jobsFor([...'abcde'], makeRequest), {
     signal: stop.signal,
-    onChange: vi.fn(),
     async submit(id) {
       await new Promise(setImmediate);
       stop.abort();
@@ -44,5 +72,14 @@ it('once stopped, finishes what has begun and signs nothing more', async () => {
   });
 
   expect(ended.map(job => job.stage)).toEqual(['done', 'done', 'done', 'queued', 'queued']);
-  expect(signer).toHaveBeenCalledTimes(3);
+  expect(makeRequest).toHaveBeenCalledTimes(3);
+});
+
+it('retries with the signatures that it made, and not with the key', async () => {
+  const makeRequest = vi.fn(async () => ({ statementSignature: 'first' }));
+  const submit = vi.fn().mockRejectedValue(new LacreError('timestamp_unavailable'));
+  const options = { submit, read: async id => envelopeOf(id) };
+  await run(await run(jobsFor(['a'], makeRequest), options), options);
+  expect(makeRequest).toHaveBeenCalledTimes(1);
+  expect(submit.mock.calls[1][1]).toEqual({ statementSignature: 'first' });
 });

@@ -3,21 +3,22 @@ import type { Envelope } from '@core/schemas/envelope';
 import type { SignRequest } from '@core/schemas/signature';
 import { isTransient } from '@/api/query-client';
 import type { StreamedStage } from '@/api/signing-stream';
-import type { DocumentHashes } from './document-hashes';
+import { UnreachableError } from '@/api/unreachable-error';
+import { ExplainedError } from '@/lang/explained-error';
+import { voidReasonText } from '@/lang/void-reason';
 
 export interface SigningJob {
+  /** The latest that is known. */
   envelope: Envelope;
   participantId: string;
-  documentHashes: DocumentHashes;
-}
-
-/** Once done, `envelope` is the one that the server returned. */
-export interface JobProgress extends SigningJob {
+  credentialId: string;
+  /** It holds the unlocked key until its first call, and from then on only the signatures. */
+  makeRequest: () => Promise<SignRequest>;
   stage: 'queued' | 'checking' | StreamedStage | 'done';
   /** Why it stopped at that stage. */
   error?: unknown;
-  /** Kept so that a retry needs neither the key nor its password. */
-  request?: SignRequest;
+  /** It was sent and no answer came, so it may be signed. */
+  unconfirmed?: boolean;
 }
 
 export interface RunOptions {
@@ -26,7 +27,8 @@ export interface RunOptions {
     request: SignRequest,
     onStage: (stage: StreamedStage) => void,
   ) => Promise<Envelope>;
-  onChange: (job: JobProgress) => void;
+  read: (envelopeId: string) => Promise<Envelope>;
+  onChange: (job: SigningJob) => void;
   /** Once aborted, jobs that have not begun stay queued. */
   signal: AbortSignal;
 }
@@ -34,33 +36,47 @@ export interface RunOptions {
 // A browser has six connections to a server, and the app needs some for its reads.
 const ENVELOPES_AT_A_TIME = 3;
 
-export function canRetry({ request, error }: JobProgress): boolean {
-  return request !== undefined && isTransient(error);
+/** Whether it was never sent, or failed for a reason that may pass. */
+export function canRetry({ stage, error }: SigningJob): boolean {
+  return error ? isTransient(error) : stage === 'queued';
 }
 
-/** Signs and submits every job. One that fails stops no other. */
+/** What became of an unfinished job, going by a fresh copy of its envelope. */
+export function settle(job: SigningJob, envelope: Envelope | undefined): SigningJob {
+  if (!envelope) return job;
+  const known = { ...job, envelope, unconfirmed: false };
+  const signer = envelope.participants.find(({ id }) => id === job.participantId);
+  if (signer?.status === 'done') return { ...known, stage: 'done', error: undefined };
+  if (envelope.status !== 'voided') return job;
+  return { ...known, error: new ExplainedError(voidReasonText(envelope)) };
+}
+
+/** Signs and submits every job. A refusal stops no other; losing the server leaves the rest queued. */
 export function runJobs(
-  jobs: readonly JobProgress[],
-  requestFor: (job: JobProgress) => Promise<SignRequest> | SignRequest | undefined,
-  { submit, onChange, signal }: RunOptions,
-): Promise<JobProgress[]> {
-  async function run(job: JobProgress): Promise<JobProgress> {
-    const advance = (changes: Partial<JobProgress>): void =>
+  jobs: readonly SigningJob[],
+  { submit, read, onChange, signal }: RunOptions,
+): Promise<SigningJob[]> {
+  let serverLost = false;
+
+  async function run(job: SigningJob): Promise<SigningJob> {
+    if (signal.aborted || serverLost) return job;
+    const { id } = job.envelope;
+    const advance = (changes: Partial<SigningJob>): void =>
       onChange((job = { ...job, ...changes }));
-    const signing = signal.aborted ? undefined : requestFor(job);
-    if (!signing) return job;
     try {
       advance({ stage: 'checking' });
-      const request = await signing;
-      job = { ...job, request };
-      const envelope = await submit(job.envelope.id, request, stage => advance({ stage }));
-      advance({ stage: 'done', envelope, request: undefined });
+      const request = await job.makeRequest();
+      job = { ...job, makeRequest: async () => request };
+      const envelope = await submit(id, request, stage => advance({ stage }));
+      advance({ stage: 'done', envelope, unconfirmed: false });
     } catch (error) {
-      advance({ error });
+      const unconfirmed = error instanceof UnreachableError;
+      const fresh = await read(id).catch(() => undefined);
+      serverLost ||= unconfirmed && !fresh;
+      advance(settle({ ...job, error, unconfirmed }, fresh));
     }
     return job;
   }
 
-  const inTurn = pLimit(ENVELOPES_AT_A_TIME);
-  return Promise.all(jobs.map(job => inTurn(run, job)));
+  return pLimit(ENVELOPES_AT_A_TIME).map(jobs, run);
 }

@@ -1,74 +1,104 @@
+import { useQueries } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { queryClient } from '@/api/query-client';
-import { queryKeys } from '@/api/query-keys';
-import { submitSignatures } from '@/api/signing';
+import type { Envelope } from '@core/schemas/envelope';
+import { envelopeQuery } from '@/api/envelopes';
+import { readOutcome, submitSignatures } from '@/api/signing';
+import { hasCode } from '@/api/unreachable-error';
 import { haptics } from '@/device/haptics';
-import type { Signer } from '@/features/credential/credential-crypto';
-import { canRetry, runJobs, type JobProgress, type SigningJob } from './signing-run';
+import type { UnlockedCredential } from '@/features/credential/credential-crypto';
+import { markRevoked } from '@/features/credential/use-credentials';
+import type { DocumentHashes } from './document-hashes';
+import { canRetry, runJobs, settle, type SigningJob } from './signing-run';
+
+export interface SigningOrder {
+  envelope: Envelope;
+  participantId: string;
+  documentHashes: DocumentHashes;
+  credential: UnlockedCredential;
+}
 
 export interface Signing {
   /** Empty until a run starts. */
-  jobs: JobProgress[];
-  running: boolean;
-  start: (jobs: SigningJob[], signer: Signer) => void;
-  /** Sends again the signatures that failed for a transient reason. */
+  jobs: SigningJob[];
+  phase: 'idle' | 'running' | 'stopping';
+  start: (orders: SigningOrder[]) => void;
+  /** Takes up all that was stopped or may go better, with no password. */
   retry: () => void;
   /** Lets what has begun finish, and begins nothing more. */
   stop: () => void;
 }
 
+function jobFor({ credential, ...task }: SigningOrder): SigningJob {
+  return {
+    envelope: task.envelope,
+    participantId: task.participantId,
+    credentialId: credential.id,
+    makeRequest: () => credential.sign(task),
+    stage: 'queued',
+  };
+}
+
+/** A device that cannot note it only offers that e.firma again, and the server refuses it again. */
+async function noteRevoked(ended: readonly SigningJob[]): Promise<void> {
+  const refused = ended.filter(job => hasCode(job.error, 'certificate_revoked'));
+  await Promise.allSettled(Array.from(new Set(refused.map(job => job.credentialId)), markRevoked));
+}
+
+/** Jobs that ended badly follow their envelopes, which may yet turn out signed or voided. */
+function useSettled(jobs: SigningJob[]): SigningJob[] {
+  const open = jobs.filter(job => job.error ?? (job.unconfirmed && job.stage === 'queued'));
+  const reads = useQueries({ queries: open.map(job => envelopeQuery(job.envelope.id)) });
+  return jobs.map(job => settle(job, reads[open.indexOf(job)]?.data));
+}
+
 export function useSigning(): Signing {
-  const [jobs, setJobs] = useState<JobProgress[]>([]);
-  const [running, setRunning] = useState(false);
+  const [reported, setReported] = useState<SigningJob[]>([]);
+  const [phase, setPhase] = useState<Signing['phase']>('idle');
+  const jobs = useSettled(reported);
   const currentRun = useRef<AbortController>(null);
   useEffect(() => () => currentRun.current?.abort(), []);
 
-  function show(changed: JobProgress): void {
+  function show(changed: SigningJob): void {
     const { id } = changed.envelope;
-    setJobs(all => all.map(job => (job.envelope.id === id ? changed : job)));
+    setReported(all => all.map(job => (job.envelope.id === id ? changed : job)));
   }
 
-  async function run(queued: JobProgress[], signer?: Signer): Promise<void> {
+  async function run(queued: SigningJob[]): Promise<void> {
     currentRun.current = new AbortController();
-    setRunning(true);
-    const ended = await runJobs(queued, job => job.request ?? signer?.(job), {
+    setPhase('running');
+    const ended = await runJobs(queued, {
       submit: submitSignatures,
+      read: readOutcome,
       onChange: show,
       signal: currentRun.current.signal,
     });
-    setRunning(false);
-    updateOtherScreens(ended);
+    await noteRevoked(ended);
+    currentRun.current = null;
+    setPhase('idle');
     haptics[ended.some(job => job.error) ? 'failure' : 'success']();
   }
 
   return {
     jobs,
-    running,
-    start(fresh, signer) {
-      const queued = fresh.map(enqueue);
-      setJobs(queued);
-      void run(queued, signer);
+    phase,
+    start(orders) {
+      if (currentRun.current) return;
+      const queued = orders.map(jobFor);
+      setReported(queued);
+      void run(queued);
     },
     retry() {
-      const queued = jobs.filter(canRetry).map(enqueue);
+      if (currentRun.current) return;
+      const queued = jobs
+        .filter(canRetry)
+        .map((job): SigningJob => ({ ...job, stage: 'queued', error: undefined }));
       queued.forEach(show);
       void run(queued);
     },
-    stop: () => currentRun.current?.abort(),
+    stop() {
+      if (!currentRun.current) return;
+      currentRun.current.abort();
+      setPhase('stopping');
+    },
   };
-}
-
-function enqueue(job: SigningJob): JobProgress {
-  return { ...job, stage: 'queued', error: undefined };
-}
-
-/** Once for a whole run: reading the Inbox again after each envelope would slow a batch. */
-function updateOtherScreens(ended: JobProgress[]): void {
-  for (const { envelope, stage } of ended) {
-    const queryKey = queryKeys.envelope(envelope.id);
-    // A cache that signing out has emptied meanwhile stays empty.
-    if (stage === 'done') queryClient.setQueryData(queryKey, (known: unknown) => known && envelope);
-    void queryClient.invalidateQueries({ queryKey });
-  }
-  void queryClient.invalidateQueries({ queryKey: queryKeys.inbox });
 }

@@ -7,63 +7,109 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { useLocale, useTexts } from '@/contexts/language';
-import { DocumentHash } from '@/features/signing/DocumentHash';
+import { CredentialSummaryRow } from '@/features/credential/CredentialSummaryRow';
+import { DocumentToSign } from '@/features/signing/DocumentToSign';
 import { BATCH_SIGN_TEXTS } from '@/lang/batch-sign';
 import { COMMON_TEXTS } from '@/lang/common';
+import { CREDENTIAL_TEXTS } from '@/lang/credential';
+import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { SIGN_TEXTS } from '@/lang/sign';
 import { joinWithDots } from '@/lang/texts';
 import { space } from '@/theme';
-import type { BatchEntry } from './use-batch';
+import type { BatchEntry, Obstacle } from './use-batch';
 
-export function BatchCard({ envelope, participant, job, obstacle, retry }: BatchEntry): ReactNode {
+const REMEDY_LABELS = {
+  reload: COMMON_TEXTS.retry,
+  addCredential: BATCH_SIGN_TEXTS.addCredential,
+  chooseCredential: CREDENTIAL_TEXTS.choose,
+  include: BATCH_SIGN_TEXTS.include,
+};
+
+interface Props {
+  entry: BatchEntry;
+  /** Its tax ID does not tell which e.firma signs it: several fit, or a company’s does. */
+  namesCredential: boolean;
+  onAction: (action: NonNullable<Obstacle['remedy']>) => void;
+}
+
+export function BatchCard({ entry, namesCredential, onAction }: Props): ReactNode {
+  const { envelope, participant, credential, documentHashes, obstacle } = entry;
   const t = useTexts(BATCH_SIGN_TEXTS);
-  const sign = useTexts(SIGN_TEXTS);
+  const { sentBy } = useTexts(SIGN_TEXTS);
+  const { comments } = useTexts(ENVELOPE_TEXTS);
   const common = useTexts(COMMON_TEXTS);
   const locale = useLocale();
   const character = participant?.character && CHARACTER_NAMES[participant.character][locale];
+  const remedy = obstacle?.remedy;
 
   return (
-    <Card padded>
+    <Card>
       <View style={styles.heading}>
-        <Text role="heading" aria-level={2} variant="strong">
-          {envelope?.title ?? (obstacle ? t.unknownEnvelope : common.loading)}
-        </Text>
-        {envelope && (
-          <Text variant="caption" tone="neutral">
-            {sign.sentBy(envelope.ownerName || envelope.ownerEmail)}
+        <View>
+          <Text role="heading" aria-level={2} variant="strong">
+            {envelope?.title ?? (obstacle ? t.unknownEnvelope : common.loading)}
           </Text>
-        )}
-        {participant && (
-          <View style={styles.character}>
+          {envelope && (
+            <Text variant="caption" tone="neutral">
+              {sentBy(envelope.ownerName || envelope.ownerEmail)}
+            </Text>
+          )}
+        </View>
+        {envelope && participant && (
+          <View style={styles.pills}>
             <Pill
               icon="create"
               tone="primary"
               label={joinWithDots(character, participant.expectedTaxId)}
             />
+            <Pill
+              icon="chatbubble"
+              tone={envelope.commentCount > 0 ? 'waiting' : 'neutral'}
+              label={comments(envelope.commentCount)}
+            />
           </View>
         )}
+        {envelope?.message && !obstacle ? (
+          <Text selectable variant="detail">
+            {envelope.message}
+          </Text>
+        ) : null}
+        {obstacle && (
+          <Notice
+            tone="waiting"
+            message={obstacle.reason[locale]}
+            action={
+              remedy && (
+                <TextButton
+                  label={REMEDY_LABELS[remedy][locale]}
+                  onPress={() => onAction(remedy)}
+                />
+              )
+            }
+          />
+        )}
       </View>
-      {obstacle ? (
-        <Notice
-          tone="waiting"
-          message={obstacle[locale]}
-          action={retry && <TextButton label={common.retry} onPress={retry} />}
+      {credential && namesCredential && (
+        <CredentialSummaryRow
+          chevron
+          credential={credential}
+          onPress={() => onAction('chooseCredential')}
         />
-      ) : (
+      )}
+      {!obstacle &&
         envelope?.documents.map(document => (
-          <DocumentHash
+          <DocumentToSign
             key={document.id}
             computing
             document={document}
-            hash={job?.documentHashes[document.id]}
+            hash={documentHashes?.[document.id]}
           />
-        ))
-      )}
+        ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: 2 },
-  character: { alignItems: 'flex-start', paddingTop: space.xs },
+  heading: { gap: space.sm, padding: space.lg },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -1,92 +1,107 @@
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Hero } from '@/components/Hero';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { useGoBack } from '@/components/use-go-back';
 import { useTexts } from '@/contexts/language';
-import { makeStyles } from '@/contexts/theme';
-import { canRetry, type JobProgress } from '@/features/signing/signing-run';
+import { canRetry, type SigningJob } from '@/features/signing/signing-run';
 import type { Signing } from '@/features/signing/use-signing';
 import { BATCH_SIGN_TEXTS } from '@/lang/batch-sign';
 import { COMMON_TEXTS } from '@/lang/common';
-import { radius, space } from '@/theme';
-import { JobRow } from './JobRow';
+import { CREDENTIAL_TEXTS } from '@/lang/credential';
+import { SIGN_TEXTS } from '@/lang/sign';
+import { space } from '@/theme';
+import { BatchSummary } from './BatchSummary';
+import { LeaveSheet } from './LeaveSheet';
+import { JobRow, LeftOutRow } from './OutcomeRows';
+import type { BatchEntry } from './use-batch';
 
-/** What needs a look comes first: failures, then the work under way. */
-function rankOf({ error, stage }: JobProgress): number {
-  if (error) return 0;
-  return stage === 'done' ? 2 : 1;
+interface Props {
+  signing: Signing;
+  leftOut: readonly BatchEntry[];
+  saveFailed: boolean;
+  /** Takes the envelopes that may yet be signed another way. */
+  onReview: (ids: string[]) => void;
 }
 
-export function BatchProgress({ jobs, running, retry, stop }: Signing): ReactNode {
+/** What needs a look comes first: failures, the work under way, and what was left out. */
+function rankOf(row: SigningJob | BatchEntry): number {
+  if (!('stage' in row)) return 2;
+  if (row.error) return 0;
+  return row.stage === 'done' ? 3 : 1;
+}
+
+export function BatchProgress({ signing, leftOut, saveFailed, onReview }: Props): ReactNode {
+  const { jobs, phase } = signing;
   const t = useTexts(BATCH_SIGN_TEXTS);
   const common = useTexts(COMMON_TEXTS);
-  const styles = useStyles();
+  const { notKept } = useTexts(CREDENTIAL_TEXTS);
+  const { outcomeUnknown } = useTexts(SIGN_TEXTS);
+  const offlineReason = useOnline() ? null : common.needsConnection;
   const goBack = useGoBack();
-  const signed = jobs.filter(job => job.stage === 'done').length;
-  const failed = jobs.filter(job => job.error).length;
-  const unsigned = jobs.length - signed;
 
-  function outcome(): Parameters<typeof Hero>[0] {
-    if (running) return { icon: 'layers', tone: 'primary', title: t.signing(jobs.length) };
-    if (unsigned === 0) return { icon: 'shield-checkmark', tone: 'good', title: t.allSigned };
-    return { icon: 'warning', tone: 'waiting', title: t.someUnsigned(unsigned) };
+  function nextStep(): ReactNode {
+    if (jobs.some(canRetry)) {
+      return <Button label={common.retry} disabledReason={offlineReason} onPress={signing.retry} />;
+    }
+    const signable = [
+      ...jobs.flatMap(({ envelope }) => (envelope.myAction === 'sign' ? envelope.id : [])),
+      ...leftOut.flatMap(({ id, obstacle }) => (obstacle?.remedy ? id : [])),
+    ];
+    return (
+      signable.length > 0 && <Button label={t.reviewRest} onPress={() => onReview(signable)} />
+    );
+  }
+
+  function footer(): ReactNode {
+    if (phase !== 'idle') {
+      const stopping = phase === 'stopping';
+      const label = stopping ? t.stopping : t.stop;
+      return <Button variant="danger" label={label} busy={stopping} onPress={signing.stop} />;
+    }
+    const step = nextStep();
+    return (
+      <>
+        {step}
+        <Button variant={step ? 'secondary' : 'primary'} label={t.backToInbox} onPress={goBack} />
+      </>
+    );
   }
 
   const header = (
     <View style={styles.header}>
-      <Hero {...outcome()} subtitle={t.signedCount(signed, jobs.length)} />
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t.title}
-        aria-valuemin={0}
-        aria-valuemax={jobs.length}
-        aria-valuenow={signed + failed}
-        style={styles.track}
-      >
-        <View style={[styles.signed, { flexGrow: signed }]} />
-        <View style={[styles.failed, { flexGrow: failed }]} />
-        <View style={{ flexGrow: unsigned - failed }} />
-      </View>
+      <BatchSummary jobs={jobs} phase={phase} leftOut={leftOut} />
+      {phase === 'idle' && jobs.some(job => job.unconfirmed) && (
+        <Notice tone="waiting" message={outcomeUnknown} />
+      )}
+      {saveFailed && <Notice tone="waiting" message={notKept} />}
     </View>
   );
 
-  const footer = running ? (
-    <Button variant="danger" label={t.stop} onPress={stop} />
-  ) : (
-    <ButtonRow>
-      {jobs.some(canRetry) && <Button variant="secondary" label={common.retry} onPress={retry} />}
-      <Button label={t.backToInbox} onPress={goBack} />
-    </ButtonRow>
-  );
-
   return (
-    <Screen title={t.title} leading="close" scroll={false} footer={footer}>
+    <Screen title={t.title} leading="close" scroll={false} footer={footer()}>
       <FlatList
         tabIndex={0}
-        data={[...jobs].sort((a, b) => rankOf(a) - rankOf(b))}
-        keyExtractor={job => job.envelope.id}
-        renderItem={({ item }) => <JobRow job={item} running={running} />}
+        data={[...jobs, ...leftOut].sort((a, b) => rankOf(a) - rankOf(b))}
+        keyExtractor={row => ('stage' in row ? row.envelope.id : row.id)}
+        renderItem={({ item }) =>
+          'stage' in item ? (
+            <JobRow job={item} running={phase === 'running'} />
+          ) : (
+            <LeftOutRow {...item} />
+          )
+        }
         ListHeaderComponent={header}
         contentContainerStyle={styles.list}
       />
+      <LeaveSheet running={phase === 'running'} onStop={signing.stop} />
     </Screen>
   );
 }
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   list: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
   header: { gap: space.lg, paddingBottom: space.sm },
-  track: {
-    height: space.sm,
-    flexDirection: 'row',
-    overflow: 'hidden',
-    borderRadius: radius.full,
-    backgroundColor: colors.track,
-  },
-  signed: { backgroundColor: colors.good },
-  failed: { backgroundColor: colors.bad },
-}));
+});

@@ -1,43 +1,57 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { LocalCredential } from '@core/credential/local-credential';
-import { useOnline } from '@/api/use-online';
+import { fittingCredentials } from '@core/credential/choose-credential';
 import { Hero } from '@/components/Hero';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { TextButton } from '@/components/TextButton';
 import { useTexts } from '@/contexts/language';
-import { AddCredentialButton } from '@/features/credential/AddCredentialButton';
-import type { Signer } from '@/features/credential/credential-crypto';
-import { UnlockForm } from '@/features/credential/UnlockForm';
-import { ValidityNotice } from '@/features/credential/ValidityNotice';
-import type { SigningJob } from '@/features/signing/signing-run';
+import { withoutRepeats, type Candidate } from '@/features/credential/candidates';
+import { ChoiceSheet } from '@/features/credential/ChoiceSheet';
+import { ExpiryWarning } from '@/features/credential/ExpiryWarning';
+import type { Keyring } from '@/features/credential/use-keyring';
+import type { SigningOrder } from '@/features/signing/use-signing';
 import { BATCH_SIGN_TEXTS } from '@/lang/batch-sign';
-import { COMMON_TEXTS } from '@/lang/common';
+import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { space } from '@/theme';
+import { assignCredential, type Decisions } from './assign-credential';
 import { BatchCard } from './BatchCard';
-import { useBatch } from './use-batch';
+import { BatchFooter } from './BatchFooter';
+import { useBatch, type BatchEntry } from './use-batch';
 
 interface Props {
   ids: readonly string[];
-  credential: LocalCredential | null;
-  onSign: (jobs: SigningJob[], signer: Signer) => void;
+  keyring: Keyring;
+  onSign: (orders: SigningOrder[], leftOut: BatchEntry[]) => void;
 }
 
-export function BatchReview({ ids, credential, onSign }: Props): ReactNode {
+export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
   const t = useTexts(BATCH_SIGN_TEXTS);
-  const common = useTexts(COMMON_TEXTS);
-  const online = useOnline();
-  const entries = useBatch(ids, credential?.facts);
+  const { addAnother } = useTexts(CREDENTIAL_TEXTS);
+  const [chosen, setChosen] = useState<Decisions['chosen']>({});
+  const [skipped, setSkipped] = useState<Decisions['skipped']>([]);
+  const [choice, setChoice] = useState({ visible: false, entries: [] as BatchEntry[] });
+
+  const { candidates } = keyring;
+  const now = new Date();
+  const entries = useBatch(ids).map(each =>
+    assignCredential(each, candidates, { chosen, skipped }, now),
+  );
   const leftOut = entries.filter(entry => entry.obstacle);
   const included = entries.filter(entry => !entry.obstacle);
-  const jobs = included.flatMap(entry => entry.job ?? []);
+  const undecided = leftOut.filter(entry => entry.obstacle?.remedy === 'chooseCredential');
   const documents = included.flatMap(entry => entry.envelope?.documents ?? []);
 
-  function disabledReason(): string | null {
-    if (!online) return common.needsConnection;
-    if (included.length === 0) return t.nothingToSign;
-    return jobs.length < included.length ? t.preparing(jobs.length, included.length) : null;
-  }
+  const fittingOf = ({ participant }: BatchEntry): Candidate[] =>
+    participant ? fittingCredentials(candidates, participant, now) : [];
+  const chooseFor = (some: BatchEntry[]): void => setChoice({ visible: true, entries: some });
+
+  const actions = {
+    reload: (entry: BatchEntry) => entry.reload?.(),
+    addCredential: () => keyring.pick(),
+    chooseCredential: (entry: BatchEntry) => chooseFor([entry]),
+    include: (entry: BatchEntry) => setSkipped(skipped.filter(id => id !== entry.credential?.id)),
+  };
 
   const header = (
     <View style={styles.header}>
@@ -45,34 +59,63 @@ export function BatchReview({ ids, credential, onSign }: Props): ReactNode {
         icon="layers"
         tone="primary"
         title={t.totals(included.length, documents.length)}
-        subtitle={credential ? t.withCredential(credential.facts.holderName) : t.onePassword}
+        subtitle={t.onePassword}
       />
-      {credential && <ValidityNotice facts={credential.facts} />}
-      {leftOut.length > 0 && <Notice tone="waiting" message={t.leftOut(leftOut.length)} />}
+      <ExpiryWarning />
+      {leftOut.length > 0 && (
+        <Notice
+          tone="waiting"
+          message={t.leftOut(leftOut.length)}
+          action={
+            undecided.length > 1 && (
+              <TextButton
+                label={t.chooseForAll(undecided.length)}
+                onPress={() => chooseFor(undecided)}
+              />
+            )
+          }
+        />
+      )}
     </View>
   );
 
-  const footer = credential ? (
-    <UnlockForm
-      credential={credential}
-      icon="create"
-      label={t.sign(included.length)}
-      disabledReason={disabledReason()}
-      onUnlocked={signer => onSign(jobs, signer)}
+  const footer = (
+    <BatchFooter
+      keyring={keyring}
+      included={included}
+      onSkip={id => setSkipped([...skipped, id])}
+      onSign={orders => onSign(orders, leftOut)}
     />
-  ) : (
-    <AddCredentialButton replacing={false} />
   );
 
   return (
     <Screen title={t.title} leading="close" scroll={false} footer={footer}>
       <FlatList
         data={[...leftOut, ...included]}
-        renderItem={({ item }) => <BatchCard {...item} />}
+        renderItem={({ item }) => (
+          <BatchCard
+            entry={item}
+            namesCredential={item.id in chosen || fittingOf(item).length > 1}
+            onAction={action => actions[action](item)}
+          />
+        )}
         ListHeaderComponent={header}
-        ListFooterComponent={credential && <AddCredentialButton replacing variant="secondary" />}
+        ListFooterComponent={
+          candidates.length > 0 ? (
+            <TextButton icon="key-outline" label={addAnother} onPress={keyring.pick} />
+          ) : null
+        }
         contentContainerStyle={styles.list}
         keyboardShouldPersistTaps="handled"
+      />
+      <ChoiceSheet
+        visible={choice.visible}
+        candidates={withoutRepeats(choice.entries.flatMap(fittingOf))}
+        chosenId={choice.entries[0]?.credential?.id}
+        onChoose={id =>
+          setChosen({ ...chosen, ...Object.fromEntries(choice.entries.map(each => [each.id, id])) })
+        }
+        onClose={() => setChoice({ ...choice, visible: false })}
       />
     </Screen>
   );

@@ -1,19 +1,52 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import type { LocalCredential } from '@core/credential/local-credential';
 import { useSigningTurnedOff } from '@/api/signing-capability';
-import { PendingScreen } from '@/components/PendingScreen';
+import { QueryScreen } from '@/components/QueryScreen';
 import { SigningTurnedOff } from '@/features/credential/SigningTurnedOff';
-import { useCredential } from '@/features/credential/use-credential';
+import { useCredentials } from '@/features/credential/use-credentials';
+import { useKeyring } from '@/features/credential/use-keyring';
 import { useSigning } from '@/features/signing/use-signing';
 import { BatchProgress } from './BatchProgress';
 import { BatchReview } from './BatchReview';
+import type { BatchEntry } from './use-batch';
 
-export function BatchSignScreen({ ids }: { ids: readonly string[] }): ReactNode {
-  const credential = useCredential();
-  const turnedOff = useSigningTurnedOff();
+interface Props {
+  ids: readonly string[];
+}
+
+export function BatchSignScreen({ ids }: Props): ReactNode {
+  const credentials = useCredentials();
+  if (useSigningTurnedOff()) return <SigningTurnedOff />;
+  return (
+    <QueryScreen query={credentials}>{saved => <BatchFlow ids={ids} saved={saved} />}</QueryScreen>
+  );
+}
+
+function BatchFlow({ ids, saved }: Props & { saved: LocalCredential[] }): ReactNode {
+  const keyring = useKeyring(saved);
   const signing = useSigning();
+  const [remaining, setRemaining] = useState<readonly string[]>();
+  // Null until the signing starts.
+  const [leftOut, setLeftOut] = useState<BatchEntry[] | null>(null);
 
-  if (turnedOff) return <SigningTurnedOff />;
-  if (signing.jobs.length > 0) return <BatchProgress {...signing} />;
-  if (credential.data === undefined) return <PendingScreen query={credential} />;
-  return <BatchReview ids={ids} credential={credential.data} onSign={signing.start} />;
+  return leftOut ? (
+    <BatchProgress
+      signing={signing}
+      leftOut={leftOut}
+      saveFailed={keyring.saveFailed}
+      onReview={some => {
+        setRemaining(some);
+        setLeftOut(null);
+      }}
+    />
+  ) : (
+    <BatchReview
+      ids={remaining ?? ids}
+      keyring={keyring}
+      onSign={(orders, others) => {
+        signing.start(orders);
+        setLeftOut(others);
+      }}
+    />
+  );
 }

@@ -1,46 +1,50 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import type { CertificateFacts } from '@core/credential/certificate';
-import { signerProblem } from '@core/credential/signer-checks';
 import type { Translated } from '@core/locale';
-import { ERROR_MESSAGES } from '@core/messages/errors';
 import type { Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
 import { envelopeQuery } from '@/api/envelopes';
 import { useAccount } from '@/contexts/account';
-import { documentHashesQuery } from '@/features/signing/document-hashes';
-import type { SigningJob } from '@/features/signing/signing-run';
-import { standingIn } from '@/features/signing/standing';
+import type { Candidate } from '@/features/credential/candidates';
+import { documentHashesQuery, type DocumentHashes } from '@/features/signing/document-hashes';
+import { hindranceOf, hindranceText, signerIn } from '@/features/signing/hindrance';
 import { errorText } from '@/lang/error-text';
-import { SIGN_TEXTS } from '@/lang/sign';
 
-/** With neither `job` nor `obstacle`, it is still loading. */
+/** Why an envelope is left out, and what would bring it back in. */
+export interface Obstacle {
+  reason: Translated;
+  remedy?: 'reload' | 'addCredential' | 'chooseCredential' | 'include';
+}
+
+/** It fills in as the envelope loads, is hashed and is given an e.firma. */
 export interface BatchEntry {
   id: string;
   envelope?: Envelope;
+  /** Set while the server lets them sign. */
   participant?: Participant;
-  job?: SigningJob;
-  /** Why it is left out. */
-  obstacle?: Translated;
-  retry?: () => unknown;
+  documentHashes?: DocumentHashes;
+  credential?: Candidate;
+  obstacle?: Obstacle;
+  alreadySigned?: boolean;
+  reload?: () => unknown;
 }
 
 function failureOf({ error, refetch }: UseQueryResult): Partial<BatchEntry> {
-  return error ? { obstacle: errorText(error), retry: refetch } : {};
+  return error ? { obstacle: { reason: errorText(error), remedy: 'reload' }, reload: refetch } : {};
 }
 
-/** Loads and hashes the chosen envelopes, and works out which this certificate can sign. */
-export function useBatch(ids: readonly string[], facts?: CertificateFacts): BatchEntry[] {
+/** Loads and hashes the chosen envelopes. */
+export function useBatch(ids: readonly string[]): BatchEntry[] {
   const account = useAccount();
   const reads = useQueries({ queries: ids.map(envelopeQuery) });
 
   const entries = reads.map((read, index): BatchEntry => {
     const { data: envelope } = read;
     if (!envelope) return { id: ids[index] ?? '', ...failureOf(read) };
-    const { participant, hindrance } = standingIn(envelope, account, 'sign');
-    if (hindrance) return { id: envelope.id, envelope, obstacle: SIGN_TEXTS[hindrance] };
-    const problem = facts && signerProblem(facts, participant);
-    const obstacle = problem ? ERROR_MESSAGES[problem] : undefined;
-    return { id: envelope.id, envelope, participant, obstacle };
+    const participant = signerIn(envelope, account);
+    if (participant) return { id: envelope.id, envelope, participant };
+    const hindrance = hindranceOf(envelope, account);
+    const obstacle = { reason: hindranceText(envelope, hindrance) };
+    return { id: envelope.id, envelope, obstacle, alreadySigned: hindrance === 'alreadySigned' };
   });
 
   const signable = entries.flatMap(({ envelope, obstacle }) => (obstacle ? [] : (envelope ?? [])));
@@ -48,12 +52,7 @@ export function useBatch(ids: readonly string[], facts?: CertificateFacts): Batc
   const hashingOf = new Map(signable.map(({ id }, index) => [id, hashings[index]]));
 
   return entries.map(entry => {
-    const { envelope, participant } = entry;
     const hashing = hashingOf.get(entry.id);
-    if (!envelope || !participant || !hashing) return entry;
-    const { data: documentHashes } = hashing;
-    return documentHashes
-      ? { ...entry, job: { envelope, participantId: participant.id, documentHashes } }
-      : { ...entry, ...failureOf(hashing) };
+    return hashing ? { ...entry, documentHashes: hashing.data, ...failureOf(hashing) } : entry;
   });
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { CertificateFacts } from '@core/credential/certificate';
+import type { CredentialStatus } from '@core/credential/local-credential';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { Section } from '@/components/Section';
@@ -7,12 +7,13 @@ import { useFormat, useTexts } from '@/contexts/language';
 import { ValidityNotice } from '@/features/credential/ValidityNotice';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
 
-export function CertificateDetails({ facts }: { facts: CertificateFacts }): ReactNode {
+export function CertificateDetails({ credential }: { credential: CredentialStatus }): ReactNode {
+  const { facts } = credential;
   const t = useTexts(CREDENTIAL_TEXTS);
   const format = useFormat();
   return (
     <>
-      <ValidityNotice facts={facts} />
+      <ValidityNotice credential={credential} />
       <Section title={t.details} icon="ribbon-outline">
         <Card padded>
           <Fact label={t.holder} value={facts.holderName} />

@@ -1,60 +1,80 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
+import { credentialId, type LocalCredential } from '@core/credential/local-credential';
 import { useSigningTurnedOff } from '@/api/signing-capability';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { PendingScreen } from '@/components/PendingScreen';
-import { useGoBack } from '@/components/use-go-back';
+import { QueryScreen } from '@/components/QueryScreen';
 import { useTexts } from '@/contexts/language';
 import { SigningTurnedOff } from '@/features/credential/SigningTurnedOff';
-import { removeCredential, useCredential } from '@/features/credential/use-credential';
+import { removeCredential, useCredentials } from '@/features/credential/use-credentials';
 import { COMMON_TEXTS } from '@/lang/common';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
+import { CredentialList } from './CredentialList';
 import { CredentialSetup } from './CredentialSetup';
 import { SavedCredential } from './SavedCredential';
 
-interface Props {
-  /** Opened on the way to signing: it asks for the files at once, and then goes back. */
-  forSigning: boolean;
+export function CredentialScreen(): ReactNode {
+  const query = useCredentials();
+  if (useSigningTurnedOff()) return <SigningTurnedOff />;
+  return <QueryScreen query={query}>{saved => <Credentials saved={saved} />}</QueryScreen>;
 }
 
-export function CredentialScreen({ forSigning }: Props): ReactNode {
+function Credentials({ saved }: { saved: LocalCredential[] }): ReactNode {
   const t = useTexts(CREDENTIAL_TEXTS);
   const common = useTexts(COMMON_TEXTS);
-  const goBack = useGoBack();
-  const query = useCredential();
-  const turnedOff = useSigningTurnedOff();
-  const [intent, setIntent] = useState<'replace' | 'remove' | null>(forSigning ? 'replace' : null);
-  const showSaved = (): void => setIntent(null);
-  const removal = useMutation({ mutationFn: removeCredential, onSuccess: showSaved });
-  const credential = query.data;
+  const [adding, setAdding] = useState(false);
+  const [removing, setRemoving] = useState(false);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const removal = useMutation({
+    mutationFn: removeCredential,
+    onSuccess: () => setRemoving(false),
+  });
+  // A single e.firma needs no list.
+  const shown = saved.length === 1 ? saved[0] : saved.find(each => credentialId(each) === openId);
 
-  if (turnedOff) return <SigningTurnedOff />;
-  if (credential === undefined) return <PendingScreen query={query} />;
+  function page(): ReactNode {
+    if (adding || saved.length === 0) {
+      return (
+        <CredentialSetup
+          saved={saved}
+          onLeave={adding ? () => setAdding(false) : undefined}
+          onSaved={id => {
+            setOpenId(id);
+            setAdding(false);
+          }}
+        />
+      );
+    }
+    if (!shown) {
+      return <CredentialList saved={saved} onOpen={setOpenId} onAdd={() => setAdding(true)} />;
+    }
+    return (
+      <SavedCredential
+        credential={shown}
+        onLeave={saved.length > 1 ? () => setOpenId(null) : undefined}
+        onAdd={() => setAdding(true)}
+        onRemove={() => {
+          setOpenId(credentialId(shown));
+          removal.reset();
+          setRemoving(true);
+        }}
+      />
+    );
+  }
+
   return (
     <>
-      {credential && intent !== 'replace' ? (
-        <SavedCredential
-          facts={credential.facts}
-          onReplace={() => setIntent('replace')}
-          onRemove={() => setIntent('remove')}
-        />
-      ) : (
-        <CredentialSetup
-          current={credential}
-          onSaved={forSigning ? goBack : showSaved}
-          onLeave={credential && !forSigning ? showSaved : goBack}
-        />
-      )}
+      {page()}
       <ConfirmSheet
         destructive
-        visible={intent === 'remove'}
+        visible={removing}
         title={t.removeTitle}
         message={t.removeMessage}
         confirmLabel={common.remove}
         busy={removal.isPending}
         error={removal.error}
-        onConfirm={removal.mutate}
-        onClose={showSaved}
+        onConfirm={() => openId !== null && removal.mutate(openId)}
+        onClose={() => setRemoving(false)}
       />
     </>
   );

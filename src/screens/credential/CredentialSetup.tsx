@@ -1,73 +1,78 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { bestFirst } from '@core/credential/choose-credential';
 import type { LocalCredential } from '@core/credential/local-credential';
+import { hasWaitingFile } from '@core/credential/picked-files';
+import { Card } from '@/components/Card';
 import { Hero } from '@/components/Hero';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { TextButton } from '@/components/TextButton';
 import { useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
+import type { UnlockedCredential } from '@/features/credential/credential-crypto';
+import { CredentialChoices } from '@/features/credential/CredentialChoices';
+import { CustodyNote } from '@/features/credential/CustodyNote';
+import { PickPrompt } from '@/features/credential/PickPrompt';
 import { UnlockForm } from '@/features/credential/UnlockForm';
-import { keepCredential } from '@/features/credential/use-credential';
+import { toUnlock, useKeyring } from '@/features/credential/use-keyring';
+import { WaitingFileRow } from '@/features/credential/WaitingFileRow';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
-import { space } from '@/theme';
 import { CertificateDetails } from './CertificateDetails';
-import { CredentialFileRow } from './CredentialFileRow';
-import { CustodyNote } from './CustodyNote';
-import { useCredentialFile } from './use-credential-file';
 
 interface Props {
-  /** It stays until the new one is saved. */
-  current: LocalCredential | null;
-  onSaved: () => void;
-  onLeave: () => void;
+  saved: readonly LocalCredential[];
+  onSaved: (id: string) => void;
+  onLeave?: () => void;
 }
 
-export function CredentialSetup({ current, onSaved, onLeave }: Props): ReactNode {
+export function CredentialSetup({ saved, onSaved, onLeave }: Props): ReactNode {
   const t = useTexts(CREDENTIAL_TEXTS);
-  const certificate = useCredentialFile((crypto, bytes) => crypto.readCertificateFile(bytes));
-  const key = useCredentialFile((crypto, bytes) => crypto.readKeyFile(bytes));
-  const chosen = certificate.content && key.content && { ...certificate.content, ...key.content };
-  const save = useMutation({
-    mutationFn: keepCredential,
-    gcTime: 0,
-    onSuccess() {
-      haptics.success();
-      onSaved();
-    },
-  });
+  const keyring = useKeyring(saved);
+  const [chosenId, setChosenId] = useState<string>();
+  const found = bestFirst(keyring.latest, new Date());
+  const candidate = found.find(({ id }) => id === chosenId) ?? found[0];
+  const locked = toUnlock(keyring, candidate);
+
+  function finish(credential: UnlockedCredential): void {
+    if (!credential.saved) return haptics.failure();
+    haptics.success();
+    onSaved(credential.id);
+  }
+
+  const footer = locked ? (
+    <>
+      {keyring.saveFailed && <Notice tone="bad" message={t.notSaved} />}
+      <UnlockForm
+        keyring={keyring}
+        locked={locked}
+        label={t.save}
+        icon="lock-closed"
+        onUnlocked={finish}
+      />
+    </>
+  ) : (
+    <PickPrompt keyring={keyring} label={t.chooseFiles} />
+  );
 
   return (
-    <Screen
-      onLeave={onLeave}
-      footer={
-        <>
-          {save.isError && <Notice tone="bad" message={t.notSaved} />}
-          <UnlockForm
-            credential={chosen ?? null}
-            label={t.save}
-            icon="lock-closed"
-            busy={save.isPending}
-            disabledReason={chosen ? null : t.chooseBoth}
-            onUnlocked={(_, credential) => save.mutate(credential)}
-          />
-        </>
-      }
-    >
+    <Screen onLeave={onLeave} footer={footer}>
       <Hero
         icon="key"
         tone="primary"
-        title={current ? t.addAnother : t.add}
-        subtitle={current ? t.replaces(current.facts.holderName) : t.whichFiles}
+        title={saved.length > 0 ? t.addAnother : t.add}
+        subtitle={t.howToAdd}
       />
-      <View style={styles.files}>
-        <CredentialFileRow title={t.certificate} icon="ribbon-outline" file={certificate} />
-        <CredentialFileRow title={t.key} icon="key-outline" file={key} />
-      </View>
-      {certificate.content && <CertificateDetails facts={certificate.content.facts} />}
+      {hasWaitingFile(keyring.picked) && (
+        <Card>
+          <WaitingFileRow picked={keyring.picked} />
+        </Card>
+      )}
+      {found.length > 1 && (
+        <CredentialChoices candidates={found} chosenId={candidate?.id} onChoose={setChosenId} />
+      )}
+      {candidate && <CertificateDetails credential={candidate} />}
+      {locked && <TextButton label={t.useAnother} onPress={keyring.pick} />}
       <CustodyNote />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ files: { gap: space.sm } });

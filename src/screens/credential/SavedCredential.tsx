@@ -1,33 +1,34 @@
 import type { ReactNode } from 'react';
-import type { CertificateFacts } from '@core/credential/certificate';
+import type { LocalCredential } from '@core/credential/local-credential';
 import { Card } from '@/components/Card';
 import { Hero } from '@/components/Hero';
 import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { useTexts } from '@/contexts/language';
+import { CustodyNote } from '@/features/credential/CustodyNote';
 import { useValidity } from '@/features/credential/use-validity';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { CertificateDetails } from './CertificateDetails';
-import { CustodyNote } from './CustodyNote';
 
 interface Props {
-  facts: CertificateFacts;
-  onReplace: () => void;
+  credential: LocalCredential;
+  onLeave?: () => void;
+  onAdd: () => void;
   onRemove: () => void;
 }
 
-export function SavedCredential({ facts, onReplace, onRemove }: Props): ReactNode {
+export function SavedCredential({ credential, onLeave, onAdd, onRemove }: Props): ReactNode {
   const t = useTexts(CREDENTIAL_TEXTS);
-  const { look, labelWithDate } = useValidity()(facts);
+  const { look, labelWithDate } = useValidity()(credential);
   return (
-    <Screen>
+    <Screen onLeave={onLeave}>
       <Hero icon="key" tone={look.tone} title={t.yours}>
         <Pill raised {...look} label={labelWithDate} />
       </Hero>
-      <CertificateDetails facts={facts} />
+      <CertificateDetails credential={credential} />
       <Card>
-        <Row icon="swap-horizontal" tone="primary" title={t.addAnother} onPress={onReplace} />
+        <Row icon="add-circle-outline" tone="primary" title={t.addAnother} onPress={onAdd} />
         <Row icon="trash-outline" tone="bad" title={t.remove} onPress={onRemove} />
       </Card>
       <CustodyNote />

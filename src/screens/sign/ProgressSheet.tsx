@@ -1,30 +1,37 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { UnreachableError } from '@/api/unreachable-error';
 import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { ErrorNotice } from '@/components/ErrorNotice';
+import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Timeline } from '@/components/Timeline';
 import { useTexts } from '@/contexts/language';
-import { canRetry, type JobProgress } from '@/features/signing/signing-run';
+import { canRetry, type SigningJob } from '@/features/signing/signing-run';
 import { COMMON_TEXTS } from '@/lang/common';
+import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { SIGN_TEXTS } from '@/lang/sign';
 import { useStageSteps } from './use-stage-steps';
 
 interface Props {
   visible: boolean;
-  job: JobProgress;
+  job: SigningJob;
+  saveFailed: boolean;
   onRetry: () => void;
   onClose: () => void;
   onClosed: () => void;
 }
 
-export function ProgressSheet({ job, onRetry, ...sheet }: Props): ReactNode {
+export function ProgressSheet({ job, saveFailed, onRetry, ...sheet }: Props): ReactNode {
   const t = useTexts(SIGN_TEXTS);
   const common = useTexts(COMMON_TEXTS);
+  const { notKept } = useTexts(CREDENTIAL_TEXTS);
   const offlineReason = useOnline() ? null : common.needsConnection;
   const steps = useStageSteps(job);
+  // No stage is to blame for that.
+  const voided = job.stage !== 'done' && job.envelope.status === 'voided';
+  const failure = voided ? t.voided : t.notSigned;
 
   function ending(): { title: string; footer: ReactNode } | null {
     if (job.stage === 'done') {
@@ -35,8 +42,7 @@ export function ProgressSheet({ job, onRetry, ...sheet }: Props): ReactNode {
     }
     if (!job.error) return null;
     return {
-      // With no answer, the server may have recorded the signature all the same.
-      title: job.error instanceof UnreachableError ? t.unconfirmed : t.notSigned,
+      title: job.unconfirmed ? t.unconfirmed : failure,
       footer: canRetry(job) ? (
         <Button label={common.retry} disabledReason={offlineReason} onPress={onRetry} />
       ) : (
@@ -54,10 +60,15 @@ export function ProgressSheet({ job, onRetry, ...sheet }: Props): ReactNode {
       {...ended}
     >
       <View aria-live="polite">
-        <Card inner>
-          <Timeline steps={steps} />
-        </Card>
+        {voided ? (
+          <ErrorNotice error={job.error} />
+        ) : (
+          <Card inner>
+            <Timeline steps={steps} />
+          </Card>
+        )}
       </View>
+      {saveFailed && <Notice tone="waiting" message={notKept} />}
     </Sheet>
   );
 }

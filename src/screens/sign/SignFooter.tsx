@@ -1,45 +1,39 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import type { LocalCredential } from '@core/credential/local-credential';
-import type { ErrorCode } from '@core/errors';
-import { ERROR_MESSAGES } from '@core/messages/errors';
+import { missingPart } from '@core/credential/picked-files';
 import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Notice } from '@/components/Notice';
-import { useLocale, useTexts } from '@/contexts/language';
-import { AddCredentialButton } from '@/features/credential/AddCredentialButton';
-import type { Signer } from '@/features/credential/credential-crypto';
+import { useTexts } from '@/contexts/language';
+import type { UnlockedCredential } from '@/features/credential/credential-crypto';
+import { PickPrompt } from '@/features/credential/PickPrompt';
 import { UnlockForm } from '@/features/credential/UnlockForm';
+import { toUnlock, type Keyring } from '@/features/credential/use-keyring';
 import type { DocumentHashes } from '@/features/signing/document-hashes';
 import { COMMON_TEXTS } from '@/lang/common';
+import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { SIGN_TEXTS } from '@/lang/sign';
+import type { SignerCredential } from './use-signer-credential';
 
 interface Props {
-  credential: LocalCredential | null;
-  /** Why this credential cannot sign for this participant. */
-  problem: ErrorCode | null;
+  keyring: Keyring;
+  signer: SignerCredential;
   hashes: UseQueryResult<DocumentHashes>;
   documentCount: number;
-  onUnlocked: (signer: Signer, hashes: DocumentHashes) => void;
+  onChoose: () => void;
+  onUnlocked: (credential: UnlockedCredential, hashes: DocumentHashes) => void;
 }
 
-/** The one thing to do next on the way to a signature. */
+/** The one thing to do next on the way to a signature. Every refusal shows here, in view. */
 export function SignFooter(props: Props): ReactNode {
-  const { credential, problem, hashes, documentCount, onUnlocked } = props;
+  const { keyring, signer, hashes, documentCount, onChoose, onUnlocked } = props;
   const t = useTexts(SIGN_TEXTS);
   const common = useTexts(COMMON_TEXTS);
-  const locale = useLocale();
+  const { choose } = useTexts(CREDENTIAL_TEXTS);
   const offlineReason = useOnline() ? null : common.needsConnection;
+  const locked = toUnlock(keyring, signer.candidate);
 
-  if (!credential || problem) {
-    return (
-      <>
-        {problem && <Notice tone="bad" message={ERROR_MESSAGES[problem][locale]} />}
-        <AddCredentialButton replacing={credential !== null} />
-      </>
-    );
-  }
   if (hashes.isError) {
     return (
       <>
@@ -48,13 +42,24 @@ export function SignFooter(props: Props): ReactNode {
       </>
     );
   }
+  if (!locked && signer.fitting.length > 0 && !missingPart(keyring.picked)) {
+    return (
+      <>
+        <ErrorNotice error={keyring.pickError} />
+        <Notice tone="primary" message={t.whichCompany} />
+        <Button icon="key" label={choose} onPress={onChoose} />
+      </>
+    );
+  }
+  if (!locked || signer.problem) return <PickPrompt keyring={keyring} problem={signer.problem} />;
   return (
     <UnlockForm
-      credential={credential}
+      keyring={keyring}
+      locked={locked}
       icon="create"
       label={t.sign(documentCount)}
       disabledReason={offlineReason ?? (hashes.data ? null : t.waitForHashes)}
-      onUnlocked={signer => hashes.data && onUnlocked(signer, hashes.data)}
+      onUnlocked={credential => hashes.data && onUnlocked(credential, hashes.data)}
     />
   );
 }

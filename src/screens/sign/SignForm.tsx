@@ -1,79 +1,115 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import type { LocalCredential } from '@core/credential/local-credential';
+import { useState, type ReactNode } from 'react';
 import { signerProblem } from '@core/credential/signer-checks';
 import type { Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
 import { Card } from '@/components/Card';
-import { Hero } from '@/components/Hero';
 import { Notice } from '@/components/Notice';
-import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { TextButton } from '@/components/TextButton';
 import { useTexts } from '@/contexts/language';
-import { AddCredentialButton } from '@/features/credential/AddCredentialButton';
-import type { Signer } from '@/features/credential/credential-crypto';
+import { ChoiceSheet } from '@/features/credential/ChoiceSheet';
+import type { UnlockedCredential } from '@/features/credential/credential-crypto';
+import { CustodyNote } from '@/features/credential/CustodyNote';
+import { toUnlock, type Keyring } from '@/features/credential/use-keyring';
 import { ValidityNotice } from '@/features/credential/ValidityNotice';
+import { useRecordFirstView } from '@/features/envelope/use-record-first-view';
 import { useReturnToEnvelope } from '@/features/envelope/use-return-to-envelope';
-import { documentHashesQuery } from '@/features/signing/document-hashes';
-import { DocumentHash } from '@/features/signing/DocumentHash';
+import { documentHashesQuery, type DocumentHashes } from '@/features/signing/document-hashes';
+import { DocumentToSign } from '@/features/signing/DocumentToSign';
 import type { SigningJob } from '@/features/signing/signing-run';
+import type { SigningOrder } from '@/features/signing/use-signing';
+import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { SIGN_TEXTS } from '@/lang/sign';
 import { SignerCard } from './SignerCard';
 import { SignFooter } from './SignFooter';
+import { useSignerCredential } from './use-signer-credential';
 
 interface Props {
   envelope: Envelope;
   participant: Participant;
-  credential: LocalCredential | null;
-  onSign: (job: SigningJob, signer: Signer) => void;
+  keyring: Keyring;
+  lastJob: SigningJob | undefined;
+  onSign: (order: SigningOrder) => void;
 }
 
-export function SignForm({ envelope, participant, credential, onSign }: Props): ReactNode {
+export function SignForm({ envelope, participant, keyring, lastJob, onSign }: Props): ReactNode {
   const t = useTexts(SIGN_TEXTS);
+  const credentialTexts = useTexts(CREDENTIAL_TEXTS);
   const leave = useReturnToEnvelope(envelope.id);
   const hashes = useQuery(documentHashesQuery(envelope));
-  const problem = credential && signerProblem(credential.facts, participant);
-  const sender = envelope.ownerName || envelope.ownerEmail;
+  const signer = useSignerCredential(keyring, participant, lastJob);
+  const [choosing, setChoosing] = useState(false);
+  useRecordFirstView(envelope);
+
+  const { candidate, problem, fitting } = signer;
+  const hasAlternative = fitting.some(({ id }) => id !== candidate?.id);
+  const asksForPassword = !problem && toUnlock(keyring, candidate) !== null;
+
+  function sign(credential: UnlockedCredential, documentHashes: DocumentHashes): void {
+    // A .pfx shows only now whose it is. The footer says so, and nothing is sent.
+    if (credential.revoked || signerProblem(credential.facts, participant)) return;
+    onSign({ envelope, participantId: participant.id, documentHashes, credential });
+  }
 
   return (
     <Screen
+      title={t.title}
       leading="close"
       onLeave={leave}
       footer={
         <SignFooter
-          credential={credential}
-          problem={problem}
+          keyring={keyring}
+          signer={signer}
           hashes={hashes}
           documentCount={envelope.documents.length}
-          onUnlocked={(signer, documentHashes) =>
-            onSign({ envelope, participantId: participant.id, documentHashes }, signer)
-          }
+          onChoose={() => setChoosing(true)}
+          onUnlocked={sign}
         />
       }
     >
-      <Hero icon="create" tone="primary" title={envelope.title} subtitle={t.sentBy(sender)}>
-        <Pill raised icon="create" tone="primary" label={t.yourTurn} />
-      </Hero>
-      {credential && !problem && <ValidityNotice facts={credential.facts} />}
-      <SignerCard participant={participant} facts={credential?.facts} />
-      {problem === 'tax_id_mismatch' && <Notice tone="neutral" message={t.askToCorrect(sender)} />}
-      <Section title={t.documents} icon="finger-print">
-        {envelope.documents.map(document => (
-          <Card padded key={document.id}>
-            <DocumentHash
+      <SignerCard
+        envelope={envelope}
+        participant={participant}
+        candidate={candidate}
+        picked={keyring.picked}
+        onChoose={hasAlternative ? () => setChoosing(true) : undefined}
+      />
+      {candidate && !problem && <ValidityNotice credential={candidate} />}
+      {Boolean(problem) && fitting.length === 0 && (
+        <Notice
+          tone="neutral"
+          message={t.askToCorrect(envelope.ownerName || envelope.ownerEmail)}
+        />
+      )}
+      <Section title={t.documents} icon="documents-outline">
+        <Card>
+          {envelope.documents.map(document => (
+            <DocumentToSign
+              key={document.id}
               document={document}
               hash={hashes.data?.[document.id]}
               computing={hashes.isFetching}
             />
-          </Card>
-        ))}
+          ))}
+        </Card>
       </Section>
       <Text variant="caption" tone="neutral" center>
         {t.hashesExplained}
       </Text>
-      {credential && !problem && <AddCredentialButton replacing variant="secondary" />}
+      {!candidate?.saved && <CustodyNote />}
+      {(asksForPassword || hasAlternative) && !problem && (
+        <TextButton icon="key-outline" label={credentialTexts.useAnother} onPress={keyring.pick} />
+      )}
+      <ChoiceSheet
+        visible={choosing}
+        candidates={fitting}
+        chosenId={candidate?.id}
+        onChoose={signer.choose}
+        onClose={() => setChoosing(false)}
+      />
     </Screen>
   );
 }

@@ -6,69 +6,66 @@ import { useSigningTurnedOff } from '@/api/signing-capability';
 import { QueryScreen } from '@/components/QueryScreen';
 import { useAccount } from '@/contexts/account';
 import { SigningTurnedOff } from '@/features/credential/SigningTurnedOff';
-import { useCredential } from '@/features/credential/use-credential';
+import { useCredentials } from '@/features/credential/use-credentials';
+import { useKeyring } from '@/features/credential/use-keyring';
 import { useReturnToEnvelope } from '@/features/envelope/use-return-to-envelope';
 import { CannotAct } from '@/features/signing/CannotAct';
-import type { SigningJob } from '@/features/signing/signing-run';
-import { standingIn } from '@/features/signing/standing';
+import { signerIn } from '@/features/signing/hindrance';
 import { useSigning } from '@/features/signing/use-signing';
 import { ProgressSheet } from './ProgressSheet';
 import { SignForm } from './SignForm';
 
 export function SignScreen({ id }: { id: string }): ReactNode {
   const envelope = useEnvelope(id);
-  const credential = useCredential();
+  const credentials = useCredentials();
   if (useSigningTurnedOff()) return <SigningTurnedOff />;
   return (
     <QueryScreen query={envelope}>
       {latest => (
-        <QueryScreen query={credential}>
-          {saved => <SignFlow latest={latest} credential={saved} />}
+        <QueryScreen query={credentials}>
+          {saved => <SignFlow latest={latest} saved={saved} />}
         </QueryScreen>
       )}
     </QueryScreen>
   );
 }
 
-interface Props {
-  latest: Envelope;
-  credential: LocalCredential | null;
-}
-
-function SignFlow({ latest, credential }: Props): ReactNode {
-  const account = useAccount();
+function SignFlow({ latest, saved }: { latest: Envelope; saved: LocalCredential[] }): ReactNode {
   const leave = useReturnToEnvelope(latest.id);
+  const keyring = useKeyring(saved);
   const signing = useSigning();
   const [sheetOpen, setSheetOpen] = useState(false);
   // Behind the sheet, the screen stays as it was signed.
-  const [shown, setShown] = useState<SigningJob | null>(null);
-  const envelope = shown?.envelope ?? latest;
+  const [asSigned, setAsSigned] = useState<Envelope | null>(null);
+  const envelope = asSigned ?? latest;
+  const participant = signerIn(envelope, useAccount());
   const [job] = signing.jobs;
 
-  const { participant, hindrance } = standingIn(envelope, account, 'sign');
   return (
     <>
       {participant ? (
         <SignForm
           envelope={envelope}
           participant={participant}
-          credential={credential}
-          onSign={(chosen, signer) => {
-            signing.start([chosen], signer);
-            setShown(chosen);
+          keyring={keyring}
+          lastJob={job}
+          onSign={order => {
+            signing.start([order]);
+            setAsSigned(order.envelope);
             setSheetOpen(true);
           }}
         />
       ) : (
-        <CannotAct envelope={envelope} hindrance={hindrance} />
+        <CannotAct envelope={envelope} />
       )}
       {job && (
         <ProgressSheet
           visible={sheetOpen}
           job={job}
+          saveFailed={keyring.saveFailed}
           onRetry={signing.retry}
           onClose={() => setSheetOpen(false)}
-          onClosed={() => (job.stage === 'done' ? leave() : setShown(null))}
+          onClosed={() => (job.stage === 'done' ? leave() : setAsSigned(null))}
         />
       )}
     </>

@@ -1,41 +1,50 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { CertificateFacts } from '@core/credential/certificate';
-import { signerProblem } from '@core/credential/signer-checks';
+import { hasWaitingFile, type PickedFiles } from '@core/credential/picked-files';
 import { CHARACTER_NAMES } from '@core/messages/terms';
+import type { Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
 import { Card } from '@/components/Card';
-import { Fact } from '@/components/Fact';
+import { Row } from '@/components/Row';
 import { useLocale, useTexts } from '@/contexts/language';
+import type { Candidate } from '@/features/credential/candidates';
+import { CredentialSummaryRow } from '@/features/credential/CredentialSummaryRow';
+import { WaitingFileRow } from '@/features/credential/WaitingFileRow';
 import { SIGN_TEXTS } from '@/lang/sign';
-import { space } from '@/theme';
 
 interface Props {
+  envelope: Envelope;
   participant: Participant;
-  facts: CertificateFacts | undefined;
+  candidate: Candidate | undefined;
+  picked: PickedFiles;
+  /** Given when another e.firma at hand fits too. */
+  onChoose?: () => void;
 }
 
-export function SignerCard({ participant, facts }: Props): ReactNode {
+/** What is signed, as whom, and with which e.firma. */
+export function SignerCard(props: Props): ReactNode {
+  const { envelope, participant, candidate, picked, onChoose } = props;
   const t = useTexts(SIGN_TEXTS);
   const locale = useLocale();
   const { character, expectedTaxId } = participant;
-  const matches = facts && !signerProblem(facts, participant);
+  const choosing = { chevron: onChoose !== undefined, onPress: onChoose };
   return (
-    <Card padded>
-      <View style={styles.pair}>
-        {character && <Fact label={t.character} value={CHARACTER_NAMES[character][locale]} />}
-        {expectedTaxId !== null && (
-          <Fact label={matches ? t.taxId : t.expectedTaxId} value={expectedTaxId} />
-        )}
-      </View>
-      {facts && <Fact label={t.credentialOf} value={facts.holderName} />}
-      {facts && facts.taxId !== expectedTaxId && (
-        <Fact label={matches ? t.companyTaxId : t.credentialTaxId} value={facts.taxId} />
+    <Card>
+      <Row
+        icon="mail-outline"
+        iconTone="primary"
+        title={envelope.title}
+        subtitle={t.sentBy(envelope.ownerName || envelope.ownerEmail)}
+      />
+      {character && (
+        <Row
+          icon="person-outline"
+          iconTone="primary"
+          title={t.signAs(CHARACTER_NAMES[character][locale])}
+          subtitle={expectedTaxId && t.taxId(expectedTaxId)}
+        />
       )}
+      {candidate && <CredentialSummaryRow credential={candidate} {...choosing} />}
+      {hasWaitingFile(picked) && <WaitingFileRow picked={picked} {...choosing} />}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, columnGap: space.xxl },
-});

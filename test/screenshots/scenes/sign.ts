@@ -1,6 +1,7 @@
 import type { Route } from 'playwright-core';
 import { CREDENTIAL_MESSAGES } from '@core/credential/messages';
 import { COMMON_TEXTS } from '@/lang/common';
+import { CREDENTIAL_HELP_TEXTS } from '@/lang/credential-help';
 import { SIGN_TEXTS } from '@/lang/sign';
 import { button, text } from '@test/support/browser';
 import { sendEnvelope, signatory } from '@test/support/envelopes';
@@ -10,8 +11,8 @@ import type { Scenes } from '../scene';
 const scenes: Scenes = async ({ people, sandbox, locale, say, open, shoot }) => {
   const { xochilt, fernando, kemper } = people;
   const { id } = await sendEnvelope(kemper, {
-    documents: ['Contrato de arrendamiento.pdf', 'Plano.pdf'],
-    participants: [signatory(xochilt), signatory(fernando, 'witness')],
+    documents: ['Contrato_Arrendamiento_Local_2027.pdf', 'Plano.pdf'],
+    participants: [signatory(xochilt, 'legal_representative'), signatory(fernando, 'witness')],
   });
   const path = `/envelope/${id}/sign`;
   const credential = await xochilt.credential();
@@ -22,17 +23,40 @@ const scenes: Scenes = async ({ people, sandbox, locale, say, open, shoot }) => 
 
   const page = await open({ as: xochilt, path });
   const signer = signerOn(page, locale);
+  const dismiss = button(page, say(COMMON_TEXTS.dismiss));
+  await text(page, /^SHA-256$/).waitFor();
+  await shoot(page, 'sign-no-credential');
+  await button(page, say(CREDENTIAL_HELP_TEXTS.title)).click();
+  await shoot(page, 'sign-help');
+  await dismiss.click();
+
   await signer.addCredential(await fernando.credential());
+  await text(page, fernando.taxId).waitFor();
   await shoot(page, 'sign-wrong-signer');
 
-  await signer.addCredential(credential, 'addAnother');
+  await signer.addCredential(await xochilt.issueCredential({ kind: 'revoked' }), 'useAnother');
+  await signer.sign(credential.password, 2);
+  await dismiss.click();
+  await shoot(page, 'sign-revoked');
+
+  await signer.addCredential(credential, 'useAnother');
+  await signer.password.fill(credential.password);
   await shoot(page, 'sign');
+  await button(page, new RegExp(xochilt.name.toUpperCase())).click();
+  await shoot(page, 'sign-choose');
+  await dismiss.click();
 
   await sandbox.setFault('conservation', { down: true });
-  await signer.sign(credential.password, 2);
+  await button(page, say(SIGN_TEXTS.sign(2))).click();
   await button(page, say(COMMON_TEXTS.retry)).waitFor();
   await sandbox.setFault('conservation', { down: false });
   await shoot(page, 'sign-failed');
+
+  await page.route('**/envelopes/*/sign', route => route.abort());
+  await button(page, say(COMMON_TEXTS.retry)).click();
+  await text(page, say(SIGN_TEXTS.unconfirmed)).waitFor();
+  await shoot(page, 'sign-unconfirmed');
+  await page.unrouteAll();
 
   const held = new Promise<Route>(hold => page.route('**/envelopes/*/sign', hold));
   await button(page, say(COMMON_TEXTS.retry)).click();
@@ -43,6 +67,7 @@ const scenes: Scenes = async ({ people, sandbox, locale, say, open, shoot }) => 
 
   const witness = signerOn(witnessPage, locale);
   await witness.addCredential(await fernando.credential());
+  await button(witnessPage, say(SIGN_TEXTS.sign(2))).click({ trial: true });
   await witnessPage.context().setOffline(true);
   await shoot(witnessPage, 'sign-offline');
   await witnessPage.context().setOffline(false);
@@ -51,6 +76,10 @@ const scenes: Scenes = async ({ people, sandbox, locale, say, open, shoot }) => 
     await text(witnessPage, say(CREDENTIAL_MESSAGES.wrong_password)).waitFor();
   }
   await shoot(witnessPage, 'sign-locked');
+
+  await kemper.api('voidEnvelope', { id, body: { reason: 'Cambió el monto de la renta' } });
+  await text(witnessPage, say(SIGN_TEXTS.voided)).waitFor();
+  await shoot(witnessPage, 'sign-voided');
 };
 
 export default scenes;

@@ -1,0 +1,62 @@
+import { credentialId, type CredentialStatus } from './local-credential';
+import {
+  signedWithCompanyCredential,
+  signerProblem,
+  validityProblem,
+  type ExpectedSigner,
+} from './signer-checks';
+
+export function isUsable({ facts, revoked }: CredentialStatus, now: Date): boolean {
+  return !revoked && validityProblem(facts, now) === null;
+}
+
+/** Usable ones first, and of those the last issued: renewing an e.firma revokes the one before. */
+export function bestFirst<C extends CredentialStatus>(credentials: readonly C[], now: Date): C[] {
+  return [...credentials].sort(
+    (a, b) =>
+      Number(isUsable(b, now)) - Number(isUsable(a, now)) ||
+      b.facts.notBefore.getTime() - a.facts.notBefore.getTime(),
+  );
+}
+
+export function fittingCredentials<C extends CredentialStatus>(
+  credentials: readonly C[],
+  signer: ExpectedSigner,
+  now: Date,
+): C[] {
+  return bestFirst(credentials, now).filter(({ facts }) => signerProblem(facts, signer) === null);
+}
+
+/** The signer's own. Only a legal representative knows which company an envelope is about. */
+export function ownCredential<C extends CredentialStatus>(
+  credentials: readonly C[],
+  signer: ExpectedSigner,
+  now: Date,
+): C | undefined {
+  return fittingCredentials(credentials, signer, now).find(
+    ({ facts }) => !signedWithCompanyCredential(signer, facts.taxId),
+  );
+}
+
+/** The signer's own or, failing that, that of the only company which names them. */
+export function suggestedCredential<C extends CredentialStatus>(
+  credentials: readonly C[],
+  signer: ExpectedSigner,
+  now: Date,
+): C | undefined {
+  const fitting = fittingCredentials(credentials, signer, now);
+  const holders = new Set(fitting.map(({ facts }) => facts.taxId));
+  return holders.size === 1 ? fitting[0] : ownCredential(fitting, signer, now);
+}
+
+/** What a device keeps once `added` is saved. Only a holder's expired or revoked ones make way. */
+export function withCredential<C extends CredentialStatus>(
+  saved: readonly C[],
+  added: C,
+  now: Date,
+): C[] {
+  const isRenewed = ({ facts, revoked }: C): boolean =>
+    isUsable(added, now) && facts.taxId === added.facts.taxId && (revoked || facts.notAfter < now);
+  const kept = saved.filter(each => credentialId(each) !== credentialId(added) && !isRenewed(each));
+  return [...kept, added];
+}

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import {
+  bestFirst,
+  fittingCredentials,
+  isUsable,
+  suggestedCredential,
+} from '@core/credential/choose-credential';
+import { hasWaitingFile } from '@core/credential/picked-files';
+import { signerProblem } from '@core/credential/signer-checks';
+import { LacreError } from '@core/errors';
+import type { Participant } from '@core/schemas/participant';
+import { hasCode } from '@/api/unreachable-error';
+import type { Candidate } from '@/features/credential/candidates';
+import type { Keyring } from '@/features/credential/use-keyring';
+import type { SigningJob } from '@/features/signing/signing-run';
+import { ExplainedError } from '@/lang/explained-error';
+import { SIGN_TEXTS } from '@/lang/sign';
+
+/** The same certificate would only be refused again. */
+const FINAL_REFUSALS = [
+  'certificate_revoked',
+  'certificate_expired',
+  'certificate_untrusted',
+] as const;
+
+export interface SignerCredential {
+  /** The one that the screen shows. */
+  candidate: Candidate | undefined;
+  /** Why it cannot sign, or why there is none. */
+  problem: unknown;
+  /** All that could sign for this participant. */
+  fitting: Candidate[];
+  choose: (id: string) => void;
+}
+
+/** The e.firma that was picked or chosen last or, failing that, the saved one that fits. */
+export function useSignerCredential(
+  keyring: Keyring,
+  participant: Participant,
+  lastJob: SigningJob | undefined,
+): SignerCredential {
+  const [chosenId, setChosenId] = useState<string>();
+  const { candidates, latest, picked } = keyring;
+  const now = new Date();
+  const fitting = fittingCredentials(candidates, participant, now);
+
+  function refusalOf({ id, revoked }: Candidate): unknown {
+    if (revoked) return new LacreError('certificate_revoked');
+    const error = lastJob?.credentialId === id ? lastJob.error : null;
+    return FINAL_REFUSALS.some(code => hasCode(error, code)) ? error : null;
+  }
+
+  /** One that does not fit is shown too, so that the person sees whose it is. */
+  function asked(): Candidate | undefined {
+    if (latest.length === 0) return fitting.find(({ id }) => id === chosenId);
+    const fits = fittingCredentials(latest, participant, now).length > 0;
+    return fits ? suggestedCredential(latest, participant, now) : bestFirst(latest, now)[0];
+  }
+
+  function shown(): Candidate | undefined {
+    const wanted = asked();
+    if (wanted && !refusalOf(wanted)) return wanted;
+    const unrefused = candidates.filter(each => !refusalOf(each));
+    const other = suggestedCredential(unrefused, participant, now);
+    if (other && isUsable(other, now)) return other;
+    const only = candidates.length === 1 ? candidates[0] : undefined;
+    return wanted ?? suggestedCredential(candidates, participant, now) ?? only;
+  }
+
+  function problemOf(candidate: Candidate | undefined): unknown {
+    if (!candidate) {
+      const noneFits = candidates.length > 0 && fitting.length === 0;
+      return noneFits
+        ? new ExplainedError(SIGN_TEXTS.noneFits(participant.expectedTaxId ?? ''))
+        : null;
+    }
+    const mismatch = signerProblem(candidate.facts, participant);
+    return mismatch ? new LacreError(mismatch) : refusalOf(candidate);
+  }
+
+  function choose(id: string): void {
+    keyring.endPicking();
+    setChosenId(id);
+  }
+
+  if (hasWaitingFile(picked)) return { candidate: undefined, problem: null, fitting, choose };
+  const candidate = shown();
+  return { candidate, problem: problemOf(candidate), fitting, choose };
+}

@@ -29,8 +29,6 @@ export const routes = {
   }),
 
   credential: '/credential',
-  /** Returns to the signing screen once the e.firma is saved. */
-  credentialForSigning: '/credential?for=signing',
   apiTokens: '/account/tokens',
   webhooks: '/account/webhooks',
   help: '/account/help',

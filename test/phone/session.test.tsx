@@ -1,4 +1,4 @@
-import { addCredential } from '../acceptance/driver';
+import { addCredential, signWith } from '../acceptance/driver';
 import type { Person } from '../support/people';
 import { waitFor } from '../support/wait-for';
 import { backend, launchApp } from './launch';

@@ -3,10 +3,8 @@ import { useState, type ReactNode } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
 import { useEnvelope } from '@/api/envelopes';
 import { QueryScreen } from '@/components/QueryScreen';
-import { useAccount } from '@/contexts/account';
 import { useReturnToEnvelope } from '@/features/envelope/use-return-to-envelope';
 import { CannotAct } from '@/features/signing/CannotAct';
-import { standingIn } from '@/features/signing/standing';
 import { ApprovalSheet } from './ApprovalSheet';
 import { ApproveForm } from './ApproveForm';
 import type { Stroke } from './strokes';
@@ -26,15 +24,13 @@ export function ApproveScreen({ id }: { id: string }): ReactNode {
 }
 
 function ApproveFlow({ latest }: { latest: Envelope }): ReactNode {
-  const account = useAccount();
   const leave = useReturnToEnvelope(latest.id);
   const [sheetOpen, setSheetOpen] = useState(false);
   // Behind the sheet, the screen stays as it was approved.
   const [approval, setApproval] = useState<Approval | null>(null);
   const envelope = approval?.envelope ?? latest;
 
-  const { hindrance } = standingIn(envelope, account, 'approve');
-  if (hindrance) return <CannotAct envelope={envelope} hindrance={hindrance} />;
+  if (envelope.myAction !== 'approve') return <CannotAct envelope={envelope} />;
 
   return (
     <>

@@ -1,10 +1,12 @@
 import { MAX_DOCUMENTS, MAX_PACKAGE_BYTES, MAX_PDF_BYTES } from '@core/limits';
 import { onCluster } from '@test/support/cluster-data';
-import { observer, signatory } from '@test/support/envelopes';
+import { approve, observer, reviewer, signatory } from '@test/support/envelopes';
 import { FILE_PART, openUpload } from '@test/support/open-upload';
 import { eventually } from '@test/support/platform';
 import { addReceiver } from '@test/support/receiver';
-import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+import { Readable } from 'node:stream';
+import { PNG } from 'pngjs';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { draft, openOffice, PDF, send, signInAll, uploadOf } from './office';
 import { formOf } from './strict-client';
 
@@ -12,6 +14,7 @@ const office = await openOffice({
   env: {
     LACRE_TRUSTED_PROXIES: '127.0.0.1',
     LACRE_ALLOW_PRIVATE_WEBHOOKS: 'true',
+    LACRE_PDF_WORKERS: '1',
     LACRE_LOG_LEVEL: 'silent',
   },
 });
@@ -19,6 +22,23 @@ afterAll(() => office.close());
 
 const SERVERS = onCluster ? 2 : 1;
 const many = (length, make) => Array.from({ length }, (_, index) => make(index));
+
+it('inspects another account’s PDF right after the one in hand', async () => {
+  const { storage, pdfWork } = office.services;
+  let order = '';
+  await storage.receive(Readable.from([PDF]), file =>
+    Promise.all([...'aaaab'].map(id => pdfWork.inspect(file, id).then(() => (order += id)))),
+  );
+  expect(order).toBe('abaaa');
+});
+
+it('decodes no autograph in the server’s own process', async () => {
+  const [creator, checker] = await signInAll(office, 'Creator', 'Checker');
+  const envelope = await send(creator, [reviewer(checker), signatory(creator)]);
+  const decode = vi.spyOn(PNG.sync, 'read');
+  expect((await approve(checker, envelope)).participants[0].status).toBe('done');
+  expect(decode).not.toHaveBeenCalled();
+});
 
 describe('mail', () => {
   it('sends another account’s invitation and a sign-in code ahead of a long queue', async () => {

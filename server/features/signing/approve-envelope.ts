@@ -1,19 +1,17 @@
-import { checkAutograph } from '@evidence/pages/autograph';
 import { purchaseTimes } from '@evidence/proofs/buy-once';
 import { collectApprovalProof } from '@evidence/proofs/collect-approval-proof';
 import type { Ledger } from '@evidence/proofs/ledger';
-import type { Handler } from '@server/http/handler';
-import type { Services } from '@server/platform/services';
+import type { Context, Handler } from '@server/http/handler';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { recordSigning, type Evidence } from './record-signing';
 import { supplierFor } from './supplier';
 
 async function gatherApproval(
-  services: Services,
+  { services, caller }: Context<'approveEnvelope'>,
   approval: { envelope: StoredEnvelope; participantId: string; autograph: Buffer },
   ledger: Ledger,
 ): Promise<Evidence> {
-  checkAutograph(approval.autograph);
+  await services.pdfWork.checkAutograph(approval.autograph, caller.id);
   // Whatever can fail goes before what is paid for: storage, then the authority that failed last.
   const { key, sha256 } = await services.storage.keep(approval.autograph);
   const lacksRecord =
@@ -50,6 +48,6 @@ export const approveEnvelope: Handler<'approveEnvelope'> = call => {
     permission: 'approve',
     fingerprint: call.body.autograph,
     gather: (envelope, participantId, ledger) =>
-      gatherApproval(call.services, { envelope, participantId, autograph }, ledger),
+      gatherApproval(call, { envelope, participantId, autograph }, ledger),
   });
 };

@@ -4,8 +4,11 @@ import { sign, signatory, whenSealed } from '@test/support/envelopes';
 import { folderForTest } from '@test/support/platform';
 import { addReceiver } from '@test/support/receiver';
 import { runCommand } from '@test/support/run-command';
+import { waitFor } from '@test/support/wait-for';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { afterAll, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
-import { openOffice, send, signInAll, withReason } from './office';
+import { auditTrailOf, openOffice, send, signInAll, withReason } from './office';
 import { strictClientOf } from './strict-client';
 
 const office = await openOffice({ env: { LACRE_ALLOW_PRIVATE_WEBHOOKS: 'true' } });
@@ -58,6 +61,32 @@ it('holds its mail and webhooks until it is reinstated, and still seals what oth
   await reinstate(rogue.email);
   expect(await office.mailAbout(chain, second)).toHaveLength(1);
   expect(types).toContain('envelope.sealed');
+});
+
+it('sends no automatic reminder for it meanwhile', async () => {
+  const [rogue, signer] = await signInAll(office, 'Rogue', 'Signer');
+  const envelope = await send(rogue, [signatory(signer)], { reminderEveryDays: 1 });
+  await suspend(rogue.email);
+  for (let day = 0; day < 3; day++) await office.advance(DAY_MS);
+  expect(await auditTrailOf(office, envelope)).toEqual(['sent']);
+
+  await reinstate(rogue.email);
+  expect(await office.mailAbout(envelope, signer)).toHaveLength(2);
+});
+
+it('refuses a write that was let in before the suspension', async () => {
+  const rogue = await office.signIn('Rogue');
+  const envelope = await send(rogue, [signatory(rogue)]);
+  const { token } = await rogue.call('createApiToken', { body: { name: 'ERP' } });
+  const call = request(`${office.url}/envelopes/${envelope.id}/void`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+  });
+  call.write('{"reason":');
+  await waitFor('its use', async () => (await rogue.call('listApiTokens')).items[0].lastUsedAt);
+  await suspend(rogue.email);
+  const [reply] = await once(call.end('"Spite"}'), 'response');
+  expect(reply.resume().statusCode).toBe(401);
 });
 
 it('says when there is no such account or database', async () => {

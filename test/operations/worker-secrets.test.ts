@@ -26,6 +26,7 @@ it('gives no worker the seal’s key or a credential, in a message or its enviro
     LACRE_RECORD_HEADERS: '{"X-Api-Key": "s3cret-of-records"}',
   };
   for (const [name, value] of Object.entries(env)) vi.stubEnv(name, value);
+  vi.stubEnv('PROVIDER_KEY', 's3cret-under-another-name');
   onTestFinished(() => void vi.unstubAllEnvs());
   const sandbox = await startTestSandbox({ env });
   onTestFinished(sandbox.close);

@@ -115,7 +115,11 @@ export async function startSealing({
   }
 
   /** The input of a completed envelope. */
-  async function prepare({ original: given = undefined, ...options } = {}) {
+  async function prepare({
+    original: given = undefined,
+    facts: stored = undefined,
+    ...options
+  } = {}) {
     const original = given ?? (await textPdf());
     const defaults = {
       title: 'Arrendamiento de oficina 2027',
@@ -124,7 +128,7 @@ export async function startSealing({
       reviewers: [REVIEWER],
     };
     const envelope = describeEnvelope(original, { ...defaults, ...options }, clock().toISOString());
-    const facts = await inspectPdf(original);
+    const facts = stored ?? (await inspectPdf(original));
     const [signatures, approvals] = [{}, {}];
     for (const person of envelope.participants) {
       if (person.role === 'signatory') signatures[person.id] = await sign(envelope, person);

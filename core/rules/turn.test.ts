@@ -5,7 +5,6 @@ import { ROLES } from '../schemas/participant';
 import { may } from './permissions';
 import {
   actionFor,
-  everyoneIsDone,
   inboxFilterFor,
   participantsCalled,
   participantsToInvite,
@@ -38,7 +37,7 @@ function apply(envelope, act, caller) {
   if (act === 'manage') return { ...envelope, status: 'voided' };
   if (act === 'reject') return { ...withStatus(envelope, own, 'rejected'), status: 'voided' };
   const acted = withStatus(envelope, own, 'done');
-  return everyoneIsDone(acted) ? { ...acted, status: 'completed' } : invite(acted);
+  return participantsInTurn(acted).length === 0 ? { ...acted, status: 'completed' } : invite(acted);
 }
 
 const notified = envelope =>

@@ -56,11 +56,6 @@ export function progressOf(envelope: EnvelopeState): Progress {
   return { done: actors.filter(({ status }) => status === 'done').length, required: actors.length };
 }
 
-export function everyoneIsDone(envelope: EnvelopeState): boolean {
-  const { done, required } = progressOf(envelope);
-  return required > 0 && done === required;
-}
-
 export function inboxFilterFor(envelope: EnvelopeState, caller: Caller): InboxFilter {
   if (envelope.status === 'draft') return 'drafts';
   if (envelope.status !== 'in_progress') return envelope.status;

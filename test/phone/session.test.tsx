@@ -20,7 +20,10 @@ it('keeps the e.firma when a session expires, and wipes it for another account',
 
   let app = await launchApp({ path: `/envelope/${id}/sign` });
   await signInOnPhone(app, xochilt.email);
-  await addCredential(app, await xochilt.credential());
+  const credential = await xochilt.credential();
+  await addCredential(app, credential);
+  await signWith(app, credential.password);
+  await app.see('Back to the envelope');
 
   async function expireAndSignIn(email: string) {
     const token = app.device.keychain.get('lacre.v1.token');

@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import { deflatedStream, Dict, Ref, Stream, type Value } from '../pdf/objects';
 import { hexString } from '../pdf/strings';
 import type { PdfUpdate } from '../pdf/update';
+import { sha256 } from '../pki/digest';
 
 const FONT_FILES = {
   Medium: '@expo-google-fonts/montserrat/500Medium/Montserrat_500Medium.ttf',
@@ -13,6 +14,7 @@ export type Weight = keyof typeof FONT_FILES;
 
 const ASCII = String.fromCharCode(...Array.from({ length: 95 }, (_, index) => 32 + index));
 const EVERYDAY = `${ASCII}ÁÉÍÓÚÜÑáéíóúüñ¿¡«»“”‘’–—·…°ºª`;
+const RANDOM_TAG = /^[A-Z]{6}(?=\+)/;
 
 export interface Glyph {
   /** As a content stream writes it. */
@@ -60,19 +62,26 @@ function load(weight: Weight): Typeface {
   };
 }
 
+/** The same input must seal to the same bytes, so a subset is named after what it holds. */
+function tagOf(characters: string): string {
+  const digest = sha256(Buffer.from(characters)).subarray(0, 6);
+  return String.fromCharCode(...digest.map(byte => 'A'.charCodeAt(0) + (byte % 26)));
+}
+
 /** Builds the font's objects in a PDF of their own, to be copied into any number of others. */
 function subset(file: Uint8Array, characters: string): Embed {
   const source = PDF.create();
   const font = source.embedFont(file);
   font.encodeText(characters);
   source.fonts.finalize(true);
+  const tag = tagOf(characters);
 
   function convert(object: PdfObject | null): Value {
     switch (object?.type) {
       case 'ref':
         return new Ref(object.objectNumber);
       case 'name':
-        return object.value;
+        return object.value.replace(RANDOM_TAG, tag);
       case 'number':
         return Number(object.value.toFixed(5));
       case 'string':

@@ -99,20 +99,20 @@ function inkedArea({ width, height, pixels }: GrayImage): Area {
   return { left, top, width: right - left + 1, height: bottom - top + 1 };
 }
 
-/** The area alone, with each square of pixels averaged into one. */
+/** The area alone. Each square of pixels becomes its darkest, so that no fine stroke is lost. */
 function shrink(image: GrayImage, area: Area): GrayImage {
   const side = Math.ceil(Math.max(area.width / MAX_DRAWN.width, area.height / MAX_DRAWN.height));
   const [width, height] = [Math.ceil(area.width / side), Math.ceil(area.height / side)];
-  const [sums, counts] = [new Uint32Array(width * height), new Uint32Array(width * height)];
+  const pixels = new Uint8Array(width * height).fill(255);
   for (let y = 0; y < area.height; y++) {
     const from = (area.top + y) * image.width + area.left;
     const row = Math.floor(y / side) * width;
     for (let x = 0; x < area.width; x++) {
+      const shade = image.pixels[from + x] ?? 255;
+      if (shade === 255) continue;
       const square = row + Math.floor(x / side);
-      sums[square] = (sums[square] ?? 0) + (image.pixels[from + x] ?? 0);
-      counts[square] = (counts[square] ?? 0) + 1;
+      pixels[square] = Math.min(pixels[square] ?? 255, shade);
     }
   }
-  const means = sums.map((sum, square) => Math.round(sum / (counts[square] ?? 1)));
-  return { width, height, pixels: new Uint8Array(means) };
+  return { width, height, pixels };
 }

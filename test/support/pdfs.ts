@@ -1,4 +1,5 @@
 import { PDF } from '@libpdf/core';
+import { crc32, deflateSync } from 'node:zlib';
 import { PNG } from 'pngjs';
 
 export async function textPdf(text = 'Contrato de arrendamiento', pageCount = 1) {
@@ -51,6 +52,31 @@ export function autographPng(width = 600, height = 240, ink = [17, 24, 39, 255])
       png.data.set(ink, 4 * (Math.round(y + dot / 3) * width + Math.round(x) + (dot % 3)));
   }
   return PNG.sync.write(png);
+}
+
+/** All ink, in the form that is slowest to decode: 16-bit RGBA, each row predicted by Paeth's rule. */
+export function heavyPng(width: number, height: number) {
+  function chunk(type: string, data = Buffer.alloc(0)) {
+    const framed = Buffer.concat([Buffer.alloc(4), Buffer.from(type), data, Buffer.alloc(4)]);
+    framed.writeUInt32BE(data.length);
+    framed.writeUInt32BE(crc32(framed.subarray(4, -4)), framed.length - 4);
+    return framed;
+  }
+  const header = Buffer.from([0, 0, 0, 0, 0, 0, 0, 0, 16, 6, 0, 0, 0]);
+  header.writeUInt32BE(width, 0);
+  header.writeUInt32BE(height, 4);
+  const stride = 1 + 8 * width;
+  const rows = Buffer.alloc(stride * height);
+  for (let start = 0; start < rows.length; start += stride) rows[start] = 4;
+  // The first pixel is opaque, and every other is predicted to be the same.
+  rows.writeUInt16BE(0xffff, 7);
+  const start = Buffer.from('\x89PNG\r\n\x1a\n', 'latin1');
+  return Buffer.concat([
+    start,
+    chunk('IHDR', header),
+    chunk('IDAT', deflateSync(rows)),
+    chunk('IEND'),
+  ]);
 }
 
 /** A small page with these extra entries; `more` are objects 5 and on. */

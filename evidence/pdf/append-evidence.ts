@@ -4,6 +4,7 @@ import type { Base } from '../package/manifest';
 import { sha256 } from '../pki/digest';
 import { attachFiles } from './attachments';
 import { asBuffer } from './bytes';
+import { checkPagesKept } from './check-pages-kept';
 import { dict, Ref, type Dict } from './objects';
 import { appendPages } from './page-tree';
 import { Parser } from './parser';
@@ -64,8 +65,11 @@ function fileWithoutPages(): Buffer {
 
 export function baseFor(original: Uint8Array, surveyed: Survey, wanted: Base): OpenBase {
   const { file, gaps, isAppendable } = surveyed;
-  if (wanted === 'rewritten' || !isAppendable)
-    return { kind: 'rewritten', original, pdf: new PdfUpdate(PdfFile.open(makeReadingCopy(file))) };
+  if (wanted === 'rewritten' || !isAppendable) {
+    const copy = PdfFile.open(makeReadingCopy(file));
+    checkPagesKept(surveyed, copy);
+    return { kind: 'rewritten', original, pdf: new PdfUpdate(copy) };
+  }
 
   const pdf = new PdfUpdate(file);
   // A reference that leads nowhere would send poppler scanning, and into the attachments.

@@ -1,12 +1,11 @@
 import { Dict, Stream, syntaxOf, without, type Value } from './objects';
 import { readPageTree } from './page-tree';
-import { PdfFile } from './pdf-file';
+import type { PdfFile } from './pdf-file';
 import { ambiguous } from './refusals';
 import type { Survey } from './survey';
 
-/** Reads a sealed file back, and requires its pages and all that they draw to be the original's. */
-export function checkPagesKept({ file, pages, drawn }: Survey, sealedBytes: Buffer): void {
-  const sealed = PdfFile.open(sealedBytes);
+/** Requires the pages of a copy or a sealed file, and all that they draw, to be the original's. */
+export function checkPagesKept({ file, pages, drawn }: Survey, sealed: PdfFile): void {
   const tree = readPageTree(sealed);
   const keepsOrder = syntaxOf(tree.pages.slice(0, pages.length)) === syntaxOf(pages);
   const keepsObjects = drawn.every(ref => {

@@ -7,6 +7,7 @@ import { ambiguous } from './refusals';
 
 const MAX_STREAM_BYTES = 32 * 1024 * 1024;
 const MAX_TOTAL_BYTES = 160 * 1024 * 1024;
+const MAX_FLATE_GROWTH = 1032;
 
 const WORST_GROWTH = new Map<Value, number>([
   ['FlateDecode', 1],
@@ -19,17 +20,6 @@ const WORST_GROWTH = new Map<Value, number>([
 function listAt({ dict }: Stream, key: string): Value[] {
   const value = dict.get(key) ?? [];
   return Array.isArray(value) ? value : [value];
-}
-
-/** Whether the data is deflated and complete, so that no decoder reads on after it. */
-export function endsByItself(stream: Stream): boolean {
-  if (listAt(stream, 'Filter')[0] !== 'FlateDecode') return false;
-  try {
-    inflateSync(stream.data, { maxOutputLength: MAX_STREAM_BYTES });
-    return true;
-  } catch {
-    return false;
-  }
 }
 
 /** Decodes the streams that hold one file's objects and tables, within a bound on them all. */
@@ -46,9 +36,27 @@ export class Inflater {
       if (data.length * growth > MAX_TOTAL_BYTES) throw new LacreError('pdf_too_complex');
       data = undoFilter(data, filter, numbersIn(parameters[index] ?? new Dict()));
     }
-    this.total += data.length;
-    if (this.total > MAX_TOTAL_BYTES) throw new LacreError('pdf_too_complex');
+    this.count(data.length);
     return asBuffer(data);
+  }
+
+  /** Whether the data is deflated and complete, so that no decoder reads on after it. */
+  endsByItself(stream: Stream): boolean {
+    if (listAt(stream, 'Filter')[0] !== 'FlateDecode') return false;
+    let length;
+    try {
+      ({ length } = inflateSync(stream.data, { maxOutputLength: MAX_STREAM_BYTES }));
+    } catch {
+      this.count(Math.min(stream.data.length * MAX_FLATE_GROWTH, MAX_STREAM_BYTES));
+      return false;
+    }
+    this.count(length);
+    return true;
+  }
+
+  private count(bytes: number): void {
+    this.total += bytes;
+    if (this.total > MAX_TOTAL_BYTES) throw new LacreError('pdf_too_complex');
   }
 }
 

@@ -6,6 +6,7 @@ import { appendEvidence, baseFor } from './append-evidence';
 import { asBuffer } from './bytes';
 import { checkPagesKept } from './check-pages-kept';
 import { dict } from './objects';
+import { PdfFile } from './pdf-file';
 import { survey } from './survey';
 
 export interface PdfFacts {
@@ -29,6 +30,6 @@ export async function inspectPdf(bytes: Uint8Array): Promise<PdfFacts> {
     attachments: new Map(),
     pages: [dict({ Type: 'Page' })],
   });
-  checkPagesKept(surveyed, trial.bytes);
+  checkPagesKept(surveyed, PdfFile.open(trial.bytes));
   return { pageCount: surveyed.pages.length, base: base.kind };
 }

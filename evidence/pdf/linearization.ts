@@ -12,7 +12,8 @@ const HINT_HEADER_BYTES = 36;
  */
 export function checkShortcuts(file: PdfFile, pages: readonly Ref[]): void {
   const parser = new Parser(file.bytes);
-  const shortcuts = parser.header() && unlessAmbiguous(() => parser.value());
+  if (!parser.header()) return;
+  const shortcuts = unlessAmbiguous(() => parser.value());
   if (shortcuts === undefined && /Linearized|#/.test(firstObjectOf(file)))
     throw ambiguous('The shortcuts are malformed');
   if (!(shortcuts instanceof Dict) || !shortcuts.has('Linearized')) return;

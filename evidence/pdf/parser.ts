@@ -95,9 +95,12 @@ export class Parser {
   }
 
   word(): string {
-    let end = this.position;
-    while (KINDS[this.bytes[end] ?? 0] === REGULAR) end++;
-    return this.textUpTo(end);
+    // Words are short, and a call to the decoder costs more than joining their letters.
+    for (let word = ''; ; this.position++) {
+      const byte = this.bytes[this.position] ?? 0;
+      if (KINDS[byte] !== REGULAR) return word;
+      word += String.fromCharCode(byte);
+    }
   }
 
   value(depth = 0): Value {

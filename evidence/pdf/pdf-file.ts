@@ -9,11 +9,12 @@ import { readTable, type Table } from './table';
 
 export type Decrypt = (value: Value, owner: Ref) => Value;
 
+const UNREAD = Symbol('being read, or unreadable');
+
 /** A file's objects as viewers find them, each read when it is first asked for. */
 export class PdfFile {
-  private readonly values = new Map<number, Value>();
+  private readonly values = new Map<number, Value | typeof UNREAD>();
   private readonly containers = new Map<number, Member[]>();
-  private readonly beingRead = new Set<number>();
 
   private constructor(
     readonly bytes: Buffer,
@@ -55,16 +56,16 @@ export class PdfFile {
     if (!place) return undefined;
     if (ref.generation !== ('container' in place ? 0 : place.generation))
       throw ambiguous(`Object ${ref.number} is of another generation`);
-    if (this.values.has(ref.number)) return this.values.get(ref.number);
+    const known = this.values.get(ref.number);
+    if (known === UNREAD) throw ambiguous(`Object ${ref.number} cannot be read`);
+    if (known !== undefined) return known;
 
     // An object that fails stays marked, so that it is not parsed again for each reference to it.
-    if (this.beingRead.has(ref.number)) throw ambiguous(`Object ${ref.number} cannot be read`);
-    this.beingRead.add(ref.number);
+    this.values.set(ref.number, UNREAD);
     const value =
       'container' in place
         ? this.readMember(ref, place.container, place.index)
         : this.readAt(ref, place.offset);
-    this.beingRead.delete(ref.number);
     this.values.set(ref.number, value);
     return value;
   }
@@ -108,7 +109,7 @@ export class PdfFile {
   private readAt(ref: Ref, offset: number): Value {
     const parser = this.bodyOf(ref, offset);
     if (!parser) throw ambiguous(`Object ${ref.number} is not where the table says`);
-    const value = readBody(parser, length => this.resolve(length));
+    const value = readBody(parser, this.inflater, length => this.resolve(length));
     parser.checkEnd();
     return this.decrypt ? this.decrypt(value, ref) : value;
   }

@@ -2,7 +2,7 @@ import { Dict, Ref, Stream, type Value } from './objects';
 import type { PdfFile } from './pdf-file';
 import { unlessAmbiguous } from './refusals';
 
-type EntryCheck = (key: string, value: Value) => void;
+type EntryCheck = (key: string, ref: Ref) => void;
 
 /** All the objects that some values lead to. It grows with each call, and reads nothing twice. */
 export class Reach {
@@ -13,7 +13,7 @@ export class Reach {
 
   constructor(private readonly file: PdfFile) {}
 
-  /** Refuses a malformed object, and shows `check` each dictionary entry on the way. */
+  /** Refuses a malformed object, and shows `check` each entry that is a reference. */
   addStrictly(roots: readonly Value[], check: EntryCheck): void {
     this.add(roots, ref => this.file.read(ref), check);
   }
@@ -38,10 +38,10 @@ export class Reach {
           pending.push(value);
         }
       } else if (next instanceof Dict) {
-        next.forEach((value, key) => {
-          check?.(key, value);
-          pending.push(value);
-        });
+        for (const [key, value] of next) {
+          if (value instanceof Ref) check?.(key, value);
+          if (typeof value === 'object') pending.push(value);
+        }
       } else if (next instanceof Stream) pending.push(next.dict);
       else if (Array.isArray(next)) for (const item of next) pending.push(item);
     }

@@ -1,4 +1,4 @@
-import { endsByItself } from './inflation';
+import type { Inflater } from './inflation';
 import { Dict, Stream, Token, type Value } from './objects';
 import type { Parser } from './parser';
 import { ambiguous } from './refusals';
@@ -8,7 +8,11 @@ const OBJECT_END = '\r\nendstream\r\nendobj';
 const MISSPELT_ENDS = ['endsteam', 'endstrea'];
 
 /** Reads what follows an object's header: a value, and its data if it is a stream. */
-export function readBody(parser: Parser, resolve: (value: Value) => Value): Value {
+export function readBody(
+  parser: Parser,
+  inflater: Inflater,
+  resolve: (value: Value) => Value,
+): Value {
   const value = parser.value();
   if (!(value instanceof Dict) || !parser.takes('stream')) return value;
   parser.skipLine();
@@ -26,7 +30,7 @@ export function readBody(parser: Parser, resolve: (value: Value) => Value): Valu
     throw ambiguous('A stream has no clear end');
   // Poppler believes a length that is too great, and would draw whatever comes to lie there.
   const stream = new Stream(value, data);
-  if (declaredEnd > end + OBJECT_END.length && !endsByItself(stream))
+  if (declaredEnd > end + OBJECT_END.length && !inflater.endsByItself(stream))
     throw ambiguous('A stream’s length runs past its object');
   parser.position = end + 'endstream'.length;
   return stream;

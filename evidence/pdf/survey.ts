@@ -74,8 +74,8 @@ function reachOfPages(file: PdfFile, changing: ReadonlySet<Value>): Reach {
   const form = without(file.dictAt(catalog.get('AcroForm')) ?? new Dict(), 'XFA');
   const roots = ['Pages', 'OCProperties', 'OutputIntents'].map(key => catalog.get(key) ?? null);
   const reach = new Reach(file);
-  reach.addStrictly([form, ...roots], (key, value) => {
-    if (value instanceof Ref && changing.has(file.resolve(value)) && !STRUCTURAL_KEYS.has(key))
+  reach.addStrictly([form, ...roots], (key, ref) => {
+    if (!STRUCTURAL_KEYS.has(key) && changing.has(file.resolve(ref)))
       throw ambiguous(`/${key} leads to an object that sealing changes`);
   });
   for (const { ref } of reach.objects.values()) checkNumbering(ref);

@@ -87,7 +87,7 @@ export function readSection(
 ): Section | undefined {
   if (parser.takes('xref')) return readTextSection(parser, places);
   if (!parser.header()) return undefined;
-  const stream = readBody(parser, length => (length instanceof Ref ? null : length));
+  const stream = readBody(parser, inflater, length => (length instanceof Ref ? null : length));
   if (!(stream instanceof Stream) || !stream.dict.has('W')) return undefined;
   readRows(stream.dict, inflater.decode(stream), places);
   return { trailer: stream.dict, isStream: true, isShifted: false };

@@ -1,18 +1,27 @@
+import { sealPdf } from '@evidence/package/seal-pdf';
 import { inspectPdf } from '@evidence/pdf/inspect-pdf';
+import { sha256Hex } from '@evidence/pki/digest';
 import { viewersThatDiffer } from '@test/support/page-pictures';
 import { startSealing } from '@test/support/sealed-package';
 import fc from 'fast-check';
 import { afterAll, expect, it } from 'vitest';
 import { oddPdf, recipes } from './odd-pdfs/generate';
-import { sealerOfStored } from './seal-stored';
 
 const FILES = Number(process.env.LACRE_ODD_PDFS ?? 120);
 
 const sealing = await startSealing();
 afterAll(() => sealing.close());
+// A page that reached the manifest would paint this title.
+const input = await sealing.prepare({ title: 'Renta 0 g 0 0 99 99 re f 2027', reviewers: [] });
+
+/** One envelope's proofs serve for every file. */
+async function seal(original: Buffer, facts) {
+  const stored = { ...facts, sha256: sha256Hex(original), sizeBytes: original.length };
+  const document = { ...input.document, ...stored };
+  return (await sealPdf({ ...input, original, document }, sealing.tools)).bytes;
+}
 
 it('an odd file is refused, or looks the same once sealed', { timeout: FILES * 2000 }, async () => {
-  const seal = await sealerOfStored(sealing);
   const outcomes = { original: 0, rewritten: 0 };
   const faults = [];
   for (const recipe of fc.sample(recipes, FILES)) {

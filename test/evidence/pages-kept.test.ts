@@ -1,0 +1,75 @@
+import { inspectPdf } from '@evidence/pdf/inspect-pdf';
+import { pdfjsPictures, popplerPictures, viewersThatDiffer } from '@test/support/page-pictures';
+import { edited, onePagePdf, rawPdf, rawStream } from '@test/support/pdfs';
+import { PARTY, startSealing } from '@test/support/sealed-package';
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { afterAll, expect, it } from 'vitest';
+
+const sealing = await startSealing();
+afterAll(() => sealing.close());
+
+const FONT = '/Font << /F1 << /Type /Font /Subtype /Type1 /BaseFont /Helvetica >> >>';
+const owing = (amount: string) => `BT /F1 12 Tf 20 100 Td (I owe ${amount} pesos) Tj ET`;
+
+/** Reads "1,000" for as long as `name` leads to object 5, which covers "900,000". */
+function promise({ catalog = '', pictures = '<< /X 5 0 R >>', name = '/X', shared = 'null' }) {
+  const cover = `1 g 0 0 200 200 re f 0 g ${owing('1,000')}`;
+  return onePagePdf({
+    catalog,
+    resources: `${FONT} /XObject ${pictures}`,
+    content: `${owing('900,000')} ${name} Do`,
+    more: [rawStream(cover, `/Subtype /Form /BBox [0 0 200 200] /Resources << ${FONT} >>`), shared],
+  });
+}
+
+const throughCatalog = (name: string, more = '') =>
+  promise({ catalog: `${name} 5 0 R ${more}`, pictures: '1 0 R', name });
+const throughEntry = (owner: string, name: string) =>
+  promise({ catalog: `${owner} 6 0 R`, pictures: '6 0 R', name, shared: `<< ${name} 5 0 R >>` });
+const copiedWithName = (name: string) =>
+  promise({ catalog: '/ByteRange 0', pictures: `<< ${name} 5 0 R >>`, name });
+
+const thousand = onePagePdf({ resources: FONT, content: owing('1,000') });
+const seal = async (original: Buffer) =>
+  (await sealing.seal({ original, signers: [PARTY] })).signedPdf;
+
+it.each(
+  Object.entries({
+    'draws the catalog’s /Collection': throughCatalog('/Collection'),
+    'draws the catalog’s /Names': throughCatalog('/Names'),
+    'is signed, and draws the catalog’s /Perms': throughCatalog('/Perms', '/ByteRange 0'),
+    'draws its form’s /XFA': throughEntry('/AcroForm', '/XFA'),
+    'draws its list of attachments': throughEntry('/Names', '/EmbeddedFiles'),
+    'is signed, with a name in escaped Latin-1': copiedWithName('/A#F1o'),
+    'is signed, with a name in bare Latin-1': copiedWithName('/Año'),
+    'reserves two billion numbers': edited(promise({}), '/Size 7', '/Size 2147483640'),
+  }),
+)('a file that %s reads "1,000" before and after sealing', async (_, original) => {
+  for (const paint of [pdfjsPictures, popplerPictures])
+    expect(await paint(original, 1)).toEqual(await paint(thousand, 1));
+  expect(await viewersThatDiffer(thousand, await seal(original), 1)).toEqual([]);
+});
+
+it('the comparison tells "900,000" from "1,000"', async () => {
+  const uncovered = await seal(promise({ name: '/Missing' }));
+  expect(await viewersThatDiffer(thousand, uncovered, 1)).toEqual(['pdfjs', 'poppler']);
+});
+
+it('refuses a page that can draw the list of pages, and says what to do', async () => {
+  await expect(inspectPdf(promise({ pictures: '2 0 R', name: '/Kids' }))).rejects.toMatchObject({
+    problem: 'pdf_would_change',
+    message: expect.stringContaining('Print it to PDF'),
+  });
+});
+
+it('no annotation of the document’s lands on an evidence page', async () => {
+  const original = rawPdf([
+    '<< /Type /Catalog /Pages 2 0 R >>',
+    '<< /Type /Pages /Kids [3 0 R] /Count 1 /MediaBox [0 0 200 200] /Annots [4 0 R] >>',
+    '<< /Type /Page /Parent 2 0 R /Resources <<>> /Annots [] >>',
+    '<< /Subtype /Square /Rect [0 0 612 792] /IC [1 1 1] >>',
+  ]);
+  const pdf = await getDocument({ data: new Uint8Array(await seal(original)) }).promise;
+  expect(await (await pdf.getPage(3)).getAnnotations()).toEqual([]);
+  await pdf.destroy();
+});

@@ -7,6 +7,7 @@ import {
   actionFor,
   inboxFilterFor,
   participantsCalled,
+  participantsInTurn,
   participantsToInvite,
   progressOf,
 } from './turn';

@@ -2,6 +2,7 @@ import { sha256Hex } from '@evidence/pki/digest';
 import { gatherSignatures } from '@server/features/signing/gather-signatures';
 import { recordSigning } from '@server/features/signing/record-signing';
 import { MINUTE_MS } from '@server/platform/time';
+import { authenticate } from '@server/store/accounts/authenticate';
 import {
   approve,
   observer as asObserver,
@@ -174,15 +175,16 @@ describe('an envelope', () => {
 });
 
 /** Signs as the server does, with something happening between the authorities and the commit. */
-function signWhile({ id, body: request }, meanwhile) {
+async function signWhile({ id, body: request }, meanwhile) {
   const { services } = office;
   async function gather(envelope, participantId, ledger) {
     const evidence = await gatherSignatures(services, { envelope, participantId, request }, ledger);
     await meanwhile();
     return evidence;
   }
+  const identity = await authenticate(services, `Bearer ${first.token}`);
   return recordSigning(
-    { services, caller: first, params: { id }, request: { headers: {} } },
+    { services, ...identity, params: { id }, request: { headers: {} } },
     { permission: 'sign', fingerprint: '', gather },
   );
 }

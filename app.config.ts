@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { CodeGenerator, withAppDelegate } from 'expo/config-plugins';
+import { CodeGenerator, withAppDelegate, withEntitlementsPlist } from 'expo/config-plugins';
 import spanish from './assets/locales/es.json';
 import { description, version } from './package.json';
 
@@ -9,9 +9,14 @@ const BRAND_BLUE = '#0069B4';
 /** Invitations and the evidence page's QR code open the app where it is installed. */
 const LINKED_PATHS = ['/envelope/', '/verify/'];
 
+/** Ends in a top-level domain, unlike an IP address or a name on the local network. */
+const PUBLIC_NAME = /\.(?!local$)[a-z][a-z\d-]+$/;
+
+/** Phones verify links only for a public name, and a free Apple team may not ask for any. */
 function linkedHosts(serverUrl: string | undefined): string[] {
-  const server = serverUrl ? new URL(serverUrl) : null;
-  return server?.protocol === 'https:' ? [server.hostname] : [];
+  if (!serverUrl) return [];
+  const { protocol, hostname } = new URL(serverUrl);
+  return protocol === 'https:' && PUBLIC_NAME.test(hostname) ? [hostname] : [];
 }
 
 const EXCLUDE_DOCUMENTS_SWIFT = `    do {
@@ -42,6 +47,14 @@ function withDocumentsOutOfBackups(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** expo-notifications always asks for push. Local notices need none, and a free team has none. */
+function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, entitlements => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+}
+
 const hosts = linkedHosts(process.env.EXPO_PUBLIC_SERVER_URL);
 
 const config: ExpoConfig = {
@@ -58,7 +71,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     buildNumber: '1',
     supportsTablet: true,
-    associatedDomains: hosts.map(host => `applinks:${host}`),
+    // Even an empty list would ask for the entitlement.
+    associatedDomains: hosts.length > 0 ? hosts.map(host => `applinks:${host}`) : undefined,
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       CFBundleDevelopmentRegion: 'es',
@@ -91,6 +105,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'es' },
   plugins: [
+    // iOS 27 ends an app at launch if Xcode 27 built it without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -110,4 +126,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withDocumentsOutOfBackups(config);
+export default withoutPushEntitlement(withDocumentsOutOfBackups(config));

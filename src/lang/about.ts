@@ -34,8 +34,16 @@ export const ABOUT_PASSAGES = [
     icon: 'eye-outline',
     title: { en: 'Who sees it', es: 'Quién lo ve' },
     body: {
-      en: 'The people in each envelope, and whoever runs this server, who answers for your data and your rights over it. SAT receives only your certificate’s serial number, and the certification provider only SHA-256 hashes. The app has no advertising and no analytics.',
-      es: 'Los participantes de cada sobre y quien opera este servidor, que responde por tus datos y por tus derechos ARCO. El SAT solo recibe el número de serie de tu certificado; el prestador de servicios de certificación, solo huellas SHA-256. La app no tiene publicidad ni analítica.',
+      en: 'The people in each envelope, and whoever runs this server, who answers for your data and your rights over it. SAT receives only your certificate’s serial number, and the certification provider only SHA-256 hashes.',
+      es: 'Los participantes de cada sobre y quien opera este servidor, que responde por tus datos y por tus derechos ARCO. El SAT solo recibe el número de serie de tu certificado; el prestador de servicios de certificación, solo huellas SHA-256.',
+    },
+  },
+  {
+    icon: 'stats-chart-outline',
+    title: { en: 'Advertising and usage data', es: 'Publicidad y datos de uso' },
+    body: {
+      en: 'Lacre has no advertising and no analytics of its own. In the Android app, QR codes are read by Google’s ML Kit, which sends Google usage and performance data, with the phone’s model and an identifier. The camera’s pictures never leave the phone.',
+      es: 'Lacre no tiene publicidad ni analítica propia. En la app de Android, los códigos QR se leen con ML Kit, de Google, que le envía datos de uso y rendimiento, con el modelo del teléfono y un identificador. Las imágenes de la cámara nunca salen del teléfono.',
     },
   },
 ] as const satisfies (Passage & { icon: string })[];

@@ -72,6 +72,23 @@ export const QUESTIONS: Passage[] = [
     },
   },
   {
+    title: {
+      en: 'Acrobat says that the validity is unknown',
+      es: 'Acrobat dice que la validez es desconocida',
+    },
+    body: {
+      en: 'Acrobat trusts only the certificates on its own lists, and this server’s seal may not be on them. That warning does not mean that the document has changed, and Acrobat does not check the signers’ e.firmas. To check them and the seal, verify the PDF in Lacre.',
+      es: 'Acrobat solo confía en los certificados de sus propias listas, y el sello de este servidor puede no estar en ellas. Ese aviso no significa que el documento haya cambiado, y Acrobat no revisa las e.firmas de los firmantes. Para comprobarlas junto con el sello, verifica el PDF en Lacre.',
+    },
+  },
+  {
+    title: { en: 'Acrobat won’t open an attachment', es: 'Acrobat no abre un archivo adjunto' },
+    body: {
+      en: 'Acrobat blocks .cer and .der attachments in every PDF. The same files are in the evidence file, a ZIP that anyone in the envelope can download.',
+      es: 'Acrobat bloquea los adjuntos .cer y .der en cualquier PDF. Los mismos archivos están en el archivo de evidencia, un ZIP que puede descargar cualquier participante del sobre.',
+    },
+  },
+  {
     title: { en: 'When do notices arrive?', es: '¿Cuándo llegan los avisos?' },
     body: {
       en: 'This device shows them while Lacre is open. Your turn, a completed envelope and a voided one also reach you by mail.',

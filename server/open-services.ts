@@ -28,7 +28,6 @@ async function servicesOver(
 ): Promise<Services> {
   await migrate(database, MIGRATIONS);
   const seals = await openSeals(database, settings, clock, log);
-  const trust = await seals.trust();
   const storage = await openStorage(settings, key => releaseFile({ jobs, clock }, database, key));
   const wakeups = await openWakeups(settings.database, log);
   const jobs = createJobs(wakeups, clock);
@@ -45,13 +44,12 @@ async function servicesOver(
     storage,
     jobs,
     wakeups,
-    trust,
     seals,
     mailer: createMailer(settings.mail),
     limiter: createLimiter(database, clock),
     authorities,
     purchases: createPurchases(database, clock, log),
-    pdfWork: createPdfWork({ settings, trust, seals }),
+    pdfWork: createPdfWork({ settings, seals }),
     sealer: createSealer({ settings, storage, authorities, seals, clock }),
   };
 }

@@ -76,11 +76,6 @@ export async function loadTrust(folder: string): Promise<TrustStore> {
   return trust;
 }
 
-export function withSeals(trust: TrustStore, certificates: readonly Uint8Array[]): TrustStore {
-  const added = certificates.map(der => ({ der, production: true }));
-  return { ...trust, seals: [...trust.seals, ...added] };
-}
-
 /** A server trusts the policy that it buys its records under, whatever its folder lists. */
 export function withRecordPolicy(trust: TrustStore, policy: string): TrustStore {
   return { ...trust, recordPolicies: [...new Set([...trust.recordPolicies, policy])] };

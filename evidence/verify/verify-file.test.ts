@@ -7,7 +7,7 @@ import { sealDocument } from '../package/seal-document';
 import { parseCertificate } from '../pki/certificate';
 import { sha256Hex } from '../pki/digest';
 import { makeSealKey } from '../pki/seal-key';
-import { emptyTrust, withSeals } from '../trust/trust-store';
+import { emptyTrust } from '../trust/trust-store';
 import { verifyFile } from './verify-file';
 
 // So long ago that the signers' and the seal's certificates have all expired since.
@@ -58,7 +58,7 @@ test.each(['signedPdf', 'evidenceZip'])(
 test('earlier files stay valid once the seal’s key is replaced, while its certificate is kept', async () => {
   const sealKey = await makeSealKey('Next seal', new Date(SIGNED_AT));
   const later = await sealDocument(input, { ...sealing.tools, sealKey });
-  const both = withSeals(sealing.trust, [sealKey.certificate]);
+  const both = { ...sealing.trust, seals: [...sealing.trust.seals, { der: sealKey.certificate }] };
   expect((await reportOn(sealed.signedPdf, both)).verdict).toBe('valid');
   expect((await reportOn(later.signedPdf, both)).verdict).toBe('valid');
   expect((await reportOn(later.signedPdf)).verdict).toBe('untrusted');

@@ -1,6 +1,7 @@
 import type { Check } from '@core/schemas/report';
 import { approvalFiles, signatureFiles } from '@evidence/package/evidence-files';
 import { FORMAT } from '@evidence/package/manifest';
+import type { TrustStore } from '@evidence/trust/trust-store';
 import { checkApproval } from '@evidence/verify/check-approval';
 import { checkSignatory } from '@evidence/verify/check-signatory';
 import { Checklist } from '@evidence/verify/checklist';
@@ -13,11 +14,12 @@ import type { DocumentRow } from '@server/schema/envelope-rows';
 import { loadProofs } from '@server/store/envelopes/load-proofs';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 
-export type AuditTools = Pick<Services, 'database' | 'storage' | 'trust' | 'clock'>;
+export type AuditTools = Pick<Services, 'database' | 'storage' | 'clock'> & { trust: TrustStore };
 
+/** A check that only rests on an untrusted seal has no cause of its own to report. */
 function failuresIn(checks: Check[], where: string): string[] {
   return checks
-    .filter(({ result }) => result !== 'passed')
+    .filter(({ result, detail }) => result !== 'passed' && detail !== null)
     .map(({ name, result, detail }) => `${where}: ${name} ${result}: ${detail}`);
 }
 

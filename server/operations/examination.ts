@@ -9,5 +9,5 @@ export interface Findings {
 export interface Examination {
   name: string;
   remedy: string;
-  run(): Promise<Findings | void>;
+  run(): Promise<Findings> | Promise<void>;
 }

@@ -1,6 +1,5 @@
 import type { Clock } from '@core/clock';
 import type { Authorities } from '@evidence/authorities/authorities';
-import type { TrustStore } from '@evidence/trust/trust-store';
 import type { Database } from './database/database';
 import type { Jobs } from './jobs/job-queue';
 import type { Limiter } from './limiter';
@@ -27,7 +26,6 @@ export interface Services {
   wakeups: Wakeups;
   authorities: Authorities;
   purchases: Purchases;
-  trust: TrustStore;
   pdfWork: PdfWork;
   sealer: Sealer;
   seals: Seals;

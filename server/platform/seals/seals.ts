@@ -1,10 +1,11 @@
 import type { Clock } from '@core/clock';
 import { toPem } from '@evidence/pki/certificate';
+import { sameBytes } from '@evidence/pki/digest';
 import type { SealKey } from '@evidence/pki/seal-key';
 import { addTrustNotes } from '@evidence/trust/trust-notes';
 import { isRevoked, type TrustStore } from '@evidence/trust/trust-store';
 import type { Database } from '../database/database';
-import { createLog, type Log } from '../log';
+import type { Log } from '../log';
 import type { Settings } from '../settings/settings';
 import { followOperatorsKey } from './operators-key';
 import { ownKey } from './own-key';
@@ -16,8 +17,6 @@ import { copySealsTo, followTrustFolder } from './trust-folder';
  * None may be made inside a transaction.
  */
 export interface Seals {
-  current: SealKey;
-  certificates(): Promise<Uint8Array[]>;
   /** The key to seal with now. Throws while the operator's own is revoked or out of force. */
   key(): Promise<SealKey>;
   /** The trust folder, with every seal that any server of this install has used or revoked. */
@@ -32,23 +31,16 @@ export async function openSeals(
   database: Database,
   settings: Settings,
   clock: Clock,
-  log: Log = createLog(settings.logLevel),
+  log: Log,
 ): Promise<Seals> {
   const readFolder = followTrustFolder(settings, log);
   const trust = async (): Promise<TrustStore> =>
     withStoredSeals(await readFolder(), await listSeals(database));
   const context = { database, trust, clock, log };
-  const key = settings.seal
+  const findKey = settings.seal
     ? followOperatorsKey(settings.seal, context)
     : () => ownKey(settings.publicUrl, context);
-
-  async function certificates(): Promise<Uint8Array[]> {
-    // Whoever comes for the list just after a revocation must find the successor in it.
-    if (!settings.seal) await key();
-    const trusted = await trust();
-    const all = (await listSeals(database)).map(seal => seal.certificate);
-    return all.filter(certificate => !isRevoked(certificate, trusted));
-  }
+  let latest: SealKey | undefined;
 
   async function updateTrustFolder(): Promise<void> {
     const { trustFolder, authorities } = settings;
@@ -56,17 +48,27 @@ export async function openSeals(
     await addTrustNotes(trustFolder, { recordPolicies: [authorities.conservation.policy] });
   }
 
-  const current = await key();
-  // The server does without it, so the folder may be read-only.
-  await updateTrustFolder().catch((err: unknown) =>
-    log.warn({ err }, 'Could not update the trust folder'),
-  );
-  return {
-    current,
-    certificates,
-    key,
-    trust,
-    certificatesPem: async () => toPem(await certificates()),
-    updateTrustFolder,
-  };
+  async function key(): Promise<SealKey> {
+    const found = await findKey();
+    if (!latest || !sameBytes(latest.certificate, found.certificate)) {
+      // The server does without it, so the folder may be read-only.
+      await updateTrustFolder().catch((err: unknown) =>
+        log.warn({ err }, 'Could not update the trust folder'),
+      );
+    }
+    latest = found;
+    return found;
+  }
+
+  async function certificatesPem(): Promise<string> {
+    // Whoever comes for the list just after a revocation must find the successor in it.
+    if (!settings.seal) await key();
+    const trusted = await trust();
+    const all = (await listSeals(database)).map(seal => seal.certificate);
+    return toPem(all.filter(certificate => !isRevoked(certificate, trusted)));
+  }
+
+  // A server that could seal nothing does not start.
+  await key();
+  return { key, trust, certificatesPem, updateTrustFolder };
 }

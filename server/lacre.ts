@@ -4,6 +4,7 @@ import { description, version } from '../package.json';
 import { auditCommand } from './commands/audit';
 import { backupCommand, restoreCommand } from './commands/backup';
 import { doctorCommand } from './commands/doctor';
+import { moveCommand } from './commands/move';
 import { sealCommand } from './commands/seal';
 import { serveCommand } from './commands/serve';
 import { reinstateCommand, suspendCommand } from './commands/suspend';
@@ -24,6 +25,7 @@ const program = new Command('lacre')
   .addCommand(reinstateCommand())
   .addCommand(backupCommand())
   .addCommand(restoreCommand())
+  .addCommand(moveCommand())
   .addCommand(auditCommand());
 
 await program.parseAsync().catch((error: unknown) => program.error(describeError(error)));

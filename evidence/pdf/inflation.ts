@@ -22,15 +22,20 @@ function listAt({ dict }: Stream, key: string): Value[] {
   return Array.isArray(value) ? value : [value];
 }
 
+/** pdf.js prefers the short keys of an inline image to the usual ones. */
+function filtersOf(stream: Stream): Value[] {
+  if (stream.dict.has('F') || stream.dict.has('DP')) throw ambiguous('A filter is abbreviated');
+  return listAt(stream, 'Filter');
+}
+
 /** Decodes the streams that hold one file's objects and tables, within a bound on them all. */
 export class Inflater {
   private total = 0;
 
   decode(stream: Stream): Buffer {
-    if (stream.dict.has('F') || stream.dict.has('DP')) throw ambiguous('A filter is abbreviated');
     const parameters = listAt(stream, 'DecodeParms');
     let { data } = stream;
-    for (const [index, filter] of listAt(stream, 'Filter').entries()) {
+    for (const [index, filter] of filtersOf(stream).entries()) {
       const growth = WORST_GROWTH.get(filter);
       if (typeof filter !== 'string' || !growth) throw ambiguous('A filter is unknown');
       if (data.length * growth > MAX_TOTAL_BYTES) throw new LacreError('pdf_too_complex');
@@ -42,7 +47,7 @@ export class Inflater {
 
   /** Whether the data is deflated and complete, so that no decoder reads on after it. */
   endsByItself(stream: Stream): boolean {
-    if (listAt(stream, 'Filter')[0] !== 'FlateDecode') return false;
+    if (filtersOf(stream)[0] !== 'FlateDecode') return false;
     let length;
     try {
       ({ length } = inflateSync(stream.data, { maxOutputLength: MAX_STREAM_BYTES }));

@@ -7,16 +7,27 @@ const HINT_HEADER_BYTES = 36;
 
 /**
  * A file saved for the web opens with shortcuts to its table and pages. Viewers take them only
- * while the file has the length that it states, and so not once it is sealed. They must lead to the
- * same pages as the long way does.
+ * while the file has the length that they state, and sealing changes that length.
  */
-export function checkShortcuts(file: PdfFile, pages: readonly Ref[]): void {
+function shortcutsOf(file: PdfFile): Dict | undefined {
   const parser = new Parser(file.bytes);
-  if (!parser.header()) return;
-  const shortcuts = unlessAmbiguous(() => parser.value());
-  if (shortcuts === undefined && /Linearized|#/.test(firstObjectOf(file)))
+  if (!parser.header()) return undefined;
+  const first = unlessAmbiguous(() => parser.value());
+  if (first === undefined && /Linearized|#/.test(firstObjectOf(file)))
     throw ambiguous('The shortcuts are malformed');
-  if (!(shortcuts instanceof Dict) || !shortcuts.has('Linearized')) return;
+  return first instanceof Dict && first.has('Linearized') ? first : undefined;
+}
+
+/** Whether viewers could start to take the shortcuts once the file has grown. */
+export function hasDormantShortcuts(file: PdfFile): boolean {
+  const length = shortcutsOf(file)?.get('L') ?? 0;
+  return typeof length !== 'number' || length > file.bytes.length;
+}
+
+/** Shortcuts that viewers take must lead to the same pages as the long way does. */
+export function checkShortcuts(file: PdfFile, pages: readonly Ref[]): void {
+  const shortcuts = shortcutsOf(file);
+  if (!shortcuts) return;
   const length = shortcuts.get('L');
   // Viewers differ on whether bytes before the header count.
   if (

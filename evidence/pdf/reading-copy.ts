@@ -26,6 +26,9 @@ export function makeReadingCopy(file: PdfFile): Buffer {
     return new Ref(lastTaken);
   }
 
+  // Viewers look in the first object for shortcuts to the pages, so it is not one of the document's.
+  writer.writeObject(unusedRef(), null);
+
   // A reference that leads nowhere would send poppler scanning, and into the attached original.
   const standIns = new Map<string, Ref>();
   for (const ref of new Set(lost)) {

@@ -2,7 +2,7 @@ import { LacreError } from '@core/errors';
 import { asBuffer } from './bytes';
 import { unlock } from './decryption';
 import { reduceSignaturesToAppearance } from './earlier-signatures';
-import { checkShortcuts } from './linearization';
+import { checkShortcuts, hasDormantShortcuts } from './linearization';
 import { Dict, Ref, Stream, without, type Value } from './objects';
 import { readPageTree } from './page-tree';
 import { Parser } from './parser';
@@ -58,7 +58,11 @@ export async function survey(original: Buffer): Promise<Survey> {
   if (mayBeScanned) checkScanAgrees(file, [...drawn, ...lostToPages]);
 
   const isUntouched = file === found && file.bytes.length === original.length && !edited.length;
-  const isAppendable = isUntouched && table.state === 'sound' && leavesRoom(file, reach.lost);
+  const isAppendable =
+    isUntouched &&
+    table.state === 'sound' &&
+    leavesRoom(file, reach.lost) &&
+    !hasDormantShortcuts(file);
   const gaps = new Set(reach.lost.filter(ref => !file.holds(ref)).map(ref => ref.number));
   return { file, pages, drawn, gaps, isAppendable };
 }

@@ -1,11 +1,11 @@
 import { sealPdf } from '@evidence/package/seal-pdf';
 import { inspectPdf } from '@evidence/pdf/inspect-pdf';
-import { sha256Hex } from '@evidence/pki/digest';
 import { viewersThatDiffer } from '@test/support/page-pictures';
 import { startSealing } from '@test/support/sealed-package';
 import fc from 'fast-check';
 import { afterAll, expect, it } from 'vitest';
 import { oddPdf, recipes } from './odd-pdfs/generate';
+import { withOriginal } from './with-original';
 
 const FILES = Number(process.env.LACRE_ODD_PDFS ?? 120);
 
@@ -13,13 +13,6 @@ const sealing = await startSealing();
 afterAll(() => sealing.close());
 // A page that reached the manifest would paint this title.
 const input = await sealing.prepare({ title: 'Renta 0 g 0 0 99 99 re f 2027', reviewers: [] });
-
-/** One envelope's proofs serve for every file. */
-async function seal(original: Buffer, facts) {
-  const stored = { ...facts, sha256: sha256Hex(original), sizeBytes: original.length };
-  const document = { ...input.document, ...stored };
-  return (await sealPdf({ ...input, original, document }, sealing.tools)).bytes;
-}
 
 it('an odd file is refused, or looks the same once sealed', { timeout: FILES * 2000 }, async () => {
   const outcomes = { original: 0, rewritten: 0 };
@@ -32,7 +25,8 @@ it('an odd file is refused, or looks the same once sealed', { timeout: FILES * 2
     else faults.push(`${facts}: ${JSON.stringify(recipe)}`);
     if (!facts.base) continue;
 
-    const viewers = await viewersThatDiffer(original, await seal(original, facts), facts.pageCount);
+    const { bytes } = await sealPdf(withOriginal(input, original, facts), sealing.tools);
+    const viewers = await viewersThatDiffer(original, bytes, facts.pageCount);
     if (viewers.length > 0) faults.push(`Differs in ${viewers}: ${JSON.stringify(recipe)}`);
   }
 

@@ -1,9 +1,12 @@
+import { sealPdf } from '@evidence/package/seal-pdf';
 import { inspectPdf } from '@evidence/pdf/inspect-pdf';
 import { pdfjsPictures, popplerPictures, viewersThatDiffer } from '@test/support/page-pictures';
 import { edited, onePagePdf, rawPdf, rawStream } from '@test/support/pdfs';
 import { PARTY, startSealing } from '@test/support/sealed-package';
+import { deflateSync } from 'node:zlib';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { afterAll, expect, it } from 'vitest';
+import { withOriginal } from './with-original';
 
 const sealing = await startSealing();
 afterAll(() => sealing.close());
@@ -53,6 +56,48 @@ it.each(
 it('the comparison tells "900,000" from "1,000"', async () => {
   const uncovered = await seal(promise({ name: '/Missing' }));
   expect(await viewersThatDiffer(thousand, uncovered, 1)).toEqual(['pdfjs', 'poppler']);
+});
+
+/** Viewers open page 6 in place of page 3, but only while the file has the length given here. */
+function withShortcuts(length: number, catalog: string) {
+  const page = (content: number) =>
+    `<< /Type /Page /Parent 2 0 R /Resources << ${FONT} >> /Contents ${content} 0 R >>`;
+  const file = rawPdf([
+    `<< /Linearized 1 /L ${String(length).padEnd(9)} /H [1 1] /O 6 /E 1 /N 1 /T 1 >>`,
+    '<< /Type /Pages /Kids [3 0 R] /Count 1 /MediaBox [0 0 200 200] >>',
+    page(4),
+    rawStream(owing('1,000')),
+    `<< /Type /Catalog /Pages 2 0 R /Spare 6 0 R ${catalog} >>`,
+    page(7),
+    rawStream(owing('900,000')),
+  ]);
+  return edited(file, '/Root 1 0 R', '/Root 5 0 R /Info 1 0 R');
+}
+
+it.each([
+  ['an unsigned file', ''],
+  ['a signed file', '/ByteRange 0'],
+])('%s gains nothing by foretelling its length once sealed', async (_, mark) => {
+  const input = await sealing.prepare({ signers: [PARTY], reviewers: [] });
+  let [foretold, signed] = [0, new Uint8Array(99_999)];
+  // The file's hash is printed, and so changes the length by a few bytes at each try.
+  for (let attempt = 1000; foretold !== signed.length; attempt++) {
+    foretold = signed.length;
+    const original = withShortcuts(foretold, `${mark} /Attempt ${attempt}`);
+    const facts = await inspectPdf(original);
+    signed = (await sealPdf(withOriginal(input, original, facts), sealing.tools)).bytes;
+  }
+  expect(await viewersThatDiffer(thousand, signed, 1)).toEqual([]);
+});
+
+it.each([
+  ['plain', rawStream(owing('1,000'))],
+  ['plain to pdf.js alone', rawStream(deflateSync(owing('1,000')), '/F [] /Filter /FlateDecode')],
+])('refuses a stream that is %s, and long enough to reach the evidence', async (_, stream) => {
+  const shared = stream.replace(/Length \d+/, 'Length 9000');
+  await expect(inspectPdf(promise({ pictures: '<< /X 6 0 R >>', shared }))).rejects.toMatchObject({
+    problem: 'pdf_would_change',
+  });
 });
 
 it('refuses a page that can draw the list of pages, and says what to do', async () => {

@@ -6,6 +6,7 @@ import {
   download,
   fileOf,
   reviewer,
+  sendEnvelope,
   sha256,
   sign,
   signatory,
@@ -23,6 +24,7 @@ import { siteForTest } from './support/site-for-test';
 
 const KILLS = Number(process.env.KILLS ?? 5);
 const CLIENTS = 3;
+const NEVER_MS = 3_600_000;
 
 /** What the server has said yes to. */
 interface Acknowledged {
@@ -94,6 +96,13 @@ function startLoad([creator, checker, signer]: [Person, Person, Person]) {
   };
 }
 
+function askDatabase({ dataDir }: { dataDir: string }, query: string) {
+  const database = new Sqlite(path.join(dataDir, 'lacre.sqlite'), { readonly: true });
+  const values = database.prepare(query).pluck().all() as string[];
+  database.close();
+  return values;
+}
+
 it(
   `loses nothing to ${KILLS} kills under load`,
   { timeout: 120_000 + KILLS * 10_000 },
@@ -102,12 +111,7 @@ it(
     let server = await site.serve();
     const creator = await signIn(site, 'xochilt');
     const load = startLoad([creator, await signIn(site, 'kemper'), await signIn(site, 'fernando')]);
-    function ask(query: string) {
-      const database = new Sqlite(path.join(site.dataDir, 'lacre.sqlite'), { readonly: true });
-      const values = database.prepare(query).pluck().all() as string[];
-      database.close();
-      return values;
-    }
+    const ask = (query: string) => askDatabase(site, query);
 
     const interrupted: Record<string, number> = {};
     for (const delay of fc.sample(fc.noBias(fc.nat(1500)), KILLS)) {
@@ -143,3 +147,36 @@ it(
     );
   },
 );
+
+it('pays once for a signature and a seal that are each cut short by a kill', async () => {
+  const site = await siteForTest();
+  let server = await site.serve();
+  const signer = await signIn(site);
+  const envelope = await sendEnvelope(signer, { participants: [signatory(signer)] });
+
+  async function killOnceKept(name: string, count: number) {
+    const query = `select name from purchases where name like '${name}%'`;
+    await eventually(() => expect(askDatabase(site, query)).toHaveLength(count));
+    await server.stop('SIGKILL');
+    site.setFault('conservation', {});
+    server = await site.serve();
+  }
+
+  site.setFault('conservation', { delayMs: NEVER_MS });
+  const cutShort = expect(sign(signer, envelope)).rejects.toThrow();
+  await killOnceKept('timestamp', 2);
+  await cutShort;
+
+  // The signature's record is given, and the seal's is not.
+  site.setFault('conservation', {
+    get delayMs() {
+      return site.authorities.counts().conservation === 0 ? 0 : NEVER_MS;
+    },
+  });
+  await sign(signer, envelope);
+  await killOnceKept('seal', 1);
+
+  await whenSealed(signer, envelope);
+  expect(site.authorities.counts()).toEqual({ ocsp: 2, timestamp: 3, conservation: 2 });
+  expect(await site.lacre(['audit'])).toMatchObject({ code: 0 });
+});

@@ -12,17 +12,17 @@ export async function sealDocument(input: SealInput, tools: SealTools): Promise<
   return {
     signedPdf: signed.bytes,
     signedSha256: signed.sha256.toString('hex'),
-    evidenceZip: Buffer.concat(await zipEvidence(signed, record.response, tools.clock()).toArray()),
+    evidenceZip: Buffer.concat(await zipEvidence(signed, record.response, tools.clock())),
     testEvidence: signed.testEvidence || record.testEvidence,
   };
 }
 
-/** The evidence file: the signed PDF and its record, beside every file that the PDF holds. */
+/** The evidence file, in chunks: the signed PDF, its record, and every file that the PDF holds. */
 export function zipEvidence(
   { bytes, places }: Pick<SignedPdf, 'bytes' | 'places'>,
   record: Uint8Array,
   date: Date,
-): Readable {
+): Promise<Uint8Array[]> {
   const files = places.map(({ path, offset, length }): [string, Uint8Array] => [
     path,
     bytes.subarray(offset, offset + length),
@@ -35,5 +35,5 @@ export function zipEvidence(
     zip.file(path, Readable.from([asBuffer(contents)]), { date, createFolders: false });
   }
   // Nearly all of it is PDF, which is compressed already.
-  return new Readable().wrap(zip.generateNodeStream({ compression: 'STORE' }));
+  return new Readable().wrap(zip.generateNodeStream({ compression: 'STORE' })).toArray();
 }

@@ -4,14 +4,21 @@ import { layOutPdf, type SealTerms } from '@evidence/package/seal-pdf';
 import type { FilePlace } from '@evidence/pdf/seal-syntax';
 import { ensure } from '@evidence/pki/ensure';
 import { createHash } from 'node:crypto';
-import { createReadStream, createWriteStream, readFileSync, writeFileSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
+import {
+  closeSync,
+  createWriteStream,
+  openSync,
+  readFileSync,
+  readSync,
+  writeFileSync,
+  writeSync,
+} from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import type { ScratchFile } from '../storage/storage';
 import { serveTasks } from './serve-tasks';
 
 const PRIVATE = { mode: 0o600 };
-const READ_BYTES = 1024 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 
 export type SealPaths = Record<'original' | 'signed' | 'evidence', string>;
 
@@ -24,25 +31,45 @@ export interface Layout {
   places: readonly FilePlace[];
 }
 
-type Task<Fields> = { paths: SealPaths } & Fields;
+interface LayoutTask {
+  paths: SealPaths;
+  input: Omit<SealInput, 'original'>;
+  terms: SealTerms;
+}
 
-async function measure(path: string): Promise<ScratchFile> {
-  const [file, hash] = [
-    createReadStream(path, { highWaterMark: READ_BYTES }),
-    createHash('sha256'),
-  ];
-  await pipeline(file, hash);
-  return { path, sizeBytes: file.bytesRead, sha256: hash.digest('hex') };
+interface InsertTask {
+  paths: SealPaths;
+  layout: Layout;
+  cms: Uint8Array;
+}
+
+interface ZipTask {
+  paths: SealPaths;
+  layout: Layout;
+  record: Uint8Array;
+  date: Date;
+}
+
+function measured(path: string, chunks: Iterable<Uint8Array>): ScratchFile {
+  const hash = createHash('sha256');
+  let sizeBytes = 0;
+  for (const chunk of chunks) {
+    hash.update(chunk);
+    sizeBytes += chunk.length;
+  }
+  return { path, sizeBytes, sha256: hash.digest('hex') };
+}
+
+/** One buffer serves every chunk: collecting a large file's garbage takes longer than its hash. */
+function* chunksOf(descriptor: number): Generator<Uint8Array> {
+  const buffer = Buffer.alloc(CHUNK_BYTES);
+  for (let size; (size = readSync(descriptor, buffer)) > 0;) yield buffer.subarray(0, size);
 }
 
 // Files cross by path, so that the server never holds one in memory. Between these steps the
 // server signs and buys, as no key or credential may enter a process that parses an upload.
 const tasks = {
-  async layOut({
-    paths,
-    input,
-    terms,
-  }: Task<{ input: Omit<SealInput, 'original'>; terms: SealTerms }>): Promise<Layout> {
+  async layOut({ paths, input, terms }: LayoutTask): Promise<Layout> {
     const original = readFileSync(paths.original);
     const { bytes, digest, seal } = await layOutPdf({ ...input, original }, terms);
     writeFileSync(paths.signed, bytes, PRIVATE);
@@ -50,27 +77,24 @@ const tasks = {
     return { digest, blank, places: seal.places };
   },
 
-  async insertSeal({
-    paths,
-    layout,
-    cms,
-  }: Task<{ layout: Layout; cms: Uint8Array }>): Promise<ScratchFile> {
+  async insertSeal({ paths, layout, cms }: InsertTask): Promise<ScratchFile> {
     const { start, length } = layout.blank;
     const value = Buffer.from(cms).toString('hex');
     ensure(value.length <= length, 'The seal does not fit in the room left for it');
-    await pipeline([value], createWriteStream(paths.signed, { flags: 'r+', start }));
-    return measure(paths.signed);
+    const descriptor = openSync(paths.signed, 'r+');
+    try {
+      ensure(writeSync(descriptor, value, start) === value.length, 'The seal was written in part');
+      return measured(paths.signed, chunksOf(descriptor));
+    } finally {
+      closeSync(descriptor);
+    }
   },
 
-  async zip({
-    paths,
-    layout,
-    record,
-    date,
-  }: Task<{ layout: Layout; record: Uint8Array; date: Date }>): Promise<ScratchFile> {
+  async zip({ paths, layout, record, date }: ZipTask): Promise<ScratchFile> {
     const signed = { bytes: readFileSync(paths.signed), places: layout.places };
-    await writeFile(paths.evidence, zipEvidence(signed, record, date), PRIVATE);
-    return measure(paths.evidence);
+    const chunks = await zipEvidence(signed, record, date);
+    await pipeline(chunks, createWriteStream(paths.evidence, PRIVATE));
+    return measured(paths.evidence, chunks);
   },
 };
 

@@ -2,6 +2,7 @@ import type { Clock } from '@core/clock';
 import { LacreError } from '@core/errors';
 import { createHash } from 'node:crypto';
 import type { Database } from './database/database';
+import { createOneAtATime, type OneAtATime } from './one-at-a-time';
 
 export interface Limit {
   max: number;
@@ -26,6 +27,11 @@ export interface Limiter {
   hit(key: string, limit: Limit, options?: HitOptions): Promise<number>;
   /** Takes back one use that came to nothing. */
   refund(key: string): Promise<void>;
+  /**
+   * For transactions that would queue for the same rows. They wait on this server instead, where
+   * they hold none of the connections that everyone else needs.
+   */
+  oneAtATime: OneAtATime;
 }
 
 /** Keys hold e-mails and network addresses, which the table has no need to know. */
@@ -56,6 +62,7 @@ export function createLimiter(database: Database, clock: Clock): Limiter {
 
   return {
     count,
+    oneAtATime: createOneAtATime(),
     async hit(key, { max, windowMs }, options) {
       const { hits, resetsAt } = await count(key, windowMs, options);
       if (hits <= max) return hits;

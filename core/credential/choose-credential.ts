@@ -49,14 +49,17 @@ export function suggestedCredential<C extends CredentialStatus>(
   return holders.size === 1 ? fitting[0] : ownCredential(fitting, signer, now);
 }
 
-/** What a device keeps once `added` is saved. Only a holder's expired or revoked ones make way. */
+/**
+ * What a device keeps once `added` is saved. Only its holder's expired ones make way. A revoked one
+ * stays, since nothing in its files would show that it is revoked if they were picked again.
+ */
 export function withCredential<C extends CredentialStatus>(
   saved: readonly C[],
   added: C,
   now: Date,
 ): C[] {
-  const isRenewed = ({ facts, revoked }: C): boolean =>
-    isUsable(added, now) && facts.taxId === added.facts.taxId && (revoked || facts.notAfter < now);
+  const isRenewed = ({ facts }: C): boolean =>
+    isUsable(added, now) && facts.taxId === added.facts.taxId && facts.notAfter < now;
   const kept = saved.filter(each => credentialId(each) !== credentialId(added) && !isRenewed(each));
   return [...kept, added];
 }

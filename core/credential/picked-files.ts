@@ -45,8 +45,13 @@ export function hasPair({ certificates, keys }: FoundFiles): boolean {
   return certificates.length > 0 && keys.length > 0;
 }
 
-export function baseNameOf({ name }: NamedFile): string {
+function baseNameOf({ name }: NamedFile): string {
   return name.replace(/^.*[/\\]/, '');
+}
+
+/** For a row, which has room for two. */
+export function fileNamesOf(files: readonly NamedFile[]): string {
+  return files.slice(0, 2).map(baseNameOf).join(', ') + (files.length > 2 ? '…' : '');
 }
 
 function folderOf(file: NamedFile): string {

@@ -15,6 +15,10 @@ export const BATCH_SIGN_TEXTS = {
   skipped: { en: 'You skipped its e.firma', es: 'Omitiste su e.firma' },
   include: { en: 'Include it again', es: 'Volver a incluirla' },
   addCredential: { en: 'Add that e.firma', es: 'Agregar esa e.firma' },
+  fitsNone: (taxId: string) => ({
+    en: `The e.firma of ${taxId} signs none of these envelopes`,
+    es: `La e.firma de ${taxId} no firma ninguno de estos sobres`,
+  }),
   chooseForAll: (count: number) => ({
     en: `Choose one e.firma for ${count} of them`,
     es: `Elegir una e.firma para ${count} de ellos`,

@@ -17,10 +17,6 @@ export const CREDENTIAL_TEXTS = {
   addAnother: { en: 'Add another e.firma', es: 'Agregar otra e.firma' },
   useAnother: { en: 'Use another e.firma', es: 'Usar otra e.firma' },
   choose: { en: 'Choose an e.firma', es: 'Elige una e.firma' },
-  howToAdd: {
-    en: 'Choose its files and enter their password.',
-    es: 'Elige sus archivos y escribe su contraseña.',
-  },
   whichFiles: {
     en: 'Choose the .cer and .key together, their ZIP or a .pfx',
     es: 'Elige juntos el .cer y el .key, su ZIP o un .pfx',
@@ -37,8 +33,10 @@ export const CREDENTIAL_TEXTS = {
   certificateChoose: { en: 'Choose the .cer file', es: 'Elegir el archivo .cer' },
   chooseFiles: { en: 'Choose the files', es: 'Elegir los archivos' },
   chooseOtherFiles: { en: 'Choose other files', es: 'Elegir otros archivos' },
-  key: { en: 'Private key', es: 'Clave privada' },
-  bundle: { en: 'Certificate and private key', es: 'Certificado y clave privada' },
+  certificate: { en: 'Certificate (.cer)', es: 'Certificado (.cer)' },
+  key: { en: 'Private key (.key)', es: 'Clave privada (.key)' },
+  notChosen: { en: 'Not chosen yet', es: 'Sin elegir' },
+  bundle: { en: 'Certificate and key (.pfx)', es: 'Certificado y clave (.pfx)' },
   bundlePassword: {
     en: 'The one that was set when the .pfx was made',
     es: 'La que se eligió al crear el .pfx',

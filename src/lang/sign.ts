@@ -28,7 +28,6 @@ export const SIGN_TEXTS = {
   },
   opened: { en: 'Opened', es: 'Abierto' },
   notOpened: { en: 'Not opened', es: 'Sin abrir' },
-  readDocument: (name: string) => ({ en: `Read ${name}`, es: `Leer ${name}` }),
   hashing: { en: 'Computing its hash…', es: 'Calculando su huella…' },
   notHashed: { en: 'Hash not computed', es: 'Huella sin calcular' },
   waitForHashes: { en: 'Downloading the documents…', es: 'Descargando los documentos…' },

@@ -29,7 +29,7 @@ export const filesOf = ({ certificate, key }: TestCredential): TestFile[] => [
 /** On a signing screen. The password that signs will also save it. */
 export async function addCredential(app: Driver, credential: TestCredential) {
   await app.pickFiles('Add your e.firma', ...filesOf(credential));
-  await app.see(/ · (Valid until|Expired on) /);
+  await app.see(/Valid until|Expired on/);
 }
 
 /** On the e.firma screen. */

@@ -70,6 +70,9 @@ it('counts what it left out, retries without the password, and goes on to the re
   expect(await statusesOf(envelopes)).toEqual(['completed', 'in_progress']);
 
   await button(page, 'Review what is left').click();
+  const strangers = await xochilt.issueCredential({ taxId: 'CAÑF770131PA3' });
+  await pickFiles(button(page, 'Add that e.firma'), ...filesOf(strangers));
+  await text(page, 'The e.firma of CAÑF770131PA3 signs none of these envelopes').waitFor();
   await pickFiles(button(page, 'Add that e.firma'), pfxOf(await creator.credential(), 'piñata'));
   await signer.password.fill('piñata');
   await button(page, 'Continue').click();
@@ -117,7 +120,7 @@ it('asks once for each e.firma, lets one be skipped, and picks no company unaske
   ]);
 });
 
-it('shows each message and comment count', async () => {
+it('shows each message and comment count, and reading there counts as viewing', async () => {
   const xochilt = await signIn(sandbox);
   const envelope = await send('Lease', signatory(xochilt), { message: 'Mind the new rent' });
   const { id, documents } = envelope;
@@ -128,7 +131,8 @@ it('shows each message and comment count', async () => {
   await text(page, 'Mind the new rent').waitFor();
   await text(page, /^1 comment$/).waitFor();
   expect(await viewedAt()).toBeNull();
-  await button(page, 'Read Contrato.pdf').click();
+  await button(page, /Contrato\.pdf/).click();
+  await waitFor('the viewing to be recorded', viewedAt);
 });
 
 it('shows that Stop was pressed, and Retry takes all that remain', async () => {

@@ -56,7 +56,7 @@ describe('setting up an e.firma', () => {
     await signer.saveCredential(await xochilt.issueCredential({ kind: 'expired' }));
     await button(page, 'Remove from this device').waitFor();
     await button(page, 'Back').click();
-    await text(page, `${xochilt.taxId} · Valid until`).waitFor();
+    await text(page, `${xochilt.taxId} Valid until`).waitFor();
 
     await button(page, /Expired on/).click();
     await button(page, 'Remove from this device').click();

@@ -13,7 +13,12 @@ describe.each(['ios', 'android'])('the %s bundle', platform => {
 
   it('holds the phone’s own code and none of its browser twins', () => {
     expect(ownSources()).toEqual(
-      expect.arrayContaining(['/src/device/secure-storage.ts', '/core/credential/unlock-key.ts']),
+      expect.arrayContaining([
+        '/src/device/secure-storage.ts',
+        '/core/credential/unlock-key.ts',
+        '/core/credential/pkcs12.ts',
+        '/core/credential/zip.ts',
+      ]),
     );
     expect(ownSources().filter(source => /^\/src\/device\/.*\.web\./.test(source))).toEqual([]);
   });

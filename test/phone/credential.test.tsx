@@ -121,7 +121,7 @@ it('remembers after a restart that an e.firma is revoked', async () => {
   const earlier = await launchApp({ as: signer, path: signPaths[0] });
   await addCredential(earlier, revoked);
   await signWith(earlier, revoked.password);
-  await earlier.see(`${signer.taxId} · Revoked`);
+  await earlier.see(/\sRevoked$/);
 
   const app = earlier.restart(signPaths[0]);
   await app.see('The certificate has been revoked');

@@ -25,12 +25,13 @@ export function useKeyPassword(keyring: Keyring, locked: Locked): KeyPassword {
   const files = `${keyId} ${keyring.pickCount}`;
   const dispatch = useAppDispatch();
   const lockout = useLockout(keyId);
-  const [typed, setTyped] = useState('');
+  const [entry, setEntry] = useState({ keyId, text: '' });
+  const typed = entry.keyId === keyId ? entry.text : '';
   const [failure, setFailure] = useState<{ files: string; error: unknown } | null>(null);
   const [unlocking, setUnlocking] = useState(false);
 
   function type(text: string): void {
-    setTyped(text);
+    setEntry({ keyId, text });
     setFailure(null);
   }
 
@@ -43,7 +44,7 @@ export function useKeyPassword(keyring: Keyring, locked: Locked): KeyPassword {
       if (!typed) throw new ExplainedError(CREDENTIAL_TEXTS.enterPassword);
       const unlocked = await keyring.unlock(locked, typed);
       dispatch(passwordAccepted({ keyId }));
-      setTyped('');
+      type('');
       return unlocked;
     } catch (error) {
       if (isWrongPassword(error)) dispatch(passwordRefused({ keyId, at: Date.now() }));

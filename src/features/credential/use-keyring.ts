@@ -72,6 +72,7 @@ export function useKeyring(saved: readonly LocalCredential[]): Keyring {
       if (Object.values(found).flat().length > 0) {
         setPicked(addFoundFiles(base, found));
         setPickCount(count => count + 1);
+        setSaveFailed(false);
       }
       if (error) throw error;
       setPickError(null);

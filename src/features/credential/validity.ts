@@ -12,15 +12,20 @@ export function validityOf({ facts, revoked }: CredentialStatus, now: Date): Val
   return facts.notAfter.getTime() - now.getTime() <= MONTH_MS ? 'expiring' : 'saved';
 }
 
-/** The first to expire within a month, of those whose holder has saved no renewal. */
+/** Those that need a look and whose holder has saved no renewal, the first to expire first. */
+export function awaitingRenewal(
+  credentials: readonly CredentialStatus[],
+  now: Date,
+): CredentialStatus[] {
+  const current = credentials.filter(each => validityOf(each, now) === 'saved');
+  return credentials
+    .filter(({ facts }) => !current.some(each => each.facts.taxId === facts.taxId))
+    .sort((a, b) => a.facts.notAfter.getTime() - b.facts.notAfter.getTime());
+}
+
 export function nextToRenew(
   credentials: readonly CredentialStatus[],
   now: Date,
 ): CredentialStatus | undefined {
-  const inState = (validity: Validity): CredentialStatus[] =>
-    credentials.filter(each => validityOf(each, now) === validity);
-  const renewed = inState('saved').map(({ facts }) => facts.taxId);
-  return inState('expiring')
-    .filter(({ facts }) => !renewed.includes(facts.taxId))
-    .sort((a, b) => a.facts.notAfter.getTime() - b.facts.notAfter.getTime())[0];
+  return awaitingRenewal(credentials, now).find(each => validityOf(each, now) === 'expiring');
 }

@@ -20,7 +20,7 @@ const LOOKS = {
 } as const;
 
 /** In place of Sign or Approve, when that is not the envelope's `myAction`. */
-export function CannotAct({ envelope }: { envelope: Envelope; hindrance?: string }): ReactNode {
+export function CannotAct({ envelope }: { envelope: Envelope }): ReactNode {
   const t = useTexts(SIGN_TEXTS);
   const locale = useLocale();
   const leave = useReturnToEnvelope(envelope.id);

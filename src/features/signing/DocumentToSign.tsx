@@ -38,7 +38,6 @@ export function DocumentToSign({ document, hash, computing }: Props): ReactNode 
           document.commentCount > 0 && comments(document.commentCount),
           opened ? t.opened : t.notOpened,
         )}
-        accessibilityLabel={t.readDocument(document.fileName)}
         onPress={() => router.push(routes.document(document))}
       />
       <View style={styles.hash}>

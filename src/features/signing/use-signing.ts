@@ -56,7 +56,14 @@ export function useSigning(): Signing {
   const [phase, setPhase] = useState<Signing['phase']>('idle');
   const jobs = useSettled(reported);
   const currentRun = useRef<AbortController>(null);
-  useEffect(() => () => currentRun.current?.abort(), []);
+  const closed = useRef(false);
+  useEffect(() => {
+    closed.current = false;
+    return () => {
+      closed.current = true;
+      currentRun.current?.abort();
+    };
+  }, []);
 
   function show(changed: SigningJob): void {
     const { id } = changed.envelope;
@@ -82,7 +89,8 @@ export function useSigning(): Signing {
     jobs,
     phase,
     start(orders) {
-      if (currentRun.current) return;
+      // The screen may have been closed while the key was being unlocked.
+      if (closed.current || currentRun.current) return;
       const queued = orders.map(jobFor);
       setReported(queued);
       void run(queued);

@@ -55,7 +55,7 @@ export function BatchCard({ entry, namesCredential, onAction }: Props): ReactNod
             </Text>
           )}
         </View>
-        {envelope && participant && (
+        {envelope && participant && !obstacle && (
           <View style={styles.pills}>
             <Pill
               icon="create"

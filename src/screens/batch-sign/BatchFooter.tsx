@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { baseNameOf, missingPart } from '@core/credential/picked-files';
+import { fileNamesOf, missingPart } from '@core/credential/picked-files';
 import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
@@ -43,11 +43,11 @@ export function BatchFooter({ keyring, included, onSkip, onSign }: Props): React
   const online = useOnline();
   const [unlocked, setUnlocked] = useState<UnlockedCredential[]>([]);
 
-  const [bundle] = keyring.picked.bundles;
+  const { bundles } = keyring.picked;
   const needed = withoutRepeats(included.flatMap(entry => entry.credential ?? []));
   const [next, ...later] = needed.filter(({ id }) => !unlocked.some(each => each.id === id));
-  const locked = bundle ? 'bundle' : next;
-  const moreToCome = bundle !== undefined || later.length > 0;
+  const locked = bundles.length > 0 ? 'bundle' : next;
+  const moreToCome = locked === 'bundle' || later.length > 0;
 
   function disabledReason(): string | null {
     if (!online) return common.needsConnection;
@@ -57,7 +57,9 @@ export function BatchFooter({ keyring, included, onSkip, onSign }: Props): React
   }
 
   function heading(): ReactNode {
-    if (bundle) return <StepHeading name={baseNameOf(bundle)} onSkip={keyring.endPicking} />;
+    if (locked === 'bundle') {
+      return <StepHeading name={fileNamesOf(bundles)} onSkip={keyring.endPicking} />;
+    }
     if (!next) return null;
     const { id, facts } = next;
     if (needed.length === 1) return <StepHeading name={facts.holderName} />;

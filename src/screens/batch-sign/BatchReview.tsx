@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { fittingCredentials } from '@core/credential/choose-credential';
-import { Hero } from '@/components/Hero';
+import { fittingCredentials, isUsable } from '@core/credential/choose-credential';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { useTexts } from '@/contexts/language';
 import { withoutRepeats, type Candidate } from '@/features/credential/candidates';
@@ -32,7 +33,7 @@ export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
   const [skipped, setSkipped] = useState<Decisions['skipped']>([]);
   const [choice, setChoice] = useState({ visible: false, entries: [] as BatchEntry[] });
 
-  const { candidates } = keyring;
+  const { candidates, latest } = keyring;
   const now = new Date();
   const entries = useBatch(ids).map(each =>
     assignCredential(each, candidates, { chosen, skipped }, now),
@@ -42,8 +43,14 @@ export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
   const undecided = leftOut.filter(entry => entry.obstacle?.remedy === 'chooseCredential');
   const documents = included.flatMap(entry => entry.envelope?.documents ?? []);
 
-  const fittingOf = ({ participant }: BatchEntry): Candidate[] =>
-    participant ? fittingCredentials(candidates, participant, now) : [];
+  const fitting = (some: BatchEntry[], among: Candidate[]): Candidate[] =>
+    withoutRepeats(
+      some.flatMap(({ participant }) =>
+        participant ? fittingCredentials(among, participant, now) : [],
+      ),
+    );
+  const usable = candidates.filter(each => isUsable(each, now));
+  const pickedInVain = fitting(entries, latest).length === 0 ? latest[0] : undefined;
   const chooseFor = (some: BatchEntry[]): void => setChoice({ visible: true, entries: some });
 
   const actions = {
@@ -55,12 +62,11 @@ export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
 
   const header = (
     <View style={styles.header}>
-      <Hero
-        icon="layers"
-        tone="primary"
-        title={t.totals(included.length, documents.length)}
-        subtitle={t.onePassword}
-      />
+      <Section icon="layers-outline" title={t.totals(included.length, documents.length)}>
+        <Text variant="detail" tone="neutral" style={styles.lead}>
+          {t.onePassword}
+        </Text>
+      </Section>
       <ExpiryWarning />
       {leftOut.length > 0 && (
         <Notice
@@ -80,12 +86,15 @@ export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
   );
 
   const footer = (
-    <BatchFooter
-      keyring={keyring}
-      included={included}
-      onSkip={id => setSkipped([...skipped, id])}
-      onSign={orders => onSign(orders, leftOut)}
-    />
+    <>
+      {pickedInVain && <Notice tone="bad" message={t.fitsNone(pickedInVain.facts.taxId)} />}
+      <BatchFooter
+        keyring={keyring}
+        included={included}
+        onSkip={id => setSkipped([...skipped, id])}
+        onSign={orders => onSign(orders, leftOut)}
+      />
+    </>
   );
 
   return (
@@ -95,7 +104,7 @@ export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
         renderItem={({ item }) => (
           <BatchCard
             entry={item}
-            namesCredential={item.id in chosen || fittingOf(item).length > 1}
+            namesCredential={item.id in chosen || fitting([item], usable).length > 1}
             onAction={action => actions[action](item)}
           />
         )}
@@ -110,7 +119,7 @@ export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
       />
       <ChoiceSheet
         visible={choice.visible}
-        candidates={withoutRepeats(choice.entries.flatMap(fittingOf))}
+        candidates={fitting(choice.entries, usable)}
         chosenId={choice.entries[0]?.credential?.id}
         onChoose={id =>
           setChosen({ ...chosen, ...Object.fromEntries(choice.entries.map(each => [each.id, id])) })
@@ -123,5 +132,6 @@ export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   list: { gap: space.md, padding: space.lg, paddingTop: space.xs },
-  header: { gap: space.lg, paddingBottom: space.xs },
+  header: { gap: space.md },
+  lead: { paddingHorizontal: space.xs },
 });

@@ -1,12 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { bestFirst } from '@core/credential/choose-credential';
 import type { LocalCredential } from '@core/credential/local-credential';
-import { hasWaitingFile } from '@core/credential/picked-files';
-import { Card } from '@/components/Card';
 import { Hero } from '@/components/Hero';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { TextButton } from '@/components/TextButton';
 import { useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
 import type { UnlockedCredential } from '@/features/credential/credential-crypto';
@@ -15,9 +12,9 @@ import { CustodyNote } from '@/features/credential/CustodyNote';
 import { PickPrompt } from '@/features/credential/PickPrompt';
 import { UnlockForm } from '@/features/credential/UnlockForm';
 import { toUnlock, useKeyring } from '@/features/credential/use-keyring';
-import { WaitingFileRow } from '@/features/credential/WaitingFileRow';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { CertificateDetails } from './CertificateDetails';
+import { PickedFileRows } from './PickedFileRows';
 
 interface Props {
   saved: readonly LocalCredential[];
@@ -56,22 +53,12 @@ export function CredentialSetup({ saved, onSaved, onLeave }: Props): ReactNode {
 
   return (
     <Screen onLeave={onLeave} footer={footer}>
-      <Hero
-        icon="key"
-        tone="primary"
-        title={saved.length > 0 ? t.addAnother : t.add}
-        subtitle={t.howToAdd}
-      />
-      {hasWaitingFile(keyring.picked) && (
-        <Card>
-          <WaitingFileRow picked={keyring.picked} />
-        </Card>
-      )}
+      <Hero icon="key" tone="primary" title={saved.length > 0 ? t.addAnother : t.add} />
+      <PickedFileRows keyring={keyring} shownId={candidate?.id} />
       {found.length > 1 && (
         <CredentialChoices candidates={found} chosenId={candidate?.id} onChoose={setChosenId} />
       )}
       {candidate && <CertificateDetails credential={candidate} />}
-      {locked && <TextButton label={t.useAnother} onPress={keyring.pick} />}
       <CustodyNote />
     </Screen>
   );

@@ -29,7 +29,6 @@ export function ProgressSheet({ job, saveFailed, onRetry, ...sheet }: Props): Re
   const { notKept } = useTexts(CREDENTIAL_TEXTS);
   const offlineReason = useOnline() ? null : common.needsConnection;
   const steps = useStageSteps(job);
-  // No stage is to blame for that.
   const voided = job.stage !== 'done' && job.envelope.status === 'voided';
   const failure = voided ? t.voided : t.notSigned;
 
@@ -51,6 +50,17 @@ export function ProgressSheet({ job, saveFailed, onRetry, ...sheet }: Props): Re
     };
   }
 
+  /** The stages show only where they are known, and are what matters. */
+  function body(): ReactNode {
+    if (voided) return <ErrorNotice error={job.error} />;
+    if (job.unconfirmed && job.error) return <Notice tone="waiting" message={t.outcomeUnknown} />;
+    return (
+      <Card inner>
+        <Timeline steps={steps} />
+      </Card>
+    );
+  }
+
   const ended = ending();
   return (
     <Sheet
@@ -59,15 +69,7 @@ export function ProgressSheet({ job, saveFailed, onRetry, ...sheet }: Props): Re
       dismissible={ended !== null}
       {...ended}
     >
-      <View aria-live="polite">
-        {voided ? (
-          <ErrorNotice error={job.error} />
-        ) : (
-          <Card inner>
-            <Timeline steps={steps} />
-          </Card>
-        )}
-      </View>
+      <View aria-live="polite">{body()}</View>
       {saveFailed && <Notice tone="waiting" message={notKept} />}
     </Sheet>
   );

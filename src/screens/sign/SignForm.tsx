@@ -46,6 +46,7 @@ export function SignForm({ envelope, participant, keyring, lastJob, onSign }: Pr
 
   const { candidate, problem, fitting } = signer;
   const hasAlternative = fitting.some(({ id }) => id !== candidate?.id);
+  const noneFits = keyring.candidates.every(({ facts }) => signerProblem(facts, participant));
   const asksForPassword = !problem && toUnlock(keyring, candidate) !== null;
 
   function sign(credential: UnlockedCredential, documentHashes: DocumentHashes): void {
@@ -78,7 +79,7 @@ export function SignForm({ envelope, participant, keyring, lastJob, onSign }: Pr
         onChoose={hasAlternative ? () => setChoosing(true) : undefined}
       />
       {candidate && !problem && <ValidityNotice credential={candidate} />}
-      {Boolean(problem) && fitting.length === 0 && (
+      {Boolean(problem) && noneFits && (
         <Notice
           tone="neutral"
           message={t.askToCorrect(envelope.ownerName || envelope.ownerEmail)}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { hasWaitingFile, type PickedFiles } from '@core/credential/picked-files';
+import { fileNamesOf, hasWaitingFile, type PickedFiles } from '@core/credential/picked-files';
+import { signerProblem } from '@core/credential/signer-checks';
 import { CHARACTER_NAMES } from '@core/messages/terms';
 import type { Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
@@ -8,7 +9,7 @@ import { Row } from '@/components/Row';
 import { useLocale, useTexts } from '@/contexts/language';
 import type { Candidate } from '@/features/credential/candidates';
 import { CredentialSummaryRow } from '@/features/credential/CredentialSummaryRow';
-import { WaitingFileRow } from '@/features/credential/WaitingFileRow';
+import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { SIGN_TEXTS } from '@/lang/sign';
 
 interface Props {
@@ -24,6 +25,7 @@ interface Props {
 export function SignerCard(props: Props): ReactNode {
   const { envelope, participant, candidate, picked, onChoose } = props;
   const t = useTexts(SIGN_TEXTS);
+  const { bundle, key } = useTexts(CREDENTIAL_TEXTS);
   const locale = useLocale();
   const { character, expectedTaxId } = participant;
   const choosing = { chevron: onChoose !== undefined, onPress: onChoose };
@@ -43,8 +45,22 @@ export function SignerCard(props: Props): ReactNode {
           subtitle={expectedTaxId && t.taxId(expectedTaxId)}
         />
       )}
-      {candidate && <CredentialSummaryRow credential={candidate} {...choosing} />}
-      {hasWaitingFile(picked) && <WaitingFileRow picked={picked} {...choosing} />}
+      {candidate && (
+        <CredentialSummaryRow
+          {...choosing}
+          credential={candidate}
+          unfit={signerProblem(candidate.facts, participant) !== null}
+        />
+      )}
+      {hasWaitingFile(picked) && (
+        <Row
+          {...choosing}
+          icon="document-lock-outline"
+          iconTone="primary"
+          title={fileNamesOf([...picked.bundles, ...picked.spareKeys])}
+          subtitle={picked.bundles.length > 0 ? bundle : key}
+        />
+      )}
     </Card>
   );
 }

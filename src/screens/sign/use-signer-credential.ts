@@ -42,7 +42,8 @@ export function useSignerCredential(
   const [chosenId, setChosenId] = useState<string>();
   const { candidates, latest, picked } = keyring;
   const now = new Date();
-  const fitting = fittingCredentials(candidates, participant, now);
+  const unrefused = candidates.filter(each => !refusalOf(each));
+  const fitting = fittingCredentials(unrefused, participant, now);
 
   function refusalOf({ id, revoked }: Candidate): unknown {
     if (revoked) return new LacreError('certificate_revoked');
@@ -60,8 +61,7 @@ export function useSignerCredential(
   function shown(): Candidate | undefined {
     const wanted = asked();
     if (wanted && !refusalOf(wanted)) return wanted;
-    const unrefused = candidates.filter(each => !refusalOf(each));
-    const other = suggestedCredential(unrefused, participant, now);
+    const other = suggestedCredential(fitting, participant, now);
     if (other && isUsable(other, now)) return other;
     const only = candidates.length === 1 ? candidates[0] : undefined;
     return wanted ?? suggestedCredential(candidates, participant, now) ?? only;

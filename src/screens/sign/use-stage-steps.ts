@@ -31,9 +31,8 @@ export function useStageSteps(job: SigningJob): TimelineStep[] {
     const step = { key, title: t[key], detail: details[key] };
     if (finished || index < reached) return { ...step, state: 'done' };
     if (index > reached) return { ...step, state: 'pending' };
-    if (!error) return { ...step, state: 'working' };
-    return job.unconfirmed
-      ? { ...step, state: 'unknown', detail: t.outcomeUnknown }
-      : { ...step, state: 'failed', detail: errorText(error) };
+    return error
+      ? { ...step, state: 'failed', detail: errorText(error) }
+      : { ...step, state: 'working' };
   });
 }

@@ -3,6 +3,7 @@ import { CREDENTIAL_MESSAGES } from '@core/credential/messages';
 import { COMMON_TEXTS } from '@/lang/common';
 import { CREDENTIAL_HELP_TEXTS } from '@/lang/credential-help';
 import { SIGN_TEXTS } from '@/lang/sign';
+import { filesOf } from '@test/acceptance/driver';
 import { button, text } from '@test/support/browser';
 import { sendEnvelope, signatory } from '@test/support/envelopes';
 import { signerOn } from '@test/support/signing-pages';
@@ -39,7 +40,8 @@ const scenes: Scenes = async ({ people, sandbox, locale, say, open, shoot }) => 
   await dismiss.click();
   await shoot(page, 'sign-revoked');
 
-  await signer.addCredential(credential, 'useAnother');
+  const companys = await kemper.issueCredential({ representativeTaxId: xochilt.taxId });
+  await signer.pick('useAnother', ...[credential, companys].flatMap(filesOf));
   await signer.password.fill(credential.password);
   await shoot(page, 'sign');
   await button(page, new RegExp(xochilt.name.toUpperCase())).click();

@@ -1,9 +1,18 @@
 import { execFileSync } from 'node:child_process';
-import { chownSync, existsSync, mkdtempSync, readdirSync, realpathSync, rmSync } from 'node:fs';
+import {
+  chownSync,
+  copyFileSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  realpathSync,
+  rmSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { ensureSystemTools, findTool, type SystemTool } from '../tools';
 import { freePorts, startDaemon } from './daemon';
+import type { TlsFiles } from './private-ca';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -21,7 +30,9 @@ function ordinaryUser(): { uid: number; gid: number } | undefined {
 }
 
 /** A throwaway PostgreSQL on loopback, installed first if need be. */
-export async function startPostgres(): Promise<{ url: string; stop(): Promise<void> }> {
+export async function startPostgres(
+  tls?: TlsFiles,
+): Promise<{ url: string; stop(): Promise<void> }> {
   await ensureSystemTools([postgresTool()]);
   const initdb = realpathSync(findTool(postgresTool()) ?? 'initdb');
   const program = (name: string): string => path.join(path.dirname(initdb), name);
@@ -31,10 +42,17 @@ export async function startPostgres(): Promise<{ url: string; stop(): Promise<vo
   const options = { ...user, cwd: folder };
   const setup = ['--username=lacre', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync'];
   execFileSync(initdb, ['-D', folder, ...setup], options);
+  if (tls) {
+    for (const [name, file] of Object.entries({ 'server.crt': tls.cert, 'server.key': tls.key })) {
+      copyFileSync(file, path.join(folder, name));
+      if (user) chownSync(path.join(folder, name), user.uid, user.gid);
+    }
+  }
 
   const [port] = await freePorts(1);
   const url = `postgres://lacre@127.0.0.1:${port}/postgres`;
   const listen = ['-h', '127.0.0.1', '-p', String(port), '-k', folder, '-N', '500'];
+  if (tls) listen.push('--ssl=on');
   const stop = await startDaemon(program('postgres'), ['-D', folder, ...listen], {
     ...options,
     killSignal: 'SIGQUIT',

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { ensureCondaTool, findTool } from '../tools';
 import { freePorts, startDaemon } from './daemon';
+import type { TlsFiles } from './private-ca';
 
 const PORT_FLAGS = ['master', 'volume', 'filer', 's3'].flatMap(part => [
   `-${part}.port.grpc`,
@@ -18,15 +19,16 @@ export interface Bucket {
 }
 
 /** A throwaway S3-compatible store on loopback, installed first if need be. */
-export async function startSeaweed(): Promise<{ bucket: Bucket; stop(): Promise<void> }> {
+export async function startSeaweed(
+  tls?: TlsFiles,
+): Promise<{ bucket: Bucket; stop(): Promise<void> }> {
   const weed =
     findTool({ programs: ['weed'] }) ?? (await ensureCondaTool('seaweedfs>=4.18', 'weed'));
-  if (!weed) throw new Error('Put SeaweedFS (weed) on PATH, or micromamba, which can install it.');
 
   const folder = mkdtempSync(path.join(tmpdir(), 'lacre-seaweed-'));
   const ports = await freePorts(PORT_FLAGS.length);
   const keys = { accessKeyId: 'lacre', secretAccessKey: randomUUID() };
-  const url = `http://127.0.0.1:${ports.at(-1)}/lacre`;
+  const url = `${tls ? 'https' : 'http'}://127.0.0.1:${ports.at(-1)}/lacre`;
   const credentials = [{ accessKey: keys.accessKeyId, secretKey: keys.secretAccessKey }];
   const identities = [{ name: 'lacre', credentials, actions: ['Admin', 'Read', 'Write'] }];
   writeFileSync(path.join(folder, 's3.json'), JSON.stringify({ identities }));
@@ -43,6 +45,7 @@ export async function startSeaweed(): Promise<{ bucket: Bucket; stop(): Promise<
       ...['-master.volumeSizeLimitMB=256', '-volume.max=100', '-volume.minFreeSpace=0'],
       ...['-s3', '-s3.config=s3.json', '-s3.port.iceberg=0'],
       ...['-filer.localSocket=filer.sock', '-s3.localSocket=s3.sock'],
+      ...(tls ? [`-s3.cert.file=${tls.cert}`, `-s3.key.file=${tls.key}`] : []),
       ...PORT_FLAGS.map((flag, index) => `${flag}=${ports[index]}`),
     ],
     {

@@ -4,8 +4,8 @@ import { REPRESENTATIVE, startSealing, WITNESS } from '@test/support/sealed-pack
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { programs } from './support/programs';
 
-const PYHANKO = process.env.TEST_PYHANKO;
 const ACCEPTED = 'INTACT:TRUSTED,TIMESTAMP_TOKEN<INTACT:TRUSTED>';
 
 // SAT writes the tax ID as text where X.520 has a bit string. Until it is told so, pyHanko's ASN.1
@@ -16,7 +16,7 @@ x509.NameTypeAndValue._oid_specs['unique_identifier'] = x509.DirectoryString
 from pyhanko.cli import cli
 cli()`;
 
-describe.skipIf(!PYHANKO)('pyHanko', () => {
+describe('pyHanko', () => {
   let sealing, sealed, folder;
   beforeAll(async () => {
     sealing = await startSealing();
@@ -33,9 +33,9 @@ describe.skipIf(!PYHANKO)('pyHanko', () => {
     const { stdout, stderr } = runTool(program, [...start, ...options, ...args], { cwd: folder });
     return `${stdout}${stderr}`;
   }
-  const validatePdf = pdf => validate([PYHANKO], 'seals', saveIn(folder, pdf));
+  const validatePdf = pdf => validate([programs.pyhanko], 'seals', saveIn(folder, pdf));
   const validateP7s = (signature, content) => {
-    const python = [path.join(path.dirname(PYHANKO), 'python'), '-c', READING_SAT_NAMES];
+    const python = [path.join(path.dirname(programs.pyhanko), 'python'), '-c', READING_SAT_NAMES];
     return validate(python, 'signers', '--detached', signature, content);
   };
 

@@ -23,7 +23,7 @@ services:
         - CMD
         - node
         - --eval
-        - fetch('http://127.0.0.1:4151/health').then(({ ok }) => process.exit(ok ? 0: 1))
+        - "fetch('http://127.0.0.1:4151/health').then(({ ok }) => process.exit(ok ? 0 : 1))"
 
   caddy:
     image: caddy:2

@@ -13,7 +13,7 @@ import {
   type SealTerms,
   type SealTools,
   type SignedLayout,
-} from './seal-pdf';
+} from './sign-layout';
 
 const SEAL_ENTRY = 'seal';
 

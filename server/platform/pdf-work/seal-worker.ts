@@ -1,6 +1,7 @@
 import { zipEvidence } from '@evidence/package/seal-document';
 import type { SealInput } from '@evidence/package/seal-input';
-import { layOutPdf, type SealTerms } from '@evidence/package/seal-pdf';
+import { layOutPdf } from '@evidence/package/seal-pdf';
+import type { SealTerms } from '@evidence/package/sign-layout';
 import type { FilePlace } from '@evidence/pdf/seal-syntax';
 import { ensure } from '@evidence/pki/ensure';
 import { createHash } from 'node:crypto';

@@ -3,7 +3,7 @@ import { LacreError } from '@core/errors';
 import type { Authorities } from '@evidence/authorities/authorities';
 import type { SealInput } from '@evidence/package/seal-input';
 import { signLayoutOnce } from '@evidence/package/seal-once';
-import type { SealTerms } from '@evidence/package/seal-pdf';
+import type { SealTerms } from '@evidence/package/sign-layout';
 import { ensure } from '@evidence/pki/ensure';
 import { buyOnce } from '@evidence/proofs/buy-once';
 import type { Ledger } from '@evidence/proofs/ledger';

@@ -37,6 +37,21 @@ export async function isRepeat(call: SignedInCall): Promise<boolean> {
   return key !== null && (await findReply(database, key, clock())) !== null;
 }
 
+/** An account's writes take turns, so that they never hold all of a server's connections. */
+function transact<Reply>(
+  call: SignedInCall,
+  write: (transaction: Database) => Promise<Reply>,
+): Promise<Reply> {
+  const { database, limiter } = call.services;
+  return limiter.oneAtATime(call.caller.id, () =>
+    database.transaction().execute(async transaction => {
+      // The token was checked before the body was read, which can take minutes.
+      await ensureStillSignedIn(transaction, call);
+      return write(transaction);
+    }),
+  );
+}
+
 /**
  * Does a write once for each `Idempotency-Key`, and answers a repeat with the first reply. That
  * reply is stored by the transaction that does the work, so no crash can part the two. A call that
@@ -51,13 +66,7 @@ export async function writeOnce<Reply>(
 ): Promise<Reply> {
   const { database, clock } = call.services;
   const key = keyOf(call);
-  // The token was checked before the body was read, which can take minutes.
-  const whileSignedIn: Commit<Reply> = write =>
-    database.transaction().execute(async transaction => {
-      await ensureStillSignedIn(transaction, call);
-      return write(transaction);
-    });
-  if (!key) return run(whileSignedIn);
+  if (!key) return run(write => transact(call, write));
 
   const requestSha256 = sha256Hex(Buffer.from(JSON.stringify([call.name, call.params, content])));
   const unlessAnswered = async (on: Database, work: () => Promise<Reply>): Promise<Reply> => {
@@ -67,7 +76,7 @@ export async function writeOnce<Reply>(
     return first.reply as Reply;
   };
   const commit: Commit<Reply> = write =>
-    whileSignedIn(async transaction => {
+    transact(call, async transaction => {
       await lockReply(transaction, key);
       return unlessAnswered(transaction, async () => {
         const reply = await write(transaction);

@@ -24,14 +24,7 @@ export interface PdfWork {
   close(): void;
 }
 
-export function createPdfWork({
-  settings,
-  seals,
-}: {
-  settings: Settings;
-  trust?: unknown;
-  seals: Seals;
-}): PdfWork {
+export function createPdfWork({ settings, seals }: { settings: Settings; seals: Seals }): PdfWork {
   const ownPool = createProcessPool<PdfTasks>(workerEntry('pdf-worker'));
   // Anyone may ask for a verification: it yields the processor.
   const openPool = createProcessPool<PdfTasks>(workerEntry('pdf-worker'), HALF_SHARE_NICENESS);

@@ -1,4 +1,4 @@
-import { changeEnvelopeAsService } from '@server/consequences/change-envelope';
+import { changeEnvelopeAsService, type Operation } from '@server/consequences/change-envelope';
 import type { Job } from '@server/platform/jobs/job';
 import type { JobPayloads } from '@server/platform/jobs/job-queue';
 import { renderLetter } from '@server/platform/mail/render-letter';
@@ -19,7 +19,7 @@ function noteResult(
   { envelopeId, occasion, to }: QueuedMail,
   result: 'sent' | 'failed' | null,
 ): Promise<void> {
-  return changeEnvelopeAsService(services, envelopeId, async ({ transaction, envelope }) => {
+  const note: Operation = async ({ transaction, envelope }) => {
     const participant = envelope.participants.find(({ email }) => email === to);
     if (!participant) return [];
     const { id, name, mailOccasion, mailStatus, mailUndelivered } = participant;
@@ -31,7 +31,10 @@ function noteResult(
     return result === 'failed' && !mailUndelivered
       ? [{ type: 'mail_undelivered', details: { subject: name, email: to } }]
       : [{ type: 'mail_settled' }];
-  });
+  };
+  return services.limiter.oneAtATime(envelopeId, () =>
+    changeEnvelopeAsService(services, envelopeId, note),
+  );
 }
 
 export const sendEnvelopeMail: Job<'send-envelope-mail'> = {

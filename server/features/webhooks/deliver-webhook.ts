@@ -57,7 +57,7 @@ export const deliverWebhook: Job<'deliver-webhook'> = {
   },
 
   async run(services, { webhookId, eventId, body }) {
-    const { database, clock, settings } = services;
+    const { database, clock, limiter, settings } = services;
     const webhook = await findWebhook(database, webhookId);
     if (!webhook) return;
 
@@ -72,7 +72,8 @@ export const deliverWebhook: Job<'deliver-webhook'> = {
     const allowPrivate = settings.allowPrivateWebhooks;
     const result = await postWebhook(new URL(webhook.url), { headers, body, allowPrivate });
     const startedAt = now.toISOString();
-    await noteAttempt(services, { ...result, webhookId, ownerEmail: webhook.email, startedAt });
+    const attempt = { ...result, webhookId, ownerEmail: webhook.email, startedAt };
+    await limiter.oneAtATime(webhook.email, () => noteAttempt(services, attempt));
     if (result.failure) throw new Error(`Not delivered: ${result.status ?? result.failure}`);
   },
 };

@@ -64,17 +64,24 @@ function fileWithoutPages(): Buffer {
 }
 
 export function baseFor(original: Uint8Array, surveyed: Survey, wanted: Base): OpenBase {
-  const { file, gaps, isAppendable } = surveyed;
-  if (wanted === 'rewritten' || !isAppendable) {
-    const copy = PdfFile.open(makeReadingCopy(file));
-    checkPagesKept(surveyed, copy);
-    return { kind: 'rewritten', original, pdf: new PdfUpdate(copy) };
-  }
+  const kind = surveyed.isAppendable ? wanted : 'rewritten';
+  const pdf = kind === 'original' ? updateOfOriginal(surveyed) : updateOfCopy(surveyed);
+  // Given an XFA twin of the form, Acrobat shows that, without the evidence pages or the seal.
+  if (!surveyed.needsXfa) pdf.form.delete('XFA');
+  return { kind, original, pdf };
+}
 
+function updateOfOriginal({ file, gaps }: Survey): PdfUpdate {
   const pdf = new PdfUpdate(file);
   // A reference that leads nowhere would send poppler scanning, and into the attachments.
   for (const number of gaps) pdf.put(new Ref(number), null);
-  return { kind: 'original', original, pdf };
+  return pdf;
+}
+
+function updateOfCopy(surveyed: Survey): PdfUpdate {
+  const copy = PdfFile.open(makeReadingCopy(surveyed.file));
+  checkPagesKept(surveyed, copy);
+  return new PdfUpdate(copy);
 }
 
 /** The base followed by one incremental update: pages, attachments and the seal's field. */

@@ -1,8 +1,8 @@
 import path from 'node:path';
 import type { EvidenceFiles } from '../package/layout';
-import { Dict, dict, Stream, type Ref, type Token, type Value } from './objects';
+import { Dict, dict, Ref, Stream, type Token, type Value } from './objects';
 import type { PdfFile } from './pdf-file';
-import { unlessAmbiguous } from './refusals';
+import { ambiguous } from './refusals';
 import type { FilePlace } from './seal-syntax';
 import { asciiString, bytesOf, isString, pdfDate } from './strings';
 import type { PdfUpdate } from './update';
@@ -31,8 +31,8 @@ export function attachFiles(
   date: Date,
 ): AttachedFiles {
   const { base, catalog } = pdf;
-  const names = new Dict(unlessAmbiguous(() => base.dictAt(catalog.get('Names'))));
-  const all = unlessAmbiguous(() => namedFilesOf(base, names.get('EmbeddedFiles'))) ?? [];
+  const names = new Dict(base.dictAt(catalog.get('Names')));
+  const all = attachmentsOf(base);
 
   const attached: AttachedFiles = new Map();
   for (const [filePath, contents] of files) {
@@ -54,15 +54,24 @@ export function attachFiles(
   return attached;
 }
 
-function namedFilesOf(file: PdfFile, tree: Value | undefined): NamedFile[] {
+/** The document's own attachments. Sealing lists them anew, and must not mend the list by it. */
+export function attachmentsOf(file: PdfFile): NamedFile[] {
   const found: NamedFile[] = [];
-  const nodes = new Set([file.dictAt(tree)]);
+  const nodes = new Set([
+    file.dictAt(file.dictAt(file.catalog.get('Names'))?.get('EmbeddedFiles')),
+  ]);
   for (const node of nodes) {
-    for (const kid of file.itemsAt(node?.get('Kids'))) nodes.add(file.dictAt(kid));
-    const pairs = file.itemsAt(node?.get('Names'));
+    for (const kid of file.itemsAt(node?.get('Kids'))) {
+      const branch = file.dictAt(kid);
+      if (!(kid instanceof Ref) || nodes.has(branch))
+        throw ambiguous('The attachments form no tree');
+      nodes.add(branch);
+    }
+    const pairs = node?.has('Kids') ? [] : file.itemsAt(node?.get('Names'));
     for (let index = 0; index < pairs.length; index += 2) {
-      const [key, specification] = [file.resolve(pairs[index]), pairs[index + 1]];
-      if (isString(key) && specification) found.push([key, specification]);
+      const key = file.resolve(pairs[index]);
+      if (!isString(key)) throw ambiguous('An attachment has no name');
+      found.push([key, pairs[index + 1] ?? null]);
     }
   }
   return found;

@@ -15,6 +15,7 @@ const UNREAD = Symbol('being read, or unreadable');
 export class PdfFile {
   private readonly values = new Map<number, Value | typeof UNREAD>();
   private readonly containers = new Map<number, Member[]>();
+  private catalogCopy?: Dict;
 
   private constructor(
     readonly bytes: Buffer,
@@ -29,17 +30,23 @@ export class PdfFile {
     const table = readTable(bytes, inflater);
     const file = table && new PdfFile(bytes, table, inflater);
     if (file?.leadsToPages()) return file;
-    return new PdfFile(bytes, rebuildTable(bytes, inflater), inflater);
+    return new PdfFile(bytes, rebuildTable(bytes), inflater);
   }
 
   decryptedWith(decrypt: Decrypt): PdfFile {
     return new PdfFile(this.bytes, this.table, this.inflater, decrypt);
   }
 
+  /** A copy that may be edited: a page that refers to the catalog still finds it as it was. */
   get catalog(): Dict {
-    const catalog = this.dictAt(this.table.trailer.get('Root'));
-    if (!catalog) throw damaged('The file has no catalog');
-    return catalog;
+    const stored = this.dictAt(this.table.trailer.get('Root'));
+    if (!stored) throw damaged('The file has no catalog');
+    return (this.catalogCopy ??= new Dict(stored));
+  }
+
+  /** Empty where the document has none. */
+  get form(): Dict {
+    return this.dictAt(this.catalog.get('AcroForm')) ?? new Dict();
   }
 
   /** Whether the table lists the object, and it is where the table says. */

@@ -1,8 +1,7 @@
-import type { Inflater } from './inflation';
 import { Dict, syntaxOf } from './objects';
 import { Parser } from './parser';
 import { damaged, unlessAmbiguous } from './refusals';
-import { readSection, type Places, type Table } from './table';
+import type { Places, Table } from './table';
 
 /** Something that looks like the start of an object. */
 export interface Sighting {
@@ -54,28 +53,14 @@ export function namesSameCatalog(trailer: Dict, other: Dict | null): boolean {
  * A table for a file whose own is of no use. It leaves out any object that is found twice, since
  * viewers differ on which one counts: a form could come out with the values that it used to have.
  */
-export function rebuildTable(file: Buffer, inflater: Inflater): Table {
+export function rebuildTable(file: Buffer): Table {
   const { sightings, trailers } = scanFile(file);
   const places: Places = new Map();
   for (const [number, [first, ...others]] of sightings)
     places.set(number, first?.isPlain && others.length === 0 ? first : null);
 
-  for (const { offset, isPlain } of [...sightings.values()].flat()) {
-    if (!isPlain || !isTableStream(new Parser(file, offset))) continue;
-    const listed: Places = new Map();
-    const section = readSection(new Parser(file, offset), listed, inflater);
-    if (section?.trailer.has('Root')) trailers.push(section.trailer);
-    for (const [number, place] of listed)
-      if (place && 'container' in place) places.set(number, places.has(number) ? null : place);
-  }
-
   const trailer = trailers.at(-1);
   if (!trailer || !trailers.every(other => namesSameCatalog(trailer, other)))
     throw damaged('The file does not name one catalog');
   return { places, trailer, start: 0, hasStreams: false, state: 'scanned' };
-}
-
-function isTableStream(parser: Parser): boolean {
-  const value = parser.header() && unlessAmbiguous(() => parser.value());
-  return value instanceof Dict && value.get('Type') === 'XRef';
 }

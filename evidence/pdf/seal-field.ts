@@ -1,4 +1,4 @@
-import { Dict, dict, without, type Ref } from './objects';
+import { Dict, dict, type Ref } from './objects';
 import { sealEntries, type FilePlace } from './seal-syntax';
 import { asciiString, pdfDate } from './strings';
 import type { PdfUpdate } from './update';
@@ -59,8 +59,7 @@ export function addSealField(pdf: PdfUpdate, [pageRef, page]: [Ref, Dict], name:
   );
   page.set('Annots', [field]);
 
-  // Given an XFA twin of the form, Acrobat shows that, without the evidence pages or the seal.
-  const form = without(pdf.base.dictAt(pdf.catalog.get('AcroForm')) ?? new Dict(), 'XFA');
+  const { form } = pdf;
   form.set('Fields', [...pdf.base.itemsAt(form.get('Fields')), field]).set('SigFlags', 3);
   pdf.catalog.set('AcroForm', pdf.register(form));
   return seal;

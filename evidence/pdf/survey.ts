@@ -1,9 +1,11 @@
 import { LacreError } from '@core/errors';
+import { attachmentsOf } from './attachments';
 import { asBuffer } from './bytes';
 import { unlock } from './decryption';
 import { reduceSignaturesToAppearance } from './earlier-signatures';
+import { fieldsOf } from './fields';
 import { checkShortcuts, hasDormantShortcuts } from './linearization';
-import { Dict, Ref, Stream, without, type Value } from './objects';
+import { Ref, Stream, without, type Value } from './objects';
 import { readPageTree } from './page-tree';
 import { Parser } from './parser';
 import { PdfFile } from './pdf-file';
@@ -11,6 +13,7 @@ import { Reach } from './references';
 import { ambiguous, damaged } from './refusals';
 import { namesSameCatalog, scanFile } from './scan';
 import { firstUnusedNumber } from './update';
+import { drawsFromXfa } from './xfa';
 
 /** An original that can be sealed without any change to what its pages draw. */
 export interface Survey {
@@ -22,11 +25,19 @@ export interface Survey {
   gaps: Set<number>;
   /** An update can follow the original's own bytes. */
   isAppendable: boolean;
+  /** A field is drawn from the form's XFA twin. */
+  needsXfa: boolean;
 }
 
 /** Leaves room for sealing's objects under 8,388,607, the most that viewers must accept. */
 const MAX_OBJECT_NUMBER = 8_000_000;
 const MAX_GENERATION = 65_535;
+
+/**
+ * What viewers take from the catalog to draw. pdf.js draws no annotation if the base address, or
+ * any attachment, is broken.
+ */
+const DRAWING_KEYS = ['Pages', 'AcroForm', 'OCProperties', 'OutputIntents', 'URI'];
 
 /** Keys that only say where something belongs. No page can pick an entry by name through them. */
 const STRUCTURAL_KEYS = new Set(['Pages', 'Parent', 'P', 'Obj']);
@@ -43,7 +54,9 @@ export async function survey(original: Buffer): Promise<Survey> {
 
   const { root, pages, mended } = readPageTree(file);
   checkShortcuts(file, pages);
-  const edited = [...mended, ...reduceSignaturesToAppearance(file, pages)];
+  const fields = fieldsOf(file, pages);
+  const needsXfa = drawsFromXfa(file, fields);
+  const edited = [...mended, ...reduceSignaturesToAppearance(file, fields)];
 
   const reach = reachOfPages(file, new Set([root, ...edited]));
   const drawn = Array.from(reach.objects.values(), ({ ref }) => ref);
@@ -53,18 +66,16 @@ export async function survey(original: Buffer): Promise<Survey> {
 
   // The tags are never drawn, and may outnumber all other objects a hundredfold.
   reach.addLeniently([without(catalog, 'StructTreeRoot'), without(table.trailer, 'Root')]);
-  // Poppler turns to scanning as soon as a plain table fails it, whatever it was looking for.
-  const mayBeScanned = table.state !== 'sound' || (reach.lost.length > 0 && !table.hasStreams);
+  // Poppler turns to scanning when a table is too long, or a plain one fails it over any object.
+  const isTableSound = table.state === 'sound' && firstUnusedNumber(file) <= MAX_OBJECT_NUMBER;
+  const mayBeScanned = !isTableSound || (reach.lost.length > 0 && !table.hasStreams);
   if (mayBeScanned) checkScanAgrees(file, [...drawn, ...lostToPages]);
 
   const isUntouched = file === found && file.bytes.length === original.length && !edited.length;
   const isAppendable =
-    isUntouched &&
-    table.state === 'sound' &&
-    leavesRoom(file, reach.lost) &&
-    !hasDormantShortcuts(file);
+    isUntouched && isTableSound && leavesRoom(file, reach.lost) && !hasDormantShortcuts(file);
   const gaps = new Set(reach.lost.filter(ref => !file.holds(ref)).map(ref => ref.number));
-  return { file, pages, drawn, gaps, isAppendable };
+  return { file, pages, drawn, gaps, isAppendable, needsXfa };
 }
 
 export function checkNumbering({ number, generation }: Ref): void {
@@ -74,11 +85,9 @@ export function checkNumbering({ number, generation }: Ref): void {
 
 /** Follows every key, known or not: a page can give any dictionary's entry a use, by its name. */
 function reachOfPages(file: PdfFile, changing: ReadonlySet<Value>): Reach {
-  const { catalog } = file;
-  const form = without(file.dictAt(catalog.get('AcroForm')) ?? new Dict(), 'XFA');
-  const roots = ['Pages', 'OCProperties', 'OutputIntents'].map(key => catalog.get(key) ?? null);
+  const roots = DRAWING_KEYS.map(key => file.catalog.get(key) ?? null);
   const reach = new Reach(file);
-  reach.addStrictly([form, ...roots], (key, ref) => {
+  reach.addStrictly([...roots, attachmentsOf(file)], (key, ref) => {
     if (!STRUCTURAL_KEYS.has(key) && changing.has(file.resolve(ref)))
       throw ambiguous(`/${key} leads to an object that sealing changes`);
   });
@@ -112,10 +121,10 @@ function checkScanAgrees(file: PdfFile, drawn: readonly Ref[]): void {
     throw ambiguous('Scanning the file gives other objects than its table does');
 }
 
-/** Whether the numbers that an update takes are ones that viewers accept and nothing refers to. */
+/** Whether nothing refers to the numbers that an update takes. */
 function leavesRoom(file: PdfFile, lost: readonly Ref[]): boolean {
   const first = firstUnusedNumber(file);
   const isGap = ({ number, generation }: Ref): boolean =>
     number > 0 && number < first && generation === 0 && !file.table.places.get(number);
-  return first <= MAX_OBJECT_NUMBER && lost.every(ref => file.holds(ref) || isGap(ref));
+  return lost.every(ref => file.holds(ref) || isGap(ref));
 }

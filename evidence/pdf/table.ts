@@ -80,14 +80,10 @@ function plainInteger(parser: Parser): number | undefined {
 }
 
 /** Adds the section's rows to `places`, unless a newer section has given them. */
-export function readSection(
-  parser: Parser,
-  places: Places,
-  inflater: Inflater,
-): Section | undefined {
+function readSection(parser: Parser, places: Places, inflater: Inflater): Section | undefined {
   if (parser.takes('xref')) return readTextSection(parser, places);
   if (!parser.header()) return undefined;
-  const stream = readBody(parser, inflater, length => (length instanceof Ref ? null : length));
+  const stream = readBody(parser, inflater, length => (length instanceof Ref ? 0 : length));
   if (!(stream instanceof Stream) || !stream.dict.has('W')) return undefined;
   readRows(stream.dict, inflater.decode(stream), places);
   return { trailer: stream.dict, isStream: true, isShifted: false };

@@ -25,12 +25,14 @@ export function firstUnusedNumber({ table }: PdfFile): number {
 /** The objects of one incremental update, in the order that they will be written. */
 export class PdfUpdate {
   readonly objects = new Map<Ref, Value>();
-  /** A new object. The base's catalog stays as it is, for whatever refers to it. */
+  /** These two become new objects. The base's own stay as they are, for whatever refers to them. */
   readonly catalog: Dict;
+  readonly form: Dict;
   private nextNumber: number;
 
   constructor(readonly base: PdfFile) {
     this.catalog = new Dict(base.catalog);
+    this.form = new Dict(base.form);
     this.nextNumber = firstUnusedNumber(base);
   }
 

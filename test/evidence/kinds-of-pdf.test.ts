@@ -130,10 +130,9 @@ describe('any other gets a reading copy, with the original attached', () => {
   });
 });
 
-it('mends a file that poppler gives up on', async () => {
+it('refuses a file with object streams whose table cannot be found', async () => {
   const original = inNeedOfRepair(byQpdf('--object-streams=generate'));
-  const { signedPdf } = await sealing.seal({ original });
-  expect(pictureOf(saveIn(sealing.dataDir, signedPdf), 3)).toBe(pictureOf(plainFile, 3));
+  await expect(inspectPdf(original)).rejects.toThrow(/damaged/);
 });
 
 it.each([

@@ -4,7 +4,7 @@ import { viewersThatDiffer } from '@test/support/page-pictures';
 import { startSealing } from '@test/support/sealed-package';
 import fc from 'fast-check';
 import { afterAll, expect, it } from 'vitest';
-import { oddPdf, recipes } from './odd-pdfs/generate';
+import { oddPdf, RARE_RECIPES, recipes } from './odd-pdfs/generate';
 import { withOriginal } from './with-original';
 
 const FILES = Number(process.env.LACRE_ODD_PDFS ?? 120);
@@ -17,7 +17,7 @@ const input = await sealing.prepare({ title: 'Renta 0 g 0 0 99 99 re f 2027', re
 it('an odd file is refused, or looks the same once sealed', { timeout: FILES * 2000 }, async () => {
   const outcomes = { original: 0, rewritten: 0 };
   const faults = [];
-  for (const recipe of fc.sample(recipes, FILES)) {
+  for (const recipe of fc.sample(recipes, { numRuns: FILES, examples: RARE_RECIPES })) {
     const original = oddPdf(recipe, sealing.dataDir);
     const facts = await inspectPdf(original).catch(error => error);
     const outcome = facts.base ?? facts.problem;

@@ -1,7 +1,7 @@
 import { sealPdf } from '@evidence/package/seal-pdf';
 import { inspectPdf } from '@evidence/pdf/inspect-pdf';
 import { pdfjsPictures, popplerPictures, viewersThatDiffer } from '@test/support/page-pictures';
-import { edited, onePagePdf, rawPdf, rawStream } from '@test/support/pdfs';
+import { edited, onePagePdf, rawPdf, rawStream, xfaTwin } from '@test/support/pdfs';
 import { PARTY, startSealing } from '@test/support/sealed-package';
 import { deflateSync } from 'node:zlib';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
@@ -13,15 +13,19 @@ afterAll(() => sealing.close());
 
 const FONT = '/Font << /F1 << /Type /Font /Subtype /Type1 /BaseFont /Helvetica >> >>';
 const owing = (amount: string) => `BT /F1 12 Tf 20 100 Td (I owe ${amount} pesos) Tj ET`;
+const cover = (amount: string) =>
+  rawStream(
+    `1 g 0 0 200 200 re f 0 g ${owing(amount)}`,
+    `/Subtype /Form /BBox [0 0 200 200] /Resources << ${FONT} >>`,
+  );
 
 /** Reads "1,000" for as long as `name` leads to object 5, which covers "900,000". */
 function promise({ catalog = '', pictures = '<< /X 5 0 R >>', name = '/X', shared = 'null' }) {
-  const cover = `1 g 0 0 200 200 re f 0 g ${owing('1,000')}`;
   return onePagePdf({
     catalog,
     resources: `${FONT} /XObject ${pictures}`,
     content: `${owing('900,000')} ${name} Do`,
-    more: [rawStream(cover, `/Subtype /Form /BBox [0 0 200 200] /Resources << ${FONT} >>`), shared],
+    more: [cover('1,000'), shared],
   });
 }
 
@@ -98,6 +102,40 @@ it.each([
   await expect(inspectPdf(promise({ pictures: '<< /X 6 0 R >>', shared }))).rejects.toMatchObject({
     problem: 'pdf_would_change',
   });
+});
+
+it.each([
+  ['keeps an XFA twin that fills a field', '', '<sum>1,000</sum>', true],
+  ['keeps an XFA twin that has a field painted', '/MK << /BG [0] >>', '<sum/>', true],
+  ['drops an XFA twin that is blank', '', '<sum/>', false],
+  ['drops an XFA twin that repeats the fields', '/V (1,000)', '<sum>1,000</sum>', false],
+])('%s', async (_, entries, data, isKept) => {
+  const field = '/Subtype /Widget /FT /Tx /T (sum) /Rect [0 0 200 40] /DA (/F1 12 Tf 0 g)';
+  const original = onePagePdf({
+    catalog: `/AcroForm << /Fields [5 0 R] /XFA 6 0 R /DR << ${FONT} >> >>`,
+    page: '/Annots [5 0 R]',
+    more: [`<< ${field} ${entries} >>`, xfaTwin(data)],
+  });
+  const signed = Buffer.from(await seal(original));
+  expect(await viewersThatDiffer(original, signed, 1)).toEqual([]);
+  expect(signed.includes('/XFA ', original.length)).toBe(isKept);
+});
+
+it.each([
+  ['a broken list of names', '/Names 6 0 R', '<< /A ) >>'],
+  ['a broken base address', '/URI 6 0 R /ByteRange 0', '<< /A ) >>'],
+  ['a loop of attachments', '/Names << /EmbeddedFiles 6 0 R >>', '<< /Kids [6 0 R] >>'],
+  ['a nameless attachment', '/Names << /EmbeddedFiles 6 0 R >>', '<< /Names [null <<>>] >>'],
+])('refuses %s, which hides annotations until it is mended', async (_, catalog, broken) => {
+  const original = onePagePdf({
+    catalog,
+    page: '/Annots [<< /Subtype /Stamp /Rect [0 0 200 200] /AP << /N 5 0 R >> >>]',
+    resources: FONT,
+    content: owing('1,000'),
+    more: [cover('900,000'), broken],
+  });
+  expect(await pdfjsPictures(original, 1)).toEqual(await pdfjsPictures(thousand, 1));
+  await expect(inspectPdf(original)).rejects.toMatchObject({ problem: 'pdf_would_change' });
 });
 
 it('refuses a page that can draw the list of pages, and says what to do', async () => {

@@ -38,6 +38,9 @@ export function catalogInStream(data: Buffer, entries: string) {
   );
 }
 
+export const xfaTwin = (data: string) =>
+  rawStream(`<xdp:xdp><xfa:datasets><xfa:data>${data}</xfa:data></xfa:datasets></xdp:xdp>`);
+
 export function edited(pdf: Buffer, from: RegExp | string, to) {
   return Buffer.from(pdf.toString('latin1').replace(from, to), 'latin1');
 }

@@ -1,4 +1,4 @@
-import { rawStream } from '@test/support/pdfs';
+import { rawStream, xfaTwin } from '@test/support/pdfs';
 import { deflateSync } from 'node:zlib';
 import { CATALOG, FIRST_PAGE, FORM, HELVETICA, PAGES, SQUARE } from './draft';
 
@@ -119,7 +119,7 @@ export const DRAWING_ODDITIES = {
     draft.drawObject(draft.addPicture('/D Do', `/Resources << /XObject << ${entries} >> >>`));
   },
   'a wrong length'(draft, pick) {
-    const content = `${SQUARE}\n${pick(['', '', '%endstream', '%endsteam '])}\n${OTHER_SQUARE}`;
+    const content = `${SQUARE}\n${pick(['', '', '%endstream', '%endsteam ', '(\nendstream\nendobj\n1) Tj'])}\n${OTHER_SQUARE}`;
     const [data, filter] = pick([
       [content, ''],
       [deflateSync(content), '/Filter /FlateDecode'],
@@ -176,6 +176,24 @@ export const DRAWING_ODDITIES = {
         `/XFA ${draft.add(rawStream('<xdp/>'))}`,
       ]),
     );
+  },
+  'a value in an XFA twin'(draft, pick) {
+    const [name, style] = [`campo${draft.annotations.length}`, '/DA (/Helv 9 Tf 0 g)'];
+    const picture = draft.addPicture();
+    const look = pick(['', BOXED, `/AP << /N ${picture} >>`, `/AP << /N << /9 ${picture} >> >>`]);
+    const state = pick(['', '', '/AS /Off', '/AS /9', '/V (1)', '/DV (2)']);
+    draft.addWidget(
+      `/FT ${pick(['/Tx', '/Ch', '/Btn', '/Btn /Ff 32768'])} ${style} ${look} ${state}`,
+    );
+    draft.form.push(`/XFA ${draft.add(xfaTwin(pick([`<${name}>9</${name}>`, `<${name}/>`])))}`);
+  },
+  'odd attachments beside a stamp'(draft, pick) {
+    const look = `${draft.nextCell().rect} /AP << /N ${draft.addPicture()} >>`;
+    draft.annotations.push(draft.add(`<< /Subtype /Stamp ${look} >>`));
+    const file = draft.add(pick(['<< /F (a) >>', '<< /F (a) >>', '<< /F ) >>']));
+    const leaf = draft.add(`<< /Names [${pick(['(a)', '(a)', 'null'])} ${file}] >>`);
+    const tree = pick([leaf, `<< /Kids [${leaf}] >>`, `<< /Kids [${leaf} ${leaf}] >>`]);
+    draft.catalog.push(`/Names << /EmbeddedFiles ${tree} >>`);
   },
   'an earlier signature'(draft, pick) {
     const { rect } = draft.nextCell();

@@ -13,6 +13,31 @@ export const recipes = fc.record({
   picks: fc.array(fc.noBias(fc.nat(9999)), { minLength: 24, maxLength: 24 }),
 });
 
+/** Rare mixtures, each of which a check of its own must catch. Every run includes them. */
+export const RARE_RECIPES = [
+  {
+    drawing: ['an odd form'],
+    layout: ['a doubled object', 'an odd trailer'],
+    picks: [2605, 5435, 6094, 5613, 6049, 8415, 4030, 2326, 3537],
+  },
+  {
+    drawing: ['the catalog as resources'],
+    layout: ['a table in a stream', 'an odd generation', 'saved by qpdf'],
+    picks: [5018, 2882, 1361, 7898, 6983, 3011, 1259],
+  },
+  { drawing: ['a wrong length'], layout: [], picks: [1138, 1410, 6890, 4219, 9600, 8196] },
+  {
+    drawing: ['an earlier signature'],
+    layout: ['a doubled object', 'a wrong row'],
+    picks: [1475, 5737, 3828, 651, 3947, 7006, 5747, 2473, 5807, 5743],
+  },
+  {
+    drawing: ['an odd name', 'an odd line end after stream'],
+    layout: ['a table in a stream', 'a broken table'],
+    picks: [8920, 2757, 2760, 8321, 7843, 4282, 4880],
+  },
+];
+
 /** `folder` takes the files that qpdf works on. */
 export function oddPdf({ drawing, layout, picks }, folder: string) {
   const draft = new Draft();

@@ -68,12 +68,18 @@ export function authorityExaminations(
     {
       name: 'time stamps',
       remedy: "Check LACRE_TIMESTAMP_*, the authority's root in the trust folder, and the clock.",
-      run: () => authorities.timestamp(randomBytes(32)).then(() => endingSoon('timestamps')),
+      async run() {
+        await authorities.timestamp(randomBytes(32));
+        return endingSoon('timestamps');
+      },
     },
     {
       name: 'conservation records',
       remedy: "Check LACRE_RECORD_*, and the provider's certificate and root in the trust folder.",
-      run: () => authorities.conserve(randomBytes(32)).then(() => endingSoon('records')),
+      async run() {
+        await authorities.conserve(randomBytes(32));
+        return endingSoon('records');
+      },
     },
   ];
 }

@@ -15,7 +15,7 @@ export type ApiResponse = Pick<Response, 'ok' | 'status' | 'headers' | 'json'>;
 /** Sends one request to the server, adding its address and the caller's token. */
 export type Transport = (path: string, request: ApiRequest) => Promise<ApiResponse>;
 
-export type ApiClient = <Name extends CallName>(
+export type ApiClient<Names extends CallName = CallName> = <Name extends Names>(
   name: Name,
   ...input: object extends CallInput<Name> ? [CallInput<Name>?] : [CallInput<Name>]
 ) => Promise<Parsed<Name, 'reply'>>;
@@ -42,20 +42,26 @@ export async function throwIfRefused(response: ApiResponse): Promise<void> {
   throw errorFromReply(body, response.headers.get('retry-after'));
 }
 
-/** A typed client for the calls that send and return JSON. */
+/** Makes one of the calls that send and return JSON. */
+export async function sendCall<Name extends CallName>(
+  transport: Transport,
+  name: Name,
+  input = {} as CallInput<Name>,
+  headers: Record<string, string> = {},
+): Promise<Parsed<Name, 'reply'>> {
+  const { method } = routeOf(name);
+  const request: ApiRequest = input.body
+    ? {
+        method,
+        headers: { ...headers, 'content-type': 'application/json' },
+        body: JSON.stringify(input.body),
+      }
+    : { method, headers };
+  const response = await transport(pathOf(name, input), request);
+  await throwIfRefused(response);
+  return (response.status === 204 ? undefined : await response.json()) as Parsed<Name, 'reply'>;
+}
+
 export function createApiClient(transport: Transport): ApiClient {
-  return async <Name extends CallName>(name: Name, ...[given]: [CallInput<Name>?]) => {
-    const input = (given ?? {}) as CallInput<Name>;
-    const { method } = routeOf(name);
-    const request: ApiRequest = input.body
-      ? {
-          method,
-          headers: { 'content-type': 'application/json' },
-          body: JSON.stringify(input.body),
-        }
-      : { method, headers: {} };
-    const response = await transport(pathOf(name, input), request);
-    await throwIfRefused(response);
-    return (response.status === 204 ? undefined : await response.json()) as Parsed<Name, 'reply'>;
-  };
+  return (name, ...[input]) => sendCall(transport, name, input);
 }

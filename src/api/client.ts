@@ -1,5 +1,7 @@
-import type { Method } from '@core/api/call';
-import { createApiClient, type ApiClient } from '@core/api/client';
+import type { CallInput, CallName, Method, Parsed } from '@core/api/call';
+import { CALLS, type Call } from '@core/api/calls';
+import { sendCall, type ApiClient, type ApiRequest, type ApiResponse } from '@core/api/client';
+import { LacreError } from '@core/errors';
 import type { Locale } from '@core/locale';
 import { serverAddress } from '@/device/server-address';
 import { secureOrigin } from './server-origin';
@@ -11,9 +13,17 @@ interface RequestContext {
   token: string | null;
   locale: Locale;
   onTokenRefused: () => void;
+  onAnswered: () => void;
+  onUnanswered: () => void;
 }
 
-const requestContext: RequestContext = { token: null, locale: 'es', onTokenRefused() {} };
+const requestContext: RequestContext = {
+  token: null,
+  locale: 'es',
+  onTokenRefused() {},
+  onAnswered() {},
+  onUnanswered() {},
+};
 
 export function updateRequestContext(changes: Partial<RequestContext>): void {
   Object.assign(requestContext, changes);
@@ -46,45 +56,65 @@ export interface RawRequest {
   signal?: AbortSignal;
 }
 
-/** A proxy answers for a server that it cannot reach, and never in the server's own JSON. */
-export function isFromGateway(status: number, isJson: boolean): boolean {
-  return status > 500 && !isJson;
+/** Nothing that one session began may be repeated, or reach the caches, under the next. */
+export function ensureSessionIs(token: string | null): void {
+  if (token && token !== requestContext.token) throw new LacreError('unauthenticated');
 }
 
 function unreachable(cause?: unknown): never {
+  requestContext.onUnanswered();
   throw new UnreachableError(cause);
+}
+
+/** Notes what any reply, or the lack of one, says about the server and the session. */
+export async function watchReply<Reply extends { status: number }>(
+  sending: Promise<Reply>,
+  isJson: (reply: Reply) => boolean,
+): Promise<Reply> {
+  const { token } = requestContext;
+  const reply = await sending.catch(unreachable);
+  // A proxy answers for a server that it cannot reach, and never in the server's own JSON.
+  if (reply.status > 500 && !isJson(reply)) unreachable();
+  requestContext.onAnswered();
+  // A late refusal of an earlier session's token must not end this one.
+  if (reply.status === 401 && token && token === requestContext.token)
+    requestContext.onTokenRefused();
+  return reply;
 }
 
 /** For streams and files. The server's reply comes back whatever its status. */
 export async function authorizedFetch(path: string, request: RawRequest = {}): Promise<Response> {
-  const { token } = requestContext;
   const headers = { ...requestHeaders(), ...request.headers };
-  const response = await fetch(serverUrl(path), { ...request, headers }).catch(unreachable);
-  const isJson = /json/.test(response.headers.get('content-type') ?? '');
-  if (isFromGateway(response.status, isJson)) unreachable();
-  // A late refusal of an earlier session's token must not end this one.
-  if (response.status === 401 && token && token === requestContext.token)
-    requestContext.onTokenRefused();
-  return response;
+  return watchReply(fetch(serverUrl(path), { ...request, headers }), response =>
+    /json/.test(response.headers.get('content-type') ?? ''),
+  );
 }
 
-export function clientWithHeaders(headers: Record<string, string>): ApiClient {
-  return createApiClient(async (path, request) => {
-    const response = await authorizedFetch(path, {
-      ...request,
-      headers: { ...request.headers, ...headers },
-      signal: AbortSignal.timeout(CALL_TIMEOUT_MS),
-    });
-    const { ok, status } = response;
-    // A reply that is cut short is no answer either.
-    return {
-      ok,
-      status,
-      headers: response.headers,
-      json: () => response.json().catch(unreachable),
-    };
-  });
+async function exchange(path: string, request: ApiRequest): Promise<ApiResponse> {
+  const signal = AbortSignal.timeout(CALL_TIMEOUT_MS);
+  const response = await authorizedFetch(path, { ...request, signal });
+  const { ok, status, headers } = response;
+  // A reply that is cut short is no answer either.
+  return { ok, status, headers, json: () => response.json().catch(unreachable) };
 }
+
+export async function callServer<Name extends CallName>(
+  name: Name,
+  input?: CallInput<Name>,
+  headers?: Record<string, string>,
+): Promise<Parsed<Name, 'reply'>> {
+  const { token } = requestContext;
+  const { access }: Call = CALLS[name];
+  const reply = await sendCall(exchange, name, input, headers);
+  if (access !== 'open') ensureSessionIs(token);
+  return reply;
+}
+
+type KeylessCall = {
+  [Name in CallName]: (typeof CALLS)[Name] extends { route: `GET ${string}` } | { access: 'open' }
+    ? Name
+    : never;
+}[CallName];
 
 /** For reads, and for calls that need no session. Other writes go through a writer. */
-export const api = clientWithHeaders({});
+export const api: ApiClient<KeylessCall> = (name, ...[input]) => callServer(name, input);

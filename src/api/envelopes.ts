@@ -1,43 +1,94 @@
 import {
-  useMutation,
+  notifyManager,
   useQuery,
-  type InfiniteData,
-  type UseMutationResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Envelope, InboxPage } from '@core/schemas/envelope';
+import { useSyncExternalStore } from 'react';
+import { notFound } from '@core/errors';
+import type { Envelope } from '@core/schemas/envelope';
 import { api } from './client';
-import { queryClient } from './query-client';
+import { queryClient, readAgain } from './query-client';
 import { queryKeys } from './query-keys';
+import { hasCode } from './unreachable-error';
 
-type InboxList = InfiniteData<InboxPage>;
+// The app holds one copy of each envelope. The Inbox's lists hold only ids.
 
-const INBOX_LISTS = { queryKey: queryKeys.inbox };
+const cache = queryClient.getQueryCache();
 
-/** A sent envelope opens at once, and offline, from its row. A draft is edited, so it is fetched. */
-function sentEnvelopeInInbox(id: string): Envelope | undefined {
-  return queryClient
-    .getQueriesData<InboxList>(INBOX_LISTS)
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap(page => page.items.filter(item => item.id === id && item.status !== 'draft'))
-    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))[0];
+export function heldEnvelope(id: string): Envelope | undefined {
+  return queryClient.getQueryData(queryKeys.envelope(id));
 }
 
-function editInbox(edit: (items: Envelope[]) => Envelope[]): void {
-  queryClient.setQueriesData<InboxList>(
-    INBOX_LISTS,
-    list =>
-      list && { ...list, pages: list.pages.map(page => ({ ...page, items: edit(page.items) })) },
-  );
-  void queryClient.invalidateQueries(INBOX_LISTS);
+/**
+ * Whether later news has come while this copy travelled. A read that began after that news is
+ * believed whatever its revision, which goes back when the server is restored from a backup.
+ */
+function isOvertaken({ id, revision }: Envelope, askedAt: number): boolean {
+  const held = queryClient.getQueryState<Envelope>(queryKeys.envelope(id));
+  if (!held) return false;
+  if (!held.data) return hasCode(held.error, 'not_found') && held.errorUpdatedAt >= askedAt;
+  return held.data.revision > revision && held.dataUpdatedAt >= askedAt;
+}
+
+export function storeReadEnvelope(envelope: Envelope, askedAt: number): void {
+  if (isOvertaken(envelope, askedAt)) return;
+  queryClient.setQueryData(queryKeys.envelope(envelope.id), envelope);
+}
+
+/** Many changes at once share two reads: the one under way, and one that begins after them all. */
+export async function refreshInbox(): Promise<void> {
+  const lists = { queryKey: queryKeys.inbox };
+  const sharingReads = { cancelRefetch: false };
+  await queryClient.refetchQueries({ ...lists, fetchStatus: 'fetching' }, sharingReads);
+  await queryClient.invalidateQueries(lists, sharingReads);
+}
+
+/** Shows the envelope that a write has returned on every screen, unless a later one is held. */
+export function storeEnvelope(envelope: Envelope): void {
+  // A repeated write gets its first reply, however old.
+  storeReadEnvelope(envelope, 0);
+  void refreshInbox();
+}
+
+export function refreshEnvelope(id: string): Promise<void> {
+  void refreshInbox();
+  return readAgain(queryKeys.envelope(id));
+}
+
+/** For one that was deleted, or that this account can no longer open. */
+export function forgetEnvelope(id: string): void {
+  for (const document of heldEnvelope(id)?.documents ?? []) {
+    queryClient.removeQueries({ queryKey: queryKeys.comments(document.id) });
+  }
+  const query = cache.build(queryClient, { queryKey: queryKeys.envelope(id) });
+  query.setState({
+    data: undefined,
+    status: 'error',
+    error: notFound(),
+    errorUpdatedAt: Date.now(),
+  });
+}
+
+/** Asks the server, and returns the copy that is held once it has answered. */
+export async function readEnvelope(id: string): Promise<Envelope> {
+  const askedAt = Date.now();
+  try {
+    storeReadEnvelope(await api('getEnvelope', { id }), askedAt);
+  } catch (error) {
+    if (!hasCode(error, 'not_found')) throw error;
+    forgetEnvelope(id);
+  }
+  const held = heldEnvelope(id);
+  if (!held) throw notFound();
+  return held;
 }
 
 export function envelopeQuery(id: string): UseQueryOptions<Envelope> {
   return {
     queryKey: queryKeys.envelope(id),
-    queryFn: () => api('getEnvelope', { id }),
-    initialData: () => sentEnvelopeInInbox(id),
+    queryFn: () => readEnvelope(id),
+    meta: { opened: true },
   };
 }
 
@@ -45,29 +96,23 @@ export function useEnvelope(id: string): UseQueryResult<Envelope> {
   return useQuery(envelopeQuery(id));
 }
 
-/** Shows an envelope that the server has just returned, on every screen. */
-export function storeEnvelope(envelope: Envelope): void {
-  const queryKey = queryKeys.envelope(envelope.id);
-  // A read that began before the change would bring the old state back.
-  void queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, envelope);
-  editInbox(items => items.map(item => (item.id === envelope.id ? envelope : item)));
-  // Others, and sealing, move a sent envelope on while its reply is still travelling.
-  if (envelope.status !== 'draft') void queryClient.invalidateQueries({ queryKey });
+let allHeld: ReadonlyMap<string, Envelope> | undefined;
+
+cache.subscribe(({ type, query }) => {
+  if (query.queryKey[0] === 'envelope' && !type.startsWith('observer')) allHeld = undefined;
+});
+
+export function heldEnvelopes(): ReadonlyMap<string, Envelope> {
+  return (allHeld ??= new Map(
+    queryClient
+      .getQueriesData<Envelope>({ queryKey: queryKeys.envelopes })
+      .flatMap(([, envelope]) => (envelope ? [[envelope.id, envelope]] : [])),
+  ));
 }
 
-export function refreshEnvelope(id: string): Promise<void> {
-  void queryClient.invalidateQueries(INBOX_LISTS);
-  return queryClient.invalidateQueries({ queryKey: queryKeys.envelope(id) });
-}
+const subscribeToCache = (listener: () => void): (() => void) =>
+  cache.subscribe(notifyManager.batchCalls(listener));
 
-/** Takes the draft's id. */
-export function useDeleteDraft(): UseMutationResult<undefined, Error, string> {
-  return useMutation({
-    mutationFn: id => api('deleteEnvelope', { id }),
-    onSuccess(_, id) {
-      editInbox(items => items.filter(item => item.id !== id));
-      queryClient.removeQueries({ queryKey: queryKeys.envelope(id), type: 'inactive' });
-    },
-  });
+export function useHeldEnvelopes(): ReadonlyMap<string, Envelope> {
+  return useSyncExternalStore(subscribeToCache, heldEnvelopes);
 }

@@ -5,6 +5,7 @@ import { pollingChannel } from '@dev/app/polling-channel';
 import { feedEvent } from '@test/support/scripted-channel';
 import { liveChannel } from './live-channel';
 
+vi.mock('expo-crypto', () => import('node:crypto'));
 vi.mock('@/device/notices', () => ({ notices: {} }));
 
 interface HeldRequest {
@@ -48,7 +49,16 @@ it('delivers the latest events, then waits on the server for each piece of news'
   await answer('7');
   await answer('8', feedEvent());
   expect(queries()).toEqual(['', '?since=7&wait=25', '?since=7&wait=25', '?since=8&wait=25']);
-  expect(handler.mock.calls.map(([{ kind }]) => kind)).toEqual(['latest', 'news']);
+  expect(handler.mock.calls.map(([{ kind }]) => kind)).toEqual(['latest', 'news', 'news']);
+});
+
+it('starts over when the server, restored from a backup, is behind its cursor', async () => {
+  unsubscribe = liveChannel.subscribe(handler);
+  await answer('7');
+  await answer('4');
+  await answer('4');
+  expect(queries()).toEqual(['', '?since=7&wait=25', '', '?since=4&wait=25']);
+  expect(handler.mock.lastCall[0].kind).toBe('latest');
 });
 
 it('backs off while the server fails, and resumes where it was', async () => {

@@ -2,6 +2,7 @@ import { pathOf } from '@core/api/call';
 import { throwIfRefused } from '@core/api/client';
 import type { FeedPage } from '@core/schemas/event';
 import { notices } from '@/device/notices';
+import { changeCursor } from './changes';
 import { authorizedFetch } from './client';
 import type { NotificationChannel } from './notification-channel';
 
@@ -20,7 +21,7 @@ async function readEvents(
   wait: number,
   stop: AbortSignal,
 ): Promise<FeedPage> {
-  const query = since === undefined ? {} : { since, wait: wait || undefined };
+  const query = { since, changesSince: changeCursor(), wait: since && wait ? wait : undefined };
   const signal = AbortSignal.any([stop, AbortSignal.timeout((wait + ANSWER_SECONDS) * 1000)]);
   const response = await authorizedFetch(pathOf('listEvents', { query }), { signal });
   await throwIfRefused(response);
@@ -48,8 +49,9 @@ export function createEventsChannel(pace: () => Pace): NotificationChannel {
         if (!page) return;
 
         const kind = since === undefined ? 'latest' : 'news';
-        since = page.cursor;
-        if (kind === 'latest' || page.items.length > 0) handler({ kind, page });
+        // A server restored from a backup has lost events that were delivered, so start over.
+        since = Number(page.cursor) < Number(since) ? undefined : page.cursor;
+        handler({ kind, page });
       }
 
       void poll();

@@ -2,7 +2,6 @@ import {
   queryOptions,
   useMutation,
   useQuery,
-  type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -11,47 +10,69 @@ import { api } from './client';
 import type { Delivery } from './notification-channel';
 import { queryClient } from './query-client';
 import { queryKeys } from './query-keys';
+import { useWriter } from './writes';
+
+function heldFeed(): FeedPage | undefined {
+  return queryClient.getQueryData(queryKeys.feed);
+}
+
+function editFeed(edit: (feed: FeedPage) => Partial<FeedPage>): void {
+  queryClient.setQueryData<FeedPage>(queryKeys.feed, feed => feed && { ...feed, ...edit(feed) });
+}
+
+/** Replies can cross, and every change to the feed moves `changeCursor`. */
+function latestOf(held: FeedPage | undefined, page: FeedPage): FeedPage {
+  return held && Number(held.changeCursor) > Number(page.changeCursor) ? held : page;
+}
 
 /** The feed is held as one growing page: the channel adds to its end, and scrolling to its start. */
 const feedQuery = queryOptions({
   queryKey: queryKeys.feed,
   staleTime: Infinity,
   async queryFn(): Promise<FeedPage> {
-    const page = await api('listEvents', { query: {} });
-    const known = queryClient.getQueryData<FeedPage>(queryKeys.feed);
-    return known && Number(known.cursor) > Number(page.cursor) ? known : page;
+    const page = await api('listEvents');
+    return latestOf(heldFeed(), page);
   },
 });
+
+/** What any page tells of the events that are held: how many are unread, and which are read. */
+function takeReadMarks(page: FeedPage): void {
+  const read = new Set(page.items.filter(event => !event.unread).map(({ id }) => id));
+  editFeed(feed => {
+    const { unreadCount, changeCursor } = latestOf(feed, page);
+    const items = feed.items.map(event =>
+      event.unread && (unreadCount === 0 || read.has(event.id))
+        ? { ...event, unread: false }
+        : event,
+    );
+    return { unreadCount, changeCursor, items };
+  });
+}
 
 function joined(earlier: FeedEvent[], later: FeedEvent[]): FeedEvent[] {
   return [...new Map([...earlier, ...later].map(event => [event.id, event])).values()];
 }
 
-async function readAgain(queryKey: QueryKey): Promise<void> {
-  // Invalidating leaves a first load running, and its answer may predate the event.
-  await queryClient.cancelQueries({ queryKey, type: 'active' });
-  await queryClient.invalidateQueries({ queryKey });
-}
-
-function refreshWhatChanged(events: FeedEvent[]): void {
-  if (events.length > 0) void readAgain(queryKeys.inbox);
-  for (const id of new Set(events.map(event => event.envelopeId))) {
-    void readAgain(queryKeys.envelope(id));
-  }
-  for (const id of new Set(events.flatMap(event => event.documentId ?? []))) {
-    void readAgain(queryKeys.comments(id));
+export function applyEvents({ kind, page }: Delivery): void {
+  if (kind === 'latest' || !heldFeed()) queryClient.setQueryData(queryKeys.feed, page);
+  else if (page.items.length + page.changes.length > 0) {
+    editFeed(feed => ({ cursor: page.cursor, items: joined(feed.items, page.items) }));
+    takeReadMarks(page);
   }
 }
 
-export function applyDelivery({ kind, page }: Delivery): void {
-  const known = queryClient.getQueryData(feedQuery.queryKey);
-  queryClient.setQueryData(
-    feedQuery.queryKey,
-    known && kind === 'news'
-      ? { ...page, olderCursor: known.olderCursor, items: joined(known.items, page.items) }
-      : page,
-  );
-  if (kind === 'news' || (known && known.cursor !== page.cursor)) refreshWhatChanged(page.items);
+/** Reads again each page that holds an event which is shown as unread. */
+export async function refreshReadMarks(): Promise<void> {
+  let checkedUpTo = 0;
+  for (;;) {
+    const next = heldFeed()?.items.find(
+      event => event.unread && Number(event.cursor) > checkedUpTo,
+    );
+    if (!next) return;
+    const page = await api('listEvents', { query: { since: String(Number(next.cursor) - 1) } });
+    takeReadMarks(page);
+    checkedUpTo = Math.max(Number(page.cursor), Number(next.cursor));
+  }
 }
 
 export function useFeed(): UseQueryResult<FeedPage> {
@@ -67,28 +88,27 @@ export function useOlderEvents(): UseMutationResult<FeedPage, Error, string> {
   return useMutation({
     mutationFn: before => api('listEvents', { query: { before } }),
     onSuccess({ items, olderCursor }, before) {
-      queryClient.setQueryData(feedQuery.queryKey, feed =>
-        feed?.olderCursor === before
-          ? { ...feed, olderCursor, items: joined(items, feed.items) }
-          : feed,
+      editFeed(feed =>
+        feed.olderCursor === before ? { olderCursor, items: joined(items, feed.items) } : {},
       );
     },
   });
 }
 
-/** Takes the feed as the person saw it. What has come since stays unread. */
-export function useMarkRead(): UseMutationResult<undefined, Error, FeedPage> {
+interface EventRange {
+  /** Without it, from the first event. */
+  from?: string;
+  cursor: string;
+}
+
+export function useMarkRead(): UseMutationResult<undefined, Error, EventRange> {
+  const write = useWriter();
   return useMutation({
-    mutationFn: ({ cursor }) => api('markEventsRead', { body: { cursor } }),
-    onSuccess(_, seen) {
-      queryClient.setQueryData(feedQuery.queryKey, feed => {
-        if (!feed) return feed;
-        const last = feed.items.findIndex(event => event.id === seen.items.at(-1)?.id);
-        const items = feed.items.map((event, index) =>
-          index <= last ? { ...event, unread: false } : event,
-        );
-        return { ...feed, items, unreadCount: items.filter(event => event.unread).length };
-      });
+    async mutationFn(body) {
+      await write('markEventsRead', { body });
+      takeReadMarks(await api('listEvents'));
+      await refreshReadMarks();
+      return undefined;
     },
   });
 }

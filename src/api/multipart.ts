@@ -1,8 +1,8 @@
 import { File, UploadType } from 'expo-file-system';
 import type { LocalFile } from '@/device/files-shared';
-import { UnreachableError } from './unreachable-error';
 
 export interface UploadOptions {
+  headers?: Record<string, string>;
   /** Sent before the file. */
   fields?: Record<string, string>;
   /** From 0 to 1. */
@@ -24,20 +24,16 @@ export interface MultipartReply {
 /** The system streams the file from disk. The reply comes back whatever its status. */
 export function postMultipart(request: MultipartRequest): Promise<MultipartReply> {
   const { url, headers, file, fields, onProgress, signal } = request;
-  return new File(file.uri)
-    .upload(url, {
-      uploadType: UploadType.MULTIPART,
-      fieldName: 'file',
-      parameters: fields,
-      // Android has no type to fall back on for a name without an extension.
-      mimeType: 'application/octet-stream',
-      headers,
-      // An iOS background session waits for the network without end, so Retry would never show.
-      sessionType: 'foreground',
-      onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
-      signal,
-    })
-    .catch((cause: unknown) => {
-      throw new UnreachableError(cause);
-    });
+  return new File(file.uri).upload(url, {
+    uploadType: UploadType.MULTIPART,
+    fieldName: 'file',
+    parameters: fields,
+    // Android has no type to fall back on for a name without an extension.
+    mimeType: 'application/octet-stream',
+    headers,
+    // An iOS background session waits for the network without end, so Retry would never show.
+    sessionType: 'foreground',
+    onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
+    signal,
+  });
 }

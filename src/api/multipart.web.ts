@@ -1,6 +1,5 @@
 import { blobOf } from '@/device/files-shared';
 import type { MultipartReply, MultipartRequest } from './multipart';
-import { UnreachableError } from './unreachable-error';
 
 /** Over XMLHttpRequest, since fetch reports no progress for an upload. */
 export async function postMultipart(request: MultipartRequest): Promise<MultipartReply> {
@@ -19,6 +18,6 @@ export async function postMultipart(request: MultipartRequest): Promise<Multipar
     xhr.onloadend = resolve;
     xhr.send(form);
   });
-  if (xhr.status === 0) throw new UnreachableError();
+  if (xhr.status === 0) throw new Error('The upload got no reply');
   return { status: xhr.status, body: xhr.responseText };
 }

@@ -1,7 +1,10 @@
 import type { FeedPage } from '@core/schemas/event';
 import type { NoticePermission } from '@/device/notices';
 
-/** A subscription starts with the `latest` events, and then brings `news` as it happens. */
+/**
+ * A subscription starts with the `latest` events, and then brings `news`, which may be none. Either
+ * names what has changed since the delivery before.
+ */
 export interface Delivery {
   kind: 'latest' | 'news';
   page: FeedPage;

@@ -5,9 +5,11 @@ import {
   persistQueryClientSubscribe,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
+import type { User } from '@core/schemas/account';
 import { storageKey } from '@/device/stored-value';
 import { isKeptOffline, serializeReads } from './offline-reads';
 import { queryClient } from './query-client';
+import { upgradeSavedReads } from './upgrade-saved-reads';
 
 const persistence: PersistQueryClientOptions = {
   queryClient,
@@ -20,8 +22,18 @@ const persistence: PersistQueryClientOptions = {
   dehydrateOptions: { shouldDehydrateQuery: isKeptOffline },
 };
 
-export function restoreReads(): Promise<void> {
-  return persistQueryClientRestore(persistence);
+export function restoreReads(owner: User): Promise<void> {
+  const { persister } = persistence;
+  return persistQueryClientRestore({
+    ...persistence,
+    persister: {
+      ...persister,
+      async restoreClient() {
+        const saved = await persister.restoreClient();
+        return saved && upgradeSavedReads(saved, owner);
+      },
+    },
+  });
 }
 
 /** Saves reads as they change, until the returned function is called. */

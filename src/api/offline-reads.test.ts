@@ -7,6 +7,10 @@ import { queryKeys } from './query-keys';
 const WHOLE_INBOX = queryKeys.inboxList('all', '');
 const ANDROID_VALUE_LIMIT = 2 * 1024 * 1024;
 
+/** Every envelope that it holds counts as opened. */
+const openingClient = () =>
+  new QueryClient({ defaultOptions: { queries: { meta: { opened: true } } } });
+
 function save(client: QueryClient) {
   const clientState = dehydrate(client, { shouldDehydrateQuery: isKeptOffline });
   return serializeReads({ timestamp: 0, buster: '', clientState });
@@ -19,7 +23,7 @@ function restart(saved: string) {
 }
 
 it('writes neither the credential, nor searches, nor any read that it does not know', () => {
-  const client = new QueryClient();
+  const client = openingClient();
   client.setQueryData(['credential'], 'secret');
   client.setQueryData(queryKeys.apiTokens, 'secret');
   client.setQueryData(queryKeys.inboxList('all', 'secret'), { pages: [], pageParams: [] });
@@ -29,7 +33,7 @@ it('writes neither the credential, nor searches, nor any read that it does not k
 });
 
 it('keeps an envelope whose last refresh failed', async () => {
-  const client = new QueryClient();
+  const client = openingClient();
   const queryKey = queryKeys.envelope('a');
   client.setQueryData(queryKey, 'lease');
   await client.prefetchQuery({ queryKey, queryFn: () => Promise.reject(new Error('down')) });
@@ -46,12 +50,13 @@ it('stays readable on Android however much was read, with the Inbox and the late
   });
   fc.assert(
     fc.property(lengths, sizes => {
-      const client = new QueryClient();
+      const client = openingClient();
       client.setQueryData(
         WHOLE_INBOX,
-        { pages: [1, 2, 3], pageParams: [null, 'b', 'c'] },
+        { pages: [{ ids: ['a'] }, { ids: [] }, { ids: [] }], pageParams: [null, 'b', 'c'] },
         { updatedAt: 1 },
       );
+      client.setQueryData(queryKeys.envelope('a'), 'ñ'.repeat(200_000), { updatedAt: 1 });
       sizes.forEach((size, index) =>
         client.setQueryData(queryKeys.envelope(`${index}`), 'ñ'.repeat(size), {
           updatedAt: 2 + index,
@@ -60,7 +65,11 @@ it('stays readable on Android however much was read, with the Inbox and the late
       const saved = save(client);
       expect(Buffer.byteLength(saved)).toBeLessThan(ANDROID_VALUE_LIMIT);
       const next = restart(saved);
-      expect(next.getQueryData(WHOLE_INBOX)).toEqual({ pages: [1, 2], pageParams: [null, 'b'] });
+      expect(next.getQueryData(WHOLE_INBOX)).toEqual({
+        pages: [{ ids: ['a'] }, { ids: [] }],
+        pageParams: [null, 'b'],
+      });
+      expect(next.getQueryData(queryKeys.envelope('a'))).toBeDefined();
       expect(next.getQueryData(queryKeys.envelope(`${sizes.length - 1}`))).toBeDefined();
     }),
     { numRuns: 10 },

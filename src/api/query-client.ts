@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import { ERROR_STATUS, LacreError } from '@core/errors';
 import { KEPT_OFFLINE } from './offline-reads';
 import { UnreachableError } from './unreachable-error';
@@ -20,3 +20,10 @@ export const queryClient = new QueryClient({
 });
 
 for (const kind of KEPT_OFFLINE) queryClient.setQueryDefaults([kind], { gcTime: Infinity });
+
+/** Marks a read as out of date, and makes it again if it is on screen. */
+export function readAgain(queryKey: QueryKey): Promise<void> {
+  // Invalidating alone leaves a first load running, and its answer may predate the change.
+  void queryClient.cancelQueries({ queryKey, type: 'active' });
+  return queryClient.invalidateQueries({ queryKey });
+}

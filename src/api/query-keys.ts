@@ -6,9 +6,14 @@ export const queryKeys = {
   /** Every list of the Inbox. */
   inbox: ['inbox'] as const,
   inboxList: (filter: InboxFilter | 'all', search: string) => ['inbox', filter, search] as const,
+  inboxTop: (filter: InboxFilter | 'all', search: string) =>
+    ['inbox', filter, search, 'top'] as const,
+  envelopes: ['envelope'] as const,
   envelope: (id: string) => ['envelope', id] as const,
+  allComments: ['comments'] as const,
   comments: (documentId: string) => ['comments', documentId] as const,
   feed: ['feed'] as const,
+  changeCursor: ['change-cursor'] as const,
   apiTokens: ['api-tokens'] as const,
   webhooks: ['webhooks'] as const,
 };

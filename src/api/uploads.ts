@@ -1,8 +1,9 @@
 import { routeOf, type Parsed } from '@core/api/call';
 import { errorFromReply } from '@core/api/client';
 import type { LocalFile } from '@/device/files-shared';
-import { requestHeaders, serverUrl } from './client';
+import { requestHeaders, serverUrl, watchReply } from './client';
 import { postMultipart, type UploadOptions } from './multipart';
+import { UnreachableError } from './unreachable-error';
 
 type UploadCall = 'uploadDocument' | 'verifyFile';
 
@@ -20,13 +21,13 @@ export async function uploadFile<Call extends UploadCall>(
   options: UploadOptions = {},
 ): Promise<Parsed<Call, 'reply'>> {
   const url = serverUrl(routeOf(call).path);
-  const { status, body } = await postMultipart({
-    url,
-    headers: requestHeaders(),
-    file,
-    ...options,
-  });
+  const headers = { ...requestHeaders(), ...options.headers };
+  const { status, body } = await watchReply(
+    postMultipart({ ...options, url, headers, file }),
+    answer => parseJson(answer.body) !== null,
+  );
   const reply = parseJson(body);
-  if (status >= 300 || reply === null) throw errorFromReply(reply);
+  if (status >= 300) throw errorFromReply(reply);
+  if (reply === null) throw new UnreachableError();
   return reply as Parsed<Call, 'reply'>;
 }

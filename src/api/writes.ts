@@ -1,9 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { routeOf, type CallInput, type CallName, type Parsed } from '@core/api/call';
+import type { CallInput, CallName, Parsed } from '@core/api/call';
+import { CALLS, type Call } from '@core/api/calls';
 import type { ApiClient } from '@core/api/client';
-import { LacreError } from '@core/errors';
-import { clientWithHeaders, currentToken } from './client';
+import { Envelope } from '@core/schemas/envelope';
+import { callServer, currentToken, ensureSessionIs } from './client';
+import { refreshEnvelope, storeEnvelope } from './envelopes';
 import { hasCode, UnconfirmedError, UnreachableError } from './unreachable-error';
 
 const PAUSES_BEFORE_REPEAT_MS = [300, 1500];
@@ -18,14 +20,11 @@ function leavesOutcomeUnknown(error: unknown): boolean {
  */
 export async function untilAnswered<Reply>(attempt: () => Promise<Reply>): Promise<Reply> {
   const token = currentToken();
-  const ensureSameSession = (): void => {
-    if (currentToken() !== token) throw new LacreError('unauthenticated');
-  };
   for (let repeats = 0; ; repeats++) {
     try {
-      ensureSameSession();
+      ensureSessionIs(token);
       const reply = await attempt();
-      ensureSameSession();
+      ensureSessionIs(token);
       return reply;
     } catch (error) {
       if (!leavesOutcomeUnknown(error)) throw error;
@@ -42,20 +41,29 @@ export function writeHeaders(key: string): Record<string, string> {
   return { 'idempotency-key': key };
 }
 
-/** The server does a write once for each key. Deleting what is already gone succeeds. */
+/**
+ * The server does a write once for each key. Deleting what is already gone succeeds. Whatever comes
+ * of a write to an envelope, every screen then shows that envelope as the server has it.
+ */
 export async function writeWithKey<Name extends CallName>(
   key: string,
   name: Name,
-  input: CallInput<Name>,
+  input?: CallInput<Name>,
 ): Promise<Parsed<Name, 'reply'>> {
-  const send = clientWithHeaders(writeHeaders(key)) as (
-    name: Name,
-    input: CallInput<Name>,
-  ) => Promise<Parsed<Name, 'reply'>>;
-  return untilAnswered(() => send(name, input)).catch((error: unknown) => {
-    if (routeOf(name).method !== 'DELETE' || !hasCode(error, 'not_found')) throw error;
+  const { route, reply: replySchema }: Call = CALLS[name];
+  const refresh = (): void => {
+    if (route.includes(' /envelopes/:id')) void refreshEnvelope((input as { id: string }).id);
+  };
+  try {
+    const reply = await untilAnswered(() => callServer(name, input, writeHeaders(key)));
+    if (replySchema === Envelope) storeEnvelope(reply as Envelope);
+    else refresh();
+    return reply;
+  } catch (error) {
+    refresh();
+    if (!route.startsWith('DELETE') || !hasCode(error, 'not_found')) throw error;
     return undefined as Parsed<Name, 'reply'>;
-  });
+  }
 }
 
 /**
@@ -65,11 +73,11 @@ export async function writeWithKey<Name extends CallName>(
 export function createWriter(): ApiClient {
   let unfinished: { request: string; key: string } | undefined;
 
-  return async <Name extends CallName>(name: Name, ...[input]: [CallInput<Name>?]) => {
+  return async (name, ...[input]) => {
     const request = JSON.stringify([currentToken(), name, input]);
     const write = unfinished?.request === request ? unfinished : { request, key: newWriteKey() };
     unfinished = write;
-    const reply = await writeWithKey(write.key, name, input as CallInput<Name>);
+    const reply = await writeWithKey(write.key, name, input);
     if (unfinished === write) unfinished = undefined;
     return reply;
   };

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useServerReachable } from '@/api/server-reachability';
 import { useOnline } from '@/api/use-online';
 import { useTexts } from '@/contexts/language';
 import { makeStyles, useColors } from '@/contexts/theme';
@@ -12,12 +13,13 @@ export function OfflineBanner(): ReactNode {
   const t = useTexts(COMMON_TEXTS);
   const styles = useStyles();
   const colors = useColors();
-  if (useOnline()) return null;
+  const online = useOnline();
+  if (useServerReachable()) return null;
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline" size={16} color={colors.onFill} />
       <Text variant="tag" style={styles.words}>
-        {t.offlineBanner}
+        {online ? t.noServerBanner : t.offlineBanner}
       </Text>
     </View>
   );

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { LacreError } from '@core/errors';
+import { hasCode } from '@/api/unreachable-error';
 import { PendingScreen } from './PendingScreen';
 
 interface Props<Data> {
@@ -11,6 +11,6 @@ interface Props<Data> {
 /** For a screen whose buttons and footer depend on its data. */
 export function QueryScreen<Data>({ query, children }: Props<Data>): ReactNode {
   const { data, error } = query;
-  const isGone = error instanceof LacreError && error.code === 'not_found';
+  const isGone = hasCode(error, 'not_found');
   return data === undefined || isGone ? <PendingScreen query={query} /> : children(data);
 }

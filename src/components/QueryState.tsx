@@ -1,6 +1,6 @@
 import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { LacreError } from '@core/errors';
+import { hasCode } from '@/api/unreachable-error';
 import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
 import { EmptyState } from './EmptyState';
@@ -21,7 +21,7 @@ interface Props<Data> {
 export function QueryState<Data>({ query, children }: Props<Data>): ReactNode {
   const t = useTexts(COMMON_TEXTS);
   const { data, error } = query;
-  const isGone = error instanceof LacreError && error.code === 'not_found';
+  const isGone = hasCode(error, 'not_found');
 
   if (data !== undefined && !isGone) return children(data);
   if (query.fetchStatus === 'paused') {

@@ -18,6 +18,9 @@ interface SessionState extends SessionActions {
 
 const SessionContext = createContext<SessionState | null>(null);
 
+/** One person's language is not the next person's. */
+const DEVICE_LANGUAGE = { locale: undefined, unsavedLocale: null };
+
 interface Props {
   restored: User | null;
   children: ReactNode;
@@ -25,7 +28,7 @@ interface Props {
 
 export function AccountProvider({ restored, children }: Props): ReactNode {
   const [user, setUser] = useState(restored);
-  const { locale } = usePreferences();
+  const { locale, choose } = usePreferences();
 
   // Ahead of the screens' effects, which make the first requests.
   useLayoutEffect(() => {
@@ -45,16 +48,18 @@ export function AccountProvider({ restored, children }: Props): ReactNode {
   const actions = useMemo(
     (): SessionActions => ({
       async signIn(session) {
+        if ((await storedOwner.load())?.id !== session.user.id) choose(DEVICE_LANGUAGE);
         await saveSession(session);
         setUser(session.user);
       },
       async signOut() {
         setUser(null);
+        choose(DEVICE_LANGUAGE);
         await wipeAccount();
       },
       updateUser: fresh => setUser(current => (current?.id === fresh.id ? fresh : current)),
     }),
-    [],
+    [choose],
   );
 
   const session = useMemo(() => ({ user, ...actions }), [user, actions]);

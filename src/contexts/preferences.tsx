@@ -1,5 +1,13 @@
 import { useLocales } from 'expo-localization';
-import { createContext, use, useMemo, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useColorScheme } from 'react-native';
 import { LOCALES, type Locale } from '@core/locale';
 import { storedValue } from '@/device/stored-value';
@@ -10,14 +18,14 @@ export type Appearance = Scheme | 'system';
 /** What the person has chosen. Whatever is missing follows the device. */
 export interface Choices {
   locale?: Locale;
+  /** A language that the account's owner chose here, until the server has it. */
+  unsavedLocale?: Locale | null;
   appearance?: Appearance;
   notices?: boolean;
 }
 
 interface Preferences extends Required<Choices> {
   scheme: Scheme;
-  /** Missing while the language follows the device. */
-  chosenLocale?: Locale;
   choose: (changes: Choices) => void;
 }
 
@@ -25,6 +33,7 @@ export const storedChoices = storedValue<Choices>('preferences');
 
 const DEFAULTS: Preferences = {
   locale: 'es',
+  unsavedLocale: null,
   appearance: 'system',
   notices: true,
   scheme: 'light',
@@ -50,19 +59,19 @@ export function PreferencesProvider({ restored, children }: Props): ReactNode {
   const deviceLocale = useDeviceLocale();
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
+  const choose = useCallback(
+    (changes: Choices) => setChoices(earlier => ({ ...earlier, ...changes })),
+    [],
+  );
+  useEffect(() => {
+    if (choices !== restored) void storedChoices.save(choices);
+  }, [choices, restored]);
+
   const preferences = useMemo((): Preferences => {
-    const chosen = { ...DEFAULTS, locale: deviceLocale, ...choices };
-    return {
-      ...chosen,
-      chosenLocale: choices.locale,
-      scheme: chosen.appearance === 'system' ? deviceScheme : chosen.appearance,
-      choose(changes) {
-        const next = { ...choices, ...changes };
-        setChoices(next);
-        void storedChoices.save(next);
-      },
-    };
-  }, [choices, deviceLocale, deviceScheme]);
+    const chosen = { ...DEFAULTS, ...choices, locale: choices.locale ?? deviceLocale };
+    const scheme = chosen.appearance === 'system' ? deviceScheme : chosen.appearance;
+    return { ...chosen, scheme, choose };
+  }, [choices, choose, deviceLocale, deviceScheme]);
 
   return <PreferencesContext value={preferences}>{children}</PreferencesContext>;
 }

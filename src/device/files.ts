@@ -24,6 +24,11 @@ export async function pickFiles(options: PickOptions = {}): Promise<LocalFile[]>
   );
 }
 
+/** A picked file outlasts a restart, unless the system has emptied the cache. */
+export function findPickedFile(file: LocalFile): LocalFile | undefined {
+  return new File(file.uri).exists ? file : undefined;
+}
+
 export function discardFile(file: LocalFile): void {
   removeIfPresent(new File(file.uri));
 }

@@ -9,14 +9,22 @@ import {
 
 // The computer may be shared, so documents last only as long as the tab.
 const kept = new Map<string, LocalFile>();
+const pickedByUri = new Map<string, LocalFile>();
 
 export async function pickFiles(options: PickOptions = {}): Promise<LocalFile[]> {
   const picked = await openPicker(options);
-  return picked.map(({ name, size = 0, uri, file }) => ({ name, size, uri, blob: file }));
+  const files = picked.map(({ name, size = 0, uri, file }) => ({ name, size, uri, blob: file }));
+  for (const file of files) pickedByUri.set(file.uri, file);
+  return files;
+}
+
+export function findPickedFile({ uri }: LocalFile): LocalFile | undefined {
+  return pickedByUri.get(uri);
 }
 
 export function discardFile(file: LocalFile): void {
   kept.delete(file.name);
+  pickedByUri.delete(file.uri);
   URL.revokeObjectURL(file.uri);
 }
 
@@ -39,5 +47,5 @@ export function keepFile({ name, mediaType, content }: FileToKeep): LocalFile {
 }
 
 export function wipeFiles(): void {
-  kept.forEach(discardFile);
+  [...kept.values(), ...pickedByUri.values()].forEach(discardFile);
 }

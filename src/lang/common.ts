@@ -12,9 +12,11 @@ export const COMMON_TEXTS = {
   retry: { en: 'Retry', es: 'Reintentar' },
   save: { en: 'Save', es: 'Guardar' },
   loading: { en: 'Loading', es: 'Cargando' },
+  sending: { en: 'Sending…', es: 'Enviando…' },
   reveal: { en: 'Show what I type', es: 'Mostrar lo que escribo' },
   conceal: { en: 'Hide what I type', es: 'Ocultar lo que escribo' },
   couldNotLoad: { en: 'This could not be loaded', es: 'No se pudo cargar' },
+  notAvailable: { en: 'Not available', es: 'No disponible' },
   unexpected: { en: 'Something went wrong, try again', es: 'Algo salió mal, inténtalo de nuevo' },
   unreachable: {
     en: 'Could not reach the server. Check your connection and try again',
@@ -31,6 +33,10 @@ export const COMMON_TEXTS = {
   offlineBanner: {
     en: 'You are offline. Showing what is saved',
     es: 'Sin conexión. Se muestra lo guardado',
+  },
+  noServerBanner: {
+    en: 'The server is not answering. Showing what is saved',
+    es: 'El servidor no responde. Se muestra lo guardado',
   },
   needsConnection: {
     en: 'Connect to the internet to do this',

@@ -21,7 +21,11 @@ export const EDITOR_TEXTS = {
   },
   uploading: (percent: number) => ({ en: `Uploading · ${percent}%`, es: `Subiendo · ${percent}%` }),
   checkingFile: { en: 'Checking the file', es: 'Revisando el archivo' },
-  uploadFailed: { en: 'Upload failed', es: 'No se pudo subir' },
+  uploadFailed: { en: 'Upload interrupted', es: 'Carga interrumpida' },
+  chooseAgain: {
+    en: 'Upload interrupted. Retry asks for the file again',
+    es: 'Carga interrumpida. Al reintentar, elige de nuevo el archivo',
+  },
   removeNamed: (name: string) => ({ en: `Remove ${name}`, es: `Quitar ${name}` }),
   view: { en: 'View', es: 'Ver' },
   edit: { en: 'Edit', es: 'Editar' },
@@ -53,10 +57,12 @@ export const EDITOR_TEXTS = {
     en: `You are sending ${plural(documents, 'document', 'documents')} to ${plural(people, 'participant', 'participants')}. After that, the documents cannot be changed and the envelope cannot be deleted.`,
     es: `Vas a enviar ${plural(documents, 'documento', 'documentos')} a ${plural(people, 'participante', 'participantes')}. Después no podrás cambiar los documentos ni eliminar el sobre.`,
   }),
-  changedUnseen: {
-    en: 'This draft has changed: it holds a document or a person that you have not seen here. Review it before you send it',
-    es: 'El borrador cambió: tiene un documento o una persona que no has visto aquí. Revísalo antes de enviarlo',
+  changed: { en: 'This draft has changed', es: 'El borrador cambió' },
+  changedHelp: {
+    en: 'It is no longer the draft that you saw, so nothing was sent. Review it, and then send it.',
+    es: 'Ya no es el borrador que viste, así que no se envió nada. Revísalo y luego envíalo.',
   },
+  review: { en: 'Review', es: 'Revisar' },
   sendNow: { en: 'Send now', es: 'Enviar ahora' },
 
   deleteDraft: { en: 'Delete draft', es: 'Eliminar borrador' },

@@ -8,10 +8,6 @@ export const ENVELOPE_MENU_TEXTS = {
     en: `You can remind again in ${minutes} min`,
     es: `Podrás enviar otro en ${minutes} min`,
   }),
-  reminded: (time: string) => ({
-    en: `Reminder sent ${time}`,
-    es: `Recordatorio enviado el ${time}`,
-  }),
   useAgain: { en: 'Use again', es: 'Usar de nuevo' },
   useAgainHint: {
     en: 'A new draft with the same documents and people',

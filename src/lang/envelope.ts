@@ -29,6 +29,9 @@ export const ENVELOPE_TEXTS = {
   you: (name: string) => ({ en: `${name} (you)`, es: `${name} (tú)` }),
   pending: { en: 'Pending', es: 'Pendiente' },
   notified: { en: 'Notified', es: 'Aviso enviado' },
+  notOpened: { en: 'Not opened yet', es: 'Aún no lo abre' },
+  reminded: { en: 'Reminded', es: 'Con recordatorio' },
+  mailWaiting: { en: 'Mail waiting to go out', es: 'Correo en espera de envío' },
   viewed: (time: string) => ({ en: `Viewed ${time}`, es: `Lo vio el ${time}` }),
   signed: (time: string) => ({ en: `Signed ${time}`, es: `Firmó el ${time}` }),
   approved: (time: string) => ({ en: `Approved ${time}`, es: `Aprobó el ${time}` }),
@@ -47,6 +50,10 @@ export const ENVELOPE_TEXTS = {
     en: 'Preparing the signed PDFs. They will appear here by themselves.',
     es: 'Preparando los PDF firmados. Aparecerán aquí en cuanto estén listos.',
   },
+  sealingHeldUp: {
+    en: 'The signed PDFs are held up by a problem on the server, which keeps trying. Every signature is safe.',
+    es: 'Un problema en el servidor retrasa los PDF firmados, y se sigue intentando. Todas las firmas están a salvo.',
+  },
   voidedBy: (name: string, reason: string) => ({
     en: `${name} voided this envelope: ${reason}`,
     es: `${name} anuló este sobre: ${reason}`,
@@ -64,4 +71,14 @@ export const ENVELOPE_TEXTS = {
   approve: { en: 'Approve', es: 'Aprobar' },
   reject: { en: 'Reject', es: 'Rechazar' },
   openPackage: { en: 'Signed documents', es: 'Documentos firmados' },
+} satisfies Texts;
+
+export const REMINDER_TEXTS = {
+  waiting: { en: 'Reminder waiting to go out', es: 'Recordatorio en espera de envío' },
+  sent: { en: 'Reminder sent', es: 'Recordatorio enviado' },
+  failed: { en: 'A reminder could not be delivered', es: 'No se pudo entregar un recordatorio' },
+  lastAsked: (time: string) => ({
+    en: `You last asked on ${time}`,
+    es: `Pediste el último el ${time}`,
+  }),
 } satisfies Texts;

@@ -10,6 +10,11 @@ it("names the actor, or speaks to the reader of the reader's own act", () => {
   expect(eventText(event, 'actor', 'es')).toBe('Comentaste en la página 2');
 });
 
+it('names the document that a comment is on', () => {
+  const event = feedEvent({ type: 'commented', page: 2, documentName: 'Anexo.pdf' });
+  expect(eventText(event, 'actor', 'en')).toBe('You commented on page 2 of Anexo.pdf');
+});
+
 it('says when the event calls the reader to act', () => {
   expect(eventText(feedEvent({ yourTurn: true }), 'reader', 'es')).toBe(
     'Xochilt Casas Chavez firmó. Es tu turno',

@@ -14,11 +14,11 @@ const theEnvelope = (start: Translated): Translated =>
 const SENTENCES: Record<EventType, (did: Did, event: FeedEvent) => Translated> = {
   sent: did => theEnvelope(did('sent', 'envió', 'Enviaste')),
   viewed: did => theEnvelope(did('opened', 'abrió', 'Abriste')),
-  commented: (did, { page }) =>
+  commented: (did, { page, documentName }) =>
     followedBy(
       did('commented', 'comentó', 'Comentaste'),
-      `on page ${page}`,
-      `en la página ${page}`,
+      `on page ${page}${documentName ? ` of ${documentName}` : ''}`,
+      `en la página ${page}${documentName ? ` de ${documentName}` : ''}`,
     ),
   approved: did => did('approved', 'aprobó', 'Aprobaste'),
   signed: did => did('signed', 'firmó', 'Firmaste'),
@@ -38,10 +38,11 @@ const SENTENCES: Record<EventType, (did: Did, event: FeedEvent) => Translated> =
       `the details of ${subjectName}`,
       `los datos de ${subjectName}`,
     ),
+  // The event is older than its mail, so it cannot say that the mail was sent.
   reminded: (did, { actorId }) =>
     actorId
-      ? followedBy(did('sent', 'envió', 'Enviaste'), 'a reminder', 'un recordatorio')
-      : { en: 'A reminder was sent', es: 'Se envió un recordatorio' },
+      ? followedBy(did('issued', 'generó', 'Generaste'), 'a reminder', 'un recordatorio')
+      : { en: 'Automatic reminder', es: 'Recordatorio automático' },
   rescheduled: did =>
     followedBy(
       did('changed', 'cambió', 'Cambiaste'),

@@ -17,6 +17,7 @@ export const EMPTY_INBOX_TITLES = {
   drafts: { en: 'No drafts', es: 'No hay borradores' },
   voided: { en: 'Nothing voided', es: 'No hay sobres anulados' },
   search: { en: 'Nothing found', es: 'Sin resultados' },
+  not_saved: { en: 'Nothing found on this device', es: 'Sin resultados en este dispositivo' },
 } satisfies Texts;
 
 export const EMPTY_INBOX_HELP = {
@@ -47,6 +48,10 @@ export const EMPTY_INBOX_HELP = {
   search: {
     en: 'Try another title, file name, person or tax ID, or another filter.',
     es: 'Prueba con otro título, archivo, persona o RFC, o con otro filtro.',
+  },
+  not_saved: {
+    en: 'Your other envelopes will be searched as soon as you are connected.',
+    es: 'Se buscará en tus demás sobres en cuanto tengas conexión.',
   },
 } satisfies Texts;
 

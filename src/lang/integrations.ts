@@ -15,6 +15,14 @@ export const INTEGRATION_STATE_TEXTS = {
   neverUsed: { en: 'Never used', es: 'Sin usar' },
   delivered: (time: string) => ({ en: `Last delivered ${time}`, es: `Última entrega: ${time}` }),
   failed: (time: string) => ({ en: `Delivery failed ${time}`, es: `Falló la entrega: ${time}` }),
+  answered: (status: number | null) => ({
+    en: `It answered with HTTP status ${status}`,
+    es: `Respondió con el estado HTTP ${status}`,
+  }),
+  timeout: { en: 'It took too long to answer', es: 'Tardó demasiado en responder' },
+  unreachable: { en: 'It could not be reached', es: 'No se pudo conectar' },
+  certificate: { en: 'Its TLS certificate is not valid', es: 'Su certificado TLS no es válido' },
+  private_address: { en: 'Its address is not public', es: 'Su dirección no es pública' },
   nothingSent: { en: 'Nothing sent yet', es: 'Aún sin envíos' },
 } satisfies Texts;
 

@@ -20,13 +20,14 @@ export const PROFILE_TEXTS = {
     es: 'Este dispositivo las bloquea. Las novedades siguen llegando a Notificaciones',
   },
   language: { en: 'Language', es: 'Idioma' },
+  mailInOtherLanguage: { en: 'Your mail is in Spanish', es: 'Tus correos van en inglés' },
   appearance: { en: 'Appearance', es: 'Apariencia' },
   help: { en: 'Help', es: 'Ayuda' },
   about: { en: 'About and privacy', es: 'Lacre y tu privacidad' },
   signOut: { en: 'Sign out', es: 'Cerrar sesión' },
   signOutQuestion: { en: 'Sign out?', es: '¿Cerrar sesión?' },
   signOutWarning: {
-    en: 'Your e.firma, downloaded documents and unsent comments will be removed from this device. Your envelopes stay in your account.',
-    es: 'Se quitarán de este dispositivo tu e.firma, los documentos descargados y los comentarios sin publicar. Tus sobres siguen en tu cuenta.',
+    en: 'Your e.firma, downloaded documents and unsent comments and changes will be removed from this device. Your envelopes stay in your account.',
+    es: 'Se quitarán de este dispositivo tu e.firma, los documentos descargados y los comentarios y cambios sin enviar. Tus sobres siguen en tu cuenta.',
   },
 } satisfies Texts;

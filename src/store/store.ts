@@ -3,9 +3,17 @@ import { whenChangedElsewhere } from '@/device/other-tabs';
 import { storageKey, storedValue } from '@/device/stored-value';
 import { commentDraftsSlice } from './comment-drafts';
 import { keyLockoutSlice } from './key-lockout';
+import { outgoingCommentsSlice } from './outgoing-comments';
 import { readingPlacesSlice } from './reading-places';
+import { unsavedDraftsSlice } from './unsaved-drafts';
 
-const slices = combineSlices(keyLockoutSlice, commentDraftsSlice, readingPlacesSlice);
+const slices = combineSlices(
+  keyLockoutSlice,
+  commentDraftsSlice,
+  outgoingCommentsSlice,
+  readingPlacesSlice,
+  unsavedDraftsSlice,
+);
 
 export type RootState = ReturnType<typeof slices>;
 

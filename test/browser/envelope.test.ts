@@ -1,8 +1,10 @@
+import { HOUR_MS } from '@server/platform/time';
 import { readFile } from 'node:fs/promises';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { button, field, text } from '../support/browser';
 import { startBrowserSuite } from '../support/browser-suite';
 import { download, sendEnvelope, sha256, sign, signatory } from '../support/envelopes';
+import { signAndHoldUpSealing } from '../support/held-up-sealing';
 import { signIn, type Person } from '../support/people';
 
 const { sandbox, open } = await startBrowserSuite();
@@ -86,6 +88,8 @@ it('shows undelivered mail and corrects the address; after a signature, only e-m
   const { page, row, fromMenu, stored } = await openEnvelope(kemper, envelope);
   const warning = text(page, `Mail to ${mistyped.email} could not be delivered`);
   await warning.waitFor();
+  await fromMenu('Remind now');
+  await text(page, 'A reminder could not be delivered').waitFor();
   await button(page, `Correct ${xochilt.name}`).click();
   await field(page, 'E-mail').fill(xochilt.email);
   await field(page, 'Tax ID (RFC)').fill(xochilt.taxId);
@@ -102,16 +106,31 @@ it('shows undelivered mail and corrects the address; after a signature, only e-m
   expect(await page.getByRole('textbox').count()).toBe(1);
 });
 
-it('says "Preparing" until sealed, then gives the files and names the company', async () => {
+it('calls a mail sent only once the mail server has taken it', async () => {
+  sandbox.mailbox.setFault({ down: true });
+  onTestFinished(() => sandbox.mailbox.setFault({}));
+  const { page, fromMenu } = await openEnvelope(kemper, await sendToBoth());
+  await text(page, 'Mail waiting to go out').waitFor();
+  await fromMenu('Remind now');
+  await text(page, 'Reminder waiting to go out').waitFor();
+  expect(await page.getByText(/Notified|Reminded|Reminder sent/).count()).toBe(0);
+
+  sandbox.mailbox.setFault({});
+  await sandbox.advance(HOUR_MS);
+  await text(page, 'Party · Notified · Reminded').waitFor();
+  await text(page, 'Reminder sent').waitFor();
+});
+
+it('says that sealing is held up, then gives the files and names the company', async () => {
   const envelope = await sendEnvelope(kemper, {
     participants: [signatory(kemper, 'legal_representative', kemper.representativeTaxId)],
   });
   const { page, row } = await openEnvelope(kemper, envelope);
-  const unsealed = await sign(kemper, envelope);
-  await page.route(`**/envelopes/${envelope.id}`, route => route.fulfill({ json: unsealed }));
-  await page.goto(`/envelope/${envelope.id}/package`);
+  const mend = await signAndHoldUpSealing(sandbox, kemper, envelope);
+  await text(page, 'The signed PDFs are held up').waitFor();
+  await button(page, 'Signed documents').click();
   await text(page, /^Preparing$/).waitFor();
-  await page.unrouteAll();
+  await mend();
 
   for (const [action, copy, name] of [
     ['Share or save', 'signed', 'Contrato (signed).pdf'],

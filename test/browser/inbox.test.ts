@@ -83,6 +83,56 @@ it('stays readable offline, under filters that were never opened too, and delete
   expect(await button(page, 'Delete').isDisabled()).toBe(true);
 });
 
+it('offline, finds a saved row, which opens as the Inbox shows it and with its comments', async () => {
+  const signer = await signIn(sandbox);
+  const { id, documents } = await sendEnvelope(fernando, {
+    title: 'Cesión',
+    participants: [signatory(signer)],
+  });
+  await createDraft(signer, { title: 'Poder', documents: [] });
+  const page = await open({ as: signer });
+  await Promise.all([page.waitForResponse(/\/original$/), button(page, /^Cesión/).click()]);
+  await text(page, 'Party · Viewed').waitFor();
+  await button(page, 'Back').click();
+  await fernando.api('postComment', { id: documents[0].id, body: { page: 1, body: 'Old rent' } });
+  await fernando.api('voidEnvelope', { id, body: { reason: 'Wrong year' } });
+  await button(page, /^Cesión .+ Voided/).waitFor();
+  await page.waitForFunction(() => localStorage['lacre.v1.reads'].includes('Old rent'));
+
+  await page.context().setOffline(true);
+  await button(page, 'Search').click();
+  await page.getByRole('searchbox').fill('nothing');
+  await text(page, 'Nothing found on this device').waitFor();
+  await page.getByRole('searchbox').fill('CESION ñabarro');
+  await expectTitles(page, ['Cesión']);
+  await button(page, /^Cesión/).click();
+  await text(page, 'voided this envelope: Wrong year').waitFor();
+  await button(page, /^Contrato.pdf/).click();
+  await button(page, 'Comments: 1').click();
+  await text(page, 'Old rent').waitFor();
+});
+
+it('has a banner while only the server is down, and catches up when it is back', async () => {
+  const signer = await signIn(sandbox);
+  const draft = await createDraft(signer, { title: 'Poder', documents: [] });
+  const page = await open({ as: signer });
+  await page.waitForFunction(() => localStorage['lacre.v1.reads']?.includes('Poder'));
+  await page.route(/\/(envelopes|events|me|capabilities)\b/, route =>
+    route.fulfill({ status: 502, body: 'Bad gateway' }),
+  );
+  await page.reload();
+  const banner = text(page, 'The server is not answering');
+  await banner.waitFor();
+  await signer.api('deleteEnvelope', { id: draft.id });
+  await createDraft(signer, { title: 'Acta', documents: [] });
+  await filter(page, 'Drafts');
+  await expectTitles(page, ['Poder']);
+
+  await page.unrouteAll();
+  await banner.waitFor({ state: 'hidden' });
+  await expectTitles(page, ['Acta']);
+});
+
 it('offers a retry when the server cannot be reached', async () => {
   const page = await open({ as: xochilt });
   await page.route(/filter=voided/, route => route.abort());
@@ -114,10 +164,13 @@ it('deletes a draft by a swipe or by its button, after asking', async () => {
   expect((await creator.api('listEnvelopes', { query: {} })).items).toHaveLength(1);
 });
 
-it('scrolls through every page with few rows alive, and catches up back at the top', async () => {
+it('scrolls through every page with few rows alive, and keeps far rows and the count true', async () => {
   const creator = await signIn(sandbox);
-  for (let n = 0; n < 130; n++)
-    await createDraft(creator, { title: n ? `Draft ${n}` : 'Oldest', documents: [] });
+  const oldest = await sendEnvelope(fernando, {
+    title: 'Oldest',
+    participants: [signatory(creator)],
+  });
+  for (let n = 1; n < 130; n++) await createDraft(creator, { title: `Draft ${n}`, documents: [] });
   const page = await open({ as: creator });
   await waitFor('the last row', async () => {
     await list(page).evaluate(element => (element.scrollTop += 1500));
@@ -125,8 +178,12 @@ it('scrolls through every page with few rows alive, and catches up back at the t
   });
   expect(await button(page, /^Delete draft/).count()).toBeLessThan(65);
 
+  await fernando.api('voidEnvelope', { id: oldest.id, body: { reason: 'Old' } });
+  await button(page, /^Oldest .+ Voided/).waitFor();
+  await text(page, /^To act$/).waitFor();
   await sendEnvelope(fernando, { title: 'Just arrived', participants: [signatory(creator)] });
-  await page.getByRole('tab', { name: '1 Notifications unread' }).waitFor();
+  await text(page, 'To act 1').waitFor();
   await list(page).evaluate(element => (element.scrollTop = 0));
-  await text(page, 'Just arrived').waitFor();
+  await button(page, /^Just arrived/).click();
+  await text(page, 'Your turn · 0 of 1 signed').waitFor();
 });

@@ -36,7 +36,7 @@ it('follows events on every open screen, with no permission for notices', async 
   expect(await page.getByRole('img', { name: 'Unread' }).count()).toBe(1);
 });
 
-it('catches up after a time offline, and scrolls back to the first event', async () => {
+it('catches up after a time offline, and leaves older events unread until they are reached', async () => {
   const xochilt = await signIn(sandbox);
   const page = await open({ as: xochilt, path: '/notifications' });
   await text(page, 'No news yet').waitFor();
@@ -51,9 +51,14 @@ it('catches up after a time offline, and scrolls back to the first event', async
     });
   }
   await page.context().setOffline(false);
+  await text(page, '6 older notifications are unread').waitFor();
+  await page.getByRole('tab', { name: '6 Notifications unread', exact: true }).waitFor();
+  expect((await xochilt.api('listEvents')).unreadCount).toBe(6);
+  await text(page, 'commented on page 2 of Contrato.pdf').waitFor();
   await waitFor('the first event', async () => {
     await page.getByTestId('event-list').evaluate(list => (list.scrollTop += 1500));
     return text(page, 'sent the envelope').isVisible();
   });
-  expect(await page.getByText('sent the envelope').count()).toBe(1);
+  expect(await button(page, /sent the envelope.+ Unread$/).count()).toBe(1);
+  await page.getByRole('tab', { name: 'Notifications', exact: true }).waitFor();
 });

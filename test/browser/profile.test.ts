@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { button, field, text } from '../support/browser';
+import { button, field, signInOnPage, text } from '../support/browser';
 import { startBrowserSuite } from '../support/browser-suite';
 import { clientOf, signIn } from '../support/people';
 import { waitFor } from '../support/wait-for';
@@ -53,6 +53,34 @@ it('keeps language and appearance over a restart, and has mail follow the langua
   expect(
     await page.getByRole('main').evaluate(main => getComputedStyle(main).backgroundColor),
   ).toBe('rgb(0, 0, 0)');
+});
+
+it('leaves the next person’s language alone, and saves one that was chosen offline', async () => {
+  const { person, page, sheet } = await openProfile();
+  await text(page, 'Language').waitFor();
+  await page.context().setOffline(true);
+  await page.getByRole('radio', { name: 'Español' }).click();
+  await page.context().setOffline(false);
+  await waitFor('mail in Spanish', async () => (await person.api('getMe')).locale === 'es');
+  await button(page, 'Cerrar sesión').click();
+  await button(sheet, 'Cerrar sesión').click();
+
+  const next = await signIn(sandbox, 'fernando');
+  await signInOnPage(page, sandbox, { email: next.email });
+  await button(page, 'Create envelope').waitFor();
+  expect((await next.api('getMe')).locale).toBe('en');
+});
+
+it('says when mail is in another language than this device, and changes it only if asked', async () => {
+  const { person, page } = await openProfile();
+  await page.evaluate(() => (localStorage['lacre.v1.preferences'] = '{"locale":"es"}'));
+  await Promise.all([page.waitForRequest(/wait=/), page.reload()]);
+  const warning = text(page, 'Tus correos van en inglés');
+  await warning.waitFor();
+  expect((await person.api('getMe')).locale).toBe('en');
+  await page.getByRole('radio', { name: 'Español' }).click();
+  await waitFor('mail in Spanish', async () => (await person.api('getMe')).locale === 'es');
+  await warning.waitFor({ state: 'hidden' });
 });
 
 it('makes an API token, shows it once, and revokes it', async () => {

@@ -42,3 +42,30 @@ it('takes the deadline from the system’s calendar', async () => {
   await app.press('Save');
   await app.see('Due 15 Mar 2099, 23:59');
 });
+
+it('keeps text typed offline and a failed upload over a restart, and finishes both', async () => {
+  const { sandbox, signIn, createDraft, fileOf, signatory } = await backend();
+  const creator = await signIn(sandbox);
+  const { id } = await createDraft(creator, { participants: [signatory(creator)] });
+  const earlier = await launchApp({ as: creator, path: `/draft/${id}` });
+  await earlier.see('Draft saved');
+  // The connection dies before the phone has noticed.
+  earlier.device.radio.abort();
+  await earlier.pickFiles('Add documents', await fileOf('Plano.pdf'));
+  await earlier.see('Upload interrupted');
+  await earlier.setAirplaneMode(true);
+  await earlier.type('Message (optional)', 'Escrito sin red');
+  await creator.api('updateEnvelope', { id, body: { title: 'Desde la oficina' } });
+
+  const app = earlier.restart(`/draft/${id}`);
+  await app.setAirplaneMode(false);
+  await app.see('Retry the failed upload to send');
+  expect(await app.button('Send')).toBe('disabled');
+  await app.press('Retry');
+  await app.see('Draft saved');
+  expect(await creator.api('getEnvelope', { id })).toMatchObject({
+    title: 'Desde la oficina',
+    message: 'Escrito sin red',
+    documents: [{ fileName: 'Contrato.pdf' }, { fileName: 'Plano.pdf' }],
+  });
+});

@@ -1,5 +1,5 @@
 import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
-import { addCredential, exhaustPasswordAttempts } from '../acceptance/driver';
+import { exhaustPasswordAttempts, saveCredential } from '../acceptance/driver';
 import { waitFor } from '../support/wait-for';
 import type { Device } from './device';
 import { backend, launchApp } from './launch';
@@ -63,8 +63,9 @@ it('opens a PDF offline that version 1.0.0 kept', async () => {
 
 it('stays locked out after a restart', async () => {
   const { signer, signPath } = await envelopeToSign();
-  const earlier = await launchApp({ as: signer, path: signPath });
-  await addCredential(earlier, await signer.credential());
+  const first = await launchApp({ as: signer, path: '/credential' });
+  await saveCredential(first, await signer.credential());
+  const earlier = first.restart(signPath);
   await exhaustPasswordAttempts(earlier);
 
   const app = earlier.restart(signPath);
@@ -74,9 +75,11 @@ it('stays locked out after a restart', async () => {
 
 it('keeps the e.firma in secure storage alone, and wipes everything at sign-out', async () => {
   const { signer, envelope, signPath } = await envelopeToSign();
-  const earlier = await launchApp({ as: signer, path: signPath });
-  await addCredential(earlier, await signer.credential());
-  await earlier.press('Read Contrato.pdf');
+  const first = await launchApp({ as: signer, path: '/credential' });
+  await saveCredential(first, await signer.credential());
+  const earlier = first.restart(signPath);
+  await earlier.press(/Contrato\.pdf/);
+  await earlier.seeInDocument('Contrato');
   await earlier.press(/^Comments/);
   await earlier.type('Add a comment', 'A private draft');
   for (const secret of ['A private draft', envelope.title]) {

@@ -2,11 +2,15 @@ import type { FeedEvent } from '@core/schemas/event';
 import type { Delivery, NotificationChannel } from '@/api/notification-channel';
 import type { NoticePermission } from '@/device/notices';
 
+// Past the real server's count, so that a scripted page is always the later news.
+const SCRIPTED_CHANGES = 1000;
+
 let made = 0;
 
 export function feedEvent(fields: Partial<FeedEvent> = {}): FeedEvent {
   return {
     id: `event-${++made}`,
+    cursor: String(made),
     envelopeId: '00000000-0000-4000-8000-000000000001',
     envelopeTitle: 'Office lease',
     type: 'signed',
@@ -15,6 +19,7 @@ export function feedEvent(fields: Partial<FeedEvent> = {}): FeedEvent {
     subjectName: null,
     reason: null,
     documentId: null,
+    documentName: null,
     page: null,
     yourTurn: false,
     unread: true,
@@ -33,6 +38,8 @@ export function scriptedChannel(permission: NoticePermission) {
     cursor: String(history.length),
     olderCursor: null,
     unreadCount: history.filter(event => event.unread).length,
+    changes: [],
+    changeCursor: String(SCRIPTED_CHANGES + history.length),
   });
 
   const channel: NotificationChannel = {

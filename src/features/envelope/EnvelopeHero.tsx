@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { isCreator } from '@core/rules/state';
-import { progressOf } from '@core/rules/turn';
 import type { Envelope } from '@core/schemas/envelope';
 import { EnvelopeStatusPill } from '@/components/EnvelopeStatusPill';
 import { Hero } from '@/components/Hero';
@@ -8,6 +7,7 @@ import { TestEvidencePill } from '@/components/TestEvidencePill';
 import { useAccount } from '@/contexts/account';
 import { useFormat, useTexts } from '@/contexts/language';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
+import { signingProgress } from './signing-progress';
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -24,7 +24,7 @@ export function EnvelopeHero({ envelope }: { envelope: Envelope }): ReactNode {
     .date(envelope.sentAt ?? envelope.createdAt)
     .replaceAll(' ', NO_BREAK_SPACE);
   const mine = isCreator(envelope, useAccount());
-  const { done, required } = progressOf(envelope);
+  const { done, required } = signingProgress(envelope);
   return (
     <Hero
       {...DISCS[envelope.status]}

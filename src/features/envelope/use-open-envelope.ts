@@ -1,16 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
+import { keepComments } from '@/api/comments';
 import { loadDocumentFile } from '@/api/document-files';
 import { useEnvelope } from '@/api/envelopes';
-import { useOnline } from '@/api/use-online';
+import { useServerReachable } from '@/api/server-reachability';
 import { keepViewerForOffline } from '@/device/viewer-frame-offline';
-
-const SEALING_CHECK_MS = 5000;
-
-export function isBeingSealed({ status, documents }: Envelope): boolean {
-  return status === 'completed' && documents.some(document => !document.signedStorageKey);
-}
 
 async function keepPdfs(documents: Envelope['documents'], signal: AbortSignal): Promise<void> {
   for (const { id, signedStorageKey } of documents) {
@@ -18,28 +13,21 @@ async function keepPdfs(documents: Envelope['documents'], signal: AbortSignal): 
   }
 }
 
-/** An open envelope: its PDFs are kept for offline reading, and it is watched until it is sealed. */
+/** An open envelope, whose PDFs and comments are kept for reading offline. */
 export function useOpenEnvelope(id: string): UseQueryResult<Envelope> {
   const query = useEnvelope(id);
-  const { data, refetch } = query;
-  const online = useOnline();
-  const documents = data?.documents;
-  const sealing = data !== undefined && isBeingSealed(data);
+  const reachable = useServerReachable();
+  const documents = query.data?.documents;
 
   useEffect(() => {
-    if (!documents || !online) return;
+    if (!documents || !reachable) return;
     keepViewerForOffline();
+    void keepComments({ documents });
     const left = new AbortController();
     // The viewer tries again, and shows the failure, if the document is opened.
     keepPdfs(documents, left.signal).catch(() => undefined);
     return () => left.abort();
-  }, [documents, online]);
-
-  useEffect(() => {
-    if (!sealing) return;
-    const timer = setInterval(() => void refetch({ cancelRefetch: false }), SEALING_CHECK_MS);
-    return () => clearInterval(timer);
-  }, [sealing, refetch]);
+  }, [documents, reachable]);
 
   return query;
 }

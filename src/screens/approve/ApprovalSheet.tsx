@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, type ReactNode } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
-import { api } from '@/api/client';
-import { refreshEnvelope, storeEnvelope } from '@/api/envelopes';
+import { useWriter } from '@/api/writes';
 import { Sheet } from '@/components/Sheet';
 import { SubmitButton } from '@/components/SubmitButton';
 import { Text } from '@/components/Text';
@@ -23,18 +22,15 @@ interface Props {
 export function ApprovalSheet({ envelope, strokes, onClosed, ...sheet }: Props): ReactNode {
   const t = useTexts(APPROVE_TEXTS);
   const preview = useRef<AutographImage>(null);
+  const write = useWriter();
   const approval = useMutation({
     mutationFn: async (image: AutographImage) =>
-      api('approveEnvelope', { id: envelope.id, body: { autograph: await image.toPng() } }),
-    onSuccess(approved) {
+      write('approveEnvelope', { id: envelope.id, body: { autograph: await image.toPng() } }),
+    onSuccess() {
       haptics.success();
-      storeEnvelope(approved);
       sheet.onClose();
     },
-    onError() {
-      haptics.failure();
-      void refreshEnvelope(envelope.id);
-    },
+    onError: () => haptics.failure(),
   });
 
   return (

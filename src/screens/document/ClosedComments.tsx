@@ -9,6 +9,8 @@ import { COMMENT_TEXTS } from '@/lang/comments';
 import { draftChanged } from '@/store/comment-drafts';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { space } from '@/theme';
+import { OutgoingCommentRow } from './OutgoingCommentRow';
+import { useOutgoingComment } from './use-outgoing-comment';
 
 interface Props {
   documentId: string;
@@ -20,10 +22,12 @@ export function ClosedComments({ documentId, status }: Props): ReactNode {
   const t = useTexts(COMMENT_TEXTS);
   const dispatch = useAppDispatch();
   const draft = useAppSelector(state => state.commentDrafts[documentId]);
+  const outgoing = useOutgoingComment(documentId);
   const hasEnded = status === 'completed' || status === 'voided';
 
   return (
     <View style={styles.closed}>
+      <OutgoingCommentRow {...outgoing} />
       {draft && (
         <View style={styles.draft}>
           <View style={styles.words}>

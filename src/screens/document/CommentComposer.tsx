@@ -4,18 +4,18 @@ import * as v from 'valibot';
 import { validationIn } from '@core/messages/fields';
 import { NewComment } from '@core/schemas/comment';
 import type { EnvelopeDocument } from '@core/schemas/document';
-import { usePostComment } from '@/api/comments';
 import { useOnline } from '@/api/use-online';
 import { RoundButton } from '@/components/RoundButton';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { TextField } from '@/components/TextField';
-import { useErrorText, useLocale, useTexts } from '@/contexts/language';
-import { haptics } from '@/device/haptics';
+import { useLocale, useTexts } from '@/contexts/language';
 import { COMMENT_TEXTS } from '@/lang/comments';
 import { draftChanged } from '@/store/comment-drafts';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { space, TOUCH_TARGET } from '@/theme';
+import { OutgoingCommentRow } from './OutgoingCommentRow';
+import { useOutgoingComment } from './use-outgoing-comment';
 
 interface Props {
   document: EnvelopeDocument;
@@ -26,7 +26,7 @@ interface Props {
 /** A draft keeps the page on which it was begun, however far its writer then scrolls. */
 export function CommentComposer({ document, page, onGoTo }: Props): ReactNode {
   const t = useTexts(COMMENT_TEXTS);
-  const errorText = useErrorText();
+  const outgoing = useOutgoingComment(document.id);
   const online = useOnline();
   const dispatch = useAppDispatch();
   const draft = useAppSelector(state => state.commentDrafts[document.id]) ?? { page, body: '' };
@@ -37,15 +37,16 @@ export function CommentComposer({ document, page, onGoTo }: Props): ReactNode {
     dispatch(draftChanged({ documentId: document.id, ...draft, ...changes }));
   }
 
-  const posting = usePostComment(document, () => {
-    haptics.success();
-    change({ body: '' });
-    if (draft.page !== page) onGoTo(draft.page);
-  });
+  function post(comment: NewComment): void {
+    outgoing.post({ ...comment, envelopeId: document.envelopeId });
+    if (comment.page !== page) onGoTo(comment.page);
+  }
+
   const validationError = isBlank ? undefined : parsed.issues?.[0].message;
 
   return (
     <View>
+      <OutgoingCommentRow {...outgoing} />
       {draft.page !== page && (
         <View style={styles.otherPage}>
           <Text variant="caption" tone="neutral" style={styles.fill}>
@@ -62,9 +63,8 @@ export function CommentComposer({ document, page, onGoTo }: Props): ReactNode {
             placeholder={t.add}
             multiline
             value={draft.body}
-            readOnly={posting.isPending}
             onChangeText={body => change({ body })}
-            error={validationError ?? (posting.error && errorText(posting.error))}
+            error={validationError}
             hint={online ? null : t.keptAsDraft}
             style={styles.input}
           />
@@ -74,8 +74,8 @@ export function CommentComposer({ document, page, onGoTo }: Props): ReactNode {
             icon="arrow-up"
             variant="primary"
             label={t.post}
-            disabled={!online || !parsed.success || posting.isPending}
-            onPress={() => parsed.success && posting.mutate(parsed.output)}
+            disabled={!online || !parsed.success || outgoing.comment !== undefined}
+            onPress={() => parsed.success && post(parsed.output)}
           />
         </View>
       </View>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { DocumentComment } from '@core/schemas/comment';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { useFormat, useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
 import { COMMENT_TEXTS } from '@/lang/comments';
@@ -41,25 +42,25 @@ export function CommentRow({ comment, author, onGoTo, onDelete }: Props): ReactN
   return (
     <View style={styles.row}>
       {onGoTo ? (
-        <Pressable
+        <Touchable
           role="button"
           onPress={() => onGoTo(comment.page)}
           style={({ pressed }) => [styles.body, pressed && styles.pressed]}
         >
           {content}
-        </Pressable>
+        </Touchable>
       ) : (
         <View style={styles.body}>{content}</View>
       )}
       {onDelete && (
-        <Pressable
+        <Touchable
           role="button"
           aria-label={t.delete}
           onPress={() => onDelete(comment.id)}
           style={({ pressed }) => [styles.delete, pressed && styles.pressed]}
         >
           <Icon name="trash-outline" size={18} tone="neutral" />
-        </Pressable>
+        </Touchable>
       )}
     </View>
   );

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { useDeleteDraft } from '@/api/envelopes';
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
 import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
 import { useSheets } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
+import { discardUnsavedWork } from '@/features/envelope/unsaved-work';
+import { useDeleteDraft } from '@/features/envelope/use-delete-draft';
 import { ScheduleRow } from '@/features/schedule/ScheduleRow';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { DraftDocuments } from './DraftDocuments';
@@ -15,6 +16,7 @@ import { SendFooter } from './SendFooter';
 import { useDraft, type DraftContents } from './use-draft';
 import { useDraftText } from './use-draft-text';
 import { useLeaveGuard } from './use-leave-guard';
+import { useLeaveWhenEnded } from './use-leave-when-ended';
 import { useUploads } from './use-uploads';
 
 function holdsNothing({ documents, participants }: DraftContents): boolean {
@@ -32,23 +34,29 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
   const uploading = uploads.unfinished.length > 0;
   const emptied = draft.exists && text.blank && holdsNothing(draft.contents);
 
+  async function deleteIfEmpty(): Promise<void> {
+    const saved = await draft.settled();
+    if (saved && holdsNothing(saved)) deletion.mutate(saved.id);
+  }
+
   const leave = useLeaveGuard({
     unsettled: text.unsaved || uploading || emptied,
     async settle() {
       if (!(await text.save()) || uploading) return false;
-      const saved = await draft.settled();
-      if (saved && text.blank && holdsNothing(saved)) deletion.mutate(saved.id);
+      if (text.blank) void deleteIfEmpty();
       return true;
     },
     ask: proceed =>
       sheets.open({
         kind: 'unsaved',
         proceed() {
-          uploads.unfinished.forEach(uploads.cancel);
+          uploads.unfinished.forEach(upload => uploads.cancel(upload));
+          discardUnsavedWork(draft.currentId());
           proceed();
         },
       }),
   });
+  useLeaveWhenEnded(draft, sheets, leave);
 
   return (
     <Screen
@@ -77,7 +85,10 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
         name="title"
         label={t.title}
         placeholder={t.titleExample}
-        onChangeText={() => text.form.clearErrors('title')}
+        onChangeText={title => {
+          text.form.clearErrors('title');
+          text.onTyped({ title });
+        }}
       />
       <FormField
         control={text.form.control}
@@ -85,6 +96,7 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
         label={t.message}
         placeholder={t.messageHint}
         multiline
+        onChangeText={message => text.onTyped({ message })}
       />
       <DraftDocuments
         draft={draft}
@@ -99,7 +111,7 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
       <Card>
         <ScheduleRow schedule={draft.contents} onPress={() => sheets.open({ kind: 'schedule' })} />
       </Card>
-      <EditorSheets key={sheets.key} sheets={sheets} draft={draft} leave={leave} />
+      <EditorSheets key={sheets.key} sheets={sheets} draft={draft} />
     </Screen>
   );
 }

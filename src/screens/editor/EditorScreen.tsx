@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useEnvelope } from '@/api/envelopes';
+import { useServerReachable } from '@/api/server-reachability';
 import { PendingScreen } from '@/components/PendingScreen';
 import { NEW_DRAFT_ID, routes } from '@/routes';
 import { Editor } from './Editor';
@@ -14,11 +15,14 @@ export function EditorScreen({ id }: { id: string }): ReactNode {
 function SavedDraft({ id }: { id: string }): ReactNode {
   const query = useEnvelope(id);
   const [editing, setEditing] = useState(false);
-  // Editing a copy from the cache would undo what was changed on another device.
-  const current = query.isFetchedAfterMount || query.isPaused ? query.data : undefined;
-  if (!editing && current?.status === 'draft') setEditing(true);
+  // Typing in a saved copy, while a later one is on its way, would undo another device's text.
+  const mustWait = useServerReachable() && !query.isFetchedAfterMount;
+  const current = mustWait ? undefined : query.data;
+  const isDraft = current?.status === 'draft';
+  // From then on the editor itself decides when to leave, since a sheet may be open.
+  if (isDraft && !editing) setEditing(true);
 
-  if (editing || current?.status === 'draft') return <Editor savedId={id} />;
+  if (isDraft || editing) return <Editor savedId={id} />;
   if (current) return <Redirect href={routes.envelope(id)} />;
   return <PendingScreen query={{ ...query, data: undefined }} />;
 }

@@ -24,10 +24,9 @@ export type EditorSheet =
 interface Props {
   sheets: Sheets<EditorSheet>;
   draft: Draft;
-  leave: (navigate: () => void) => void;
 }
 
-export function EditorSheets({ sheets, draft, leave }: Props): ReactNode {
+export function EditorSheets({ sheets, draft }: Props): ReactNode {
   const t = useTexts(EDITOR_TEXTS);
   const { current } = sheets;
   const { documents, participants } = draft.contents;
@@ -69,9 +68,9 @@ export function EditorSheets({ sheets, draft, leave }: Props): ReactNode {
     case 'schedule':
       return <ScheduleSheet sheet={sheets} schedule={draft.contents} onSave={draft.update} />;
     case 'send':
-      return <SendSheet sheet={sheets} draft={draft} leave={leave} />;
+      return <SendSheet sheet={sheets} draft={draft} />;
     case 'delete':
-      return <DeleteSheet sheet={sheets} draft={draft} leave={leave} />;
+      return <DeleteSheet sheet={sheets} draft={draft} />;
     case 'unsaved':
       return (
         <ConfirmSheet

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { CHARACTER_NAMES, ROLE_NAMES } from '@core/messages/terms';
@@ -11,7 +11,7 @@ import {
   type Role,
 } from '@core/schemas/participant';
 import { isTaxId, normalizeTaxId } from '@core/tax-id';
-import { api } from '@/api/client';
+import { useWriter } from '@/api/writes';
 import { Chips } from '@/components/Chips';
 import { FormSheet } from '@/components/FormSheet';
 import { Segmented } from '@/components/Segmented';
@@ -37,18 +37,21 @@ export function ParticipantSheet({ sheet, draft, person }: Props): ReactNode {
   const t = useTexts(PARTICIPANT_FORM_TEXTS);
   const common = useTexts(COMMON_TEXTS);
   const locale = useLocale();
-  const form = useParticipantForm(person, draft.contents.participants);
+  const write = useWriter();
+  // Someone whom an unconfirmed try has added must not count as their own duplicate.
+  const [others] = useState(draft.contents.participants);
+  const form = useParticipantForm(person, others);
   const { control, setValue } = form;
   const [role, character] = useWatch({ control, name: ['role', 'character'] });
   const saving = useMutation({
     mutationFn: (body: NewParticipant) =>
-      draft.write(id =>
+      draft.change(id =>
         person.id
-          ? api('updateParticipant', { id, participantId: person.id, body })
-          : api('addParticipant', { id, body }),
+          ? write('updateParticipant', { id, participantId: person.id, body })
+          : write('addParticipant', { id, body }),
       ),
     onSuccess(saved) {
-      draft.applyToCache(({ participants }) => ({ participants: withItem(participants, saved) }));
+      draft.showAccepted(({ participants }) => ({ participants: withItem(participants, saved) }));
       sheet.close();
     },
   });

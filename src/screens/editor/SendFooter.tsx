@@ -14,7 +14,7 @@ import { COMMON_TEXTS } from '@/lang/common';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import type { Draft } from './use-draft';
 import type { DraftText } from './use-draft-text';
-import type { Upload } from './use-uploads';
+import type { Upload } from './use-upload-queue';
 
 interface Props {
   draft: Draft;
@@ -35,7 +35,7 @@ export function SendFooter({ draft, text, uploads, onReady }: Props): ReactNode 
 
   function whyDisabled(): string | null {
     if (!online) return common.needsConnection;
-    if (uploads.some(upload => upload.failed)) return t.retryToSend;
+    if (uploads.some(upload => upload.percent === undefined)) return t.retryToSend;
     return uploads.length > 0 ? t.waitToSend : null;
   }
 

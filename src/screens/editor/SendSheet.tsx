@@ -1,42 +1,40 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { storeEnvelope } from '@/api/envelopes';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import type { SheetControl } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
 import { EDITOR_TEXTS } from '@/lang/editor';
-import { routes } from '@/routes';
-import { sendDraft } from './send-draft';
+import { hasChanged, sendDraft } from './send-draft';
 import type { Draft } from './use-draft';
 
-interface Props {
-  sheet: SheetControl;
-  draft: Draft;
-  leave: (navigate: () => void) => void;
-}
-
-export function SendSheet({ sheet, draft, leave }: Props): ReactNode {
+/** Once the draft has gone out, the editor closes this sheet and opens the envelope. */
+export function SendSheet({ sheet, draft }: { sheet: SheetControl; draft: Draft }): ReactNode {
   const t = useTexts(EDITOR_TEXTS);
   // The sheet covers the editor, so whatever arrives later has not been seen.
   const [seen] = useState(draft.contents);
   const sending = useMutation({
-    mutationFn: () => draft.write(id => sendDraft(id, seen)),
-    onSuccess(envelope) {
-      haptics.success();
-      storeEnvelope(envelope);
-      sheet.close(() => leave(() => router.replace(routes.envelope(envelope.id))));
-    },
+    mutationFn: () => draft.change((id, write) => sendDraft(write, id, seen)),
+    onSuccess: () => haptics.success(),
   });
-  return (
+  const busy = sending.isPending || draft.ended !== null;
+
+  return !busy && hasChanged(seen, draft.contents) ? (
+    <ConfirmSheet
+      {...sheet.props}
+      title={t.changed}
+      message={t.changedHelp}
+      confirmLabel={t.review}
+      onConfirm={() => sheet.close()}
+    />
+  ) : (
     <ConfirmSheet
       {...sheet.props}
       title={t.sendQuestion}
       message={t.sendWarning(seen.documents.length, seen.participants.length)}
       confirmLabel={t.sendNow}
       needsConnection
-      busy={sending.isPending || sending.isSuccess}
+      busy={busy}
       error={sending.error}
       onConfirm={sending.mutate}
     />

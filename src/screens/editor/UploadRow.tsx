@@ -5,17 +5,21 @@ import { Row } from '@/components/Row';
 import { TextButton } from '@/components/TextButton';
 import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
+import { findPickedFile } from '@/device/files';
 import { COMMON_TEXTS } from '@/lang/common';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { space, TOUCH_TARGET } from '@/theme';
-import type { Upload, Uploads } from './use-uploads';
+import type { Upload } from './use-upload-queue';
+import type { Uploads } from './use-uploads';
 
 export function UploadRow({ upload, uploads }: { upload: Upload; uploads: Uploads }): ReactNode {
   const t = useTexts(EDITOR_TEXTS);
   const common = useTexts(COMMON_TEXTS);
   const styles = useStyles();
   const online = useOnline();
-  const { file, percent, failed } = upload;
+  const { file, percent = 0 } = upload;
+  const failed = upload.percent === undefined;
+  const failure = failed && (findPickedFile(file) ? t.uploadFailed : t.chooseAgain);
   const progress = percent < 100 ? t.uploading(percent) : t.checkingFile;
 
   return (
@@ -24,7 +28,7 @@ export function UploadRow({ upload, uploads }: { upload: Upload; uploads: Upload
         icon={failed ? 'alert-circle-outline' : 'cloud-upload-outline'}
         iconTone={failed ? 'bad' : 'primary'}
         title={file.name}
-        subtitle={failed ? t.uploadFailed : progress}
+        subtitle={failure || progress}
         subtitleTone={failed ? 'bad' : 'neutral'}
         trailing={
           <TextButton

@@ -1,16 +1,20 @@
+import type { ApiClient } from '@core/api/client';
 import type { Envelope, EnvelopeChanges } from '@core/schemas/envelope';
-import { api } from '@/api/client';
-import { storeEnvelope } from '@/api/envelopes';
-import { queryClient } from '@/api/query-client';
-import { queryKeys } from '@/api/query-keys';
+import { heldEnvelope, readEnvelope, refreshEnvelope, storeEnvelope } from '@/api/envelopes';
+import { createWriter } from '@/api/writes';
+import { NEW_DRAFT_ID } from '@/routes';
 
 export interface DraftWriter {
-  /** Runs after every earlier write. The first one creates the draft. */
-  write: <Result>(change: (id: string) => Result | Promise<Result>) => Promise<Result>;
-  update: (changes: EnvelopeChanges) => Promise<void>;
-  /** Shows a change that the server has accepted, without reading the draft again. */
-  applyToCache: (change: (draft: Envelope) => Partial<Envelope>) => void;
-  /** The draft once every write has ended, if there is one. */
+  /** `NEW_DRAFT_ID` until the draft has been created. */
+  currentId: () => string;
+  /** Runs after every earlier change. The first one creates the draft. */
+  change: <Result>(
+    run: (id: string, write: ApiClient) => Result | Promise<Result>,
+  ) => Promise<Result>;
+  update: (changes: EnvelopeChanges) => Promise<Envelope>;
+  /** Shows a change that the server has accepted at once, then reads the draft again. */
+  showAccepted: (change: (draft: Envelope) => Partial<Envelope>) => void;
+  /** The draft as the server has it once every change has ended, if it can be read. */
   settled: () => Promise<Envelope | undefined>;
 }
 
@@ -22,40 +26,42 @@ interface Options {
 }
 
 export function createDraftWriter({ id, untitled, onCreated }: Options): DraftWriter {
+  const write = createWriter();
   let last: Promise<unknown> = Promise.resolve();
 
-  const current = (): Envelope | undefined =>
-    id === undefined ? undefined : queryClient.getQueryData(queryKeys.envelope(id));
-
   async function create(): Promise<string> {
-    const draft = await api('createEnvelope', {
-      body: { title: untitled, ordering: 'sequential' },
-    });
-    id = draft.id;
-    storeEnvelope(draft);
+    ({ id } = await write('createEnvelope', { body: { title: untitled, ordering: 'sequential' } }));
     onCreated(id);
     return id;
   }
 
-  const write: DraftWriter['write'] = change => {
-    const result = last.then(async () => change(id ?? (await create())));
+  const change: DraftWriter['change'] = run => {
+    const result = last.then(async () => run(id ?? (await create()), write));
     last = result.catch(() => undefined);
     return result;
   };
 
   return {
-    write,
-    update: body => write(id => api('updateEnvelope', { id, body }).then(storeEnvelope)),
-    applyToCache(change) {
-      const draft = current();
-      if (draft) storeEnvelope({ ...draft, ...change(draft) });
+    currentId: () => id ?? NEW_DRAFT_ID,
+    change,
+    update: body => change(id => write('updateEnvelope', { id, body })),
+    showAccepted(change) {
+      const draft = id && heldEnvelope(id);
+      if (!draft) return;
+      storeEnvelope({ ...draft, ...change(draft) });
+      void refreshEnvelope(draft.id);
     },
-    settled: () => last.then(current),
+    settled: () => last.then(() => (id ? readEnvelope(id) : undefined)).catch(() => undefined),
   };
 }
 
-/** Replaces the item that has the same id, or appends it. */
-export function withItem<Item extends { id: string }>(items: Item[], item: Item): Item[] {
-  const known = items.some(({ id }) => id === item.id);
-  return known ? items.map(other => (other.id === item.id ? item : other)) : [...items, item];
+/** Replaces the item that has the same id, or inserts it. */
+export function withItem<Item extends { id: string }>(
+  items: Item[],
+  item: Item,
+  place = items.length,
+): Item[] {
+  return items.some(({ id }) => id === item.id)
+    ? items.map(other => (other.id === item.id ? item : other))
+    : [...items.slice(0, place), item, ...items.slice(place)];
 }

@@ -1,25 +1,35 @@
-import type { Envelope } from '@core/schemas/envelope';
-import { api } from '@/api/client';
-import { storeEnvelope } from '@/api/envelopes';
-import { EDITOR_TEXTS } from '@/lang/editor';
-import { ExplainedError } from '@/lang/explained-error';
+import type { ApiClient } from '@core/api/client';
+import { LacreError } from '@core/errors';
+import { readEnvelope } from '@/api/envelopes';
 import type { DraftContents } from './use-draft';
 
-function itemsOf({ documents, participants }: DraftContents): string[] {
-  return [...documents.map(({ id }) => id), ...participants.map(({ email }) => email)];
+/** All that the editor shows of a draft. */
+function shownOf(draft: DraftContents): string {
+  return JSON.stringify([
+    [draft.title, draft.message, draft.ordering, draft.deadlineAt, draft.reminderEveryDays],
+    draft.documents.map(({ id }) => id),
+    draft.participants.map(one => [
+      one.email,
+      one.name,
+      one.role,
+      one.character,
+      one.expectedTaxId,
+    ]),
+  ]);
+}
+
+export function hasChanged(seen: DraftContents, now: DraftContents): boolean {
+  return shownOf(seen) !== shownOf(now);
 }
 
 /**
- * Sending cannot be undone, and the server may hold more than the person has seen: an upload that
- * was removed too late to stop it, or something added on another device.
+ * Sending cannot be undone, so only the draft that the person has seen goes out. Its revision is
+ * read here because the reply to adding a document or a participant carries none.
  */
-export async function sendDraft(id: string, seen: DraftContents): Promise<Envelope> {
-  const stored = await api('getEnvelope', { id });
-  // An earlier try went through, and only its reply was lost.
-  if (stored.status !== 'draft') return stored;
-
-  const seenItems = new Set(itemsOf(seen));
-  if (itemsOf(stored).every(item => seenItems.has(item))) return api('sendEnvelope', { id });
-  storeEnvelope(stored);
-  throw new ExplainedError(EDITOR_TEXTS.changedUnseen);
+export async function sendDraft(write: ApiClient, id: string, seen: DraftContents): Promise<void> {
+  const stored = await readEnvelope(id);
+  // It was sent from another device, or by an earlier try whose reply was lost.
+  if (stored.status !== 'draft') return;
+  if (hasChanged(seen, stored)) throw new LacreError('draft_changed');
+  await write('sendEnvelope', { id, body: { revision: stored.revision } });
 }

@@ -1,20 +1,24 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 import { MAX_TITLE_LENGTH } from '@core/limits';
 import { NewEnvelope } from '@core/schemas/envelope';
 import { toLine, toParagraphs } from '@core/text';
+import { useServerReachable } from '@/api/server-reachability';
 import { useOnline } from '@/api/use-online';
 import { useSchemaForm } from '@/components/use-schema-form';
 import { useTexts } from '@/contexts/language';
 import { withoutPdfExtension } from '@/device/file-name';
 import { EDITOR_TEXTS } from '@/lang/editor';
+import { useAppDispatch } from '@/store/hooks';
+import { TEXT_FIELDS, textSaved, textTyped, type TypedText } from '@/store/unsaved-drafts';
 import type { Draft } from './use-draft';
 
 const SAVE_AFTER_MS = 600;
 
-const TextFields = v.pick(NewEnvelope, ['title', 'message']);
+const TextFields = v.pick(NewEnvelope, TEXT_FIELDS);
+const AS_STORED = { title: toLine, message: toParagraphs };
 
 export interface DraftText {
   form: UseFormReturn<v.InferInput<typeof TextFields>, unknown, v.InferOutput<typeof TextFields>>;
@@ -22,6 +26,7 @@ export interface DraftText {
   unsaved: boolean;
   saving: boolean;
   error: unknown;
+  onTyped: (typed: TypedText) => void;
   /** Whether the server now has what was typed. */
   save: () => Promise<boolean>;
   suggestTitle: (fileName: string) => void;
@@ -31,49 +36,70 @@ function typedTitle(stored: string): string {
   return Object.values(EDITOR_TEXTS.untitled).includes(stored) ? '' : stored;
 }
 
-/** The title and the message, which save themselves when typing pauses. */
-export function useDraftText({ contents, update }: Draft): DraftText {
+/**
+ * The title and the message, which save themselves when typing pauses. Until then the device keeps
+ * them. Only a field that was typed in is sent, so that it cannot undo another device's typing.
+ */
+export function useDraftText(draft: Draft): DraftText {
   const { untitled } = useTexts(EDITOR_TEXTS);
+  const dispatch = useAppDispatch();
   const online = useOnline();
-  const saved = { title: typedTitle(contents.title), message: contents.message ?? '' };
-  const form = useSchemaForm(TextFields, saved);
-  const typed = useWatch({ control: form.control });
-  const title = toLine(typed.title ?? '');
-  const message = toParagraphs(typed.message ?? '');
-  const text = { title: title || untitled, message };
-  const unsaved = typedTitle(title) !== saved.title || message !== saved.message;
-  const savable = unsaved && online && v.is(TextFields, text);
-  const { mutate, mutateAsync, error, isIdle } = useMutation({ mutationFn: () => update(text) });
-  const untouched = !form.formState.isDirty && isIdle;
+  const reachable = useServerReachable();
+  const typed = draft.unsaved.text;
+  const { title = typedTitle(draft.contents.title), message = draft.contents.message ?? '' } =
+    typed;
+  const form = useSchemaForm(TextFields, { title, message });
 
-  // An editor that was merely left open must not undo what was typed on another device.
+  const blank = !toLine(title) && !toParagraphs(message);
+  const unsaved = Object.keys(typed).length > 0 && (draft.exists || !blank);
+  const valid = v.is(TextFields, { title: toLine(title) || untitled, message });
+  const savable = unsaved && online && valid;
+  const { mutate, mutateAsync, error } = useMutation({
+    mutationFn: (text: TypedText) =>
+      draft.update(
+        text.title === undefined ? text : { ...text, title: toLine(text.title) || untitled },
+      ),
+    onSuccess: (_, saved) => void dispatch(textSaved({ draftId: draft.currentId(), saved })),
+  });
+
   useEffect(() => {
-    if (untouched) form.reset({ title: saved.title, message: saved.message });
-  }, [untouched, saved.title, saved.message, form]);
+    const latest = { title, message };
+    for (const field of TEXT_FIELDS) {
+      const tidy = AS_STORED[field];
+      // Saving trims the text, which must not take a space from under the cursor.
+      if (tidy(form.getValues(field) ?? '') !== tidy(latest[field])) {
+        form.setValue(field, latest[field]);
+      }
+    }
+  }, [title, message, form]);
 
   useEffect(() => {
     if (!savable) return;
-    const timer = setTimeout(mutate, SAVE_AFTER_MS);
+    const timer = setTimeout(() => mutate(typed), SAVE_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [savable, title, message, mutate]);
+  }, [savable, reachable, typed, mutate]);
+
+  const onTyped = (text: TypedText): void =>
+    void dispatch(textTyped({ draftId: draft.currentId(), typed: text }));
 
   return {
     form,
-    blank: !title && !message,
+    blank,
     unsaved,
     saving: savable && !error,
     error: unsaved ? error : null,
+    onTyped,
     save: async () =>
       savable
-        ? mutateAsync().then(
+        ? mutateAsync(typed).then(
             () => true,
             () => false,
           )
         : !unsaved,
     suggestTitle(fileName) {
       if (form.getValues('title').trim()) return;
-      const letters = [...withoutPdfExtension(fileName)].slice(0, MAX_TITLE_LENGTH);
-      form.setValue('title', letters.join(''), { shouldValidate: true, shouldDirty: true });
+      onTyped({ title: [...withoutPdfExtension(fileName)].slice(0, MAX_TITLE_LENGTH).join('') });
+      form.clearErrors('title');
     },
   };
 }

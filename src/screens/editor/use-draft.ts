@@ -1,14 +1,15 @@
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { DEFAULT_REMINDER_DAYS } from '@core/limits';
 import type { Envelope, EnvelopeChanges } from '@core/schemas/envelope';
-import { api } from '@/api/client';
-import { refreshEnvelope } from '@/api/envelopes';
-import { queryKeys } from '@/api/query-keys';
+import { envelopeQuery } from '@/api/envelopes';
+import { hasCode } from '@/api/unreachable-error';
 import { useTexts } from '@/contexts/language';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { NEW_DRAFT_ID } from '@/routes';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { draftCreated, NO_UNSAVED_WORK, type UnsavedWork } from '@/store/unsaved-drafts';
 import { createDraftWriter, type DraftWriter } from './draft-writer';
 
 export type DraftContents = Pick<
@@ -36,7 +37,9 @@ const BLANK: DraftContents = {
 
 export interface Draft extends DraftWriter {
   exists: boolean;
+  ended: 'sent' | 'deleted' | null;
   contents: DraftContents;
+  unsaved: UnsavedWork;
   /** Shown at once, and undone if the server refuses. */
   arrange: (arrangement: Arrangement) => void;
   remove: (list: DraftList, itemId: string) => void;
@@ -50,6 +53,7 @@ function sortedBy<Item extends { id: string }>(items: Item[], order?: string[]):
 export function useDraft(savedId: string | undefined): Draft {
   const { untitled } = useTexts(EDITOR_TEXTS);
   const navigation = useNavigation<{ setParams: (params: { id: string }) => void }>();
+  const dispatch = useAppDispatch();
   const [id, setId] = useState(savedId);
   const [writer] = useState(() =>
     createDraftWriter({
@@ -57,34 +61,45 @@ export function useDraft(savedId: string | undefined): Draft {
       untitled,
       onCreated(createdId) {
         setId(createdId);
+        dispatch(draftCreated({ draftId: NEW_DRAFT_ID, createdId }));
         // A reload then opens this draft, not another new one.
         navigation.setParams({ id: createdId });
       },
     }),
   );
-  const { data: saved = BLANK } = useQuery<DraftContents>({
-    queryKey: queryKeys.envelope(id ?? NEW_DRAFT_ID),
-    queryFn: id ? () => api('getEnvelope', { id }) : skipToken,
+  const unsaved = useAppSelector(state => state.unsavedDrafts[writer.currentId()]);
+  const { data, error } = useQuery({
+    ...envelopeQuery(id ?? NEW_DRAFT_ID),
+    enabled: id !== undefined,
     staleTime: Infinity,
   });
+  // A deleted draft stays on screen while the editor closes.
+  const [latest, setLatest] = useState(data);
+  if (data && data !== latest) setLatest(data);
+  const saved = latest ?? BLANK;
+  const sent = latest && latest.status !== 'draft' ? 'sent' : null;
 
   const arranging = useMutation({
     mutationFn: (arrangement: Arrangement) => writer.update(arrangement),
-    onError: () => void (id && refreshEnvelope(id)),
   });
   const removal = useMutation({
     mutationFn: ([list, itemId]: [DraftList, string]) =>
-      writer.write(async draftId => {
-        if (list === 'documents') await api('deleteDocument', { id: itemId });
-        else await api('removeParticipant', { id: draftId, participantId: itemId });
-        writer.applyToCache(draft => ({ [list]: draft[list].filter(item => item.id !== itemId) }));
+      writer.change(async (draftId, write) => {
+        if (list === 'documents') await write('deleteDocument', { id: itemId });
+        else await write('removeParticipant', { id: draftId, participantId: itemId });
+        writer.showAccepted(draft => ({ [list]: draft[list].filter(item => item.id !== itemId) }));
       }),
   });
+  // A removal that went unconfirmed is no failure once its item has left the draft.
+  const [list, itemId] = removal.variables ?? [];
+  const stillThere = list && saved[list].some(item => item.id === itemId);
   const pending = arranging.isPending ? arranging.variables : {};
 
   return {
     ...writer,
     exists: id !== undefined,
+    ended: hasCode(error, 'not_found') ? 'deleted' : sent,
+    unsaved: unsaved ?? NO_UNSAVED_WORK,
     contents: {
       ...saved,
       ordering: pending.ordering ?? saved.ordering,
@@ -93,6 +108,6 @@ export function useDraft(savedId: string | undefined): Draft {
     },
     arrange: arranging.mutate,
     remove: (...item) => removal.mutate(item),
-    error: arranging.error ?? removal.error,
+    error: arranging.error ?? (stillThere ? removal.error : null),
   };
 }

@@ -1,10 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { correctableFields } from '@core/rules/contents';
 import type { Envelope } from '@core/schemas/envelope';
 import type { NewParticipant, Participant } from '@core/schemas/participant';
-import { api } from '@/api/client';
-import { refreshEnvelope } from '@/api/envelopes';
+import { useWriter } from '@/api/writes';
 import { FormSheet } from '@/components/FormSheet';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
@@ -24,17 +22,17 @@ interface Props {
 export function CorrectionSheet({ sheet, envelope, participant }: Props): ReactNode {
   const t = useTexts(ENVELOPE_MENU_TEXTS);
   const common = useTexts(COMMON_TEXTS);
-  const fields = correctableFields(envelope, participant);
+  const fields = participant.correctableFields;
+  const write = useWriter();
   const form = useParticipantForm(participant, envelope.participants);
   const correction = useMutation({
     mutationFn: (person: NewParticipant) =>
-      api('updateParticipant', {
+      write('updateParticipant', {
         id: envelope.id,
         participantId: participant.id,
         body: Object.fromEntries(fields.map(field => [field, person[field]])),
       }),
     onSuccess: () => sheet.close(),
-    onSettled: () => void refreshEnvelope(envelope.id),
   });
 
   return (

@@ -1,46 +1,53 @@
 import type { ReactNode } from 'react';
-import { may } from '@core/rules/permissions';
+import { participantsInTurn } from '@core/rules/turn';
 import type { Envelope } from '@core/schemas/envelope';
 import { Notice } from '@/components/Notice';
-import { useAccount } from '@/contexts/account';
-import { useFormat, useTexts } from '@/contexts/language';
-import { isBeingSealed } from '@/features/envelope/use-open-envelope';
-import { ENVELOPE_TEXTS } from '@/lang/envelope';
-import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
+import { useFormat, useLocale, useTexts } from '@/contexts/language';
+import { ENVELOPE_TEXTS, REMINDER_TEXTS } from '@/lang/envelope';
 import { SCHEDULE_TEXTS } from '@/lang/schedule';
+import { joinWithDots } from '@/lang/texts';
+import { voidReasonText } from '@/lang/void-reason';
+
+/** Worst first: a reminder counts as sent only once every one of its mails has been. */
+const REMINDER_STATES = [
+  { status: 'failed', tone: 'bad' },
+  { status: 'waiting', tone: 'waiting' },
+  { status: 'sent', tone: 'good' },
+] as const;
+
+function ReminderNotice({ envelope }: { envelope: Envelope }): ReactNode {
+  const t = useTexts(REMINDER_TEXTS);
+  const { dateTime } = useFormat();
+  const mails = participantsInTurn(envelope).flatMap(({ lastMail }) =>
+    lastMail?.occasion === 'reminder' ? lastMail.status : [],
+  );
+  const state = REMINDER_STATES.find(({ status }) => mails.includes(status));
+  if (!state || !envelope.lastRemindedAt) return null;
+  const message = joinWithDots(t[state.status], t.lastAsked(dateTime(envelope.lastRemindedAt)));
+  return <Notice tone={state.tone} icon="notifications" message={message} />;
+}
 
 export function EnvelopeNotices({ envelope }: { envelope: Envelope }): ReactNode {
   const t = useTexts(ENVELOPE_TEXTS);
-  const { reminded } = useTexts(ENVELOPE_MENU_TEXTS);
   const { due } = useTexts(SCHEDULE_TEXTS);
   const { dateTime } = useFormat();
-  const user = useAccount();
-  const { status, deadlineAt, lastRemindedAt } = envelope;
+  const locale = useLocale();
+  const { status, deadlineAt } = envelope;
 
-  if (status === 'voided') {
-    const rejecter = envelope.participants.find(participant => participant.status === 'rejected');
-    const reason = rejecter
-      ? t.rejectedBy(rejecter.name, rejecter.rejectReason ?? '')
-      : t.voidedBy(envelope.ownerName || envelope.ownerEmail, envelope.voidReason ?? '');
-    return <Notice tone="bad" message={envelope.voidCause === 'deadline' ? t.expired : reason} />;
-  }
+  if (status === 'voided') return <Notice tone="bad" message={voidReasonText(envelope)[locale]} />;
+  if (envelope.sealingHeldUp) return <Notice tone="waiting" message={t.sealingHeldUp} />;
   if (status === 'completed') {
-    return (
-      isBeingSealed(envelope) && (
-        <Notice tone="primary" icon="hourglass" message={t.preparingFiles} />
-      )
-    );
+    const sealed = envelope.documents.every(document => document.signedStorageKey);
+    return !sealed && <Notice tone="primary" icon="hourglass" message={t.preparingFiles} />;
   }
-  const turnToCome = !envelope.myAction && may('reject', envelope, user);
+  const turnToCome = !envelope.myAction && envelope.myPermissions.includes('reject');
   return (
     <>
       {turnToCome && <Notice tone="primary" message={t.waitingForOthers} />}
       {deadlineAt !== null && (
         <Notice tone="waiting" icon="hourglass" message={due(dateTime(deadlineAt))} />
       )}
-      {lastRemindedAt !== null && may('manage', envelope, user) && (
-        <Notice tone="good" icon="notifications" message={reminded(dateTime(lastRemindedAt))} />
-      )}
+      <ReminderNotice envelope={envelope} />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { may } from '@core/rules/permissions';
 import type { Envelope } from '@core/schemas/envelope';
 import { refreshEnvelope } from '@/api/envelopes';
 import { Card } from '@/components/Card';
@@ -10,7 +9,6 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useSheets } from '@/components/use-sheets';
-import { useAccount } from '@/contexts/account';
 import { useTexts } from '@/contexts/language';
 import { EnvelopeHero } from '@/features/envelope/EnvelopeHero';
 import { useOpenEnvelope } from '@/features/envelope/use-open-envelope';
@@ -41,12 +39,12 @@ export function EnvelopeScreen({ id }: { id: string }): ReactNode {
 function SentEnvelope({ envelope }: { envelope: Envelope }): ReactNode {
   const t = useTexts(ENVELOPE_TEXTS);
   const { options } = useTexts(ENVELOPE_MENU_TEXTS);
-  const user = useAccount();
   const sheets = useSheets<EnvelopeSheet>();
   useRecordFirstView(envelope);
-  const { id, message } = envelope;
+  const { id, message, myPermissions } = envelope;
   const action = envelope.status === 'completed' ? 'package' : envelope.myAction;
-  const hasMenu = may('duplicate', envelope, user) || (may('reject', envelope, user) && !action);
+  const hasMenu =
+    myPermissions.includes('duplicate') || (myPermissions.includes('reject') && !action);
 
   return (
     <Screen

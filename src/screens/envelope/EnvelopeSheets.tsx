@@ -1,14 +1,13 @@
-import type { ReactNode } from 'react';
-import { correctableFields } from '@core/rules/contents';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
-import { api } from '@/api/client';
-import { storeEnvelope } from '@/api/envelopes';
+import { useWriter } from '@/api/writes';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import type { Sheets } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
+import { InvitationLinksSheet } from '@/features/participants/InvitationLinksSheet';
 import { ScheduleSheet } from '@/features/schedule/ScheduleSheet';
 import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
 import { CorrectionSheet } from './CorrectionSheet';
@@ -26,7 +25,14 @@ interface Props {
 export function EnvelopeSheets({ sheets, envelope }: Props): ReactNode {
   const t = useTexts(ENVELOPE_MENU_TEXTS);
   const { current } = sheets;
-  const { id } = envelope;
+  const { id, status } = envelope;
+  const write = useWriter();
+
+  // Once the envelope has ended, whoever ended it, only the menu has anything left to offer.
+  const closeForms = useEffectEvent(() => current?.kind === 'menu' || sheets.close());
+  useEffect(() => {
+    if (status !== 'in_progress') closeForms();
+  }, [status]);
 
   switch (current?.kind) {
     case 'menu':
@@ -41,15 +47,17 @@ export function EnvelopeSheets({ sheets, envelope }: Props): ReactNode {
         <ScheduleSheet
           sheet={sheets}
           schedule={envelope}
-          onSave={body => api('updateEnvelope', { id, body }).then(storeEnvelope)}
+          onSave={body => write('updateEnvelope', { id, body })}
         />
       );
+    case 'links':
+      return <InvitationLinksSheet sheet={sheets} envelope={envelope} />;
     case 'choose':
       return (
         <Sheet {...sheets.props} title={t.correctSomeone}>
           <Card inner>
             {envelope.participants
-              .filter(participant => correctableFields(envelope, participant).length > 0)
+              .filter(participant => participant.correctableFields.length > 0)
               .map(participant => (
                 <Row
                   key={participant.id}

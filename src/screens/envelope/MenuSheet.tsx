@@ -1,29 +1,26 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { correctableFields } from '@core/rules/contents';
-import { may } from '@core/rules/permissions';
 import { secondsUntilReminder } from '@core/rules/schedule';
 import type { Envelope } from '@core/schemas/envelope';
-import { api } from '@/api/client';
-import { storeEnvelope } from '@/api/envelopes';
 import { useOnline } from '@/api/use-online';
+import { useWriter } from '@/api/writes';
 import { Card } from '@/components/Card';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import type { SheetControl } from '@/components/use-sheets';
-import { useAccount } from '@/contexts/account';
 import { useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
 import { ScheduleRow } from '@/features/schedule/ScheduleRow';
 import { COMMON_TEXTS } from '@/lang/common';
 import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
+import { INVITATION_TEXTS } from '@/lang/invitation';
 import { routes } from '@/routes';
 
 /** The options that lead to a sheet of their own. */
-export type MenuOption = 'void' | 'reject' | 'schedule' | 'choose';
+export type MenuOption = 'void' | 'reject' | 'schedule' | 'choose' | 'links';
 
 interface Props {
   sheet: SheetControl;
@@ -34,23 +31,24 @@ interface Props {
 export function MenuSheet({ sheet, envelope, onOpen }: Props): ReactNode {
   const t = useTexts(ENVELOPE_MENU_TEXTS);
   const common = useTexts(COMMON_TEXTS);
-  const user = useAccount();
+  const { links } = useTexts(INVITATION_TEXTS);
+  const write = useWriter();
   const online = useOnline();
   const [openedAt] = useState(() => new Date());
   const action = useMutation({
-    mutationFn: (call: 'remindEnvelope' | 'duplicateEnvelope') => api(call, { id: envelope.id }),
+    mutationFn: (call: 'remindEnvelope' | 'duplicateEnvelope') => write(call, { id: envelope.id }),
     onSuccess(reply) {
       haptics.success();
-      storeEnvelope(reply);
       sheet.close(() => reply.status === 'draft' && router.push(routes.draft(reply.id)));
     },
   });
   const disabled = !online || action.isPending || action.isSuccess;
-  const manages = may('manage', envelope, user);
+  const manages = envelope.myPermissions.includes('manage');
   const minutesToWait = action.isSuccess
     ? 0
     : Math.ceil(secondsUntilReminder(envelope, openedAt) / 60);
-  const correctable = envelope.participants.some(one => correctableFields(envelope, one).length);
+  const hasLinks = envelope.participants.some(one => one.invitationUrl);
+  const correctable = envelope.participants.some(one => one.correctableFields.length);
 
   return (
     <Sheet {...sheet.props} title={t.options} dismissible={!action.isPending}>
@@ -65,6 +63,9 @@ export function MenuSheet({ sheet, envelope, onOpen }: Props): ReactNode {
             disabled={disabled || minutesToWait > 0}
             onPress={() => action.mutate('remindEnvelope')}
           />
+          {hasLinks && (
+            <Row icon="link-outline" title={links} chevron onPress={() => onOpen('links')} />
+          )}
           <ScheduleRow schedule={envelope} onPress={() => onOpen('schedule')} />
           {correctable && (
             <Row
@@ -78,7 +79,7 @@ export function MenuSheet({ sheet, envelope, onOpen }: Props): ReactNode {
         </Card>
       )}
       <Card inner>
-        {may('duplicate', envelope, user) && (
+        {envelope.myPermissions.includes('duplicate') && (
           <Row
             icon="copy-outline"
             title={t.useAgain}
@@ -87,7 +88,7 @@ export function MenuSheet({ sheet, envelope, onOpen }: Props): ReactNode {
             onPress={() => action.mutate('duplicateEnvelope')}
           />
         )}
-        {may('reject', envelope, user) && !envelope.myAction && (
+        {envelope.myPermissions.includes('reject') && !envelope.myAction && (
           <Row
             icon="close-circle-outline"
             tone="bad"

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CHARACTER_NAMES, ROLE_NAMES } from '@core/messages/terms';
-import { correctableFields } from '@core/rules/contents';
 import { actingOrder, participantsInTurn } from '@core/rules/turn';
 import type { Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
@@ -38,18 +37,25 @@ export function ParticipantProgress({ envelope, onCorrect }: Props): ReactNode {
     return inTurn.includes(participant) ? 'current' : 'pending';
   }
 
-  function latestNews({ status, role, actedAt, viewedAt }: Participant): string {
+  function latestNews({ status, role, actedAt, viewedAt, lastMail }: Participant): string {
     if (actedAt && status === 'rejected') return t.rejected(dateTime(actedAt));
     if (actedAt) return (role === 'reviewer' ? t.approved : t.signed)(dateTime(actedAt));
     if (status === 'pending') return t.pending;
-    return viewedAt ? t.viewed(dateTime(viewedAt)) : t.notified;
+    if (viewedAt) return t.viewed(dateTime(viewedAt));
+    return lastMail?.status === 'sent' ? t.notified : t.notOpened;
+  }
+
+  function mailTrouble({ email, lastMail, mailUndelivered }: Participant): string | null {
+    if (mailUndelivered) return t.undelivered(email);
+    return lastMail?.status === 'waiting' ? t.mailWaiting : null;
   }
 
   function stepOf(participant: Participant): TimelineStep {
-    const { id, name, email, role, character, mailUndelivered, status } = participant;
+    const { id, name, email, role, character, lastMail, actedAt } = participant;
     const part = character ? CHARACTER_NAMES[character] : ROLE_NAMES[role];
-    const unreached = mailUndelivered && status === 'notified';
-    const correction = correctableFields(envelope, participant).length > 0 && (
+    const trouble = mailTrouble(participant);
+    const reminded = !actedAt && lastMail?.occasion === 'reminder' && lastMail.status === 'sent';
+    const correction = participant.correctableFields.length > 0 && (
       <TextButton
         icon="create-outline"
         label={menu.correct}
@@ -60,14 +66,14 @@ export function ParticipantProgress({ envelope, onCorrect }: Props): ReactNode {
     return {
       key: id,
       title: email === user.email ? t.you(name) : name,
-      detail: joinWithDots(part[locale], !unreached && latestNews(participant)),
+      detail: joinWithDots(part[locale], latestNews(participant), reminded && t.reminded),
       state: stateOf(participant),
-      children: mailUndelivered && (
+      children: trouble !== null && (
         <View style={styles.warning}>
           <Text variant="detail" tone="waiting">
-            {t.undelivered(email)}
+            {trouble}
           </Text>
-          {correction}
+          {participant.mailUndelivered && correction}
         </View>
       ),
     };

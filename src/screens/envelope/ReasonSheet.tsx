@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ReasonRequest } from '@core/schemas/envelope';
-import { api } from '@/api/client';
-import { refreshEnvelope, storeEnvelope } from '@/api/envelopes';
+import { useWriter } from '@/api/writes';
 import { FormField } from '@/components/FormField';
 import { FormSheet } from '@/components/FormSheet';
 import { Text } from '@/components/Text';
@@ -20,13 +19,10 @@ interface Props {
 export function ReasonSheet({ sheet, id, action }: Props): ReactNode {
   const t = useTexts(ENVELOPE_MENU_TEXTS);
   const { control, handleSubmit, formState } = useSchemaForm(ReasonRequest, { reason: '' });
+  const write = useWriter();
   const ending = useMutation({
-    mutationFn: (body: { reason: string }) => api(`${action}Envelope`, { id, body }),
-    onSuccess(envelope) {
-      storeEnvelope(envelope);
-      sheet.close();
-    },
-    onError: () => void refreshEnvelope(id),
+    mutationFn: (body: { reason: string }) => write(`${action}Envelope`, { id, body }),
+    onSuccess: () => sheet.close(),
   });
 
   return (

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
-import { useDeleteDraft } from '@/api/envelopes';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useTexts } from '@/contexts/language';
+import { useDeleteDraft } from '@/features/envelope/use-delete-draft';
 import { COMMON_TEXTS } from '@/lang/common';
 import { INBOX_TEXTS } from '@/lang/inbox';
 

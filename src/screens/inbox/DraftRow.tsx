@@ -1,8 +1,9 @@
 import { memo, useRef, useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Envelope } from '@core/schemas/envelope';
 import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
 import { useTexts } from '@/contexts/language';
 import { makeStyles, useColors } from '@/contexts/theme';
 import { INBOX_TEXTS } from '@/lang/inbox';
@@ -40,14 +41,14 @@ export const DraftRow = memo(function DraftRow({ draft, onDelete }: Props): Reac
       )}
     >
       <EnvelopeRow envelope={draft} disabled={swiping} />
-      <Pressable
+      <Touchable
         role="button"
         aria-label={t.deleteDraft(draft.title)}
         onPress={() => onDelete(draft)}
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       >
         <Icon name="trash-outline" size={20} tone="neutral" />
-      </Pressable>
+      </Touchable>
     </Swipeable>
   );
 });

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { InboxTab } from '@/api/inbox';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useTexts } from '@/contexts/language';
@@ -15,16 +14,17 @@ const ICONS = {
   drafts: 'pencil',
   voided: 'archive',
   search: 'search',
+  not_saved: 'cloud-offline',
 } as const;
 
-export function EmptyInbox({ reason }: { reason: InboxTab | 'search' }): ReactNode {
+export function EmptyInbox({ reason }: { reason: keyof typeof ICONS }): ReactNode {
   const t = useTexts(INBOX_TEXTS);
   const titles = useTexts(EMPTY_INBOX_TITLES);
   const help = useTexts(EMPTY_INBOX_HELP);
   const router = useRouter();
   return (
     <EmptyState icon={ICONS[reason]} title={titles[reason]} message={help[reason]}>
-      {reason !== 'search' && (
+      {reason !== 'search' && reason !== 'not_saved' && (
         <Button
           variant={reason === 'all' ? 'primary' : 'secondary'}
           icon="add"

@@ -1,10 +1,11 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { Envelope } from '@core/schemas/envelope';
+import type { Inbox } from '@/api/inbox';
 import { ListEnd } from '@/components/ListEnd';
 import { useColumnAboveTabBar } from '@/components/TabScreen';
 import { useRefreshControl } from '@/components/use-refresh-control';
+import { ExpiryWarning } from '@/features/credential/ExpiryWarning';
 import { space } from '@/theme';
 import { DeleteDraftSheet } from './DeleteDraftSheet';
 import { DraftRow } from './DraftRow';
@@ -12,7 +13,7 @@ import { EnvelopeRow } from './EnvelopeRow';
 import type { Selection } from './use-selection';
 
 interface Props {
-  query: UseInfiniteQueryResult;
+  inbox: Inbox;
   envelopes: Envelope[];
   selection: Selection;
   empty: ReactElement;
@@ -20,7 +21,7 @@ interface Props {
 }
 
 export function EnvelopeList({
-  query,
+  inbox: { pages: query, savedOnly },
   envelopes,
   selection,
   empty,
@@ -60,7 +61,14 @@ export function EnvelopeList({
         ListEmptyComponent={empty}
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
-          query.isRefetchError ? <ListEnd error={query.error} onRetry={query.refetch} /> : null
+          <>
+            {query.isRefetchError && !savedOnly && (
+              <ListEnd error={query.error} onRetry={query.refetch} />
+            )}
+            <ExpiryWarning />
+            {/* Earns the gap below a notice, and takes no room without one. */}
+            <View />
+          </>
         }
         ListFooterComponent={
           <ListEnd
@@ -77,5 +85,5 @@ export function EnvelopeList({
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, paddingTop: space.xs },
-  header: { marginBottom: space.md },
+  header: { gap: space.md },
 });

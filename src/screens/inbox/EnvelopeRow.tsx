@@ -1,16 +1,17 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { CHARACTER_NAMES, ROLE_NAMES } from '@core/messages/terms';
 import { participantOf } from '@core/rules/state';
-import { progressOf } from '@core/rules/turn';
 import type { Envelope } from '@core/schemas/envelope';
 import { EnvelopeStatusPill } from '@/components/EnvelopeStatusPill';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { useAccount } from '@/contexts/account';
 import { useFormat, useLocale } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
+import { signingProgress } from '@/features/envelope/signing-progress';
 import { INBOX_TEXTS } from '@/lang/inbox';
 import { joinWithDots } from '@/lang/texts';
 import { routes } from '@/routes';
@@ -37,7 +38,7 @@ export const EnvelopeRow = memo(function EnvelopeRow(props: Props): ReactNode {
   const choosing = checked !== undefined;
 
   return (
-    <Pressable
+    <Touchable
       role={choosing ? 'checkbox' : 'button'}
       aria-checked={checked}
       disabled={disabled}
@@ -68,10 +69,10 @@ export const EnvelopeRow = memo(function EnvelopeRow(props: Props): ReactNode {
         </Text>
         <View style={styles.state}>
           <EnvelopeStatusPill envelope={envelope} />
-          {!isDraft && <ProgressMarks {...progressOf(envelope)} />}
+          {!isDraft && <ProgressMarks {...signingProgress(envelope)} />}
         </View>
       </View>
-    </Pressable>
+    </Touchable>
   );
 });
 

@@ -29,8 +29,9 @@ export function InboxScreen(): ReactNode {
   const router = useRouter();
   const [tab, setTab] = useState<InboxTab>('all');
   const { typed, setTyped, searchTerm } = useSearch();
-  const query = useInbox(useAccount(), tab, searchTerm);
-  const selection = useSelection(query);
+  const inbox = useInbox(useAccount(), tab, searchTerm);
+  const selection = useSelection(inbox);
+  const asked = searchTerm ? 'search' : tab;
   const closeSearch = (): void => setTyped(null);
   useSystemBack(selection.active ? selection.end : typed !== null && closeSearch);
 
@@ -77,21 +78,23 @@ export function InboxScreen(): ReactNode {
       )}
       <FilterBar
         tab={tab}
-        toActCount={query.data?.toActCount}
+        toActCount={inbox.toActCount}
         onChange={next => {
           selection.end();
           setTab(next);
         }}
       />
       {tab === 'to_act' && <SelectionBar selection={selection} />}
-      <QueryState query={query}>
-        {({ envelopes }) => (
+      <QueryState query={{ ...inbox.pages, data: inbox.envelopes }}>
+        {envelopes => (
           <EnvelopeList
             key={`${tab} ${searchTerm}`}
-            query={query}
+            inbox={inbox}
             envelopes={selection.active ? selection.signable : envelopes}
             selection={selection}
-            empty={<EmptyInbox reason={searchTerm ? 'search' : tab} />}
+            empty={
+              <EmptyInbox reason={inbox.savedOnly && !inbox.pages.data ? 'not_saved' : asked} />
+            }
             onTopReached={() => selection.active || trimAndRefreshInbox(tab, searchTerm)}
           />
         )}

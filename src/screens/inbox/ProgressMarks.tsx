@@ -9,7 +9,7 @@ import { radius, space } from '@/theme';
 
 const MAX_MARKS = 5;
 
-/** A mark for each person who must act or, where they are many, one bar. */
+/** A mark for each signatory or, where they are many, one bar. */
 export function ProgressMarks({ done, required }: Progress): ReactNode {
   const t = useTexts(INBOX_TEXTS);
   const styles = useStyles();

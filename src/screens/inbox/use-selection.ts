@@ -1,7 +1,8 @@
-import type { InfiniteQueryObserverResult } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
+import { heldEnvelope } from '@/api/envelopes';
 import type { Inbox } from '@/api/inbox';
+import { idsIn } from '@/api/inbox-list';
 import { haptics } from '@/device/haptics';
 
 // Their ids travel in the address of the signing screen.
@@ -20,14 +21,14 @@ export interface Selection {
   end: () => void;
 }
 
-function signableIn(inbox: Inbox | undefined): Envelope[] {
-  return inbox?.envelopes.filter(envelope => envelope.myAction === 'sign') ?? [];
+function isSignable(envelope: Envelope | undefined): boolean {
+  return envelope?.myAction === 'sign';
 }
 
 /** The envelopes chosen for signing in one batch. */
-export function useSelection(query: InfiniteQueryObserverResult<Inbox>): Selection {
+export function useSelection({ envelopes = [], pages, savedOnly }: Inbox): Selection {
   const [chosen, setChosen] = useState<readonly string[] | null>(null);
-  const signable = signableIn(query.data);
+  const signable = envelopes.filter(isSignable);
 
   const toggle = useCallback((id: string) => {
     haptics.selection();
@@ -45,13 +46,14 @@ export function useSelection(query: InfiniteQueryObserverResult<Inbox>): Selecti
     toggle,
     chooseNone: () => setChosen([]),
     async chooseAll() {
-      let loaded = query;
-      while (loaded.hasNextPage && signableIn(loaded.data).length < MAX_BATCH) {
+      const all = new Set(signable.map(({ id }) => id));
+      let loaded = pages;
+      while (!savedOnly && loaded.hasNextPage && all.size < MAX_BATCH) {
         loaded = await loaded.fetchNextPage({ cancelRefetch: false });
         if (loaded.isError) break;
+        for (const id of idsIn(loaded.data)) if (isSignable(heldEnvelope(id))) all.add(id);
       }
-      const all = signableIn(loaded.data).slice(0, MAX_BATCH);
-      setChosen(ids => ids && all.map(({ id }) => id));
+      setChosen(ids => ids && [...all].slice(0, MAX_BATCH));
     },
     end: () => setChosen(null),
   };

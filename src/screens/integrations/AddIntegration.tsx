@@ -9,12 +9,13 @@ import { SecretSheet } from './SecretSheet';
 
 interface Props<Item extends { id: string }> {
   integration: Integration<Item>;
-  onAdded: () => void;
+  /** Returns the secret. */
+  create: (typed: string) => Promise<string>;
 }
 
 export function AddIntegration<Item extends { id: string }>({
   integration,
-  onAdded,
+  create,
 }: Props<Item>): ReactNode {
   const t = useTexts(integration.texts);
   const { needsConnection } = useTexts(COMMON_TEXTS);
@@ -36,10 +37,7 @@ export function AddIntegration<Item extends { id: string }>({
         field={{ label: t.field, hint: t.fieldHint, ...integration.input }}
         schema={integration.schema}
         submitLabel={t.create}
-        onSubmit={async typed => {
-          setSecret(await integration.create(typed));
-          onAdded();
-        }}
+        onSubmit={async typed => setSecret(await create(typed))}
         onClose={() => setForm(state => (state === 'open' ? 'closing' : state))}
         onClosed={() => setForm('closed')}
       />

@@ -25,8 +25,8 @@ export function ApiTokensScreen(): ReactNode {
       })}
       input={{ autoCapitalize: 'sentences' }}
       schema={NewApiToken.entries.name}
-      create={async name => (await api('createApiToken', { body: { name } })).token}
-      remove={id => api('revokeApiToken', { id })}
+      create={async (write, name) => (await write('createApiToken', { body: { name } })).token}
+      remove={(write, id) => write('revokeApiToken', { id })}
     />
   );
 }

@@ -4,6 +4,7 @@ import { api } from '@/api/client';
 import { queryKeys } from '@/api/query-keys';
 import { useFormat, useTexts } from '@/contexts/language';
 import { INTEGRATION_STATE_TEXTS, WEBHOOK_TEXTS } from '@/lang/integrations';
+import { joinWithDots } from '@/lang/texts';
 import { IntegrationScreen } from './IntegrationScreen';
 
 export function WebhooksScreen(): ReactNode {
@@ -15,19 +16,18 @@ export function WebhooksScreen(): ReactNode {
       icon="git-network-outline"
       queryKey={queryKeys.webhooks}
       list={() => api('listWebhooks')}
-      describe={({ url: name, lastAttemptAt, lastAttemptDelivered }) => {
+      describe={({ url: name, lastAttemptAt, lastAttemptFailure: failure, ...webhook }) => {
         if (!lastAttemptAt) return { name, state: t.nothingSent };
-        const outcome = lastAttemptDelivered ? t.delivered : t.failed;
-        return {
-          name,
-          state: outcome(format.dateTime(lastAttemptAt)),
-          failing: !lastAttemptDelivered,
-        };
+        const time = format.dateTime(lastAttemptAt);
+        if (webhook.lastAttemptDelivered) return { name, state: t.delivered(time) };
+        const cause =
+          failure === 'status' ? t.answered(webhook.lastAttemptStatus) : failure && t[failure];
+        return { name, state: joinWithDots(t.failed(time), cause), failing: true };
       }}
       input={{ inputMode: 'url', autoCapitalize: 'none', autoCorrect: false }}
       schema={NewWebhook.entries.url}
-      create={async url => (await api('createWebhook', { body: { url } })).secret}
-      remove={id => api('deleteWebhook', { id })}
+      create={async (write, url) => (await write('createWebhook', { body: { url } })).secret}
+      remove={(write, id) => write('deleteWebhook', { id })}
     />
   );
 }

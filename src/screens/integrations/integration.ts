@@ -1,6 +1,7 @@
 import type { QueryKey } from '@tanstack/react-query';
 import type { TextInputProps } from 'react-native';
 import type { GenericSchema } from 'valibot';
+import type { ApiClient } from '@core/api/client';
 import type { IconName } from '@/components/Icon';
 import type { IntegrationTexts } from '@/lang/integrations';
 
@@ -14,6 +15,6 @@ export interface Integration<Item extends { id: string }> {
   input: TextInputProps;
   schema: GenericSchema<string, string>;
   /** Returns the secret. */
-  create: (typed: string) => Promise<string>;
-  remove: (id: string) => Promise<unknown>;
+  create: (write: ApiClient, typed: string) => Promise<string>;
+  remove: (write: ApiClient, id: string) => Promise<unknown>;
 }

@@ -1,9 +1,10 @@
 import { useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { EventType, FeedEvent } from '@core/schemas/event';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { useAccount } from '@/contexts/account';
 import { useFormat, useLocale, useTexts } from '@/contexts/language';
 import { makeStyles, useColors } from '@/contexts/theme';
@@ -46,7 +47,7 @@ export const EventRow = memo(function EventRow({ event, unread }: Props): ReactN
   const [icon, tone] = event.yourTurn ? YOUR_TURN : (MARKS[event.type] ?? OTHER);
 
   return (
-    <Pressable
+    <Touchable
       role="button"
       onPress={() => router.navigate(routes.envelope(event.envelopeId))}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
@@ -69,7 +70,7 @@ export const EventRow = memo(function EventRow({ event, unread }: Props): ReactN
       <View style={styles.dotRoom}>
         {unread && <View role="img" aria-label={t.unread} style={styles.dot} />}
       </View>
-    </Pressable>
+    </Touchable>
   );
 });
 

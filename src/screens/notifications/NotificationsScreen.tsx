@@ -16,6 +16,7 @@ import { NAVIGATION_TEXTS } from '@/lang/navigation';
 import { NOTIFICATIONS_TEXTS } from '@/lang/notifications';
 import { space } from '@/theme';
 import { EventRow } from './EventRow';
+import { olderUnreadCount, OlderUnreadNotice } from './OlderUnreadNotice';
 import { useMarkReadWhileVisible } from './use-mark-read-while-visible';
 
 export function NotificationsScreen(): ReactNode {
@@ -37,10 +38,10 @@ export function NotificationsScreen(): ReactNode {
   return (
     <TabScreen title={notifications}>
       <QueryState query={feed}>
-        {({ items }) => (
+        {page => (
           <FlatList
             testID="event-list"
-            data={[...items].reverse()}
+            data={[...page.items].reverse()}
             renderItem={({ item }) => (
               <EventRow event={item} unread={item.unread || fresh.has(item.id)} />
             )}
@@ -49,7 +50,9 @@ export function NotificationsScreen(): ReactNode {
             onEndReached={() => older.isError || loadOlder()}
             ListHeaderComponentStyle={styles.offer}
             ListHeaderComponent={
-              offerNotices ? (
+              olderUnreadCount(page) > 0 ? (
+                <OlderUnreadNotice feed={page} />
+              ) : offerNotices ? (
                 <Notice
                   tone="primary"
                   icon="notifications"

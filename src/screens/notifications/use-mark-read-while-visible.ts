@@ -2,26 +2,29 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { FeedPage } from '@core/schemas/event';
 import { useMarkRead } from '@/api/feed';
-import { useAppInView, useOnline } from '@/api/use-online';
+import { useServerReachable } from '@/api/server-reachability';
+import { useAppInView } from '@/api/use-online';
 
 /**
- * Marks the feed read while it is on screen, which clears the badge. Returns the events that were
- * unread during this visit, so that they still stand out until the person leaves.
+ * Marks the listed events read while they are on screen. Older ones stay unread until the list
+ * reaches them. Returns those that were unread during this visit, so that they still stand out.
  */
 export function useMarkReadWhileVisible(feed: FeedPage | undefined): ReadonlySet<string> {
   const focused = useIsFocused();
   const inView = useAppInView();
-  const online = useOnline();
+  const reachable = useServerReachable();
   const { mutate: markRead } = useMarkRead();
   const [fresh, setFresh] = useState<ReadonlySet<string>>(new Set());
 
-  const unseen = feed?.items.filter(event => event.unread && !fresh.has(event.id)) ?? [];
+  const unread = feed?.items.filter(event => event.unread) ?? [];
+  const unseen = unread.filter(event => !fresh.has(event.id));
   if (focused && unseen.length > 0) setFresh(new Set([...fresh, ...unseen.map(({ id }) => id)]));
   if (!focused && fresh.size > 0) setFresh(new Set());
 
+  const [from, cursor] = [unread[0]?.cursor, unread.at(-1)?.cursor];
   useEffect(() => {
-    if (focused && inView && online && feed?.unreadCount) markRead(feed);
-  }, [focused, inView, online, feed, markRead]);
+    if (focused && inView && reachable && cursor) markRead({ from, cursor });
+  }, [focused, inView, reachable, from, cursor, markRead]);
 
   return fresh;
 }

@@ -1,7 +1,9 @@
 import { useRouter } from 'expo-router';
 import { use, useEffect, useEffectEvent } from 'react';
 import type { FeedEvent } from '@core/schemas/event';
-import { applyDelivery } from '@/api/feed';
+import { applyChanges } from '@/api/changes';
+import { applyEvents } from '@/api/feed';
+import { useServerReachable } from '@/api/server-reachability';
 import { useAppInView, useOnline } from '@/api/use-online';
 import { useAccount } from '@/contexts/account';
 import { NotificationChannelContext } from '@/contexts/notification-channel';
@@ -20,6 +22,7 @@ export function LiveUpdates(): null {
   const preferences = usePreferences();
   const channel = use(NotificationChannelContext);
   const online = useOnline();
+  const reachable = useServerReachable();
   const inView = useAppInView();
   useAccountSync();
 
@@ -33,14 +36,16 @@ export function LiveUpdates(): null {
     }
   });
 
-  // Subscribing anew on a return to the app catches up at once, whatever became of the last request.
+  // Subscribing anew when the person or the server comes back catches up at once, whatever became
+  // of the last request.
   useEffect(() => {
     if (!online) return undefined;
     return channel.subscribe(delivery => {
-      applyDelivery(delivery);
+      applyEvents(delivery);
+      void applyChanges(delivery.page);
       if (delivery.kind === 'news') void announce(delivery.page.items);
     });
-  }, [channel, online, inView]);
+  }, [channel, online, reachable, inView]);
 
   useEffect(() => notices.onOpen(id => router.navigate(routes.envelope(id))), [router]);
 

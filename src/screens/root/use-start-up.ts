@@ -4,9 +4,10 @@ import { useEffect, useState } from 'react';
 import type { User } from '@core/schemas/account';
 import { watchNetworkAndFocus } from '@/api/network-and-focus';
 import { keepReadsSaved, restoreReads } from '@/api/offline-cache';
+import { watchServer } from '@/api/server-reachability';
 import { keepEndingSessions } from '@/api/sessions-to-end';
 import { storedChoices, type Choices } from '@/contexts/preferences';
-import { restoreSession } from '@/contexts/saved-session';
+import { restoreSession, storedOwner } from '@/contexts/saved-session';
 import * as textFonts from '@/device/font-files';
 import { keepStoreSaved, restoreStore } from '@/store/store';
 
@@ -23,7 +24,10 @@ async function restore(): Promise<Restored> {
     restoreSession().catch(() => null),
     storedChoices.load().catch(() => null),
   ]);
-  await Promise.allSettled([restoreReads(), restoreStore()]);
+  await Promise.allSettled([
+    storedOwner.load().then(owner => owner && restoreReads(owner)),
+    restoreStore(),
+  ]);
   return { user, choices: choices ?? {} };
 }
 
@@ -34,6 +38,7 @@ export function useStartUp(): Restored | null {
 
   useEffect(() => {
     watchNetworkAndFocus();
+    watchServer();
     void restore().then(setRestored);
   }, []);
 

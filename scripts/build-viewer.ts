@@ -7,8 +7,8 @@ import { ROOT } from './run';
 
 const PDFJS = path.dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 const RESOURCE_FOLDERS = ['cmaps', 'standard_fonts', 'wasm'];
-// pdf.js can load these two only over a network, and draws without them.
-const UNUSABLE_RESOURCES = /qcms|nowasm/i;
+// pdf.js can load its colour profiles only over a network, and draws without them.
+const UNUSABLE_RESOURCES = /qcms/i;
 
 async function bundle(entryPoint: string): Promise<string> {
   const { outputFiles } = await build({
@@ -36,7 +36,7 @@ function resourceBlocks(folder: string): string[] {
   return readdirSync(path.join(PDFJS, folder))
     .filter(name => !UNUSABLE_RESOURCES.test(name))
     .map(name => {
-      const encoding = name.startsWith('LICENSE') ? 'utf8' : 'base64';
+      const encoding = /^LICENSE|\.js$/.test(name) ? 'utf8' : 'base64';
       return dataBlock(`${folder}/${name}`, readFileSync(path.join(PDFJS, folder, name), encoding));
     });
 }
@@ -45,12 +45,13 @@ function resourceBlocks(folder: string): string[] {
 export async function viewerPage(): Promise<string> {
   const [script, worker, style] = await Promise.all([
     bundle('viewer/main.ts'),
-    bundle('pdfjs-dist/legacy/build/pdf.worker.mjs'),
+    bundle('viewer/worker.ts'),
     bundle('viewer/viewer.css'),
   ]);
   const policy = [
     "default-src 'none'",
-    `script-src ${hashSource(script)} 'wasm-unsafe-eval'`,
+    // Only the page's own script can make a blob, which it does of the scripts that it holds.
+    `script-src ${hashSource(script)} blob: 'wasm-unsafe-eval'`,
     `style-src ${hashSource(style)}`,
     'worker-src blob:',
     "base-uri 'none'",

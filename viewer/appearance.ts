@@ -1,19 +1,19 @@
 import type { Appearance } from './protocol';
 
-let words = { pageWord: '', pageFailedText: '' };
+let given: Appearance['words'] = { page: '', link: '', pageFailed: '' };
 
-export function labelPage(page: HTMLElement): void {
-  page.setAttribute('aria-label', `${words.pageWord} ${page.dataset.page}`);
+export function words(): Appearance['words'] {
+  return given;
 }
 
-export function pageFailedText(): string {
-  return words.pageFailedText;
+export function labelPage(page: HTMLElement): void {
+  page.setAttribute('aria-label', `${given.page} ${page.dataset.page}`);
 }
 
 /** The page has no colours or words of its own: the app gives them. */
 export function applyAppearance(appearance: Appearance, scroller: HTMLElement): void {
   const root = document.documentElement;
-  words = appearance;
+  given = appearance.words;
   root.lang = appearance.language;
   root.style.background = appearance.background;
   root.style.colorScheme = appearance.scheme;

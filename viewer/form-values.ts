@@ -1,21 +1,89 @@
-import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+  AnnotationMode,
+  OPS,
+  type PDFDocumentProxy,
+  type PDFPageProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { valuesOf, type Annotation } from './annotations';
+import { sizeOf, wrapLines, type FieldDrawing } from './field-drawings';
+import { reportIncomplete } from './incomplete';
 
-interface Annotation {
-  id: string;
-  hasAppearance: boolean;
-  fieldType?: string;
-  fieldValue?: string | string[] | null;
+// How pdf.js lays out a multi-line field. It clips the lines that do not fit.
+const PDFJS_LINE_HEIGHT = 1.35;
+const PDFJS_PADDING = 1;
+
+function isChosenUnseen(field: Annotation): boolean {
+  const { checkBox, radioButton, exportValue, buttonValue, fieldValue } = field;
+  const isOn = Boolean(fieldValue) && fieldValue !== 'Off';
+  return Boolean(checkBox || radioButton) && isOn && !exportValue && !buttonValue;
+}
+
+/** The buttons of a group share its value, and pdf.js does not pass on which of them has it. */
+async function isInGroup(
+  pdf: PDFDocumentProxy,
+  field: Annotation,
+  onPage: Annotation[],
+): Promise<boolean> {
+  const inForm = (await pdf.getFieldObjects())?.[field.fieldName ?? ''] ?? [];
+  return (
+    inForm.filter(entry => 'rect' in entry).length > 1 ||
+    onPage.some(other => other !== field && other.fieldName === field.fieldName)
+  );
+}
+
+function wouldBeClipped(field: Annotation, text: string): boolean {
+  const fontSize = field.defaultAppearanceData?.fontSize;
+  if (!field.multiLine || !fontSize || field.textContent) return false;
+  const room = (sizeOf(field).height - 2 * PDFJS_PADDING) / (fontSize * PDFJS_LINE_HEIGHT);
+  return room < 1 || wrapLines(text, field, fontSize).length > Math.round(room);
+}
+
+/** An appearance that shows anything but the field's value is what gets signed, and must stay. */
+async function mayRedraw(page: PDFPageProxy, field: Annotation, text: string): Promise<boolean> {
+  if (!field.hasAppearance) return true;
+  const list = await page.getOperatorList({ annotationMode: AnnotationMode.ENABLE });
+  const steps = list.fnArray.map((op, at) => ({
+    op,
+    operand: (list.argsArray[at] as unknown[] | null)?.[0],
+  }));
+  const own = steps.slice(
+    steps.findIndex(({ op, operand }) => op === OPS.beginAnnotation && operand === field.id),
+  );
+  const shown = own
+    .slice(
+      0,
+      own.findIndex(({ op }) => op === OPS.endAnnotation),
+    )
+    .flatMap(({ op, operand }) => (op === OPS.showText ? (operand as { unicode?: string }[]) : []))
+    .map(glyph => glyph.unicode)
+    .join('');
+  const lettersOf = (words: string): string => words.normalize().replace(/\s/g, '');
+  return lettersOf(shown) === lettersOf(text);
 }
 
 /**
  * Some programs fill a field and store no picture of it. Other readers draw its value and pdf.js
- * would not, so a signer would miss it, unless it is entered here as if just typed.
+ * would not, so a signer would miss it. Most can be entered as if just typed; the rest are returned.
  */
-export async function revealFormValues(pdf: PDFDocumentProxy, page: PDFPageProxy): Promise<void> {
-  const annotations = (await page.getAnnotations()) as Annotation[];
-  for (const { id, hasAppearance, fieldType, fieldValue } of annotations) {
-    if (hasAppearance || (fieldType !== 'Tx' && fieldType !== 'Ch')) continue;
-    const values = [fieldValue ?? []].flat();
-    if (values[0]) pdf.annotationStorage.setValue(id, { value: values[1] ? values : values[0] });
+export async function revealFormValues(
+  pdf: PDFDocumentProxy,
+  page: PDFPageProxy,
+  annotations: Annotation[],
+): Promise<FieldDrawing[]> {
+  const drawings: FieldDrawing[] = [];
+  for (const field of annotations) {
+    const values = valuesOf(field);
+    const [text] = values;
+    if (isChosenUnseen(field)) {
+      if (await isInGroup(pdf, field, annotations)) reportIncomplete();
+      else drawings.push({ field });
+    } else if (text && wouldBeClipped(field, text) && (await mayRedraw(page, field, text))) {
+      // With a blank value, pdf.js still draws the field's ground and border.
+      pdf.annotationStorage.setValue(field.id, { value: ' ' });
+      drawings.push({ field, text });
+    } else if (text && !field.hasAppearance) {
+      pdf.annotationStorage.setValue(field.id, { value: values.length > 1 ? values : text });
+    }
   }
+  return drawings;
 }

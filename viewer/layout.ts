@@ -5,14 +5,26 @@ export interface Point {
   y: number;
 }
 
-export interface Box extends Point {
+export interface Size {
   width: number;
   height: number;
 }
 
+export interface Box extends Point, Size {}
+
 /** A spot on a page, measured in page widths so that it holds at any zoom. */
 export interface Spot extends Point {
   page: number;
+}
+
+/** CSS that keeps an element over a part of its page at any zoom. */
+export function percentages(part: Box, page: Size): Record<string, string> {
+  return {
+    left: `${(100 * part.x) / page.width}%`,
+    top: `${(100 * part.y) / page.height}%`,
+    width: `${(100 * part.width) / page.width}%`,
+    height: `${(100 * part.height) / page.height}%`,
+  };
 }
 
 export function clamp(value: number, lowest: number, highest: number): number {

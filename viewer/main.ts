@@ -1,9 +1,11 @@
 import { applyAppearance } from './appearance';
 import { listenToApp, tellApp } from './bridge';
 import { receivePart } from './file-parts';
+import { Finder } from './finder';
 import { Layout } from './layout';
 import { openPdf } from './open-pdf';
-import { Painter, ratioOf } from './painter';
+import { Pages } from './pages';
+import { Painter } from './painter';
 import type { Position } from './protocol';
 import { obeyKeyboardAndWheel } from './shortcuts';
 import { zoomByDoubleTap, zoomByPinch } from './touch';
@@ -16,20 +18,24 @@ scroller.tabIndex = 0;
 scroller.setAttribute('role', 'document');
 column.className = 'column';
 
-let shown: Viewport | undefined;
+let shown: { viewport: Viewport; finder: Finder; turnPage: () => void } | undefined;
 let reported: Position | undefined;
 
-function report({ page, zoom, layout: { pageCount } }: Viewport): void {
-  if (reported?.page === page && reported.zoom === zoom) return;
-  reported = { page, pageCount, zoom };
+function report({ page, zoom, maxZoom, layout: { pageCount } }: Viewport): void {
+  const canZoomIn = zoom < maxZoom;
+  if (reported?.page === page && reported.zoom === zoom && reported.canZoomIn === canZoomIn) return;
+  reported = { page, pageCount, zoom, canZoomIn };
   tellApp({ type: 'position', ...reported });
 }
 
 async function show(size: number, firstPage: number): Promise<void> {
   const pdf = await openPdf(size);
-  const layout = new Layout(pdf.numPages, ratioOf(await pdf.getPage(1)));
-  const viewport = new Viewport(layout, scroller, column);
-  const painter = new Painter(pdf, viewport, column, () => report(viewport));
+  const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
+  const viewport = new Viewport(new Layout(pdf.numPages, height / width), scroller, column);
+  const pages = new Pages(pdf, viewport);
+  const finder = new Finder(pages);
+  const painter = new Painter(pages, finder, column, () => report(viewport));
+  finder.onChange = () => painter.update();
   viewport.onChange = () => {
     painter.update();
     if (reported) report(viewport);
@@ -38,7 +44,13 @@ async function show(size: number, firstPage: number): Promise<void> {
   zoomByPinch(scroller, viewport);
   zoomByDoubleTap(scroller, viewport);
   obeyKeyboardAndWheel(scroller, viewport);
-  shown = viewport;
+
+  function turnPage(): void {
+    pages.turn(viewport.page);
+    viewport.goTo(viewport.page);
+    painter.redraw(viewport.page);
+  }
+  shown = { viewport, finder, turnPage };
 }
 
 listenToApp(message => {
@@ -50,9 +62,15 @@ listenToApp(message => {
     case 'part':
       return receivePart(message.id, message.bytes);
     case 'go-to':
-      return shown?.goTo(message.page);
+      return shown?.viewport.goTo(message.page);
     case 'zoom':
-      return shown?.stepZoom(message.direction);
+      return shown?.viewport.stepZoom(message.direction);
+    case 'turn':
+      return shown?.turnPage();
+    case 'find':
+      return shown?.finder.find(message.query);
+    case 'step-match':
+      return shown?.finder.step(message.by);
   }
 });
 tellApp({ type: 'ready' });

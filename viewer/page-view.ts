@@ -1,10 +1,9 @@
-import {
-  AnnotationMode,
-  TextLayer,
-  type PDFPageProxy,
-  type RenderTask,
-} from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type { Box } from './layout';
+import { AnnotationMode, type RenderTask } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { drawFields } from './field-drawings';
+import { percentages, type Box } from './layout';
+import { linksOn } from './links';
+import type { LoadedPage, Pages } from './pages';
+import { TextView } from './text-view';
 
 // Phones refuse larger canvases, or run out of memory for them.
 const MAX_CANVAS_PIXELS = 8_000_000;
@@ -20,37 +19,33 @@ function release(canvas: HTMLCanvasElement): void {
 
 /**
  * One page on screen: a picture of all of it, a sharp one of the part that is zoomed in on, and
- * invisible text for selection and screen readers.
+ * over them its text and links.
  */
 export class PageView {
   readonly element = document.createElement('section');
-  private readonly text = document.createElement('div');
+  readonly text = new TextView();
   private readonly canvases = new Map<Layer, HTMLCanvasElement>();
-  private source?: PDFPageProxy;
-  private task?: RenderTask | TextLayer;
-  private width = 0;
+  private loaded?: LoadedPage;
+  private task?: RenderTask;
 
   constructor(
     readonly page: number,
-    private readonly load: () => Promise<PDFPageProxy>,
+    private readonly pages: Pages,
   ) {
     this.element.className = 'page';
     this.element.dataset.page = String(page);
-    this.text.className = 'text';
-    this.element.append(this.text);
+    this.element.append(this.text.element);
   }
 
   place({ y, width, height }: Box): void {
-    this.width = width;
     this.element.style.top = `${Math.round(y)}px`;
     this.element.style.height = `${Math.round(height)}px`;
-    this.scaleText();
+    this.text.fit(width);
   }
 
   /** Draws an area of the page as it is when `pageWidth` wide. The old picture stays till then. */
   async draw(layer: Layer, pageWidth: number, area?: Box): Promise<void> {
-    const source = await this.loadWhileShown();
-    const natural = source.getViewport({ scale: 1 });
+    const { source, natural, drawings } = await this.loadWhileShown();
     const pageHeight = (pageWidth * natural.height) / natural.width;
     const { x, y, width, height } = area ?? { x: 0, y: 0, width: pageWidth, height: pageHeight };
     const density = Math.min(
@@ -63,13 +58,9 @@ export class PageView {
     canvas.className = layer;
     canvas.width = Math.max(1, Math.round(width * density));
     canvas.height = Math.max(1, Math.round(height * density));
-    Object.assign(canvas.style, {
-      left: `${(100 * x) / pageWidth}%`,
-      top: `${(100 * y) / pageHeight}%`,
-      width: `${(100 * width) / pageWidth}%`,
-      height: `${(100 * height) / pageHeight}%`,
-    });
-    const viewport = source.getViewport({
+    const pageSize = { width: pageWidth, height: pageHeight };
+    Object.assign(canvas.style, percentages({ x, y, width, height }, pageSize));
+    const viewport = natural.clone({
       scale: (pageWidth / natural.width) * density,
       offsetX: -x * density,
       offsetY: -y * density,
@@ -77,6 +68,7 @@ export class PageView {
     this.task = source.render({ canvas, viewport, annotationMode: AnnotationMode.ENABLE_STORAGE });
     try {
       await this.task.promise;
+      drawFields(canvas, viewport, drawings);
     } catch (error) {
       release(canvas);
       throw error;
@@ -86,20 +78,10 @@ export class PageView {
     this.element.append(canvas);
   }
 
-  async layText(): Promise<void> {
-    const source = await this.loadWhileShown();
-    const viewport = source.getViewport({ scale: 1 });
-    const container = document.createElement('div');
-    container.className = 'textLayer';
-    this.text.style.setProperty('--total-scale-factor', String(source.userUnit));
-    this.task = new TextLayer({
-      textContentSource: source.streamTextContent(),
-      container,
-      viewport,
-    });
-    await this.task.render();
-    this.scaleText();
-    this.text.replaceChildren(container);
+  async layTextAndLinks(): Promise<void> {
+    const loaded = await this.loadWhileShown();
+    this.element.append(...linksOn(loaded, this.pages));
+    await this.text.lay(loaded);
   }
 
   showFailure(message: string): void {
@@ -119,18 +101,12 @@ export class PageView {
     this.task?.cancel();
     this.canvases.forEach(release);
     this.element.remove();
-    this.source?.cleanup();
+    this.loaded?.source.cleanup();
   }
 
-  private async loadWhileShown(): Promise<PDFPageProxy> {
-    this.source ??= await this.load();
+  private async loadWhileShown(): Promise<LoadedPage> {
+    this.loaded ??= await this.pages.load(this.page);
     if (!this.element.isConnected) throw new Error(`Page ${this.page} is no longer shown`);
-    return this.source;
-  }
-
-  private scaleText(): void {
-    if (!this.source) return;
-    const naturalWidth = this.source.getViewport({ scale: 1 }).width;
-    this.text.style.transform = `scale(${this.width / naturalWidth})`;
+    return this.loaded;
   }
 }

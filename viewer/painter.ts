@@ -1,10 +1,10 @@
-import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { labelPage, pageFailedText } from './appearance';
+import { labelPage, words } from './appearance';
 import { detailArea, stillCovers, type Detail } from './detail';
-import { revealFormValues } from './form-values';
+import type { Finder } from './finder';
+import { reportIncomplete } from './incomplete';
 import { PageView } from './page-view';
+import type { Pages } from './pages';
 import { MIN_ZOOM } from './protocol';
-import type { Viewport } from './viewport';
 
 const REST_MS = 90;
 const PAGES_BETWEEN_CLEANUPS = 50;
@@ -16,11 +16,6 @@ interface KeptPage {
   hasText?: boolean;
 }
 
-export function ratioOf(page: PDFPageProxy): number {
-  const { width, height } = page.getViewport({ scale: 1 });
-  return height / width;
-}
-
 /** Keeps the pages on screen and one on either side, and draws them one at a time. */
 export class Painter {
   private readonly kept = new Map<number, KeptPage>();
@@ -29,26 +24,33 @@ export class Painter {
   private discardedPages = 0;
 
   constructor(
-    private readonly pdf: PDFDocumentProxy,
-    private readonly viewport: Viewport,
+    private readonly pages: Pages,
+    private readonly finder: Finder,
     private readonly column: HTMLElement,
     private readonly onPageDrawn: () => void,
-  ) {}
+  ) {
+    // A browser that runs short of memory takes canvases away, and gives them back blank.
+    column.addEventListener('contextrestored', () => this.redraw(...this.kept.keys()), {
+      capture: true,
+    });
+  }
+
+  redraw(...pages: number[]): void {
+    pages.forEach(page => this.discard(page));
+    this.update();
+  }
 
   update(): void {
-    const { layout, box } = this.viewport;
+    const { layout, box } = this.pages.viewport;
     const onScreen = layout.pagesIn(box);
     const first = Math.max(1, Math.min(...onScreen) - 1);
     const last = Math.min(layout.pageCount, Math.max(...onScreen) + 1);
-    for (const [page, { view }] of this.kept) {
-      if (page >= first && page <= last) continue;
-      view.discard();
-      this.kept.delete(page);
-      this.discardedPages++;
-    }
+    for (const page of this.kept.keys()) if (page < first || page > last) this.discard(page);
     // From the last, so that each goes in before its successor and the text reads in order.
     for (let page = last; page >= first; page--) {
-      (this.kept.get(page)?.view ?? this.add(page)).place(layout.boxOf(page));
+      const view = this.kept.get(page)?.view ?? this.add(page);
+      view.place(layout.boxOf(page));
+      view.text.mark(this.finder.markingOf(page));
     }
 
     clearTimeout(this.restTimer);
@@ -59,13 +61,14 @@ export class Painter {
     void this.paint();
   }
 
+  private discard(page: number): void {
+    this.kept.get(page)?.view.discard();
+    this.kept.delete(page);
+    this.discardedPages++;
+  }
+
   private add(page: number): PageView {
-    const view = new PageView(page, async () => {
-      const source = await this.pdf.getPage(page);
-      this.viewport.reshape(page, ratioOf(source));
-      await revealFormValues(this.pdf, source);
-      return source;
-    });
+    const view = new PageView(page, this.pages);
     labelPage(view.element);
     this.column.insertBefore(view.element, this.kept.get(page + 1)?.view.element ?? null);
     this.kept.set(page, { view });
@@ -83,7 +86,7 @@ export class Painter {
   }
 
   private startNextStep(): Promise<unknown> | undefined {
-    const { layout, box, page, fittedWidth } = this.viewport;
+    const { layout, box, page, fittedWidth } = this.pages.viewport;
     const onScreen = layout.pagesIn(box);
     const nearestFirst = [...this.kept.values()].sort(
       (a, b) => Math.abs(a.view.page - page) - Math.abs(b.view.page - page),
@@ -102,21 +105,27 @@ export class Painter {
   }
 
   private async drawWhole(kept: KeptPage): Promise<void> {
-    kept.drawnWidth = this.viewport.fittedWidth;
-    await kept.view
-      .draw('whole', kept.drawnWidth)
-      .catch(() => kept.view.showFailure(pageFailedText()));
-    if (kept.view.element.isConnected) this.onPageDrawn();
+    kept.drawnWidth = this.pages.viewport.fittedWidth;
+    const isDrawn = await kept.view.draw('whole', kept.drawnWidth).then(
+      () => true,
+      () => false,
+    );
+    if (!kept.view.element.isConnected) return;
+    if (!isDrawn) {
+      kept.view.showFailure(words().pageFailed);
+      reportIncomplete();
+    }
+    this.onPageDrawn();
   }
 
   private isDetailStale({ view, detail }: KeptPage): boolean {
-    const { layout, box, zoom } = this.viewport;
+    const { layout, box, zoom } = this.pages.viewport;
     if (zoom === MIN_ZOOM) return detail !== undefined;
     return !stillCovers(detail, layout.boxOf(view.page), box);
   }
 
   private async drawDetail(kept: KeptPage): Promise<void> {
-    const { layout, box, zoom } = this.viewport;
+    const { layout, box, zoom } = this.pages.viewport;
     kept.detail = zoom === MIN_ZOOM ? undefined : detailArea(layout.boxOf(kept.view.page), box);
     if (kept.detail) await kept.view.draw('detail', kept.detail.pageWidth, kept.detail);
     else kept.view.erase('detail');
@@ -124,11 +133,11 @@ export class Painter {
 
   private layText(kept: KeptPage): Promise<void> {
     kept.hasText = true;
-    return kept.view.layText();
+    return kept.view.layTextAndLinks();
   }
 
   private dropCachedFontsAndImages(): Promise<unknown> {
     this.discardedPages = 0;
-    return this.pdf.cleanup();
+    return this.pages.pdf.cleanup();
   }
 }

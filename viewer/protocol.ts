@@ -5,16 +5,14 @@ export const PART_BYTES = 768 * 1024;
 
 /** At 1 a page fits the width of the screen. */
 export const MIN_ZOOM = 1;
-export const MAX_ZOOM = 5;
 
 export interface Appearance {
   background: string;
   scheme: 'light' | 'dark';
   language: string;
   title: string;
-  /** The word before a page's number, for screen readers. */
-  pageWord: string;
-  pageFailedText: string;
+  /** `page` and `link` are for screen readers. */
+  words: { page: string; link: string; pageFailed: string };
 }
 
 export type AppMessage =
@@ -23,7 +21,12 @@ export type AppMessage =
   /** Answers `read`. The bytes are base64 where the bridge carries only text. */
   | { type: 'part'; id: number; bytes: Uint8Array | string }
   | { type: 'go-to'; page: number }
-  | { type: 'zoom'; direction: 'in' | 'out' };
+  | { type: 'zoom'; direction: 'in' | 'out' }
+  /** A quarter turn of the current page, clockwise. */
+  | { type: 'turn' }
+  /** An empty query ends the search. */
+  | { type: 'find'; query: string }
+  | { type: 'step-match'; by: 1 | -1 };
 
 const Whole = v.pipe(v.number(), v.integer(), v.minValue(0));
 
@@ -37,9 +40,29 @@ export const ViewerMessage = v.variant('type', [
     length: v.pipe(Whole, v.maxValue(PART_BYTES)),
   }),
   /** Sent once the first page is drawn, and then on every change. */
-  v.object({ type: v.literal('position'), page: Whole, pageCount: Whole, zoom: v.number() }),
+  v.object({
+    type: v.literal('position'),
+    page: Whole,
+    pageCount: Whole,
+    zoom: v.number(),
+    canZoomIn: v.boolean(),
+  }),
+  /** Sent as a search goes on. `current` counts from 1, and is 0 while there is no match. */
+  v.object({
+    type: v.literal('found'),
+    query: v.string(),
+    current: Whole,
+    total: Whole,
+    pagesWithoutText: Whole,
+    isComplete: v.boolean(),
+  }),
+  /** A link that leads out of the document was tapped. The address is empty if it leads nowhere. */
+  v.object({ type: v.literal('link'), address: v.string() }),
+  /** Something in the document could not be drawn. */
+  v.object({ type: v.literal('incomplete') }),
   v.object({ type: v.literal('failed') }),
 ]);
 export type ViewerMessage = v.InferOutput<typeof ViewerMessage>;
 
 export type Position = Omit<Extract<ViewerMessage, { type: 'position' }>, 'type'>;
+export type Findings = Omit<Extract<ViewerMessage, { type: 'found' }>, 'type'>;

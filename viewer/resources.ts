@@ -14,9 +14,19 @@ async function embeddedFile(path: string): Promise<Uint8Array> {
   return base64.decode(embeddedText(path));
 }
 
-export function startWorker(): Worker {
-  const source = new Blob([embeddedText('worker')], { type: 'text/javascript' });
-  return new Worker(URL.createObjectURL(source));
+export function scriptAddress(id: string): string {
+  return URL.createObjectURL(new Blob([embeddedText(id)], { type: 'text/javascript' }));
+}
+
+/** Settings for iOS Lockdown Mode, which takes away WebAssembly and a document's own fonts. */
+export async function lockdownSettings(): Promise<object> {
+  await pageParsed;
+  return {
+    useWasm: false,
+    // pdf.js appends its JPEG 2000 script's name to this. After a "#" that changes nothing.
+    wasmUrl: `${scriptAddress('wasm/openjpeg_nowasm_fallback.js')}#/`,
+    disableFontFace: true,
+  };
 }
 
 /** pdf.js would fetch these from a server; here they are part of the page. */

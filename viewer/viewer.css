@@ -9,8 +9,7 @@ body {
   inset: 0;
   display: grid;
   grid-template-columns: minmax(16px, 1fr) auto minmax(16px, 1fr);
-  /* The last row lets the end of the document clear the app's page indicator. */
-  grid-template-rows: 6px max-content 96px;
+  grid-template-rows: 6px max-content 6px;
   overflow: auto scroll;
   overflow-anchor: none;
   overscroll-behavior: contain;
@@ -34,6 +33,31 @@ body {
   box-shadow: 0 1px 6px rgb(0 0 0 / 16%);
 }
 
+/* A page that is still being drawn must not pass for an empty one. */
+.page:not(:has(.whole, p)) {
+  background: rgb(128 128 128 / 18%);
+  box-shadow: none;
+}
+
+.page:not(:has(.whole, p))::before {
+  content: '';
+  position: absolute;
+  inset: 0;
+  width: 28px;
+  height: 28px;
+  margin: auto;
+  border: 3px solid gray;
+  border-top-color: transparent;
+  border-radius: 50%;
+  animation: spin 1s linear infinite;
+}
+
+@keyframes spin {
+  to {
+    rotate: 1turn;
+  }
+}
+
 .page > p {
   margin: 96px 24px;
   color: black;
@@ -46,8 +70,26 @@ canvas {
   pointer-events: none;
 }
 
+/* pdf.js measures text on this one, which is black. */
+.hiddenCanvasElement {
+  display: none;
+}
+
 .detail {
   z-index: 1;
+}
+
+.link {
+  position: absolute;
+  z-index: 3;
+  padding: 0;
+  border: 0;
+  background: none;
+  cursor: pointer;
+}
+
+.link:active {
+  background: rgb(0 105 180 / 20%);
 }
 
 /* pdf.js places each run of text and sets the variables that are read below. */
@@ -77,7 +119,18 @@ canvas {
   cursor: text;
 }
 
-.textLayer span::selection {
+.textLayer mark {
+  position: static;
+  color: transparent;
+  background: rgb(255 200 0 / 40%);
+}
+
+.textLayer mark.current {
+  background: rgb(255 120 0 / 35%);
+  outline: 0.15em solid rgb(220 80 0);
+}
+
+.textLayer ::selection {
   color: transparent;
   background: rgb(0 105 180 / 30%);
 }

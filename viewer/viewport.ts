@@ -1,11 +1,16 @@
-import { clamp, PAGE_GAP, type Box, type Layout, type Point, type Spot } from './layout';
-import { MAX_ZOOM, MIN_ZOOM } from './protocol';
+import { clamp, PAGE_GAP, type Box, type Layout, type Point, type Size, type Spot } from './layout';
+import { MIN_ZOOM } from './protocol';
 
 const SIDE_MARGIN = 16;
 const MIN_FITTED_WIDTH = 200;
 const MAX_FITTED_WIDTH = 880;
 const ZOOM_STEP = 1.5;
 const DOUBLE_TAP_ZOOM = 2.5;
+const USUAL_MAX_ZOOM = 5;
+// Enough for the smallest print, however large the sheet.
+const MAX_PIXELS_PER_POINT = 2.5;
+const ILLEGIBLE_PIXELS = 3;
+const LEGIBLE_PIXELS = 12;
 // Browsers cut off anything much taller.
 const MAX_COLUMN_HEIGHT = 9_000_000;
 
@@ -16,6 +21,8 @@ export class Viewport {
   /** A page's width before any zoom. It stands while the viewer is hidden. */
   fittedWidth = MIN_FITTED_WIDTH;
   onChange?: () => void;
+  /** In points, among the pages loaded so far. */
+  private widestPage = 0;
 
   constructor(
     readonly layout: Layout,
@@ -35,6 +42,15 @@ export class Viewport {
     return { x: scrollLeft - offsetLeft, y: scrollTop - offsetTop, width, height };
   }
 
+  get maxZoom(): number {
+    const wanted = Math.max(
+      USUAL_MAX_ZOOM,
+      (MAX_PIXELS_PER_POINT * this.widestPage) / this.fittedWidth,
+    );
+    const tallest = Math.floor((this.zoom * MAX_COLUMN_HEIGHT) / this.layout.height);
+    return clamp(wanted, MIN_ZOOM, tallest);
+  }
+
   spotUnder(onScreen: Point): Spot {
     const { x, y } = this.box;
     return this.layout.spotAt({ x: x + onScreen.x, y: y + onScreen.y });
@@ -46,16 +62,33 @@ export class Viewport {
     this.onChange?.();
   }
 
+  reveal({ page, x, y }: Spot, where: 'top' | 'centre'): void {
+    const onPage = { page, x: clamp(x, 0, 1), y: clamp(y, 0, this.layout.ratioOf(page)) };
+    this.page = page;
+    this.pin(onPage, where === 'top' ? { x: SIDE_MARGIN, y: PAGE_GAP } : this.centre);
+    this.follow();
+  }
+
+  /** Zooms in on print too small to make out. Its size is given in page widths. */
+  makeLegible(printSize: number): void {
+    const pixels = printSize * this.zoomedWidth;
+    if (pixels > 0 && pixels < ILLEGIBLE_PIXELS) this.zoomTo((this.zoom * LEGIBLE_PIXELS) / pixels);
+  }
+
   /** Zooms, leaving a spot of the document at a point of the screen. */
   zoomTo(zoom: number, onScreen = this.centre, spot = this.spotUnder(onScreen)): void {
-    const tallest = (this.zoom * MAX_COLUMN_HEIGHT) / this.layout.height;
-    this.zoom = clamp(zoom, MIN_ZOOM, Math.min(MAX_ZOOM, tallest));
+    this.zoom = clamp(zoom, MIN_ZOOM, this.maxZoom);
     this.pin(spot, onScreen);
     this.follow();
   }
 
+  /** Zooms on what shows of the current page: the screen's centre may lie on the next one. */
   stepZoom(direction: 'in' | 'out'): void {
-    this.zoomTo(direction === 'in' ? this.zoom * ZOOM_STEP : this.zoom / ZOOM_STEP);
+    const [page, view] = [this.layout.boxOf(this.page), this.box];
+    const top = Math.max(page.y - view.y, 0);
+    const bottom = Math.min(page.y + page.height - view.y, view.height);
+    const spot = this.spotUnder({ x: this.centre.x, y: (top + bottom) / 2 });
+    this.zoomTo(this.zoom * ZOOM_STEP ** (direction === 'in' ? 1 : -1), this.centre, spot);
   }
 
   toggleZoom(onScreen: Point): void {
@@ -63,7 +96,9 @@ export class Viewport {
   }
 
   /** Gives a page its real shape without moving what is being read. */
-  reshape(page: number, ratio: number): void {
+  reshape(page: number, { width, height }: Size): void {
+    const ratio = height / width;
+    this.widestPage = Math.max(this.widestPage, width);
     if (Math.abs(ratio - this.layout.ratioOf(page)) < 1e-4) return;
     const { scrollTop } = this.scroller;
     const topBefore = this.layout.topOf(this.page);

@@ -9,6 +9,7 @@ import { WebView } from 'react-native-webview';
 import * as v from 'valibot';
 import viewerPage from '../../assets/viewer.html';
 import type { ViewerFrameProps } from './viewer-frame-props';
+import { useSilenceWatch } from './viewer-frame-silence';
 
 const OWN_ADDRESS = 'about:blank';
 
@@ -27,6 +28,7 @@ export function ViewerFrame({ ref, file, onEvent }: ViewerFrameProps): ReactNode
     staleTime: 'static',
   });
   const fail = (): void => onEvent({ type: 'failed' });
+  const { loaded, responded } = useSilenceWatch(fail);
 
   function send(message: AppMessage): void {
     webView.current?.postMessage(JSON.stringify(message));
@@ -34,6 +36,7 @@ export function ViewerFrame({ ref, file, onEvent }: ViewerFrameProps): ReactNode
 
   async function receive(text: string): Promise<void> {
     const message = v.parse(ViewerMessage, JSON.parse(text));
+    responded();
     if (message.type !== 'read') return onEvent(message);
     const { id, offset: position, length } = message;
     const bytes = await readAsStringAsync(file.uri, { encoding: 'base64', position, length });
@@ -52,6 +55,7 @@ export function ViewerFrame({ ref, file, onEvent }: ViewerFrameProps): ReactNode
       source={page.data}
       style={styles.frame}
       onMessage={event => void receive(event.nativeEvent.data).catch(fail)}
+      onLoad={loaded}
       onError={fail}
       onContentProcessDidTerminate={fail}
       onRenderProcessGone={fail}

@@ -28,13 +28,41 @@ export const DOCUMENT_TEXTS = {
     es: `Escribe un número de 1 a ${count}`,
   }),
   jump: { en: 'Go', es: 'Ir' },
-  pageFailed: {
-    en: 'This page could not be shown. Ask the sender for another copy before you sign.',
-    es: 'No se pudo mostrar esta página. Pide otra copia al remitente antes de firmar.',
+  options: { en: 'Document options', es: 'Opciones del documento' },
+  turn: { en: 'Turn this page', es: 'Girar esta página' },
+  turnHint: { en: 'The file does not change', es: 'El archivo no cambia' },
+  shareOriginal: { en: 'Share or save the original', es: 'Compartir o guardar el original' },
+  shareSigned: { en: 'Share or save the signed PDF', es: 'Compartir o guardar el PDF firmado' },
+  shareFile: { en: 'Share or save', es: 'Compartir o guardar' },
+  link: { en: 'Link', es: 'Enlace' },
+  linkTitle: { en: 'Open this link?', es: '¿Abrir este enlace?' },
+  linkHelp: {
+    en: 'It leads out of the document. What is there can change, and Lacre keeps no copy of it.',
+    es: 'Lleva fuera del documento. Lo que hay ahí puede cambiar y Lacre no guarda copia.',
   },
-  notShown: {
-    en: 'The document could not be shown. If it happens again, ask the sender for another copy.',
-    es: 'No se pudo mostrar el documento. Si vuelve a pasar, pide otra copia al remitente.',
+  openLink: { en: 'Open link', es: 'Abrir enlace' },
+  linkFailed: {
+    en: 'No app on this device could open the link.',
+    es: 'Ninguna app de este dispositivo pudo abrir el enlace.',
+  },
+  refusedLinkTitle: { en: 'This link cannot be opened', es: 'Este enlace no se puede abrir' },
+  unsafeLink: {
+    en: 'For your safety, Lacre opens only ordinary web addresses, e-mails and phone numbers.',
+    es: 'Por tu seguridad, Lacre solo abre direcciones web, correos y teléfonos comunes.',
+  },
+  brokenLink: {
+    en: 'It leads to a place that is not in this document.',
+    es: 'Lleva a un lugar que no está en este documento.',
+  },
+  pageFailed: { en: 'This page could not be shown.', es: 'No se pudo mostrar esta página.' },
+  incomplete: {
+    en: 'Part of this document could not be shown. Read it in another app, or ask for another copy.',
+    es: 'Parte de este documento no se pudo mostrar. Léelo en otra app o pide otra copia.',
+  },
+  notShown: { en: 'The document could not be shown', es: 'No se pudo mostrar el documento' },
+  notShownHelp: {
+    en: 'Read it in another app, or ask for another copy.',
+    es: 'Léelo en otra app o pide otra copia.',
   },
   preparingTitle: { en: 'Preparing the signed PDF', es: 'Preparando el PDF firmado' },
   preparingHelp: {

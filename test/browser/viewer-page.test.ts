@@ -1,23 +1,10 @@
-import { launchBrowser } from '@test/support/browser';
 import { inkOn, totalInk } from '@test/support/viewer-ink';
-import { openInWebView } from '@test/support/viewer-page';
+import { eventually, startViewerSuite } from '@test/support/viewer-page';
 import { clausePage, clausesPdf, pdfOf, scannedPdf } from '@test/support/viewer-pdfs';
 import { PART_BYTES } from '@viewer/protocol';
-import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
-const browser = await launchBrowser();
-afterAll(() => browser.close());
-
-const eventually = read => expect.poll(read, { timeout: 30_000 });
-
-async function open(pdf: Buffer, firstPage?: number) {
-  const viewer = await openInWebView(browser, pdf, firstPage);
-  onTestFinished(async () => {
-    await viewer.page.close();
-    expect(viewer.complaints).toEqual([]);
-  });
-  return viewer;
-}
+const open = await startViewerSuite();
 
 async function touchesOn(page) {
   const session = await page.context().newCDPSession(page);
@@ -71,7 +58,7 @@ describe('drawing', () => {
       ...clausePage(at + 1),
       size: sizes[at % 3],
     }));
-    const { canvas, position } = await open(pdfOf(pages), 19);
+    const { canvas, position } = await open(pdfOf(pages), { firstPage: 19 });
     const [before, asked, after] = await Promise.all(
       [18, 19, 20].map(n => canvas(n).boundingBox()),
     );
@@ -94,19 +81,33 @@ describe('drawing', () => {
     await eventually(() => said.at(-1)).toEqual({ type: 'failed' });
   });
 
-  test('leaves links dead', async () => {
-    const annotations = '<</Subtype/Link/Rect[0 0 612 792]/A<</S/URI/URI(about:blank#left)>>>>';
-    const { page, canvas } = await open(pdfOf([{ ...clausePage(1), annotations }]));
-    const { x, y } = await centreOf(canvas(1));
-    await page.touchscreen.tap(x, y);
-    expect(await page.locator('a').count()).toBe(0);
-    expect(page.url()).toBe('about:blank');
+  test('lays no other canvas over a page without text', async () => {
+    const { page } = await open(pdfOf([{ content: '72 72 100 100 re f' }]));
+    await page.locator('.textLayer').waitFor({ state: 'attached' });
+    expect(await page.locator('canvas:visible').count()).toBe(1);
+  });
+
+  test('turns one page, with its text, and keeps it turned', async () => {
+    const sideways = { content: 'BT/Latin 30 Tf 0 1 -1 0 100 72 Tm(Table of payments)Tj ET' };
+    const pages = [clausePage(1), sideways, ...[3, 4, 5, 6, 7].map(clausePage)];
+    const { page, send, canvas, position } = await open(pdfOf(pages), { firstPage: 2 });
+    const shapeOf = locator => locator.boundingBox().then(box => box && box.width / box.height);
+    const heading = page.getByText('Table of payments');
+    expect(await shapeOf(heading)).toBeLessThan(0.2);
+
+    await send({ type: 'turn' });
+    await eventually(() => shapeOf(heading)).toBeGreaterThan(5);
+    expect(await shapeOf(canvas(3))).toBeCloseTo(612 / 792, 1);
+    expect(position().page).toBe(2);
+    await send({ type: 'go-to', page: 7 });
+    await send({ type: 'go-to', page: 2 });
+    await eventually(() => shapeOf(canvas(2))).toBeCloseTo(792 / 612, 1);
   });
 });
 
 describe('zoom', () => {
   test('a pinch keeps the words between the fingers, and they come back sharp', async () => {
-    const { page, canvas, position } = await open(clausesPdf(40), 20);
+    const { page, canvas, position } = await open(clausesPdf(40), { firstPage: 20 });
     const words = page.getByText(/^20\.18 /);
     const { x, y } = await centreOf(words);
     const touch = await touchesOn(page);
@@ -140,6 +141,30 @@ describe('zoom', () => {
     await eventually(() => position().zoom).toBe(1);
   });
 
+  test.each([1, 3, 6])('"+" stays on landscape page %i of 6', async firstPage => {
+    const pages = [1, 2, 3, 4, 5, 6].map(number => ({ ...clausePage(number), size: [960, 540] }));
+    const { page, send, canvas, said, position } = await open(pdfOf(pages), { firstPage });
+    await canvas(firstPage).waitFor();
+    for (const zoom of [1.5, 2.25, 3.375, 5.0625]) {
+      await send({ type: 'zoom', direction: 'in' });
+      await eventually(position).toMatchObject({ zoom });
+      await page.evaluate('new Promise(requestAnimationFrame)');
+    }
+    await expectStillAt(canvas(firstPage), { x: 195, y: 350 });
+    expect(said.filter(({ type, page }) => type === 'position' && page !== firstPage)).toEqual([]);
+  });
+
+  test('7-point print on an A0 plan can be enlarged to 16 pixels, and is sharp', async () => {
+    const plan = { size: [3370, 2384], content: 'BT/Latin 7 Tf 1650 1192 Td(Wall of 15 cm)Tj ET' };
+    const { page, send, canvas, position } = await open(pdfOf([plan]));
+    await canvas(1).waitFor();
+    for (let taps = 0; taps < 8; taps++) await send({ type: 'zoom', direction: 'in' });
+    await eventually(position).toMatchObject({ canZoomIn: false });
+    expect((await page.getByText('Wall of 15 cm').boundingBox()).height).toBeGreaterThan(16);
+    await eventually(() => pixelsPerPoint(canvas(1, 'detail'))).toBeCloseTo(2, 1);
+    expect(totalInk(await inkOn(canvas(1, 'detail')))).toBeGreaterThan(0.0003);
+  });
+
   test('the keyboard turns pages and zooms, within bounds', async () => {
     const { page, canvas, position } = await open(clausesPdf(9));
     await canvas(1).waitFor();
@@ -157,7 +182,7 @@ describe('zoom', () => {
 
 describe('long and large files', () => {
   test('the current page outlasts a panel, a keyboard and a turn of the phone', async () => {
-    const { page, canvas, said } = await open(clausesPdf(5), 5);
+    const { page, canvas, said } = await open(clausesPdf(5), { firstPage: 5 });
     await canvas(5).waitFor();
     for (const [width, height] of [
       [390, 300],

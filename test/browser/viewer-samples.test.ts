@@ -25,6 +25,7 @@ test.skipIf(!hasSamples)(
       expect.soft(await text(page, /^1 \/ /).textContent(), name).toBe(`1 / ${pages}`);
 
       const [ours, popplers] = [await inkOn(drawnPage(page, 1)), popplerInk(bytes)];
+      expect.soft(await text(page, 'could not be shown').count(), name).toBe(0);
       // The two smooth thin strokes differently. One sample is a blank page.
       expect.soft(totalInk(ours), name).toBeGreaterThanOrEqual(totalInk(popplers) / 2.5);
       expect.soft(totalInk(ours), name).toBeLessThanOrEqual(totalInk(popplers) * 2.5);

@@ -1,5 +1,6 @@
 import { base64 } from '@scure/base';
-import { MAX_ZOOM, MIN_ZOOM, PART_BYTES } from '@viewer/protocol';
+import { findMatches, patternFor } from '@viewer/matches';
+import { MIN_ZOOM, PART_BYTES } from '@viewer/protocol';
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
@@ -22,7 +23,8 @@ export async function readAsStringAsync(uri, { encoding, position, length } = {}
  * the app by the viewer's protocol, and shows the current page's text as poppler finds it.
  */
 export class WebView extends Component {
-  state = { pages: [], page: 1, zoom: MIN_ZOOM, appearance: null };
+  state = { pages: [], page: 1 };
+  heard = [];
   received = Buffer.alloc(0);
 
   componentDidMount() {
@@ -35,10 +37,9 @@ export class WebView extends Component {
 
   postMessage(text) {
     const message = JSON.parse(text);
-    if (message.type === 'appearance') this.setState({ appearance: message.appearance });
+    this.heard.push(message);
     if (message.type === 'go-to') this.move({ page: message.page });
-    if (message.type === 'zoom')
-      this.move({ zoom: message.direction === 'in' ? MAX_ZOOM : MIN_ZOOM });
+    if (message.type === 'find' && patternFor(message.query)) this.find(message.query);
     if (message.type === 'open') this.opened = message;
     if (message.type === 'part') {
       this.received = Buffer.concat([this.received, base64.decode(message.bytes)]);
@@ -54,10 +55,24 @@ export class WebView extends Component {
     this.move({ pages: text.split('\f').slice(0, -1), page: this.opened.page });
   }
 
+  find(query) {
+    const runs = this.state.pages.map(str => ({ str, hasEOL: true }));
+    const total = findMatches(runs, patternFor(query)).length;
+    const pagesWithoutText = runs.filter(({ str }) => !str.trim()).length;
+    const current = Math.min(1, total);
+    this.tell({ type: 'found', query, current, total, pagesWithoutText, isComplete: true });
+  }
+
   move(changes) {
     this.setState(changes, () => {
-      const { page, pages, zoom } = this.state;
-      this.tell({ type: 'position', page, pageCount: pages.length, zoom });
+      const { page, pages } = this.state;
+      this.tell({
+        type: 'position',
+        page,
+        pageCount: pages.length,
+        zoom: MIN_ZOOM,
+        canZoomIn: true,
+      });
     });
   }
 

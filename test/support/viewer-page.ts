@@ -1,11 +1,23 @@
 import type { AppMessage, ViewerMessage } from '@viewer/protocol';
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
+import { afterAll, expect, onTestFinished } from 'vitest';
 import { viewerPage } from '../../scripts/build-viewer';
+import { launchBrowser } from './browser';
+
+interface Options {
+  firstPage?: number;
+  /** Runs before the viewer's own script. */
+  prepare?: (page: Page) => Promise<unknown>;
+}
 
 let html: Promise<string> | undefined;
 
 /** The viewer page alone, hosted as Android's WebView hosts it: given as text, with a text bridge. */
-export async function openInWebView(browser: Browser, pdf: Buffer, firstPage = 1) {
+async function openInWebView(
+  browser: Browser,
+  pdf: Buffer,
+  { firstPage = 1, prepare }: Options = {},
+) {
   const page = await browser.newPage({
     viewport: { width: 390, height: 700 },
     deviceScaleFactor: 2,
@@ -31,6 +43,7 @@ export async function openInWebView(browser: Browser, pdf: Buffer, firstPage = 1
     await send({ type: 'part', id, bytes: pdf.toString('base64', offset, offset + length) });
   });
   await page.evaluate('window.ReactNativeWebView = { postMessage: tellApp }');
+  await prepare?.(page);
   await page.setContent(await (html ??= viewerPage()));
   await send({
     type: 'appearance',
@@ -39,8 +52,7 @@ export async function openInWebView(browser: Browser, pdf: Buffer, firstPage = 1
       scheme: 'light',
       language: 'en',
       title: 'Lease.pdf',
-      pageWord: 'Page',
-      pageFailedText: 'This page could not be shown',
+      words: { page: 'Page', link: 'Link', pageFailed: 'This page could not be shown' },
     },
   });
   await send({ type: 'open', size: pdf.length, page: firstPage });
@@ -50,7 +62,25 @@ export async function openInWebView(browser: Browser, pdf: Buffer, firstPage = 1
     send,
     said,
     complaints,
+    last: (type: ViewerMessage['type']) => said.findLast(message => message.type === type),
     position: () => said.findLast(message => message.type === 'position'),
     canvas: (number: number, layer = 'whole') => page.locator(`[data-page="${number}"] .${layer}`),
+  };
+}
+
+export const eventually = read => expect.poll(read, { timeout: 30_000 });
+
+/** A browser for one test file. A test fails if its viewer logs anything or asks the network. */
+export async function startViewerSuite(browserArgs?: string[]) {
+  const browser = await launchBrowser(browserArgs);
+  afterAll(() => browser.close());
+
+  return async (pdf: Buffer, options?: Options) => {
+    const viewer = await openInWebView(browser, pdf, options);
+    onTestFinished(async () => {
+      await viewer.page.close();
+      expect(viewer.complaints).toEqual([]);
+    });
+    return viewer;
   };
 }

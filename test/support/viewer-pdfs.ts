@@ -1,5 +1,5 @@
 import { createCipheriv } from 'node:crypto';
-import { rawPdf, rawStream } from './pdfs';
+import { onePagePdf, rawPdf, rawStream } from './pdfs';
 
 interface PageSource {
   content: string;
@@ -9,15 +9,15 @@ interface PageSource {
   annotations?: string;
 }
 
-const HELVETICA = '<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>';
+const HELVETICA = '<</Type/Font/Subtype/Type1/BaseFont/Helvetica/Encoding/WinAnsiEncoding>>';
 const JAPANESE = `<</Type/Font/Subtype/Type0/BaseFont/HeiseiMin-W3/Encoding/90ms-RKSJ-H
 /DescendantFonts[<</Type/Font/Subtype/CIDFontType0/BaseFont/HeiseiMin-W3
 /CIDSystemInfo<</Registry(Adobe)/Ordering(Japan1)/Supplement 2>>
 /FontDescriptor<</Type/FontDescriptor/FontName/HeiseiMin-W3/Flags 6>>>>]>>`;
 
 /** Written out plainly, with each page's object beside its data, as scanners do. */
-export function pdfOf(pages: PageSource[]) {
-  const objects = ['<</Type/Catalog/Pages 2 0 R>>', '', HELVETICA, JAPANESE];
+export function pdfOf(pages: PageSource[], catalog = '') {
+  const objects = [`<</Type/Catalog/Pages 2 0 R${catalog}>>`, '', HELVETICA, JAPANESE];
   const add = (object: string) => `${objects.push(object)} 0 R`;
   const kids = pages.map(({ content, size = [612, 792], scan, annotations = '' }) => {
     const picture = `/Subtype/Image/Width ${scan?.side}/Height ${scan?.side}/ColorSpace/DeviceGray/BitsPerComponent 8`;
@@ -54,4 +54,37 @@ export function scannedPdf(pages: number) {
       scan: { side, pixels: noise.update(Buffer.alloc(side * side)) },
     })),
   );
+}
+
+/** A page that is one grey picture, 16 pixels square, in this encoding. */
+export function picturePdf(filter: string, data: string | Buffer, bits = 8) {
+  const entries = `/Subtype/Image/Width 16/Height 16/ColorSpace/DeviceGray/BitsPerComponent ${bits}`;
+  return onePagePdf({
+    resources: '/XObject<</X 5 0 R>>',
+    content: '200 0 0 200 0 0 cm/X Do',
+    more: [rawStream(data, `${entries}/Filter/${filter}`)],
+  });
+}
+
+/** A JPEG 2000 picture whose only packet is empty, which decodes as mid-grey all over. */
+export function greyJpeg2000Pdf() {
+  const segments = {
+    start: 'ff4f',
+    size: 'ff51 0029 0000 00000010 00000010 00000000 00000000 00000010 00000010 00000000 00000000 0001 070101',
+    coding: 'ff52 000c 00 00 0001 00 00 04 04 00 01',
+    quantization: 'ff5c 0004 40 40',
+    tile: 'ff90 000a 0000 0000000f 00 01 ff93 00',
+    end: 'ffd9',
+  };
+  const hex = Object.values(segments).join('').replaceAll(' ', '');
+  return picturePdf('JPXDecode', Buffer.from(hex, 'hex'));
+}
+
+/** Three pages, with a link to each address down the first. */
+export function linkedPdf(addresses: string[]) {
+  const links = addresses.map(
+    (address, at) =>
+      `<</Subtype/Link/Rect[72 ${700 - at * 60} 400 ${740 - at * 60}]/A<</S/URI/URI(${address})>>>>`,
+  );
+  return pdfOf([{ ...clausePage(1), annotations: links.join('') }, clausePage(2), clausePage(3)]);
 }

@@ -13,9 +13,10 @@ interface Props {
   document: EnvelopeDocument;
   copy: Copy;
   viewer: Viewer;
+  onShare: () => void;
 }
 
-export function DocumentPages({ document, copy, viewer }: Props): ReactNode {
+export function DocumentPages({ document, copy, ...pdfView }: Props): ReactNode {
   const online = useOnline();
   const { data, error, fetchStatus, refetch } = useQuery({
     queryKey: ['document-file', document.id, copy],
@@ -33,7 +34,7 @@ export function DocumentPages({ document, copy, viewer }: Props): ReactNode {
     <QueryState
       query={{ data, error, refetch, fetchStatus: awaitsNetwork ? 'paused' : fetchStatus }}
     >
-      {file => <PdfView file={file} title={document.fileName} viewer={viewer} />}
+      {file => <PdfView file={file} title={document.fileName} {...pdfView} />}
     </QueryState>
   );
 }

@@ -14,18 +14,19 @@ import type { Exits } from './use-exits';
 
 interface Props {
   envelope: Envelope;
-  next: EnvelopeDocument | undefined;
+  document: EnvelopeDocument;
   copy: Copy;
   exits: Exits;
 }
 
 /** The viewer's main button: the next document, and after the last, what is asked of the reader. */
-export function OnwardButton({ envelope, next, copy, exits }: Props): ReactNode {
+export function OnwardButton({ envelope, document, copy, exits }: Props): ReactNode {
   const t = useTexts(DOCUMENT_TEXTS);
   const actions = useTexts(ENVELOPE_TEXTS);
   const { done } = useTexts(COMMON_TEXTS);
   const online = useOnline();
-  const action = envelope.myAction;
+  const { myAction: action, documents } = envelope;
+  const next = documents[documents.indexOf(document) + 1];
 
   if (next) {
     const address = routes.document(next, copy);

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { MAX_ZOOM, MIN_ZOOM, type Position } from '@viewer/protocol';
+import { MIN_ZOOM, type Position } from '@viewer/protocol';
 import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
 import { DOCUMENT_TEXTS } from '@/lang/document';
@@ -11,7 +11,7 @@ import type { Viewer } from './use-viewer';
 
 /** A button for whatever a swipe or a pinch does to the pages. */
 export function PageTools({ viewer, position }: { viewer: Viewer; position: Position }): ReactNode {
-  const { page, pageCount, zoom } = position;
+  const { page, pageCount, zoom, canZoomIn } = position;
   const t = useTexts(DOCUMENT_TEXTS);
   const styles = useStyles();
   const [isJumping, setIsJumping] = useState(false);
@@ -44,14 +44,20 @@ export function PageTools({ viewer, position }: { viewer: Viewer; position: Posi
           label={t.zoomOut}
           repeatable
           disabled={zoom <= MIN_ZOOM}
-          onPress={() => viewer.zoom('out')}
+          onPress={() => viewer.send({ type: 'zoom', direction: 'out' })}
         />
         <Tool
           icon="add"
           label={t.zoomIn}
           repeatable
-          disabled={zoom >= MAX_ZOOM}
-          onPress={() => viewer.zoom('in')}
+          disabled={!canZoomIn}
+          onPress={() => viewer.send({ type: 'zoom', direction: 'in' })}
+        />
+        <Tool
+          icon="reload-outline"
+          label={t.turn}
+          repeatable
+          onPress={() => viewer.send({ type: 'turn' })}
         />
       </View>
       <JumpSheet

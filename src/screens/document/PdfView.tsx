@@ -1,25 +1,38 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ErrorState } from '@/components/ErrorState';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { layout } from '@/components/Frame';
 import { LoadingState } from '@/components/LoadingState';
+import { Notice } from '@/components/Notice';
+import { TextButton } from '@/components/TextButton';
+import { useSheets } from '@/components/use-sheets';
+import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
 import { ViewerFrame } from '@/device/viewer-frame';
 import type { ViewerEvent, ViewerFrameProps } from '@/device/viewer-frame-props';
+import { COMMON_TEXTS } from '@/lang/common';
 import { DOCUMENT_TEXTS } from '@/lang/document';
+import { space } from '@/theme';
+import { LinkSheet } from './LinkSheet';
 import type { Viewer } from './use-viewer';
 import { useViewerAppearance } from './use-viewer-appearance';
 
 interface Props extends Pick<ViewerFrameProps, 'file' | 'title'> {
   viewer: Viewer;
+  /** Hands the file to another app, for what cannot be shown here. */
+  onShare: () => void;
 }
 
-const NOT_SHOWN = { translated: DOCUMENT_TEXTS.notShown };
-
-export function PdfView({ file, title, viewer }: Props): ReactNode {
-  const { frameRef, setPosition, open } = viewer;
+export function PdfView({ file, title, viewer, onShare }: Props): ReactNode {
+  const { frameRef, position, page, send, setPosition, setFindings } = viewer;
+  const t = useTexts(DOCUMENT_TEXTS);
+  const { retry } = useTexts(COMMON_TEXTS);
   const styles = useStyles();
   const appearance = useViewerAppearance(title);
-  const [stage, setStage] = useState<'opening' | 'shown' | 'failed'>('opening');
+  const link = useSheets<string>();
+  const [hasFailed, setHasFailed] = useState(false);
+  const [isIncomplete, setIsIncomplete] = useState(false);
 
   useEffect(() => {
     frameRef.current?.send({ type: 'appearance', appearance });
@@ -28,31 +41,56 @@ export function PdfView({ file, title, viewer }: Props): ReactNode {
   function follow(event: ViewerEvent): void {
     switch (event.type) {
       case 'ready':
-        frameRef.current?.send({ type: 'appearance', appearance });
-        return open(file.size);
+        send({ type: 'appearance', appearance });
+        return send({ type: 'open', size: file.size, page });
       case 'position':
-        setPosition(event);
-        return setStage('shown');
+        return setPosition(event);
+      case 'found':
+        return setFindings(event);
+      case 'link':
+        return link.current === null ? link.open(event.address) : undefined;
+      case 'incomplete':
+        return setIsIncomplete(true);
       case 'failed':
-        return setStage('failed');
+        setPosition(null);
+        return setHasFailed(true);
     }
   }
 
-  if (stage === 'failed') {
-    return <ErrorState error={NOT_SHOWN} onRetry={() => setStage('opening')} />;
+  if (hasFailed) {
+    return (
+      <ScrollView contentContainerStyle={styles.failure}>
+        <EmptyState icon="alert-circle" tone="bad" title={t.notShown} message={t.notShownHelp}>
+          <Button variant="secondary" icon="share-outline" label={t.shareFile} onPress={onShare} />
+          <TextButton label={retry} onPress={() => setHasFailed(false)} />
+        </EmptyState>
+      </ScrollView>
+    );
   }
   return (
     <>
+      {isIncomplete && (
+        <View style={[layout.column, styles.warning]}>
+          <Notice
+            tone="bad"
+            message={t.incomplete}
+            action={<TextButton label={t.shareFile} onPress={onShare} />}
+          />
+        </View>
+      )}
       <ViewerFrame ref={frameRef} file={file} title={title} onEvent={follow} />
-      {stage === 'opening' && (
+      {!position && (
         <View style={styles.cover}>
           <LoadingState />
         </View>
       )}
+      <LinkSheet sheet={link} address={link.current ?? ''} />
     </>
   );
 }
 
 const useStyles = makeStyles(colors => ({
+  failure: { flexGrow: 1 },
+  warning: { paddingBottom: space.xs },
   cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.screen },
 }));

@@ -1,20 +1,22 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import type { Envelope } from '@core/schemas/envelope';
-import { Frame } from '@/components/Frame';
+import { ErrorNotice } from '@/components/ErrorNotice';
+import { Frame, layout } from '@/components/Frame';
 import { RoundButton } from '@/components/RoundButton';
 import { useTexts } from '@/contexts/language';
-import { withoutPdfExtension } from '@/device/file-name';
 import { useSystemBack } from '@/device/use-system-back';
 import { useRecordFirstView } from '@/features/envelope/use-record-first-view';
-import { COMMENT_TEXTS } from '@/lang/comments';
-import { DOCUMENT_TEXTS } from '@/lang/document';
+import { useShareDocument } from '@/features/envelope/use-share-document';
+import { FIND_TEXTS } from '@/lang/find';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme';
 import { CommentsPanel } from './CommentsPanel';
+import { DocumentMenu } from './DocumentMenu';
 import { DocumentPages, type Copy } from './DocumentPages';
+import { FindBar } from './FindBar';
 import { OnwardButton } from './OnwardButton';
 import { ReaderBar } from './ReaderBar';
 import { ReaderHeader } from './ReaderHeader';
@@ -33,57 +35,68 @@ interface Props {
 
 /** The pages between their controls, with the comments below them or beside them. */
 export function Reader({ envelope, document, copy, linkedPage, exits }: Props): ReactNode {
-  const t = useTexts(DOCUMENT_TEXTS);
-  const { comments } = useTexts(COMMENT_TEXTS);
-  const viewer = useViewer(linkedPage ?? 1);
+  const findTexts = useTexts(FIND_TEXTS);
+  const viewer = useViewer(document.id, linkedPage);
+  const sharing = useShareDocument(envelope, document);
   const hasDraft = useAppSelector(state => document.id in state.commentDrafts);
   const panel = useCommentsPanel(hasDraft || linkedPage !== undefined);
+  const [wantsFind, setWantsFind] = useState(false);
   useRecordFirstView(envelope);
-  useSystemBack(panel.place ? () => panel.setOpen(false) : exits.back);
 
-  const { documents } = envelope;
-  const { fileName, commentCount } = document;
-  const number = documents.indexOf(document) + 1;
+  const { position } = viewer;
+  const shown = { documents: envelope.documents, document, copy };
   const side = panel.place?.side;
   const showsPages = side !== 'over';
-  const showsHeader = showsPages || !panel.isCramped;
   const showsBar = side === undefined || side === 'beside';
+  const isFinding = wantsFind && showsBar && position !== null;
+
+  function toggleFind(): void {
+    setWantsFind(!isFinding);
+    if (!showsBar) panel.setOpen(false);
+  }
+
+  useSystemBack(() => {
+    if (isFinding) setWantsFind(false);
+    else if (side) panel.setOpen(false);
+    else exits.back();
+  });
 
   return (
     <Frame>
       <View style={[styles.fill, side === 'beside' && styles.row]} onLayout={panel.measureRoom}>
         <View style={showsPages && styles.fill}>
-          {showsHeader && (
-            <ReaderHeader
-              title={copy === 'signed' ? t.signedCopy(withoutPdfExtension(fileName)) : fileName}
-              subtitle={t.documentPosition(number, documents.length)}
-              onBack={exits.back}
-            />
+          {(showsPages || !panel.isCramped) && (
+            <ReaderHeader {...shown} onBack={exits.back}>
+              <RoundButton
+                icon={isFinding ? 'close' : 'search'}
+                label={isFinding ? findTexts.close : findTexts.open}
+                variant={isFinding ? 'primary' : 'glass'}
+                disabled={!position}
+                onPress={toggleFind}
+              />
+              <DocumentMenu {...shown} viewer={viewer} onShare={sharing.mutate} />
+            </ReaderHeader>
           )}
+          <View style={layout.column}>
+            <ErrorNotice error={sharing.error} />
+          </View>
           <View style={[styles.pages, showsPages ? styles.fill : styles.folded]}>
-            <DocumentPages document={document} copy={copy} viewer={viewer} />
+            <DocumentPages
+              document={document}
+              copy={copy}
+              viewer={viewer}
+              onShare={() => sharing.mutate(copy)}
+            />
           </View>
           {showsBar && (
             <SafeAreaView edges={['bottom']} style={styles.bar}>
-              <ReaderBar
-                viewer={viewer}
-                commentsButton={
-                  <RoundButton
-                    icon={side ? 'chatbubble' : 'chatbubble-outline'}
-                    label={comments(commentCount)}
-                    badge={commentCount}
-                    onPress={() => panel.setOpen(!side)}
-                  />
-                }
-                mainButton={
-                  <OnwardButton
-                    envelope={envelope}
-                    next={documents[number]}
-                    copy={copy}
-                    exits={exits}
-                  />
-                }
-              />
+              {isFinding ? (
+                <FindBar viewer={viewer} pageCount={position.pageCount} />
+              ) : (
+                <ReaderBar viewer={viewer} panel={panel} commentCount={document.commentCount}>
+                  <OnwardButton envelope={envelope} document={document} copy={copy} exits={exits} />
+                </ReaderBar>
+              )}
             </SafeAreaView>
           )}
         </View>
@@ -91,7 +104,7 @@ export function Reader({ envelope, document, copy, linkedPage, exits }: Props): 
           <CommentsPanel
             envelope={envelope}
             document={document}
-            page={viewer.position?.page ?? Math.min(linkedPage ?? 1, document.pageCount)}
+            page={position?.page ?? Math.min(viewer.page, document.pageCount)}
             panel={panel}
             place={panel.place}
             onGoTo={viewer.goTo}

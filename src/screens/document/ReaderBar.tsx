@@ -1,25 +1,31 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '@/components/Frame';
+import { RoundButton } from '@/components/RoundButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
+import { COMMENT_TEXTS } from '@/lang/comments';
 import { DOCUMENT_TEXTS } from '@/lang/document';
 import { COLUMN_WIDTH, CONTROL_HEIGHT, radius, space } from '@/theme';
 import { PageTools } from './PageTools';
+import type { CommentsPanelState } from './use-comments-panel';
 import type { Viewer } from './use-viewer';
 
 interface Props {
   viewer: Viewer;
-  commentsButton: ReactNode;
-  mainButton: ReactNode;
+  panel: CommentsPanelState;
+  commentCount: number;
+  /** The main button. */
+  children: ReactNode;
 }
 
 /** Lies below the pages, so that it covers none. Where it is narrow, the page number opens the tools. */
-export function ReaderBar({ viewer, commentsButton, mainButton }: Props): ReactNode {
+export function ReaderBar({ viewer, panel, commentCount, children }: Props): ReactNode {
   const { position } = viewer;
   const t = useTexts(DOCUMENT_TEXTS);
+  const { comments } = useTexts(COMMENT_TEXTS);
   const styles = useStyles();
   const [isWide, setIsWide] = useState(false);
   const [wantsTools, setWantsTools] = useState<boolean>();
@@ -46,11 +52,22 @@ export function ReaderBar({ viewer, commentsButton, mainButton }: Props): ReactN
             </Text>
           </Touchable>
         ) : (
-          <View style={styles.pill} />
+          <View aria-hidden style={styles.pill}>
+            <Text variant="label" tone="neutral">
+              – / –
+            </Text>
+          </View>
         )}
         {isWide && tools}
-        <View style={styles.round}>{commentsButton}</View>
-        <View style={styles.main}>{mainButton}</View>
+        <View style={styles.round}>
+          <RoundButton
+            icon={panel.place ? 'chatbubble' : 'chatbubble-outline'}
+            label={comments(commentCount)}
+            badge={commentCount}
+            onPress={() => panel.setOpen(!panel.place)}
+          />
+        </View>
+        <View style={styles.main}>{children}</View>
       </View>
     </View>
   );

@@ -1,30 +1,37 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { EnvelopeDocument } from '@core/schemas/document';
 import { RoundButton } from '@/components/RoundButton';
 import { Text } from '@/components/Text';
 import { useTexts } from '@/contexts/language';
+import { withoutPdfExtension } from '@/device/file-name';
 import { COMMON_TEXTS } from '@/lang/common';
+import { DOCUMENT_TEXTS } from '@/lang/document';
 import { space } from '@/theme';
+import type { Copy } from './DocumentPages';
 
 interface Props {
-  title: string;
-  subtitle: string;
+  documents: EnvelopeDocument[];
+  document: EnvelopeDocument;
+  copy: Copy;
   onBack: () => void;
   /** Round buttons. */
-  children?: ReactNode;
+  children: ReactNode;
 }
 
-export function ReaderHeader({ title, subtitle, onBack, children }: Props): ReactNode {
+export function ReaderHeader({ documents, document, copy, onBack, children }: Props): ReactNode {
+  const t = useTexts(DOCUMENT_TEXTS);
+  const { fileName } = document;
   const { back } = useTexts(COMMON_TEXTS);
   return (
     <View style={styles.header}>
       <RoundButton icon="chevron-back" label={back} onPress={onBack} />
       <View style={styles.words}>
         <Text role="heading" variant="strong" center numberOfLines={1} ellipsizeMode="middle">
-          {title}
+          {copy === 'signed' ? t.signedCopy(withoutPdfExtension(fileName)) : fileName}
         </Text>
         <Text variant="caption" tone="neutral" center numberOfLines={1}>
-          {subtitle}
+          {t.documentPosition(documents.indexOf(document) + 1, documents.length)}
         </Text>
       </View>
       {children}

@@ -5,12 +5,12 @@ import { useColors, useScheme } from '@/contexts/theme';
 import { DOCUMENT_TEXTS } from '@/lang/document';
 
 export function useViewerAppearance(title: string): Appearance {
-  const { page: pageWord, pageFailed: pageFailedText } = useTexts(DOCUMENT_TEXTS);
+  const { page, link, pageFailed } = useTexts(DOCUMENT_TEXTS);
   const background = useColors().screen;
   const scheme = useScheme();
   const language = useLocale();
   return useMemo(
-    () => ({ background, scheme, language, title, pageWord, pageFailedText }),
-    [background, scheme, language, title, pageWord, pageFailedText],
+    () => ({ background, scheme, language, title, words: { page, link, pageFailed } }),
+    [background, scheme, language, title, page, link, pageFailed],
   );
 }

@@ -1,26 +1,47 @@
 import { useRef, useState, type RefObject } from 'react';
-import type { Position } from '@viewer/protocol';
+import type { AppMessage, Findings, Position } from '@viewer/protocol';
 import type { ViewerFrameHandle } from '@/device/viewer-frame-props';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { pageRead } from '@/store/reading-places';
 
 export interface Viewer {
   frameRef: RefObject<ViewerFrameHandle | null>;
-  /** Null until a page is drawn. */
+  /** The page that shows, or that will. */
+  page: number;
+  /** Null while no page is drawn. */
   position: Position | null;
-  setPosition: (position: Position) => void;
-  open: (size: number) => void;
+  findings: Findings | null;
+  setPosition: (position: Position | null) => void;
+  setFindings: (findings: Findings) => void;
+  send: (message: AppMessage) => void;
   goTo: (page: number) => void;
-  zoom: (direction: 'in' | 'out') => void;
 }
 
-export function useViewer(firstPage: number): Viewer {
+/** Opens at the page that a link asks for, or else where the reader left off. */
+export function useViewer(documentId: string, linkedPage: number | undefined): Viewer {
+  const dispatch = useAppDispatch();
+  const lastPage = useAppSelector(state => state.readingPlaces[documentId]);
   const frameRef = useRef<ViewerFrameHandle>(null);
+  const [page, setPage] = useState(linkedPage ?? lastPage ?? 1);
   const [position, setPosition] = useState<Position | null>(null);
+  const [findings, setFindings] = useState<Findings | null>(null);
+  const send = (message: AppMessage): void => frameRef.current?.send(message);
+
+  function moveTo(reached: Position | null): void {
+    setPosition(reached);
+    if (!reached) return;
+    setPage(reached.page);
+    if (reached.page !== lastPage) dispatch(pageRead({ documentId, page: reached.page }));
+  }
+
   return {
     frameRef,
+    page,
     position,
-    setPosition,
-    open: size => frameRef.current?.send({ type: 'open', size, page: position?.page ?? firstPage }),
-    goTo: page => frameRef.current?.send({ type: 'go-to', page }),
-    zoom: direction => frameRef.current?.send({ type: 'zoom', direction }),
+    findings,
+    setPosition: moveTo,
+    setFindings,
+    send,
+    goTo: wanted => send({ type: 'go-to', page: wanted }),
   };
 }

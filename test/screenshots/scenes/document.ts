@@ -8,7 +8,7 @@ import type { Scenes } from '../scene';
 
 const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open, shoot }) => {
   const envelope = await sendEnvelope(xochilt, {
-    documents: ['Contrato de arrendamiento.pdf'],
+    documents: ['Contrato_Arrendamiento_Local_2027.pdf'],
     participants: [signatory(fernando), observer(kemper)],
   });
   const [document] = envelope.documents;
@@ -38,6 +38,9 @@ const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open
   await button(page, say(COMMENT_TEXTS.comments(3))).click();
   await button(page, say(COMMENT_TEXTS.delete)).waitFor();
   await shoot(page, 'document-comments');
+  await button(page, say(COMMENT_TEXTS.expand)).click();
+  await shoot(page, 'document-comments-enlarged');
+  await button(page, say(COMMENT_TEXTS.shrink)).click();
   await button(page, say(COMMENT_TEXTS.delete)).click();
   await shoot(page, 'document-delete-comment');
   await button(page, say(COMMON_TEXTS.cancel)).click();

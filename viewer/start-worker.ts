@@ -1,0 +1,52 @@
+import { GlobalWorkerOptions } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { tellApp } from './bridge';
+import { reportIncomplete } from './incomplete';
+import { scriptAddress } from './resources';
+import { HEARTBEAT_MS, LOSS } from './worker-signals';
+
+const MAX_START_MS = 10_000;
+// A large picture can keep a slow phone's worker from answering for a long time.
+const MAX_SILENCE_MS = 60_000;
+
+/** Calls back once, when the worker has crashed or fallen silent. */
+function watch(worker: Worker, onLost: (hadStarted: boolean) => void): void {
+  let hasStarted = false;
+  let silentMs = 0;
+  // Counted in ticks, since the clock runs on while a phone keeps the app asleep.
+  const timer = setInterval(() => {
+    silentMs += HEARTBEAT_MS;
+    if (silentMs > (hasStarted ? MAX_SILENCE_MS : MAX_START_MS)) giveUp();
+  }, HEARTBEAT_MS);
+
+  function giveUp(): void {
+    clearInterval(timer);
+    worker.terminate();
+    onLost(hasStarted);
+  }
+
+  worker.addEventListener('message', ({ data }) => {
+    hasStarted = true;
+    silentMs = 0;
+    if (data === LOSS) reportIncomplete();
+  });
+  worker.addEventListener('error', event => {
+    event.preventDefault();
+    giveUp();
+  });
+}
+
+/** Gives pdf.js a thread to parse on: a worker, or this one where no worker starts. */
+export async function startWorker(): Promise<void> {
+  const script = scriptAddress('worker');
+  try {
+    GlobalWorkerOptions.workerPort = await new Promise<Worker>((resolve, reject) => {
+      const worker = new Worker(script);
+      worker.addEventListener('message', () => resolve(worker), { once: true });
+      watch(worker, hadStarted =>
+        hadStarted ? tellApp({ type: 'failed' }) : reject(new Error('The worker did not start')),
+      );
+    });
+  } catch {
+    await import(script);
+  }
+}

@@ -1,0 +1,5 @@
+/** What the worker says to the page, besides pdf.js's own messages. */
+export const LOSS = 'loss';
+export const HEARTBEAT = 'heartbeat';
+
+export const HEARTBEAT_MS = 2000;

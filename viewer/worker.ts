@@ -1,0 +1,9 @@
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import { listenForLosses } from './losses';
+import { HEARTBEAT, HEARTBEAT_MS, LOSS } from './worker-signals';
+
+// The page runs this script itself where no worker starts.
+if (typeof document === 'undefined') {
+  listenForLosses(() => postMessage(LOSS));
+  setInterval(() => postMessage(HEARTBEAT), HEARTBEAT_MS);
+}

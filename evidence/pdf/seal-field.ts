@@ -1,4 +1,4 @@
-import { Dict, dict, type Ref } from './objects';
+import { dict, type Dict, type Ref } from './objects';
 import { sealEntries, type FilePlace } from './seal-syntax';
 import { asciiString, pdfDate } from './strings';
 import type { PdfUpdate } from './update';

@@ -36,6 +36,16 @@ export default defineConfig(
     settings: { react: { version: 'detect' } },
     rules: { 'react/prop-types': 'off' },
   },
+  {
+    files: ['src/**'],
+    ignores: ['src/components/Touchable.tsx'],
+    rules: {
+      'react/forbid-elements': [
+        'error',
+        { forbid: [{ element: 'Pressable', message: 'Touchable counts a double tap once' }] },
+      ],
+    },
+  },
   IMPORT_RULES,
   {
     files: TESTS,

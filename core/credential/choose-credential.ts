@@ -49,6 +49,17 @@ export function suggestedCredential<C extends CredentialStatus>(
   return holders.size === 1 ? fitting[0] : ownCredential(fitting, signer, now);
 }
 
+/** Of those just picked, the one to show. Where none fits, the person should see whose they are. */
+export function meantCredential<C extends CredentialStatus>(
+  picked: readonly C[],
+  signer: ExpectedSigner | undefined,
+  now: Date,
+): C | undefined {
+  return signer && fittingCredentials(picked, signer, now).length > 0
+    ? suggestedCredential(picked, signer, now)
+    : bestFirst(picked, now)[0];
+}
+
 /**
  * What a device keeps once `added` is saved. Only its holder's expired ones make way. A revoked one
  * stays, since nothing in its files would show that it is revoked if they were picked again.

@@ -128,6 +128,33 @@ it('remembers after a restart that an e.firma is revoked', async () => {
   expect(await app.button('Sign 1 document')).toBe('absent');
 });
 
+it('never signs for a company that its legal representative did not choose', async () => {
+  const { sandbox, signIn, sendEnvelope, signatory } = await backend();
+  const signer = await signIn(sandbox);
+  const { id } = await sendEnvelope(signer, {
+    participants: [signatory(signer, 'legal_representative')],
+  });
+  const pfxFor = async request =>
+    pfxOf(
+      await signer.issueCredential({ representativeTaxId: signer.taxId, ...request }),
+      'shared',
+    );
+  const app = await launchApp({ as: signer, path: `/envelope/${id}/sign` });
+  await app.pickFiles(
+    'Add your e.firma',
+    await pfxFor({ taxId: 'EKU9003173C9', kind: 'revoked' }),
+    await pfxFor({ taxId: 'H&E951128469' }),
+  );
+  await signWith(app, 'shared');
+  await app.press('Choose an e.firma');
+  await app.choose(/EKU9003173C9/);
+  await signWith(app, 'shared');
+  await app.press('Dismiss');
+  await app.see(/\sRevoked$/);
+  expect(await app.button('Sign 1 document')).toBe('absent');
+  expect((await signer.api('getEnvelope', { id })).signatures).toHaveLength(0);
+});
+
 it('loses no saved e.firma when secure storage refuses another, which still signs', async () => {
   const { signer, signPaths, completed } = await signerWithEnvelopes(CLIENT);
   const other = await signer.issueCredential({ name: 'ANOTHER HOLDER', taxId: CLIENT });

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { bestFirst } from '@core/credential/choose-credential';
-import { CredentialError } from '@core/credential/credential-error';
+import { meantCredential } from '@core/credential/choose-credential';
 import type { LocalCredential } from '@core/credential/local-credential';
 import {
   addFoundFiles,
@@ -8,7 +7,10 @@ import {
   wholeOnly,
   type PickedFiles,
 } from '@core/credential/picked-files';
+import type { ExpectedSigner } from '@core/credential/signer-checks';
 import { haptics } from '@/device/haptics';
+import { ExplainedError } from '@/lang/explained-error';
+import { SIGN_TEXTS } from '@/lang/sign';
 import { pickedCandidate, savedCandidate, withoutRepeats, type Candidate } from './candidates';
 import type { UnlockedCredential } from './credential-crypto';
 import { loadCredentialCrypto } from './lazy-modules';
@@ -56,7 +58,7 @@ async function unlockAndSave(candidate: Candidate, password: string): Promise<Un
   );
 }
 
-export function useKeyring(saved: readonly LocalCredential[]): Keyring {
+export function useKeyring(saved: readonly LocalCredential[], signer?: ExpectedSigner): Keyring {
   const [picked, setPicked] = useState(NOTHING_PICKED);
   const [pickCount, setPickCount] = useState(0);
   const [pickError, setPickError] = useState<unknown>(null);
@@ -87,9 +89,12 @@ export function useKeyring(saved: readonly LocalCredential[]): Keyring {
   async function unlockBundle(password: string): Promise<UnlockedCredential> {
     const opened = addFoundFiles(picked, await openBundles(picked.bundles, password));
     const inside = opened.latest.map(each => pickedCandidate(each, saved));
-    const [best] = bestFirst(inside, new Date());
-    if (!best) throw new CredentialError('bundle_incomplete');
-    const unlocked = await unlockAndSave(best, password);
+    const meant = meantCredential(inside, signer, new Date());
+    if (!meant) {
+      setPicked(opened);
+      throw new ExplainedError(SIGN_TEXTS.whichCompany);
+    }
+    const unlocked = await unlockAndSave(meant, password);
     setPicked(opened);
     return unlocked;
   }

@@ -32,13 +32,13 @@ export function SignScreen({ id }: { id: string }): ReactNode {
 
 function SignFlow({ latest, saved }: { latest: Envelope; saved: LocalCredential[] }): ReactNode {
   const leave = useReturnToEnvelope(latest.id);
-  const keyring = useKeyring(saved);
   const signing = useSigning();
   const [sheetOpen, setSheetOpen] = useState(false);
   // Behind the sheet, the screen stays as it was signed.
   const [asSigned, setAsSigned] = useState<Envelope | null>(null);
   const envelope = asSigned ?? latest;
   const participant = signerIn(envelope, useAccount());
+  const keyring = useKeyring(saved, participant);
   const [job] = signing.jobs;
 
   return (

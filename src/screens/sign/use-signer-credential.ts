@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import {
-  bestFirst,
   fittingCredentials,
   isUsable,
+  meantCredential,
   suggestedCredential,
 } from '@core/credential/choose-credential';
 import { hasWaitingFile } from '@core/credential/picked-files';
@@ -51,20 +51,17 @@ export function useSignerCredential(
     return FINAL_REFUSALS.some(code => hasCode(error, code)) ? error : null;
   }
 
-  /** One that does not fit is shown too, so that the person sees whose it is. */
-  function asked(): Candidate | undefined {
-    if (latest.length === 0) return fitting.find(({ id }) => id === chosenId);
-    const fits = fittingCredentials(latest, participant, now).length > 0;
-    return fits ? suggestedCredential(latest, participant, now) : bestFirst(latest, now)[0];
-  }
-
+  /** A refused one gives way to its holder's renewal, and never to another company's. */
   function shown(): Candidate | undefined {
-    const wanted = asked();
-    if (wanted && !refusalOf(wanted)) return wanted;
-    const other = suggestedCredential(fitting, participant, now);
-    if (other && isUsable(other, now)) return other;
     const only = candidates.length === 1 ? candidates[0] : undefined;
-    return wanted ?? suggestedCredential(candidates, participant, now) ?? only;
+    const asked =
+      latest.length > 0
+        ? meantCredential(latest, participant, now)
+        : fitting.find(({ id }) => id === chosenId);
+    const wanted = asked ?? suggestedCredential(candidates, participant, now) ?? only;
+    if (!wanted || !refusalOf(wanted)) return wanted;
+    const { taxId } = wanted.facts;
+    return fitting.find(each => each.facts.taxId === taxId && isUsable(each, now)) ?? wanted;
   }
 
   function problemOf(candidate: Candidate | undefined): unknown {

@@ -3,7 +3,7 @@ import { takeToken, updateRequestContext } from '@/api/client';
 import { wipeDocumentFiles } from '@/api/document-files';
 import { wipeReads } from '@/api/offline-cache';
 import { queueSessionEnd } from '@/api/sessions-to-end';
-import { wipeCredential } from '@/device/credential-store';
+import { wipeCredentials } from '@/device/credential-store';
 import { notices } from '@/device/notices';
 import { restartWhenChangedElsewhere } from '@/device/other-tabs';
 import { secureStorage } from '@/device/secure-storage';
@@ -40,7 +40,7 @@ export async function wipeAccount(): Promise<void> {
     // First, so that if the app is closed midway its next start finishes the wipe.
     storedOwner.clear(),
     dropToken(),
-    wipeCredential(),
+    wipeCredentials(),
     wipeReads(),
     wipeDocumentFiles(),
     wipeStore(),

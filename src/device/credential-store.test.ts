@@ -1,5 +1,5 @@
 import { beforeEach, expect, it, vi } from 'vitest';
-import { changeCredentials, loadCredentials, wipeCredential } from './credential-store';
+import { changeCredentials, loadCredentials, wipeCredentials } from './credential-store';
 
 const keychain = vi.hoisted(() => ({ values: new Map(), changesLeft: Infinity }));
 
@@ -51,7 +51,7 @@ it('keeps every credential, even two saved at once, and nothing once wiped', asy
   const all = [LARGE, { ...SMALL, revoked: true }];
   await Promise.all(all.map(add));
   expect(await loadCredentials()).toEqual(all);
-  await Promise.all([add(SMALL), wipeCredential()]);
+  await Promise.all([add(SMALL), wipeCredentials()]);
   expect(keychain.values.size).toBe(0);
 });
 
@@ -67,7 +67,7 @@ it.each([0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11])(
     keychain.changesLeft = Infinity;
     await changeCredentials(() => [SMALL]);
     expect(await loadCredentials()).toEqual([SMALL]);
-    await wipeCredential();
+    await wipeCredentials();
     expect(keychain.values.size).toBe(0);
   },
 );

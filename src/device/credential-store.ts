@@ -67,7 +67,7 @@ export function changeCredentials(
   return oneAtATime(async () => writeCredentials(change(await readCredentials())));
 }
 
-export function wipeCredential(): Promise<void> {
+export function wipeCredentials(): Promise<void> {
   return oneAtATime(async () => {
     await secureStorage.remove(CURRENT_SLOT);
     await Promise.all(SLOTS.map(clearSlot));

@@ -13,6 +13,6 @@ export async function changeCredentials(
   inMemory = change(inMemory);
 }
 
-export async function wipeCredential(): Promise<void> {
+export async function wipeCredentials(): Promise<void> {
   inMemory = [];
 }

@@ -40,6 +40,23 @@ it('decodes no autograph in the server’s own process', async () => {
   expect(decode).not.toHaveBeenCalled();
 });
 
+it.runIf(onCluster)('answers others while one account’s writes wait for a row', async () => {
+  const [eager, bystander] = await signInAll(office, 'Eager', 'Bystander');
+  const { id } = await draft(eager);
+  const { writes } = await office.services.database.transaction().execute(async transaction => {
+    await transaction
+      .selectFrom('envelopes')
+      .select('id')
+      .where('id', '=', id)
+      .forUpdate()
+      .execute();
+    const writes = many(60, () => eager.outcome('updateEnvelope', { id, body: { title: 'New' } }));
+    for (let round = 0; round < 3; round++) await draft(bystander);
+    return { writes };
+  });
+  expect(new Set(await Promise.all(writes))).toEqual(new Set(['200']));
+});
+
 describe('mail', () => {
   it('sends another account’s invitation and a sign-in code ahead of a long queue', async () => {
     const [bulk, bystander] = await signInAll(office, 'Bulk', 'Bystander');

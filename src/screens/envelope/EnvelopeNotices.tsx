@@ -5,7 +5,6 @@ import { Notice } from '@/components/Notice';
 import { useFormat, useLocale, useTexts } from '@/contexts/language';
 import { ENVELOPE_TEXTS, REMINDER_TEXTS } from '@/lang/envelope';
 import { SCHEDULE_TEXTS } from '@/lang/schedule';
-import { joinWithDots } from '@/lang/texts';
 import { voidReasonText } from '@/lang/void-reason';
 
 /** Worst first: a reminder counts as sent only once every one of its mails has been. */
@@ -23,7 +22,7 @@ function ReminderNotice({ envelope }: { envelope: Envelope }): ReactNode {
   );
   const state = REMINDER_STATES.find(({ status }) => mails.includes(status));
   if (!state || !envelope.lastRemindedAt) return null;
-  const message = joinWithDots(t[state.status], t.lastAsked(dateTime(envelope.lastRemindedAt)));
+  const message = `${t[state.status]}. ${t.lastAsked(dateTime(envelope.lastRemindedAt))}.`;
   return <Notice tone={state.tone} icon="notifications" message={message} />;
 }
 

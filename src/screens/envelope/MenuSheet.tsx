@@ -44,9 +44,10 @@ export function MenuSheet({ sheet, envelope, onOpen }: Props): ReactNode {
   });
   const disabled = !online || action.isPending || action.isSuccess;
   const manages = envelope.myPermissions.includes('manage');
-  const minutesToWait = action.isSuccess
-    ? 0
-    : Math.ceil(secondsUntilReminder(envelope, openedAt) / 60);
+  const minutesToWait =
+    action.isPending || action.isSuccess
+      ? 0
+      : Math.ceil(secondsUntilReminder(envelope, openedAt) / 60);
   const hasLinks = envelope.participants.some(one => one.invitationUrl);
   const correctable = envelope.participants.some(one => one.correctableFields.length);
 

@@ -62,3 +62,18 @@ it('catches up after a time offline, and leaves older events unread until they a
   expect(await button(page, /sent the envelope.+ Unread$/).count()).toBe(1);
   await page.getByRole('tab', { name: 'Notifications', exact: true }).waitFor();
 });
+
+it('marks no more than it lists of what arrived while the app was open, unless asked', async () => {
+  const xochilt = await signIn(sandbox);
+  const { documents } = await sendEnvelope(fernando, { participants: [signatory(xochilt)] });
+  const page = await open({ as: xochilt });
+  const tab = (name: string) => page.getByRole('tab', { name, exact: true });
+  await tab('1 Notifications unread').waitFor();
+  for (let n = 0; n < 52; n++) {
+    await fernando.api('postComment', { id: documents[0].id, body: { page: 1, body: `${n}` } });
+  }
+  await tab('53 Notifications unread').click();
+  await tab('3 Notifications unread').waitFor();
+  await button(page, 'Mark all as read').click();
+  await tab('Notifications').waitFor();
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useFeed, useOlderEvents } from '@/api/feed';
 import { useOnline } from '@/api/use-online';
@@ -16,8 +16,10 @@ import { NAVIGATION_TEXTS } from '@/lang/navigation';
 import { NOTIFICATIONS_TEXTS } from '@/lang/notifications';
 import { space } from '@/theme';
 import { EventRow } from './EventRow';
-import { olderUnreadCount, OlderUnreadNotice } from './OlderUnreadNotice';
+import { OlderUnreadNotice } from './OlderUnreadNotice';
 import { useMarkReadWhileVisible } from './use-mark-read-while-visible';
+
+const EVENTS_AT_A_TIME = 50;
 
 export function NotificationsScreen(): ReactNode {
   const t = useTexts(NOTIFICATIONS_TEXTS);
@@ -26,22 +28,32 @@ export function NotificationsScreen(): ReactNode {
   const online = useOnline();
   const feed = useFeed();
   const older = useOlderEvents();
-  const fresh = useMarkReadWhileVisible(feed.data);
+  // More may have arrived while the app was open, and what is listed gets marked read.
+  const [listedCount, setListedCount] = useState(EVENTS_AT_A_TIME);
+  const { items = [], olderCursor, unreadCount = 0 } = feed.data ?? {};
+  const listed = items.slice(-listedCount);
+  const hasOlder = Boolean(olderCursor) || items.length > listed.length;
+  const olderUnread = hasOlder ? unreadCount - listed.filter(event => event.unread).length : 0;
+  const fresh = useMarkReadWhileVisible(listed);
   const refreshControl = useRefreshControl(feed.refetch);
   const permission = useNoticePermission();
   const offerNotices = usePreferences().notices && permission.status === 'undetermined';
 
   function loadOlder(): void {
-    if (online && feed.data?.olderCursor && !older.isPending) older.mutate(feed.data.olderCursor);
+    if (!hasOlder) return;
+    const wanted = listed.length + EVENTS_AT_A_TIME;
+    setListedCount(wanted);
+    if (wanted > items.length && olderCursor && online && !older.isPending)
+      older.mutate(olderCursor);
   }
 
   return (
     <TabScreen title={notifications}>
       <QueryState query={feed}>
-        {page => (
+        {({ cursor }) => (
           <FlatList
             testID="event-list"
-            data={[...page.items].reverse()}
+            data={[...listed].reverse()}
             renderItem={({ item }) => (
               <EventRow event={item} unread={item.unread || fresh.has(item.id)} />
             )}
@@ -50,8 +62,8 @@ export function NotificationsScreen(): ReactNode {
             onEndReached={() => older.isError || loadOlder()}
             ListHeaderComponentStyle={styles.offer}
             ListHeaderComponent={
-              olderUnreadCount(page) > 0 ? (
-                <OlderUnreadNotice feed={page} />
+              olderUnread > 0 ? (
+                <OlderUnreadNotice count={olderUnread} cursor={cursor} />
               ) : offerNotices ? (
                 <Notice
                   tone="primary"

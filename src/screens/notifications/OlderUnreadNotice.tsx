@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import type { FeedPage } from '@core/schemas/event';
 import { useMarkRead } from '@/api/feed';
 import { useOnline } from '@/api/use-online';
 import { Notice } from '@/components/Notice';
@@ -7,12 +6,8 @@ import { TextButton } from '@/components/TextButton';
 import { useErrorText, useTexts } from '@/contexts/language';
 import { NOTIFICATIONS_TEXTS } from '@/lang/notifications';
 
-export function olderUnreadCount({ unreadCount, items, olderCursor }: FeedPage): number {
-  return olderCursor ? unreadCount - items.filter(event => event.unread).length : 0;
-}
-
 /** Says why the tab still has a badge, and spares the person scrolling through all of them. */
-export function OlderUnreadNotice({ feed }: { feed: FeedPage }): ReactNode {
+export function OlderUnreadNotice({ count, cursor }: { count: number; cursor: string }): ReactNode {
   const t = useTexts(NOTIFICATIONS_TEXTS);
   const errorText = useErrorText();
   const online = useOnline();
@@ -20,12 +15,12 @@ export function OlderUnreadNotice({ feed }: { feed: FeedPage }): ReactNode {
   return (
     <Notice
       tone={error ? 'bad' : 'primary'}
-      message={error ? errorText(error) : t.olderUnread(olderUnreadCount(feed))}
+      message={error ? errorText(error) : t.olderUnread(count)}
       action={
         <TextButton
           label={t.markAllRead}
           disabled={!online || isPending}
-          onPress={() => markRead({ cursor: feed.cursor })}
+          onPress={() => markRead({ cursor })}
         />
       }
     />

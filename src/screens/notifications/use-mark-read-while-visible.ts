@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import type { FeedPage } from '@core/schemas/event';
+import type { FeedEvent } from '@core/schemas/event';
 import { useMarkRead } from '@/api/feed';
 import { useServerReachable } from '@/api/server-reachability';
 import { useAppInView } from '@/api/use-online';
@@ -9,14 +9,14 @@ import { useAppInView } from '@/api/use-online';
  * Marks the listed events read while they are on screen. Older ones stay unread until the list
  * reaches them. Returns those that were unread during this visit, so that they still stand out.
  */
-export function useMarkReadWhileVisible(feed: FeedPage | undefined): ReadonlySet<string> {
+export function useMarkReadWhileVisible(listed: FeedEvent[]): ReadonlySet<string> {
   const focused = useIsFocused();
   const inView = useAppInView();
   const reachable = useServerReachable();
   const { mutate: markRead } = useMarkRead();
   const [fresh, setFresh] = useState<ReadonlySet<string>>(new Set());
 
-  const unread = feed?.items.filter(event => event.unread) ?? [];
+  const unread = listed.filter(event => event.unread);
   const unseen = unread.filter(event => !fresh.has(event.id));
   if (focused && unseen.length > 0) setFresh(new Set([...fresh, ...unseen.map(({ id }) => id)]));
   if (!focused && fresh.size > 0) setFresh(new Set());

@@ -6,6 +6,8 @@ import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { programs } from './support/programs';
 
+const PYTHON = path.join(path.dirname(programs.pyhanko), 'python');
+const STOCK = 'from pyhanko.cli import cli; cli()';
 const ACCEPTED = 'INTACT:TRUSTED,TIMESTAMP_TOKEN<INTACT:TRUSTED>';
 
 // SAT writes the tax ID as text where X.520 has a bit string. Until it is told so, pyHanko's ASN.1
@@ -13,8 +15,7 @@ const ACCEPTED = 'INTACT:TRUSTED,TIMESTAMP_TOKEN<INTACT:TRUSTED>';
 const READING_SAT_NAMES = `
 from asn1crypto import x509
 x509.NameTypeAndValue._oid_specs['unique_identifier'] = x509.DirectoryString
-from pyhanko.cli import cli
-cli()`;
+${STOCK}`;
 
 describe('pyHanko', () => {
   let sealing, sealed, folder;
@@ -25,19 +26,19 @@ describe('pyHanko', () => {
   });
   afterAll(() => sealing.close());
 
-  function validate([program, ...start]: string[], purpose: string, ...args: string[]) {
+  function validate(script: string, purpose: string, ...args: string[]) {
     const anchors = [purpose, 'timestamps']
       .map(name => path.join(sealing.trustFolder, name))
       .flatMap(place => readdirSync(place).flatMap(file => ['--trust', path.join(place, file)]));
     const options = ['sign', 'validate', '--no-revocation-check', '--trust-replace', ...anchors];
-    const { stdout, stderr } = runTool(program, [...start, ...options, ...args], { cwd: folder });
+    const { stdout, stderr } = runTool(PYTHON, ['-c', script, ...options, ...args], {
+      cwd: folder,
+    });
     return `${stdout}${stderr}`;
   }
-  const validatePdf = pdf => validate([programs.pyhanko], 'seals', saveIn(folder, pdf));
-  const validateP7s = (signature, content) => {
-    const python = [path.join(path.dirname(programs.pyhanko), 'python'), '-c', READING_SAT_NAMES];
-    return validate(python, 'signers', '--detached', signature, content);
-  };
+  const validatePdf = pdf => validate(STOCK, 'seals', saveIn(folder, pdf));
+  const validateP7s = (signature, content) =>
+    validate(READING_SAT_NAMES, 'signers', '--detached', signature, content);
 
   it('accepts the seal over an original', () => {
     expect(validatePdf(sealed.signedPdf)).toContain(`${ACCEPTED},UNTOUCHED`);

@@ -9,6 +9,10 @@ interface Size {
   height: number;
 }
 
+interface Header extends Size {
+  depth: number;
+}
+
 interface Area extends Size {
   left: number;
   top: number;
@@ -39,7 +43,7 @@ export function checkAutograph(png: Uint8Array): void {
 
 /** The autograph as it looks on white paper, cut to its strokes and no finer than it is printed. */
 export function readAutograph(png: Uint8Array): GrayImage {
-  const size = sizeOf(png);
+  const size = headerOf(png);
   if (!hasFittingSides(size)) throw new LacreError('autograph_too_large', { field: 'autograph' });
   const pixels = size.width * size.height;
   ensure(png.length <= MAX_AUTOGRAPH_BYTES && pixels > 0 && pixels <= MAX_PIXELS, 'Out of bounds');
@@ -50,23 +54,28 @@ export function readAutograph(png: Uint8Array): GrayImage {
 /** Reads as many stored autographs as sealing has time for, smallest first. The rest are null. */
 export function readAutographs(pngs: readonly Uint8Array[]): (GrayImage | null)[] {
   const fitting = pngs
-    .map((png, index) => ({ png, index, ...sizeOf(png) }))
-    .filter(hasFittingSides);
-  fitting.sort((a, b) => a.width * a.height - b.width * b.height);
+    .map((png, index) => ({ png, index, ...headerOf(png) }))
+    .filter(hasFittingSides)
+    .sort((a, b) => costOf(a) - costOf(b));
   const images = pngs.map((): GrayImage | null => null);
-  let pixels = 0;
-  for (const { png, index, width, height } of fitting) {
-    pixels += width * height;
-    if (pixels <= MAX_PIXELS_IN_ALL) images[index] = readAutograph(png);
+  let spent = 0;
+  for (const { png, index, ...header } of fitting) {
+    spent += costOf(header);
+    if (spent <= MAX_PIXELS_IN_ALL) images[index] = readAutograph(png);
   }
   return images;
 }
 
 // The decoder inflates as much as the last header asks for, and without bound when interlaced.
-function sizeOf(bytes: Uint8Array): Size {
+function headerOf(bytes: Uint8Array): Header {
   const png = asBuffer(bytes);
   ensure(png.lastIndexOf('\0\0\0\rIHDR') === 8 && png[28] === 0, 'Not a plain PNG');
-  return { width: png.readUInt32BE(16), height: png.readUInt32BE(20) };
+  return { width: png.readUInt32BE(16), height: png.readUInt32BE(20), depth: png.readUInt8(24) };
+}
+
+/** In pixels. One of 16 bits a channel counts twice. */
+function costOf({ width, height, depth }: Header): number {
+  return width * height * Math.ceil(depth / 8);
 }
 
 /** The decoder's cost is by the row as well as by the pixel. */

@@ -30,6 +30,7 @@ it('a stored autograph of 1 by 4,194,304 pixels is attached, and the others are 
 
 it('draws 100 megapixels of autographs, the smallest first, and attaches the rest', async () => {
   const largest = autographPng(MAX_AUTOGRAPH_SIDE, 1024);
-  const outcome = await sealWith([...Array(26).fill(largest), autographPng(), autographPng()]);
-  expect(outcome).toEqual({ verdict: 'valid', drawn: 26, onlyAttached: 2 });
+  const countsTwice = heavyPng(2048, 1100);
+  const outcome = await sealWith([countsTwice, ...Array(24).fill(largest), autographPng()]);
+  expect(outcome).toEqual({ verdict: 'valid', drawn: 25, onlyAttached: 1 });
 });

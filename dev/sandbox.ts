@@ -1,6 +1,7 @@
 import { systemClock, type Clock } from '@core/clock';
 import { readSettings } from '@server/platform/settings/read-settings';
 import { startServer, type RunningServer } from '@server/start-server';
+import { builtWorkers } from '../scripts/build-server';
 import { startConsole } from './console/start-console';
 import { lanSettings } from './lan';
 import { startStandIns, type StandIns } from './stand-ins';
@@ -34,7 +35,10 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
     ...(options.lan ? await lanSettings(standIns.authorities, dataDir, port) : {}),
     ...options.env,
   };
-  const server = await start(readSettings(env), { clock });
+  const server = await start(
+    { ...readSettings(env), workerFolder: await builtWorkers() },
+    { clock },
+  );
   const url = server.services.settings.publicUrl;
   const sandboxConsole = await startConsole(standIns, url, port === 0 ? 0 : port + 1);
 

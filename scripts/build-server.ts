@@ -1,24 +1,28 @@
 import { build } from 'esbuild';
-import { rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { dependencies } from '../package.json';
 import { ROOT } from './run';
+import { fingerprint } from './when-changed';
 
 /** Bundled CommonJS packages still call `require` for Node's own modules. */
 const REQUIRE =
   "import { createRequire as requireFrom } from 'node:module';" +
   'const require = requireFrom(import.meta.url);';
 
-export async function buildServer(output = 'dist/server'): Promise<void> {
+const WORKERS = {
+  'pdf-worker': 'server/platform/pdf-work/pdf-worker.ts',
+  'seal-worker': 'server/platform/pdf-work/seal-worker.ts',
+};
+
+async function bundle(entryPoints: Record<string, string>, output: string): Promise<void> {
   const outdir = path.resolve(ROOT, output);
   await rm(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
-    entryPoints: {
-      lacre: 'server/lacre.ts',
-      'pdf-worker': 'server/platform/pdf-work/pdf-worker.ts',
-      'seal-worker': 'server/platform/pdf-work/seal-worker.ts',
-    },
+    entryPoints,
     outdir,
     tsconfig: 'tsconfig.node.json',
     bundle: true,
@@ -30,4 +34,21 @@ export async function buildServer(output = 'dist/server'): Promise<void> {
     banner: { js: REQUIRE },
     logLevel: 'warning',
   });
+}
+
+export function buildServer(output = 'dist/server'): Promise<void> {
+  return bundle({ lacre: 'server/lacre.ts', ...WORKERS }, output);
+}
+
+/** The folder of today's workers. From source, each takes seconds to start. */
+export async function builtWorkers(): Promise<string> {
+  const version = fingerprint(['core', 'evidence', 'server/platform', 'package-lock.json']);
+  const folder = path.join(ROOT, 'dist/workers', version.slice(0, 16));
+  if (existsSync(folder)) return folder;
+
+  const unfinished = `${folder}-${randomUUID()}`;
+  await bundle(WORKERS, unfinished);
+  // Another process may have finished the same build first.
+  await rename(unfinished, folder).catch(() => rm(unfinished, { recursive: true }));
+  return folder;
 }

@@ -19,7 +19,7 @@ function filesUnder(input: string): string[] {
     .flatMap(name => filesUnder(path.join(input, name)));
 }
 
-function fingerprint(inputs: string[]): string {
+export function fingerprint(inputs: string[]): string {
   const hash = createHash('sha256');
   for (const file of inputs.flatMap(input => filesUnder(path.join(ROOT, input)))) {
     hash.update(path.relative(ROOT, file)).update(readFileSync(file));

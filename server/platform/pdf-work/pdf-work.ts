@@ -25,9 +25,12 @@ export interface PdfWork {
 }
 
 export function createPdfWork({ settings, seals }: { settings: Settings; seals: Seals }): PdfWork {
-  const ownPool = createProcessPool<PdfTasks>(workerEntry('pdf-worker'));
+  const ownPool = createProcessPool<PdfTasks>(workerEntry('pdf-worker', settings.workerFolder));
   // Anyone may ask for a verification: it yields the processor.
-  const openPool = createProcessPool<PdfTasks>(workerEntry('pdf-worker'), HALF_SHARE_NICENESS);
+  const openPool = createProcessPool<PdfTasks>(
+    workerEntry('pdf-worker', settings.workerFolder),
+    HALF_SHARE_NICENESS,
+  );
   const inspecting = createLane(settings.pdfWorkers);
   const verifying = createLane(settings.pdfWorkers);
   const checkingAutographs = createLane(1);

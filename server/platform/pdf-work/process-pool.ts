@@ -14,8 +14,9 @@ const INHERITED_VARIABLES = ['PATH', 'LD_LIBRARY_PATH', 'TMPDIR', 'TZ', 'TSX_TSC
 /** What the TypeScript loader takes, where a worker runs from source. */
 export const LOADER_MB = import.meta.url.endsWith('.ts') ? 200 : 0;
 
-/** A worker's file lies beside this one, as source and once bundled. */
-export function workerEntry(name: string): string {
+/** Unless a folder of bundles is given, a worker's file lies beside this one, as source or bundled. */
+export function workerEntry(name: string, folder?: string): string {
+  if (folder) return join(folder, `${name}.js`);
   return join(import.meta.dirname, name + extname(import.meta.filename));
 }
 

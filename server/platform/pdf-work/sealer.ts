@@ -55,7 +55,7 @@ export function createSealer({
   seals,
   clock,
 }: SealerNeeds): Sealer {
-  const pool = createProcessPool<SealTasks>(workerEntry('seal-worker'));
+  const pool = createProcessPool<SealTasks>(workerEntry('seal-worker', settings.workerFolder));
   const sealing = createLane(settings.pdfWorkers);
 
   async function makeFiles(

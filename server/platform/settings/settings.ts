@@ -51,5 +51,7 @@ export interface Settings extends DataSettings {
   };
   /** Worker processes for each of inspecting, sealing and verifying. */
   pdfWorkers: number;
+  /** Where their bundles are, for a server that runs from source. */
+  workerFolder?: string;
   logLevel: LevelWithSilent;
 }

@@ -17,6 +17,7 @@ const signatureOf = content => sign('sha256', Buffer.from(content), privateKey).
 const names = ['lease', 'annex'];
 const envelope = {
   id: 'envelope',
+  marks: [],
   participants: [{ id: 'me', role: 'signatory', character: 'party', expectedTaxId: XOCHILT.taxId }],
   documents: names.map((id, position) => ({ id, position, sha256: hashOf(id) })),
 };

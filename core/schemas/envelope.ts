@@ -8,6 +8,7 @@ import {
 } from '../limits';
 import { EnvelopeDocument } from './document';
 import { Count, Id, line, orBlank, paragraphs, Reason, Time } from './fields';
+import { Mark } from './mark';
 import { Participant } from './participant';
 import { Signature } from './signature';
 
@@ -64,6 +65,7 @@ export const Envelope = v.object({
   documents: v.array(EnvelopeDocument),
   participants: v.array(Participant),
   signatures: v.array(Signature),
+  marks: v.pipe(v.array(Mark), v.description('Where the signed PDFs show each signature.')),
   commentCount: Count,
   myAction: v.nullable(v.picklist(['sign', 'approve'])),
   myPermissions: v.pipe(

@@ -15,6 +15,9 @@ export const CHARACTERS = [
 ] as const;
 export type Character = (typeof CHARACTERS)[number];
 
+export const SIGNING_METHODS = ['efirma', 'autograph'] as const;
+export type SigningMethod = (typeof SIGNING_METHODS)[number];
+
 export const PARTICIPANT_STATUSES = ['pending', 'notified', 'viewed', 'done', 'rejected'] as const;
 export type ParticipantStatus = (typeof PARTICIPANT_STATUSES)[number];
 
@@ -44,6 +47,15 @@ export const Participant = v.object({
   role: v.picklist(ROLES),
   character: v.nullable(v.picklist(CHARACTERS)),
   expectedTaxId: v.nullable(v.string()),
+  method: v.pipe(
+    v.nullable(v.picklist(SIGNING_METHODS)),
+    v.description('What a signatory signs with.'),
+  ),
+  representedTaxId: v.pipe(
+    v.nullable(v.string()),
+    v.description('The company that a legal representative signs for.'),
+  ),
+  representedName: v.nullable(v.string()),
   orderIndex: Count,
   status: v.picklist(PARTICIPANT_STATUSES),
   viewedAt: v.nullable(Time),
@@ -76,6 +88,9 @@ const ParticipantFields = v.object({
   role: v.picklist(ROLES),
   character: v.nullish(v.picklist(CHARACTERS)),
   expectedTaxId: v.optional(orBlank(TaxId)),
+  method: v.nullish(v.picklist(SIGNING_METHODS)),
+  representedTaxId: v.optional(orBlank(TaxId)),
+  representedName: v.optional(orBlank(Name)),
 });
 
 export const NewParticipant = v.pipe(
@@ -108,11 +123,21 @@ export const NewParticipant = v.pipe(
     ),
     ['expectedTaxId'],
   ),
-  v.transform(({ character = null, expectedTaxId = null, ...person }) =>
-    person.role === 'signatory'
-      ? { ...person, character, expectedTaxId }
-      : { ...person, character: null, expectedTaxId: null },
-  ),
+  // What does not go with the role or the character is dropped, as when either is changed.
+  v.transform(({ email, name, role, ...given }) => {
+    const signer = role === 'signatory' ? { ...given, method: given.method ?? 'efirma' } : null;
+    const representative = signer?.character === 'legal_representative' ? signer : null;
+    return {
+      email,
+      name,
+      role,
+      character: signer?.character ?? null,
+      expectedTaxId: signer?.expectedTaxId ?? null,
+      method: signer?.method ?? null,
+      representedTaxId: representative?.representedTaxId ?? null,
+      representedName: representative?.representedName ?? null,
+    };
+  }),
 );
 export type NewParticipant = v.InferOutput<typeof NewParticipant>;
 

@@ -5,6 +5,7 @@ import type {
   MailStatus,
   ParticipantStatus,
   Role,
+  SigningMethod,
 } from '@core/schemas/participant';
 import type { Base } from '@evidence/package/manifest';
 import type { Flag } from '@server/platform/database/platform-tables';
@@ -33,6 +34,7 @@ export interface EnvelopeRow {
   voidedAt: string | null;
   /** When an attempt to seal it first failed. */
   sealingFailedAt: string | null;
+  marksJson: string;
   searchText: string;
 }
 
@@ -46,6 +48,9 @@ export interface ParticipantRow {
   role: Role;
   character: Character | null;
   expectedTaxId: string | null;
+  method: SigningMethod | null;
+  representedTaxId: string | null;
+  representedName: string | null;
   orderIndex: number;
   status: ParticipantStatus;
   viewedAt: string | null;

@@ -10,6 +10,7 @@ import { addFairShares } from './0008-fair-shares';
 import { createPurchaseTables } from './0009-purchases';
 import { createRevokedSeals } from './0010-revoked-seals';
 import { addInvitations } from './0011-invitations';
+import { addMethodsAndMarks } from './0012-methods-and-marks';
 
 export const MIGRATIONS: Migrations = {
   '0001-platform': createPlatformTables,
@@ -23,4 +24,5 @@ export const MIGRATIONS: Migrations = {
   '0009-purchases': createPurchaseTables,
   '0010-revoked-seals': createRevokedSeals,
   '0011-invitations': addInvitations,
+  '0012-methods-and-marks': addMethodsAndMarks,
 };

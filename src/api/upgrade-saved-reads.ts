@@ -16,8 +16,12 @@ function upgradeEnvelope(old: Envelope, owner: Caller): Envelope {
     revision: 0,
     sealingHeldUp: false,
     myPermissions: PERMISSIONS.filter(permission => may(permission, old, owner)),
+    marks: [],
     participants: old.participants.map(participant => ({
       ...participant,
+      method: participant.role === 'signatory' ? 'efirma' : null,
+      representedTaxId: null,
+      representedName: null,
       lastMail: null,
       invitationUrl: null,
       correctableFields: isCreator(old, owner) ? correctableFields(old, participant) : [],

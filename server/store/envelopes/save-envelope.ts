@@ -31,6 +31,7 @@ export async function insertDraft(
       id,
       status: 'draft',
       revision: 0,
+      marksJson: '[]',
       searchText: '',
       updatedAt: fields.createdAt,
     })
@@ -59,12 +60,15 @@ export async function insertParticipant(
   { transaction, envelope }: LockedEnvelope,
   participant: NewParticipant & Pick<ParticipantRow, 'id' | 'orderIndex'>,
 ): Promise<void> {
-  const { id, email, name, role, character, expectedTaxId, orderIndex } = participant;
-  const person = { id, email, name, role, character, expectedTaxId, orderIndex };
+  const { id, email, name, role, orderIndex } = participant;
+  const { character, expectedTaxId, method, representedTaxId, representedName } = participant;
+  const person = { id, email, name, role, orderIndex };
+  const signing = { character, expectedTaxId, method, representedTaxId, representedName };
   await transaction
     .insertInto('participants')
     .values({
       ...person,
+      ...signing,
       envelopeId: envelope.id,
       status: 'pending',
       mailUndelivered: 0,

@@ -1,4 +1,5 @@
 import { notFound } from '@core/errors';
+import type { Mark } from '@core/format-2/mark';
 import type { Database } from '@server/platform/database/database';
 import type {
   DocumentRow,
@@ -13,13 +14,14 @@ export type SignatureFacts = Omit<
 >;
 
 /** An envelope's rows, less the bytes of its evidence. It fits the rules in core. */
-export interface StoredEnvelope extends EnvelopeRow {
+export interface StoredEnvelope extends Omit<EnvelopeRow, 'marksJson'> {
   /** The name that it was sent under or, for a draft, would be. */
   ownerName: string;
   ownerEmail: string;
   documents: DocumentRow[];
   participants: ParticipantRow[];
   signatures: SignatureFacts[];
+  marks: Mark[];
 }
 
 /** In the order of `ids`, with four queries however many there are. */
@@ -56,7 +58,7 @@ export async function loadEnvelopes(database: Database, ids: string[]): Promise<
 
   return envelopes
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
-    .map(({ accountName, ...envelope }) => {
+    .map(({ accountName, marksJson, ...envelope }) => {
       const isOwn = (row: { envelopeId: string }): boolean => row.envelopeId === envelope.id;
       const people = participants.filter(isOwn);
       // A creator who takes part goes by the name that they listed, so that they have only one.
@@ -67,6 +69,7 @@ export async function loadEnvelopes(database: Database, ids: string[]): Promise<
         participants: people,
         documents: documents.filter(isOwn),
         signatures: signatures.filter(isOwn),
+        marks: JSON.parse(marksJson) as Mark[],
       };
     });
 }

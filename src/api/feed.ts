@@ -79,6 +79,13 @@ export function useFeed(): UseQueryResult<FeedPage> {
   return useQuery(feedQuery);
 }
 
+const STARTED_AT = Date.now();
+
+/** Whether it is still the copy that an earlier run saved, which the server's may push aside. */
+export function isSavedCopy(feed: UseQueryResult<FeedPage>): boolean {
+  return feed.dataUpdatedAt < STARTED_AT;
+}
+
 export function useUnreadCount(): number {
   return useQuery({ ...feedQuery, enabled: false, select: feed => feed.unreadCount }).data ?? 0;
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useFeed, useOlderEvents } from '@/api/feed';
+import { isSavedCopy, useFeed, useOlderEvents } from '@/api/feed';
 import { useOnline } from '@/api/use-online';
 import { EmptyState } from '@/components/EmptyState';
 import { ListEnd } from '@/components/ListEnd';
@@ -34,7 +34,7 @@ export function NotificationsScreen(): ReactNode {
   const listed = items.slice(-listedCount);
   const hasOlder = Boolean(olderCursor) || items.length > listed.length;
   const olderUnread = hasOlder ? unreadCount - listed.filter(event => event.unread).length : 0;
-  const fresh = useMarkReadWhileVisible(listed);
+  const fresh = useMarkReadWhileVisible(isSavedCopy(feed) ? [] : listed);
   const refreshControl = useRefreshControl(feed.refetch);
   const permission = useNoticePermission();
   const offerNotices = usePreferences().notices && permission.status === 'undetermined';

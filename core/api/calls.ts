@@ -36,7 +36,7 @@ import { ApproveRequest, SignRequest } from '../schemas/signature';
 type Fields = v.GenericSchema & { entries: v.ObjectEntries };
 
 export interface Call {
-  route: `${'GET' | 'POST' | 'PATCH' | 'DELETE'} /${string}`;
+  route: `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
   /** `open` needs no token and `session` refuses API tokens. Without it, either token will do. */
   access?: 'open' | 'session';
   query?: Fields;

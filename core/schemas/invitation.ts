@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { ENVELOPE_STATUSES } from './envelope';
 import { Count, Id, Time } from './fields';
-import { ROLES } from './participant';
+import { ROLES, SIGNING_METHODS } from './participant';
 
 /** What anyone who holds a participant's link may know. */
 export const Invitation = v.object({
@@ -10,6 +10,7 @@ export const Invitation = v.object({
   senderEmail: v.string(),
   title: v.string(),
   role: v.picklist(ROLES),
+  method: v.nullable(v.picklist(SIGNING_METHODS)),
   maskedEmail: v.pipe(v.string(), v.description('Where the sign-in code will go.')),
   documentCount: Count,
   deadlineAt: v.nullable(Time),

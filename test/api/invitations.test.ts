@@ -46,6 +46,7 @@ it('says who asks for what, and grants nothing', async () => {
     senderEmail: creator.email,
     title: 'Lease',
     role: 'signatory',
+    method: 'efirma',
     maskedEmail: 'x•••@example.com',
     documentCount: 2,
     deadlineAt: null,

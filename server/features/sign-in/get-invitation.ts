@@ -13,6 +13,7 @@ export const getInvitation: Handler<'getInvitation'> = async ({ services, params
     senderEmail: envelope.ownerEmail,
     title: envelope.title,
     role,
+    method: participant.method,
     maskedEmail,
     documentCount: envelope.documents.length,
     deadlineAt: envelope.deadlineAt,

@@ -25,6 +25,10 @@ export const INVITATION_TEXTS = {
     en: 'You approve by drawing your autograph',
     es: 'Para aprobar, trazas tu firma en la pantalla',
   },
+  simpleSignatureHint: {
+    en: 'You give a simple signature, drawn on the screen',
+    es: 'Es una firma simple: la trazas en la pantalla',
+  },
   deadline: { en: 'Deadline', es: 'Fecha límite' },
 
   codeGoesTo: (email: string) => ({

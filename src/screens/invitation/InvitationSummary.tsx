@@ -15,6 +15,7 @@ export function InvitationSummary({ invitation }: { invitation: Invitation }): R
   const format = useFormat();
   const { senderName, senderEmail, title, documentCount, deadlineAt, status, awaited } = invitation;
   const role = awaited ? invitation.role : 'observer';
+  const method = awaited ? invitation.method : null;
 
   return (
     <View style={styles.summary}>
@@ -28,7 +29,7 @@ export function InvitationSummary({ invitation }: { invitation: Invitation }): R
           title={t.documents(documentCount)}
           subtitle={t.sentFrom(senderEmail)}
         />
-        {role === 'signatory' && (
+        {method === 'efirma' && (
           <Row
             icon="key-outline"
             iconTone="primary"
@@ -36,12 +37,12 @@ export function InvitationSummary({ invitation }: { invitation: Invitation }): R
             subtitle={t.haveCredentialHint}
           />
         )}
-        {role === 'reviewer' && (
+        {(role === 'reviewer' || method === 'autograph') && (
           <Row
             icon="pencil-outline"
             iconTone="primary"
             title={t.noCredential}
-            subtitle={t.noCredentialHint}
+            subtitle={role === 'reviewer' ? t.noCredentialHint : t.simpleSignatureHint}
           />
         )}
         {awaited && deadlineAt !== null && (

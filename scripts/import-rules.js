@@ -46,6 +46,7 @@ const FLOORS = {
   ],
   src: ['app', 'screens', 'features', 'components', 'contexts', 'api', 'store', 'device', 'lang'],
   'src/features': [
+    'autograph',
     'signing',
     'sign-in',
     'notifications',

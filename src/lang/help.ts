@@ -12,8 +12,8 @@ export const QUESTIONS: Passage[] = [
   {
     title: { en: 'What do I need to sign?', es: '¿Qué necesito para firmar?' },
     body: {
-      en: 'A current e.firma from SAT: the certificate (.cer), the private key (.key) and the key’s password. Add the two files under Profile, e.firma. An invoice seal (CSD) looks alike, and cannot sign contracts.',
-      es: 'Una e.firma vigente del SAT: el certificado (.cer), la clave privada (.key) y la contraseña de la clave. Agrega los dos archivos en Perfil, e.firma. El sello digital (CSD) se parece, pero no sirve para firmar contratos.',
+      en: 'A current e.firma from SAT: the certificate (.cer), the private key (.key) and the key’s password. Choose the two files together when you sign, or their ZIP, or a .pfx. A phone keeps several e.firmas, and Lacre takes the one that each envelope asks for. An invoice seal (CSD) looks alike, and cannot sign contracts.',
+      es: 'Una e.firma vigente del SAT: el certificado (.cer), la clave privada (.key) y la contraseña de la clave. Al firmar, elige juntos los dos archivos, su ZIP o un .pfx. El teléfono guarda varias e.firmas, y Lacre toma la que pide cada sobre. El sello digital (CSD) se parece, pero no sirve para firmar contratos.',
     },
   },
   {

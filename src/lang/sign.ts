@@ -21,6 +21,8 @@ export const SIGN_TEXTS = {
     es: `Si el RFC esperado está mal, pide a ${name} que lo corrija.`,
   }),
 
+  checkEarly: { en: 'Check my e.firma', es: 'Comprobar mi e.firma' },
+
   documents: { en: 'Documents', es: 'Documentos' },
   hashesExplained: {
     en: 'This device computes each SHA-256 hash from the file itself. You sign exactly these files.',

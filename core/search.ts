@@ -15,7 +15,10 @@ export function searchWords(text: string): string[] {
 
 interface Searchable extends Pick<Envelope, 'title' | 'ownerName' | 'ownerEmail'> {
   documents: Pick<EnvelopeDocument, 'fileName'>[];
-  participants: Pick<Participant, 'name' | 'email' | 'expectedTaxId'>[];
+  participants: Pick<
+    Participant,
+    'name' | 'email' | 'expectedTaxId' | 'representedName' | 'representedTaxId'
+  >[];
   signatures: Pick<Signature, 'certHolderName' | 'certSubjectTaxId'>[];
 }
 
@@ -27,6 +30,7 @@ export function searchTextOf(envelope: Searchable): string {
     envelope.ownerEmail,
     ...envelope.documents.map(document => document.fileName),
     ...envelope.participants.flatMap(person => [person.name, person.email, person.expectedTaxId]),
+    ...envelope.participants.flatMap(person => [person.representedName, person.representedTaxId]),
     ...envelope.signatures.flatMap(signed => [signed.certHolderName, signed.certSubjectTaxId]),
   ];
   return searchWords(texts.join(' ')).join(' ');

@@ -80,8 +80,8 @@ export const ERROR_MESSAGES = {
     es: 'No es tu turno en este sobre',
   },
   not_correctable: {
-    en: 'Once someone has signed or approved, only the e-mail of a signatory yet to sign can be corrected',
-    es: 'Cuando alguien ya firmó o aprobó, solo se puede corregir el correo de un firmante que aún no firma',
+    en: 'A signature or an approval rests on this. Correct it and send the envelope again',
+    es: 'Una firma o una aprobación depende de este dato. Corrígelo y envía el sobre de nuevo',
   },
   deadline_passed: { en: 'The deadline has already passed', es: 'La fecha límite ya pasó' },
   hash_mismatch: {

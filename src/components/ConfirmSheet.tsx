@@ -23,6 +23,7 @@ interface Props {
   onConfirm: () => void;
   onClose: () => void;
   onClosed?: () => void;
+  children?: ReactNode;
 }
 
 export function ConfirmSheet(props: Props): ReactNode {
@@ -35,31 +36,34 @@ export function ConfirmSheet(props: Props): ReactNode {
       {...sheet}
       dismissible={!busy}
       footer={
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            label={cancelLabel ?? t.cancel}
-            disabled={busy}
-            onPress={sheet.onClose}
-          />
-          <Button
-            variant={destructive ? 'destructive' : 'primary'}
-            label={confirmLabel}
-            busy={busy}
-            disabled={blocked}
-            onPress={onConfirm}
-          />
-        </ButtonRow>
+        <>
+          {blocked ? (
+            <Notice tone="waiting" icon="cloud-offline" message={t.needsConnection} />
+          ) : (
+            <ErrorNotice error={error} />
+          )}
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t.cancel}
+              disabled={busy}
+              onPress={sheet.onClose}
+            />
+            <Button
+              variant={destructive ? 'destructive' : 'primary'}
+              label={confirmLabel}
+              busy={busy}
+              disabled={blocked}
+              onPress={onConfirm}
+            />
+          </ButtonRow>
+        </>
       }
     >
       <Text tone="neutral" center>
         {message}
       </Text>
-      {blocked ? (
-        <Notice tone="waiting" icon="cloud-offline" message={t.needsConnection} />
-      ) : (
-        <ErrorNotice error={error} />
-      )}
+      {props.children}
     </Sheet>
   );
 }

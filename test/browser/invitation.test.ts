@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { it } from 'vitest';
 import { button, field, text } from '../support/browser';
 import { startBrowserSuite } from '../support/browser-suite';
 import { observer, sendEnvelope, signatory } from '../support/envelopes';

@@ -7,6 +7,7 @@ import { useSheets } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { discardUnsavedWork } from '@/features/envelope/unsaved-work';
 import { useDeleteDraft } from '@/features/envelope/use-delete-draft';
+import { useLeaveGuard } from '@/features/envelope/use-leave-guard';
 import { ScheduleRow } from '@/features/schedule/ScheduleRow';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { DraftDocuments } from './DraftDocuments';
@@ -15,7 +16,6 @@ import { EditorSheets, type EditorSheet } from './EditorSheets';
 import { SendFooter } from './SendFooter';
 import { useDraft, type DraftContents } from './use-draft';
 import { useDraftText } from './use-draft-text';
-import { useLeaveGuard } from './use-leave-guard';
 import { useLeaveWhenEnded } from './use-leave-when-ended';
 import { useUploads } from './use-uploads';
 

@@ -53,6 +53,7 @@ const FLOORS = {
     'participants',
     'schedule',
     'credential',
+    'viewer',
     'envelope',
     'account',
   ],

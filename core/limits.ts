@@ -6,6 +6,9 @@ export const MAX_AUTOGRAPH_SIDE = 4096;
 export const MAX_CREDENTIAL_FILE_BYTES = 64 * 1024;
 export const MAX_DOCUMENTS = 20;
 export const MAX_PARTICIPANTS = 100;
+export const MAX_MARKS = 1000;
+/** In ten-thousandths of the page. */
+export const MIN_MARK_SIDE = 200;
 export const MAX_COMMENTS = 500;
 export const MAX_FOLLOW_UPS = 500;
 export const MAX_WEBHOOKS = 10;

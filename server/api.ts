@@ -25,6 +25,7 @@ import { voidEnvelope } from './features/envelopes/void-envelope';
 import { listEvents } from './features/feed/list-events';
 import { markEventsRead } from './features/feed/mark-events-read';
 import { listEnvelopes } from './features/inbox/list-envelopes';
+import { setMarks } from './features/marks/set-marks';
 import { addParticipant } from './features/participants/add-participant';
 import { removeParticipant } from './features/participants/remove-participant';
 import { updateParticipant } from './features/participants/update-participant';
@@ -75,6 +76,7 @@ const HANDLERS: Handlers = {
   addParticipant,
   updateParticipant,
   removeParticipant,
+  setMarks,
   viewEnvelope,
   signEnvelope,
   approveEnvelope,

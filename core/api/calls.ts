@@ -29,6 +29,7 @@ import {
   Webhook,
 } from '../schemas/integration';
 import { Invitation } from '../schemas/invitation';
+import { MarkList } from '../schemas/mark';
 import { NewParticipant, Participant, ParticipantChanges } from '../schemas/participant';
 import { Report, SealedRecord } from '../schemas/report';
 import { ApproveRequest, SignRequest } from '../schemas/signature';
@@ -36,7 +37,7 @@ import { ApproveRequest, SignRequest } from '../schemas/signature';
 type Fields = v.GenericSchema & { entries: v.ObjectEntries };
 
 export interface Call {
-  route: `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
+  route: `${'GET' | 'POST' | 'PUT' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
   /** `open` needs no token and `session` refuses API tokens. Without it, either token will do. */
   access?: 'open' | 'session';
   query?: Fields;
@@ -92,6 +93,7 @@ export const CALLS = {
     reply: Participant,
   },
   removeParticipant: { route: 'DELETE /envelopes/:id/participants/:participantId' },
+  setMarks: { route: 'PUT /envelopes/:id/marks', body: MarkList, reply: Envelope },
 
   viewEnvelope: { route: 'POST /envelopes/:id/view', access: 'session' },
   signEnvelope: { route: 'POST /envelopes/:id/sign', body: SignRequest, reply: Envelope },

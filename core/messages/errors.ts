@@ -3,9 +3,11 @@ import {
   MAX_COMMENTS,
   MAX_DOCUMENTS,
   MAX_FOLLOW_UPS,
+  MAX_MARKS,
   MAX_PARTICIPANTS,
   MAX_PDF_BYTES,
   MAX_WEBHOOKS,
+  MIN_MARK_SIDE,
 } from '../limits';
 import type { Translated } from '../locale';
 
@@ -185,6 +187,22 @@ export const ERROR_MESSAGES = {
   autograph_unusable: {
     en: 'The autograph is blank or cannot be read. Draw it again',
     es: 'La firma autógrafa está en blanco o no se puede leer. Trázala de nuevo',
+  },
+  mark_without_signer: {
+    en: 'A mark must be for a signatory or a reviewer of this envelope',
+    es: 'Cada recuadro debe ser de un firmante o un revisor de este sobre',
+  },
+  mark_off_page: {
+    en: 'A mark must lie within a page of one of this envelope’s documents',
+    es: 'Cada recuadro debe quedar dentro de una página de un documento de este sobre',
+  },
+  mark_too_small: {
+    en: `A mark must take at least ${MIN_MARK_SIDE / 100}% of the page’s width and of its height`,
+    es: `Cada recuadro debe ocupar al menos ${MIN_MARK_SIDE / 100} % del ancho y del alto de la página`,
+  },
+  too_many_marks: {
+    en: `An envelope holds up to ${MAX_MARKS} marks`,
+    es: `Un sobre admite hasta ${MAX_MARKS} recuadros de firma`,
   },
   pdf_too_large: {
     en: `A PDF can be at most ${MAX_PDF_MEGABYTES} MB`,

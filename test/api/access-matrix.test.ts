@@ -7,6 +7,7 @@ import {
   signatory as asSignatory,
   sign,
 } from '@test/support/envelopes';
+import { markIn } from '@test/support/marks';
 import { autographPng } from '@test/support/pdfs';
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -79,6 +80,7 @@ const MATRIX = {
   sendEnvelope: 'unnnn+ unfffd unfffd unfffd unfffd',
   addParticipant: 'unnnn+ unfffd unfffd unfffd unfffd',
   removeParticipant: 'unnnn+ unfffd unfffd unfffd unfffd',
+  setMarks: 'unnnn+ unfffd unfffd unfffd unfffd',
   uploadDocument: 'unnnn+ unfffd unfffd unfffd unfffd',
   deleteDocument: 'unnnn+ unfffd unfffd unfffd unfffd',
   updateParticipant: 'unnnn+ unfff+ unfffx unfffp unfffp',
@@ -169,6 +171,7 @@ function inputFor(name, envelope) {
     addParticipant: { id, body: asObserver(integrator) },
     updateParticipant: { ...participant, body: { name: 'Tenant' } },
     removeParticipant: participant,
+    setMarks: { id, body: { marks: [markIn(envelope)] } },
     uploadDocument: uploadOf(envelope),
     postComment: { ...document, body: NOTE },
     deleteComment: { id: envelope.comment.id },

@@ -8,6 +8,7 @@ import {
   sign,
 } from '@test/support/envelopes';
 import { autographPng } from '@test/support/pdfs';
+import { markIn } from '@test/support/marks';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
@@ -51,6 +52,10 @@ const WRITES = {
     { ...secondIn(await inReview()), body: { email: newcomer.email } },
   ],
   removeParticipant: async () => [creator, secondIn(await aDraft())],
+  async setMarks() {
+    const envelope = await aDraft();
+    return [creator, { id: envelope.id, body: { marks: [markIn(envelope)] } }];
+  },
   viewEnvelope: async () => [reviewer, await inReview()],
   signEnvelope: async () => [first, await signingOf(first, await toSign())],
   approveEnvelope: async () => [

@@ -44,6 +44,10 @@ export const CHECK_LABELS: Record<CheckName, Translated> = {
   chain: { en: 'Certificate and its issuer', es: 'Certificado y su emisor' },
   ocsp: { en: 'Certificate status at signing', es: 'Estado del certificado al firmar' },
   approval: { en: 'Autograph and statement', es: 'Firma autógrafa y declaración' },
+  simple_signature: {
+    en: 'Autograph, consent and statement',
+    es: 'Firma autógrafa, consentimiento y declaración',
+  },
   timestamp: { en: 'Time stamp', es: 'Sello de tiempo' },
   record: { en: 'NOM-151 conservation record', es: 'Constancia de conservación NOM-151' },
 };
@@ -111,6 +115,10 @@ const EXPLANATIONS: Record<Reason, Translated | ((file: string) => Translated)> 
   unsupported_archive: {
     en: 'Lacre cannot unpack this ZIP: it has a password, an unusual compression or too much in it. Unpack it yourself and check the signed PDF.',
     es: 'Lacre no puede descomprimir este ZIP: tiene contraseña, una compresión poco común o demasiado contenido. Descomprímelo y verifica el PDF firmado.',
+  },
+  misnamed: {
+    en: 'This is a PDF named as a ZIP, or a ZIP named as a PDF, and opening it could show something that nobody signed. Do not rely on it: ask the sender for the signed PDF.',
+    es: 'Es un PDF con nombre de ZIP, o un ZIP con nombre de PDF, y al abrirlo podría mostrar algo que nadie firmó. No confíes en él: pide el PDF firmado a quien lo envió.',
   },
   revoked_seal: {
     en: 'This file’s seal was revoked, as someone else may have its key. The pages shown, the title and whether anyone is missing are unconfirmed: ask the service that sealed it.',

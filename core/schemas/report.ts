@@ -18,6 +18,7 @@ export const REASONS = [
   'changed_file',
   'ambiguous_archive',
   'unsupported_archive',
+  'misnamed',
   // untrusted
   'revoked_seal',
   'unknown_seal',
@@ -48,6 +49,7 @@ export const CHECK_NAMES = [
   'chain',
   'ocsp',
   'approval',
+  'simple_signature',
   'timestamp',
   'record',
 ] as const;
@@ -70,32 +72,60 @@ export const Check = v.object({
 export type Check = v.InferOutput<typeof Check>;
 
 /** Facts are null where the evidence that holds them could not be read. */
-const actFields = {
+const proofFields = {
   participantId: v.string(),
   timestampAt: v.nullable(Time),
   conservationRecordId: v.nullable(v.string()),
   result: Result,
 };
 
+/** What the envelope says of a signatory, whatever they signed with. */
+const ReportedSignatory = v.object({
+  character: v.nullable(v.picklist(CHARACTERS)),
+  representedTaxId: v.pipe(
+    v.nullable(v.string()),
+    v.description('The company that the sender named for a legal representative.'),
+  ),
+  representedName: v.nullable(v.string()),
+  sameSignerAs: v.pipe(
+    v.array(v.string()),
+    v.description('The other participants who signed with the same e.firma or tax ID.'),
+  ),
+});
+export type ReportedSignatory = v.InferOutput<typeof ReportedSignatory>;
+
+const SendersWord = v.pipe(v.string(), v.description('As the sender typed it.'));
+
 export const ReportedSigner = v.object({
-  ...actFields,
+  ...proofFields,
+  ...ReportedSignatory.entries,
+  invitedName: SendersWord,
   name: v.pipe(v.nullable(v.string()), v.description('From the certificate.')),
   taxId: v.nullable(v.string()),
   representativeTaxId: v.pipe(
     v.nullable(v.string()),
-    v.description('Set where a legal representative signed with the e.firma of the company named.'),
+    v.description('Set where a legal representative signed with a company’s e.firma.'),
   ),
-  character: v.nullable(v.picklist(CHARACTERS)),
   certSerial: v.nullable(v.string()),
   certIssuer: v.nullable(v.string()),
 });
 export type ReportedSigner = v.InferOutput<typeof ReportedSigner>;
 
 /** An approval is the operator's record for an e-mail address: no certificate stands behind it. */
-export const ReportedApproval = v.object({ ...actFields, email: v.string() });
+export const ReportedApproval = v.object({ ...proofFields, email: v.string() });
 export type ReportedApproval = v.InferOutput<typeof ReportedApproval>;
 
-export const Report = v.object({
+/** A simple signature is such a record too, of someone who also accepted the consent text. */
+export const ReportedSimpleSigner = v.object({
+  ...ReportedApproval.entries,
+  ...ReportedSignatory.entries,
+  name: SendersWord,
+  taxId: v.nullable(SendersWord),
+});
+export type ReportedSimpleSigner = v.InferOutput<typeof ReportedSimpleSigner>;
+
+/** What was found under one seal. */
+export const SealReport = v.object({
   verdict: v.picklist(VERDICTS),
   reason: v.pipe(
     v.nullable(v.picklist(REASONS)),
@@ -135,9 +165,30 @@ export const Report = v.object({
       sealedAt: v.nullable(Time),
     }),
   ),
-  signers: v.array(ReportedSigner),
+  signers: v.pipe(v.array(ReportedSigner), v.description('Those who signed with an e.firma.')),
+  simpleSigners: v.pipe(
+    v.array(ReportedSimpleSigner),
+    v.description('Those who signed by autograph.'),
+  ),
   approvals: v.array(ReportedApproval),
   checks: v.array(Check),
+});
+export type SealReport = v.InferOutput<typeof SealReport>;
+
+export const Report = v.object({
+  ...SealReport.entries,
+  earlierSeals: v.pipe(
+    v.array(SealReport),
+    v.description(
+      'Where the original was itself signed with Lacre: its report, then its own original’s. They do not alter the verdict.',
+    ),
+  ),
+  uncheckedSignatures: v.pipe(
+    v.boolean(),
+    v.description(
+      'The original has earlier signatures that were not checked, such as another product’s.',
+    ),
+  ),
 });
 export type Report = v.InferOutput<typeof Report>;
 

@@ -34,3 +34,8 @@ export const SignRequest = v.object({
 export type SignRequest = v.InferOutput<typeof SignRequest>;
 
 export const ApproveRequest = v.object({ autograph: base64Of(MAX_AUTOGRAPH_BYTES) });
+
+export const SignSimpleRequest = v.object({
+  ...ApproveRequest.entries,
+  consent: v.pipe(v.literal(true), v.description('The signer accepted the consent text.')),
+});

@@ -2,11 +2,11 @@ import { LOCALES } from '@core/locale';
 import * as v from 'valibot';
 import { toPem } from '../pki/certificate';
 import { sha256Hex } from '../pki/digest';
-import type { ApprovalProof, SignatoryProof } from '../proofs/proofs';
+import type { AutographProof, SignatoryProof } from '../proofs/proofs';
 import type { ParticipantProof, ParticipantProofs } from './participant-proofs';
 import { instructionsIn } from './instructions';
 import {
-  approvalPath,
+  autographPath,
   CHAIN,
   INSTRUCTIONS,
   MANIFEST,
@@ -18,7 +18,10 @@ import type { SealInput } from './seal-input';
 
 type EvidenceFile = [path: string, contents: Uint8Array];
 
-export function signatureFiles(id: string, proof: SignatoryProof): EvidenceFile[] {
+function signatureFiles({
+  participant: { id },
+  proof,
+}: ParticipantProof<SignatoryProof>): EvidenceFile[] {
   return [
     [signaturePath(id, 'document.p7s'), proof.documentP7s],
     [signaturePath(id, 'document.tsr'), proof.documentTsr],
@@ -31,12 +34,23 @@ export function signatureFiles(id: string, proof: SignatoryProof): EvidenceFile[
   ];
 }
 
-export function approvalFiles(id: string, proof: ApprovalProof): EvidenceFile[] {
+function autographFiles({ participant, proof }: ParticipantProof<AutographProof>): EvidenceFile[] {
   return [
-    [approvalPath(id, 'autograph.png'), proof.autograph],
-    [approvalPath(id, 'statement.txt'), proof.statement],
-    [approvalPath(id, 'statement.tsr'), proof.statementTsr],
-    [approvalPath(id, 'statement.nom151.tsr'), proof.record],
+    [autographPath(participant, 'autograph.png'), proof.autograph],
+    [autographPath(participant, 'statement.txt'), proof.statement],
+    [autographPath(participant, 'statement.tsr'), proof.statementTsr],
+    [autographPath(participant, 'statement.nom151.tsr'), proof.record],
+  ];
+}
+
+export function proofFiles({
+  signatures,
+  simpleSignatures,
+  approvals,
+}: ParticipantProofs): EvidenceFile[] {
+  return [
+    ...signatures.flatMap(signatureFiles),
+    ...[...simpleSignatures, ...approvals].flatMap(autographFiles),
   ];
 }
 
@@ -49,14 +63,13 @@ function chainFile(signatures: ParticipantProof<SignatoryProof>[]): EvidenceFile
 /** The signed PDF's attachments, and the manifest that is the first of them. */
 export function evidenceFiles(
   { document, envelope, auditTrail, verificationUrl }: SealInput,
-  { signatures, approvals }: ParticipantProofs,
+  proofs: ParticipantProofs,
   sealing: Pick<Manifest, 'sealedAt' | 'testEvidence'>,
 ): { manifest: Manifest; attachments: EvidenceFiles } {
   const files = [
     ...LOCALES.map((locale): EvidenceFile => [INSTRUCTIONS[locale], instructionsIn(locale)]),
-    chainFile(signatures),
-    ...signatures.flatMap(({ participant, proof }) => signatureFiles(participant.id, proof)),
-    ...approvals.flatMap(({ participant, proof }) => approvalFiles(participant.id, proof)),
+    chainFile(proofs.signatures),
+    ...proofFiles(proofs),
   ];
   // Parsing drops whatever else the caller's rows hold, and proves that a verifier can read it.
   const manifest = v.parse(Manifest, {

@@ -1,6 +1,6 @@
-import type { StatementParticipant } from '@core/format-1/participant';
+import type { StatementParticipant } from '@core/format-2/participant';
 
-/** Where each file lies in evidence of format 1. Stored evidence is read by these paths. */
+/** Where each file of the evidence lies. Stored evidence is read by these paths. */
 export const ORIGINAL_PDF = 'original.pdf';
 export const SIGNED_PDF = 'signed.pdf';
 export const SIGNED_PDF_RECORD = 'signed.pdf.nom151.tsr';
@@ -20,25 +20,38 @@ export const SIGNATURE_FILES = [
 ] as const;
 export type SignatureFile = (typeof SIGNATURE_FILES)[number];
 
-export const APPROVAL_FILES = [
+const AUTOGRAPH_FILES = [
   'autograph.png',
   'statement.txt',
   'statement.tsr',
   'statement.nom151.tsr',
 ] as const;
-export type ApprovalFile = (typeof APPROVAL_FILES)[number];
+export type AutographFile = (typeof AUTOGRAPH_FILES)[number];
+
+export type ProofKind = 'signatures' | 'simpleSignatures' | 'approvals';
+
+type Actor = Pick<StatementParticipant, 'id' | 'role' | 'method'>;
+
+/** Null for an observer, who leaves no proof. */
+export function proofKindOf({ role, method }: Actor): ProofKind | null {
+  if (role === 'signatory') return method === 'autograph' ? 'simpleSignatures' : 'signatures';
+  return role === 'reviewer' ? 'approvals' : null;
+}
 
 export function signaturePath(participantId: string, file: SignatureFile): string {
   return `signatures/${participantId}/${file}`;
 }
 
-export function approvalPath(participantId: string, file: ApprovalFile): string {
-  return `approvals/${participantId}/${file}`;
+export function autographPath({ id, role }: Actor, file: AutographFile): string {
+  return `${role === 'reviewer' ? 'approvals' : 'simple-signatures'}/${id}/${file}`;
 }
 
-export function pathsOf({ id, role }: StatementParticipant): string[] {
-  if (role === 'signatory') return SIGNATURE_FILES.map(file => signaturePath(id, file));
-  return role === 'reviewer' ? APPROVAL_FILES.map(file => approvalPath(id, file)) : [];
+/** The files that a participant must have. */
+export function pathsOf(participant: Actor): string[] {
+  const kind = proofKindOf(participant);
+  if (kind === 'signatures')
+    return SIGNATURE_FILES.map(file => signaturePath(participant.id, file));
+  return kind ? AUTOGRAPH_FILES.map(file => autographPath(participant, file)) : [];
 }
 
 /** Contents by path. */

@@ -1,8 +1,9 @@
 import { CHARACTERS, ROLES } from '@core/format-1/participant';
+import { METHODS } from '@core/format-2/participant';
 import * as v from 'valibot';
 
 /** The format that this release seals. */
-export const FORMAT = 1;
+export const FORMAT = 2;
 
 // The API has fields like these, which may grow stricter. Stored manifests are read by these alone.
 const Id = v.pipe(v.string(), v.uuid(), v.toLowerCase());
@@ -23,17 +24,30 @@ const Person = v.object({ name: v.string(), email: v.string() });
 
 const ListedDocument = v.object({ id: Id, position: Count, fileName: v.string(), sha256: Sha256 });
 
-const ManifestParticipant = v.object({
+const ParticipantOfFormat1 = v.object({
   id: Id,
   role: v.picklist(ROLES),
-  // As the creator typed it. A signatory's real name is in their certificate.
+  // As the creator typed them. Only a certificate vouches for a name.
   ...Person.entries,
   character: v.nullable(v.picklist(CHARACTERS)),
   expectedTaxId: v.nullable(v.string()),
 });
+
+const ManifestParticipant = v.object({
+  ...ParticipantOfFormat1.entries,
+  method: v.nullable(v.picklist(METHODS)),
+  representedTaxId: v.nullable(v.string()),
+  representedName: v.nullable(v.string()),
+});
 export type ManifestParticipant = v.InferOutput<typeof ManifestParticipant>;
 
-const ManifestEnvelope = v.object({
+const Mark = v.object({
+  participantId: Id,
+  documentId: Id,
+  ...v.entriesFromList(['page', 'x', 'y', 'width', 'height'], Count),
+});
+
+const EnvelopeOfFormat1 = v.object({
   id: Id,
   title: v.string(),
   creator: Person,
@@ -41,7 +55,14 @@ const ManifestEnvelope = v.object({
   sentAt: Time,
   completedAt: Time,
   documents: v.array(ListedDocument),
+  participants: v.array(ParticipantOfFormat1),
+});
+
+const ManifestEnvelope = v.object({
+  ...EnvelopeOfFormat1.entries,
   participants: v.array(ManifestParticipant),
+  // Those of all its documents, as the statements name them all.
+  marks: v.array(Mark),
 });
 export type ManifestEnvelope = v.InferOutput<typeof ManifestEnvelope>;
 
@@ -53,7 +74,7 @@ const ManifestDocument = v.object({
 });
 export type ManifestDocument = v.InferOutput<typeof ManifestDocument>;
 
-/** Types and details are open sets, so that later releases can add to them within format 1. */
+/** Types and details are open sets, so that later releases can add to them within a format. */
 const AuditEvent = v.object({
   type: v.string(),
   at: Time,
@@ -63,7 +84,7 @@ const AuditEvent = v.object({
 export type AuditEvent = v.InferOutput<typeof AuditEvent>;
 
 export const Manifest = v.object({
-  format: v.literal(FORMAT),
+  format: v.number(),
   sealedAt: Time,
   testEvidence: v.boolean(),
   verificationUrl: v.string(),
@@ -74,3 +95,21 @@ export const Manifest = v.object({
   auditTrail: v.array(AuditEvent),
 });
 export type Manifest = v.InferOutput<typeof Manifest>;
+
+/** Format 1 has no methods, companies or marks: every signatory signed with an e.firma. */
+export const ManifestOfFormat1 = v.object({
+  ...Manifest.entries,
+  envelope: v.pipe(
+    EnvelopeOfFormat1,
+    v.transform((envelope): ManifestEnvelope => ({
+      ...envelope,
+      participants: envelope.participants.map(participant => ({
+        ...participant,
+        method: participant.role === 'signatory' ? 'efirma' : null,
+        representedTaxId: null,
+        representedName: null,
+      })),
+      marks: [],
+    })),
+  ),
+});

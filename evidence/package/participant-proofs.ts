@@ -1,6 +1,7 @@
-import type { ApprovalProof, SignatoryProof } from '../proofs/proofs';
+import type { AutographProof, SignatoryProof } from '../proofs/proofs';
+import { proofKindOf, type ProofKind } from './layout';
 import type { ManifestParticipant } from './manifest';
-import type { SealInput } from './seal-input';
+import type { Proofs, SealInput } from './seal-input';
 
 export interface ParticipantProof<Proof> {
   participant: ManifestParticipant;
@@ -9,29 +10,30 @@ export interface ParticipantProof<Proof> {
 
 export interface ParticipantProofs {
   signatures: ParticipantProof<SignatoryProof>[];
-  approvals: ParticipantProof<ApprovalProof>[];
+  simpleSignatures: ParticipantProof<AutographProof>[];
+  approvals: ParticipantProof<AutographProof>[];
 }
 
 /** Every signatory and reviewer, with their proof. Nothing is sealed while one is missing. */
-export function participantProofsOf({
-  envelope,
-  signatures,
-  approvals,
-}: SealInput): ParticipantProofs {
+export function participantProofsOf(
+  input: Proofs & { envelope: Pick<SealInput['envelope'], 'participants'> },
+): ParticipantProofs {
   function withProofs<Proof>(
-    role: ManifestParticipant['role'],
+    kind: ProofKind,
     proofs: Record<string, Proof>,
   ): ParticipantProof<Proof>[] {
-    return envelope.participants
-      .filter(participant => participant.role === role)
+    return input.envelope.participants
+      .filter(participant => proofKindOf(participant) === kind)
       .map(participant => {
-        const proof = proofs[participant.id];
-        if (!proof) throw new Error(`There is no proof for the ${role} ${participant.id}`);
+        const { id, role } = participant;
+        const proof = proofs[id];
+        if (!proof) throw new Error(`There is no proof for the ${role} ${id}`);
         return { participant, proof };
       });
   }
   return {
-    signatures: withProofs('signatory', signatures),
-    approvals: withProofs('reviewer', approvals),
+    signatures: withProofs('signatures', input.signatures),
+    simpleSignatures: withProofs('simpleSignatures', input.simpleSignatures),
+    approvals: withProofs('approvals', input.approvals),
   };
 }

@@ -3,7 +3,7 @@ import type { Clock } from '@core/clock';
 import type { Authorities } from '../authorities/authorities';
 import { checkSealInForce, sealCapacity, signSeal } from '../pki/seal';
 import type { SealKey } from '../pki/seal-key';
-import type { SealInput } from './seal-input';
+import type { Proofs } from './seal-input';
 
 export interface SealTools {
   sealKey: SealKey;
@@ -33,7 +33,7 @@ export function sealTerms(sealKey: SealKey, date: Date, testEvidence: boolean): 
 
 /** Has the PDF laid out, wherever that is done, and signs its digest. */
 export function signLayout<Layout extends { digest: Uint8Array }>(
-  { signatures, approvals }: Pick<SealInput, 'signatures' | 'approvals'>,
+  { signatures, simpleSignatures, approvals }: Proofs,
   layOut: (terms: SealTerms) => Promise<Layout>,
   { sealKey, authorities, clock }: SealTools,
 ): Promise<SignedLayout<Layout>> {
@@ -46,5 +46,6 @@ export function signLayout<Layout extends { digest: Uint8Array }>(
     // Only now is it known what the seal's own time stamp rests on, and the pages must say so.
     return seal.testEvidence && !testEvidence ? signAs(true) : { terms, layout, cms: seal.cms };
   }
-  return signAs(Object.values({ ...signatures, ...approvals }).some(proof => proof.testEvidence));
+  const proofs = Object.values({ ...signatures, ...simpleSignatures, ...approvals });
+  return signAs(proofs.some(proof => proof.testEvidence));
 }

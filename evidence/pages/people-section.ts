@@ -8,7 +8,7 @@ import { parseCertificate } from '../pki/certificate';
 import { readOcspAnswer } from '../pki/ocsp';
 import { readCms } from '../pki/read-cms';
 import { tokenIn } from '../pki/token';
-import type { ApprovalProof, SignatoryProof } from '../proofs/proofs';
+import type { AutographProof, SignatoryProof } from '../proofs/proofs';
 import { readAutographs, type GrayImage } from './autograph';
 import { paragraph, stack, type Block } from './blocks';
 import { card, columns, field, FULL, HALF, heading, THIRD } from './cards';
@@ -26,7 +26,7 @@ function issuerOf(response: Uint8Array): string {
   return readCms(tokenIn(response)).signer.name;
 }
 
-function stampAndRecord(proof: SignatoryProof | ApprovalProof, width: number): Block[] {
+function stampAndRecord(proof: SignatoryProof | AutographProof, width: number): Block[] {
   const { timestampAt, statementTsr, recordId, record } = proof;
   return [
     field(WORDS.timestamp, formatTime(timestampAt), { width, note: issuerOf(statementTsr) }),
@@ -88,7 +88,7 @@ function autographPanel(image: GrayImage | null): Block {
 }
 
 function reviewerCard(
-  { participant, proof }: ParticipantProof<ApprovalProof>,
+  { participant, proof }: ParticipantProof<AutographProof>,
   label: Translated,
   autograph: GrayImage | null,
 ): Block {

@@ -9,8 +9,8 @@ export interface SealedPdf {
   cms: Uint8Array;
   /** SHA-256 of the byte range that the seal signs. */
   digest: Uint8Array;
-  /** False where something was added after sealing. */
-  coversWholeFile: boolean;
+  /** Whatever was added after sealing. */
+  appended: Uint8Array;
   original: Uint8Array;
   /** The original is attached, and the pages shown are not its own bytes. */
   isReadingCopy: boolean;
@@ -55,9 +55,9 @@ function readSeal(pdf: Buffer, start: number): OpenedPdf | null {
     .update(pdf.subarray(0, valueStart))
     .update(pdf.subarray(valueEnd, end))
     .digest();
-  const coversWholeFile = end === pdf.length;
+  const appended = pdf.subarray(end);
   const isReadingCopy = original.byteOffset !== pdf.byteOffset;
-  return { state: 'sealed', cms, digest, coversWholeFile, original, isReadingCopy, attachments };
+  return { state: 'sealed', cms, digest, appended, original, isReadingCopy, attachments };
 }
 
 // The signature's value is the one part that the seal does not sign, so nothing may hide in it.

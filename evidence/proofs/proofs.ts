@@ -2,7 +2,7 @@
 interface Proof {
   statement: Uint8Array;
   statementTsr: Uint8Array;
-  /** The whole NOM-151 answer: over `documentP7s`, or over a reviewer's statement. */
+  /** The whole NOM-151 answer: over `documentP7s`, or over an autograph's statement. */
   record: Uint8Array;
   recordId: string;
   timestampAt: Date;
@@ -21,7 +21,7 @@ export interface SignatoryProof extends Proof {
   documentTsr: Uint8Array;
 }
 
-/** One reviewer's evidence, shared by all of the envelope's documents. */
-export interface ApprovalProof extends Proof {
+/** An approval's or a simple signature's evidence, shared by all of the envelope's documents. */
+export interface AutographProof extends Proof {
   autograph: Uint8Array;
 }

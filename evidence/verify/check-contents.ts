@@ -1,6 +1,6 @@
-import type { StatementEnvelope } from '@core/format-1/statement';
+import type { StatementEnvelope } from '@core/format-2/statement';
 import * as v from 'valibot';
-import { MANIFEST, type EvidenceFiles } from '../package/layout';
+import { MANIFEST, pathsOf, type EvidenceFiles } from '../package/layout';
 import type { Manifest } from '../package/manifest';
 import { sha256Hex } from '../pki/digest';
 import { ensure } from '../pki/ensure';
@@ -8,7 +8,10 @@ import type { TrustStore } from '../trust/trust-store';
 import { formatNumbered, type EvidenceFormat } from './formats';
 
 // Far above what an envelope may hold. Each participant's statement lists them all.
-const MAX_STATEMENT_LINES = 1000;
+const MAX_PARTICIPANTS_AND_DOCUMENTS = 1000;
+const MAX_MARKS = 5000;
+
+export const OTHER_TERMS = 'other signers, characters, methods, companies, marks or documents';
 
 /** What each person's evidence is checked against. */
 export interface SealedContents {
@@ -30,9 +33,10 @@ export function readManifest(files: EvidenceFiles): Manifest {
   const json: unknown = JSON.parse(new TextDecoder().decode(fileIn(files, MANIFEST)));
   const { format } = v.parse(v.object({ format: v.number() }), json);
   const manifest = v.parse(formatNumbered(format).manifest, json, { abortEarly: true });
-  const { participants, documents } = manifest.envelope;
+  const { participants, documents, marks } = manifest.envelope;
   ensure(
-    participants.length + documents.length <= MAX_STATEMENT_LINES,
+    participants.length + documents.length <= MAX_PARTICIPANTS_AND_DOCUMENTS &&
+      marks.length <= MAX_MARKS,
     'The envelope is too large',
   );
   return manifest;
@@ -57,13 +61,13 @@ export function checkOriginal({ document, envelope }: Manifest, digest: Buffer):
   );
 }
 
-export function checkCompleteness({ format, envelope, files }: SealedContents): void {
+export function checkCompleteness({ envelope, files }: SealedContents): void {
   const { participants } = envelope;
   ensure(
     participants.some(({ role }) => role === 'signatory'),
     'Nobody signed',
   );
-  const expected = new Set(participants.flatMap(format.pathsOf));
+  const expected = new Set(participants.flatMap(pathsOf));
   for (const path of expected) fileIn(files, path);
   for (const path of files.keys()) {
     ensure(!path.includes('/') || expected.has(path), `${path} belongs to nobody in the envelope`);

@@ -21,7 +21,9 @@ export function checkSeal(pdf: SealedPdf, trust: TrustStore, list: Checklist): S
     checkSignedAttributes(cms(), pdf.digest);
     checkSigningCertificate(cms());
   });
-  list.run('coverage', () => ensure(pdf.coversWholeFile, 'Something was added after sealing'));
+  list.run('coverage', () =>
+    ensure(pdf.appended.length === 0, 'Something was added after sealing'),
+  );
   // Pinned, never chained: the authority behind a seal issues certificates to others too.
   list.run('seal_trust', () => {
     const { signer } = cms();

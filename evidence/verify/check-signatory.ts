@@ -1,5 +1,5 @@
-import type { SignerProblem } from '@core/format-1/signer';
-import type { ReportedSigner } from '@core/schemas/report';
+import { holderOf, signedWithCompanyCredential, type SignerProblem } from '@core/format-1/signer';
+import type { ReportedSignatory, ReportedSigner } from '@core/schemas/report';
 import { toLine } from '@core/text';
 import { signaturePath, type SignatureFile } from '../package/layout';
 import type { ManifestParticipant } from '../package/manifest';
@@ -13,11 +13,11 @@ import { readOcspAnswer } from '../pki/ocsp';
 import { readCms, type Cms } from '../pki/read-cms';
 import { readToken, tokenIn } from '../pki/token';
 import { checkChain } from '../trust/chain';
-import { fileIn, type SealedContents } from './check-contents';
-import { lazily, orNull, worstResult, type Checklist } from './checklist';
+import { fileIn, OTHER_TERMS, type SealedContents } from './check-contents';
+import { lazily, orNull, type Checklist } from './checklist';
 
 const SIGNER_PROBLEMS: Record<SignerProblem, string> = {
-  tax_id_mismatch: 'The certificate does not belong to the expected signer',
+  tax_id_mismatch: 'The certificate does not belong to the expected signer or company',
   certificate_not_efirma: 'The certificate is an invoice seal (CSD), not an e.firma',
 };
 
@@ -33,12 +33,12 @@ export function checkSignatory(
   participant: ManifestParticipant,
   { format, envelope, files, originalDigest, trust }: SealedContents,
   list: Checklist,
-): ReportedSigner {
+): Omit<ReportedSigner, keyof ReportedSignatory | 'invitedName' | 'result'> {
   const file = (name: SignatureFile): Uint8Array =>
     fileIn(files, signaturePath(participant.id, name));
   const certificate = lazily(() => parseCertificate(file('certificate.cer')));
   const holder = lazily(() => {
-    const found = format.holderOf(certificate().body);
+    const found = holderOf(certificate().body);
     ensure(found, 'The certificate is not a taxpayer’s');
     return found;
   });
@@ -56,10 +56,7 @@ export function checkSignatory(
   list.run('statement', () => {
     const instrument = { kind: 'certificate', sha256: certificate().fingerprint } as const;
     const statement = format.buildStatement(envelope, participant.id, instrument);
-    ensure(
-      sameBytes(statement, file('statement.txt')),
-      'It names other signers, characters or documents',
-    );
+    ensure(sameBytes(statement, file('statement.txt')), `It names ${OTHER_TERMS}`);
     checkSignature(statementCms(), sha256(statement), certificate());
   });
   list.run('identity', () => {
@@ -91,17 +88,15 @@ export function checkSignatory(
   list.runAnchored('record', () => checkRecord(record(), sha256(file('document.p7s')), trust));
 
   const facts = orNull(holder);
-  const isForCompany = facts && format.signedWithCompanyCredential(participant, facts.taxId);
+  const isForCompany = facts && signedWithCompanyCredential(participant, facts.taxId);
   return {
     participantId: participant.id,
     name: facts && toLine(facts.holderName),
     taxId: facts?.taxId ?? null,
     representativeTaxId: isForCompany ? facts.representativeTaxId : null,
-    character: participant.character,
     certSerial: facts?.serial ?? null,
     certIssuer: orNull(chain)?.issuers[0]?.name ?? null,
     timestampAt: orNull(() => documentStamp().time.toISOString()),
     conservationRecordId: orNull(record)?.serial ?? null,
-    result: worstResult(list.checks),
   };
 }

@@ -10,7 +10,7 @@ export class Checklist {
   readonly causes: Cause[] = [];
   testEvidence = false;
 
-  constructor(private readonly participantId: string | null = null) {}
+  constructor(readonly participantId: string | null = null) {}
 
   run<T>(name: CheckName, check: () => T): T | null {
     const { participantId } = this;

@@ -1,37 +1,33 @@
-import type { ExpectedSigner, StatementParticipant } from '@core/format-1/participant';
-import {
-  holderOf,
-  signedWithCompanyCredential,
-  signerProblem,
-  type Holder,
-  type SignerProblem,
-} from '@core/format-1/signer';
-import { buildStatement, type Instrument, type StatementEnvelope } from '@core/format-1/statement';
-import type { TBSCertificate } from '@peculiar/asn1-x509';
+import * as Signer1 from '@core/format-1/signer';
+import * as Statement1 from '@core/format-1/statement';
+import type { ExpectedSigner } from '@core/format-2/participant';
+import * as Signer2 from '@core/format-2/signer';
+import * as Statement2 from '@core/format-2/statement';
 import type * as v from 'valibot';
-import { pathsOf } from '../package/layout';
-import { Manifest } from '../package/manifest';
+import { Manifest, ManifestOfFormat1 } from '../package/manifest';
 import { ExplainedFailure } from './reasons';
 
-/** All that may differ from one format to the next. The checks are written once, over this. */
+/** All that differs from one format to the next. The checks are written once, over this. */
 export interface EvidenceFormat {
+  /** Reads the format's manifest into today's shape. */
   manifest: v.GenericSchema<unknown, Manifest>;
-  /** The files that a participant must have. */
-  pathsOf(participant: StatementParticipant): string[];
-  buildStatement(envelope: StatementEnvelope, participantId: string, used: Instrument): Uint8Array;
-  holderOf(certificate: TBSCertificate): Holder | null;
-  signerProblem(holder: Holder, signer: ExpectedSigner): SignerProblem | null;
-  signedWithCompanyCredential(signer: ExpectedSigner, holderTaxId: string): boolean;
+  buildStatement: typeof Statement2.buildStatement;
+  bindingPartOfApproval(statement: Uint8Array, reviewerId: string): Uint8Array;
+  signerProblem(holder: Signer1.Holder, signer: ExpectedSigner): Signer1.SignerProblem | null;
 }
 
 const FORMATS: Partial<Record<number, EvidenceFormat>> = {
   1: {
+    manifest: ManifestOfFormat1,
+    buildStatement: Statement1.buildStatement,
+    bindingPartOfApproval: statement => statement,
+    signerProblem: Signer1.signerProblem,
+  },
+  2: {
     manifest: Manifest,
-    pathsOf,
-    buildStatement,
-    holderOf,
-    signerProblem,
-    signedWithCompanyCredential,
+    buildStatement: Statement2.buildStatement,
+    bindingPartOfApproval: Statement2.bindingPartOfApproval,
+    signerProblem: Signer2.signerProblem,
   },
 };
 

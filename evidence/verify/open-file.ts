@@ -2,7 +2,7 @@ import { startsLikePdf } from '@core/pdf-header';
 import type { Reason } from '@core/schemas/report';
 import { SIGNED_PDF } from '../package/layout';
 import { openSealedPdf, type SealedPdf } from '../pdf/open-sealed-pdf';
-import { isArchive, listArchive } from './archive';
+import { isArchive, listArchive, SIGNATURE, type ArchiveEntry } from './archive';
 import {
   isEvidenceFile,
   isUsersFile,
@@ -13,7 +13,6 @@ import {
 import { ExplainedFailure } from './reasons';
 
 export interface SealedFile {
-  state: 'sealed';
   signedPdf: Buffer;
   pdf: SealedPdf;
   /** Null where the signed PDF came alone. */
@@ -21,9 +20,16 @@ export interface SealedFile {
 }
 
 type OpenedFile =
-  | SealedFile
+  | ({ state: 'sealed' } & SealedFile)
   | { state: 'unsigned'; reason: Reason }
   | { state: 'broken'; check: 'archive' | 'seal'; error: unknown };
+
+/** A file opens in the program that its name calls for, which must not find other contents in it. */
+const MISNAMED: OpenedFile = {
+  state: 'broken',
+  check: 'archive',
+  error: new ExplainedFailure('misnamed', 'It could be opened both as a PDF and as a ZIP'),
+};
 
 const END_OF_PDF = '%%EOF';
 const SIGNED_RANGE_KEY = '/ByteRange';
@@ -41,7 +47,7 @@ function isCutShort(pdf: Buffer): boolean {
  * A signature's dictionary is never compressed, so its byte range shows. A form may have one that
  * only unlocks features of Adobe Reader ("usage rights"), which is nobody's signature.
  */
-function hasSignature(pdf: Buffer): boolean {
+export function hasSignature(pdf: Buffer): boolean {
   return [pdf.indexOf(SIGNED_RANGE_KEY), pdf.lastIndexOf(SIGNED_RANGE_KEY)].some(at => {
     if (at < 0) return false;
     const object = pdf.subarray(pdf.lastIndexOf(' obj', at), pdf.indexOf('endobj', at));
@@ -70,8 +76,23 @@ function openPdf(signedPdf: Buffer, looseFiles: LooseFiles | null = null): Opene
   };
 }
 
-async function openArchive(file: Buffer): Promise<OpenedFile> {
+/** A PDF's objects could lie in a header, a comment or a file that is passed over. */
+function couldHidePdf(entries: ArchiveEntry[]): boolean {
+  return entries.some(entry => {
+    const { central, local, packed } = entry;
+    const headers = [
+      central.fileNameRaw,
+      central.extraFieldRaw,
+      central.fileCommentRaw,
+      local.extraField,
+    ];
+    return [...headers, ...(isUsersFile(entry) ? [] : [packed])].some(part => part.includes('obj'));
+  });
+}
+
+async function openArchive(file: Buffer, name: string): Promise<OpenedFile> {
   const entries = await listArchive(file);
+  if (/\.pdf$/i.test(name) && couldHidePdf(entries)) return MISNAMED;
   const paths = entries.filter(isUsersFile).map(({ path }) => path);
   if (isEvidenceFile(paths)) {
     const files = unpackUnambiguous(file, entries);
@@ -87,9 +108,12 @@ async function openArchive(file: Buffer): Promise<OpenedFile> {
 }
 
 /** Finds the signed PDF in what a person chose, or says what they chose instead. */
-export async function openFile(file: Buffer): Promise<OpenedFile> {
-  if (!isArchive(file)) return openPdf(file);
-  return openArchive(file).catch((error: unknown) => ({
+export async function openFile(file: Buffer, name: string): Promise<OpenedFile> {
+  if (!isArchive(file)) {
+    const couldHideArchive = /\.zip$/i.test(name) && file.includes(SIGNATURE.localHeader);
+    return couldHideArchive ? MISNAMED : openPdf(file);
+  }
+  return openArchive(file, name).catch((error: unknown) => ({
     state: 'broken',
     check: 'archive',
     error,

@@ -1,10 +1,9 @@
 import type { Check } from '@core/schemas/report';
-import { approvalFiles, signatureFiles } from '@evidence/package/evidence-files';
+import { proofFiles } from '@evidence/package/evidence-files';
 import { FORMAT } from '@evidence/package/manifest';
+import { participantProofsOf } from '@evidence/package/participant-proofs';
 import type { TrustStore } from '@evidence/trust/trust-store';
-import { checkApproval } from '@evidence/verify/check-approval';
-import { checkSignatory } from '@evidence/verify/check-signatory';
-import { Checklist } from '@evidence/verify/checklist';
+import { checkPeople } from '@evidence/verify/check-people';
 import { formatNumbered } from '@evidence/verify/formats';
 import { verifyFile } from '@evidence/verify/verify-file';
 import { describeError } from '@server/platform/describe-error';
@@ -60,23 +59,18 @@ async function auditProofs(
   envelope: StoredEnvelope,
   document: DocumentRow,
 ): Promise<string[]> {
-  const { signatures, approvals } = await loadProofs(tools, document.id);
-  const contents = {
+  const participants = envelope.participants.filter(({ id }) =>
+    envelope.signatures.some(each => each.participantId === id && each.documentId === document.id),
+  );
+  const proofs = await loadProofs(tools, document.id);
+  const { checklists } = checkPeople(participants, {
     format: formatNumbered(FORMAT),
     envelope,
     trust: tools.trust,
     originalDigest: Buffer.from(document.sha256, 'hex'),
-    files: new Map([
-      ...Object.entries(signatures).flatMap(([id, proof]) => signatureFiles(id, proof)),
-      ...Object.entries(approvals).flatMap(([id, proof]) => approvalFiles(id, proof)),
-    ]),
-  };
-  return envelope.participants.flatMap(participant => {
-    const list = new Checklist(participant.id);
-    if (participant.id in signatures) checkSignatory(participant, contents, list);
-    if (participant.id in approvals) checkApproval(participant, contents, list);
-    return failuresIn(list.checks, `participant ${participant.id}`);
+    files: new Map(proofFiles(participantProofsOf({ ...proofs, envelope: { participants } }))),
   });
+  return checklists.flatMap(list => failuresIn(list.checks, `participant ${list.participantId}`));
 }
 
 async function auditSealedFile(

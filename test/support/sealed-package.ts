@@ -12,7 +12,7 @@ import { digestForSeal } from '@evidence/pdf/seal-digests';
 import { sha256, sha256Hex } from '@evidence/pki/digest';
 import { sealCapacity, signSeal } from '@evidence/pki/seal';
 import { makeSealKey } from '@evidence/pki/seal-key';
-import { collectApprovalProof } from '@evidence/proofs/collect-approval-proof';
+import { collectAutographProof } from '@evidence/proofs/collect-autograph-proof';
 import { collectSignatoryProofs } from '@evidence/proofs/collect-signatory-proofs';
 import { loadTrust, saveAnchor } from '@evidence/trust/trust-store';
 import { randomBytes, randomUUID } from 'node:crypto';
@@ -43,14 +43,29 @@ export const REPRESENTATIVE = {
   representativeTaxId: 'VADA800927DJ3',
   character: 'legal_representative',
 };
+export const WORKER = {
+  name: 'Ingrid Xodar Jiménez',
+  email: 'ingrid@example.com',
+  taxId: 'XOJI740919U48',
+  character: 'party',
+  method: 'autograph',
+};
 export const REVIEWER = { name: 'Revisión jurídica', email: 'revision@example.com' };
 const CREATOR = { name: 'Administración', email: 'administracion@example.com' };
 
+/** A signer's `marks` are `{ page, x, y, width, height }`. */
 function describeEnvelope(original, { title, fileName, signers, reviewers }, now) {
   const participants = [
-    ...reviewers.map(person => ({ ...person, role: 'reviewer', character: null })),
-    ...signers.map(person => ({ ...person, role: 'signatory' })),
-  ];
+    ...reviewers.map(person => ({ ...person, role: 'reviewer', character: null, method: null })),
+    ...signers.map(person => ({ method: 'efirma', ...person, role: 'signatory' })),
+  ].map(person => ({
+    representedTaxId: null,
+    representedName: null,
+    ...person,
+    id: randomUUID(),
+    expectedTaxId: person.representativeTaxId ?? person.taxId ?? null,
+  }));
+  const documentId = randomUUID();
   return {
     id: randomUUID(),
     title,
@@ -58,12 +73,11 @@ function describeEnvelope(original, { title, fileName, signers, reviewers }, now
     ordering: 'sequential',
     sentAt: now,
     completedAt: now,
-    documents: [{ id: randomUUID(), position: 0, fileName, sha256: sha256Hex(original) }],
-    participants: participants.map(person => ({
-      ...person,
-      id: randomUUID(),
-      expectedTaxId: person.representativeTaxId ?? person.taxId ?? null,
-    })),
+    documents: [{ id: documentId, position: 0, fileName, sha256: sha256Hex(original) }],
+    participants,
+    marks: participants.flatMap(({ id: participantId, marks = [] }) =>
+      marks.map(place => ({ participantId, documentId, ...place })),
+    ),
   };
 }
 
@@ -96,7 +110,12 @@ export async function startSealing({
     const privateKey = signer.files ? undefined : await (privateKeys[turn] ??= newRsaKey());
     const files =
       signer.files ??
-      (await sandbox.issueCredential({ ...signer, password: PASSWORD, privateKey }));
+      (await sandbox.issueCredential({
+        ...signer,
+        name: signer.holderName ?? signer.name,
+        password: PASSWORD,
+        privateKey,
+      }));
     const certificate = readCertificate(files.certificate);
     return {
       certificate,
@@ -129,13 +148,14 @@ export async function startSealing({
     };
     const envelope = describeEnvelope(original, { ...defaults, ...options }, clock().toISOString());
     const facts = stored ?? (await inspectPdf(original));
-    const [signatures, approvals] = [{}, {}];
+    const [signatures, simpleSignatures, approvals] = [{}, {}, {}];
     for (const person of envelope.participants) {
-      if (person.role === 'signatory') signatures[person.id] = await sign(envelope, person);
+      if (person.method === 'efirma') signatures[person.id] = await sign(envelope, person);
       else {
         const autograph = person.autograph ?? autographPng();
-        const approval = { envelope, participantId: person.id, autograph };
-        approvals[person.id] = await collectApprovalProof(approval, authorities);
+        const drawn = { envelope, participantId: person.id, autograph };
+        const proofs = person.role === 'reviewer' ? approvals : simpleSignatures;
+        proofs[person.id] = await collectAutographProof(drawn, authorities);
       }
     }
     return {
@@ -143,6 +163,7 @@ export async function startSealing({
       document: { ...envelope.documents[0], sizeBytes: original.length, ...facts },
       envelope,
       signatures,
+      simpleSignatures,
       approvals,
       auditTrail: auditTrailOf(envelope),
       verificationUrl: `https://firma.example.com/verify/${randomBytes(16).toString('base64url')}`,

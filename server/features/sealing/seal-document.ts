@@ -18,7 +18,7 @@ import { loadAuditTrail } from './load-audit-trail';
 const TOKEN_ENTRY = 'verification token';
 
 function factsOf(envelope: StoredEnvelope): ManifestEnvelope {
-  const { id, title, ordering, sentAt, completedAt, documents, participants } = envelope;
+  const { id, title, ordering, sentAt, completedAt, documents, participants, marks } = envelope;
   if (!sentAt || !completedAt) throw new Error(`Envelope ${id} is not complete`);
   return {
     id,
@@ -27,6 +27,7 @@ function factsOf(envelope: StoredEnvelope): ManifestEnvelope {
     sentAt,
     completedAt,
     documents,
+    marks,
     creator: { name: envelope.ownerName, email: envelope.ownerEmail },
     participants: [...new Set([...actingOrder(participants), ...participants])],
   };

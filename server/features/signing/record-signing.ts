@@ -4,6 +4,7 @@ import { isPastDeadline } from '@core/rules/schedule';
 import { participantOf } from '@core/rules/state';
 import { progressOf } from '@core/rules/turn';
 import type { Envelope } from '@core/schemas/envelope';
+import type { SigningMethod } from '@core/schemas/participant';
 import { buildStatement, type Instrument } from '@core/statement';
 import { sha256Hex } from '@evidence/pki/digest';
 import type { Ledger } from '@evidence/proofs/ledger';
@@ -31,10 +32,12 @@ export interface Evidence {
   signatures: Omit<Insertable<SignatureRow>, 'id' | 'participantId' | 'envelopeId' | 'createdAt'>[];
 }
 
-type SigningCall = Context<'signEnvelope' | 'approveEnvelope'>;
+type SigningCall = Context<'signEnvelope' | 'signSimple' | 'approveEnvelope'>;
 
-interface Signing {
+export interface Signing {
   permission: 'sign' | 'approve';
+  /** The one that the sender must have chosen for this participant. A reviewer has none. */
+  method: SigningMethod | null;
   /** The same for every repeat of one call. */
   fingerprint: string;
   gather(envelope: StoredEnvelope, participantId: string, ledger: Ledger): Promise<Evidence>;
@@ -64,6 +67,7 @@ async function checkTurn(
   // The job that voids the envelope may be late.
   if (isPastDeadline(envelope, services.clock())) throw new LacreError('deadline_passed');
   if (!participant) throw notFound();
+  if (participant.method !== signing.method) throw new LacreError('wrong_signing_method');
   return participant.id;
 }
 

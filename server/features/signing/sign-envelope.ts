@@ -18,6 +18,7 @@ function sign(
   const signatures = request.signatures.map(each => JSON.stringify(each)).sort();
   return recordSigning(call, {
     permission: 'sign',
+    method: 'efirma',
     fingerprint: [request.certificate, request.statementSignature, ...signatures].join(' '),
     gather: (envelope, participantId, ledger) =>
       gatherSignatures(services, { envelope, participantId, request }, ledger, onStage),

@@ -1,8 +1,6 @@
-import type { SealInput } from '@evidence/package/seal-input';
+import type { Proofs } from '@evidence/package/seal-input';
 import { certificatesIn } from '@evidence/pki/pem';
 import type { Services } from '@server/platform/services';
-
-export type Proofs = Pick<SealInput, 'signatures' | 'approvals'>;
 
 /** The stored evidence over one document, by participant id. */
 export async function loadProofs(
@@ -12,11 +10,13 @@ export async function loadProofs(
   const rows = await database
     .selectFrom('signatures')
     .innerJoin('acts', 'acts.participantId', 'signatures.participantId')
-    .selectAll()
+    .innerJoin('participants', 'participants.id', 'signatures.participantId')
+    .selectAll(['signatures', 'acts'])
+    .select('role')
     .where('documentId', '=', documentId)
     .execute();
 
-  const proofs: Proofs = { signatures: {}, approvals: {} };
+  const proofs: Proofs = { signatures: {}, simpleSignatures: {}, approvals: {} };
   for (const row of rows) {
     const { participantId, autographKey, certificate, ocspResponse, statementP7s, documentP7s } =
       row;
@@ -29,7 +29,8 @@ export async function loadProofs(
       testEvidence: Boolean(row.testEvidence),
     };
     if (autographKey) {
-      proofs.approvals[participantId] = { ...common, autograph: await storage.read(autographKey) };
+      const autographs = row.role === 'reviewer' ? proofs.approvals : proofs.simpleSignatures;
+      autographs[participantId] = { ...common, autograph: await storage.read(autographKey) };
     } else if (certificate && ocspResponse && statementP7s && documentP7s && row.chainPem) {
       const chain = certificatesIn(Buffer.from(row.chainPem));
       const signed = { certificate, chain, ocspResponse, statementP7s, documentP7s };

@@ -1,33 +1,40 @@
 import type { ReportedApproval } from '@core/schemas/report';
-import { approvalPath, type ApprovalFile } from '../package/layout';
+import { autographPath, type AutographFile } from '../package/layout';
 import type { ManifestParticipant } from '../package/manifest';
 import { checkRecord, checkTimestamp } from '../pki/check-token';
 import { sameBytes, sha256, sha256Hex } from '../pki/digest';
 import { ensure } from '../pki/ensure';
 import { readToken, tokenIn } from '../pki/token';
-import { fileIn, type SealedContents } from './check-contents';
+import { fileIn, OTHER_TERMS, type SealedContents } from './check-contents';
 import { lazily, orNull, type Checklist } from './checklist';
 
-/** Its result also depends on the seal, which alone says who approved. */
-export type ApprovalFacts = Omit<ReportedApproval, 'result'>;
-
-export function checkApproval(
-  { id, email }: ManifestParticipant,
+/** A reviewer's approval, or a signatory's simple signature. */
+export function checkAutograph(
+  participant: ManifestParticipant,
   { format, envelope, files, trust }: SealedContents,
   list: Checklist,
-): ApprovalFacts {
-  const file = (name: ApprovalFile): Uint8Array => fileIn(files, approvalPath(id, name));
+): Omit<ReportedApproval, 'result'> {
+  const { id, role, email } = participant;
+  const file = (name: AutographFile): Uint8Array => fileIn(files, autographPath(participant, name));
   const digest = lazily(() => sha256(file('statement.txt')));
   const stamp = lazily(() => readToken(tokenIn(file('statement.tsr'))));
   const record = lazily(() => readToken(tokenIn(file('statement.nom151.tsr'))));
 
-  list.run('approval', () => {
+  function checkStatement(statement: Uint8Array): void {
     const instrument = { kind: 'autograph', sha256: sha256Hex(file('autograph.png')) } as const;
     ensure(
-      sameBytes(format.buildStatement(envelope, id, instrument), file('statement.txt')),
-      'Its statement names another autograph, other signers or other documents',
+      sameBytes(format.buildStatement(envelope, id, instrument), statement),
+      `Its statement names another autograph, or ${OTHER_TERMS}`,
     );
-  });
+  }
+
+  if (role === 'reviewer') {
+    list.run('approval', () =>
+      checkStatement(format.bindingPartOfApproval(file('statement.txt'), id)),
+    );
+  } else {
+    list.run('simple_signature', () => checkStatement(file('statement.txt')));
+  }
   list.runAnchored('timestamp', () => checkTimestamp(stamp(), digest(), trust));
   list.runAnchored('record', () => checkRecord(record(), digest(), trust));
 

@@ -1,20 +1,20 @@
 import { buildStatement, type StatementEnvelope } from '@core/statement';
 import { sha256, sha256Hex } from '../pki/digest';
 import type { Supplier } from './buy-once';
-import type { ApprovalProof } from './proofs';
+import type { AutographProof } from './proofs';
 
-export interface Approval {
+export interface DrawnAutograph {
   envelope: StatementEnvelope;
   participantId: string;
   autograph: Uint8Array;
 }
 
 /** The two authorities are asked in turn: if the first is down, the second is not paid. */
-export async function collectApprovalProof(
-  { envelope, participantId, autograph }: Approval,
+export async function collectAutographProof(
+  { envelope, participantId, autograph }: DrawnAutograph,
   authorities: Supplier,
   first: 'timestamp' | 'record' = 'timestamp',
-): Promise<ApprovalProof> {
+): Promise<AutographProof> {
   const instrument = { kind: 'autograph', sha256: sha256Hex(autograph) } as const;
   const statement = buildStatement(envelope, participantId, instrument);
   const digest = sha256(statement);

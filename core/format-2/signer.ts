@@ -1,0 +1,15 @@
+import * as Format1 from '../format-1/signer';
+import type { ExpectedSigner } from './participant';
+
+const COMPANY_TAX_ID_LENGTH = 12;
+
+/** Where the sender named a company, no other company's e.firma will do. The person's own does. */
+export function signerProblem(
+  certificate: Pick<Format1.Holder, 'taxId' | 'representativeTaxId' | 'isEfirma'>,
+  signer: ExpectedSigner,
+): Format1.SignerProblem | null {
+  const { taxId } = certificate;
+  const isAnotherCompanys =
+    taxId.length === COMPANY_TAX_ID_LENGTH && taxId !== (signer.representedTaxId ?? taxId);
+  return isAnotherCompanys ? 'tax_id_mismatch' : Format1.signerProblem(certificate, signer);
+}

@@ -10,6 +10,13 @@ export const EnvelopeDocument = v.object({
   sizeBytes: Count,
   pageCount: Count,
   sha256: Sha256,
+  earlierSignatureCount: v.pipe(
+    v.nullable(Count),
+    v.description(
+      'The digital signatures that the PDF had when it was uploaded. They stay in the original, ' +
+        'which the signed PDF has as an attachment. Null where they were not counted.',
+    ),
+  ),
   signedStorageKey: v.pipe(v.nullable(v.string()), v.description('Null until it is sealed.')),
   commentCount: Count,
 });

@@ -80,7 +80,26 @@ it('accepts a scan that inflates hugely, since images are never opened', async (
     resources: '/XObject << /Scan 5 0 R >>',
     more: [rawStream(bomb, '/Subtype /Image /Filter /FlateDecode')],
   });
-  expect(await inspectPdf(scan)).toEqual({ pageCount: 1, base: 'original' });
+  expect(await inspectPdf(scan)).toMatchObject({ pageCount: 1, base: 'original' });
+});
+
+describe('earlier signatures', () => {
+  const value = (kind: string) => `<< /SubFilter /${kind} /ByteRange [0 1 2 3] /Contents <00> >>`;
+  const field = (number: number) => `<< /FT /Sig /V ${number} 0 R >>`;
+  const form = (...fields: string[]) => `/AcroForm << /Fields [${fields.join(' ')}] >>`;
+
+  it.each([
+    ['a plain file', '', 0],
+    ['a field that awaits its signature', form('<< /FT /Sig >>'), 0],
+    ['a form that is only enabled for Adobe Reader', '/Perms << /UR3 5 0 R >>', 0],
+    ['two signatures', form(field(5), field(6)), 2],
+    ['one signature in two places', form(field(5), field(5)), 1],
+    ['a signature and a document time stamp', form(field(5), field(7)), 1],
+  ])('are counted in %s', async (_, catalog, count) => {
+    const more = ['adbe.pkcs7.detached', 'ETSI.CAdES.detached', 'ETSI.RFC3161'].map(value);
+    const facts = await inspectPdf(onePagePdf({ catalog, more }));
+    expect(facts.earlierSignatureCount).toBe(count);
+  });
 });
 
 it('answers any damage with a page count or a refusal, and changes no byte', async () => {

@@ -12,6 +12,7 @@ import { survey } from './survey';
 export interface PdfFacts {
   pageCount: number;
   base: Base;
+  earlierSignatureCount: number;
 }
 
 /** Chooses the base and tries it, so that a file which could not be sealed is refused at upload. */
@@ -31,5 +32,6 @@ export async function inspectPdf(bytes: Uint8Array): Promise<PdfFacts> {
     pages: [dict({ Type: 'Page' })],
   });
   checkPagesKept(surveyed, PdfFile.open(trial.bytes));
-  return { pageCount: surveyed.pages.length, base: base.kind };
+  const { pages, earlierSignatureCount } = surveyed;
+  return { pageCount: pages.length, base: base.kind, earlierSignatureCount };
 }

@@ -2,7 +2,7 @@ import { LacreError } from '@core/errors';
 import { attachmentsOf } from './attachments';
 import { asBuffer } from './bytes';
 import { unlock } from './decryption';
-import { reduceSignaturesToAppearance } from './earlier-signatures';
+import { countSignatures, reduceSignaturesToAppearance, signedFields } from './earlier-signatures';
 import { fieldsOf } from './fields';
 import { checkShortcuts, hasDormantShortcuts } from './linearization';
 import { Ref, Stream, without, type Value } from './objects';
@@ -27,6 +27,7 @@ export interface Survey {
   isAppendable: boolean;
   /** A field is drawn from the form's XFA twin. */
   needsXfa: boolean;
+  earlierSignatureCount: number;
 }
 
 /** Leaves room for sealing's objects under 8,388,607, the most that viewers must accept. */
@@ -56,7 +57,10 @@ export async function survey(original: Buffer): Promise<Survey> {
   checkShortcuts(file, pages);
   const fields = fieldsOf(file, pages);
   const needsXfa = drawsFromXfa(file, fields);
-  const edited = [...mended, ...reduceSignaturesToAppearance(file, fields)];
+  const signed = signedFields(file, fields);
+  const earlierSignatureCount = countSignatures(file, signed);
+  reduceSignaturesToAppearance(file, signed);
+  const edited = [...mended, ...signed];
 
   const reach = reachOfPages(file, new Set([root, ...edited]));
   const drawn = Array.from(reach.objects.values(), ({ ref }) => ref);
@@ -75,7 +79,7 @@ export async function survey(original: Buffer): Promise<Survey> {
   const isAppendable =
     isUntouched && isTableSound && leavesRoom(file, reach.lost) && !hasDormantShortcuts(file);
   const gaps = new Set(reach.lost.filter(ref => !file.holds(ref)).map(ref => ref.number));
-  return { file, pages, drawn, gaps, isAppendable, needsXfa };
+  return { file, pages, drawn, gaps, isAppendable, needsXfa, earlierSignatureCount };
 }
 
 export function checkNumbering({ number, generation }: Ref): void {

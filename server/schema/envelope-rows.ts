@@ -75,6 +75,7 @@ export interface DocumentRow {
   pageCount: number;
   sha256: string;
   base: Base;
+  earlierSignatureCount: number | null;
   commentCount: number;
   signedStorageKey: string | null;
   signedSha256: string | null;

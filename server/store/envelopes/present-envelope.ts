@@ -28,6 +28,7 @@ function presentDocument(row: DocumentRow): EnvelopeDocument {
     sizeBytes: row.sizeBytes,
     pageCount: row.pageCount,
     sha256: row.sha256,
+    earlierSignatureCount: row.earlierSignatureCount,
     signedStorageKey: row.signedStorageKey,
     commentCount: row.commentCount,
   };

@@ -93,17 +93,26 @@ export async function orderParticipants(transaction: Database, ids: string[]): P
 
 type UploadedDocument = Pick<
   DocumentRow,
-  'id' | 'position' | 'fileName' | 'storageKey' | 'sha256' | 'sizeBytes' | 'pageCount' | 'base'
+  | 'id'
+  | 'position'
+  | 'fileName'
+  | 'storageKey'
+  | 'sha256'
+  | 'sizeBytes'
+  | 'pageCount'
+  | 'base'
+  | 'earlierSignatureCount'
 >;
 
 export async function insertDocument(
   { transaction, envelope }: LockedEnvelope,
-  { id, position, fileName, storageKey, sha256, sizeBytes, pageCount, base }: UploadedDocument,
+  { earlierSignatureCount, ...document }: UploadedDocument,
 ): Promise<void> {
+  const { id, position, fileName, storageKey, sha256, sizeBytes, pageCount, base } = document;
   const original = { id, position, fileName, storageKey, sha256, sizeBytes, pageCount, base };
   await transaction
     .insertInto('documents')
-    .values({ ...original, envelopeId: envelope.id, commentCount: 0 })
+    .values({ ...original, earlierSignatureCount, envelopeId: envelope.id, commentCount: 0 })
     .execute();
 }
 

@@ -9,6 +9,7 @@ export const ERROR_STATUS = {
   sender_not_allowed: 403,
   account_suspended: 403,
   tls_required: 403,
+  fresh_code_required: 403,
   not_found: 404,
   no_document: 409,
   no_signatory: 409,
@@ -69,6 +70,7 @@ const CODE_OF_REASON = {
   too_many_wrong_codes: 'invalid_code',
   unknown_field: 'invalid_request',
   session_required: 'forbidden',
+  wrong_signing_method: 'forbidden',
   webhook_url_refused: 'invalid_request',
 } as const satisfies Record<string, ErrorCode>;
 

@@ -32,6 +32,8 @@ export const MAX_IDEMPOTENCY_KEY_LENGTH = 255;
 export const SIGN_IN_CODE_DIGITS = 8;
 export const SIGN_IN_CODE_MINUTES = 10;
 export const SIGN_IN_CODE_TRIES = 5;
+/** How long after typing a code one can sign by autograph. */
+export const FRESH_CODE_MINUTES = 15;
 export const MAX_EVENT_WAIT_SECONDS = 25;
 
 export const MANUAL_REMINDER_GAP_MS = 60 * 60 * 1000;

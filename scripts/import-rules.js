@@ -91,7 +91,15 @@ const VERIFIER_ZONE = {
     name => `evidence/${name}`,
   ),
   from: 'core',
-  except: ['encoding', 'format-1', 'schemas/report.ts', 'limits.ts', 'pdf-header.ts', 'text.ts'],
+  except: [
+    'encoding',
+    'format-1',
+    'format-2',
+    'schemas/report.ts',
+    'limits.ts',
+    'pdf-header.ts',
+    'text.ts',
+  ],
   message: 'A product rule must not decide the verdict on stored evidence.',
 };
 

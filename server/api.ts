@@ -37,6 +37,7 @@ import { verifyCode } from './features/sign-in/verify-code';
 import { approveEnvelope } from './features/signing/approve-envelope';
 import { rejectEnvelope } from './features/signing/reject-envelope';
 import { signEnvelope } from './features/signing/sign-envelope';
+import { signSimple } from './features/signing/sign-simple';
 import { getSealedRecord } from './features/verifications/get-sealed-record';
 import { verifyFile } from './features/verifications/verify-file';
 import { createWebhook } from './features/webhooks/create-webhook';
@@ -79,6 +80,7 @@ const HANDLERS: Handlers = {
   setMarks,
   viewEnvelope,
   signEnvelope,
+  signSimple,
   approveEnvelope,
   rejectEnvelope,
   uploadDocument,

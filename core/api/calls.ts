@@ -32,7 +32,7 @@ import { Invitation } from '../schemas/invitation';
 import { MarkList } from '../schemas/mark';
 import { NewParticipant, Participant, ParticipantChanges } from '../schemas/participant';
 import { Report, SealedRecord } from '../schemas/report';
-import { ApproveRequest, SignRequest } from '../schemas/signature';
+import { ApproveRequest, SignRequest, SignSimpleRequest } from '../schemas/signature';
 
 type Fields = v.GenericSchema & { entries: v.ObjectEntries };
 
@@ -97,6 +97,12 @@ export const CALLS = {
 
   viewEnvelope: { route: 'POST /envelopes/:id/view', access: 'session' },
   signEnvelope: { route: 'POST /envelopes/:id/sign', body: SignRequest, reply: Envelope },
+  signSimple: {
+    route: 'POST /envelopes/:id/sign-simple',
+    access: 'session',
+    body: SignSimpleRequest,
+    reply: Envelope,
+  },
   approveEnvelope: {
     route: 'POST /envelopes/:id/approve',
     access: 'session',

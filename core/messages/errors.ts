@@ -213,6 +213,14 @@ export const ERROR_MESSAGES = {
     es: 'Este archivo requiere demasiado tiempo o memoria para abrirse. Guárdalo o expórtalo de nuevo',
   },
   unknown_field: { en: 'This call has no such field', es: 'Esta llamada no tiene ese campo' },
+  fresh_code_required: {
+    en: 'To sign, confirm your e-mail address with a new code',
+    es: 'Para firmar, confirma tu correo con un código nuevo',
+  },
+  wrong_signing_method: {
+    en: 'The sender chose another way for you to sign. Open the envelope again',
+    es: 'El remitente eligió otra forma de firma para ti. Abre el sobre de nuevo',
+  },
   session_required: {
     en: 'An API token cannot do this. Sign in with a code',
     es: 'Un token de API no puede hacer esto. Inicia sesión con un código',

@@ -89,6 +89,7 @@ const MATRIX = {
   duplicateEnvelope: 'unnnn+ unfff+ unfff+ unfff+ unfff+',
   approveEnvelope: 'unnnnf unf+ff unftff unfpff unfpff',
   signEnvelope: 'unnnnf unfftf unff+f unffpf unffpf',
+  signSimple: 'unnnnf unfftf unffff unffpf unffpf',
   rejectEnvelope: 'unnnnf unf++f unft+f unfppf unfppf',
   postComment: 'unnnn+ unf+++ unf+++ unfppp unfppp',
   deleteComment: 'unnnn+ unfff+ unfff+ unfppp unfppp',
@@ -168,6 +169,7 @@ function inputFor(name, envelope) {
     rejectEnvelope: withReason(envelope),
     approveEnvelope: { id, body: { autograph: secondAutograph } },
     signEnvelope: envelope.signing,
+    signSimple: { id, body: { autograph: secondAutograph, consent: true } },
     addParticipant: { id, body: asObserver(integrator) },
     updateParticipant: { ...participant, body: { name: 'Tenant' } },
     removeParticipant: participant,
@@ -227,6 +229,7 @@ it('refuses an API token wherever a person must act, as the OpenAPI document say
   expect(personal).toEqual(
     expect.arrayContaining([
       'approveEnvelope',
+      'signSimple',
       'rejectEnvelope',
       'createApiToken',
       'createWebhook',

@@ -58,6 +58,13 @@ const WRITES = {
   },
   viewEnvelope: async () => [reviewer, await inReview()],
   signEnvelope: async () => [first, await signingOf(first, await toSign())],
+  async signSimple() {
+    const { id, participants } = await aDraft();
+    const change = { id, participantId: participants[0].id, body: { method: 'autograph' } };
+    await creator.call('updateParticipant', change);
+    await approve(reviewer, await creator.call('sendEnvelope', { id }));
+    return [first, { id, body: { autograph: autographPng().toString('base64'), consent: true } }];
+  },
   approveEnvelope: async () => [
     reviewer,
     { ...(await inReview()), body: { autograph: autographPng().toString('base64') } },

@@ -40,8 +40,8 @@ export const WORDS = {
 
 export const PASSAGES = {
   summary: {
-    es: 'Las personas que aquí figuran como firmantes firmaron el documento original con su e.firma. Cada firma tiene un sello de tiempo y una constancia de conservación (NOM-151-SCFI-2016), que van adjuntos a este PDF.',
-    en: 'The signatories listed here signed the original document with their e.firma. Each signature has a time stamp and a conservation record, attached to this PDF.',
+    es: 'Las personas que aquí figuran como firmantes firmaron el documento original, cada una del modo que se indica. Cada firma tiene un sello de tiempo y una constancia de conservación (NOM-151-SCFI-2016), que van adjuntos a este PDF.',
+    en: 'The signatories listed here signed the original document, each in the way stated. Each signature has a time stamp and a conservation record, attached to this PDF.',
   },
   readingCopy: {
     es: 'Las páginas anteriores son una copia de lectura, porque el archivo ya tenía firmas o protección, o requería reparación. Lo firmado es el adjunto original.pdf, que está intacto y conserva las firmas que ya tuviera.',

@@ -6,6 +6,7 @@ import { keyLockoutSlice } from './key-lockout';
 import { outgoingCommentsSlice } from './outgoing-comments';
 import { readingPlacesSlice } from './reading-places';
 import { unsavedDraftsSlice } from './unsaved-drafts';
+import { unsentAutographSlice } from './unsent-autograph';
 
 const slices = combineSlices(
   keyLockoutSlice,
@@ -13,6 +14,7 @@ const slices = combineSlices(
   outgoingCommentsSlice,
   readingPlacesSlice,
   unsavedDraftsSlice,
+  unsentAutographSlice,
 );
 
 export type RootState = ReturnType<typeof slices>;

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
+import { participantOf } from '@core/rules/state';
 import { participantsInTurn } from '@core/rules/turn';
 import type { Envelope } from '@core/schemas/envelope';
 import { Notice } from '@/components/Notice';
+import { useAccount } from '@/contexts/account';
 import { useFormat, useLocale, useTexts } from '@/contexts/language';
+import { EarlyCheckLink } from '@/features/signing/EarlyCheckLink';
 import { ENVELOPE_TEXTS, REMINDER_TEXTS } from '@/lang/envelope';
 import { SCHEDULE_TEXTS } from '@/lang/schedule';
 import { voidReasonText } from '@/lang/void-reason';
@@ -31,6 +34,7 @@ export function EnvelopeNotices({ envelope }: { envelope: Envelope }): ReactNode
   const { due } = useTexts(SCHEDULE_TEXTS);
   const { dateTime } = useFormat();
   const locale = useLocale();
+  const me = participantOf(envelope, useAccount());
   const { status, deadlineAt } = envelope;
 
   if (status === 'voided') return <Notice tone="bad" message={voidReasonText(envelope)[locale]} />;
@@ -42,7 +46,13 @@ export function EnvelopeNotices({ envelope }: { envelope: Envelope }): ReactNode
   const turnToCome = !envelope.myAction && envelope.myPermissions.includes('reject');
   return (
     <>
-      {turnToCome && <Notice tone="primary" message={t.waitingForOthers} />}
+      {turnToCome && (
+        <Notice
+          tone="primary"
+          message={t.waitingForOthers}
+          action={me?.method === 'efirma' && <EarlyCheckLink envelopeId={envelope.id} />}
+        />
+      )}
       {deadlineAt !== null && (
         <Notice tone="waiting" icon="hourglass" message={due(dateTime(deadlineAt))} />
       )}

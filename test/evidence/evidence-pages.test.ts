@@ -69,7 +69,7 @@ it('states the document, each signer and each act', async () => {
 
 it('names a signatory from the certificate, not as the creator typed', async () => {
   const participants = input.envelope.participants.map(each =>
-    each.role === 'signatory' ? { ...each, name: 'Otro nombre' } : each,
+    each.character === 'witness' ? { ...each, name: 'Otro nombre' } : each,
   );
   const { text } = await sealed({ envelope: { ...input.envelope, participants }, auditTrail: [] });
   expect(text).toContain('FERNANDO CASTILLO ÑABARRO');

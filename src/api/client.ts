@@ -70,8 +70,10 @@ function unreachable(cause?: unknown): never {
 export async function watchReply<Reply extends { status: number }>(
   sending: Promise<Reply>,
   isJson: (reply: Reply) => boolean,
+  needsSession = true,
 ): Promise<Reply> {
-  const { token } = requestContext;
+  // Where no session is needed, a 401 is about something else, such as a mistyped code.
+  const token = needsSession && requestContext.token;
   const reply = await sending.catch(unreachable);
   // A proxy answers for a server that it cannot reach, and never in the server's own JSON.
   if (reply.status > 500 && !isJson(reply)) unreachable();
@@ -83,16 +85,26 @@ export async function watchReply<Reply extends { status: number }>(
 }
 
 /** For streams and files. The server's reply comes back whatever its status. */
-export async function authorizedFetch(path: string, request: RawRequest = {}): Promise<Response> {
+export async function authorizedFetch(
+  path: string,
+  request: RawRequest = {},
+  needsSession = true,
+): Promise<Response> {
   const headers = { ...requestHeaders(), ...request.headers };
-  return watchReply(fetch(serverUrl(path), { ...request, headers }), response =>
-    /json/.test(response.headers.get('content-type') ?? ''),
+  return watchReply(
+    fetch(serverUrl(path), { ...request, headers }),
+    response => /json/.test(response.headers.get('content-type') ?? ''),
+    needsSession,
   );
 }
 
-async function exchange(path: string, request: ApiRequest): Promise<ApiResponse> {
+async function exchange(
+  path: string,
+  request: ApiRequest,
+  needsSession: boolean,
+): Promise<ApiResponse> {
   const signal = AbortSignal.timeout(CALL_TIMEOUT_MS);
-  const response = await authorizedFetch(path, { ...request, signal });
+  const response = await authorizedFetch(path, { ...request, signal }, needsSession);
   const { ok, status, headers } = response;
   // A reply that is cut short is no answer either.
   return { ok, status, headers, json: () => response.json().catch(unreachable) };
@@ -105,8 +117,14 @@ export async function callServer<Name extends CallName>(
 ): Promise<Parsed<Name, 'reply'>> {
   const { token } = requestContext;
   const { access }: Call = CALLS[name];
-  const reply = await sendCall(exchange, name, input, headers);
-  if (access !== 'open') ensureSessionIs(token);
+  const needsSession = access !== 'open';
+  const reply = await sendCall(
+    (path, request) => exchange(path, request, needsSession),
+    name,
+    input,
+    headers,
+  );
+  if (needsSession) ensureSessionIs(token);
   return reply;
 }
 

@@ -30,11 +30,11 @@ function keyOf({ name, caller, request }: SignedInCall): ReplyKey | null {
   return { userId: caller.id, key, token };
 }
 
-/** Whether a call with this one's key has succeeded already. */
+/** Whether a call of this kind, with this one's key, has succeeded already. */
 export async function isRepeat(call: SignedInCall): Promise<boolean> {
   const key = keyOf(call);
   const { database, clock } = call.services;
-  return key !== null && (await findReply(database, key, clock())) !== null;
+  return key !== null && (await findReply(database, key, clock()))?.callName === call.name;
 }
 
 /** An account's writes take turns, so that they never hold all of a server's connections. */
@@ -80,7 +80,7 @@ export async function writeOnce<Reply>(
       await lockReply(transaction, key);
       return unlessAnswered(transaction, async () => {
         const reply = await write(transaction);
-        await saveReply(transaction, key, { requestSha256, reply }, clock());
+        await saveReply(transaction, key, { callName: call.name, requestSha256, reply }, clock());
         return reply;
       });
     });

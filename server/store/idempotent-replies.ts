@@ -19,6 +19,7 @@ export interface ReplyKey {
 }
 
 export interface StoredReply {
+  callName: string;
   requestSha256: string;
   reply: unknown;
 }

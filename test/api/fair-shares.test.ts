@@ -121,38 +121,81 @@ describe('uploads in flight', () => {
     onTestFinished(hangUp);
     return {
       hangUp,
+      calls: uploads.map(({ call }) => call),
       sent: Promise.all(uploads.map(({ sent }) => sent)),
-      refusals: () => uploads.flatMap(({ status }) => status ?? []),
+      answers: () => uploads.flatMap(({ status }) => status ?? []),
     };
   }
+
+  const startOf = ({ id }) =>
+    `--x\r\ncontent-disposition: form-data; name="envelopeId"\r\n\r\n${id}\r\n${FILE_PART}`;
 
   async function uploader() {
     const person = await office.signIn('Uploader');
     const envelope = await draft(person, [], { files: [] });
-    const field = `--x\r\ncontent-disposition: form-data; name="envelopeId"\r\n\r\n${envelope.id}\r\n`;
     const headers = { authorization: `Bearer ${person.token}` };
     return {
-      holdOpen: (count, start = field + FILE_PART) =>
-        holdOpen(count, '/documents', MAX_PDF_BYTES, headers, start),
+      holdOpen: (count, { start = startOf(envelope), length = MAX_PDF_BYTES } = {}) =>
+        holdOpen(count, '/documents', length, headers, start),
       upload: () => person.outcome('uploadDocument', uploadOf(envelope)),
     };
   }
 
   it('refuses a network’s files past its share before they are sent, and nobody else’s', async () => {
     const size = Math.floor(MAX_PACKAGE_BYTES / 7);
-    const { refusals } = holdOpen(60, '/verifications', size, from('2001:db8:1:1::1'));
-    await eventually(() => expect(refusals()).toEqual(Array(60 - 7 * SERVERS).fill(429)));
+    const { answers } = holdOpen(60, '/verifications', size, from('2001:db8:1:1::1'));
+    await eventually(() => expect(answers()).toEqual(Array(60 - 7 * SERVERS).fill(429)));
     expect(await verifyFrom('2001:db8:1:2::1')).toBe('429 rate_limited');
     expect(await verifyFrom('2001:db8:2::1')).toBe('200');
   });
 
   it('lets an account send a whole envelope at once, and no more', async () => {
     const [eager, bystander] = [await uploader(), await uploader()];
-    const { refusals } = eager.holdOpen(50);
+    const { answers } = eager.holdOpen(50);
     await eventually(() =>
-      expect(refusals()).toEqual(Array(50 - MAX_DOCUMENTS * SERVERS).fill(429)),
+      expect(answers()).toEqual(Array(50 - MAX_DOCUMENTS * SERVERS).fill(429)),
     );
     expect(await bystander.upload()).toBe('200');
+  });
+
+  it('holds no room for an account that has no draft to add to', async () => {
+    const [owner, stranger] = await signInAll(office, 'Owner', 'Stranger');
+    const start = startOf(await draft(owner, [], { files: [] }));
+    const usedKey = { 'idempotency-key': 'used' };
+    await stranger.call('updateMe', { body: { fullName: 'Stranger' } }, usedKey);
+    const headers = { authorization: `Bearer ${stranger.token}`, ...usedKey };
+    const holdRoom = vi.spyOn(office.services.storage, 'holdRoom');
+    onTestFinished(() => holdRoom.mockRestore());
+
+    await holdOpen(SERVERS, '/documents', MAX_PDF_BYTES, headers, '-').sent;
+    const { answers } = holdOpen(SERVERS, '/documents', MAX_PDF_BYTES, headers, start);
+    await eventually(() => expect(answers()).toEqual(Array(SERVERS).fill(404)));
+    expect(holdRoom).not.toHaveBeenCalled();
+  });
+
+  it('takes a whole envelope at once from each of several programs that declare no length', async () => {
+    const programs = await Promise.all(many(3, uploader));
+    const batches = programs.map(program => program.holdOpen(MAX_DOCUMENTS, { length: null }));
+    await Promise.all(batches.map(({ sent }) => sent));
+    expect(await (await uploader()).upload()).toBe('200');
+
+    const rest = Buffer.concat([PDF.subarray('%PDF'.length), Buffer.from('\r\n--x--\r\n')]);
+    for (const { calls, answers } of batches) {
+      for (const call of calls) call.end(rest);
+      await eventually(() => expect(answers()).toHaveLength(MAX_DOCUMENTS));
+      expect(answers()).toEqual(Array(MAX_DOCUMENTS).fill(200));
+    }
+  });
+
+  it.skipIf(onCluster)('stops a body without a length when it passes its share', async () => {
+    const network = from('198.51.100.7');
+    const large = holdOpen(2, '/verifications', MAX_PACKAGE_BYTES - 2 ** 20, network);
+    await eventually(() => expect(large.answers()).toEqual([429]));
+    const { calls, answers } = holdOpen(2, '/verifications', null, network);
+    calls[0].end('\r\n--x--\r\n');
+    await eventually(() => expect(answers()).toEqual([200]));
+    calls[1].write(Buffer.alloc(2 ** 21));
+    await eventually(() => expect(answers()).toEqual([200, 429]));
   });
 
   it.each([
@@ -161,16 +204,16 @@ describe('uploads in flight', () => {
   ])('frees the room of an upload that breaks off %s', async (_, start) => {
     const unlucky = await uploader();
     for (let round = 0; round < 3; round++) {
-      const { sent, hangUp } = unlucky.holdOpen(MAX_DOCUMENTS, start);
+      const { sent, hangUp } = unlucky.holdOpen(MAX_DOCUMENTS, { start });
       await sent;
       if (round > 0) await office.nobody.call('checkHealth');
       hangUp();
     }
     await eventually(async () => {
-      const { sent, refusals, hangUp } = unlucky.holdOpen(MAX_DOCUMENTS * SERVERS);
+      const { sent, answers, hangUp } = unlucky.holdOpen(MAX_DOCUMENTS * SERVERS);
       await sent;
       await unlucky.upload().finally(hangUp);
-      expect(refusals()).toEqual([]);
+      expect(answers()).toEqual([]);
     });
   });
 });

@@ -19,18 +19,23 @@ function unavailable(cause: unknown): never {
   throw new LacreError('storage_unavailable', { cause });
 }
 
-async function writeMeasured(source: Readable, path: string): Promise<ScratchFile> {
+async function writeMeasured(
+  source: Readable,
+  path: string,
+  beforeEachChunk?: () => void,
+): Promise<ScratchFile> {
   const hash = createHash('sha256');
   const file = createWriteStream(path, { mode: 0o600, highWaterMark: WRITE_BUFFER_BYTES });
   async function* hashed(): AsyncGenerator<Uint8Array> {
     // A full disk must leave the request open, so that it can be told why.
     for await (const chunk of source.iterator({ destroyOnReturn: false })) {
+      beforeEachChunk?.();
       hash.update(chunk as Uint8Array);
       yield chunk as Uint8Array;
     }
   }
   await pipeline(hashed, file).catch((error: unknown) => {
-    if (source.readableAborted) throw error;
+    if (source.readableAborted || error instanceof LacreError) throw error;
     unavailable(error);
   });
   return { path, sizeBytes: file.bytesWritten, sha256: hash.digest('hex') };
@@ -58,8 +63,10 @@ export async function openStorage(
 
   const storage: Storage = {
     holdRoom: createUploadRoom(),
-    receive: (source, use) =>
-      withScratchPath(settings, async path => use(await writeMeasured(source, path))),
+    receive: (source, use, beforeEachChunk) =>
+      withScratchPath(settings, async path =>
+        use(await writeMeasured(source, path, beforeEachChunk)),
+      ),
     async keep(content) {
       if (content instanceof Uint8Array) {
         return storage.receive(Readable.from([content]), storage.keep);

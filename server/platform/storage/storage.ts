@@ -24,7 +24,12 @@ export interface OpenedFile {
 export interface Storage {
   holdRoom: HoldRoom;
   /** Streams bytes to a temporary file, which lasts until `use` has finished. */
-  receive<Result>(source: Readable, use: (file: ScratchFile) => Promise<Result>): Promise<Result>;
+  receive<Result>(
+    source: Readable,
+    use: (file: ScratchFile) => Promise<Result>,
+    /** It may refuse the rest with a `LacreError`. */
+    beforeEachChunk?: () => void,
+  ): Promise<Result>;
   /** Resolves once the file is durable. If no row names its key a day later, it is removed. */
   keep(content: ScratchFile | Uint8Array): Promise<StoredFile>;
   open(key: string): Promise<OpenedFile>;

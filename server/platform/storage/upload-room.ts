@@ -13,34 +13,47 @@ export interface RoomRequest {
   party: string;
   /** The most that one party may hold at once. */
   shareBytes: number;
+  /** As far as it is known beforehand. */
   sizeBytes: number;
 }
 
-/** Holds room on this server's disk while `work` runs, or throws `uploads_busy`. */
+/** Holds room on this server's disk while `work` runs. It and `growTo` throw `uploads_busy`. */
 export type HoldRoom = <Result>(
   request: RoomRequest,
-  work: () => Promise<Result>,
+  work: (growTo: (sizeBytes: number) => void) => Promise<Result>,
 ) => Promise<Result>;
-
-const bytesOf = (requests: RoomRequest[]): number =>
-  requests.reduce((sum, { sizeBytes }) => sum + Math.max(sizeBytes, LEAST_BYTES), 0);
 
 /** Nobody gets more than half of what the others have left, so some is always left for the next. */
 export function createUploadRoom(): HoldRoom {
-  const held = new Set<RoomRequest>();
-  return async (request, work) => {
-    const { room, party, shareBytes } = request;
-    const inRoom = [...held, request].filter(each => each.room === room);
-    const own = bytesOf(inRoom.filter(each => each.party === party));
-    const leftByOthers = SHARES * shareBytes - (bytesOf(inRoom) - own);
-    if (own > Math.min(shareBytes, leftByOthers / 2)) {
-      throw new LacreError('uploads_busy', { retryAfterSeconds: RETRY_AFTER_SECONDS });
+  const totals = new Map<string, number>();
+
+  function addTo(key: string, bytes: number): void {
+    const total = (totals.get(key) ?? 0) + bytes;
+    if (total > 0) totals.set(key, total);
+    else totals.delete(key);
+  }
+
+  return async ({ room, party, shareBytes, sizeBytes }, work) => {
+    const keys = [room, `${room} ${party}`];
+    let heldBytes = 0;
+
+    function growTo(wantedBytes: number): void {
+      const more = wantedBytes - heldBytes;
+      if (more <= 0) return;
+      const [inRoom = 0, own = 0] = keys.map(key => totals.get(key));
+      const leftByOthers = SHARES * shareBytes - (inRoom - own);
+      if (own + more > Math.min(shareBytes, leftByOthers / 2)) {
+        throw new LacreError('uploads_busy', { retryAfterSeconds: RETRY_AFTER_SECONDS });
+      }
+      for (const key of keys) addTo(key, more);
+      heldBytes = wantedBytes;
     }
-    held.add(request);
+
+    growTo(Math.max(sizeBytes, LEAST_BYTES));
     try {
-      return await work();
+      return await work(growTo);
     } finally {
-      held.delete(request);
+      for (const key of keys) addTo(key, -heldBytes);
     }
   };
 }

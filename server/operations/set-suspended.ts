@@ -1,7 +1,5 @@
 import { systemClock } from '@core/clock';
-import { createLog } from '@server/platform/log';
 import type { DataSettings } from '@server/platform/settings/settings';
-import { openWakeups } from '@server/platform/wakeups/wakeups';
 import { reinstateAccount, suspendAccount } from '@server/store/accounts/suspension';
 import { openInstall } from './open-install';
 
@@ -12,11 +10,6 @@ export async function setSuspended(
   isSuspended: boolean,
 ): Promise<void> {
   const database = await openInstall(settings);
-  try {
-    const wakeups = await openWakeups(settings.database, createLog('error'));
-    const change = isSuspended ? suspendAccount : reinstateAccount;
-    await change({ database, wakeups, clock: systemClock }, email).finally(wakeups.close);
-  } finally {
-    await database.destroy();
-  }
+  const change = isSuspended ? suspendAccount : reinstateAccount;
+  await change({ database, clock: systemClock }, email).finally(() => database.destroy());
 }

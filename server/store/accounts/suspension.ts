@@ -2,9 +2,8 @@ import type { Database } from '@server/platform/database/database';
 import { resumeHeldJobs } from '@server/platform/jobs/job-table';
 import type { Services } from '@server/platform/services';
 import { SetupError } from '@server/platform/setup-error';
-import { topicOfFeed } from '../change-signals';
 
-type Needs = Pick<Services, 'database' | 'wakeups' | 'clock'>;
+type Needs = Pick<Services, 'database' | 'clock'>;
 
 async function setSuspendedAt(
   transaction: Database,
@@ -21,11 +20,10 @@ async function setSuspendedAt(
 }
 
 /** Its tokens are deleted, not paused: they may be in the wrong hands. */
-export function suspendAccount({ database, wakeups, clock }: Needs, email: string): Promise<void> {
+export function suspendAccount({ database, clock }: Needs, email: string): Promise<void> {
   return database.transaction().execute(async transaction => {
     const userId = await setSuspendedAt(transaction, email, clock().toISOString());
     await transaction.deleteFrom('accessTokens').where('userId', '=', userId).execute();
-    await wakeups.publish(transaction, [topicOfFeed(email)]);
   });
 }
 

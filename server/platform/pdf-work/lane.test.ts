@@ -6,8 +6,8 @@ import { createLane } from './lane';
 const LARGE = 20 * 1024 * 1024;
 
 /** Queues a task for each letter: its party, in capitals where its file is large. */
-async function runAll(slots: number, tasks: string) {
-  const lane = createLane(slots);
+async function runAll(slots: number, tasks: string, slotsPerParty?: number) {
+  const lane = createLane(slots, slotsPerParty);
   const running = new Map<number, string>();
   const seen = { order: '', together: [] as string[] };
   const queued = [...tasks].map((letter, index) => {
@@ -32,6 +32,11 @@ it.each([
   [2, 'AAAa', 'AaAA'],
 ])('with %i slots, starts %s as %s', async (slots, tasks, order) => {
   expect((await runAll(slots, tasks)).order).toBe(order);
+});
+
+it('keeps a slot from a party that has its share, and gives it to the next at once', async () => {
+  expect((await runAll(2, 'aaab', 1)).together.slice(0, 2)).toEqual(['a', 'ab']);
+  expect((await runAll(2, 'aaa', 1)).together).toEqual(['a', 'a', 'a']);
 });
 
 it('runs every task once, within its slots', async () => {

@@ -14,10 +14,12 @@ interface Task {
  * Parties take the slots in turn, however much each has waiting. Large files get half of the
  * slots, which bounds memory and lets small ones overtake them.
  */
-export function createLane(slots: number): Lane {
-  const free = { any: slots, large: Math.ceil(slots / 2) };
+export function createLane(slots: number, slotsPerParty = slots): Lane {
+  let freeForLarge = Math.ceil(slots / 2);
   /** In the order of their turns. */
   const waiting = new Map<string, Set<Task>>();
+  /** A party for each slot in use. */
+  const running: string[] = [];
 
   function sendToBack(party: string): void {
     const tasks = waiting.get(party);
@@ -28,13 +30,14 @@ export function createLane(slots: number): Lane {
   function fillSlots(): void {
     // The loop meets a party again once it has been sent to the back.
     for (const [party, tasks] of waiting) {
-      if (free.any === 0) return;
-      const task = [...tasks].find(({ isLarge }) => !isLarge || free.large > 0);
+      if (running.length === slots) return;
+      if (running.filter(each => each === party).length >= slotsPerParty) continue;
+      const task = [...tasks].find(({ isLarge }) => !isLarge || freeForLarge > 0);
       if (!task) continue;
       tasks.delete(task);
       sendToBack(party);
-      free.any -= 1;
-      if (task.isLarge) free.large -= 1;
+      running.push(party);
+      if (task.isLarge) freeForLarge -= 1;
       task.start();
     }
   }
@@ -49,8 +52,8 @@ export function createLane(slots: number): Lane {
       try {
         return await work();
       } finally {
-        free.any += 1;
-        if (isLarge) free.large += 1;
+        running.splice(running.indexOf(party), 1);
+        if (isLarge) freeForLarge += 1;
         // Behind those who came while this task ran.
         sendToBack(party);
         fillSlots();

@@ -31,8 +31,10 @@ export function createPdfWork({ settings, seals }: { settings: Settings; seals: 
     workerEntry('pdf-worker', settings.workerFolder),
     HALF_SHARE_NICENESS,
   );
-  const inspecting = createLane(settings.pdfWorkers);
-  const verifying = createLane(settings.pdfWorkers);
+  // One file can keep a worker for seconds, so no party gets them all.
+  const workersPerParty = Math.max(settings.pdfWorkers - 1, 1);
+  const inspecting = createLane(settings.pdfWorkers, workersPerParty);
+  const verifying = createLane(settings.pdfWorkers, workersPerParty);
   const checkingAutographs = createLane(1);
 
   return {

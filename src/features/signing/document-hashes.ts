@@ -1,6 +1,7 @@
 import { hex } from '@scure/base';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import pLimit from 'p-limit';
+import { startsLikePdf } from '@core/pdf-header';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import type { Envelope } from '@core/schemas/envelope';
 import { loadDocumentFile } from '@/api/document-files';
@@ -16,8 +17,10 @@ const limitConcurrency = pLimit(3);
 
 async function hashDocument(document: EnvelopeDocument): Promise<[string, string]> {
   const file = await loadDocumentFile(document.id, 'original');
-  const hash = hex.encode(await sha256(await readBytes(file)));
-  if (hash !== document.sha256) {
+  const bytes = await readBytes(file);
+  const hash = hex.encode(await sha256(bytes));
+  // The same key opens SAT's portal, so a server must not get it to sign some other message.
+  if (hash !== document.sha256 || !startsLikePdf(bytes)) {
     discardFile(file);
     throw new ExplainedError(SIGN_TEXTS.copyDiffers(document.fileName));
   }

@@ -46,6 +46,10 @@ export const CREDENTIAL_TEXTS = {
     es: 'No se pudo leer el archivo. Descárgalo en este dispositivo y elígelo de nuevo',
   },
   save: { en: 'Save e.firma', es: 'Guardar e.firma' },
+  savedFor: (holder: string) => ({
+    en: `Saved the e.firma of ${holder}`,
+    es: `Se guardó la e.firma de ${holder}`,
+  }),
   notSaved: {
     en: 'The device’s secure storage did not accept the e.firma. Try again',
     es: 'El almacenamiento seguro del dispositivo no aceptó la e.firma. Inténtalo de nuevo',

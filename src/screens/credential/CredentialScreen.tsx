@@ -22,7 +22,7 @@ export function CredentialScreen(): ReactNode {
 function Credentials({ saved }: { saved: LocalCredential[] }): ReactNode {
   const t = useTexts(CREDENTIAL_TEXTS);
   const common = useTexts(COMMON_TEXTS);
-  const [adding, setAdding] = useState(false);
+  const [adding, setAdding] = useState(saved.length === 0);
   const [removing, setRemoving] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);
   const removal = useMutation({
@@ -37,7 +37,7 @@ function Credentials({ saved }: { saved: LocalCredential[] }): ReactNode {
       return (
         <CredentialSetup
           saved={saved}
-          onLeave={adding ? () => setAdding(false) : undefined}
+          onLeave={saved.length > 0 ? () => setAdding(false) : undefined}
           onSaved={id => {
             setOpenId(id);
             setAdding(false);
@@ -73,7 +73,10 @@ function Credentials({ saved }: { saved: LocalCredential[] }): ReactNode {
         confirmLabel={common.remove}
         busy={removal.isPending}
         error={removal.error}
-        onConfirm={() => openId !== null && removal.mutate(openId)}
+        onConfirm={() =>
+          openId !== null &&
+          removal.mutate(openId, { onSuccess: () => setAdding(saved.length === 1) })
+        }
         onClose={() => setRemoving(false)}
       />
     </>

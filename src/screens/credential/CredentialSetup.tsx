@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { bestFirst } from '@core/credential/choose-credential';
-import type { LocalCredential } from '@core/credential/local-credential';
+import type { CertificateFacts } from '@core/credential/certificate';
+import { bestFirst, isUsable } from '@core/credential/choose-credential';
+import { credentialId, type LocalCredential } from '@core/credential/local-credential';
 import { Hero } from '@/components/Hero';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -26,14 +27,25 @@ export function CredentialSetup({ saved, onSaved, onLeave }: Props): ReactNode {
   const t = useTexts(CREDENTIAL_TEXTS);
   const keyring = useKeyring(saved);
   const [chosenId, setChosenId] = useState<string>();
-  const found = bestFirst(keyring.latest, new Date());
+  const [justSaved, setJustSaved] = useState<CertificateFacts[]>([]);
+  const now = new Date();
+  const found = bestFirst(keyring.latest, now).filter(
+    each => !justSaved.some(facts => credentialId({ facts }) === each.id),
+  );
   const candidate = found.find(({ id }) => id === chosenId) ?? found[0];
   const locked = toUnlock(keyring, candidate);
 
   function finish(credential: UnlockedCredential): void {
     if (!credential.saved) return haptics.failure();
     haptics.success();
-    onSaved(credential.id);
+    const done = [...justSaved, credential.facts];
+    // Someone who picked several people's files goes on to the next, and need not pick them again.
+    const next = found.find(
+      each => isUsable(each, now) && !done.some(({ taxId }) => taxId === each.facts.taxId),
+    );
+    if (!next) return onSaved(credential.id);
+    setJustSaved(done);
+    setChosenId(next.id);
   }
 
   const footer = locked ? (
@@ -54,10 +66,13 @@ export function CredentialSetup({ saved, onSaved, onLeave }: Props): ReactNode {
   return (
     <Screen onLeave={onLeave} footer={footer}>
       <Hero icon="key" tone="primary" title={saved.length > 0 ? t.addAnother : t.add} />
-      <PickedFileRows keyring={keyring} shownId={candidate?.id} />
-      {found.length > 1 && (
+      {justSaved.map(({ serial, holderName }) => (
+        <Notice key={serial} tone="good" message={t.savedFor(holderName)} />
+      ))}
+      {found.length + justSaved.length > 1 && (
         <CredentialChoices candidates={found} chosenId={candidate?.id} onChoose={setChosenId} />
       )}
+      <PickedFileRows keyring={keyring} shownId={candidate?.id} />
       {candidate && <CertificateDetails credential={candidate} />}
       <CustodyNote />
     </Screen>

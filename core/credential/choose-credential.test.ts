@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { isUsable, ownCredential, suggestedCredential, withCredential } from './choose-credential';
+import {
+  expectedCredential,
+  isUsable,
+  suggestedCredential,
+  withCredential,
+} from './choose-credential';
 
 const NOW = new Date('2027-01-07');
 const HERS = 'CACX7605101P8';
@@ -38,7 +43,19 @@ it('does not choose among companies for their legal representative', () => {
   expect(suggestedCredential([school], representative, NOW)).toBe(school);
   expect(suggestedCredential([school, forge], representative, NOW)).toBeUndefined();
   expect(suggestedCredential([school], party, NOW)).toBeUndefined();
-  expect(ownCredential([school], representative, NOW)).toBeUndefined();
+  expect(expectedCredential([school], representative, NOW)).toBeUndefined();
+});
+
+it('takes the named company’s, or else the person’s own, and never another company’s', () => {
+  const named = { ...representative, representedTaxId: 'EKU9003173C9' };
+  const lapsed = issued(2019, school.facts);
+  fc.assert(
+    fc.property(fc.shuffledSubarray([renewed, school, lapsed, forge]), saved => {
+      const wanted = [school, renewed, lapsed].find(each => saved.includes(each));
+      expect(expectedCredential(saved, named, NOW)).toBe(wanted);
+      expect(suggestedCredential(saved, named, NOW)).toBe(wanted);
+    }),
+  );
 });
 
 it('lets a renewal replace its holder’s expired e.firmas, and nobody else’s', () => {

@@ -1,6 +1,6 @@
 import { credentialId, type CredentialStatus } from './local-credential';
 import {
-  signedWithCompanyCredential,
+  isUnnamedCompany,
   signerProblem,
   validityProblem,
   type ExpectedSigner,
@@ -27,18 +27,20 @@ export function fittingCredentials<C extends CredentialStatus>(
   return bestFirst(credentials, now).filter(({ facts }) => signerProblem(facts, signer) === null);
 }
 
-/** The signer's own. Only a legal representative knows which company an envelope is about. */
-export function ownCredential<C extends CredentialStatus>(
+/** That of the company which the sender named, or else the signer's own. Never another company's. */
+export function expectedCredential<C extends CredentialStatus>(
   credentials: readonly C[],
   signer: ExpectedSigner,
   now: Date,
 ): C | undefined {
-  return fittingCredentials(credentials, signer, now).find(
-    ({ facts }) => !signedWithCompanyCredential(signer, facts.taxId),
+  const fitting = fittingCredentials(credentials, signer, now);
+  return (
+    fitting.find(each => each.facts.taxId === signer.representedTaxId && isUsable(each, now)) ??
+    fitting.find(({ facts }) => !isUnnamedCompany(signer, facts.taxId))
   );
 }
 
-/** The signer's own or, failing that, that of the only company which names them. */
+/** The expected one or, failing that, that of the only company which names the signer. */
 export function suggestedCredential<C extends CredentialStatus>(
   credentials: readonly C[],
   signer: ExpectedSigner,
@@ -46,7 +48,7 @@ export function suggestedCredential<C extends CredentialStatus>(
 ): C | undefined {
   const fitting = fittingCredentials(credentials, signer, now);
   const holders = new Set(fitting.map(({ facts }) => facts.taxId));
-  return holders.size === 1 ? fitting[0] : ownCredential(fitting, signer, now);
+  return holders.size === 1 ? fitting[0] : expectedCredential(fitting, signer, now);
 }
 
 /** Of those just picked, the one to show. Where none fits, the person should see whose they are. */

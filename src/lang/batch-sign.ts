@@ -15,6 +15,11 @@ export const BATCH_SIGN_TEXTS = {
   skipped: { en: 'You skipped its e.firma', es: 'Omitiste su e.firma' },
   include: { en: 'Include it again', es: 'Volver a incluirla' },
   addCredential: { en: 'Add that e.firma', es: 'Agregar esa e.firma' },
+  needsAutograph: {
+    en: 'It asks for a simple signature, which you draw for each envelope',
+    es: 'Pide una firma simple, que se traza en cada sobre',
+  },
+  signAlone: { en: 'Sign it by itself', es: 'Firmarlo por separado' },
   fitsNone: (taxId: string) => ({
     en: `The e.firma of ${taxId} signs none of these envelopes`,
     es: `La e.firma de ${taxId} no firma ninguno de estos sobres`,

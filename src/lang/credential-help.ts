@@ -23,8 +23,8 @@ export const CREDENTIAL_HELP_TEXTS = {
 
   noneTitle: { en: 'I have no e.firma', es: 'No tengo e.firma' },
   none: {
-    en: 'SAT issues it free, by appointment, and replaces a lost one the same way. That can take days, so tell whoever is waiting for your signature.',
-    es: 'El SAT la entrega gratis, con cita, y así repone también una perdida. Puede tardar días: avisa a quien espera tu firma.',
+    en: 'SAT issues it free, by appointment, and replaces a lost one the same way. That can take days, so tell the sender, who may ask you for a simple signature instead.',
+    es: 'El SAT la entrega gratis, con cita, y así repone también una perdida. Puede tardar días: avisa a quien envió el sobre, que puede pedirte en su lugar una firma simple.',
   },
   openAppointments: { en: 'Open citas.sat.gob.mx', es: 'Abrir citas.sat.gob.mx' },
 } satisfies Texts;

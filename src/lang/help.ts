@@ -17,6 +17,13 @@ export const QUESTIONS: Passage[] = [
     },
   },
   {
+    title: { en: 'Can I sign without an e.firma?', es: '¿Puedo firmar sin e.firma?' },
+    body: {
+      en: 'Yes, if the sender asks you for a simple signature. You confirm your e-mail with a code, draw your autograph and accept a consent text. It proves that whoever holds that address agreed, and when. No certificate vouches for your name or tax ID.',
+      es: 'Sí, si el remitente te pide una firma simple. Confirmas tu correo con un código, trazas tu firma y aceptas un texto de consentimiento. Prueba que quien controla ese correo aceptó, y cuándo. Ningún certificado respalda tu nombre ni tu RFC.',
+    },
+  },
+  {
     title: { en: 'I forgot my key’s password', es: 'Olvidé la contraseña de mi clave privada' },
     body: {
       en: 'Nobody can recover it, not Lacre and not SAT. It may differ from the password of SAT’s website. If it is lost, ask SAT for a new e.firma.',
@@ -26,15 +33,15 @@ export const QUESTIONS: Passage[] = [
   {
     title: { en: 'Why can’t I sign yet?', es: '¿Por qué aún no puedo firmar?' },
     body: {
-      en: 'Reviewers approve before anyone signs, and in an envelope that goes in order each person waits for the one before. You get a mail when it is your turn.',
-      es: 'Los revisores aprueban antes de que alguien firme y, si el sobre va en orden, cada persona espera a la anterior. Te llega un correo cuando es tu turno.',
+      en: 'Reviewers approve before anyone signs, and in an envelope that goes in order each person waits for the one before. You get a mail when it is your turn. Meanwhile, “Check my e.firma” in the envelope tells you whether yours fits.',
+      es: 'Los revisores aprueban antes de que alguien firme y, si el sobre va en orden, cada persona espera a la anterior. Te llega un correo cuando es tu turno. Mientras, «Comprobar mi e.firma», en el sobre, te dice si la tuya corresponde.',
     },
   },
   {
     title: { en: 'How do I sign for a company?', es: '¿Cómo firmo por una empresa?' },
     body: {
-      en: 'Ask to be added as Legal Representative, with your own tax ID. You can then sign with your e.firma, or with the company’s if it names you. A company that signs as a Party is added with its own tax ID.',
-      es: 'Pide que te agreguen como representante legal, con tu propio RFC. Así puedes firmar con tu e.firma o con la de la empresa, si te nombra. Una empresa que firma como parte se agrega con su propio RFC.',
+      en: 'Ask to be added as Legal Representative, with your own tax ID and the company’s. You can then sign with your e.firma, or with that company’s if it names you. A company that signs as a Party is added with its own tax ID.',
+      es: 'Pide que te agreguen como representante legal, con tu propio RFC y el de la empresa. Así puedes firmar con tu e.firma o con la de esa empresa, si te nombra. Una empresa que firma como parte se agrega con su propio RFC.',
     },
   },
   {

@@ -21,13 +21,13 @@ export const PACKAGE_TEXTS = {
 
   originalHash: { en: 'SHA-256 of the original', es: 'SHA-256 del original' },
   taxId: { en: 'Tax ID', es: 'RFC' },
-  representativeTaxId: { en: 'Representative’s tax ID', es: 'RFC del representante' },
+  company: { en: 'Company', es: 'Empresa' },
   serial: { en: 'Certificate serial', es: 'Número de serie del certificado' },
   timestamp: { en: 'Time stamp', es: 'Sello de tiempo' },
   record: { en: 'Conservation record', es: 'Constancia de conservación' },
-  withCompany: (company: string, taxId: string) => ({
-    en: `Signed with the e.firma of ${company} (${taxId})`,
-    es: `Firmó con la e.firma de ${company} (${taxId})`,
+  simpleSignature: (email: string) => ({
+    en: `Simple signature, with no certificate: whoever holds ${email} agreed and drew an autograph`,
+    es: `Firma simple, sin certificado: quien controla ${email} aceptó y trazó su firma`,
   }),
   withAutograph: (email: string) => ({
     en: `Approved with an autograph, recorded for ${email}`,

@@ -1,3 +1,4 @@
+import type { ExpectedSigner } from '@core/credential/signer-checks';
 import { plural, type Texts } from './texts';
 
 export const SIGN_TEXTS = {
@@ -8,20 +9,56 @@ export const SIGN_TEXTS = {
     es: `Firmas como ${character}`,
   }),
   taxId: (taxId: string) => ({ en: `Tax ID ${taxId}`, es: `RFC ${taxId}` }),
-  noneFits: (taxId: string) => ({
-    en: `This device has no e.firma for tax ID ${taxId}`,
-    es: `Este dispositivo no tiene la e.firma del RFC ${taxId}`,
+  onBehalfOf: (company: string) => ({
+    en: `On behalf of ${company}`,
+    es: `En representación de ${company}`,
+  }),
+  noneFits: ({ expectedTaxId: own, representedTaxId: company }: ExpectedSigner) => ({
+    en: `This device has no e.firma for tax ID ${company ? `${company} or ${own}` : own}`,
+    es: `Este dispositivo no tiene la e.firma del RFC ${company ? `${company} ni la de ${own}` : own}`,
   }),
   whichCompany: {
     en: 'Say which company’s e.firma you sign with',
     es: 'Indica con la e.firma de qué empresa firmas',
   },
-  askToCorrect: (name: string) => ({
-    en: `If the expected tax ID is wrong, ask ${name} to correct it.`,
-    es: `Si el RFC esperado está mal, pide a ${name} que lo corrija.`,
+  companyTitle: { en: 'Sign for a company?', es: '¿Firmas por una empresa?' },
+  companyUnnamed: {
+    en: 'The sender did not say which company you represent. The evidence will name the one whose e.firma signs.',
+    es: 'El remitente no indicó a qué empresa representas. La evidencia nombrará a la titular de la e.firma.',
+  },
+  signFor: (company: string) => ({
+    en: `I sign on behalf of ${company}`,
+    es: `Firmo en representación de ${company}`,
+  }),
+  companyConfirm: { en: 'Confirm and sign', es: 'Confirmar y firmar' },
+
+  taxIdDiffers: (typed: string, certified: string) => ({
+    en: `The sender typed tax ID ${typed}, and this e.firma has ${certified}.`,
+    es: `El remitente escribió el RFC ${typed}, y esta e.firma es de ${certified}.`,
+  }),
+  companyDiffers: (typed: string, certified: string) => ({
+    en: `The sender named the company ${typed}, and this e.firma belongs to ${certified}.`,
+    es: `El remitente indicó la empresa ${typed}, y esta e.firma es de ${certified}.`,
+  }),
+  representativeDiffers: (typed: string, certified: string) => ({
+    en: `The sender typed your tax ID as ${typed}, and this e.firma’s representative is ${certified}.`,
+    es: `El remitente escribió tu RFC como ${typed}, y el representante en esta e.firma es ${certified}.`,
+  }),
+  askToCorrect: (email: string) => ({
+    en: `If the envelope is wrong, ask ${email} to correct it.`,
+    es: `Si el error está en el sobre, pide a ${email} que lo corrija.`,
   }),
 
   checkEarly: { en: 'Check my e.firma', es: 'Comprobar mi e.firma' },
+  checkEarlyHint: {
+    en: 'It is not your turn yet. Nothing is signed now.',
+    es: 'Todavía no es tu turno. Ahora no se firma nada.',
+  },
+  checkPassword: { en: 'Check without signing', es: 'Comprobar sin firmar' },
+  checkPassed: {
+    en: 'This e.firma fits the envelope, and the password is right. Revocation is checked when you sign.',
+    es: 'Esta e.firma corresponde al sobre y la contraseña es correcta. La revocación se consulta al firmar.',
+  },
 
   documents: { en: 'Documents', es: 'Documentos' },
   hashesExplained: {
@@ -30,6 +67,14 @@ export const SIGN_TEXTS = {
   },
   opened: { en: 'Opened', es: 'Abierto' },
   notOpened: { en: 'Not opened', es: 'Sin abrir' },
+  markedOn: (count: number, pages: string) => ({
+    en: `Your signature will show on ${count === 1 ? 'page' : 'pages'} ${pages}`,
+    es: `Tu firma aparecerá en ${count === 1 ? 'la página' : 'las páginas'} ${pages}`,
+  }),
+  earlierSignatures: {
+    en: 'It already has digital signatures. They stay intact in the original, attached to the signed PDF, but PDF readers will list only Lacre’s seal.',
+    es: 'Ya tiene firmas digitales. Quedan intactas en el original, adjunto al PDF firmado, pero los lectores de PDF solo mostrarán el sello de Lacre.',
+  },
   hashing: { en: 'Computing its hash…', es: 'Calculando su huella…' },
   notHashed: { en: 'Hash not computed', es: 'Huella sin calcular' },
   waitForHashes: { en: 'Downloading the documents…', es: 'Descargando los documentos…' },

@@ -2,7 +2,7 @@ import type { Backend } from '../phone/backend';
 import type { Person } from '../support/people';
 import { addCredential, signWith, exhaustPasswordAttempts, type Driver } from './driver';
 
-interface Runner extends Pick<typeof import('vitest'), 'it' | 'expect'> {
+export interface Runner extends Pick<typeof import('vitest'), 'it' | 'expect'> {
   backend(): Promise<Backend>;
   open(options: { as: Person; path?: string }): Promise<Driver>;
 }

@@ -108,6 +108,8 @@ it('asks once for each e.firma, lets one be skipped, and picks no company unaske
   await button(page, 'Skip').click();
   await signer.password.fill(credentials[2].password);
   await button(page, 'Sign 4 envelopes').click();
+  await text(page.getByRole('dialog'), `Tax ID ${clients[2]} Minutes`).waitFor();
+  await button(page, 'Confirm and sign').click();
 
   await text(page, '4 of 5 signed · 1 left out').waitFor();
   const signed = await Promise.all(envelopes.map(({ id }) => creator.api('getEnvelope', { id })));

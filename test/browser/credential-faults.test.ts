@@ -4,7 +4,7 @@ import { filesOf } from '@test/acceptance/driver';
 import { button, text } from '@test/support/browser';
 import { startBrowserSuite } from '@test/support/browser-suite';
 import { pfxOf, zipOf } from '@test/support/credential-files';
-import { sendEnvelope, signatory } from '@test/support/envelopes';
+import { sendEnvelope, sha256, signatory } from '@test/support/envelopes';
 import { signIn } from '@test/support/people';
 import { signerOn } from '@test/support/signing-pages';
 
@@ -152,6 +152,7 @@ describe('signing', () => {
     await page.getByRole('radio', { name: 'H&E951128469' }).click();
     await page.getByRole('dialog').waitFor({ state: 'hidden' });
     await signer.sign(credential.password);
+    await button(page, 'Confirm and sign').click();
     await button(page, 'Back to the envelope').waitFor();
     expect(await signatures()).toMatchObject([{ certSubjectTaxId: 'H&E951128469' }]);
   });
@@ -259,6 +260,18 @@ describe('signing', () => {
     await signer.sign(credential.password);
     await button(page, 'Back to the envelope').waitFor();
     expect(await signatures()).toHaveLength(1);
+  });
+
+  it('will not sign what is no PDF, even where the server vouches for its hash', async () => {
+    const json = await sendEnvelope(xochilt, { participants: [signatory(xochilt)] });
+    const body = Buffer.from('A challenge from another site');
+    json.documents[0].sha256 = sha256(body);
+    const page = await open({ as: xochilt, path: '/health' });
+    await page.route(`**/envelopes/${json.id}`, route => route.fulfill({ json }));
+    await page.route('**/documents/*/original', route => route.fulfill({ body }));
+    await page.goto(`/envelope/${json.id}/sign`);
+    await text(page, 'so it cannot be signed').waitFor();
+    expect(await button(page, 'Add your e.firma').count()).toBe(0);
   });
 
   it('is disabled offline, with the reason', async () => {

@@ -47,7 +47,7 @@ function secretsOf({ key, password }) {
   return [password, ...pieces.flatMap(piece => encodings.map(name => piece.toString(name)))];
 }
 
-async function signOnPage(page: Page, documents, credential) {
+async function signOnPage(page: Page, documents, credential, confirmsCompany = false) {
   const sent: string[] = [];
   page.context().on('request', request => {
     const body = request.postDataBuffer()?.toString('latin1');
@@ -59,6 +59,7 @@ async function signOnPage(page: Page, documents, credential) {
   await signer.addCredential(credential);
   for (const { bytes } of documents) await text(page, grouped(sha256(bytes))).waitFor();
   await signer.sign(credential.password, documents.length);
+  if (confirmsCompany) await button(page, 'Confirm and sign').click();
   await button(page, 'Back to the envelope').click();
   await page.waitForURL(/\/envelope\/[\w-]+$/);
 
@@ -144,15 +145,15 @@ describe.skipIf(!hasSamples)('with SAT’s own test files', () => {
 
     const page = await open({ as: signers[0].person });
     const id = await createAndSend(page, documents, signers);
-    for (const { person, files } of signers) {
+    for (const { person, files, character } of signers) {
       const own = await open({ as: person, path: `/envelope/${id}` });
-      await signOnPage(own, documents, credentialOf(files));
+      await signOnPage(own, documents, credentialOf(files), character === 'legal_representative');
     }
 
     const envelope = await whenSealed(signers[0].person, { id });
     expect(envelope.signatures).toHaveLength(8);
     await expectEvidence(page, envelope);
-    await text(page, 'Signed with the e.firma of ESCUELA KEMPER URGATE SA DE CV').waitFor();
+    await text(page, 'ESCUELA KEMPER URGATE SA DE CV · EKU9003173C9').waitFor();
     await expectSignedPdf(page, envelope);
   });
 });

@@ -64,6 +64,23 @@ it('keeps one from a ZIP and one from a .pfx, and signs with whichever fits', as
   await app.restart('/profile').see('2 e.firmas on this device');
 });
 
+it('saves several people’s e.firmas from one visit to the picker', async () => {
+  const { signer } = await signerWithEnvelopes();
+  const holders = [signer.taxId, CLIENT, 'CACX7605101P8'];
+  const credentials = await Promise.all(
+    holders.map(taxId => signer.issueCredential({ taxId, name: taxId, password: taxId })),
+  );
+  const app = await launchApp({ as: signer, path: '/credential' });
+  await app.pickFiles('Choose the files', ...credentials.flatMap(filesOf));
+  for (const taxId of holders) {
+    await app.choose(new RegExp(taxId));
+    await app.type('Key password', taxId);
+    await app.press('Save e.firma');
+    await app.see(taxId === holders.at(-1) ? 'Remove from' : `Saved the e.firma of ${taxId}`);
+  }
+  await app.restart('/profile').see('3 e.firmas on this device');
+});
+
 it('goes on with the e.firma and the wrong passwords that version 1.0.0 stored', async () => {
   const { signer, signPaths, completed } = await signerWithEnvelopes(OWN);
   const credential = await signer.credential();
@@ -94,6 +111,22 @@ it('goes on with the e.firma and the wrong passwords that version 1.0.0 stored',
   await signWith(app, credential.password);
   await app.see('Back to the envelope');
   expect(await completed()).toHaveLength(1);
+});
+
+it('warns in the Inbox during an e.firma’s last month, and not before', async () => {
+  const { signer } = await signerWithEnvelopes(OWN);
+  let app = await launchApp({ as: signer, path: '/credential' });
+  await saveCredential(app, await signer.credential());
+  await app.skipAhead((4 * 365 - 40) * DAY_MS);
+  await app.press('Back');
+  await app.see('Arrendamiento 2027');
+  expect(await app.button('See e.firma')).toBe('absent');
+
+  await app.skipAhead(20 * DAY_MS);
+  app = app.restart();
+  await app.see(`The e.firma of ${signer.name.toUpperCase()} expires on`);
+  await app.press('See e.firma');
+  await app.see('Renew it with SAT before then to keep signing');
 });
 
 it('counts wrong passwords on Sign and on the setup together', async () => {
@@ -149,6 +182,8 @@ it('never signs for a company that its legal representative did not choose', asy
   await app.press('Choose an e.firma');
   await app.choose(/EKU9003173C9/);
   await signWith(app, 'shared');
+  await app.press('Confirm and sign');
+  await app.see('Not signed');
   await app.press('Dismiss');
   await app.see(/\sRevoked$/);
   expect(await app.button('Sign 1 document')).toBe('absent');

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 import type { Locale } from '@core/locale';
-import { APPROVE_TEXTS } from '@/lang/approve';
+import { AUTOGRAPH_TEXTS } from '@/lang/autograph';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { SIGN_TEXTS } from '@/lang/sign';
 import { filesOf } from '../acceptance/driver';
@@ -44,7 +44,7 @@ export function signerOn(page: Page, locale: Locale = 'en') {
     },
 
     async drawAutograph() {
-      const pad = page.getByRole('img', { name: APPROVE_TEXTS.pad[locale] });
+      const pad = page.getByRole('img', { name: AUTOGRAPH_TEXTS.pad[locale] });
       await pad.hover();
       const { x, y } = (await pad.boundingBox())!;
       for (let step = 0; step <= 60; step++) {

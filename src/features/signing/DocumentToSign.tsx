@@ -1,11 +1,14 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { participantOf } from '@core/rules/state';
 import type { EnvelopeDocument } from '@core/schemas/document';
+import type { Envelope } from '@core/schemas/envelope';
 import { Hash } from '@/components/Hash';
 import { ICON_SIZE } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { useAccount } from '@/contexts/account';
 import { useTexts } from '@/contexts/language';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { SIGN_TEXTS } from '@/lang/sign';
@@ -13,19 +16,27 @@ import { joinWithDots } from '@/lang/texts';
 import { routes } from '@/routes';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme';
+import { pageRanges } from './page-ranges';
 
 interface Props {
+  envelope: Envelope;
   document: EnvelopeDocument;
-  hash: string | undefined;
-  computing: boolean;
+  /** What a key will sign. An autograph has none. */
+  hash?: { value: string | undefined; computing: boolean };
 }
 
-/** A card's row that opens the document, with the hash that will be signed. */
-export function DocumentToSign({ document, hash, computing }: Props): ReactNode {
+/** A card's row that opens the document, with what to know before signing or approving it. */
+export function DocumentToSign({ envelope, document, hash }: Props): ReactNode {
   const t = useTexts(SIGN_TEXTS);
   const { pages, comments } = useTexts(ENVELOPE_TEXTS);
   const router = useRouter();
+  const me = participantOf(envelope, useAccount());
   const opened = useAppSelector(state => document.id in state.readingPlaces);
+  const markedPages = new Set(
+    envelope.marks
+      .filter(mark => mark.documentId === document.id && mark.participantId === me?.id)
+      .map(mark => mark.page),
+  );
   return (
     <View>
       <Row
@@ -40,21 +51,33 @@ export function DocumentToSign({ document, hash, computing }: Props): ReactNode 
         )}
         onPress={() => router.push(routes.document(document))}
       />
-      <View style={styles.hash}>
-        {hash ? (
-          <Hash label="SHA-256" value={hash} />
-        ) : (
-          <Text variant="caption" tone="neutral">
-            {computing ? t.hashing : t.notHashed}
-          </Text>
-        )}
-      </View>
+      {markedPages.size > 0 && (
+        <Text variant="caption" tone="primary" style={styles.note}>
+          {t.markedOn(markedPages.size, pageRanges(markedPages))}
+        </Text>
+      )}
+      {Boolean(document.earlierSignatureCount) && (
+        <Text variant="caption" tone="waiting" style={styles.note}>
+          {t.earlierSignatures}
+        </Text>
+      )}
+      {hash && (
+        <View style={styles.note}>
+          {hash.value ? (
+            <Hash label="SHA-256" value={hash.value} />
+          ) : (
+            <Text variant="caption" tone="neutral">
+              {hash.computing ? t.hashing : t.notHashed}
+            </Text>
+          )}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hash: {
+  note: {
     paddingLeft: space.lg + ICON_SIZE + space.md,
     paddingRight: space.sm,
     paddingBottom: space.md,

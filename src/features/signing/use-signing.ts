@@ -1,6 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
+import type { Participant } from '@core/schemas/participant';
 import { envelopeQuery } from '@/api/envelopes';
 import { readOutcome, submitSignatures } from '@/api/signing';
 import { hasCode } from '@/api/unreachable-error';
@@ -12,7 +13,7 @@ import { canRetry, runJobs, settle, type SigningJob } from './signing-run';
 
 export interface SigningOrder {
   envelope: Envelope;
-  participantId: string;
+  participant: Participant;
   documentHashes: DocumentHashes;
   credential: UnlockedCredential;
 }
@@ -28,12 +29,13 @@ export interface Signing {
   stop: () => void;
 }
 
-function jobFor({ credential, ...task }: SigningOrder): SigningJob {
+function jobFor({ envelope, participant, documentHashes, credential }: SigningOrder): SigningJob {
+  const participantId = participant.id;
   return {
-    envelope: task.envelope,
-    participantId: task.participantId,
+    envelope,
+    participantId,
     credentialId: credential.id,
-    makeRequest: () => credential.sign(task),
+    makeRequest: () => credential.sign({ envelope, participantId, documentHashes }),
     stage: 'queued',
   };
 }

@@ -9,6 +9,7 @@ import { TextButton } from '@/components/TextButton';
 import { useLocale, useTexts } from '@/contexts/language';
 import { CredentialSummaryRow } from '@/features/credential/CredentialSummaryRow';
 import { DocumentToSign } from '@/features/signing/DocumentToSign';
+import { namedCompany } from '@/features/signing/named-company';
 import { BATCH_SIGN_TEXTS } from '@/lang/batch-sign';
 import { COMMON_TEXTS } from '@/lang/common';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
@@ -23,6 +24,7 @@ const REMEDY_LABELS = {
   addCredential: BATCH_SIGN_TEXTS.addCredential,
   chooseCredential: CREDENTIAL_TEXTS.choose,
   include: BATCH_SIGN_TEXTS.include,
+  signAlone: BATCH_SIGN_TEXTS.signAlone,
 };
 
 interface Props {
@@ -35,11 +37,12 @@ interface Props {
 export function BatchCard({ entry, namesCredential, onAction }: Props): ReactNode {
   const { envelope, participant, credential, documentHashes, obstacle } = entry;
   const t = useTexts(BATCH_SIGN_TEXTS);
-  const { sentBy } = useTexts(SIGN_TEXTS);
+  const { sentBy, onBehalfOf } = useTexts(SIGN_TEXTS);
   const { comments } = useTexts(ENVELOPE_TEXTS);
   const common = useTexts(COMMON_TEXTS);
   const locale = useLocale();
   const character = participant?.character && CHARACTER_NAMES[participant.character][locale];
+  const company = participant && namedCompany(participant);
   const remedy = obstacle?.remedy;
 
   return (
@@ -69,6 +72,7 @@ export function BatchCard({ entry, namesCredential, onAction }: Props): ReactNod
             />
           </View>
         )}
+        {company ? <Text variant="label">{onBehalfOf(company)}</Text> : null}
         {envelope?.message && !obstacle ? (
           <Text selectable variant="detail">
             {envelope.message}
@@ -100,9 +104,9 @@ export function BatchCard({ entry, namesCredential, onAction }: Props): ReactNod
         envelope?.documents.map(document => (
           <DocumentToSign
             key={document.id}
-            computing
+            envelope={envelope}
             document={document}
-            hash={documentHashes?.[document.id]}
+            hash={{ value: documentHashes?.[document.id], computing: true }}
           />
         ))}
     </Card>

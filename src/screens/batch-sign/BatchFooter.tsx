@@ -32,7 +32,7 @@ function ordersFor(
   return entries.flatMap(({ envelope, participant, documentHashes, ...entry }) => {
     const credential = unlocked.find(({ id }) => id === entry.credential?.id);
     if (!envelope || !participant || !documentHashes || !credential) return [];
-    return { envelope, participantId: participant.id, documentHashes, credential };
+    return { envelope, participant, documentHashes, credential };
   });
 }
 
@@ -74,7 +74,8 @@ export function BatchFooter({ keyring, included, onSkip, onSign }: Props): React
     disabledReason: disabledReason(),
   } as const;
 
-  if (!locked && keyring.candidates.length === 0) return <PickPrompt keyring={keyring} />;
+  if (!locked && keyring.candidates.length === 0 && included.length > 0)
+    return <PickPrompt keyring={keyring} />;
   if (missingPart(keyring.picked)) {
     return (
       <>

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { fittingCredentials, isUsable } from '@core/credential/choose-credential';
@@ -11,9 +12,11 @@ import { withoutRepeats, type Candidate } from '@/features/credential/candidates
 import { ChoiceSheet } from '@/features/credential/ChoiceSheet';
 import { ExpiryWarning } from '@/features/credential/ExpiryWarning';
 import type { Keyring } from '@/features/credential/use-keyring';
+import { useCompanyConfirmation } from '@/features/signing/use-company-confirmation';
 import type { SigningOrder } from '@/features/signing/use-signing';
 import { BATCH_SIGN_TEXTS } from '@/lang/batch-sign';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
+import { routes } from '@/routes';
 import { space } from '@/theme';
 import { assignCredential, type Decisions } from './assign-credential';
 import { BatchCard } from './BatchCard';
@@ -29,6 +32,7 @@ interface Props {
 export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
   const t = useTexts(BATCH_SIGN_TEXTS);
   const { addAnother } = useTexts(CREDENTIAL_TEXTS);
+  const router = useRouter();
   const [chosen, setChosen] = useState<Decisions['chosen']>({});
   const [skipped, setSkipped] = useState<Decisions['skipped']>([]);
   const [choice, setChoice] = useState({ visible: false, entries: [] as BatchEntry[] });
@@ -42,6 +46,12 @@ export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
   const included = entries.filter(entry => !entry.obstacle);
   const undecided = leftOut.filter(entry => entry.obstacle?.remedy === 'chooseCredential');
   const documents = included.flatMap(entry => entry.envelope?.documents ?? []);
+  const confirmation = useCompanyConfirmation(orders =>
+    onSign(
+      orders,
+      entries.filter(({ id }) => !orders.some(order => order.envelope.id === id)),
+    ),
+  );
 
   const fitting = (some: BatchEntry[], among: Candidate[]): Candidate[] =>
     withoutRepeats(
@@ -58,6 +68,7 @@ export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
     addCredential: () => keyring.pick(),
     chooseCredential: (entry: BatchEntry) => chooseFor([entry]),
     include: (entry: BatchEntry) => setSkipped(skipped.filter(id => id !== entry.credential?.id)),
+    signAlone: (entry: BatchEntry) => router.push(routes.sign(entry.id)),
   };
 
   const header = (
@@ -92,7 +103,7 @@ export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
         keyring={keyring}
         included={included}
         onSkip={id => setSkipped([...skipped, id])}
-        onSign={orders => onSign(orders, leftOut)}
+        onSign={confirmation.sign}
       />
     </>
   );
@@ -104,7 +115,10 @@ export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
         renderItem={({ item }) => (
           <BatchCard
             entry={item}
-            namesCredential={item.id in chosen || fitting([item], usable).length > 1}
+            namesCredential={
+              item.credential?.facts.taxId !== item.participant?.expectedTaxId ||
+              fitting([item], usable).length > 1
+            }
             onAction={action => actions[action](item)}
           />
         )}
@@ -126,6 +140,7 @@ export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
         }
         onClose={() => setChoice({ ...choice, visible: false })}
       />
+      {confirmation.sheet}
     </Screen>
   );
 }

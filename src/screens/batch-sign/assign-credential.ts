@@ -1,4 +1,4 @@
-import { fittingCredentials, ownCredential } from '@core/credential/choose-credential';
+import { expectedCredential, fittingCredentials } from '@core/credential/choose-credential';
 import { validityProblem } from '@core/credential/signer-checks';
 import { ERROR_MESSAGES } from '@core/messages/errors';
 import type { Candidate } from '@/features/credential/candidates';
@@ -26,7 +26,7 @@ function obstacleOf(
   return { reason: BATCH_SIGN_TEXTS.skipped, remedy: 'include' };
 }
 
-/** Gives an envelope the signer's own e.firma. A company's is used only where it was chosen. */
+/** Gives an envelope the e.firma that it expects. An unnamed company's is used only where chosen. */
 export function assignCredential(
   entry: BatchEntry,
   candidates: readonly Candidate[],
@@ -39,12 +39,12 @@ export function assignCredential(
   const fitting = fittingCredentials(candidates, participant, now);
   const credential =
     fitting.find(({ id }) => id === decisions.chosen[entry.id]) ??
-    ownCredential(fitting, participant, now);
+    expectedCredential(fitting, participant, now);
   if (credential) return { ...entry, credential, obstacle: obstacleOf(credential, decisions, now) };
 
   const obstacle: Obstacle =
     fitting.length > 0
       ? { reason: SIGN_TEXTS.whichCompany, remedy: 'chooseCredential' }
-      : { reason: SIGN_TEXTS.noneFits(participant.expectedTaxId ?? ''), remedy: 'addCredential' };
+      : { reason: SIGN_TEXTS.noneFits(participant), remedy: 'addCredential' };
   return { ...entry, obstacle };
 }

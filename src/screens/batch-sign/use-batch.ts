@@ -7,19 +7,20 @@ import { useAccount } from '@/contexts/account';
 import type { Candidate } from '@/features/credential/candidates';
 import { documentHashesQuery, type DocumentHashes } from '@/features/signing/document-hashes';
 import { hindranceOf, hindranceText, signerIn } from '@/features/signing/hindrance';
+import { BATCH_SIGN_TEXTS } from '@/lang/batch-sign';
 import { errorText } from '@/lang/error-text';
 
 /** Why an envelope is left out, and what would bring it back in. */
 export interface Obstacle {
   reason: Translated;
-  remedy?: 'reload' | 'addCredential' | 'chooseCredential' | 'include';
+  remedy?: 'reload' | 'addCredential' | 'chooseCredential' | 'include' | 'signAlone';
 }
 
 /** It fills in as the envelope loads, is hashed and is given an e.firma. */
 export interface BatchEntry {
   id: string;
   envelope?: Envelope;
-  /** Set while the server lets them sign. */
+  /** Set while the server lets them sign with an e.firma. */
   participant?: Participant;
   documentHashes?: DocumentHashes;
   credential?: Candidate;
@@ -27,6 +28,8 @@ export interface BatchEntry {
   alreadySigned?: boolean;
   reload?: () => unknown;
 }
+
+const NEEDS_AUTOGRAPH: Obstacle = { reason: BATCH_SIGN_TEXTS.needsAutograph, remedy: 'signAlone' };
 
 function failureOf({ error, refetch }: UseQueryResult): Partial<BatchEntry> {
   return error ? { obstacle: { reason: errorText(error), remedy: 'reload' }, reload: refetch } : {};
@@ -41,6 +44,8 @@ export function useBatch(ids: readonly string[]): BatchEntry[] {
     const { data: envelope } = read;
     if (!envelope) return { id: ids[index] ?? '', ...failureOf(read) };
     const participant = signerIn(envelope, account);
+    if (participant?.method === 'autograph')
+      return { id: envelope.id, envelope, obstacle: NEEDS_AUTOGRAPH };
     if (participant) return { id: envelope.id, envelope, participant };
     const hindrance = hindranceOf(envelope, account);
     const obstacle = { reason: hindranceText(envelope, hindrance) };

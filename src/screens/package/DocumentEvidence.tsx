@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { signedWithCompanyCredential } from '@core/credential/signer-checks';
-import { CHARACTER_NAMES, ROLE_NAMES } from '@core/messages/terms';
+import { CHARACTER_NAMES, ROLE_NAMES, SOURCE_NAMES } from '@core/messages/terms';
 import { actingOrder } from '@core/rules/turn';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import type { Envelope } from '@core/schemas/envelope';
@@ -11,7 +11,9 @@ import { Fact } from '@/components/Fact';
 import { Hash } from '@/components/Hash';
 import { Text } from '@/components/Text';
 import { useFormat, useLocale, useTexts } from '@/contexts/language';
+import { namedCompany } from '@/features/signing/named-company';
 import { PACKAGE_TEXTS } from '@/lang/package';
+import { joinWithDots } from '@/lang/texts';
 
 interface Props {
   envelope: Envelope;
@@ -45,30 +47,40 @@ interface CardProps {
 
 function SignatureCard({ participant, signature }: CardProps): ReactNode {
   const t = useTexts(PACKAGE_TEXTS);
+  const source = useTexts(SOURCE_NAMES);
   const locale = useLocale();
   const format = useFormat();
-  const { role, character, expectedTaxId } = participant;
+  const { role, character, method, email, expectedTaxId } = participant;
   const { certHolderName, certSubjectTaxId, certSerial } = signature;
+  const capacity = (character ? CHARACTER_NAMES[character] : ROLE_NAMES[role])[locale];
   const forCompany = signedWithCompanyCredential(participant, certSubjectTaxId);
-  // A signatory is named by the certificate, never by what the creator typed.
-  const name = certHolderName ?? participant.name;
-  const manner = forCompany
-    ? t.withCompany(certHolderName ?? '', certSubjectTaxId ?? '')
-    : signature.kind === 'autograph' && t.withAutograph(participant.email);
+  // A company's certificate has its representative's tax ID, and not their name.
+  const certifiedName = forCompany ? null : certHolderName;
+  const company = namedCompany(participant);
 
   return (
     <Card padded>
       <Fact
-        label={(character ? CHARACTER_NAMES[character] : ROLE_NAMES[role])[locale]}
-        value={name}
+        label={joinWithDots(capacity, certifiedName ? source.certificate : source.sender)}
+        value={certifiedName ?? participant.name}
       />
-      {manner ? (
+      {method !== 'efirma' && (
         <Text variant="detail" tone="neutral">
-          {manner}
+          {method === 'autograph' ? t.simpleSignature(email) : t.withAutograph(email)}
         </Text>
-      ) : null}
+      )}
       {expectedTaxId !== null && (
-        <Fact label={forCompany ? t.representativeTaxId : t.taxId} value={expectedTaxId} />
+        <Fact
+          label={joinWithDots(t.taxId, method === 'efirma' ? source.certificate : source.sender)}
+          value={expectedTaxId}
+        />
+      )}
+      {company ? <Fact label={joinWithDots(t.company, source.sender)} value={company} /> : null}
+      {forCompany && (
+        <Fact
+          label={joinWithDots(t.company, source.certificate)}
+          value={joinWithDots(certHolderName, certSubjectTaxId)}
+        />
       )}
       <Fact label={t.timestamp} value={format.exactTime(signature.timestampAt)} />
       <Fact label={t.record} value={signature.conservationRecordId} mono />

@@ -14,6 +14,7 @@ import type { DocumentHashes } from '@/features/signing/document-hashes';
 import { COMMON_TEXTS } from '@/lang/common';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { SIGN_TEXTS } from '@/lang/sign';
+import { EarlyCheckFooter } from './EarlyCheckFooter';
 import type { SignerCredential } from './use-signer-credential';
 
 interface Props {
@@ -21,13 +22,16 @@ interface Props {
   signer: SignerCredential;
   hashes: UseQueryResult<DocumentHashes>;
   documentCount: number;
+  /** Their turn has not come. */
+  early: boolean;
+  onLeave: () => void;
   onChoose: () => void;
   onUnlocked: (credential: UnlockedCredential, hashes: DocumentHashes) => void;
 }
 
 /** The one thing to do next on the way to a signature. Every refusal shows here, in view. */
 export function SignFooter(props: Props): ReactNode {
-  const { keyring, signer, hashes, documentCount, onChoose, onUnlocked } = props;
+  const { keyring, signer, hashes, documentCount, early, onLeave, onChoose, onUnlocked } = props;
   const t = useTexts(SIGN_TEXTS);
   const common = useTexts(COMMON_TEXTS);
   const { choose } = useTexts(CREDENTIAL_TEXTS);
@@ -52,6 +56,7 @@ export function SignFooter(props: Props): ReactNode {
     );
   }
   if (!locked || signer.problem) return <PickPrompt keyring={keyring} problem={signer.problem} />;
+  if (early) return <EarlyCheckFooter keyring={keyring} locked={locked} onDone={onLeave} />;
   return (
     <UnlockForm
       keyring={keyring}

@@ -23,6 +23,7 @@ import type { SigningJob } from '@/features/signing/signing-run';
 import type { SigningOrder } from '@/features/signing/use-signing';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { SIGN_TEXTS } from '@/lang/sign';
+import { MismatchAdvice } from './MismatchAdvice';
 import { SignerCard } from './SignerCard';
 import { SignFooter } from './SignFooter';
 import { useSignerCredential } from './use-signer-credential';
@@ -44,6 +45,7 @@ export function SignForm({ envelope, participant, keyring, lastJob, onSign }: Pr
   const [choosing, setChoosing] = useState(false);
   useRecordFirstView(envelope);
 
+  const early = envelope.myAction !== 'sign';
   const { candidate, problem, fitting } = signer;
   const hasAlternative = fitting.some(({ id }) => id !== candidate?.id);
   const noneFits = keyring.candidates.every(({ facts }) => signerProblem(facts, participant));
@@ -52,12 +54,12 @@ export function SignForm({ envelope, participant, keyring, lastJob, onSign }: Pr
   function sign(credential: UnlockedCredential, documentHashes: DocumentHashes): void {
     // A .pfx shows only now whose it is. The footer says so, and nothing is sent.
     if (credential.revoked || signerProblem(credential.facts, participant)) return;
-    onSign({ envelope, participantId: participant.id, documentHashes, credential });
+    onSign({ envelope, participant, documentHashes, credential });
   }
 
   return (
     <Screen
-      title={t.title}
+      title={early ? t.checkEarly : t.title}
       leading="close"
       onLeave={leave}
       footer={
@@ -66,11 +68,18 @@ export function SignForm({ envelope, participant, keyring, lastJob, onSign }: Pr
           signer={signer}
           hashes={hashes}
           documentCount={envelope.documents.length}
+          early={early}
+          onLeave={leave}
           onChoose={() => setChoosing(true)}
           onUnlocked={sign}
         />
       }
     >
+      {Boolean(problem) && noneFits ? (
+        <MismatchAdvice envelope={envelope} participant={participant} facts={candidate?.facts} />
+      ) : (
+        early && <Notice tone="primary" icon="time" message={t.checkEarlyHint} />
+      )}
       <SignerCard
         envelope={envelope}
         participant={participant}
@@ -79,20 +88,14 @@ export function SignForm({ envelope, participant, keyring, lastJob, onSign }: Pr
         onChoose={hasAlternative ? () => setChoosing(true) : undefined}
       />
       {candidate && !problem && <ValidityNotice credential={candidate} />}
-      {Boolean(problem) && noneFits && (
-        <Notice
-          tone="neutral"
-          message={t.askToCorrect(envelope.ownerName || envelope.ownerEmail)}
-        />
-      )}
       <Section title={t.documents} icon="documents-outline">
         <Card>
           {envelope.documents.map(document => (
             <DocumentToSign
               key={document.id}
               document={document}
-              hash={hashes.data?.[document.id]}
-              computing={hashes.isFetching}
+              envelope={envelope}
+              hash={{ value: hashes.data?.[document.id], computing: hashes.isFetching }}
             />
           ))}
         </Card>

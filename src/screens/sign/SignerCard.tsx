@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { fileNamesOf, hasWaitingFile, type PickedFiles } from '@core/credential/picked-files';
 import { signerProblem } from '@core/credential/signer-checks';
-import { CHARACTER_NAMES } from '@core/messages/terms';
 import type { Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
-import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
-import { useLocale, useTexts } from '@/contexts/language';
+import { useTexts } from '@/contexts/language';
 import type { Candidate } from '@/features/credential/candidates';
 import { CredentialSummaryRow } from '@/features/credential/CredentialSummaryRow';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
-import { SIGN_TEXTS } from '@/lang/sign';
+import { SigningAs } from './SigningAs';
 
 interface Props {
   envelope: Envelope;
@@ -24,27 +22,10 @@ interface Props {
 /** What is signed, as whom, and with which e.firma. */
 export function SignerCard(props: Props): ReactNode {
   const { envelope, participant, candidate, picked, onChoose } = props;
-  const t = useTexts(SIGN_TEXTS);
   const { bundle, key } = useTexts(CREDENTIAL_TEXTS);
-  const locale = useLocale();
-  const { character, expectedTaxId } = participant;
   const choosing = { chevron: onChoose !== undefined, onPress: onChoose };
   return (
-    <Card>
-      <Row
-        icon="mail-outline"
-        iconTone="primary"
-        title={envelope.title}
-        subtitle={t.sentBy(envelope.ownerName || envelope.ownerEmail)}
-      />
-      {character && (
-        <Row
-          icon="person-outline"
-          iconTone="primary"
-          title={t.signAs(CHARACTER_NAMES[character][locale])}
-          subtitle={expectedTaxId && t.taxId(expectedTaxId)}
-        />
-      )}
+    <SigningAs envelope={envelope} participant={participant}>
       {candidate && (
         <CredentialSummaryRow
           {...choosing}
@@ -61,6 +42,6 @@ export function SignerCard(props: Props): ReactNode {
           subtitle={picked.bundles.length > 0 ? bundle : key}
         />
       )}
-    </Card>
+    </SigningAs>
   );
 }

@@ -67,9 +67,7 @@ export function useSignerCredential(
   function problemOf(candidate: Candidate | undefined): unknown {
     if (!candidate) {
       const noneFits = candidates.length > 0 && fitting.length === 0;
-      return noneFits
-        ? new ExplainedError(SIGN_TEXTS.noneFits(participant.expectedTaxId ?? ''))
-        : null;
+      return noneFits ? new ExplainedError(SIGN_TEXTS.noneFits(participant)) : null;
     }
     const mismatch = signerProblem(candidate.facts, participant);
     return mismatch ? new LacreError(mismatch) : refusalOf(candidate);

@@ -1,53 +1,68 @@
-import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Envelope } from '@core/schemas/envelope';
 import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TextButton } from '@/components/TextButton';
 import { useTexts } from '@/contexts/language';
+import { useRecordFirstView } from '@/features/envelope/use-record-first-view';
 import { useReturnToEnvelope } from '@/features/envelope/use-return-to-envelope';
-import { APPROVE_TEXTS } from '@/lang/approve';
+import { DocumentToSign } from '@/features/signing/DocumentToSign';
+import { AUTOGRAPH_TEXTS } from '@/lang/autograph';
 import { COMMON_TEXTS } from '@/lang/common';
-import { ENVELOPE_TEXTS } from '@/lang/envelope';
-import { routes } from '@/routes';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { autographDropped } from '@/store/unsent-autograph';
 import { AutographPad } from './AutographPad';
+import type { Purpose } from './purpose';
 import { isAutograph, type Stroke } from './strokes';
 import { useDrawing } from './use-drawing';
 
 interface Props {
   envelope: Envelope;
-  onApprove: (strokes: readonly Stroke[]) => void;
+  purpose: Purpose;
+  abovePad?: ReactNode;
+  belowPad?: ReactNode;
+  onDrawn: (strokes: readonly Stroke[]) => void;
 }
 
-export function ApproveForm({ envelope, onApprove }: Props): ReactNode {
-  const t = useTexts(APPROVE_TEXTS);
-  const { pages } = useTexts(ENVELOPE_TEXTS);
+export function AutographForm({
+  envelope,
+  purpose,
+  abovePad,
+  belowPad,
+  onDrawn,
+}: Props): ReactNode {
+  const t = { ...useTexts(AUTOGRAPH_TEXTS), ...purpose.texts };
   const common = useTexts(COMMON_TEXTS);
-  const router = useRouter();
   const leave = useReturnToEnvelope(envelope.id);
   const offlineReason = useOnline() ? null : common.needsConnection;
-  const { strokes, add, clear, undo, redo } = useDrawing();
+  const dispatch = useAppDispatch();
+  const unsent = useAppSelector(state => state.unsentAutograph);
+  const { strokes, add, clear, undo, redo } = useDrawing(
+    unsent?.envelopeId === envelope.id ? unsent.strokes : [],
+  );
+  useEffect(() => () => void dispatch(autographDropped()), [dispatch]);
+  useRecordFirstView(envelope);
   const advice = strokes.length === 0 ? t.drawFirst : t.drawMore;
 
   return (
     <Screen
-      title={envelope.title}
+      title={purpose.title}
       leading="close"
       onLeave={leave}
       footer={
         <Button
-          icon="checkmark-circle"
-          label={t.approve}
+          icon={purpose.action === 'approve' ? 'checkmark-circle' : 'create'}
+          label={t.proceed}
           disabledReason={offlineReason ?? (isAutograph(strokes) ? null : advice)}
-          onPress={() => onApprove(strokes)}
+          onPress={() => onDrawn(strokes)}
         />
       }
     >
+      {abovePad}
       <Section title={t.autograph} icon="pencil-outline">
         <AutographPad strokes={strokes} onStroke={add} />
         <View style={styles.tools}>
@@ -74,18 +89,11 @@ export function ApproveForm({ envelope, onApprove }: Props): ReactNode {
           />
         </View>
       </Section>
+      {belowPad}
       <Section title={t.documents} icon="documents-outline">
         <Card>
-          {envelope.documents.map(({ id, fileName, pageCount }) => (
-            <Row
-              key={id}
-              chevron
-              icon="document-text-outline"
-              iconTone="primary"
-              title={fileName}
-              subtitle={pages(pageCount)}
-              onPress={() => router.push(routes.document({ id, envelopeId: envelope.id }))}
-            />
+          {envelope.documents.map(document => (
+            <DocumentToSign key={document.id} envelope={envelope} document={document} />
           ))}
         </Card>
       </Section>

@@ -13,8 +13,8 @@ export interface Drawing {
 type Strokes = Drawing['strokes'];
 
 /** Every state of the pad is kept, so that clearing it can be undone too. */
-export function useDrawing(): Drawing {
-  const [{ states, shown }, setHistory] = useState({ states: [[]] as Strokes[], shown: 0 });
+export function useDrawing(initial: Strokes): Drawing {
+  const [{ states, shown }, setHistory] = useState({ states: [initial], shown: 0 });
 
   const change = useCallback((next: (strokes: Strokes) => Strokes) => {
     setHistory(history => {

@@ -1,19 +1,26 @@
 import { plural, type Texts } from './texts';
 
-export const APPROVE_TEXTS = {
-  documents: { en: 'What you approve', es: 'Lo que apruebas' },
+export const AUTOGRAPH_TEXTS = {
   autograph: { en: 'Your autograph', es: 'Tu firma autógrafa' },
   pad: { en: 'Autograph pad', es: 'Recuadro de firma' },
   padHint: { en: 'Sign here', es: 'Firma aquí' },
   undo: { en: 'Undo', es: 'Deshacer' },
   redo: { en: 'Redo', es: 'Rehacer' },
   clear: { en: 'Clear', es: 'Borrar' },
-  approve: { en: 'Approve', es: 'Aprobar' },
-  drawFirst: { en: 'Draw your autograph to approve', es: 'Traza tu firma para aprobar' },
   drawMore: {
     en: 'A dot or a line is not enough: draw your whole autograph',
     es: 'Un punto o una línea no basta: traza tu firma completa',
   },
+  whyCode: {
+    en: 'You have not signed yet: confirm that this address is yours.',
+    es: 'Aún no has firmado: confirma que el correo es tuyo.',
+  },
+} satisfies Texts;
+
+export const APPROVE_TEXTS = {
+  documents: { en: 'What you approve', es: 'Lo que apruebas' },
+  proceed: { en: 'Approve', es: 'Aprobar' },
+  drawFirst: { en: 'Draw your autograph to approve', es: 'Traza tu firma para aprobar' },
   confirmTitle: (count: number) => ({
     en: `Approve ${plural(count, 'document', 'documents')}?`,
     es: `¿Aprobar ${plural(count, 'documento', 'documentos')}?`,
@@ -23,4 +30,16 @@ export const APPROVE_TEXTS = {
     es: 'Esta firma quedará en la hoja de evidencia, con sello de tiempo y constancia de conservación. No se puede retirar.',
   },
   confirm: { en: 'Confirm', es: 'Confirmar' },
+} satisfies Texts;
+
+export const SIMPLE_SIGN_TEXTS = {
+  documents: { en: 'What you sign', es: 'Lo que firmas' },
+  proceed: { en: 'Continue', es: 'Continuar' },
+  drawFirst: { en: 'Draw your autograph to sign', es: 'Traza tu firma para continuar' },
+  confirmTitle: (count: number) => ({
+    en: `Sign ${plural(count, 'document', 'documents')}?`,
+    es: `¿Firmar ${plural(count, 'documento', 'documentos')}?`,
+  }),
+  confirmMessage: APPROVE_TEXTS.confirmMessage,
+  confirm: { en: 'Accept and sign', es: 'Aceptar y firmar' },
 } satisfies Texts;

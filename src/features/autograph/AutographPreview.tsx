@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useTexts } from '@/contexts/language';
-import { APPROVE_TEXTS } from '@/lang/approve';
+import { AUTOGRAPH_TEXTS } from '@/lang/autograph';
 import { radius } from '@/theme';
 import { Ink, PAPER } from './Ink';
 import { AUTOGRAPH_ASPECT, boxAround, type Stroke } from './strokes';
@@ -25,7 +25,7 @@ interface Props {
 
 /** The autograph, cropped, exactly as it will be stored. */
 export function AutographPreview({ strokes, ref }: Props): ReactNode {
-  const t = useTexts(APPROVE_TEXTS);
+  const t = useTexts(AUTOGRAPH_TEXTS);
   const svg = useRef<Svg>(null);
   const { x, y, width, height } = boxAround(strokes);
 

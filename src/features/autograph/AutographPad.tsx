@@ -6,7 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from '@/components/Text';
 import { useTexts } from '@/contexts/language';
-import { APPROVE_TEXTS } from '@/lang/approve';
+import { AUTOGRAPH_TEXTS } from '@/lang/autograph';
 import { radius, space } from '@/theme';
 import { Ink, PAPER, PEN } from './Ink';
 import { extendStroke, pathOfStroke, type Stroke } from './strokes';
@@ -20,7 +20,7 @@ interface Props {
 
 /** The stroke under the finger is drawn on the UI thread, and handed to React when it ends. */
 export function AutographPad({ strokes, onStroke }: Props): ReactNode {
-  const t = useTexts(APPROVE_TEXTS);
+  const t = useTexts(AUTOGRAPH_TEXTS);
   const size = useSharedValue({ width: Infinity, height: Infinity });
   const penDown = useSharedValue(false);
   const currentStroke = useSharedValue<Stroke>([]);

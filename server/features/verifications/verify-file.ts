@@ -15,7 +15,10 @@ export const verifyFile: Handler<'verifyFile'> = call => {
     whenLarger: 'too_large',
     party,
     filesAtOnce: 1,
-    admit: () => limiter.hit(`checks-from:${networkOf(ip)}`, CHECKS_PER_NETWORK),
-    use: file => pdfWork.verify(file, party),
+    async admit({ filename }) {
+      await limiter.hit(`checks-from:${networkOf(ip)}`, CHECKS_PER_NETWORK);
+      return filename;
+    },
+    use: (file, fileName) => pdfWork.verify({ ...file, fileName }, party),
   });
 };

@@ -19,7 +19,7 @@ const CAPS: Record<keyof PdfTasks, Caps> = {
 /** Opens the files that people bring, in other processes. A file that passes their caps is `pdf_too_complex`. */
 export interface PdfWork {
   inspect(file: ScratchFile, accountId: string): Promise<PdfFacts>;
-  verify(file: ScratchFile, network: string): Promise<Report>;
+  verify(file: ScratchFile & { fileName: string }, network: string): Promise<Report>;
   checkAutograph(png: Uint8Array, accountId: string): Promise<void>;
   close(): void;
 }
@@ -41,8 +41,8 @@ export function createPdfWork({ settings, seals }: { settings: Settings; seals: 
     inspect: ({ path, sizeBytes }, accountId) =>
       inspecting.run(sizeBytes, () => ownPool.run('inspect', path, CAPS.inspect), accountId),
 
-    async verify({ path, sizeBytes }, network) {
-      const task = { path, trust: await seals.trust() };
+    async verify({ path, sizeBytes, fileName }, network) {
+      const task = { path, fileName, trust: await seals.trust() };
       return verifying.run(sizeBytes, () => openPool.run('verify', task, CAPS.verify), network);
     },
 

@@ -6,12 +6,18 @@ import { verifyFile } from '@evidence/verify/verify-file';
 import { readFileSync } from 'node:fs';
 import { serveTasks } from './serve-tasks';
 
+interface VerifyTask {
+  path: string;
+  fileName: string;
+  trust: TrustStore;
+}
+
 // Files cross by path, so that the server never holds one in memory.
 const tasks = {
   inspect: (path: string): Promise<PdfFacts> => inspectPdf(readFileSync(path)),
 
-  async verify({ path, trust }: { path: string; trust: TrustStore }): Promise<Report> {
-    return (await verifyFile(readFileSync(path), trust)).report;
+  async verify({ path, fileName, trust }: VerifyTask): Promise<Report> {
+    return (await verifyFile(readFileSync(path), trust, fileName)).report;
   },
 
   checkAutograph: async (png: Uint8Array): Promise<void> => checkAutograph(png),

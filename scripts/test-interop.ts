@@ -3,8 +3,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createPrivateCa } from './cluster/private-ca';
 import { run } from './run';
-import { ensureCondaTool, ensureDebianPackages } from './tools';
+import { ensureCondaTool, ensureDebianPackages, ensureSystemTools, OPENSSL } from './tools';
 
+await ensureSystemTools([OPENSSL]);
 const programs = {
   pyhanko: await ensureCondaTool('pyhanko=0.17', 'pyhanko'),
   caddy: await ensureCondaTool('caddy>=2.11', 'caddy'),

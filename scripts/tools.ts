@@ -22,10 +22,16 @@ export const BROWSER: SystemTool = {
   homebrew: 'google-chrome',
 };
 
+export const OPENSSL: SystemTool = {
+  programs: ['openssl'],
+  debian: 'openssl',
+  homebrew: 'openssl',
+};
+
 export const CHECKING_TOOLS: SystemTool[] = [
   { programs: ['pdfsig'], debian: 'poppler-utils', homebrew: 'poppler' },
   { programs: ['qpdf'], debian: 'qpdf', homebrew: 'qpdf' },
-  { programs: ['openssl'], debian: 'openssl', homebrew: 'openssl' },
+  OPENSSL,
   { programs: ['curl'], debian: 'curl', homebrew: 'curl' },
   { programs: ['jq'], debian: 'jq', homebrew: 'jq' },
   { programs: ['ps'], debian: 'procps', homebrew: 'procps' },

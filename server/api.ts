@@ -14,6 +14,7 @@ import {
   downloadSigned,
 } from './features/documents/download-document';
 import { uploadDocument } from './features/documents/upload-document';
+import { correctAndResend } from './features/envelopes/correct-and-resend';
 import { createEnvelope } from './features/envelopes/create-envelope';
 import { deleteEnvelope } from './features/envelopes/delete-envelope';
 import { duplicateEnvelope } from './features/envelopes/duplicate-envelope';
@@ -78,6 +79,7 @@ const HANDLERS: Handlers = {
   updateParticipant,
   removeParticipant,
   setMarks,
+  correctAndResend,
   viewEnvelope,
   signEnvelope,
   signSimple,

@@ -30,7 +30,12 @@ import {
 } from '../schemas/integration';
 import { Invitation } from '../schemas/invitation';
 import { MarkList } from '../schemas/mark';
-import { NewParticipant, Participant, ParticipantChanges } from '../schemas/participant';
+import {
+  NewParticipant,
+  Participant,
+  ParticipantChanges,
+  ResendRequest,
+} from '../schemas/participant';
 import { Report, SealedRecord } from '../schemas/report';
 import { ApproveRequest, SignRequest, SignSimpleRequest } from '../schemas/signature';
 
@@ -94,6 +99,11 @@ export const CALLS = {
   },
   removeParticipant: { route: 'DELETE /envelopes/:id/participants/:participantId' },
   setMarks: { route: 'PUT /envelopes/:id/marks', body: MarkList, reply: Envelope },
+  correctAndResend: {
+    route: 'POST /envelopes/:id/participants/:participantId/correct-and-resend',
+    body: ResendRequest,
+    reply: Envelope,
+  },
 
   viewEnvelope: { route: 'POST /envelopes/:id/view', access: 'session' },
   signEnvelope: { route: 'POST /envelopes/:id/sign', body: SignRequest, reply: Envelope },

@@ -1,6 +1,7 @@
 import type { BaseIssue } from 'valibot';
 import { SIGN_IN_CODE_DIGITS } from '../limits';
 import type { Locale, Translated } from '../locale';
+import { wrongCharacterIn } from '../tax-id-typos';
 
 export const FIELD_MESSAGES = {
   required: { en: 'This is required', es: 'Este dato es obligatorio' },
@@ -21,6 +22,10 @@ export const FIELD_MESSAGES = {
     en: 'Enter the representative’s own tax ID (13 characters), not the company’s',
     es: 'Escribe el RFC del representante (13 caracteres), no el de la empresa',
   },
+  company_tax_id: {
+    en: 'Enter the company’s tax ID, which has 12 characters',
+    es: 'Escribe el RFC de la empresa, que tiene 12 caracteres',
+  },
   time: {
     en: 'Enter a date and time in ISO 8601, with its zone',
     es: 'Escribe fecha y hora en ISO 8601, con su zona',
@@ -39,6 +44,25 @@ export function says(key: keyof typeof FIELD_MESSAGES): (issue: BaseIssue<unknow
 export function saysTooLong(issue: BaseIssue<unknown>): string {
   const limit = Number(issue.requirement).toLocaleString('en-US');
   return issue.lang === 'es' ? `Usa hasta ${limit} caracteres` : `Use at most ${limit} characters`;
+}
+
+const KINDS_OF_CHARACTER = {
+  letter: { en: 'a letter with no accent', es: 'una letra sin acento' },
+  digit: { en: 'a digit', es: 'un número' },
+  either: { en: 'a digit or a letter from A to Z', es: 'un número o una letra de la A a la Z' },
+};
+
+/** Names the character at fault, where there is one. */
+export function saysWhyNoTaxId(issue: BaseIssue<string>): string {
+  const wrong = wrongCharacterIn(issue.input);
+  if (!wrong) return says('tax_id')(issue);
+  const { position, found, wanted, lookalike } = wrong;
+  const kind = KINDS_OF_CHARACTER[wanted];
+  const [fault, guess] =
+    issue.lang === 'es'
+      ? [`El carácter ${position} es “${found}” y debe ser ${kind.es}`, `¿Es “${lookalike}”?`]
+      : [`Character ${position} is “${found}” and must be ${kind.en}`, `Is it “${lookalike}”?`];
+  return lookalike ? `${fault}. ${guess}` : fault;
 }
 
 export interface ValidationConfig {

@@ -1,9 +1,7 @@
-import type { CorrectableField } from '@core/schemas/participant';
 import type { ErrorCode } from '../errors';
 import { MAX_DOCUMENTS, MAX_PARTICIPANTS } from '../limits';
 import { isPastDeadline } from './schedule';
-import type { EnvelopeState, ParticipantState } from './state';
-import { progressOf } from './turn';
+import type { ParticipantState } from './state';
 
 interface DraftContents {
   documents: readonly unknown[];
@@ -28,19 +26,4 @@ export function participantProblem(
 ): ErrorCode | null {
   if (others.some(other => other.email === email)) return 'duplicate_email';
   return others.length >= MAX_PARTICIPANTS ? 'too_many_participants' : null;
-}
-
-/**
- * Statements name everyone's tax ID, so the first act freezes those. A reviewer is known by e-mail
- * alone, so a new address would be another person.
- */
-export function correctableFields(
-  envelope: EnvelopeState,
-  participant: ParticipantState,
-): CorrectableField[] {
-  if (envelope.status !== 'in_progress') return [];
-  const signs = participant.role === 'signatory';
-  if (progressOf(envelope).done === 0)
-    return signs ? ['email', 'name', 'expectedTaxId'] : ['email', 'name'];
-  return signs && participant.status !== 'done' ? ['email'] : [];
 }

@@ -50,6 +50,10 @@ export const Envelope = v.object({
   status: v.picklist(ENVELOPE_STATUSES),
   voidReason: v.nullable(v.string()),
   voidCause: v.nullable(v.picklist(VOID_CAUSES)),
+  replacedById: v.pipe(
+    v.nullable(Id),
+    v.description('The corrected copy that was sent in place of this voided one.'),
+  ),
   deadlineAt: v.nullable(Time),
   reminderEveryDays: v.nullable(Count),
   lastRemindedAt: v.pipe(v.nullable(Time), v.description('When the creator last reminded.')),

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
+import { readMailbox } from '../email';
 import { MAX_NAME_LENGTH, MAX_REASON_LENGTH, SIGN_IN_CODE_DIGITS } from '../limits';
-import { says, saysTooLong } from '../messages/fields';
+import { says, saysTooLong, saysWhyNoTaxId } from '../messages/fields';
 import { isTaxId, normalizeTaxId, withoutSeparators } from '../tax-id';
-import { normalizeEmail, toLine, toParagraphs } from '../text';
+import { toLine, toParagraphs } from '../text';
 
 type TextSchema = v.GenericSchema<string, string>;
 
@@ -65,7 +66,7 @@ export const Reason = paragraphs(MAX_REASON_LENGTH);
 
 export const Email = v.pipe(
   v.string(),
-  v.transform(normalizeEmail),
+  v.transform(typed => readMailbox(typed).address),
   v.maxLength(254, says('email')),
   v.rfcEmail(says('email')),
   v.regex(/@.+\.[a-z0-9-]{2,}$/, says('email')),
@@ -74,7 +75,7 @@ export const Email = v.pipe(
 export const TaxId = v.pipe(
   v.string(),
   v.transform(normalizeTaxId),
-  v.check(isTaxId, says('tax_id')),
+  v.check(isTaxId, saysWhyNoTaxId),
 );
 
 export const TypedCode = v.pipe(v.string(), v.maxLength(64), v.transform(withoutSeparators));

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
+import { readMailbox } from '../email';
 import { says } from '../messages/fields';
 import { isPersonTaxId } from '../tax-id';
-import { Count, Email, Id, Name, orBlank, TaxId, Time } from './fields';
+import { Count, Email, Id, Name, orBlank, Reason, TaxId, Time } from './fields';
 
 export const ROLES = ['signatory', 'reviewer', 'observer'] as const;
 export type Role = (typeof ROLES)[number];
@@ -35,8 +36,25 @@ export type MailOccasion = (typeof MAIL_OCCASIONS)[number];
 export const MAIL_STATUSES = ['waiting', 'sent', 'failed'] as const;
 export type MailStatus = (typeof MAIL_STATUSES)[number];
 
-export const CORRECTABLE_FIELDS = ['email', 'name', 'expectedTaxId'] as const;
+export const CORRECTABLE_FIELDS = [
+  'email',
+  'name',
+  'expectedTaxId',
+  'method',
+  'representedTaxId',
+  'representedName',
+] as const;
 export type CorrectableField = (typeof CORRECTABLE_FIELDS)[number];
+
+/** All that the sender enters. */
+export const PARTICIPANT_FIELDS = ['role', 'character', ...CORRECTABLE_FIELDS] as const;
+
+export const PARTICIPANT_WARNINGS = [
+  'tax_id_check_digit',
+  'company_check_digit',
+  'shared_tax_id',
+] as const;
+export type ParticipantWarning = (typeof PARTICIPANT_WARNINGS)[number];
 
 export const Participant = v.object({
   id: Id,
@@ -79,12 +97,21 @@ export const Participant = v.object({
     v.array(v.picklist(CORRECTABLE_FIELDS)),
     v.description('What the caller may correct, now that the envelope has been sent.'),
   ),
+  warnings: v.pipe(
+    v.array(v.picklist(PARTICIPANT_WARNINGS)),
+    v.description('What looks mistyped. It stops nothing. Told to the creator alone.'),
+  ),
 });
 export type Participant = v.InferOutput<typeof Participant>;
 
 const ParticipantFields = v.object({
-  email: Email,
-  name: Name,
+  // Kept as typed, since it may hold the name too.
+  email: v.pipe(
+    v.string(),
+    v.check(typed => v.is(Email, typed), says('email')),
+    v.description('An address, or `Name <address>`.'),
+  ),
+  name: v.optional(v.pipe(orBlank(Name), v.description('Required unless `email` holds it.'))),
   role: v.picklist(ROLES),
   character: v.nullish(v.picklist(CHARACTERS)),
   expectedTaxId: v.optional(orBlank(TaxId)),
@@ -93,8 +120,42 @@ const ParticipantFields = v.object({
   representedName: v.optional(orBlank(Name)),
 });
 
+export type TypedParticipant = v.InferInput<typeof ParticipantFields>;
+
+function nameOf({ name, email }: Pick<TypedParticipant, 'name' | 'email'>): string {
+  return name ?? (v.is(Email, email) ? readMailbox(email).name : '');
+}
+
+type SigningFields = Pick<
+  Participant,
+  'character' | 'expectedTaxId' | 'method' | 'representedTaxId' | 'representedName'
+>;
+
+/** What does not go with the role or the character is dropped, as when either is changed. */
+export function signingFieldsOf(given: TypedParticipant): SigningFields {
+  const signer = given.role === 'signatory' ? given : null;
+  const representative = signer?.character === 'legal_representative' ? signer : null;
+  return {
+    character: signer?.character ?? null,
+    expectedTaxId: signer?.expectedTaxId ?? null,
+    method: signer && (signer.method ?? 'efirma'),
+    representedTaxId: representative?.representedTaxId ?? null,
+    representedName: representative?.representedName ?? null,
+  };
+}
+
+/** A company's name alone would bind nothing: the statement holds its tax ID. */
+function isCompanyInOrder(given: TypedParticipant): boolean {
+  const { representedTaxId, representedName } = signingFieldsOf(given);
+  return representedTaxId ? !isPersonTaxId(representedTaxId) : !representedName;
+}
+
 export const NewParticipant = v.pipe(
   ParticipantFields,
+  v.forward(
+    v.partialCheck([['email'], ['name']], given => v.is(Name, nameOf(given)), says('required')),
+    ['name'],
+  ),
   v.forward(
     v.partialCheck(
       [['role'], ['character']],
@@ -123,24 +184,22 @@ export const NewParticipant = v.pipe(
     ),
     ['expectedTaxId'],
   ),
-  // What does not go with the role or the character is dropped, as when either is changed.
-  v.transform(({ email, name, role, ...given }) => {
-    const signer = role === 'signatory' ? { ...given, method: given.method ?? 'efirma' } : null;
-    const representative = signer?.character === 'legal_representative' ? signer : null;
-    return {
-      email,
-      name,
-      role,
-      character: signer?.character ?? null,
-      expectedTaxId: signer?.expectedTaxId ?? null,
-      method: signer?.method ?? null,
-      representedTaxId: representative?.representedTaxId ?? null,
-      representedName: representative?.representedName ?? null,
-    };
-  }),
+  v.forward(v.check(isCompanyInOrder, says('company_tax_id')), ['representedTaxId']),
+  v.transform(given => ({
+    email: v.parse(Email, given.email),
+    name: v.parse(Name, nameOf(given)),
+    role: given.role,
+    ...signingFieldsOf(given),
+  })),
 );
 export type NewParticipant = v.InferOutput<typeof NewParticipant>;
 
 /** Laid over the stored participant, the result must pass NewParticipant. */
 export const ParticipantChanges = v.partial(ParticipantFields);
 export type ParticipantChanges = v.InferOutput<typeof ParticipantChanges>;
+
+/** Marks are copied as they are, so the role that they belong to stays. */
+export const ResendRequest = v.object({
+  ...v.omit(ParticipantChanges, ['role']).entries,
+  reason: v.pipe(Reason, v.description('Everyone who was invited is told it.')),
+});

@@ -25,6 +25,7 @@ import { queueWebhooks } from './webhooks';
 export type Operation = (locked: LockedEnvelope) => Promise<Happening[]>;
 
 type Writer = Pick<Outcome, 'services' | 'transaction' | 'caller'>;
+export type CallersWrite = Required<Writer>;
 
 /** These bring a sent envelope to the top of the Inbox. Any change does so for a draft. */
 const MOVES_IT_ON: Happening['type'][] = [
@@ -32,6 +33,7 @@ const MOVES_IT_ON: Happening['type'][] = [
   'signed',
   'voided',
   'corrected',
+  'observer_removed',
   'reminded',
   'rescheduled',
 ];
@@ -107,7 +109,7 @@ async function bindAccount(
  * permission is checked once the lock is held, so that the answer cannot go stale.
  */
 export async function changeEnvelope(
-  writer: Required<Writer>,
+  writer: CallersWrite,
   id: string,
   permission: Permission,
   operation: Operation,

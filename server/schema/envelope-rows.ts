@@ -23,6 +23,8 @@ export interface EnvelopeRow {
   status: EnvelopeStatus;
   voidReason: string | null;
   voidCause: VoidCause | null;
+  /** The corrected copy that was sent as this one was voided. */
+  replacedById: string | null;
   deadlineAt: string | null;
   reminderEveryDays: number | null;
   lastRemindedAt: string | null;

@@ -11,6 +11,7 @@ import { createPurchaseTables } from './0009-purchases';
 import { createRevokedSeals } from './0010-revoked-seals';
 import { addInvitations } from './0011-invitations';
 import { addMethodsAndMarks } from './0012-methods-and-marks';
+import { allowCorrections } from './0013-corrections';
 import { addEarlierSignatures } from './0014-earlier-signatures';
 
 export const MIGRATIONS: Migrations = {
@@ -26,5 +27,6 @@ export const MIGRATIONS: Migrations = {
   '0010-revoked-seals': createRevokedSeals,
   '0011-invitations': addInvitations,
   '0012-methods-and-marks': addMethodsAndMarks,
+  '0013-corrections': allowCorrections,
   '0014-earlier-signatures': addEarlierSignatures,
 };

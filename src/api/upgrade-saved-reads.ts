@@ -1,5 +1,5 @@
 import { hashKey } from '@tanstack/react-query';
-import { correctableFields } from '@core/rules/contents';
+import { correctableFields } from '@core/rules/corrections';
 import { may } from '@core/rules/permissions';
 import { isCreator, type Caller } from '@core/rules/state';
 import { PERMISSIONS, type Envelope, type InboxPage } from '@core/schemas/envelope';
@@ -17,11 +17,14 @@ function upgradeEnvelope(old: Envelope, owner: Caller): Envelope {
     sealingHeldUp: false,
     myPermissions: PERMISSIONS.filter(permission => may(permission, old, owner)),
     marks: [],
+    documents: old.documents.map(document => ({ ...document, earlierSignatureCount: null })),
+    replacedById: null,
     participants: old.participants.map(participant => ({
       ...participant,
       method: participant.role === 'signatory' ? 'efirma' : null,
       representedTaxId: null,
       representedName: null,
+      warnings: [],
       lastMail: null,
       invitationUrl: null,
       correctableFields: isCreator(old, owner) ? correctableFields(old, participant) : [],

@@ -51,13 +51,13 @@ export async function writeWithKey<Name extends CallName>(
   input?: CallInput<Name>,
 ): Promise<Parsed<Name, 'reply'>> {
   const { route, reply: replySchema }: Call = CALLS[name];
-  const refresh = (): void => {
-    if (route.includes(' /envelopes/:id')) void refreshEnvelope((input as { id: string }).id);
-  };
+  const id = route.includes(' /envelopes/:id') ? (input as { id: string }).id : undefined;
+  const refresh = (): void => void (id && refreshEnvelope(id));
   try {
     const reply = await untilAnswered(() => callServer(name, input, writeHeaders(key)));
-    if (replySchema === Envelope) storeEnvelope(reply as Envelope);
-    else refresh();
+    const returned = replySchema === Envelope ? (reply as Envelope) : undefined;
+    if (returned) storeEnvelope(returned);
+    if (returned?.id !== id) refresh();
     return reply;
   } catch (error) {
     refresh();

@@ -26,6 +26,10 @@ export const EDITOR_TEXTS = {
     en: 'Upload interrupted. Retry asks for the file again',
     es: 'Carga interrumpida. Al reintentar, elige de nuevo el archivo',
   },
+  alreadySigned: (fileNames: string[]) => ({
+    en: `${fileNames.join(', ')} already ${fileNames.length > 1 ? 'have' : 'has'} digital signatures. They stay intact in the original, which is attached to the signed PDF, but PDF readers will list only Lacre’s seal.`,
+    es: `${fileNames.join(', ')} ya ${fileNames.length > 1 ? 'tienen' : 'tiene'} firmas digitales. Quedan intactas en el original, que va adjunto al PDF firmado, pero los lectores de PDF solo mostrarán el sello de Lacre.`,
+  }),
   removeNamed: (name: string) => ({ en: `Remove ${name}`, es: `Quitar ${name}` }),
   view: { en: 'View', es: 'Ver' },
   edit: { en: 'Edit', es: 'Editar' },

@@ -14,18 +14,6 @@ export const ENVELOPE_MENU_TEXTS = {
     es: 'Un borrador nuevo con los mismos documentos y personas',
   },
 
-  correctSomeone: { en: 'Correct a participant', es: 'Corregir a un participante' },
-  correct: { en: 'Correct', es: 'Corregir' },
-  correctNamed: (name: string) => ({ en: `Correct ${name}`, es: `Corregir a ${name}` }),
-  newAddressHint: {
-    en: 'A new address is invited, and the old one loses access at once.',
-    es: 'Se invita al correo nuevo y el anterior pierde el acceso de inmediato.',
-  },
-  onlyEmail: {
-    en: 'Someone has already signed or approved, so only the e-mail can change.',
-    es: 'Alguien ya firmó o aprobó, así que solo puede cambiar el correo.',
-  },
-
   reason: { en: 'Reason', es: 'Motivo' },
   voidEnvelope: { en: 'Void envelope', es: 'Anular sobre' },
   voidQuestion: { en: 'Void this envelope?', es: '¿Anular este sobre?' },

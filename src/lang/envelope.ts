@@ -36,6 +36,10 @@ export const ENVELOPE_TEXTS = {
   signed: (time: string) => ({ en: `Signed ${time}`, es: `Firmó el ${time}` }),
   approved: (time: string) => ({ en: `Approved ${time}`, es: `Aprobó el ${time}` }),
   rejected: (time: string) => ({ en: `Rejected ${time}`, es: `Rechazó el ${time}` }),
+  representedBy: (company: string, taxId: string) => ({
+    en: `${company}, represented by ${taxId}`,
+    es: `${company}, representada por ${taxId}`,
+  }),
   undelivered: (email: string) => ({
     en: `Mail to ${email} could not be delivered`,
     es: `No se pudo entregar el correo a ${email}`,

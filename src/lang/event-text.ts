@@ -38,6 +38,12 @@ const SENTENCES: Record<EventType, (did: Did, event: FeedEvent) => Translated> =
       `the details of ${subjectName}`,
       `los datos de ${subjectName}`,
     ),
+  observer_removed: (did, { subjectName }) =>
+    followedBy(
+      did('removed', 'quitó', 'Quitaste'),
+      `${subjectName} from the observers`,
+      `a ${subjectName} de los observadores`,
+    ),
   // The event is older than its mail, so it cannot say that the mail was sent.
   reminded: (did, { actorId }) =>
     actorId

@@ -1,3 +1,5 @@
+import type { Translated } from '@core/locale';
+import type { ParticipantWarning } from '@core/schemas/participant';
 import type { Texts } from './texts';
 
 export const PARTICIPANT_FORM_TEXTS = {
@@ -16,6 +18,33 @@ export const PARTICIPANT_FORM_TEXTS = {
     en: 'The representative’s own tax ID, not the company’s',
     es: 'El RFC del representante, no el de la empresa',
   },
+  uncheckedHint: {
+    en: 'It is recorded as you type it: no certificate confirms it',
+    es: 'Se registra como lo escribas: ningún certificado lo confirma',
+  },
+
+  nameCompany: { en: 'Name the company', es: 'Indicar la empresa' },
+  representedName: { en: 'Company they represent', es: 'Empresa que representa' },
+  representedTaxId: { en: 'Company’s tax ID', es: 'RFC de la empresa' },
+  companyHint: {
+    en: 'Only this company’s e.firma, or the representative’s own, can sign',
+    es: 'Solo podrá firmar la e.firma de esta empresa o la del representante',
+  },
+
+  noEfirma: { en: 'No e.firma?', es: '¿No tiene e.firma?' },
+  method: { en: 'Signs with', es: 'Firma con' },
+  efirma: { en: 'e.firma', es: 'e.firma' },
+  autograph: { en: 'Autograph', es: 'Autógrafa' },
+  efirmaProves: {
+    en: 'An advanced signature: a certificate from SAT proves who signed. Someone who has none can draw an autograph, which proves less.',
+    es: 'Es una firma avanzada: un certificado del SAT prueba quién firmó. Quien no lo tiene puede trazar su firma autógrafa, que prueba menos.',
+  },
+  autographProves: {
+    en: 'A simple signature. It proves that whoever holds this e-mail agreed and drew it, and when. It does not prove who they are: the name and tax ID are your word.',
+    es: 'Es una firma simple. Prueba que quien tiene este correo aceptó y la trazó, y cuándo. No prueba quién es: el nombre y el RFC los declaras tú.',
+  },
+
+  simpleSignatory: { en: 'Signs with a drawn autograph', es: 'Traza su firma autógrafa' },
   signatory: { en: 'Signs with their e.firma', es: 'Firma con su e.firma' },
   reviewer: {
     en: 'Approves with an autograph before anyone signs',
@@ -23,3 +52,18 @@ export const PARTICIPANT_FORM_TEXTS = {
   },
   observer: { en: 'Reads and follows progress', es: 'Lee y sigue el avance' },
 } satisfies Texts;
+
+export const PARTICIPANT_WARNING_TEXTS = {
+  tax_id_check_digit: {
+    en: 'The tax ID may be mistyped: its last character does not fit the rest.',
+    es: 'El RFC podría tener un error: su último carácter no corresponde con los demás.',
+  },
+  company_check_digit: {
+    en: 'The company’s tax ID may be mistyped: its last character does not fit the rest.',
+    es: 'El RFC de la empresa podría tener un error: su último carácter no corresponde con los demás.',
+  },
+  shared_tax_id: {
+    en: 'More than one signatory has this tax ID, so one person could sign as two.',
+    es: 'Más de un firmante tiene este RFC, así que una persona podría firmar por dos.',
+  },
+} satisfies Record<ParticipantWarning, Translated>;

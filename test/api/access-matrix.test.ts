@@ -39,7 +39,6 @@ const LETTERS = {
   '409 not_in_progress': 'p',
   '409 not_your_turn': 't',
   '409 not_ready': 'r',
-  '409 not_correctable': 'x',
 };
 
 const always = word => STATES.map(() => word).join(' ');
@@ -83,7 +82,8 @@ const MATRIX = {
   setMarks: 'unnnn+ unfffd unfffd unfffd unfffd',
   uploadDocument: 'unnnn+ unfffd unfffd unfffd unfffd',
   deleteDocument: 'unnnn+ unfffd unfffd unfffd unfffd',
-  updateParticipant: 'unnnn+ unfff+ unfffx unfffp unfffp',
+  updateParticipant: 'unnnn+ unfff+ unfff+ unfffp unfffp',
+  correctAndResend: 'unnnnp unfff+ unfff+ unfffp unfffp',
   voidEnvelope: 'unnnnp unfff+ unfff+ unfffp unfffp',
   remindEnvelope: 'unnnnp unfff+ unfff+ unfffp unfffp',
   duplicateEnvelope: 'unnnn+ unfff+ unfff+ unfff+ unfff+',
@@ -174,6 +174,7 @@ function inputFor(name, envelope) {
     updateParticipant: { ...participant, body: { name: 'Tenant' } },
     removeParticipant: participant,
     setMarks: { id, body: { marks: [markIn(envelope)] } },
+    correctAndResend: { ...participant, body: { character: 'witness', reason: 'A witness' } },
     uploadDocument: uploadOf(envelope),
     postComment: { ...document, body: NOTE },
     deleteComment: { id: envelope.comment.id },

@@ -1,13 +1,7 @@
 import { MAX_FOLLOW_UPS, MAX_RECIPIENTS_AN_HOUR } from '@core/limits';
 import { sendEnvelopeMail } from '@server/features/mail/send-envelope-mail';
 import { DAY_MS, HOUR_MS } from '@server/platform/time';
-import {
-  approve,
-  observer as asObserver,
-  reviewer as asReviewer,
-  signatory as asSignatory,
-  sign,
-} from '@test/support/envelopes';
+import { observer as asObserver, signatory as asSignatory, sign } from '@test/support/envelopes';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { outcomeOf } from './strict-client';
 import {
@@ -16,7 +10,6 @@ import {
   draft,
   feedOf,
   openOffice,
-  OTHER_TAX_ID,
   PDF,
   send,
   signInAll,
@@ -42,58 +35,6 @@ async function remindersTo(person, envelope) {
   const mail = await office.mailAbout(envelope, person);
   return mail.filter(({ subject }) => subject.startsWith('Reminder: ')).length;
 }
-
-describe('correcting a participant', () => {
-  it('takes the envelope from the old address and invites the new one', async () => {
-    const envelope = await send(creator, [asSignatory(first, 'party', OTHER_TAX_ID)]);
-    await first.call('viewEnvelope', envelope);
-    const corrected = await creator.call(
-      'updateParticipant',
-      correction(envelope, 0, asSignatory(second)),
-    );
-    expect(corrected).toMatchObject({ email: second.email, status: 'notified', viewedAt: null });
-
-    expect(await first.outcome('getEnvelope', envelope)).toBe('404 not_found');
-    expect(await first.outcome('downloadOriginal', envelope.documents[0])).toBe('404 not_found');
-    expect(await first.call('listEnvelopes')).toMatchObject({ items: [], toActCount: 0 });
-    expect(await first.call('listEvents')).toMatchObject({ items: [], unreadCount: 0 });
-
-    expect(await office.mailAbout(envelope, second)).toHaveLength(1);
-    expect(await feedOf(second, envelope)).toMatchObject([
-      { type: 'corrected', subjectName: 'Second', yourTurn: true },
-    ]);
-    expect((await sign(second, await second.call('getEnvelope', envelope))).status).toBe(
-      'completed',
-    );
-  });
-
-  it('after the first act, changes only the e-mail of a signatory yet to sign', async () => {
-    const envelope = await send(creator, [
-      asSignatory(first),
-      asSignatory(second),
-      asReviewer(third),
-    ]);
-    const correct = (at, body) =>
-      creator.outcome('updateParticipant', correction(envelope, at, body));
-    expect(await correct(1, { character: 'witness' })).toBe('409 not_draft');
-    await approve(third, envelope);
-    await sign(first, envelope);
-
-    expect(await correct(1, { expectedTaxId: OTHER_TAX_ID })).toBe('409 not_correctable');
-    expect(await correct(1, { name: 'Tenant' })).toBe('409 not_correctable');
-    expect(await correct(0, { email: 'new@example.com' })).toBe('409 not_correctable');
-    expect(await correct(2, { email: 'new@example.com' })).toBe('409 not_correctable');
-    expect(await correct(1, { email: first.email })).toBe('409 duplicate_email');
-    expect(await correct(1, asSignatory(second))).toBe('200');
-    expect(await correct(1, asSignatory({ ...second, email: 'new@example.com' }))).toBe('200');
-    expect(await auditTrailOf(office, envelope)).toEqual([
-      'sent',
-      'approved',
-      'signed',
-      'corrected',
-    ]);
-  });
-});
 
 describe('mail', () => {
   const isUndelivered = async (person, envelope) =>

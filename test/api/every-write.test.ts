@@ -56,6 +56,10 @@ const WRITES = {
     const envelope = await aDraft();
     return [creator, { id: envelope.id, body: { marks: [markIn(envelope)] } }];
   },
+  correctAndResend: async () => [
+    creator,
+    { ...secondIn(await toSign()), body: { email: newcomer.email, reason: 'Wrong address' } },
+  ],
   viewEnvelope: async () => [reviewer, await inReview()],
   signEnvelope: async () => [first, await signingOf(first, await toSign())],
   async signSimple() {

@@ -1,16 +1,12 @@
 import {
   approve,
-  download,
   reviewer as asReviewer,
   signatory as asSignatory,
   sha256,
   sign,
-  whenSealed,
 } from '@test/support/envelopes';
-import { attachmentKeysOf, attachmentOf, pageTextsOf, saveIn } from '@test/support/pdf-tools';
-import { folderForTest } from '@test/support/platform';
 import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
-import { feedOf, openOffice, send, signInAll } from './office';
+import { feedOf, openOffice, sealedWordsOf, send, signInAll } from './office';
 import { strictClientOf } from './strict-client';
 
 const office = await openOffice();
@@ -21,14 +17,6 @@ beforeEach(async () => {
   [creator, signer, other] = await signInAll(office, 'Creator', 'Signer', 'Other');
 });
 
-/** The words on a signed PDF's pages and in everything attached to it. */
-async function sealedWordsOf(envelope) {
-  const { documents } = await whenSealed(creator, envelope);
-  const file = await saveIn(folderForTest(), await download(creator, documents[0].id, 'signed'));
-  const attached = (await attachmentKeysOf(file)).map(key => attachmentOf(file, key));
-  return [await pageTextsOf(file), await Promise.all(attached)].flat().join('\n');
-}
-
 describe('a name', () => {
   it('of the sender stays as it was at sending', async () => {
     const envelope = await send(creator, [asSignatory(signer)]);
@@ -38,7 +26,7 @@ describe('a name', () => {
     expect((await sign(signer, envelope)).ownerName).toBe('Creator');
     expect((await feedOf(signer, envelope))[0]).toMatchObject({ actorName: 'Creator' });
 
-    const sealed = await sealedWordsOf(envelope);
+    const sealed = await sealedWordsOf(creator, envelope);
     expect(sealed).toContain('Creator');
     expect(sealed).not.toContain('Renamed');
   });
@@ -53,7 +41,7 @@ describe('a name', () => {
       { type: 'commented', actorName: 'Lic. Urgate', documentName: 'contract.pdf' },
       { type: 'approved', actorName: 'Lic. Urgate' },
     ]);
-    expect(await sealedWordsOf(await sign(signer, envelope))).not.toMatch(/\bOther\b/);
+    expect(await sealedWordsOf(creator, await sign(signer, envelope))).not.toMatch(/\bOther\b/);
   });
 });
 
@@ -73,6 +61,7 @@ it('seals the fact of a correction, and nothing that is a stranger’s or the cr
   await correct(asSignatory(signer));
 
   const sealed = await sealedWordsOf(
+    creator,
     await sign(signer, await signer.call('getEnvelope', envelope)),
   );
   expect(sealed).toContain(`s•••@m••• -> ${signer.email}`);

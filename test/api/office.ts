@@ -1,6 +1,8 @@
-import { createDraft, signRequest } from '@test/support/envelopes';
+import { createDraft, download, signRequest, whenSealed } from '@test/support/envelopes';
+import { attachmentKeysOf, attachmentOf, pageTextsOf, saveIn } from '@test/support/pdf-tools';
 import { textPdf } from '@test/support/pdfs';
 import { codeFrom, signIn } from '@test/support/people';
+import { folderForTest } from '@test/support/platform';
 import { startTestSandbox } from '@test/support/sandbox';
 import { waitFor } from '@test/support/wait-for';
 import { formOf, strictClientOf } from './strict-client';
@@ -80,4 +82,12 @@ export async function auditTrailOf(office, envelope) {
     .orderBy('sequence')
     .execute();
   return events.map(({ type }) => type);
+}
+
+/** The words on a signed PDF's pages and in everything attached to it. */
+export async function sealedWordsOf(reader, envelope) {
+  const { documents } = await whenSealed(reader, envelope);
+  const file = await saveIn(folderForTest(), await download(reader, documents[0].id, 'signed'));
+  const attached = (await attachmentKeysOf(file)).map(key => attachmentOf(file, key));
+  return [await pageTextsOf(file), await Promise.all(attached)].flat().join('\n');
 }

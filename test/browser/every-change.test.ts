@@ -44,6 +44,7 @@ const sendToAll = (lastSignatory = last) =>
       signatory(first),
       signatory(lastSignatory),
       observer(watcher),
+      observer({ email: 'accounts@example.com', name: 'Contabilidad' }),
     ],
   });
 
@@ -53,7 +54,7 @@ const watchAsEachReader = (path: string, words: string) =>
 
 const stored = ({ id }) => creator.api('getEnvelope', { id });
 
-/** In the order in which they can happen to one envelope: the act, and what every reader sees. */
+/** In the order in which they can happen to one envelope: the act, and what comes or goes. */
 const ENVELOPE_CHANGES = {
   viewed: [({ id }) => approver.api('viewEnvelope', { id }), 'Reviewer · Viewed'],
   commented: [
@@ -64,6 +65,12 @@ const ENVELOPE_CHANGES = {
     ({ id, participants: [, { id: participantId }] }) =>
       creator.api('updateParticipant', { id, participantId, body: { name: 'Xóchitl Casas' } }),
     'Xóchitl Casas',
+  ],
+  observer_removed: [
+    ({ id, participants }) =>
+      creator.api('removeParticipant', { id, participantId: participants.at(-1).id }),
+    'Contabilidad',
+    'hidden',
   ],
   rescheduled: [
     ({ id }) => creator.api('updateEnvelope', { id, body: { deadlineAt: '2099-03-15T18:00:00Z' } }),
@@ -158,10 +165,10 @@ it('shows every reader each step of an envelope’s life', async () => {
   const envelope = await sendToAll();
   await button(inbox, /In progress 0 of 2$/).waitFor();
   const pages = await watchAsEachReader(`/envelope/${envelope.id}`, '0 of 2 signed');
-  for (const [act, words] of Object.values(ENVELOPE_CHANGES)) {
-    await allShow(pages, words, 'hidden');
+  for (const [act, words, state] of Object.values(ENVELOPE_CHANGES)) {
+    await allShow(pages, words, state ? 'visible' : 'hidden');
     await act(envelope);
-    await allShow(pages, words);
+    await allShow(pages, words, state);
   }
   await allShow(pages, 'Preparing the signed PDFs', 'hidden');
   await button(inbox, /Completed 2 of 2$/).waitFor();
@@ -202,7 +209,7 @@ it('shows every reader a comment, and then its deletion', async () => {
 
 it('takes the envelope from someone corrected away, on screen and on their device', async () => {
   const { id, participants } = await sendEnvelope(creator, {
-    message: 'For your eyes',
+    title: 'For your eyes',
     participants: [signatory(mistaken)],
   });
   const inbox = await watch(mistaken, '/', 'To act 1');

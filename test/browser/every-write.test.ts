@@ -151,6 +151,18 @@ const WRITES: Partial<Record<CallName, (stage: Stage) => Promise<void>>> = {
     await seeNo(fernando.name);
     expect((await stored()).participants).toEqual([]);
   },
+  async correctAndResend({ sent, envelopes }) {
+    const { page, press, see, seeNoSheet } = await sent();
+    await press('Envelope options', 'Correct a participant', /^Fernando/);
+    await page.getByRole('radio', { name: 'Witness' }).click();
+    await press('Correct and send again', 'Void and send again');
+    await seeNoSheet();
+    await see('Witness · ');
+    expect((await envelopes()).map(({ status }) => status).sort()).toEqual([
+      'in_progress',
+      'voided',
+    ]);
+  },
   async viewEnvelope({ me, sent }) {
     const { see, stored } = await sent([signatory(me)]);
     await see('Party · Viewed');
@@ -162,6 +174,16 @@ const WRITES: Partial<Record<CallName, (stage: Stage) => Promise<void>>> = {
     await signerOn(page).addCredential(credential);
     await signerOn(page).sign(credential.password);
     await press('Back to the envelope');
+    await see('Completed · 1 of 1 signed');
+    expect((await stored()).signatures).toHaveLength(1);
+  },
+  async signSimple({ me, sent }) {
+    const { page, press, see, stored } = await sent(
+      [{ ...signatory(me), method: 'autograph' }],
+      '/sign',
+    );
+    await signerOn(page).drawAutograph();
+    await press('Continue', 'Accept and sign');
     await see('Completed · 1 of 1 signed');
     expect((await stored()).signatures).toHaveLength(1);
   },

@@ -1,17 +1,14 @@
 import type { Envelope, NewEnvelope } from '@core/schemas/envelope';
-import { changeEnvelope } from '@server/consequences/change-envelope';
+import { changeEnvelope, type CallersWrite } from '@server/consequences/change-envelope';
 import type { Handler } from '@server/http/handler';
 import { inTransaction } from '@server/http/idempotency';
-import type { Database } from '@server/platform/database/database';
-import type { Services } from '@server/platform/services';
-import type { UserRow } from '@server/schema/account-rows';
 import { ensureSender } from '@server/store/accounts/ensure-sender';
 import { presentEnvelope } from '@server/store/envelopes/present-envelope';
 import { insertDraft, type LockedEnvelope } from '@server/store/envelopes/save-envelope';
 
 /** `fill` adds whatever the draft starts with. */
 export async function createDraft(
-  call: { services: Services; transaction: Database; caller: UserRow },
+  call: CallersWrite,
   fields: NewEnvelope,
   fill?: (draft: LockedEnvelope) => Promise<void>,
 ): Promise<Envelope> {

@@ -1,7 +1,8 @@
 import { LacreError, refuseIf } from '@core/errors';
 import { MAX_RECIPIENTS_AN_HOUR } from '@core/limits';
 import { sendProblem } from '@core/rules/contents';
-import { changeEnvelope } from '@server/consequences/change-envelope';
+import type { Envelope } from '@core/schemas/envelope';
+import { changeEnvelope, type CallersWrite } from '@server/consequences/change-envelope';
 import type { Handler } from '@server/http/handler';
 import { inTransaction } from '@server/http/idempotency';
 import { HOUR_MS } from '@server/platform/time';
@@ -12,12 +13,16 @@ import { saveEnvelope } from '@server/store/envelopes/save-envelope';
 /** Counted in participants, since each is mailed. */
 const SENDING_PER_ACCOUNT = { max: MAX_RECIPIENTS_AN_HOUR, windowMs: HOUR_MS };
 
-export const sendEnvelope: Handler<'sendEnvelope'> = inTransaction(async call => {
-  const { services, transaction, caller, params, body } = call;
-  const sent = await changeEnvelope(call, params.id, 'edit', async ({ envelope, now }) => {
-    const { id, revision, ownerName, participants } = envelope;
+export async function sendDraft(
+  call: CallersWrite,
+  id: string,
+  seenRevision?: number,
+): Promise<Envelope> {
+  const { services, transaction, caller } = call;
+  const sent = await changeEnvelope(call, id, 'edit', async ({ envelope, now }) => {
+    const { revision, ownerName, participants } = envelope;
     ensureSender(services.settings, caller.email);
-    if ((body.revision ?? revision) !== revision) throw new LacreError('draft_changed');
+    if ((seenRevision ?? revision) !== revision) throw new LacreError('draft_changed');
     refuseIf(sendProblem(envelope, new Date(now)));
     const cost = { transaction, uses: participants.length };
     await services.limiter.hit(`sending:${caller.id}`, SENDING_PER_ACCOUNT, cost);
@@ -30,4 +35,8 @@ export const sendEnvelope: Handler<'sendEnvelope'> = inTransaction(async call =>
     return [{ type: 'sent' }];
   });
   return presentEnvelope(sent, call);
-});
+}
+
+export const sendEnvelope: Handler<'sendEnvelope'> = inTransaction(call =>
+  sendDraft(call, call.params.id, call.body.revision),
+);

@@ -1,4 +1,5 @@
 import type { Locale } from '@core/locale';
+import { companyOf } from '@core/messages/company';
 import { CHARACTER_NAMES } from '@core/messages/terms';
 import { participantsInTurn } from '@core/rules/turn';
 import type { MailOccasion } from '@core/schemas/participant';
@@ -12,6 +13,8 @@ interface Addressing {
   to: string;
   locale: Locale;
   url: string;
+  /** The link leads to the corrected copy that took this envelope's place. */
+  linksToReplacement: boolean;
 }
 
 function factsOf(envelope: StoredEnvelope, locale: Locale, reader?: ParticipantRow): Facts {
@@ -27,6 +30,7 @@ function factsOf(envelope: StoredEnvelope, locale: Locale, reader?: ParticipantR
     senderEmail: envelope.ownerEmail,
     documentCount: envelope.documents.length,
     character: reader?.character ? CHARACTER_NAMES[reader.character][locale] : '',
+    company: (reader && companyOf(reader)) ?? '',
     deadline: deadlineAt ? new Date(deadlineAt).toLocaleString(locale, format) : '',
     rejecter: participants.find(({ status }) => status === 'rejected')?.name ?? '',
   };
@@ -36,7 +40,7 @@ function factsOf(envelope: StoredEnvelope, locale: Locale, reader?: ParticipantR
 export function envelopeLetter(
   occasion: MailOccasion,
   envelope: StoredEnvelope,
-  { to, locale, url }: Addressing,
+  { to, locale, url, linksToReplacement }: Addressing,
 ): Letter | null {
   if (!addressesOf(envelope).includes(to)) return null;
   const reader = envelope.participants.find(({ email }) => email === to);
@@ -45,6 +49,13 @@ export function envelopeLetter(
   if (occasion === 'completed') {
     const { label, note, ...text } = words.completed;
     return { ...text, action: { label, url }, notes: [note, words.signIn] };
+  }
+  if (occasion === 'voided' && linksToReplacement) {
+    // They never heard of this one.
+    if (reader?.status === 'pending') return null;
+    const { label, again, note, ...text } = words.replaced;
+    const notes = [reader?.status === 'done' ? again : note];
+    return { ...text, quote: envelope.voidReason, action: { label, url }, notes };
   }
   if (occasion === 'voided') {
     const { subject, label, note, [envelope.voidCause ?? 'creator']: opening } = words.voided;
@@ -57,6 +68,7 @@ export function envelopeLetter(
   const { label, note, ...invitation } = words.invitation[reader.role];
   const { subject, opening } =
     occasion === 'turn' || occasion === 'deadline' ? words[occasion] : invitation;
+  const isSimple = reader.method === 'autograph';
   const mustWait = reader.role === 'signatory' && !participantsInTurn(envelope).includes(reader);
   return {
     subject: occasion === 'reminder' ? `${words.reminder}: ${subject}` : subject,
@@ -66,7 +78,8 @@ export function envelopeLetter(
     notes: [
       ...(mustWait ? [words.afterReview] : []),
       ...(envelope.deadlineAt && occasion !== 'deadline' ? [words.deadlineNote] : []),
-      note,
+      isSimple ? words.simpleSignature : note,
+      ...(reader.representedTaxId && !isSimple ? [words.companyCredential] : []),
       words.signIn,
     ],
   };

@@ -8,6 +8,8 @@ export interface Facts {
   senderEmail: string;
   documentCount: number;
   character: string;
+  /** Whom the reader represents. Empty where the sender named nobody. */
+  company: string;
   deadline: string;
   rejecter: string;
 }
@@ -18,6 +20,9 @@ interface Words {
   deadline: { subject: string; opening: string };
   completed: { subject: string; opening: string; label: string; note: string };
   voided: Record<'subject' | 'label' | 'note' | VoidCause, string>;
+  replaced: Record<'subject' | 'opening' | 'label' | 'again' | 'note', string>;
+  simpleSignature: string;
+  companyCredential: string;
   reminder: string;
   afterReview: string;
   deadlineNote: string;
@@ -30,16 +35,18 @@ function english({
   senderEmail,
   documentCount,
   character,
+  company,
   deadline,
   rejecter,
 }: Facts): Words {
   const documents = documentCount === 1 ? '1 document' : `${documentCount} documents`;
   const sent = `${sender} (${senderEmail}) sent you “${title}” (${documents})`;
+  const capacity = company ? `${character} on behalf of ${company}` : character;
   return {
     invitation: {
       signatory: {
         subject: `${sender} asks you to sign “${title}”`,
-        opening: `${sent} to sign as ${character}.`,
+        opening: `${sent} to sign as ${capacity}.`,
         label: 'Read and sign',
         note: 'You need your SAT e.firma: the .cer file, the .key file and its password. Your key and password never leave your device, and Lacre never asks for them by e-mail.',
       },
@@ -58,7 +65,7 @@ function english({
     },
     turn: {
       subject: `It is your turn to sign “${title}”`,
-      opening: `The review is over. ${sent} to sign as ${character}, and you can sign now.`,
+      opening: `The review is over. ${sent} to sign as ${capacity}, and you can sign now.`,
     },
     deadline: {
       subject: `New deadline for “${title}”`,
@@ -78,6 +85,18 @@ function english({
       label: 'Open the envelope',
       note: 'It can no longer be signed. You do not have to do anything.',
     },
+    replaced: {
+      subject: `“${title}” was corrected and sent again`,
+      opening: `${sender} voided “${title}” to correct a participant’s details, and sent it again with the same documents. This is the reason:`,
+      label: 'Open the new envelope',
+      again:
+        'Your signature stays with the voided envelope and does not carry over. We will ask for it again when it is your turn.',
+      note: 'The earlier envelope can no longer be signed.',
+    },
+    simpleSignature:
+      'This is a simple signature: you confirm your e-mail with a code, accept a consent text and draw your signature on screen. You need no certificate, key or password.',
+    companyCredential:
+      'Sign with your own e.firma or with that company’s. No other company’s is accepted.',
     reminder: 'Reminder',
     afterReview: 'It is being reviewed first. We will write again when you can sign.',
     deadlineNote: `Deadline: ${deadline} (Mexico City time).`,
@@ -91,16 +110,18 @@ function spanish({
   senderEmail,
   documentCount,
   character,
+  company,
   deadline,
   rejecter,
 }: Facts): Words {
   const documents = documentCount === 1 ? '1 documento' : `${documentCount} documentos`;
   const sent = `${sender} (${senderEmail}) te envió “${title}” (${documents})`;
+  const capacity = company ? `${character}, en representación de ${company}` : character;
   return {
     invitation: {
       signatory: {
         subject: `${sender} te pide firmar “${title}”`,
-        opening: `${sent} para que firmes como ${character}.`,
+        opening: `${sent} para que firmes como ${capacity}.`,
         label: 'Leer y firmar',
         note: 'Necesitas tu e.firma del SAT: el archivo .cer, el archivo .key y su contraseña. Tu clave privada y tu contraseña nunca salen de tu dispositivo, y Lacre nunca las pide por correo.',
       },
@@ -119,7 +140,7 @@ function spanish({
     },
     turn: {
       subject: `Es tu turno de firmar “${title}”`,
-      opening: `La revisión terminó. ${sent} para que firmes como ${character}, y ya puedes hacerlo.`,
+      opening: `La revisión terminó. ${sent} para que firmes como ${capacity}, y ya puedes hacerlo.`,
     },
     deadline: {
       subject: `Nueva fecha límite para “${title}”`,
@@ -139,6 +160,18 @@ function spanish({
       label: 'Abrir el sobre',
       note: 'Ya no se puede firmar. No tienes que hacer nada.',
     },
+    replaced: {
+      subject: `“${title}” se corrigió y se envió de nuevo`,
+      opening: `${sender} anuló “${title}” para corregir los datos de un participante y lo envió de nuevo con los mismos documentos. Este es el motivo:`,
+      label: 'Abrir el sobre nuevo',
+      again:
+        'Tu firma se queda en el sobre anulado y no pasa al nuevo. Te la pediremos otra vez cuando sea tu turno.',
+      note: 'El sobre anterior ya no se puede firmar.',
+    },
+    simpleSignature:
+      'Es una firma simple: confirmas tu correo con un código, aceptas un texto de consentimiento y trazas tu firma en la pantalla. No necesitas certificado, clave ni contraseña.',
+    companyCredential:
+      'Firma con tu propia e.firma o con la de esa empresa. No se acepta la de ninguna otra.',
     reminder: 'Recordatorio',
     afterReview: 'Primero pasa por revisión. Te escribiremos de nuevo cuando puedas firmar.',
     deadlineNote: `Fecha límite: ${deadline} (hora de la Ciudad de México).`,

@@ -53,11 +53,15 @@ export const sendEnvelopeMail: Job<'send-envelope-mail'> = {
     const { occasion, envelopeId, to } = mail;
     const envelope = await loadEnvelope(database, envelopeId);
     const locale = await localeOf(database, [to, envelope.ownerEmail]);
-    const participant = envelope.participants.find(({ email }) => email === to);
+    const { replacedById } = envelope;
+    const replacement = replacedById ? await loadEnvelope(database, replacedById) : undefined;
+    const inReplacement = replacement?.participants.find(({ email }) => email === to);
+    const participant = inReplacement ?? envelope.participants.find(({ email }) => email === to);
     const url = participant
       ? invitationUrlOf(participant, settings)
       : `${settings.publicUrl}/envelope/${envelopeId}`;
-    const letter = envelopeLetter(occasion, envelope, { to, locale, url });
+    const linksToReplacement = inReplacement !== undefined;
+    const letter = envelopeLetter(occasion, envelope, { to, locale, url, linksToReplacement });
     if (!letter) return noteResult(services, mail, null);
 
     const answer = await mailer.send({ to, ...renderLetter(letter, locale) });

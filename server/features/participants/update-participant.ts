@@ -1,30 +1,41 @@
-import { refuseIf } from '@core/errors';
-import { participantProblem } from '@core/rules/contents';
+import { LacreError, refuseIf } from '@core/errors';
+import { changedFields, correctableFields, frozenField } from '@core/rules/corrections';
+import { canHaveMark } from '@core/rules/marks';
 import { refusalOf } from '@core/rules/permissions';
-import { NewParticipant } from '@core/schemas/participant';
 import { changeEnvelope } from '@server/consequences/change-envelope';
+import type { Happening } from '@server/consequences/outcome';
 import type { Handler } from '@server/http/handler';
 import { inTransaction } from '@server/http/idempotency';
-import { parseInput } from '@server/http/parse-input';
+import { parseParticipantChange } from '@server/http/parse-participant-change';
 import { presentEnvelope } from '@server/store/envelopes/present-envelope';
-import { saveParticipant } from '@server/store/envelopes/save-envelope';
+import { saveCorrection, type ParticipantChange } from '@server/store/envelopes/save-correction';
+import { saveParticipant, type LockedEnvelope } from '@server/store/envelopes/save-envelope';
+import { removeMarksOf } from '@server/store/envelopes/save-marks';
 import { findById } from '@server/store/envelopes/stored-envelope';
-import { correctParticipant } from './correct-participant';
+
+async function correct(
+  { transaction, envelope }: LockedEnvelope,
+  change: ParticipantChange,
+): Promise<Happening[]> {
+  const changed = changedFields(change.stored, change.wanted);
+  if (changed.length === 0) return [];
+  const field = frozenField(changed, correctableFields(envelope, change.stored));
+  if (field === 'role' || field === 'character') throw new LacreError('not_draft');
+  if (field) throw new LacreError('not_correctable', { field });
+  return [{ type: 'corrected', details: await saveCorrection(transaction, change) }];
+}
 
 export const updateParticipant: Handler<'updateParticipant'> = inTransaction(async call => {
-  const { transaction, caller, params, body, locale } = call;
+  const { transaction, caller, params } = call;
   const after = await changeEnvelope(call, params.id, 'read', async locked => {
     const { envelope } = locked;
     const isDraft = envelope.status === 'draft';
     refuseIf(refusalOf(isDraft ? 'edit' : 'manage', envelope, caller));
 
-    const stored = findById(envelope.participants, params.participantId);
-    const wanted = parseInput(NewParticipant, { ...stored, ...body }, locale);
-    const others = envelope.participants.filter(other => other !== stored);
-    refuseIf(participantProblem(others, wanted.email));
-
-    if (!isDraft) return correctParticipant(locked, stored, wanted);
-    await saveParticipant(transaction, stored.id, wanted);
+    const change = parseParticipantChange(call, envelope);
+    if (!isDraft) return correct(locked, change);
+    await saveParticipant(transaction, change.stored.id, change.wanted);
+    if (!canHaveMark(change.wanted)) await removeMarksOf(locked, change.stored.id);
     return [{ type: 'edited' }];
   });
   return findById(presentEnvelope(after, call).participants, params.participantId);

@@ -1,7 +1,8 @@
-import { correctableFields } from '@core/rules/contents';
+import { correctableFields } from '@core/rules/corrections';
 import { may } from '@core/rules/permissions';
 import { isCreator, type Caller } from '@core/rules/state';
 import { actionFor } from '@core/rules/turn';
+import { participantWarnings } from '@core/rules/warnings';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import { PERMISSIONS, type Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
@@ -63,6 +64,7 @@ function presentParticipant(
     invitationUrl:
       forCreator && envelope.status !== 'draft' ? invitationUrlOf(row, services.settings) : null,
     correctableFields: forCreator ? correctableFields(envelope, row) : [],
+    warnings: forCreator ? participantWarnings(row, envelope.participants) : [],
   };
 }
 
@@ -100,6 +102,7 @@ export function presentEnvelope(envelope: StoredEnvelope, reader: Reader): Envel
     status: envelope.status,
     voidReason: envelope.voidReason,
     voidCause: envelope.voidCause,
+    replacedById: envelope.replacedById,
     deadlineAt: envelope.deadlineAt,
     reminderEveryDays: envelope.reminderEveryDays,
     lastRemindedAt: envelope.lastRemindedAt,

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
-import type { CorrectableField } from '@core/schemas/participant';
+import { displayEmail, readMailbox } from '@core/email';
 import { FormField } from '@/components/FormField';
 import { useTexts } from '@/contexts/language';
 import { PARTICIPANT_FORM_TEXTS } from '@/lang/participant-form';
@@ -10,26 +9,37 @@ const KEYBOARDS = {
   email: { inputMode: 'email', autoCapitalize: 'none' },
   name: { autoCapitalize: 'words' },
   expectedTaxId: { autoCapitalize: 'characters' },
+  representedName: { autoCapitalize: 'words' },
+  representedTaxId: { autoCapitalize: 'characters' },
 } as const;
 
 interface Props {
-  control: ParticipantForm['control'];
-  name: CorrectableField;
+  form: ParticipantForm;
+  name: keyof typeof KEYBOARDS;
+  hint?: string | null;
 }
 
-export function ParticipantField({ control, name }: Props): ReactNode {
+export function ParticipantField({ form, name, hint }: Props): ReactNode {
   const t = useTexts(PARTICIPANT_FORM_TEXTS);
-  const represents = useWatch({ control, name: 'character' }) === 'legal_representative';
-  const taxIdHint = represents ? t.representativeHint : t.taxIdHint;
+
+  function splitMailbox(typed: string): void {
+    const mailbox = readMailbox(typed);
+    if (!mailbox.name) return;
+    const asTyped = { shouldDirty: true, shouldValidate: true };
+    form.setValue('email', displayEmail(mailbox.address), asTyped);
+    if (!form.getValues('name')?.trim()) form.setValue('name', mailbox.name, asTyped);
+  }
+
   return (
     <FormField
       {...KEYBOARDS[name]}
-      control={control}
+      control={form.control}
       name={name}
       label={t[name]}
-      hint={name === 'expectedTaxId' ? taxIdHint : null}
+      hint={hint}
       autoComplete="off"
       autoCorrect={false}
+      onChangeText={name === 'email' ? splitMailbox : undefined}
     />
   );
 }

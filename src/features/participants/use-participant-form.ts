@@ -1,22 +1,32 @@
 import type { UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
+import { displayEmail } from '@core/email';
 import { ERROR_MESSAGES } from '@core/messages/errors';
 import { participantProblem } from '@core/rules/contents';
-import { NewParticipant, type Participant } from '@core/schemas/participant';
+import {
+  NewParticipant,
+  signingFieldsOf,
+  type Participant,
+  type TypedParticipant,
+} from '@core/schemas/participant';
 import { useSchemaForm } from '@/components/use-schema-form';
 import { useLocale } from '@/contexts/language';
 
-type Typed = v.InferInput<typeof NewParticipant>;
-export type ParticipantForm = UseFormReturn<Typed, unknown, NewParticipant>;
+export type ParticipantForm = UseFormReturn<TypedParticipant, unknown, NewParticipant>;
 
-/** `person` has an id when they are already one of the `participants`. */
+/** Something half typed must not block saving from a field that is no longer shown. */
+export const ShownFields = v.pipe(
+  v.custom<TypedParticipant>(() => true),
+  v.transform((typed): TypedParticipant => ({ ...typed, ...signingFieldsOf(typed) })),
+  NewParticipant,
+);
+
 export function useParticipantForm(
   person: Partial<Participant>,
-  participants: readonly Participant[],
+  others: readonly Participant[],
 ): ParticipantForm {
-  const others = participants.filter(({ id }) => id !== person.id);
   const schema = v.pipe(
-    NewParticipant,
+    ShownFields,
     v.forward(
       v.check(
         ({ email }) => participantProblem(others, email) !== 'duplicate_email',
@@ -25,11 +35,14 @@ export function useParticipantForm(
       ['email'],
     ),
   );
-  return useSchemaForm<Typed, NewParticipant>(schema, {
-    email: person.email ?? '',
+  return useSchemaForm<TypedParticipant, NewParticipant>(schema, {
+    email: displayEmail(person.email ?? ''),
     name: person.name ?? '',
     role: person.role ?? 'signatory',
     character: person.character ?? 'party',
     expectedTaxId: person.expectedTaxId ?? '',
+    method: person.method ?? 'efirma',
+    representedTaxId: person.representedTaxId ?? '',
+    representedName: person.representedName ?? '',
   });
 }

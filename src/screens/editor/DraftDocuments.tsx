@@ -28,6 +28,7 @@ export function DraftDocuments({ draft, uploads, onOpen }: Props): ReactNode {
   const errorText = useErrorText();
   const online = useOnline();
   const { documents } = draft.contents;
+  const alreadySigned = documents.filter(one => one.earlierSignatureCount).map(one => one.fileName);
   const empty = documents.length + uploads.unfinished.length === 0;
 
   return (
@@ -56,12 +57,14 @@ export function DraftDocuments({ draft, uploads, onOpen }: Props): ReactNode {
           icon="add-circle-outline"
           tone="primary"
           title={t.addDocuments}
-
           disabled={!online}
           onPress={uploads.pick}
         />
       </ReorderableRows>
       {empty && <Footnote>{t.documentLimits}</Footnote>}
+      {alreadySigned.length > 0 && (
+        <Notice tone="waiting" message={t.alreadySigned(alreadySigned)} />
+      )}
       {uploads.refusals.map(({ fileName, error }, index) => (
         <Notice
           key={index}

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { CHARACTER_NAMES, ROLE_NAMES } from '@core/messages/terms';
 import { ORDERINGS } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
 import { useOnline } from '@/api/use-online';
@@ -8,10 +7,10 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Segmented } from '@/components/Segmented';
 import { useAccount } from '@/contexts/account';
-import { useLocale, useTexts } from '@/contexts/language';
+import { useTexts } from '@/contexts/language';
+import { ParticipantRow } from '@/features/participants/ParticipantRow';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { PARTICIPANT_FORM_TEXTS } from '@/lang/participant-form';
-import { joinWithDots } from '@/lang/texts';
 import { Footnote } from './Footnote';
 import { orderAfterMove } from './reorder';
 import { ReorderableRows } from './ReorderableRows';
@@ -33,7 +32,6 @@ interface Props {
 export function DraftParticipants({ draft, onAdd, onOpen }: Props): ReactNode {
   const t = useTexts(EDITOR_TEXTS);
   const { add } = useTexts(PARTICIPANT_FORM_TEXTS);
-  const locale = useLocale();
   const { email, fullName, taxId } = useAccount();
   const offline = !useOnline();
   const { participants, ordering } = draft.contents;
@@ -59,10 +57,9 @@ export function DraftParticipants({ draft, onAdd, onOpen }: Props): ReactNode {
             draft.arrange({ participantOrder: orderAfterMove(participants, ...move) })
           }
           renderRow={(member, handle) => (
-            <Row
+            <ParticipantRow
+              participant={member}
               icon={icon}
-              title={member.name}
-              subtitle={`${joinWithDots((member.character ? CHARACTER_NAMES[member.character] : ROLE_NAMES[role])[locale], member.expectedTaxId)}\n${member.email}`}
               trailing={handle}
               onPress={() => onOpen(member)}
             />
@@ -74,7 +71,6 @@ export function DraftParticipants({ draft, onAdd, onOpen }: Props): ReactNode {
           icon="person-add-outline"
           tone="primary"
           title={add}
-
           disabled={offline}
           onPress={() => onAdd({})}
         />

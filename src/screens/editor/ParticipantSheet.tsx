@@ -2,23 +2,16 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { CHARACTER_NAMES, ROLE_NAMES } from '@core/messages/terms';
-import {
-  CHARACTERS,
-  ROLES,
-  type NewParticipant,
-  type Participant,
-  type Role,
-} from '@core/schemas/participant';
-import { isTaxId, normalizeTaxId } from '@core/tax-id';
+import { ROLE_NAMES } from '@core/messages/terms';
+import { ROLES, type NewParticipant, type Participant } from '@core/schemas/participant';
 import { useWriter } from '@/api/writes';
-import { Chips } from '@/components/Chips';
 import { FormSheet } from '@/components/FormSheet';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import type { SheetControl } from '@/components/use-sheets';
 import { useLocale, useTexts } from '@/contexts/language';
 import { ParticipantField } from '@/features/participants/ParticipantField';
+import { SignatoryFields } from '@/features/participants/SignatoryFields';
 import { useParticipantForm } from '@/features/participants/use-participant-form';
 import { COMMON_TEXTS } from '@/lang/common';
 import { PARTICIPANT_FORM_TEXTS } from '@/lang/participant-form';
@@ -39,10 +32,9 @@ export function ParticipantSheet({ sheet, draft, person }: Props): ReactNode {
   const locale = useLocale();
   const write = useWriter();
   // Someone whom an unconfirmed try has added must not count as their own duplicate.
-  const [others] = useState(draft.contents.participants);
+  const [others] = useState(draft.contents.participants.filter(({ id }) => id !== person.id));
   const form = useParticipantForm(person, others);
-  const { control, setValue } = form;
-  const [role, character] = useWatch({ control, name: ['role', 'character'] });
+  const [role, method] = useWatch({ control: form.control, name: ['role', 'method'] });
   const saving = useMutation({
     mutationFn: (body: NewParticipant) =>
       draft.change(id =>
@@ -55,14 +47,6 @@ export function ParticipantSheet({ sheet, draft, person }: Props): ReactNode {
       sheet.close();
     },
   });
-
-  function changeRole(chosen: Role): void {
-    // A half-typed tax ID would block saving from a field that is no longer shown.
-    if (chosen !== role && !isTaxId(normalizeTaxId(form.getValues('expectedTaxId') ?? ''))) {
-      form.resetField('expectedTaxId');
-    }
-    setValue('role', chosen, { shouldDirty: true });
-  }
 
   return (
     <FormSheet
@@ -78,30 +62,15 @@ export function ParticipantSheet({ sheet, draft, person }: Props): ReactNode {
           label={t.role}
           options={ROLES.map(value => ({ value, label: ROLE_NAMES[value][locale] }))}
           value={role}
-          onChange={changeRole}
+          onChange={chosen => form.setValue('role', chosen, { shouldDirty: true })}
         />
         <Text variant="caption" tone="neutral" center>
-          {t[role]}
+          {role === 'signatory' && method === 'autograph' ? t.simpleSignatory : t[role]}
         </Text>
       </View>
-      <ParticipantField control={control} name="email" />
-      <ParticipantField control={control} name="name" />
-      {role === 'signatory' && (
-        <>
-          <View style={{ gap: space.xs }}>
-            <Text variant="caption" tone="neutral">
-              {t.character}
-            </Text>
-            <Chips
-              label={t.character}
-              options={CHARACTERS.map(value => ({ value, label: CHARACTER_NAMES[value][locale] }))}
-              value={character}
-              onChange={chosen => setValue('character', chosen, { shouldDirty: true })}
-            />
-          </View>
-          <ParticipantField control={control} name="expectedTaxId" />
-        </>
-      )}
+      <ParticipantField form={form} name="email" />
+      <ParticipantField form={form} name="name" />
+      {role === 'signatory' && <SignatoryFields form={form} others={others} />}
     </FormSheet>
   );
 }

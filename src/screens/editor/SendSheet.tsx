@@ -1,9 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
+import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import type { SheetControl } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
+import { ParticipantRow } from '@/features/participants/ParticipantRow';
+import { WarningNotices } from '@/features/participants/WarningNotices';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { hasChanged, sendDraft } from './send-draft';
 import type { Draft } from './use-draft';
@@ -37,6 +40,13 @@ export function SendSheet({ sheet, draft }: { sheet: SheetControl; draft: Draft 
       busy={busy}
       error={sending.error}
       onConfirm={sending.mutate}
-    />
+    >
+      <WarningNotices participants={seen.participants} />
+      <Card inner>
+        {seen.participants.map(participant => (
+          <ParticipantRow key={participant.id} participant={participant} />
+        ))}
+      </Card>
+    </ConfirmSheet>
   );
 }

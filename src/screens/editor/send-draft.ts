@@ -1,5 +1,6 @@
 import type { ApiClient } from '@core/api/client';
 import { LacreError } from '@core/errors';
+import { PARTICIPANT_FIELDS } from '@core/schemas/participant';
 import { readEnvelope } from '@/api/envelopes';
 import type { DraftContents } from './use-draft';
 
@@ -8,13 +9,7 @@ function shownOf(draft: DraftContents): string {
   return JSON.stringify([
     [draft.title, draft.message, draft.ordering, draft.deadlineAt, draft.reminderEveryDays],
     draft.documents.map(({ id }) => id),
-    draft.participants.map(one => [
-      one.email,
-      one.name,
-      one.role,
-      one.character,
-      one.expectedTaxId,
-    ]),
+    draft.participants.map(one => PARTICIPANT_FIELDS.map(field => one[field])),
   ]);
 }
 

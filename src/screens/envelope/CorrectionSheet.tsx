@@ -1,58 +1,96 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+import { changedFields, frozenField } from '@core/rules/corrections';
 import type { Envelope } from '@core/schemas/envelope';
-import type { NewParticipant, Participant } from '@core/schemas/participant';
+import type { NewParticipant, Participant, ParticipantChanges } from '@core/schemas/participant';
 import { useWriter } from '@/api/writes';
+import { Card } from '@/components/Card';
 import { FormSheet } from '@/components/FormSheet';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
+import { Row } from '@/components/Row';
 import type { SheetControl } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { ParticipantField } from '@/features/participants/ParticipantField';
-import { useParticipantForm } from '@/features/participants/use-participant-form';
+import { SignatoryFields } from '@/features/participants/SignatoryFields';
+import { ShownFields, useParticipantForm } from '@/features/participants/use-participant-form';
 import { COMMON_TEXTS } from '@/lang/common';
-import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
+import { CORRECTION_TEXTS } from '@/lang/correction';
 
 interface Props {
   sheet: SheetControl;
   envelope: Envelope;
+  /** As they were when the sheet opened. */
   participant: Participant;
+  onResend: (changes: ParticipantChanges) => void;
+  onRemove: () => void;
 }
 
-export function CorrectionSheet({ sheet, envelope, participant }: Props): ReactNode {
-  const t = useTexts(ENVELOPE_MENU_TEXTS);
+export function CorrectionSheet(props: Props): ReactNode {
+  const { sheet, envelope, participant } = props;
+  const { id: participantId, role } = participant;
+  const t = useTexts(CORRECTION_TEXTS);
   const common = useTexts(COMMON_TEXTS);
-  const fields = participant.correctableFields;
   const write = useWriter();
-  const form = useParticipantForm(participant, envelope.participants);
+  const others = envelope.participants.filter(({ id }) => id !== participantId);
+  // Someone may sign while this is open.
+  const correctable =
+    envelope.participants.find(({ id }) => id === participantId)?.correctableFields ?? [];
+  const form = useParticipantForm(participant, others);
+  const typed = v.safeParse(ShownFields, useWatch({ control: form.control }));
   const correction = useMutation({
-    mutationFn: (person: NewParticipant) =>
-      write('updateParticipant', {
-        id: envelope.id,
-        participantId: participant.id,
-        body: Object.fromEntries(fields.map(field => [field, person[field]])),
-      }),
+    mutationFn: (body: ParticipantChanges) =>
+      write('updateParticipant', { id: envelope.id, participantId, body }),
     onSuccess: () => sheet.close(),
   });
 
+  const needsResending = (wanted: NewParticipant): boolean =>
+    frozenField(changedFields(participant, wanted), correctable) !== undefined;
+
+  function submit(wanted: NewParticipant): void {
+    // Only what changed here, so as not to undo a correction from another device.
+    const changes = Object.fromEntries(
+      changedFields(participant, wanted).map(field => [field, wanted[field]]),
+    );
+    if (needsResending(wanted)) props.onResend(changes);
+    else correction.mutate(changes);
+  }
+
+  function limitText(): string | null {
+    if (correctable.length === 0) return t.hasActed;
+    if (role !== 'signatory' || correctable.includes('expectedTaxId')) return null;
+    return correctable.includes('email') ? t.onlyNamesAndEmail : t.onlyNames;
+  }
+
+  const limit = limitText();
   return (
     <FormSheet
       sheet={sheet}
       title={t.correctNamed(participant.name)}
-      submitLabel={common.save}
+      submitLabel={typed.success && needsResending(typed.output) ? t.correctAndResend : common.save}
       dirty={form.formState.isDirty}
       mutation={correction}
-      onSubmit={form.handleSubmit(person => correction.mutate(person))}
+      onSubmit={form.handleSubmit(submit)}
     >
-      {!fields.includes('name') && (
-        <Text variant="detail" tone="neutral" center>
-          {t.onlyEmail}
-        </Text>
+      {limit !== null && <Notice tone="primary" message={limit} />}
+      <ParticipantField
+        form={form}
+        name="email"
+        hint={correctable.includes('email') ? t.newAddressHint : null}
+      />
+      <ParticipantField form={form} name="name" />
+      {role === 'signatory' && <SignatoryFields form={form} others={others} />}
+      {role === 'observer' && (
+        <Card inner>
+          <Row
+            icon="person-remove-outline"
+            tone="bad"
+            title={t.removeObserver}
+            onPress={props.onRemove}
+          />
+        </Card>
       )}
-      {fields.map(name => (
-        <ParticipantField key={name} control={form.control} name={name} />
-      ))}
-      <Notice tone="primary" message={t.newAddressHint} />
     </FormSheet>
   );
 }

@@ -1,14 +1,18 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { participantOf } from '@core/rules/state';
 import { participantsInTurn } from '@core/rules/turn';
 import type { Envelope } from '@core/schemas/envelope';
 import { Notice } from '@/components/Notice';
+import { TextButton } from '@/components/TextButton';
 import { useAccount } from '@/contexts/account';
 import { useFormat, useLocale, useTexts } from '@/contexts/language';
 import { EarlyCheckLink } from '@/features/signing/EarlyCheckLink';
+import { CORRECTION_TEXTS } from '@/lang/correction';
 import { ENVELOPE_TEXTS, REMINDER_TEXTS } from '@/lang/envelope';
 import { SCHEDULE_TEXTS } from '@/lang/schedule';
 import { voidReasonText } from '@/lang/void-reason';
+import { routes } from '@/routes';
 
 /** Worst first: a reminder counts as sent only once every one of its mails has been. */
 const REMINDER_STATES = [
@@ -31,12 +35,28 @@ function ReminderNotice({ envelope }: { envelope: Envelope }): ReactNode {
 
 export function EnvelopeNotices({ envelope }: { envelope: Envelope }): ReactNode {
   const t = useTexts(ENVELOPE_TEXTS);
+  const correction = useTexts(CORRECTION_TEXTS);
   const { due } = useTexts(SCHEDULE_TEXTS);
   const { dateTime } = useFormat();
   const locale = useLocale();
   const me = participantOf(envelope, useAccount());
-  const { status, deadlineAt } = envelope;
+  const { status, deadlineAt, replacedById } = envelope;
 
+  if (replacedById) {
+    return (
+      <Notice
+        tone="waiting"
+        icon="swap-horizontal"
+        message={correction.replaced(envelope.ownerName, envelope.voidReason ?? '')}
+        action={
+          <TextButton
+            label={correction.openReplacement}
+            onPress={() => router.replace(routes.envelope(replacedById))}
+          />
+        }
+      />
+    );
+  }
   if (status === 'voided') return <Notice tone="bad" message={voidReasonText(envelope)[locale]} />;
   if (envelope.sealingHeldUp) return <Notice tone="waiting" message={t.sealingHeldUp} />;
   if (status === 'completed') {

@@ -1,21 +1,25 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
-import type { Participant } from '@core/schemas/participant';
+import type { Participant, ParticipantChanges } from '@core/schemas/participant';
 import { useWriter } from '@/api/writes';
 import { Card } from '@/components/Card';
-import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import type { Sheets } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { InvitationLinksSheet } from '@/features/participants/InvitationLinksSheet';
+import { ParticipantRow } from '@/features/participants/ParticipantRow';
 import { ScheduleSheet } from '@/features/schedule/ScheduleSheet';
-import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
+import { CORRECTION_TEXTS } from '@/lang/correction';
 import { CorrectionSheet } from './CorrectionSheet';
 import { MenuSheet, type MenuOption } from './MenuSheet';
 import { ReasonSheet } from './ReasonSheet';
+import { RemoveObserverSheet } from './RemoveObserverSheet';
+import { ResendSheet } from './ResendSheet';
 
 export type EnvelopeSheet =
-  { kind: 'menu' | MenuOption } | { kind: 'correct'; participant: Participant };
+  | { kind: 'menu' | MenuOption }
+  | { kind: 'correct' | 'remove'; participant: Participant }
+  | { kind: 'resend'; participant: Participant; changes: ParticipantChanges };
 
 interface Props {
   sheets: Sheets<EnvelopeSheet>;
@@ -23,16 +27,19 @@ interface Props {
 }
 
 export function EnvelopeSheets({ sheets, envelope }: Props): ReactNode {
-  const t = useTexts(ENVELOPE_MENU_TEXTS);
+  const t = useTexts(CORRECTION_TEXTS);
   const { current } = sheets;
   const { id, status } = envelope;
   const write = useWriter();
 
-  // Once the envelope has ended, whoever ended it, only the menu has anything left to offer.
+  // A form has nothing left to offer once the envelope has ended, or its participant has gone.
+  const about = current && 'participant' in current ? current.participant : null;
+  const hasGone = about !== null && !envelope.participants.some(one => one.id === about.id);
+  const isMoot = status !== 'in_progress' || hasGone;
   const closeForms = useEffectEvent(() => current?.kind === 'menu' || sheets.close());
   useEffect(() => {
-    if (status !== 'in_progress') closeForms();
-  }, [status]);
+    if (isMoot) closeForms();
+  }, [isMoot]);
 
   switch (current?.kind) {
     case 'menu':
@@ -56,25 +63,33 @@ export function EnvelopeSheets({ sheets, envelope }: Props): ReactNode {
       return (
         <Sheet {...sheets.props} title={t.correctSomeone}>
           <Card inner>
-            {envelope.participants
-              .filter(participant => participant.correctableFields.length > 0)
-              .map(participant => (
-                <Row
-                  key={participant.id}
-                  icon="person-outline"
-                  title={participant.name}
-                  subtitle={participant.email}
-                  chevron
-                  onPress={() => sheets.open({ kind: 'correct', participant })}
-                />
-              ))}
+            {envelope.participants.map(participant => (
+              <ParticipantRow
+                key={participant.id}
+                participant={participant}
+                chevron
+                onPress={() => sheets.open({ kind: 'correct', participant })}
+              />
+            ))}
           </Card>
         </Sheet>
       );
-    case 'correct':
+    case 'correct': {
+      const { participant } = current;
       return (
-        <CorrectionSheet sheet={sheets} envelope={envelope} participant={current.participant} />
+        <CorrectionSheet
+          sheet={sheets}
+          envelope={envelope}
+          participant={participant}
+          onResend={changes => sheets.open({ kind: 'resend', participant, changes })}
+          onRemove={() => sheets.open({ kind: 'remove', participant })}
+        />
       );
+    }
+    case 'resend':
+      return <ResendSheet sheet={sheets} envelope={envelope} {...current} />;
+    case 'remove':
+      return <RemoveObserverSheet sheet={sheets} observer={current.participant} />;
     default:
       return null;
   }

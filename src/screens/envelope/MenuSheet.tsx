@@ -15,6 +15,7 @@ import { useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
 import { ScheduleRow } from '@/features/schedule/ScheduleRow';
 import { COMMON_TEXTS } from '@/lang/common';
+import { CORRECTION_TEXTS } from '@/lang/correction';
 import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
 import { INVITATION_TEXTS } from '@/lang/invitation';
 import { routes } from '@/routes';
@@ -31,6 +32,7 @@ interface Props {
 export function MenuSheet({ sheet, envelope, onOpen }: Props): ReactNode {
   const t = useTexts(ENVELOPE_MENU_TEXTS);
   const common = useTexts(COMMON_TEXTS);
+  const { correctSomeone } = useTexts(CORRECTION_TEXTS);
   const { links } = useTexts(INVITATION_TEXTS);
   const write = useWriter();
   const online = useOnline();
@@ -49,7 +51,6 @@ export function MenuSheet({ sheet, envelope, onOpen }: Props): ReactNode {
       ? 0
       : Math.ceil(secondsUntilReminder(envelope, openedAt) / 60);
   const hasLinks = envelope.participants.some(one => one.invitationUrl);
-  const correctable = envelope.participants.some(one => one.correctableFields.length);
 
   return (
     <Sheet {...sheet.props} title={t.options} dismissible={!action.isPending}>
@@ -68,15 +69,13 @@ export function MenuSheet({ sheet, envelope, onOpen }: Props): ReactNode {
             <Row icon="link-outline" title={links} chevron onPress={() => onOpen('links')} />
           )}
           <ScheduleRow schedule={envelope} onPress={() => onOpen('schedule')} />
-          {correctable && (
-            <Row
-              icon="person-outline"
-              title={t.correctSomeone}
-              chevron
-              disabled={disabled}
-              onPress={() => onOpen('choose')}
-            />
-          )}
+          <Row
+            icon="person-outline"
+            title={correctSomeone}
+            chevron
+            disabled={disabled}
+            onPress={() => onOpen('choose')}
+          />
         </Card>
       )}
       <Card inner>

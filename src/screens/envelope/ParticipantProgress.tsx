@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CHARACTER_NAMES, ROLE_NAMES } from '@core/messages/terms';
+import { displayEmail } from '@core/email';
+import { isCreator } from '@core/rules/state';
 import { actingOrder, participantsInTurn } from '@core/rules/turn';
 import type { Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
@@ -12,10 +13,13 @@ import { TextButton } from '@/components/TextButton';
 import { Timeline, type StepState, type TimelineStep } from '@/components/Timeline';
 import { useAccount } from '@/contexts/account';
 import { useFormat, useLocale, useTexts } from '@/contexts/language';
+import { CORRECTION_TEXTS } from '@/lang/correction';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
-import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
+import { partText } from '@/lang/participant';
+import { PARTICIPANT_WARNING_TEXTS } from '@/lang/participant-form';
 import { joinWithDots } from '@/lang/texts';
 import { space } from '@/theme';
+import { ParticipantFacts } from './ParticipantFacts';
 
 interface Props {
   envelope: Envelope;
@@ -24,7 +28,8 @@ interface Props {
 
 export function ParticipantProgress({ envelope, onCorrect }: Props): ReactNode {
   const t = useTexts(ENVELOPE_TEXTS);
-  const menu = useTexts(ENVELOPE_MENU_TEXTS);
+  const { correct, correctNamed } = useTexts(CORRECTION_TEXTS);
+  const warningTexts = useTexts(PARTICIPANT_WARNING_TEXTS);
   const locale = useLocale();
   const { dateTime } = useFormat();
   const user = useAccount();
@@ -45,38 +50,71 @@ export function ParticipantProgress({ envelope, onCorrect }: Props): ReactNode {
     return lastMail?.status === 'sent' ? t.notified : t.notOpened;
   }
 
-  function mailTrouble({ email, lastMail, mailUndelivered }: Participant): string | null {
-    if (mailUndelivered) return t.undelivered(email);
-    return lastMail?.status === 'waiting' ? t.mailWaiting : null;
+  function summaryOf(participant: Participant): { title: string; detail: string } {
+    const { name, email, lastMail, actedAt } = participant;
+    const reminded = !actedAt && lastMail?.occasion === 'reminder' && lastMail.status === 'sent';
+    return {
+      title: email === user.email ? t.you(name) : name,
+      detail: joinWithDots(
+        partText(participant, locale),
+        latestNews(participant),
+        reminded && t.reminded,
+      ),
+    };
+  }
+
+  function troubleOf(participant: Participant): ReactNode {
+    const { name, email, lastMail, mailUndelivered, correctableFields, warnings } = participant;
+    const isCorrectable = correctableFields.length > 0;
+    const mistakes = [
+      ...(mailUndelivered ? [t.undelivered(displayEmail(email))] : []),
+      ...(isCorrectable ? warnings.map(warning => warningTexts[warning]) : []),
+    ];
+    const isWaiting = !mailUndelivered && lastMail?.status === 'waiting';
+    const lines = isWaiting ? [t.mailWaiting, ...mistakes] : mistakes;
+    if (lines.length === 0) return null;
+    return (
+      <View style={[styles.warning, participant.role === 'observer' && styles.underRow]}>
+        {lines.map(line => (
+          <Text key={line} variant="detail" tone="waiting">
+            {line}
+          </Text>
+        ))}
+        {isCorrectable && mistakes.length > 0 && (
+          <TextButton
+            icon="create-outline"
+            label={correct}
+            accessibilityLabel={correctNamed(name)}
+            onPress={() => onCorrect(participant)}
+          />
+        )}
+      </View>
+    );
   }
 
   function stepOf(participant: Participant): TimelineStep {
-    const { id, name, email, role, character, lastMail, actedAt } = participant;
-    const part = character ? CHARACTER_NAMES[character] : ROLE_NAMES[role];
-    const trouble = mailTrouble(participant);
-    const reminded = !actedAt && lastMail?.occasion === 'reminder' && lastMail.status === 'sent';
-    const correction = participant.correctableFields.length > 0 && (
-      <TextButton
-        icon="create-outline"
-        label={menu.correct}
-        accessibilityLabel={menu.correctNamed(name)}
-        onPress={() => onCorrect(participant)}
-      />
-    );
     return {
-      key: id,
-      title: email === user.email ? t.you(name) : name,
-      detail: joinWithDots(part[locale], latestNews(participant), reminded && t.reminded),
+      ...summaryOf(participant),
+      key: participant.id,
       state: stateOf(participant),
-      children: trouble !== null && (
-        <View style={styles.warning}>
-          <Text variant="detail" tone="waiting">
-            {trouble}
-          </Text>
-          {participant.mailUndelivered && correction}
-        </View>
+      children: (
+        <>
+          <ParticipantFacts envelope={envelope} participant={participant} />
+          {troubleOf(participant)}
+        </>
       ),
     };
+  }
+
+  function observerRow(observer: Participant): ReactNode {
+    const { title, detail } = summaryOf(observer);
+    const address = isCreator(envelope, user) ? `\n${displayEmail(observer.email)}` : '';
+    return (
+      <View key={observer.id}>
+        <Row icon="person-outline" title={title} subtitle={detail + address} />
+        {troubleOf(observer)}
+      </View>
+    );
   }
 
   return (
@@ -88,14 +126,7 @@ export function ParticipantProgress({ envelope, onCorrect }: Props): ReactNode {
       </Section>
       {observers.length > 0 && (
         <Section icon="eye-outline" title={t.observers}>
-          <Card>
-            {observers.map(stepOf).map(({ key, title, detail, children }) => (
-              <View key={key}>
-                <Row icon="person-outline" title={title} subtitle={detail} />
-                {children && <View style={styles.underRow}>{children}</View>}
-              </View>
-            ))}
-          </Card>
+          <Card>{observers.map(observerRow)}</Card>
         </Section>
       )}
     </>

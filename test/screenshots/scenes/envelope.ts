@@ -1,4 +1,5 @@
 import { COMMON_TEXTS } from '@/lang/common';
+import { CORRECTION_TEXTS } from '@/lang/correction';
 import { ENVELOPE_TEXTS as T } from '@/lang/envelope';
 import { ENVELOPE_MENU_TEXTS as MENU } from '@/lang/envelope-menu';
 import { PACKAGE_TEXTS } from '@/lang/package';
@@ -56,7 +57,7 @@ const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open
     participants: [signatory({ ...fernando, email: 'fernando@example.invalid' }), observer(kemper)],
   });
   await page.goto(`/envelope/${minutes.id}`);
-  const correct = button(page, say(MENU.correctNamed(fernando.name)));
+  const correct = button(page, say(CORRECTION_TEXTS.correctNamed(fernando.name)));
   await correct.waitFor();
   await shoot(page, 'envelope-undelivered');
   await correct.click();

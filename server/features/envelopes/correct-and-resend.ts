@@ -1,0 +1,47 @@
+import { LacreError } from '@core/errors';
+import { changedFields } from '@core/rules/corrections';
+import { changeEnvelope } from '@server/consequences/change-envelope';
+import type { Happening } from '@server/consequences/outcome';
+import type { Handler } from '@server/http/handler';
+import { inTransaction } from '@server/http/idempotency';
+import { parseParticipantChange } from '@server/http/parse-participant-change';
+import { saveCorrection, type ParticipantChange } from '@server/store/envelopes/save-correction';
+import {
+  saveAsVoided,
+  saveEnvelope,
+  type LockedEnvelope,
+} from '@server/store/envelopes/save-envelope';
+import { copyEnvelope } from './copy-envelope';
+import { sendDraft } from './send-envelope';
+
+/** A mistyped address must not keep the voided envelope, unless it has signed or approved it. */
+async function withdrawOldAddress(
+  { transaction }: LockedEnvelope,
+  { stored, wanted: { email } }: ParticipantChange,
+): Promise<Happening[]> {
+  if (email === stored.email || stored.status === 'done') return [];
+  const details = await saveCorrection(transaction, { stored, wanted: { ...stored, email } });
+  return [{ type: 'corrected', details }];
+}
+
+/** Voids an envelope and sends a corrected copy, which everyone signs anew: all of that or none. */
+export const correctAndResend: Handler<'correctAndResend'> = inTransaction(async call => {
+  const { reason } = call.body;
+  const voided = await changeEnvelope(call, call.params.id, 'manage', async locked => {
+    const change = parseParticipantChange(call, locked.envelope);
+    if (changedFields(change.stored, change.wanted).length === 0) {
+      throw new LacreError('invalid_request', { field: 'body' });
+    }
+    const withdrawal = await withdrawOldAddress(locked, change);
+    await saveAsVoided(locked, 'creator', reason);
+    return [...withdrawal, { type: 'voided', details: { reason } }];
+  });
+
+  const { stored, wanted } = parseParticipantChange(call, voided);
+  const participants = voided.participants.map(row =>
+    row === stored ? { ...row, ...wanted } : row,
+  );
+  const copy = await copyEnvelope(call, { ...voided, participants });
+  await saveEnvelope(call.transaction, voided.id, { replacedById: copy.id });
+  return sendDraft(call, copy.id);
+});

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { participantWarnings } from '@core/rules/warnings';
+import { PARTICIPANT_WARNINGS, type Participant } from '@core/schemas/participant';
+import { Notice } from '@/components/Notice';
+import { useTexts } from '@/contexts/language';
+import { PARTICIPANT_WARNING_TEXTS } from '@/lang/participant-form';
+
+/** A notice for each kind of likely mistake, naming those whom it concerns. */
+export function WarningNotices({ participants }: { participants: Participant[] }): ReactNode {
+  const t = useTexts(PARTICIPANT_WARNING_TEXTS);
+  // The reply to adding one person says nothing of the warnings that this gives the others.
+  const warned = participants.map(person => ({
+    name: person.name,
+    warnings: participantWarnings(person, participants),
+  }));
+  return PARTICIPANT_WARNINGS.map(warning => {
+    const names = warned
+      .filter(({ warnings }) => warnings.includes(warning))
+      .map(({ name }) => name);
+    return (
+      names.length > 0 && (
+        <Notice key={warning} tone="waiting" message={`${names.join(', ')}\n${t[warning]}`} />
+      )
+    );
+  });
+}

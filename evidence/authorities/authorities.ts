@@ -3,6 +3,7 @@ import { LacreError, type ErrorCode } from '@core/errors';
 import type { TrustSource, TrustStore } from '../trust/trust-store';
 import { checkSigner, probeResponder, type SignerStanding } from './check-signer';
 import type { AuthorityContext } from './context';
+import { NotServedError } from './http';
 import { requestRecord, requestTimestamp, type Stamp } from './request-token';
 import type { AuthoritySettings } from './settings';
 
@@ -15,6 +16,15 @@ export interface Authorities {
   timestamp(digest: Uint8Array): Promise<Stamp>;
   conserve(digest: Uint8Array): Promise<Stamp>;
   probeOcsp(): Promise<void>;
+}
+
+/** The order reached the authority, and its answer came too late or was of no use. */
+export function mayHaveBeenCharged(failure: unknown): boolean {
+  return (
+    failure instanceof LacreError &&
+    ['timestamp_unavailable', 'conservation_unavailable'].includes(failure.code) &&
+    !(failure.cause instanceof NotServedError)
+  );
 }
 
 export function createAuthorities(

@@ -9,10 +9,14 @@ import type { Endpoint } from './settings';
 
 const MAX_REPLY_BYTES = 256 * 1024;
 const ACCEPTED = 202;
+const GATEWAY_TIMEOUT = 504;
 const ASK_AGAIN_MS = 500;
 
 // Offered finite-field Diffie-Hellman, SAT's responder may pick a group that Node refuses.
 const CIPHERS = `${tls.DEFAULT_CIPHERS}:!DHE`;
+
+/** The service could not be reached or turned the call away, so it has nothing to charge for. */
+export class NotServedError extends Error {}
 
 export interface Message {
   contentType: string;
@@ -39,7 +43,9 @@ async function send(
   } catch (error) {
     const wasClosedWhileIdle = request.reusedSocket && !signal.aborted;
     if (wasClosedWhileIdle) return send(endpoint, message, signal);
-    throw error;
+    throw request.writableFinished
+      ? error
+      : new NotServedError('It cannot be reached', { cause: error });
   }
 }
 
@@ -64,7 +70,8 @@ async function call(
   const body = await readBody(reply);
   const { statusCode: status = 0 } = reply;
   if (status >= 200 && status < 300) return { status, body };
-  throw refusal(`The service answered HTTP ${status}`, body, { ...endpoint, ...message });
+  const refused = refusal(`The service answered HTTP ${status}`, body, { ...endpoint, ...message });
+  throw status === GATEWAY_TIMEOUT ? refused : new NotServedError(refused.message);
 }
 
 async function within(

@@ -1,5 +1,8 @@
+import { createAuthorities } from '@evidence/authorities/authorities';
+import { emptyTrust } from '@evidence/trust/trust-store';
 import { sealDocument } from '@server/features/sealing/seal-document';
 import { refuse } from '@server/platform/database/dialect';
+import { createPurchases } from '@server/platform/purchases/purchases';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@server/platform/time';
 import { sweepPurchases } from '@server/store/sweep-purchases';
 import { onCluster } from '@test/support/cluster-data';
@@ -10,6 +13,7 @@ import {
   whenSealed,
 } from '@test/support/envelopes';
 import { autographPng } from '@test/support/pdfs';
+import { answering, unusedUrl } from '@test/support/pki';
 import JSZip from 'jszip';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
@@ -46,6 +50,12 @@ const sendTo = (participant, fields = {}) =>
 const approvalOf = ({ id }, drawing = 0) => ({
   id,
   body: { autograph: autographPng(200 + drawing, 100).toString('base64') },
+});
+
+const asSimpleSigner = person => ({ ...asSignatory(person), method: 'autograph' });
+const simpleSigningOf = (envelope, drawing?) => ({
+  id: envelope.id,
+  body: { ...approvalOf(envelope, drawing).body, consent: true },
 });
 
 function takeDown(service) {
@@ -93,6 +103,7 @@ describe.each([
   it.each([
     ['signEnvelope', asSignatory, each => signingOf(signer, each), { ocsp: 1, ...ONE_SIGNING }],
     ['approveEnvelope', asReviewer, approvalOf, { ocsp: 0, ...ONE_OF_EACH }],
+    ['signSimple', asSimpleSigner, simpleSigningOf, { ocsp: 0, ...ONE_OF_EACH }],
   ])('to %s pay once, and all succeed', async (call, role, inputFor, price) => {
     const envelope = await sendTo(role(signer));
     const input = await inputFor(envelope);
@@ -112,6 +123,7 @@ describe('a caller who varies the request', () => {
   it.each([
     ['signEnvelope', asSignatory, withNewCertificate, ONE_SIGNING],
     ['approveEnvelope', asReviewer, approvalOf, ONE_OF_EACH],
+    ['signSimple', asSimpleSigner, simpleSigningOf, ONE_OF_EACH],
   ])('in ten calls at once to %s pays for one', async (call, role, inputFor, price) => {
     const envelope = await sendTo(role(signer));
     const inputs = await atOnce(10, at => inputFor(envelope, at));
@@ -235,6 +247,36 @@ it.runIf(onCluster)('a claim that a dead server left runs out', async () => {
   await database.insertInto('claims').values(claim).execute();
   expect((await sign(signer, envelope)).signatures).toHaveLength(2);
   expect(await database.selectFrom('claims').selectAll().execute()).toEqual([]);
+});
+
+describe('an authority that fails for a day, asked every ten minutes,', () => {
+  const status = code => (_, response) => void response.writeHead(code).end();
+
+  it.each([
+    ['answers too late', () => null, 15],
+    ['answers with no stamp', () => 'Gracias', 15],
+    ['hangs up', (_, response) => void response.destroy(), 15],
+    ['is behind a gateway that gives up', status(504), 15],
+    ['turns every order away', status(503), 144],
+    ['cannot be reached', null, 144],
+  ])('and %s', async (_, answer, expectedOrders) => {
+    const url = answer ? await answering(answer) : await unusedUrl();
+    let now = Date.now();
+    const clock = () => new Date(now);
+    const settings = { timestamp: { url }, timeoutMs: answer?.length === 0 ? 20 : 30_000 };
+    const authorities = createAuthorities(settings, emptyTrust(), clock);
+    const { claim } = createPurchases(database, clock, office.services.log);
+    const subject = randomUUID();
+    let orders = 0;
+    for (let attempt = 0; attempt < 144; attempt++, now += 10 * MINUTE_MS) {
+      const order = ledger => {
+        orders++;
+        return ledger.keep('stamp', authorities.timestamp(Buffer.alloc(32)), each => each.response);
+      };
+      await expect(claim(subject, order)).rejects.toThrow();
+    }
+    expect(orders).toBe(expectedOrders);
+  });
 });
 
 describe('a seal', () => {

@@ -69,6 +69,15 @@ export async function answering(
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
 
+/** A loopback address that was just given up, so that nothing listens there. */
+export async function unusedUrl() {
+  const server = createServer();
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return `http://127.0.0.1:${port}`;
+}
+
 /** "code: cause" of a refusal, or "accepted". */
 export const outcomeOf = (call: Promise<unknown>) =>
   call.then(

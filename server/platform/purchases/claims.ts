@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Database } from '../database/database';
 import { isPostgres } from '../database/dialect';
 import type { Log } from '../log';
+import { createOneAtATime } from '../one-at-a-time';
 import { later } from '../time';
 
 declare module '../database/platform-tables' {
@@ -69,15 +70,6 @@ export function createClaims(database: Database, log: Log): Claim {
   const claim: Claim = isPostgres(database)
     ? claimAmongServers(database, log)
     : (_subjectId, work) => work();
-  const lastInQueue = new Map<string, Promise<unknown>>();
-
-  return (subjectId, work) => {
-    const turn = Promise.allSettled([lastInQueue.get(subjectId)]).then(() =>
-      claim(subjectId, work),
-    );
-    lastInQueue.set(subjectId, turn);
-    return turn.finally(() => {
-      if (lastInQueue.get(subjectId) === turn) lastInQueue.delete(subjectId);
-    });
-  };
+  const oneAtATime = createOneAtATime();
+  return (subjectId, work) => oneAtATime(subjectId, () => claim(subjectId, work));
 }

@@ -1,10 +1,18 @@
 import type { Clock } from '@core/clock';
+import { LacreError } from '@core/errors';
+import { mayHaveBeenCharged } from '@evidence/authorities/authorities';
 import type { Ledger } from '@evidence/proofs/ledger';
+import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import type { Database } from '../database/database';
 import type { Log } from '../log';
+import { HOUR_MS, MINUTE_MS } from '../time';
 import { createClaims } from './claims';
+
+const LOSS = 'loss';
+const LOSSES_WITHOUT_WAIT = 3;
+const MAX_WAIT_MS = 4 * HOUR_MS;
 
 interface PurchaseRow {
   subjectId: string;
@@ -56,6 +64,14 @@ function createSaver(database: Database): (rows: PurchaseRow[]) => Promise<void>
   };
 }
 
+/** An answer that comes late or wrong may be charged for, so each such attempt doubles the wait. */
+function refuseWhileWaiting(lossTimes: number[], now: Date): void {
+  if (lossTimes.length < LOSSES_WITHOUT_WAIT) return;
+  const pauseMs = Math.min(MINUTE_MS * 2 ** (lossTimes.length - LOSSES_WITHOUT_WAIT), MAX_WAIT_MS);
+  const retryAfterSeconds = Math.ceil((Math.max(...lossTimes) + pauseMs - now.getTime()) / 1000);
+  if (retryAfterSeconds > 0) throw new LacreError('rate_limited', { retryAfterSeconds });
+}
+
 export function createPurchases(database: Database, clock: Clock, log: Log): Purchases {
   const claim = createClaims(database, log);
   const save = createSaver(database);
@@ -71,6 +87,11 @@ export function createPurchases(database: Database, clock: Clock, log: Log): Pur
       .selectAll()
       .where('subjectId', '=', subjectId)
       .execute();
+    const losses = rows.filter(({ name }) => name.startsWith(`${LOSS} `));
+    refuseWhileWaiting(
+      losses.map(({ boughtAt }) => Date.parse(boughtAt)),
+      clock(),
+    );
     const notes: Pick<PurchaseRow, 'name' | 'content'>[] = [];
     const orders: Promise<unknown>[] = [];
 
@@ -91,7 +112,13 @@ export function createPurchases(database: Database, clock: Clock, log: Log): Pur
       });
     } finally {
       // When one order fails, the others are still on their way, and will be charged for.
-      await Promise.allSettled(orders);
+      const outcomes = await Promise.allSettled(orders);
+      if (outcomes.some(each => each.status === 'rejected' && mayHaveBeenCharged(each.reason))) {
+        const name = `${LOSS} ${randomUUID()}`;
+        await save([
+          { subjectId, name, content: Buffer.alloc(0), boughtAt: clock().toISOString() },
+        ]);
+      }
     }
   }
 

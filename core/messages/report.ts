@@ -57,10 +57,56 @@ export const APPROVAL_NOTE: Translated = {
   es: 'Aprobación registrada por el operador para este correo',
 };
 
-export const READING_COPY_NOTE: Translated = {
-  en: 'The pages shown are a reading copy. What was signed is original.pdf, attached to the signed PDF.',
-  es: 'Las páginas que se muestran son una copia de lectura. Lo que se firmó es original.pdf, adjunto al PDF firmado.',
+export const EARLIER_SEALS: Translated = { en: 'Earlier signatures', es: 'Firmas anteriores' };
+
+export const EARLIER_SEAL_UNCONFIRMED: Translated = {
+  en: 'Earlier signatures that claim to be Lacre’s could not be confirmed. To see why, check the attached original.pdf by itself.',
+  es: 'No se pudieron confirmar unas firmas anteriores que dicen ser de Lacre. Para saber por qué, verifica por separado el adjunto original.pdf.',
 };
+
+export interface Caveat extends Translated {
+  kind: 'reading_copy' | 'earlier_signatures' | 'simple_signatures' | 'same_signer';
+  appliesTo(report: Report): boolean;
+}
+
+const CAVEATS: Caveat[] = [
+  {
+    kind: 'reading_copy',
+    appliesTo: report => report.readingCopy,
+    en: 'The pages shown are a reading copy. What was signed is original.pdf, attached to the signed PDF.',
+    es: 'Las páginas que se muestran son una copia de lectura. Lo que se firmó es original.pdf, adjunto al PDF firmado.',
+  },
+  {
+    kind: 'earlier_signatures',
+    appliesTo: report => report.earlierSeals.length > 0,
+    en: 'The document already had signatures, which PDF readers show only in original.pdf. Lacre’s are listed below.',
+    es: 'El documento ya tenía firmas, que los lectores de PDF solo muestran en original.pdf. Las de Lacre aparecen abajo.',
+  },
+  {
+    kind: 'earlier_signatures',
+    appliesTo: report => report.uncheckedSignatures,
+    en: 'The document has earlier signatures that Lacre did not check, such as another product’s. They are kept in original.pdf.',
+    es: 'El documento tiene firmas anteriores que Lacre no verificó, como las de otro producto. Se conservan en original.pdf.',
+  },
+  {
+    kind: 'simple_signatures',
+    appliesTo: report => report.simpleSigners.length > 0,
+    en: 'It has simple signatures, which were drawn by hand and are backed by no e.firma.',
+    es: 'Tiene firmas simples, que se trazaron a mano y no están respaldadas por una e.firma.',
+  },
+  {
+    kind: 'same_signer',
+    appliesTo: ({ signers, simpleSigners }) =>
+      [...signers, ...simpleSigners].some(({ sameSignerAs }) => sameSignerAs.length > 0),
+    en: 'Two or more signatories signed with the same e.firma or tax ID, so they may be one person.',
+    es: 'Dos o más firmantes firmaron con la misma e.firma o el mismo RFC, así que pueden ser una sola persona.',
+  },
+];
+
+/** What a reader must know beside the verdict, whichever it is. */
+export function caveatsOf(report: Report): Caveat[] {
+  return CAVEATS.filter(({ appliesTo }) => appliesTo(report));
+}
 
 /** Heads the title and other facts that no trusted seal vouches for. */
 export const UNCONFIRMED_FACTS: Translated = {

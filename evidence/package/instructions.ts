@@ -4,15 +4,17 @@ import { OPENSSL_STEPS } from './openssl-steps';
 const TRUST_NOTES = '{"format": 1, "confirmed": [], "recordPolicies": ["<OID>"]}';
 
 const INTRODUCTION: Translated = {
-  en: `LACRE EVIDENCE FILE, FORMAT 1
+  en: `LACRE EVIDENCE FILE, FORMAT 2
 
 original.pdf            the document that was signed
 signed.pdf              the document with its evidence pages, under the operator's seal;
                         every file from manifest.json down is also attached to it
 signed.pdf.nom151.tsr   a NOM-151 conservation record over signed.pdf
 manifest.json           the envelope, its participants, file hashes and the audit trail
-signatures/<id>/        each signatory's signatures (.p7s), time stamps (.tsr), record
+signatures/<id>/        each e.firma's signatures (.p7s), time stamps (.tsr), record
                         (.nom151.tsr), statement, certificate and status answer (ocsp.der)
+simple-signatures/<id>/ each simple signature's autograph, statement (with the consent text),
+                        time stamp and record; no certificate stands behind it
 approvals/<id>/         each reviewer's autograph, statement, time stamp and record
 chain.pem               issuers' certificates: a help in building paths, never trust
 
@@ -38,21 +40,23 @@ With Lacre:    lacre verify signed.pdf --trust /path/to/trust
 
 Without it, you need OpenSSL 3 and a POSIX shell, and no network. The lines below that start
 with "|" are one script. Read it first, as you would any script that came with a file, or
-take this README from a source that you trust: its script fits any file of format 1. Then,
-in the unpacked folder, to which it adds nothing:
+take this README from a source that you trust: its script fits any file of format 1 or 2.
+Then, in the unpacked folder, to which it adds nothing:
 
   TRUST=/path/to/trust sh -c "$(sed -n 's/^| //p' README.txt)"
 
 The evidence is good only if the last line is "VERIFICADO / VERIFIED".`,
-  es: `ARCHIVO DE EVIDENCIA DE LACRE, FORMATO 1
+  es: `ARCHIVO DE EVIDENCIA DE LACRE, FORMATO 2
 
 original.pdf            el documento que se firmó
 signed.pdf              el documento con sus hojas de evidencia, bajo el sello del operador;
                         lleva adjuntos todos los archivos de manifest.json en adelante
 signed.pdf.nom151.tsr   constancia de conservación NOM-151 de signed.pdf
 manifest.json           el sobre, sus participantes, las huellas de los archivos y la bitácora
-signatures/<id>/        de cada firmante: firmas (.p7s), sellos de tiempo (.tsr), constancia
+signatures/<id>/        de cada e.firma: firmas (.p7s), sellos de tiempo (.tsr), constancia
                         (.nom151.tsr), declaración, certificado y consulta de estado (ocsp.der)
+simple-signatures/<id>/ de cada firma simple: firma autógrafa, declaración (con el texto de
+                        consentimiento), sello y constancia; no la respalda un certificado
 approvals/<id>/         de cada revisor: firma autógrafa, declaración, sello y constancia
 chain.pem               certificados emisores: ayudan a formar la cadena, no dan confianza
 
@@ -78,7 +82,7 @@ Con Lacre:    lacre verify signed.pdf --trust /ruta/de/confianza --lang es
 
 Sin Lacre, bastan OpenSSL 3 y un shell POSIX, sin conexión. Las líneas de abajo que empiezan
 con "|" forman un solo script. Léalo antes, como cualquier script que llegue con un archivo, o
-tome este LEEME de una fuente de su confianza: su script sirve para todo archivo de formato 1.
+tome este LEEME de una fuente de su confianza: su script sirve para los formatos 1 y 2.
 Después, en la carpeta descomprimida, a la que no añade nada:
 
   TRUST=/ruta/de/confianza sh -c "$(sed -n 's/^| //p' LEEME.txt)"

@@ -56,8 +56,8 @@ statement() { # the statement in the folder $1 names it, its $2 $3 and the origi
   grep -qx "participant $(basename "$1")" "$1/statement.txt"
   grep -qx "$2 $(sha "$1/$3")" "$1/statement.txt"
   grep -qx "document $(sha original.pdf)" "$1/statement.txt"
-  sed 3,4d "$1/statement.txt" | cmp - "$W/envelope"
-}`,
+}
+terms() { sed '3,4d;/^consent /d' "$1"; } # what all signatories' statements have in common`,
   },
   {
     en: 'The operator’s seal covers all of signed.pdf, and the loose files are the sealed ones.',
@@ -85,22 +85,27 @@ record signed.pdf.nom151.tsr signed.pdf
 while read -r file from size; do part "$from" "$size" | cmp - "$file"; done < "$W/index"`,
   },
   {
-    en: 'Every signatory that the statements name signed the original and the statement, with an\ne.firma (not an invoice seal, CSD) that has their tax ID and was not revoked within minutes\nof signing.',
-    es: 'Cada firmante que nombran las declaraciones firmó el original y la declaración, con una\ne.firma (no un sello de facturación, CSD) que tiene su RFC y que no estaba revocada a\nminutos de la firma.',
+    en: 'Every signatory that the statements name, but those who sign by autograph, signed the\noriginal and the statement with an e.firma (not an invoice seal, CSD). It has their tax ID,\nis of no company but the one named, and was not revoked within minutes of signing.',
+    es: 'Cada firmante que nombran las declaraciones, salvo los de firma simple, firmó el original\ny la declaración con una e.firma (no un sello de facturación, CSD). Esta tiene su RFC, no\nes de otra empresa que la indicada y no estaba revocada a minutos de la firma.',
     commands: String.raw`
-set -- signatures/*/statement.txt; sed 3,4d "$1" > "$W/envelope"
+set -- $(grep 'signatures/.*/statement.txt' "$W/index" | sort); terms "$1" > "$W/envelope"
 awk -v to="$W/ca" '/BEGIN/ { n++ } { print > (to n) }' chain.pem
 grep '^signatory ' "$W/envelope" > "$W/signatories"
 while read -r role id character rfc; do
+  if grep -q "^simple $id " "$W/envelope"; then continue; fi
   S=signatures/$id; signed_at=$(time_of "$S/document.tsr")
   openssl x509 -inform DER -in "$S/certificate.cer" -out "$W/signer"
   echo "== $role $id $character $rfc"
   openssl x509 -in "$W/signer" -noout -subject -nameopt multiline,utf8,-esc_msb > "$W/name"
   grep commonName "$W/name"; grep "x500UniqueIdentifier .* $rfc" "$W/name"
+  company=$(sed -n "s/^represents $id //p" "$W/envelope")
+  test -z "$company" || grep -Eq "x500UniqueIdentifier *= ($company|$rfc *$)" "$W/name" ||
+    refuse "e.firma de otra empresa / another company's e.firma: $rfc"
   openssl x509 -in "$W/signer" -noout -ext keyUsage | grep -v 'Certificate Sign' |
     grep -q 'Digital Signature, Non Repudiation, .*Data Encipherment, Key Agreement' ||
     refuse "no es una / not an e.firma: $rfc"
   statement "$S" certificate certificate.cer
+  terms "$S/statement.txt" | cmp - "$W/envelope"
   set -- "$W/signers" -nointern -certfile "$W/signer"
   signature "$S/document.p7s" original.pdf "$S/document.tsr" "$@"
   signature "$S/statement.p7s" "$S/statement.txt" "$S/statement.tsr" "$@"
@@ -117,14 +122,27 @@ while read -r role id character rfc; do
 done < "$W/signatories"`,
   },
   {
-    en: 'Every reviewer’s approval has its time stamp and its record.',
-    es: 'La aprobación de cada revisor tiene su sello de tiempo y su constancia.',
+    en: 'Every simple signature (an autograph, which is not an e.firma) and every reviewer’s\napproval is for this envelope, and has its time stamp and its record.',
+    es: 'Cada firma simple (autógrafa, que no es una e.firma) y la aprobación de cada revisor son\nde este sobre, y tienen su sello de tiempo y su constancia.',
     commands: String.raw`
+autograph() { # in the folder $1
+  statement "$1" autograph autograph.png
+  stamp "$1/statement.tsr" "$1/statement.txt"
+  record "$1/statement.nom151.tsr" "$1/statement.txt"
+}
+for id in $(sed -n 's/^simple \([^ ]*\).*/\1/p' "$W/envelope"); do
+  A=simple-signatures/$id; echo "== firma simple / simple signature $id"
+  grep -E "^(signatory $id|simple $id|represents $id) " "$W/envelope"
+  grep '^consent ' "$A/statement.txt"
+  terms "$A/statement.txt" | cmp - "$W/envelope"
+  autograph "$A"
+done
 for id in $(sed -n 's/^reviewer //p' "$W/envelope"); do
   A=approvals/$id; echo "== reviewer $id"
-  statement "$A" autograph autograph.png
-  stamp "$A/statement.tsr" "$A/statement.txt"
-  record "$A/statement.nom151.tsr" "$A/statement.txt"
+  approved="^(envelope |reviewer $id|document )"
+  grep -E "$approved" "$W/envelope" > "$W/approved"
+  grep -E "$approved" "$A/statement.txt" | cmp - "$W/approved"
+  autograph "$A"
 done
 echo 'VERIFICADO / VERIFIED'`,
   },

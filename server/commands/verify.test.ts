@@ -4,7 +4,7 @@ import { makeSealKey } from '@evidence/pki/seal-key';
 import { scratchFolder } from '@test/support/pki';
 import { flipped } from '@test/support/reports';
 import { runCommand } from '@test/support/run-command';
-import { startSealing } from '@test/support/sealed-package';
+import { NAMED_REPRESENTATIVE, PARTY, startSealing, WORKER } from '@test/support/sealed-package';
 import { existsSync } from 'node:fs';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { verifyCommand } from './verify';
@@ -45,6 +45,17 @@ test('says that the pages are a reading copy, and only then', async () => {
   expect((await verify(copy)).out).toMatch(/^VALID\n.*\nThe pages shown are a reading copy/);
   expect((await verify(copy, '--lang', 'es')).out).toContain('copia de lectura');
   expect((await verify(pdf)).out).not.toContain('reading copy');
+});
+
+test('tells a simple signature, the sender’s word and earlier signatures for what they are', async () => {
+  const signers = [NAMED_REPRESENTATIVE, PARTY, { ...WORKER, taxId: PARTY.taxId }];
+  const again = await sealing.seal({ original: signedPdf, signers, reviewers: [] });
+  const { out } = await verify(scratch.write('again.pdf', again.signedPdf));
+  expect(out).toContain('✓ ingrid@example.com · Simple signature · Party');
+  expect(out).toContain('A simple signature is not an e.firma');
+  expect(out).toMatch(/sender:\n.*: Adriana Valle Díaz\n.*: Escuela Kemper Urgate · EKU9003173C9/);
+  expect(out.match(/same e.firma or tax ID/g)).toHaveLength(3);
+  expect(out).toMatch(/Earlier signatures: Valid\n.*FERNANDO CASTILLO ÑABARRO/s);
 });
 
 test('gives the cause of a refusal first, in the reader’s language', async () => {

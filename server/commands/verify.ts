@@ -19,7 +19,7 @@ async function verify(file: string, options: VerifyOptions): Promise<void> {
   if (!folder) console.error('No trust folder was given, so nothing is trusted: use --trust.\n');
   const trust = folder ? await openTrustFolder(folder) : emptyTrust();
 
-  const { report, original } = await verifyFile(bytes, trust);
+  const { report, original } = await verifyFile(bytes, trust, file);
   console.log(
     options.json ? JSON.stringify(report, null, 2) : describeReport(report, options.lang),
   );

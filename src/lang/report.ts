@@ -37,6 +37,7 @@ export const REPORT_TEXTS = {
   originalHash: { en: 'Original · SHA-256', es: 'Original · SHA-256' },
   signedHash: { en: 'Signed PDF · SHA-256', es: 'PDF firmado · SHA-256' },
   signatories: { en: 'Signatories', es: 'Firmantes' },
+  simpleSignatures: { en: 'Simple signatures', es: 'Firmas simples' },
   approvals: { en: 'Approvals', es: 'Aprobaciones' },
   unreadable: { en: 'Could not be read', es: 'No se pudo leer' },
   taxId: { en: 'Tax ID', es: 'RFC' },

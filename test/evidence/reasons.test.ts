@@ -85,6 +85,33 @@ test.each([
   expect(await reportOn(file)).toMatchObject({ verdict, reason });
 });
 
+describe('a file named as the other kind', async () => {
+  const forgery = await textPdf('Debo un millón');
+  const archive = zipOf({ 'signed.pdf': forgery });
+  const original = Buffer.concat([input.original, archive]);
+  const hidingZip = (await sealing.seal({ ...people, original })).signedPdf;
+  const hidingPdf = rawZip([
+    { name: 'Thumbs.db', contents: forgery, method: 0 },
+    { name: 'signed.pdf', contents: signedPdf, method: 8 },
+  ]);
+
+  test.each([
+    [hidingZip, 'a.pdf', 'a.ZIP'],
+    [hidingPdf, 'a.zip', 'a.pdf'],
+  ])('is refused where it would open as a forgery (%#)', async (file, ownName, otherName) => {
+    expect((await verifyFile(file, sealing.trust, ownName)).report.verdict).toBe('valid');
+    const { report } = await verifyFile(file, sealing.trust, otherName);
+    expect(report).toMatchObject({ verdict: 'invalid', reason: 'misnamed' });
+  });
+
+  test.each([
+    ['a.zip', signedPdf],
+    ['a.pdf', evidenceZip],
+  ])('is valid as %s where it hides nothing', async (name, file) => {
+    expect((await verifyFile(file, sealing.trust, name)).report.verdict).toBe('valid');
+  });
+});
+
 test.skipIf(!hasSamples)(
   'of the sample PDFs, just the signed ones have other signatures',
   async () => {

@@ -6,6 +6,7 @@ import { parseCertificate } from '@evidence/pki/certificate';
 import { sha256, sha256Hex } from '@evidence/pki/digest';
 import { makeSealKey } from '@evidence/pki/seal-key';
 import { writeCms } from '@evidence/pki/write-cms';
+import { collectAutographProof } from '@evidence/proofs/collect-autograph-proof';
 import { saveAnchor, saveRevocation } from '@evidence/trust/trust-store';
 import { verifyFile } from '@evidence/verify/verify-file';
 import { followInstructions } from '@test/support/instructions';
@@ -13,7 +14,14 @@ import { attachmentKeysOf, attachmentOf, signaturesOf, unpackIn } from '@test/su
 import { autographPng } from '@test/support/pdfs';
 import { checksThat } from '@test/support/reports';
 import { hasSamples, readSample, samplePath } from '@test/support/samples';
-import { PARTY, REPRESENTATIVE, startSealing, WITNESS } from '@test/support/sealed-package';
+import {
+  NAMED_REPRESENTATIVE,
+  PARTY,
+  REPRESENTATIVE,
+  startSealing,
+  WITNESS,
+  WORKER,
+} from '@test/support/sealed-package';
 import { sign } from 'node:crypto';
 import { appendFileSync, cpSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
@@ -25,19 +33,19 @@ const sealing = await startSealing({ clock: () => now });
 afterAll(() => sealing.close());
 
 const { input, evidenceZip, signedPdf } = await sealing.seal({
-  signers: [WITNESS, REPRESENTATIVE],
+  signers: [WITNESS, NAMED_REPRESENTATIVE, WORKER],
 });
-const [reviewer, witness, representative] = input.envelope.participants.map(({ id }) => id);
+const [reviewer, witness, representative, worker] = input.envelope.participants.map(({ id }) => id);
 const unpacked = (zip = evidenceZip) => unpackIn(sealing.dataDir, zip);
 
-it('lays the evidence file out as format 1, and attaches the same files to the PDF', async () => {
+it('lays the evidence file out as format 2, and attaches the same files to the PDF', async () => {
   const folder = await unpacked();
   const signerFiles = id =>
     ['document.p7s', 'document.tsr', 'document.nom151.tsr', 'certificate.cer', 'ocsp.der']
       .concat('statement.txt', 'statement.p7s', 'statement.tsr')
       .map(file => `signatures/${id}/${file}`);
   const attached = ['autograph.png', 'statement.txt', 'statement.tsr', 'statement.nom151.tsr']
-    .map(file => `approvals/${reviewer}/${file}`)
+    .flatMap(file => [`approvals/${reviewer}/${file}`, `simple-signatures/${worker}/${file}`])
     .concat(signerFiles(witness), signerFiles(representative))
     .concat('manifest.json', 'chain.pem', 'LEEME.txt', 'README.txt');
   const loose = readdirSync(folder, { recursive: true }).filter(name => name.includes('.'));
@@ -63,9 +71,10 @@ describe('the openssl commands in the instructions', () => {
     const { verified, output } = followInstructions(await unpacked(), sealing.trustFolder, file);
     expect(verified, output).toBe(true);
     expect(output).toContain('FERNANDO CASTILLO ÑABARRO');
-    // Time stamps: the seal's, two a signatory, the reviewer's. CMS: five signatures, four records.
-    expect(output.match(/^Verification: OK/gm)).toHaveLength(6);
-    expect(output.match(/Verification successful/g)).toHaveLength(9);
+    expect(output).toContain(`simple signature ${worker}`);
+    // Time stamps: the seal's, two an e.firma, one an autograph. CMS: five signatures, five records.
+    expect(output.match(/^Verification: OK/gm)).toHaveLength(7);
+    expect(output.match(/Verification successful/g)).toHaveLength(10);
     expect(output.match(/Response verify OK/g)).toHaveLength(2);
   });
 
@@ -121,8 +130,8 @@ describe('the openssl commands in the instructions', () => {
     expect(verified, output).toBe(true);
   });
 
-  it('verify a reading copy', async () => {
-    const again = await sealing.seal({ original: signedPdf, signers: [WITNESS], reviewers: [] });
+  it('verify a reading copy that has only a simple signature', async () => {
+    const again = await sealing.seal({ original: signedPdf, signers: [WORKER], reviewers: [] });
     const { verified, output } = followInstructions(
       await unpacked(again.evidenceZip),
       sealing.trustFolder,
@@ -150,7 +159,7 @@ describe('the openssl commands in the instructions', () => {
   });
 
   describe('fail, even under a genuine seal, on', () => {
-    async function sealedWith(group: 'signatures' | 'approvals', id: string, changes: object) {
+    async function sealedWith(group: string, id: string, changes: object) {
       const proofs = { ...input[group], [id]: { ...input[group][id], ...changes } };
       return (await sealDocument({ ...input, [group]: proofs }, sealing.tools)).evidenceZip;
     }
@@ -158,15 +167,15 @@ describe('the openssl commands in the instructions', () => {
       followInstructions(await unpacked(zip), sealing.trustFolder).verified;
     const verifiesWith = async (...change) => verifies(await sealedWith(...change));
 
-    /** The witness's proofs as a server that checked no certificate's kind would gather them. */
-    async function proofsWith(kind: 'good' | 'csd') {
+    /** Proofs as a server that checked nothing of a certificate's contents would gather them. */
+    async function proofsWith(kind: 'good' | 'csd', id = witness, holder = WITNESS) {
       const { authorities } = sealing.tools;
       const privateKey = await newRsaKey();
-      const request = { ...WITNESS, password: 'unused', kind, privateKey };
+      const request = { ...holder, password: 'unused', kind, privateKey };
       const { certificate } = await sealing.sandbox.issueCredential(request);
       const { chain, ocspResponse } = await authorities.checkSigner(certificate);
       const instrument = { kind: 'certificate', sha256: sha256Hex(certificate) };
-      const statement = buildStatement(input.envelope, witness, instrument);
+      const statement = buildStatement(input.envelope, id, instrument);
       const proofs = { certificate, ocspResponse, statement };
       for (const [name, content] of Object.entries({ document: input.original, statement })) {
         const signature = sign('sha256', content, privateKey);
@@ -187,6 +196,25 @@ describe('the openssl commands in the instructions', () => {
       const { report } = await verifyFile(zip, sealing.trust);
       expect(checksThat('failed', report)).toEqual(['identity']);
       expect(await verifies(zip)).toBe(false);
+    });
+
+    it.each([
+      ['the named company’s', REPRESENTATIVE, []],
+      ['their own', { name: 'ADRIANA VALLE', taxId: REPRESENTATIVE.representativeTaxId }, []],
+      ['another company’s', { ...REPRESENTATIVE, taxId: 'IIA040805DZ4' }, ['identity']],
+    ])('no representative’s e.firma but another company’s: %s', async (_, holder, failures) => {
+      const proofs = await proofsWith('good', representative, holder);
+      const zip = await sealedWith('signatures', representative, proofs);
+      expect(checksThat('failed', (await verifyFile(zip, sealing.trust)).report)).toEqual(failures);
+      expect(await verifies(zip)).toBe(failures.length === 0);
+    });
+
+    it('a simple signature given under other terms', async () => {
+      const mark = { participantId: worker, documentId: input.document.id, page: 1 };
+      const envelope = { ...input.envelope, marks: [{ ...mark, x: 0, y: 0, width: 1, height: 1 }] };
+      const drawn = { envelope, participantId: worker, autograph: autographPng() };
+      const proof = await collectAutographProof(drawn, sealing.tools.authorities);
+      expect(await verifiesWith('simpleSignatures', worker, proof)).toBe(false);
     });
 
     it('a token of the record provider’s under another policy', async () => {
@@ -215,10 +243,11 @@ describe('the openssl commands in the instructions', () => {
       expect(await verifiesWith('signatures', witness, borrowed)).toBe(false);
     });
 
-    it('another autograph', async () => {
-      expect(await verifiesWith('approvals', reviewer, { autograph: autographPng(300) })).toBe(
-        false,
-      );
+    it.each([
+      ['approvals', reviewer],
+      ['simpleSignatures', worker],
+    ])('another autograph in %s', async (group, id) => {
+      expect(await verifiesWith(group, id, { autograph: autographPng(300) })).toBe(false);
     });
 
     it('a status answer from a day before the time stamp', async () => {

@@ -2,7 +2,7 @@ import { aspectsOf, explainVerdict } from '@core/messages/report';
 import { writeOcspAnswer } from '@dev/authorities/responder';
 import { RECORD_POLICY, writeTokenResponse } from '@dev/authorities/tokens';
 import { newRsaKey } from '@dev/authorities/identity';
-import { MANIFEST, signaturePath } from '@evidence/package/layout';
+import { signaturePath } from '@evidence/package/layout';
 import { sealDocument } from '@evidence/package/seal-document';
 import { openSealedPdf } from '@evidence/pdf/open-sealed-pdf';
 import { parseCertificate } from '@evidence/pki/certificate';
@@ -33,19 +33,7 @@ async function expectFailure(file: Uint8Array, checks: string[]) {
   expect(recovered).toBeNull();
 }
 
-/** The strongest forger: one who holds the operator's own seal, and mends the manifest's hashes. */
-async function resealed(change) {
-  const files = new Map(attachments);
-  const manifest = JSON.parse(Buffer.from(files.get(MANIFEST)).toString());
-  files.delete(MANIFEST);
-  await change(files, manifest);
-  manifest.files = Object.fromEntries([...files].map(([path, bytes]) => [path, sha256Hex(bytes)]));
-  return sealing.reseal({
-    original,
-    attachments: files.set(MANIFEST, Buffer.from(JSON.stringify(manifest))),
-  });
-}
-
+const resealed = change => sealing.forge(signedPdf, change);
 const replace = (name, bytes) => files => files.set(signaturePath(party, name), bytes);
 const witnesses = name => replace(name, attachments.get(signaturePath(witness, name)));
 const pathsOf = (id: string) => [...attachments.keys()].filter(path => path.includes(id));

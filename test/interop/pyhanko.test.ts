@@ -1,6 +1,6 @@
 import { runTool, saveIn, unpackIn } from '@test/support/pdf-tools';
 import { textPdf } from '@test/support/pdfs';
-import { REPRESENTATIVE, startSealing, WITNESS } from '@test/support/sealed-package';
+import { NAMED_REPRESENTATIVE, startSealing, WITNESS, WORKER } from '@test/support/sealed-package';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -21,7 +21,11 @@ describe('pyHanko', () => {
   let sealing, sealed, folder;
   beforeAll(async () => {
     sealing = await startSealing();
-    sealed = await sealing.seal({ signers: [WITNESS, REPRESENTATIVE] });
+    const signers = [WITNESS, NAMED_REPRESENTATIVE, WORKER].map((signer, index) => ({
+      ...signer,
+      marks: [{ page: 1, x: 3000 * index, y: 8000, width: 3000, height: 800 }],
+    }));
+    sealed = await sealing.seal({ signers });
     folder = await unpackIn(sealing.dataDir, sealed.evidenceZip);
   });
   afterAll(() => sealing.close());

@@ -4,10 +4,12 @@ import { unlockKey } from '@core/credential/unlock-key';
 import { newRsaKey } from '@dev/authorities/identity';
 import { startAuthorities } from '@dev/authorities/start-authorities';
 import { createAuthorities } from '@evidence/authorities/authorities';
+import { MANIFEST } from '@evidence/package/layout';
 import { sealDocument } from '@evidence/package/seal-document';
 import { appendEvidence, openBase } from '@evidence/pdf/append-evidence';
 import { inspectPdf } from '@evidence/pdf/inspect-pdf';
 import { dict } from '@evidence/pdf/objects';
+import { openSealedPdf } from '@evidence/pdf/open-sealed-pdf';
 import { digestForSeal } from '@evidence/pdf/seal-digests';
 import { sha256, sha256Hex } from '@evidence/pki/digest';
 import { sealCapacity, signSeal } from '@evidence/pki/seal';
@@ -42,6 +44,13 @@ export const REPRESENTATIVE = {
   taxId: 'EKU9003173C9',
   representativeTaxId: 'VADA800927DJ3',
   character: 'legal_representative',
+};
+export const NAMED_REPRESENTATIVE = {
+  ...REPRESENTATIVE,
+  holderName: REPRESENTATIVE.name,
+  name: 'Adriana Valle Díaz',
+  representedTaxId: REPRESENTATIVE.taxId,
+  representedName: 'Escuela Kemper Urgate',
 };
 export const WORKER = {
   name: 'Ingrid Xodar Jiménez',
@@ -193,11 +202,23 @@ export async function startSealing({
     return unsealed.bytes;
   }
 
+  /** The strongest forger: one who holds the operator's own seal, and mends the manifest's hashes. */
+  async function forge(signedPdf, change) {
+    const { original, attachments } = openSealedPdf(signedPdf);
+    const files = new Map(attachments);
+    const manifest = JSON.parse(Buffer.from(files.get(MANIFEST)).toString());
+    files.delete(MANIFEST);
+    await change(files, manifest);
+    manifest.files = Object.fromEntries([...files].map(([at, bytes]) => [at, sha256Hex(bytes)]));
+    files.set(MANIFEST, Buffer.from(JSON.stringify(manifest)));
+    return reseal({ original, attachments: files });
+  }
+
   async function close() {
     await sandbox.close();
     await rm(dataDir, { recursive: true });
   }
 
   const { trustFolder } = sandbox;
-  return { sandbox, dataDir, trust, trustFolder, tools, prepare, seal, reseal, close };
+  return { sandbox, dataDir, trust, trustFolder, tools, prepare, seal, reseal, forge, close };
 }

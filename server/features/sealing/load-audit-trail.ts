@@ -1,5 +1,5 @@
 import type { EventType } from '@core/schemas/event';
-import { CORRECTABLE_FIELDS } from '@core/schemas/participant';
+import { CORRECTABLE_FIELDS, SIGNING_METHODS } from '@core/schemas/participant';
 import type { AuditEvent } from '@evidence/package/manifest';
 import type { Database } from '@server/platform/database/database';
 import type { EventRow } from '@server/schema/activity-rows';
@@ -9,13 +9,17 @@ import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 type Details = AuditEvent['details'];
 type DetailsRule = (details: Partial<Details>, envelope: StoredEnvelope) => Partial<Details>;
 
+/** A method, or the dash of an empty field, is nobody's. */
+const IMPERSONAL_VALUES: string[] = [...SIGNING_METHODS, '-'];
+
 /** What was corrected away may be a stranger's: only what still stands in the envelope is shown. */
 function maskFormerValues(
   details: Partial<Details>,
   { participants }: StoredEnvelope,
 ): Partial<Details> {
   const current = participants.flatMap(person => CORRECTABLE_FIELDS.map(field => person[field]));
-  const shown = (value: string): string => (current.includes(value) ? value : masked(value));
+  const shown = (value: string): string =>
+    current.includes(value) || IMPERSONAL_VALUES.includes(value) ? value : masked(value);
   const change = (field: string): string | undefined =>
     details[field]?.split(' -> ').map(shown).join(' -> ');
   return Object.fromEntries(

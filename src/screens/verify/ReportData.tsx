@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { CHECK_LABELS, SIGNED_THE_ORIGINAL, UNCONFIRMED_FACTS } from '@core/messages/report';
+import { WHAT_A_SIMPLE_SIGNATURE_PROVES } from '@core/messages/terms';
 import type { Report } from '@core/schemas/report';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
@@ -9,12 +10,19 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { useFormat, useLocale, useTexts } from '@/contexts/language';
 import { REPORT_TEXTS } from '@/lang/report';
-import { ApprovalCard, SignerCard } from './EvidenceCards';
+import { EarlierSeals } from './EarlierSeals';
+import { ApprovalCard, SignerCard, SimpleSignerCard } from './EvidenceCards';
 import { RESULT_LOOKS } from './looks';
 
-function nameOf({ signers, approvals }: Report, id: string | null): string | undefined {
+function nameOf(
+  { signers, simpleSigners, approvals }: Report,
+  id: string | null,
+): string | undefined {
   const signer = signers.find(({ participantId }) => participantId === id);
-  return signer?.name ?? approvals.find(({ participantId }) => participantId === id)?.email;
+  const byAutograph = [...simpleSigners, ...approvals].find(
+    ({ participantId }) => participantId === id,
+  );
+  return signer?.name ?? byAutograph?.email;
 }
 
 export function ReportData({ report }: { report: Report }): ReactNode {
@@ -22,7 +30,7 @@ export function ReportData({ report }: { report: Report }): ReactNode {
   const checkLabels = useTexts(CHECK_LABELS);
   const format = useFormat();
   const locale = useLocale();
-  const { intact, document, signers, approvals } = report;
+  const { intact, document, signers, simpleSigners, approvals } = report;
   const failures = report.checks.filter(check => check.result === 'failed');
 
   return (
@@ -50,6 +58,14 @@ export function ReportData({ report }: { report: Report }): ReactNode {
           ))}
         </Section>
       )}
+      {simpleSigners.length > 0 && (
+        <Section title={t.simpleSignatures} icon="create-outline">
+          <Notice tone="primary" message={WHAT_A_SIMPLE_SIGNATURE_PROVES[locale]} />
+          {simpleSigners.map(signer => (
+            <SimpleSignerCard key={signer.participantId} signer={signer} verdict={report.verdict} />
+          ))}
+        </Section>
+      )}
       {approvals.length > 0 && (
         <Section title={t.approvals} icon="create-outline">
           {approvals.map(approval => (
@@ -61,6 +77,7 @@ export function ReportData({ report }: { report: Report }): ReactNode {
           ))}
         </Section>
       )}
+      <EarlierSeals reports={report.earlierSeals} />
       {document && (
         <Section title={t.document} icon="document-text-outline">
           {!intact && <Notice tone="waiting" message={UNCONFIRMED_FACTS[locale]} />}

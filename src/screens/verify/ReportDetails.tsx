@@ -83,7 +83,7 @@ export function ReportDetails({ report }: { report: Report }): ReactNode {
           </Card>
         </Section>
       ))}
-      {report.approvals.map(({ participantId, email }) => (
+      {[...report.simpleSigners, ...report.approvals].map(({ participantId, email }) => (
         <Section key={participantId} title={email} icon="create-outline">
           <Checks report={report} of={participantId} />
         </Section>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { explainVerdict, READING_COPY_NOTE, VERDICT_NAMES } from '@core/messages/report';
+import { caveatsOf, explainVerdict, VERDICT_NAMES } from '@core/messages/report';
 import { Hero } from '@/components/Hero';
 import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
@@ -11,7 +11,7 @@ import { useLocale, useTexts } from '@/contexts/language';
 import { REPORT_TEXTS } from '@/lang/report';
 import { CheckFileButton } from './CheckFileButton';
 import { CodeNotice, isFileOf, type CodeRecord } from './CodeNotice';
-import { VERDICT_LOOKS } from './looks';
+import { CAVEAT_LOOKS, VERDICT_LOOKS } from './looks';
 import { ReportData } from './ReportData';
 import { ReportDetails } from './ReportDetails';
 import type { CheckedFile, FileCheck } from './use-file-check';
@@ -46,9 +46,9 @@ export function ReportScreen({ fileName, report, check, code }: Props): ReactNod
       </Hero>
       {!isValid && <Notice tone={tone} message={explanation} />}
       {code && <CodeNotice code={code} report={report} />}
-      {report.readingCopy && (
-        <Notice tone="primary" icon="copy" message={READING_COPY_NOTE[locale]} />
-      )}
+      {caveatsOf(report).map(caveat => (
+        <Notice key={caveat.en} {...CAVEAT_LOOKS[caveat.kind]} message={caveat[locale]} />
+      ))}
       {isValid && (
         <Text role="alert" variant="detail" tone="neutral" center>
           {explanation}

@@ -1,13 +1,18 @@
 import { REPORT_TEXTS } from '@/lang/report';
 import { SCAN_TEXTS } from '@/lang/scan';
 import { VERIFY_TEXTS } from '@/lang/verify';
+import { EARLIER_SEALS } from '@core/messages/report';
 import { verifyFile } from '@evidence/verify/verify-file';
 import { button, pickFiles, text } from '@test/support/browser';
 import { fileOf } from '@test/support/envelopes';
 import { rezipped } from '@test/support/reports';
 import { startSealing } from '@test/support/sealed-package';
 import { signedDocument } from '@test/support/signed-document';
-import { otherProductsPdf, signedReadingCopy } from '@test/support/verified-files';
+import {
+  otherProductsPdf,
+  signedInEveryWay,
+  signedReadingCopy,
+} from '@test/support/verified-files';
 import { encode } from 'uqr';
 import type { Scenes } from '../scene';
 
@@ -49,6 +54,21 @@ const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open
   await check(REPORT_TEXTS.checkAnother, tampered, 'verify-tampered');
   await check(REPORT_TEXTS.checkAnother, await fileOf('Borrador.pdf'), 'verify-unsigned');
   await check(REPORT_TEXTS.checkAnother, await signedReadingCopy(xochilt), 'verify-reading-copy');
+  await check(
+    REPORT_TEXTS.checkAnother,
+    await signedInEveryWay(signed, kemper, xochilt, fernando),
+    'verify-caveats',
+  );
+  for (const [scene, words] of Object.entries({
+    company: REPORT_TEXTS.signatories,
+    simple: REPORT_TEXTS.simpleSignatures,
+    earlier: EARLIER_SEALS,
+  })) {
+    await page
+      .getByRole('heading', { name: say(words) })
+      .evaluate(each => each.scrollIntoView({ block: 'start' }));
+    await shoot(page, `verify-${scene}`);
+  }
 
   const otherService = await startSealing();
   const { signedPdf: theirs } = await otherService.seal().finally(otherService.close);

@@ -1,4 +1,4 @@
-import { build } from 'esbuild';
+import { build, type Format } from 'esbuild';
 import { createHash } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
@@ -10,14 +10,14 @@ const RESOURCE_FOLDERS = ['cmaps', 'standard_fonts', 'wasm'];
 // pdf.js can load its colour profiles only over a network, and draws without them.
 const UNUSABLE_RESOURCES = /qcms/i;
 
-async function bundle(entryPoint: string): Promise<string> {
+async function bundle(entryPoint: string, format: Format = 'iife'): Promise<string> {
   const { outputFiles } = await build({
     absWorkingDir: ROOT,
     entryPoints: [entryPoint],
     bundle: true,
     minify: true,
     write: false,
-    format: 'iife',
+    format,
     target: ['safari16.4', 'chrome110'],
     logOverride: { 'empty-import-meta': 'silent' },
   });
@@ -43,9 +43,10 @@ function resourceBlocks(folder: string): string[] {
 
 /** The PDF viewer as one page that holds all it needs and may reach nothing else. */
 export async function viewerPage(): Promise<string> {
-  const [script, worker, style] = await Promise.all([
+  const [script, worker, buttonStates, style] = await Promise.all([
     bundle('viewer/main.ts'),
     bundle('viewer/worker.ts'),
+    bundle('viewer/button-states.ts', 'esm'),
     bundle('viewer/viewer.css'),
   ]);
   const policy = [
@@ -64,6 +65,7 @@ export async function viewerPage(): Promise<string> {
     `<style>${style}</style></head><body>`,
     dataBlock('worker', worker),
     `<script>${script}</script>`,
+    dataBlock('button-states', buttonStates),
     ...RESOURCE_FOLDERS.flatMap(resourceBlocks),
     '</body></html>',
   ].join('\n');

@@ -5,31 +5,12 @@ import {
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { valuesOf, type Annotation } from './annotations';
+import { chosenButtons } from './chosen-buttons';
 import { sizeOf, wrapLines, type FieldDrawing } from './field-drawings';
-import { reportIncomplete } from './incomplete';
 
 // How pdf.js lays out a multi-line field. It clips the lines that do not fit.
 const PDFJS_LINE_HEIGHT = 1.35;
 const PDFJS_PADDING = 1;
-
-function isChosenUnseen(field: Annotation): boolean {
-  const { checkBox, radioButton, exportValue, buttonValue, fieldValue } = field;
-  const isOn = Boolean(fieldValue) && fieldValue !== 'Off';
-  return Boolean(checkBox || radioButton) && isOn && !exportValue && !buttonValue;
-}
-
-/** The buttons of a group share its value, and pdf.js does not pass on which of them has it. */
-async function isInGroup(
-  pdf: PDFDocumentProxy,
-  field: Annotation,
-  onPage: Annotation[],
-): Promise<boolean> {
-  const inForm = (await pdf.getFieldObjects())?.[field.fieldName ?? ''] ?? [];
-  return (
-    inForm.filter(entry => 'rect' in entry).length > 1 ||
-    onPage.some(other => other !== field && other.fieldName === field.fieldName)
-  );
-}
 
 function wouldBeClipped(field: Annotation, text: string): boolean {
   const fontSize = field.defaultAppearanceData?.fontSize;
@@ -70,14 +51,12 @@ export async function revealFormValues(
   page: PDFPageProxy,
   annotations: Annotation[],
 ): Promise<FieldDrawing[]> {
-  const drawings: FieldDrawing[] = [];
+  const buttons = await chosenButtons(pdf, annotations);
+  const drawings: FieldDrawing[] = buttons.map(field => ({ field }));
   for (const field of annotations) {
     const values = valuesOf(field);
     const [text] = values;
-    if (isChosenUnseen(field)) {
-      if (await isInGroup(pdf, field, annotations)) reportIncomplete();
-      else drawings.push({ field });
-    } else if (text && wouldBeClipped(field, text) && (await mayRedraw(page, field, text))) {
+    if (text && wouldBeClipped(field, text) && (await mayRedraw(page, field, text))) {
       // With a blank value, pdf.js still draws the field's ground and border.
       pdf.annotationStorage.setValue(field.id, { value: ' ' });
       drawings.push({ field, text });

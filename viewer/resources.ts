@@ -14,8 +14,16 @@ async function embeddedFile(path: string): Promise<Uint8Array> {
   return base64.decode(embeddedText(path));
 }
 
+const addresses: Record<string, string> = {};
+
 export function scriptAddress(id: string): string {
-  return URL.createObjectURL(new Blob([embeddedText(id)], { type: 'text/javascript' }));
+  const type = 'text/javascript';
+  return (addresses[id] ??= URL.createObjectURL(new Blob([embeddedText(id)], { type })));
+}
+
+export async function importScript(id: string): Promise<unknown> {
+  await pageParsed;
+  return import(scriptAddress(id));
 }
 
 /** Settings for iOS Lockdown Mode, which takes away WebAssembly and a document's own fonts. */

@@ -61,9 +61,24 @@ describe.each([true, false])('in a form whose NeedAppearances is %s', needsAppea
     expect(totalInk(ink)).toBeCloseTo((160 * 8.5) / 200 ** 2, 3);
   });
 
+  const GROUP = '/FT/Btn/T(agrees)/Ff 32768';
+  const [FIRST, SECOND] = ['/Rect[40 140 60 160]', '/Rect[40 40 60 60]'];
+
+  test.each([
+    ['under a parent', ['/Parent 7 0 R/AS/Off', '/Parent 7 0 R/AS/S#ED']],
+    ['that each name their own state', ['/Parent 7 0 R/AS/No', '/Parent 7 0 R/AS/S#ED']],
+    ['that share only a name', [`${GROUP}/V/No/AS/Off`, `${GROUP}/V/No/AS/No`]],
+  ])('of two radio buttons %s, only the chosen one is drawn', async (_, [first, second]) => {
+    const parent = `<<${GROUP}/V/S#ED/Kids[5 0 R 6 0 R]>>`;
+    const { canvas, last } = await open(formOf([FIRST + first, SECOND + second], [parent]));
+    const ink = await inkOn(canvas(1));
+    expect(totalInk(ink)).toBeGreaterThan(0.001);
+    expect(totalInk(ink.slice(8 * 12, 10 * 12))).toBeCloseTo(totalInk(ink), 5);
+    expect(last('incomplete')).toBeUndefined();
+  });
+
   test('a group in which the chosen button cannot be told is reported, not guessed', async () => {
-    const second = '/FT/Btn/T(agrees)/Ff 32768/Rect[80 140 100 160]';
-    const { canvas, last } = await open(formOf([`${RADIO}/V/No/AS/Off`, `${second}/V/No/AS/No`]));
+    const { canvas, last } = await open(formOf([FIRST, SECOND].map(at => `${GROUP}${at}/V/No`)));
     await eventually(() => last('incomplete')).toBeDefined();
     expect(totalInk(await inkOn(canvas(1)))).toBe(0);
   });

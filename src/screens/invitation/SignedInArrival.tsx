@@ -1,5 +1,5 @@
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Redirect, router, useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
 import { participantOf } from '@core/rules/state';
 import { useEnvelope } from '@/api/envelopes';
 import { useOnline } from '@/api/use-online';
@@ -32,9 +32,20 @@ export function SignedInArrival({ envelopeId, token }: InvitationLink): ReactNod
   }
 
   const [first] = envelope.documents;
-  return (
-    <Redirect
-      href={envelope.myAction && first ? routes.document(first) : routes.envelope(envelopeId)}
-    />
+  return envelope.myAction && first ? (
+    <OpenOverEnvelope id={first.id} envelopeId={envelopeId} />
+  ) : (
+    <Redirect href={routes.envelope(envelopeId)} />
   );
+}
+
+/** With the envelope beneath the document, an edge swipe and a browser's Back reach it too. */
+function OpenOverEnvelope({ id, envelopeId }: { id: string; envelopeId: string }): ReactNode {
+  useFocusEffect(
+    useCallback(() => {
+      router.replace(routes.envelope(envelopeId));
+      router.push(routes.document({ id, envelopeId }));
+    }, [id, envelopeId]),
+  );
+  return null;
 }

@@ -23,6 +23,8 @@ export const routes = {
     const path = `${envelopePath(document.envelopeId)}/document/${encodeURIComponent(document.id)}`;
     return copy === 'signed' ? `${path}?copy=signed` : path;
   },
+  marks: (document: { id: string; envelopeId: string }): Href =>
+    `${envelopePath(document.envelopeId)}/marks/${encodeURIComponent(document.id)}`,
   batchSign: (envelopeIds: string[]): Href => ({
     pathname: '/batch-sign',
     params: { ids: envelopeIds.join(',') },

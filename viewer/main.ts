@@ -1,4 +1,6 @@
 import { applyAppearance } from './appearance';
+import { dragBoxes, steerBoxesByKeyboard } from './box-input';
+import { BoxTool } from './box-tool';
 import { listenToApp, tellApp } from './bridge';
 import { receivePart } from './file-parts';
 import { Finder } from './finder';
@@ -18,7 +20,8 @@ scroller.tabIndex = 0;
 scroller.setAttribute('role', 'document');
 column.className = 'column';
 
-let shown: { viewport: Viewport; finder: Finder; turnPage: () => void } | undefined;
+let shown:
+  { viewport: Viewport; finder: Finder; boxTool: BoxTool; turnPage: () => void } | undefined;
 let reported: Position | undefined;
 
 function report({ page, zoom, maxZoom, layout: { pageCount } }: Viewport): void {
@@ -34,8 +37,9 @@ async function show(size: number, firstPage: number): Promise<void> {
   const viewport = new Viewport(new Layout(pdf.numPages, height / width), scroller, column);
   const pages = new Pages(pdf, viewport);
   const finder = new Finder(pages);
-  const painter = new Painter(pages, finder, column, () => report(viewport));
-  finder.onChange = () => painter.update();
+  const boxTool = new BoxTool(pages);
+  const painter = new Painter(pages, finder, boxTool, column, () => report(viewport));
+  finder.onChange = boxTool.onChange = () => painter.update();
   viewport.onChange = () => {
     painter.update();
     if (reported) report(viewport);
@@ -44,13 +48,15 @@ async function show(size: number, firstPage: number): Promise<void> {
   zoomByPinch(scroller, viewport);
   zoomByDoubleTap(scroller, viewport);
   obeyKeyboardAndWheel(scroller, viewport);
+  dragBoxes(scroller, boxTool);
+  steerBoxesByKeyboard(scroller, boxTool);
 
   function turnPage(): void {
     pages.turn(viewport.page);
     viewport.goTo(viewport.page);
     painter.redraw(viewport.page);
   }
-  shown = { viewport, finder, turnPage };
+  shown = { viewport, finder, boxTool, turnPage };
 }
 
 listenToApp(message => {
@@ -71,6 +77,8 @@ listenToApp(message => {
       return shown?.finder.find(message.query);
     case 'step-match':
       return shown?.finder.step(message.by);
+    default:
+      return shown?.boxTool.obey(message);
   }
 });
 tellApp({ type: 'ready' });

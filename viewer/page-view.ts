@@ -1,4 +1,5 @@
 import { AnnotationMode, type RenderTask } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { BoxLayer } from './box-layer';
 import { drawFields } from './field-drawings';
 import { percentages, type Box } from './layout';
 import { linksOn } from './links';
@@ -19,11 +20,12 @@ function release(canvas: HTMLCanvasElement): void {
 
 /**
  * One page on screen: a picture of all of it, a sharp one of the part that is zoomed in on, and
- * over them its text and links.
+ * over them its text, links and boxes.
  */
 export class PageView {
   readonly element = document.createElement('section');
   readonly text = new TextView();
+  readonly boxes: BoxLayer;
   private readonly canvases = new Map<Layer, HTMLCanvasElement>();
   private loaded?: LoadedPage;
   private task?: RenderTask;
@@ -34,7 +36,8 @@ export class PageView {
   ) {
     this.element.className = 'page';
     this.element.dataset.page = String(page);
-    this.element.append(this.text.element);
+    this.boxes = new BoxLayer(page);
+    this.element.append(this.text.element, this.boxes.element);
   }
 
   place({ y, width, height }: Box): void {

@@ -28,17 +28,26 @@ export class Pages {
     readonly viewport: Viewport,
   ) {}
 
-  async load(page: number): Promise<LoadedPage> {
+  async measure(page: number): Promise<Pick<LoadedPage, 'source' | 'natural'>> {
     const source = await this.pdf.getPage(page);
-    const rotation = (source.rotate + 90 * (this.quarterTurns.get(page) ?? 0)) % 360;
+    const rotation = (source.rotate + 90 * this.turnsOf(page)) % 360;
     const natural = source.getViewport({ scale: 1, rotation });
     this.viewport.reshape(page, natural);
+    return { source, natural };
+  }
+
+  async load(page: number): Promise<LoadedPage> {
+    const { source, natural } = await this.measure(page);
     const annotations = await annotationsOn(source);
     const drawings = await revealFormValues(this.pdf, source, annotations);
     return { source, natural, annotations, drawings };
   }
 
+  turnsOf(page: number): number {
+    return this.quarterTurns.get(page) ?? 0;
+  }
+
   turn(page: number): void {
-    this.quarterTurns.set(page, (this.quarterTurns.get(page) ?? 0) + 1);
+    this.quarterTurns.set(page, (this.turnsOf(page) + 1) % 4);
   }
 }

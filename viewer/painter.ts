@@ -1,4 +1,5 @@
 import { labelPage, words } from './appearance';
+import type { BoxTool } from './box-tool';
 import { detailArea, stillCovers, type Detail } from './detail';
 import type { Finder } from './finder';
 import { reportIncomplete } from './incomplete';
@@ -26,6 +27,7 @@ export class Painter {
   constructor(
     private readonly pages: Pages,
     private readonly finder: Finder,
+    private readonly boxTool: BoxTool,
     private readonly column: HTMLElement,
     private readonly onPageDrawn: () => void,
   ) {
@@ -51,6 +53,7 @@ export class Painter {
       const view = this.kept.get(page)?.view ?? this.add(page);
       view.place(layout.boxOf(page));
       view.text.mark(this.finder.markingOf(page));
+      view.boxes.show(this.boxTool.boxes, this.pages.turnsOf(page));
     }
 
     clearTimeout(this.restTimer);

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { Box, Point } from './layout';
 
 /** The most that one message carries: a phone's bridge stalls on more. */
 export const PART_BYTES = 768 * 1024;
@@ -15,7 +16,36 @@ export interface Appearance {
   words: { page: string; link: string; pageFailed: string };
 }
 
+/** A labelled box over a page. */
+export interface PageBox {
+  id: string;
+  page: number;
+  /** In shares of the page's width and height, as the file displays it. */
+  area: Box;
+  title: string;
+  caption: string;
+  color: string;
+}
+
+export interface Boxes {
+  items: PageBox[];
+  /** Without it they can only be seen. */
+  editing?: { selectedId: string | null; minSide: number };
+}
+
+export type Grip = 'move' | 'resize';
+
+export type BoxMessage =
+  | { type: 'boxes'; boxes: Boxes }
+  | { type: 'reveal-box'; id: string }
+  /** Asks for a free place on what shows of the current page. `box-added` answers. */
+  | { type: 'add-box' }
+  /** In pixels on screen. */
+  | { type: 'move-box'; id: string; by: Point }
+  | { type: 'scale-box'; id: string; by: 1 | -1 };
+
 export type AppMessage =
+  | BoxMessage
   | { type: 'appearance'; appearance: Appearance }
   | { type: 'open'; size: number; page: number }
   /** Answers `read`. The bytes are base64 where the bridge carries only text. */
@@ -29,6 +59,17 @@ export type AppMessage =
   | { type: 'step-match'; by: 1 | -1 };
 
 const Whole = v.pipe(v.number(), v.integer(), v.minValue(0));
+
+const Share = v.pipe(v.number(), v.finite());
+const Area = v.object({ x: Share, y: Share, width: Share, height: Share });
+
+const BoxEvent = v.variant('type', [
+  v.object({ type: v.literal('box-added'), page: Whole, area: Area }),
+  v.object({ type: v.literal('box-changed'), id: v.string(), area: Area }),
+  v.object({ type: v.literal('box-removed'), id: v.string() }),
+  v.object({ type: v.literal('box-selected'), id: v.nullable(v.string()) }),
+]);
+export type BoxEvent = v.InferOutput<typeof BoxEvent>;
 
 /** The page draws a stranger's file, so the app checks whatever it says. */
 export const ViewerMessage = v.variant('type', [
@@ -61,6 +102,7 @@ export const ViewerMessage = v.variant('type', [
   /** Something in the document could not be drawn. */
   v.object({ type: v.literal('incomplete') }),
   v.object({ type: v.literal('failed') }),
+  BoxEvent,
 ]);
 export type ViewerMessage = v.InferOutput<typeof ViewerMessage>;
 

@@ -28,6 +28,7 @@ body {
   position: absolute;
   width: 100%;
   overflow: clip;
+  container-type: size;
   background: white;
   color-scheme: only light;
   box-shadow: 0 1px 6px rgb(0 0 0 / 16%);
@@ -90,6 +91,85 @@ canvas {
 
 .link:active {
   background: rgb(0 105 180 / 20%);
+}
+
+.boxes {
+  position: absolute;
+  z-index: 4;
+  width: 100cqw;
+  height: 100cqh;
+  transform-origin: 0 0;
+  pointer-events: none;
+}
+
+.boxes:is([data-main-rotation='90'], [data-main-rotation='270']) {
+  width: 100cqh;
+  height: 100cqw;
+}
+
+/* It has no ground, so that the page reads through it. */
+.box {
+  position: absolute;
+  display: flex;
+  flex-direction: column;
+  align-items: stretch;
+  justify-content: center;
+  box-sizing: border-box;
+  container-type: size;
+  padding: 0;
+  border: 1.5px dashed;
+  border-radius: 6px;
+  background: none;
+  font-family: system-ui, sans-serif;
+  text-align: start;
+  user-select: none;
+}
+
+.box > :is(b, small) {
+  padding: 0 5cqw;
+  overflow: hidden;
+  font-size: min(30cqh, 9cqw, 18px);
+  line-height: 1.3;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+button.box {
+  cursor: move;
+  pointer-events: auto;
+  touch-action: none;
+}
+
+/* A thumb can take hold of the smallest box. */
+button.box::before {
+  content: '';
+  position: absolute;
+  inset: min(0px, 50% - 22px);
+}
+
+.box[aria-pressed='true'] {
+  z-index: 1;
+  border-style: solid;
+  background: color-mix(in srgb, currentColor 9%, transparent);
+}
+
+[aria-pressed='true'] > .handle {
+  position: absolute;
+  right: -9px;
+  bottom: -9px;
+  width: 14px;
+  height: 14px;
+  border: 2px solid white;
+  border-radius: 50%;
+  background: currentColor;
+  cursor: nwse-resize;
+}
+
+/* Most of the handle's target lies outside the box, which a thumb must still be able to move. */
+[aria-pressed='true'] > .handle::before {
+  content: '';
+  position: absolute;
+  inset: -6px -24px -24px -6px;
 }
 
 /* pdf.js places each run of text and sets the variables that are read below. */

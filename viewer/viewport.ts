@@ -51,6 +51,19 @@ export class Viewport {
     return clamp(wanted, MIN_ZOOM, tallest);
   }
 
+  /** The middle of what shows of the current page: the screen's centre may lie on the next one. */
+  get middleOfPage(): Spot {
+    const [page, view] = [this.layout.boxOf(this.page), this.box];
+    const top = Math.max(page.y - view.y, 0);
+    const bottom = Math.min(page.y + page.height - view.y, view.height);
+    return this.spotUnder({ x: this.centre.x, y: (top + bottom) / 2 });
+  }
+
+  shows(spot: Spot): boolean {
+    const [{ x, y }, view] = [this.layout.pointOf(spot), this.box];
+    return x > view.x && x < view.x + view.width && y > view.y && y < view.y + view.height;
+  }
+
   spotUnder(onScreen: Point): Spot {
     const { x, y } = this.box;
     return this.layout.spotAt({ x: x + onScreen.x, y: y + onScreen.y });
@@ -82,13 +95,9 @@ export class Viewport {
     this.follow();
   }
 
-  /** Zooms on what shows of the current page: the screen's centre may lie on the next one. */
   stepZoom(direction: 'in' | 'out'): void {
-    const [page, view] = [this.layout.boxOf(this.page), this.box];
-    const top = Math.max(page.y - view.y, 0);
-    const bottom = Math.min(page.y + page.height - view.y, view.height);
-    const spot = this.spotUnder({ x: this.centre.x, y: (top + bottom) / 2 });
-    this.zoomTo(this.zoom * ZOOM_STEP ** (direction === 'in' ? 1 : -1), this.centre, spot);
+    const zoom = this.zoom * ZOOM_STEP ** (direction === 'in' ? 1 : -1);
+    this.zoomTo(zoom, this.centre, this.middleOfPage);
   }
 
   toggleZoom(onScreen: Point): void {

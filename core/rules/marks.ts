@@ -23,6 +23,18 @@ export function distinctMarks(marks: readonly Mark[]): Mark[] {
   return [...new Map(marks.map(mark => [markKey(mark), mark])).values()];
 }
 
+/** The pages of a document on which one person's signature shows, in order. */
+export function markedPages(
+  marks: readonly Mark[],
+  participantId: string,
+  documentId: string,
+): number[] {
+  const pages = marks
+    .filter(mark => mark.participantId === participantId && mark.documentId === documentId)
+    .map(({ page }) => page);
+  return [...new Set(pages)].sort((a, b) => a - b);
+}
+
 export function markFault(mark: Mark, contents: Contents): [Problem, keyof Mark] | null {
   const participant = contents.participants.find(({ id }) => id === mark.participantId);
   const document = contents.documents.find(({ id }) => id === mark.documentId);

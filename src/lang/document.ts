@@ -18,6 +18,12 @@ export const DOCUMENT_TEXTS = {
   nextPage: { en: 'Next page', es: 'Página siguiente' },
   zoomIn: { en: 'Zoom in', es: 'Acercar' },
   zoomOut: { en: 'Zoom out', es: 'Alejar' },
+  moveLeft: { en: 'Move left', es: 'Mover a la izquierda' },
+  moveUp: { en: 'Move up', es: 'Mover hacia arriba' },
+  moveDown: { en: 'Move down', es: 'Mover hacia abajo' },
+  moveRight: { en: 'Move right', es: 'Mover a la derecha' },
+  makeSmaller: { en: 'Make smaller', es: 'Reducir' },
+  makeLarger: { en: 'Make larger', es: 'Agrandar' },
   jumpTitle: { en: 'Go to a page', es: 'Ir a una página' },
   jumpField: (count: number) => ({
     en: `Page number, 1 to ${count}`,

@@ -87,3 +87,26 @@ it('removes a document’s marks with it', async () => {
   await creator.call('deleteDocument', envelope.documents[0]);
   expect(await marksOf(envelope)).toEqual([envelope.marks[1]]);
 });
+
+it('removes a participant’s marks with them', async () => {
+  const envelope = await markedDraft();
+  const participantId = idOf(envelope, 'reviewer');
+  await creator.call('removeParticipant', { id: envelope.id, participantId });
+  expect(await marksOf(envelope)).toEqual([envelope.marks[0]]);
+});
+
+it('keeps the marks of someone who is renamed, until they become an observer', async () => {
+  const envelope = await markedDraft();
+  const who = { id: envelope.id, participantId: idOf(envelope, 'reviewer') };
+  await creator.call('updateParticipant', { ...who, body: { name: 'Alberto' } });
+  expect(await marksOf(envelope)).toEqual(envelope.marks);
+  await creator.call('updateParticipant', { ...who, body: { role: 'observer' } });
+  expect(await marksOf(envelope)).toEqual([envelope.marks[0]]);
+});
+
+it('carries a sent envelope’s marks to its copy, under the copy’s ids', async () => {
+  const sent = await creator.call('sendEnvelope', await markedDraft());
+  const copy = await creator.call('duplicateEnvelope', sent);
+  expect(copy.marks).toEqual(twoMarksIn(copy));
+  expect(await marksOf(sent)).toEqual(twoMarksIn(sent));
+});

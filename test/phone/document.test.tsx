@@ -160,3 +160,14 @@ it('says so when the page loads and never runs, and offers the file', async () =
   await waitFor('the share sheet', () => app.device.shared.length > 0);
   expect(app.device.shared).toHaveLength(1);
 });
+
+it('has the envelope beneath an invitation’s document, for the edge swipe', async () => {
+  const { sandbox, signIn, sendEnvelope, signatory } = await backend();
+  const reader = await signIn(sandbox);
+  const { participants } = await sendEnvelope(reader, { participants: [signatory(reader)] });
+  const path = new URL(participants[0].invitationUrl).pathname;
+  const app = await launchApp({ as: reader, path });
+  await app.see('1 / 2');
+  await act(async () => require('expo-router').router.back());
+  await app.see('Reject');
+});

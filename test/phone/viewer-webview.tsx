@@ -1,4 +1,5 @@
 import { base64 } from '@scure/base';
+import { around, clearOf, dragged } from '@viewer/box-geometry';
 import { findMatches, patternFor } from '@viewer/matches';
 import { MIN_ZOOM, PART_BYTES } from '@viewer/protocol';
 import { execFileSync } from 'node:child_process';
@@ -7,6 +8,7 @@ import { fileURLToPath } from 'node:url';
 import { Component } from 'react';
 import { Text, View } from 'react-native';
 
+const PAGE_PIXELS = 400;
 const VIEWER_URI = 'file:///bundle/viewer.html';
 
 /** Stands in for `Asset.fromModule(viewer.html)` of expo-asset. */
@@ -23,7 +25,7 @@ export async function readAsStringAsync(uri, { encoding, position, length } = {}
  * the app by the viewer's protocol, and shows the current page's text as poppler finds it.
  */
 export class WebView extends Component {
-  state = { pages: [], page: 1 };
+  state = { pages: [], page: 1, boxes: [] };
   heard = [];
   received = Buffer.alloc(0);
 
@@ -40,6 +42,10 @@ export class WebView extends Component {
     this.heard.push(message);
     if (message.type === 'go-to') this.move({ page: message.page });
     if (message.type === 'find' && patternFor(message.query)) this.find(message.query);
+    if (message.type === 'boxes') this.setState({ boxes: message.boxes.items });
+    if (message.type === 'add-box') this.addBox();
+    if (message.type === 'move-box') this.moveBox(message);
+    if (message.type === 'reveal-box') this.move({ page: this.box(message.id).page });
     if (message.type === 'open') this.opened = message;
     if (message.type === 'part') {
       this.received = Buffer.concat([this.received, base64.decode(message.bytes)]);
@@ -63,6 +69,21 @@ export class WebView extends Component {
     this.tell({ type: 'found', query, current, total, pagesWithoutText, isComplete: true });
   }
 
+  box(id) {
+    return this.state.boxes.find(box => box.id === id);
+  }
+
+  addBox() {
+    const taken = this.state.boxes.map(({ area }) => area);
+    const area = clearOf(around({ x: 0.5, y: 0.5 }, 0.4, 0.1), taken);
+    this.tell({ type: 'box-added', page: this.state.page, area });
+  }
+
+  moveBox({ id, by }) {
+    const step = { x: by.x / PAGE_PIXELS, y: by.y / PAGE_PIXELS };
+    this.tell({ type: 'box-changed', id, area: dragged(this.box(id).area, 'move', step) });
+  }
+
   move(changes) {
     this.setState(changes, () => {
       const { page, pages } = this.state;
@@ -78,9 +99,13 @@ export class WebView extends Component {
 
   render() {
     const { pages, page } = this.state;
+    const boxes = this.state.boxes.filter(box => box.page === page);
     return (
       <View testID="viewer">
         <Text>{pages[page - 1]}</Text>
+        {boxes.map(({ id, title, caption }) => (
+          <Text key={id}>{`${title}, ${caption}`}</Text>
+        ))}
       </View>
     );
   }

@@ -9,13 +9,13 @@ import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
+import { Tool } from '@/features/viewer/Tool';
 import { COMMENT_TEXTS } from '@/lang/comments';
 import { FLOATING_SHADOW, radius, space } from '@/theme';
 import { ClosedComments } from './ClosedComments';
 import { CommentComposer } from './CommentComposer';
 import { CommentList } from './CommentList';
 import type { CommentsPlace } from './comments-place';
-import { Tool } from './Tool';
 import type { CommentsPanelState } from './use-comments-panel';
 
 interface Props {

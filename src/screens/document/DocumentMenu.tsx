@@ -1,31 +1,38 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { EnvelopeDocument } from '@core/schemas/document';
+import type { Envelope } from '@core/schemas/envelope';
 import { Card } from '@/components/Card';
 import { RoundButton } from '@/components/RoundButton';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { useSheets } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
+import type { Copy } from '@/features/viewer/DocumentPages';
+import type { Viewer } from '@/features/viewer/use-viewer';
 import { DOCUMENT_TEXTS } from '@/lang/document';
 import { routes } from '@/routes';
-import type { Copy } from './DocumentPages';
-import type { Viewer } from './use-viewer';
+import { MarkList } from './MarkList';
 
 interface Props {
-  documents: EnvelopeDocument[];
+  envelope: Envelope;
   document: EnvelopeDocument;
   copy: Copy;
   viewer: Viewer;
   onShare: (copy: Copy) => void;
 }
 
-export function DocumentMenu({ documents, document, copy, viewer, onShare }: Props): ReactNode {
+export function DocumentMenu({ envelope, document, copy, viewer, onShare }: Props): ReactNode {
   const t = useTexts(DOCUMENT_TEXTS);
   const sheet = useSheets<'menu'>();
 
   function turnPage(): void {
     viewer.send({ type: 'turn' });
+    sheet.close();
+  }
+
+  function revealMark(id: string): void {
+    viewer.send({ type: 'reveal-box', id });
     sheet.close();
   }
 
@@ -62,8 +69,16 @@ export function DocumentMenu({ documents, document, copy, viewer, onShare }: Pro
             onPress={turnPage}
           />
         </Card>
+        {copy === 'original' && (
+          <MarkList
+            envelope={envelope}
+            documentId={document.id}
+            page={viewer.page}
+            onReveal={revealMark}
+          />
+        )}
         <Card inner>
-          {documents.map(other => (
+          {envelope.documents.map(other => (
             <Row
               key={other.id}
               icon="document-text-outline"

@@ -6,10 +6,10 @@ import { RoundButton } from '@/components/RoundButton';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useTexts } from '@/contexts/language';
+import type { Viewer } from '@/features/viewer/use-viewer';
 import { FIND_TEXTS } from '@/lang/find';
 import { joinWithDots, type InOneLanguage } from '@/lang/texts';
 import { space } from '@/theme';
-import type { Viewer } from './use-viewer';
 
 const MAX_QUERY_LENGTH = 200;
 

@@ -5,11 +5,11 @@ import type { Envelope } from '@core/schemas/envelope';
 import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
 import { useTexts } from '@/contexts/language';
+import type { Copy } from '@/features/viewer/DocumentPages';
 import { COMMON_TEXTS } from '@/lang/common';
 import { DOCUMENT_TEXTS } from '@/lang/document';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { routes } from '@/routes';
-import type { Copy } from './DocumentPages';
 import type { Exits } from './use-exits';
 
 interface Props {

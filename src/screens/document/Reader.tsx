@@ -1,28 +1,31 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import type { Envelope } from '@core/schemas/envelope';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Frame, layout } from '@/components/Frame';
 import { RoundButton } from '@/components/RoundButton';
 import { useTexts } from '@/contexts/language';
+import { withoutPdfExtension } from '@/device/file-name';
 import { useSystemBack } from '@/device/use-system-back';
 import { useRecordFirstView } from '@/features/envelope/use-record-first-view';
 import { useShareDocument } from '@/features/envelope/use-share-document';
+import { DocumentPages, type Copy } from '@/features/viewer/DocumentPages';
+import { useMarkBoxes } from '@/features/viewer/use-mark-boxes';
+import { useViewer } from '@/features/viewer/use-viewer';
+import { ViewerBar } from '@/features/viewer/ViewerBar';
+import { ViewerFooter } from '@/features/viewer/ViewerFooter';
+import { ViewerHeader } from '@/features/viewer/ViewerHeader';
+import { COMMENT_TEXTS } from '@/lang/comments';
+import { DOCUMENT_TEXTS } from '@/lang/document';
 import { FIND_TEXTS } from '@/lang/find';
 import { useAppSelector } from '@/store/hooks';
-import { space } from '@/theme';
 import { CommentsPanel } from './CommentsPanel';
 import { DocumentMenu } from './DocumentMenu';
-import { DocumentPages, type Copy } from './DocumentPages';
 import { FindBar } from './FindBar';
 import { OnwardButton } from './OnwardButton';
-import { ReaderBar } from './ReaderBar';
-import { ReaderHeader } from './ReaderHeader';
 import { useCommentsPanel } from './use-comments-panel';
 import type { Exits } from './use-exits';
-import { useViewer } from './use-viewer';
 
 interface Props {
   envelope: Envelope;
@@ -35,16 +38,22 @@ interface Props {
 
 /** The pages between their controls, with the comments below them or beside them. */
 export function Reader({ envelope, document, copy, linkedPage, exits }: Props): ReactNode {
+  const t = useTexts(DOCUMENT_TEXTS);
+  const { comments } = useTexts(COMMENT_TEXTS);
   const findTexts = useTexts(FIND_TEXTS);
   const viewer = useViewer(document.id, linkedPage);
   const sharing = useShareDocument(envelope, document);
   const hasDraft = useAppSelector(state => document.id in state.commentDrafts);
   const panel = useCommentsPanel(hasDraft || linkedPage !== undefined);
   const [wantsFind, setWantsFind] = useState(false);
+  const marks = useMarkBoxes(envelope, document.id, envelope.marks);
+  // The signed copy has the signatures themselves.
+  const boxes = useMemo(() => ({ items: copy === 'signed' ? [] : marks }), [copy, marks]);
   useRecordFirstView(envelope);
 
   const { position } = viewer;
-  const shown = { documents: envelope.documents, document, copy };
+  const { documents } = envelope;
+  const { fileName, commentCount } = document;
   const side = panel.place?.side;
   const showsPages = side !== 'over';
   const showsBar = side === undefined || side === 'beside';
@@ -66,7 +75,11 @@ export function Reader({ envelope, document, copy, linkedPage, exits }: Props): 
       <View style={[styles.fill, side === 'beside' && styles.row]} onLayout={panel.measureRoom}>
         <View style={showsPages && styles.fill}>
           {(showsPages || !panel.isCramped) && (
-            <ReaderHeader {...shown} onBack={exits.back}>
+            <ViewerHeader
+              title={copy === 'signed' ? t.signedCopy(withoutPdfExtension(fileName)) : fileName}
+              subtitle={t.documentPosition(documents.indexOf(document) + 1, documents.length)}
+              onBack={exits.back}
+            >
               <RoundButton
                 icon={isFinding ? 'close' : 'search'}
                 label={isFinding ? findTexts.close : findTexts.open}
@@ -74,8 +87,14 @@ export function Reader({ envelope, document, copy, linkedPage, exits }: Props): 
                 disabled={!position}
                 onPress={toggleFind}
               />
-              <DocumentMenu {...shown} viewer={viewer} onShare={sharing.mutate} />
-            </ReaderHeader>
+              <DocumentMenu
+                envelope={envelope}
+                document={document}
+                copy={copy}
+                viewer={viewer}
+                onShare={sharing.mutate}
+              />
+            </ViewerHeader>
           )}
           <View style={layout.column}>
             <ErrorNotice error={sharing.error} />
@@ -85,19 +104,30 @@ export function Reader({ envelope, document, copy, linkedPage, exits }: Props): 
               document={document}
               copy={copy}
               viewer={viewer}
+              boxes={boxes}
               onShare={() => sharing.mutate(copy)}
             />
           </View>
           {showsBar && (
-            <SafeAreaView edges={['bottom']} style={styles.bar}>
+            <ViewerFooter>
               {isFinding ? (
                 <FindBar viewer={viewer} pageCount={position.pageCount} />
               ) : (
-                <ReaderBar viewer={viewer} panel={panel} commentCount={document.commentCount}>
+                <ViewerBar
+                  viewer={viewer}
+                  aside={
+                    <RoundButton
+                      icon={panel.place ? 'chatbubble' : 'chatbubble-outline'}
+                      label={comments(commentCount)}
+                      badge={commentCount}
+                      onPress={() => panel.setOpen(!panel.place)}
+                    />
+                  }
+                >
                   <OnwardButton envelope={envelope} document={document} copy={copy} exits={exits} />
-                </ReaderBar>
+                </ViewerBar>
               )}
-            </SafeAreaView>
+            </ViewerFooter>
           )}
         </View>
         {panel.place && (
@@ -121,5 +151,4 @@ const styles = StyleSheet.create({
   pages: { overflow: 'hidden' },
   // Still mounted, so that the page and the zoom are there when the comments give way.
   folded: { height: 0 },
-  bar: { paddingTop: space.sm, paddingBottom: space.md },
 });

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { typedPageNumber } from '@/features/viewer/page-number';
 import { DocumentScreen } from '@/screens/document/DocumentScreen';
-import { typedPageNumber } from '@/screens/document/page-number';
 
 type Params = { id: string; documentId: string; copy?: string; page?: string };
 

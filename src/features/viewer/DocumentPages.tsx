@@ -4,16 +4,13 @@ import type { EnvelopeDocument } from '@core/schemas/document';
 import { loadDocumentFile, type DocumentCopy } from '@/api/document-files';
 import { useOnline } from '@/api/use-online';
 import { QueryState } from '@/components/QueryState';
-import { PdfView } from './PdfView';
-import type { Viewer } from './use-viewer';
+import { PdfView, type PdfViewProps } from './PdfView';
 
 export type Copy = Exclude<DocumentCopy, 'evidence'>;
 
-interface Props {
+interface Props extends Omit<PdfViewProps, 'file' | 'title'> {
   document: EnvelopeDocument;
   copy: Copy;
-  viewer: Viewer;
-  onShare: () => void;
 }
 
 export function DocumentPages({ document, copy, ...pdfView }: Props): ReactNode {

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Boxes, BoxEvent } from '@viewer/protocol';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { layout } from '@/components/Frame';
@@ -18,13 +19,16 @@ import { LinkSheet } from './LinkSheet';
 import type { Viewer } from './use-viewer';
 import { useViewerAppearance } from './use-viewer-appearance';
 
-interface Props extends Pick<ViewerFrameProps, 'file' | 'title'> {
+export interface PdfViewProps extends Pick<ViewerFrameProps, 'file' | 'title'> {
   viewer: Viewer;
+  boxes: Boxes;
+  onBoxEvent?: (event: BoxEvent) => void;
   /** Hands the file to another app, for what cannot be shown here. */
   onShare: () => void;
 }
 
-export function PdfView({ file, title, viewer, onShare }: Props): ReactNode {
+export function PdfView(props: PdfViewProps): ReactNode {
+  const { file, title, viewer, boxes, onBoxEvent, onShare } = props;
   const { frameRef, position, page, send, setPosition, setFindings } = viewer;
   const t = useTexts(DOCUMENT_TEXTS);
   const { retry } = useTexts(COMMON_TEXTS);
@@ -37,6 +41,11 @@ export function PdfView({ file, title, viewer, onShare }: Props): ReactNode {
   useEffect(() => {
     frameRef.current?.send({ type: 'appearance', appearance });
   }, [frameRef, appearance]);
+
+  const isOpen = position !== null;
+  useEffect(() => {
+    if (isOpen) frameRef.current?.send({ type: 'boxes', boxes });
+  }, [frameRef, isOpen, boxes]);
 
   function follow(event: ViewerEvent): void {
     switch (event.type) {
@@ -54,6 +63,8 @@ export function PdfView({ file, title, viewer, onShare }: Props): ReactNode {
       case 'failed':
         setPosition(null);
         return setHasFailed(true);
+      default:
+        return onBoxEvent?.(event);
     }
   }
 

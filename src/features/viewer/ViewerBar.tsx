@@ -1,31 +1,27 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '@/components/Frame';
-import { RoundButton } from '@/components/RoundButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
-import { COMMENT_TEXTS } from '@/lang/comments';
 import { DOCUMENT_TEXTS } from '@/lang/document';
 import { COLUMN_WIDTH, CONTROL_HEIGHT, radius, space } from '@/theme';
 import { PageTools } from './PageTools';
-import type { CommentsPanelState } from './use-comments-panel';
 import type { Viewer } from './use-viewer';
 
 interface Props {
   viewer: Viewer;
-  panel: CommentsPanelState;
-  commentCount: number;
+  /** A round button. */
+  aside: ReactNode;
   /** The main button. */
   children: ReactNode;
 }
 
-/** Lies below the pages, so that it covers none. Where it is narrow, the page number opens the tools. */
-export function ReaderBar({ viewer, panel, commentCount, children }: Props): ReactNode {
+/** Where it is narrow, the page number opens the tools. */
+export function ViewerBar({ viewer, aside, children }: Props): ReactNode {
   const { position } = viewer;
   const t = useTexts(DOCUMENT_TEXTS);
-  const { comments } = useTexts(COMMENT_TEXTS);
   const styles = useStyles();
   const [isWide, setIsWide] = useState(false);
   const [wantsTools, setWantsTools] = useState<boolean>();
@@ -59,14 +55,7 @@ export function ReaderBar({ viewer, panel, commentCount, children }: Props): Rea
           </View>
         )}
         {isWide && tools}
-        <View style={styles.round}>
-          <RoundButton
-            icon={panel.place ? 'chatbubble' : 'chatbubble-outline'}
-            label={comments(commentCount)}
-            badge={commentCount}
-            onPress={() => panel.setOpen(!panel.place)}
-          />
-        </View>
+        <View style={styles.round}>{aside}</View>
         <View style={styles.main}>{children}</View>
       </View>
     </View>

@@ -1,24 +1,21 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { MIN_ZOOM, type Position } from '@viewer/protocol';
 import { useTexts } from '@/contexts/language';
-import { makeStyles } from '@/contexts/theme';
 import { DOCUMENT_TEXTS } from '@/lang/document';
-import { radius, space } from '@/theme';
 import { JumpSheet } from './JumpSheet';
 import { Tool } from './Tool';
+import { ToolRow } from './ToolRow';
 import type { Viewer } from './use-viewer';
 
 /** A button for whatever a swipe or a pinch does to the pages. */
 export function PageTools({ viewer, position }: { viewer: Viewer; position: Position }): ReactNode {
   const { page, pageCount, zoom, canZoomIn } = position;
   const t = useTexts(DOCUMENT_TEXTS);
-  const styles = useStyles();
   const [isJumping, setIsJumping] = useState(false);
 
   return (
     <>
-      <View style={styles.tools}>
+      <ToolRow>
         <Tool
           icon="chevron-up"
           label={t.previousPage}
@@ -59,7 +56,7 @@ export function PageTools({ viewer, position }: { viewer: Viewer; position: Posi
           repeatable
           onPress={() => viewer.send({ type: 'turn' })}
         />
-      </View>
+      </ToolRow>
       <JumpSheet
         visible={isJumping}
         pageCount={pageCount}
@@ -69,13 +66,3 @@ export function PageTools({ viewer, position }: { viewer: Viewer; position: Posi
     </>
   );
 }
-
-const useStyles = makeStyles(colors => ({
-  tools: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    padding: space.xs,
-    borderRadius: radius.full,
-    backgroundColor: colors.card,
-  },
-}));

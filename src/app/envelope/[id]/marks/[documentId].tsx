@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { MarksScreen } from '@/screens/marks/MarksScreen';
+
+export default function MarksRoute(): ReactNode {
+  const { id, documentId } = useLocalSearchParams<{ id: string; documentId: string }>();
+  return <MarksScreen envelopeId={id} documentId={documentId} />;
+}

@@ -46,7 +46,10 @@ it('keeps the plain sign-in’s code step too, until the code has expired', asyn
 
 it('takes its own person to the document, or to the envelope if they need not act', async () => {
   const { signer, other, envelope, path, othersPath, viewer } = await invited();
-  await (await open({ as: signer, path })).waitForURL(viewer);
+  const page = await open({ as: signer, path });
+  await page.waitForURL(viewer);
+  await button(page, 'Back').click();
+  await page.waitForURL(`/envelope/${envelope.id}`);
   await (await open({ as: other, path: othersPath })).waitForURL(`/envelope/${envelope.id}`);
 });
 

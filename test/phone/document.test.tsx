@@ -99,7 +99,7 @@ it('opens at the same page after a restart, and shares the original with no netw
 it('finds text, and ends the search when it is closed', async () => {
   const { app } = await phoneReading();
   await app.press('Find in the document');
-  await app.type('Find', 'CONTRÁTO');
+  await app.type('Find', 'VALOR LÉGAL');
   await app.see('Match 1 of 2');
   await app.press('Next match');
   await app.press('Close the search');
@@ -134,6 +134,8 @@ it('shows where a link leads, says when it did not open, and opens no other sche
 it('gives the comments the whole screen while the keyboard is up, and keeps what is typed', async () => {
   const { app } = await phoneReading();
   const { fireEvent } = require('@testing-library/react-native');
+  const window = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  await act(async () => require('react-native').Dimensions.set({ window }));
   await app.press('Comments: 0');
   await app.type('Add a comment', 'And the parking?');
   const leave = height =>

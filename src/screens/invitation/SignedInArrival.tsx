@@ -39,7 +39,7 @@ export function SignedInArrival({ envelopeId, token }: InvitationLink): ReactNod
   );
 }
 
-/** With the envelope beneath the document, an edge swipe and a browser's Back reach it too. */
+/** With the envelope beneath the document, an edge swipe reaches it too. */
 function OpenOverEnvelope({ id, envelopeId }: { id: string; envelopeId: string }): ReactNode {
   useFocusEffect(
     useCallback(() => {

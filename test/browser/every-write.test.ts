@@ -214,6 +214,12 @@ const WRITES: Partial<Record<CallName, (stage: Stage) => Promise<void>>> = {
     await see('Draft saved');
     expect((await stored()).documents).toHaveLength(2);
   },
+  async setMarks({ draft }) {
+    const { press, see, stored } = await draft();
+    await press(/^Contrato.pdf/, /^Place signatures/, 'Add signature');
+    await see('1 signature placed');
+    expect((await stored()).marks).toHaveLength(1);
+  },
   async deleteDocument({ draft }) {
     const { press, seeNo, stored } = await draft();
     await press(/^Contrato.pdf/, 'Remove');

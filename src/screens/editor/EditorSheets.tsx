@@ -1,12 +1,17 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import type { Participant } from '@core/schemas/participant';
+import { heldEnvelope } from '@/api/envelopes';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Row } from '@/components/Row';
 import type { Sheets } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { openDocument } from '@/features/envelope/open-document';
 import { ScheduleSheet } from '@/features/schedule/ScheduleSheet';
 import { EDITOR_TEXTS } from '@/lang/editor';
+import { MARK_TEXTS } from '@/lang/marks';
+import { routes } from '@/routes';
 import { DeleteSheet } from './DeleteSheet';
 import { ItemSheet } from './ItemSheet';
 import { ParticipantSheet } from './ParticipantSheet';
@@ -28,12 +33,16 @@ interface Props {
 
 export function EditorSheets({ sheets, draft }: Props): ReactNode {
   const t = useTexts(EDITOR_TEXTS);
+  const marks = useTexts(MARK_TEXTS);
   const { current } = sheets;
   const { documents, participants } = draft.contents;
 
   switch (current?.kind) {
     case 'document': {
       const { document } = current;
+      const placed = heldEnvelope(document.envelopeId)?.marks.filter(
+        mark => mark.documentId === document.id,
+      ).length;
       return (
         <ItemSheet
           sheet={sheets}
@@ -43,7 +52,14 @@ export function EditorSheets({ sheets, draft }: Props): ReactNode {
           main={{ icon: 'eye-outline', title: t.view, onPress: () => openDocument(document) }}
           onMove={to => draft.arrange({ documentOrder: orderAfterMove(documents, document, to) })}
           onRemove={() => draft.remove('documents', document.id)}
-        />
+        >
+          <Row
+            icon="create-outline"
+            title={marks.place}
+            subtitle={placed ? marks.placed(placed) : marks.optional}
+            onPress={() => sheets.close(() => router.navigate(routes.marks(document)))}
+          />
+        </ItemSheet>
       );
     }
     case 'participant': {

@@ -19,11 +19,13 @@ interface Props<Item> {
   main: { icon: IconName; title: string; onPress: () => void };
   onMove: (target: Item) => void;
   onRemove: () => void;
+  /** More rows, after the main one. */
+  children?: ReactNode;
 }
 
 /** What can be done with one document or participant of a draft. */
 export function ItemSheet<Item extends { id: string }>(props: Props<Item>): ReactNode {
-  const { sheet, title, item, main, onMove, onRemove } = props;
+  const { sheet, title, item, main, onMove, onRemove, children } = props;
   const t = useTexts(EDITOR_TEXTS);
   const common = useTexts(COMMON_TEXTS);
   const offline = !useOnline();
@@ -41,6 +43,7 @@ export function ItemSheet<Item extends { id: string }>(props: Props<Item>): Reac
       {offline && <Notice tone="waiting" icon="cloud-offline" message={common.needsConnection} />}
       <Card inner>
         <Row {...main} onPress={() => sheet.close(main.onPress)} />
+        {children}
         {above && (
           <Row
             icon="arrow-up"

@@ -11,14 +11,14 @@ type Cipher = NonNullable<PDF['context']['info']['securityHandler']>;
 /** The encryption dictionary holds its crypt filters, which hold only names and numbers. */
 const ENCRYPTION_DEPTH = 4;
 
-/** The file as it reads with no password. One that needs a password to be changed is refused. */
+/** The file as it reads with no password. One that needs a password to be signed is refused. */
 export async function unlock(file: PdfFile): Promise<PdfFile> {
   const pdf = await PDF.load(lockOf(file), { lenient: false }).catch((cause: unknown) => {
     throw new LacreError('pdf_locked_against_opening', { cause });
   });
   const cipher = pdf.context.info.securityHandler;
   if (!cipher || !pdf.isAuthenticated) throw new LacreError('pdf_locked_against_opening');
-  if (!pdf.getPermissions().modify) throw new LacreError('pdf_locked_against_changes');
+  if (!allowsSigning(pdf)) throw new LacreError('pdf_locked_against_changes');
 
   const unlocked = file.decryptedWith((value, owner) => {
     try {
@@ -30,6 +30,12 @@ export async function unlock(file: PdfFile): Promise<PdfFile> {
   // Viewers decrypt whatever a page draws, so no stream is exempt, and plain metadata is spoilt.
   if (!cipher.shouldEncryptStream('Metadata')) unlocked.catalog.delete('Metadata');
   return unlocked;
+}
+
+function allowsSigning(pdf: PDF): boolean {
+  const { modify, annotate, fillForms } = pdf.getPermissions();
+  // The oldest locks have no permission for filling alone, and its bit is always set.
+  return modify || annotate || (fillForms && pdf.getSecurity().revision !== 2);
 }
 
 /** An empty file with the same lock, so that the library derives the key and reads nothing else. */
@@ -55,7 +61,9 @@ function decrypt(value: Value, owner: Ref, cipher: Cipher): Value {
   if (value instanceof Stream) {
     if (syntaxOf(value.dict.get('Filter') ?? null).includes('/Crypt'))
       throw new Error('Viewers differ on a stream with a cipher of its own');
-    return new Stream(entriesOf(value.dict), cipher.decryptStream(value.data, number, generation));
+    const { data } = value;
+    const plain = data.length > 0 ? cipher.decryptStream(data, number, generation) : data;
+    return new Stream(entriesOf(value.dict), plain);
   }
   if (value instanceof Dict) {
     // A signature's value is never encrypted.
@@ -63,6 +71,7 @@ function decrypt(value: Value, owner: Ref, cipher: Cipher): Value {
       value.has('ByteRange') && isString(value.get('Contents')) && !value.has('Subtype');
     return isSignature ? entriesOf(new Dict(value).set('Contents', null)) : entriesOf(value);
   }
-  if (!isString(value)) return value;
+  // Many producers leave an empty string or stream as it is, where AES would pad it.
+  if (!isString(value) || bytesOf(value).length === 0) return value;
   return hexString(cipher.decryptString(bytesOf(value), number, generation));
 }

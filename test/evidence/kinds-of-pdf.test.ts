@@ -20,6 +20,8 @@ afterAll(() => sealing.close());
 const plain = await textPdf('Contrato', 3);
 const plainFile = saveIn(sealing.dataDir, plain);
 const byQpdf = (...options: string[]) => runTool('qpdf', [plainFile, ...options, '-']).stdout;
+const locked = (...options: string[]) =>
+  byQpdf('--allow-weak-crypto', '--encrypt', '', 'owner', ...options, '--');
 const inNeedOfRepair = (pdf: Buffer) => edited(pdf, /startxref\n\d+/, 'startxref\n3');
 
 const revision = await PDF.load(byQpdf('--object-streams=generate'));
@@ -80,7 +82,15 @@ describe('a sound file keeps its own bytes as the base', () => {
 describe('any other gets a reading copy, with the original attached', () => {
   it.each(
     Object.entries({
-      'encrypted with no password or lock': byQpdf('--encrypt', '', 'owner', '256', '--'),
+      'encrypted with no password or lock': locked('256'),
+      'locked but for filling and signing': locked('256', '--modify=form'),
+      'locked but for comments, with RC4': locked('128', '--modify=annotate', '--form=n'),
+      'locked but for comments, in the oldest way': locked('40', '--modify=n'),
+      'locked, with an empty string left plain': edited(
+        locked('256', '--modify=form'),
+        '/MediaBox [ 0 0 612 792 ] /Parent',
+        '/MediaBox[0 0 612 792]/T()/Parent',
+      ),
       'after a byte-order mark': Buffer.concat([Buffer.from('\uFEFF'), plain]),
       'before a web page': Buffer.concat([plain, Buffer.from('<p>Descarga</p>'.repeat(200))]),
       'with a page that names no type': edited(onePagePdf(), '/Type /Page ', ' '.repeat(12)),
@@ -137,6 +147,11 @@ it('refuses a file with object streams whose table cannot be found', async () =>
 
 it.each([
   [['--encrypt', 'user', 'owner', '256', '--', '--object-streams=generate'], /password to open/],
+  [
+    ['--allow-weak-crypto', '--encrypt', '', 'owner', '40', '--modify=n', '--annotate=n', '--'],
+    /against changes/,
+  ],
+  [['--encrypt', '', 'owner', '256', '--modify=assembly', '--'], /against changes/],
   [['--encrypt', '', 'owner', '128', '--use-aes=y', '--modify=none', '--'], /against changes/],
 ])('says which password stands in the way: %j', async (options, message) => {
   await expect(inspectPdf(byQpdf(...options))).rejects.toThrow(message);

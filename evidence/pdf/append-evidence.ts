@@ -2,9 +2,11 @@ import { LacreError } from '@core/errors';
 import { ORIGINAL_PDF, type EvidenceFiles } from '../package/layout';
 import type { Base } from '../package/manifest';
 import { sha256 } from '../pki/digest';
+import { staysArchival } from './archival';
 import { attachFiles } from './attachments';
 import { asBuffer } from './bytes';
 import { checkPagesKept } from './check-pages-kept';
+import { restateConformance } from './conformance';
 import { dict, Ref, type Dict } from './objects';
 import { appendPages } from './page-tree';
 import { Parser } from './parser';
@@ -14,7 +16,7 @@ import { addSealField, SealDictionary } from './seal-field';
 import type { FilePlace } from './seal-syntax';
 import { hexString } from './strings';
 import { survey, type Survey } from './survey';
-import { identityOf, PdfUpdate } from './update';
+import { PdfUpdate } from './update';
 import { PdfWriter } from './writer';
 
 /** A parsed base. It takes one update. */
@@ -68,6 +70,7 @@ export function baseFor(original: Uint8Array, surveyed: Survey, wanted: Base): O
   const pdf = kind === 'original' ? updateOfOriginal(surveyed) : updateOfCopy(surveyed);
   // Given an XFA twin of the form, Acrobat shows that, without the evidence pages or the seal.
   if (!surveyed.needsXfa) pdf.form.delete('XFA');
+  restateConformance(pdf, part => staysArchival(surveyed.file, part));
   return { kind, original, pdf };
 }
 
@@ -102,9 +105,7 @@ export function appendEvidence(
   pdf.catalog.delete('Collection');
 
   const { bytes: baseBytes, table } = pdf.base;
-  const trailer = identityOf(pdf.base)
-    .set('Root', pdf.register(pdf.catalog))
-    .set('Prev', table.start);
+  const trailer = pdf.trailer.set('Root', pdf.register(pdf.catalog)).set('Prev', table.start);
   const id = hexString(sha256(Buffer.from(label)).subarray(0, 16));
   if (!trailer.has('ID')) trailer.set('ID', [id, id]);
 

@@ -1,8 +1,8 @@
 import path from 'node:path';
-import type { EvidenceFiles } from '../package/layout';
+import { ORIGINAL_PDF, type EvidenceFiles } from '../package/layout';
 import { Dict, dict, Ref, Stream, type Token, type Value } from './objects';
 import type { PdfFile } from './pdf-file';
-import { ambiguous } from './refusals';
+import { ambiguous, unlessAmbiguous } from './refusals';
 import type { FilePlace } from './seal-syntax';
 import { asciiString, bytesOf, isString, pdfDate } from './strings';
 import type { PdfUpdate } from './update';
@@ -33,6 +33,8 @@ export function attachFiles(
   const { base, catalog } = pdf;
   const names = new Dict(base.dictAt(catalog.get('Names')));
   const all = attachmentsOf(base);
+  // PDF/A-3 wants each attachment listed here too, with its relation to the document.
+  const associated = [...(unlessAmbiguous(() => base.itemsAt(catalog.get('AF'))) ?? [])];
 
   const attached: AttachedFiles = new Map();
   for (const [filePath, contents] of files) {
@@ -44,13 +46,17 @@ export function attachFiles(
 
     // Viewers save an attachment under its file name, which can hold no folders.
     const F = asciiString(filePath.replaceAll('/', '_'));
-    const specification = dict({ Type: 'Filespec', F, UF: F, EF: dict({ F: stream }) });
-    all.push([asciiString(`${label}/${filePath}`), pdf.register(specification)]);
+    const AFRelationship = filePath === ORIGINAL_PDF ? 'Source' : 'Supplement';
+    const specification = pdf.register(
+      dict({ Type: 'Filespec', F, UF: F, EF: dict({ F: stream }), AFRelationship }),
+    );
+    all.push([asciiString(`${label}/${filePath}`), specification]);
+    associated.push(specification);
   }
   all.sort(([a], [b]) => Buffer.compare(bytesOf(a), bytesOf(b)));
 
   names.set('EmbeddedFiles', dict({ Names: all.flat() }));
-  catalog.set('Names', pdf.register(names));
+  catalog.set('Names', pdf.register(names)).set('AF', associated);
   return attached;
 }
 

@@ -1,7 +1,8 @@
 import { Dict, syntaxOf } from './objects';
 import { Parser } from './parser';
+import { Places } from './places';
 import { damaged, unlessAmbiguous } from './refusals';
-import type { Places, Table } from './table';
+import type { Table } from './table';
 
 /** Something that looks like the start of an object. */
 export interface Sighting {
@@ -55,9 +56,9 @@ export function namesSameCatalog(trailer: Dict, other: Dict | null): boolean {
  */
 export function rebuildTable(file: Buffer): Table {
   const { sightings, trailers } = scanFile(file);
-  const places: Places = new Map();
+  const places = new Places();
   for (const [number, [first, ...others]] of sightings)
-    places.set(number, first?.isPlain && others.length === 0 ? first : null);
+    places.add(number, first?.isPlain && others.length === 0 ? first : null);
 
   const trailer = trailers.at(-1);
   if (!trailer || !trailers.every(other => namesSameCatalog(trailer, other)))

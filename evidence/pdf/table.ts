@@ -1,14 +1,9 @@
 import type { Inflater } from './inflation';
 import { Dict, Ref, Stream, type Value } from './objects';
 import { Parser } from './parser';
+import { Places, type Place } from './places';
 import { ambiguous, damaged } from './refusals';
 import { readBody } from './stream-data';
-
-/** Where an object lies: at an offset of the file, or inside an object stream. */
-export type Place = { offset: number; generation: number } | { container: number; index: number };
-
-/** By object number. A free number has null. */
-export type Places = Map<number, Place | null>;
 
 /** A file's cross-reference table, with its revisions merged. */
 export interface Table {
@@ -39,7 +34,7 @@ export function readTable(file: Buffer, inflater: Inflater): Table | undefined {
   if (!digits && rest && rest !== '%') throw ambiguous('The table’s pointer is oddly written');
   const start = Number(digits);
 
-  const places: Places = new Map();
+  const places = new Places();
   const sections: Section[] = [];
   const offsets = new Set([start]);
   let isFlawed = /[^\0\s]/.test(tail.slice(TAIL_BYTES));
@@ -103,10 +98,10 @@ function readTextSection(parser: Parser, places: Places): Section | undefined {
       // Some scanners number the rows from 1, though the first is that of object 0.
       if (row === 0 && first === 1 && isFree) [first, isShifted] = [0, true];
       const place = isFree || offset === 0 ? null : { offset, generation };
-      if (places.has(first + row)) continue;
+      if (places.get(first + row) !== undefined) continue;
       // pdf.js drops such a table, and poppler does not.
       if (first + row === 0 && !isFree) throw ambiguous('Object 0 is in use');
-      places.set(first + row, place);
+      places.add(first + row, place);
     }
   }
   const trailer = parser.value();
@@ -141,7 +136,7 @@ function readRows(description: Dict, rows: Buffer, places: Places): void {
     for (let number = first; number < first + count; number++) {
       const place = row();
       if (number === 0 && place) throw ambiguous('Object 0 is in use');
-      if (!places.has(number)) places.set(number, place);
+      places.add(number, place);
     }
   }
 }

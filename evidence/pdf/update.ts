@@ -17,9 +17,7 @@ export function identityOf(file: PdfFile): Dict {
 /** The lowest number that the table neither lists nor reserves. */
 export function firstUnusedNumber({ table }: PdfFile): number {
   const size = table.trailer.get('Size');
-  let first = typeof size === 'number' ? size : 1;
-  for (const number of table.places.keys()) first = Math.max(first, number + 1);
-  return first;
+  return Math.max(typeof size === 'number' ? size : 1, table.places.end);
 }
 
 /** The objects of one incremental update, in the order that they will be written. */
@@ -28,11 +26,13 @@ export class PdfUpdate {
   /** These two become new objects. The base's own stay as they are, for whatever refers to them. */
   readonly catalog: Dict;
   readonly form: Dict;
+  readonly trailer: Dict;
   private nextNumber: number;
 
   constructor(readonly base: PdfFile) {
     this.catalog = new Dict(base.catalog);
     this.form = new Dict(base.form);
+    this.trailer = identityOf(base);
     this.nextNumber = firstUnusedNumber(base);
   }
 

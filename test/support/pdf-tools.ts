@@ -60,6 +60,9 @@ export function signaturesOf(file: string) {
     }));
 }
 
+export const xmpOf = (pdf: Uint8Array) =>
+  runTool('pdfinfo', ['-meta', '-'], { input: pdf }).stdout.toString();
+
 const describedByQpdf = (file: string, key: string) =>
   JSON.parse(textFrom('qpdf', '--json', `--json-key=${key}`, file))[key];
 

@@ -10,8 +10,8 @@ export async function textPdf(text = 'Contrato de arrendamiento', pageCount = 1)
 }
 
 /** A file with exactly these objects, numbered from 1; the first is its catalog. */
-export function rawPdf(objects: string[]) {
-  let text = '%PDF-1.7\n';
+export function rawPdf(objects: string[], header = '%PDF-1.7\n') {
+  let text = header;
   const rows = objects.map((object, index) => {
     const offset = String(text.length).padStart(10, '0');
     text += `${index + 1} 0 obj\n${object}\nendobj\n`;
@@ -89,12 +89,16 @@ export function onePagePdf({
   resources = '',
   content = '10 10 50 50 re f',
   more = [] as string[],
+  header = undefined,
 } = {}) {
-  return rawPdf([
-    `<< /Type /Catalog /Pages 2 0 R ${catalog} >>`,
-    '<< /Type /Pages /Kids [3 0 R] /Count 1 /MediaBox [0 0 200 200] >>',
-    `<< /Type /Page /Parent 2 0 R /Contents 4 0 R /Resources << ${resources} >> ${page} >>`,
-    rawStream(content),
-    ...more,
-  ]);
+  return rawPdf(
+    [
+      `<< /Type /Catalog /Pages 2 0 R ${catalog} >>`,
+      '<< /Type /Pages /Kids [3 0 R] /Count 1 /MediaBox [0 0 200 200] >>',
+      `<< /Type /Page /Parent 2 0 R /Contents 4 0 R /Resources << ${resources} >> ${page} >>`,
+      rawStream(content),
+      ...more,
+    ],
+    header,
+  );
 }

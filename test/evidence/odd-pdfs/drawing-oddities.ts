@@ -1,3 +1,4 @@
+import { archivalClaim, xmpPacket } from '@test/support/archival-pdfs';
 import { rawStream, xfaTwin } from '@test/support/pdfs';
 import { deflateSync } from 'node:zlib';
 import { CATALOG, FIRST_PAGE, FORM, HELVETICA, PAGES, SQUARE } from './draft';
@@ -41,11 +42,15 @@ export const DRAWING_ODDITIES = {
       ['/AcroForm', '/SigFlags'],
       ['/AcroForm', '/Fields'],
       ['/Names', '/EmbeddedFiles'],
-      ['/Info', '/Producer'],
+      ['/Info', '/GTS_PDFXVersion'],
     ]);
     const shared = draft.add(`<< ${key} ${draft.addPicture()} >>`);
     (owner === '/Info' ? draft.trailer : draft.catalog).push(`${owner} ${shared}`);
     draft.drawObject(draft.addPicture(`${key} Do`, `/Resources << /XObject ${shared} >>`));
+  },
+  'metadata with a claim, drawn as a picture'(draft, pick) {
+    const xmp = xmpPacket(archivalClaim('1B'), pick([` ${SQUARE} `, ` ${SQUARE} <a>`]));
+    draft.catalog.push(`/Metadata ${draft.drawObject(draft.addPicture(xmp))}`);
   },
   'the page tree as resources'(draft, pick) {
     const [node, ref] = pick([

@@ -1,7 +1,8 @@
+import { FAMILIES } from '@evidence/pages/font-files';
 import { build } from 'esbuild';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { cp, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { dependencies } from '../package.json';
 import { ROOT } from './run';
@@ -36,8 +37,19 @@ async function bundle(entryPoints: Record<string, string>, output: string): Prom
   });
 }
 
-export function buildServer(output = 'dist/server'): Promise<void> {
-  return bundle({ lacre: 'server/lacre.ts', ...WORKERS }, output);
+/** Puts the fonts and their licences where the bundle resolves them, without the other weights. */
+async function copyFonts(output: string): Promise<void> {
+  const fonts = FAMILIES.flatMap(({ files }) => Object.values(files));
+  const licences = fonts.map(font => path.join(font, '../../LICENSE_FONT'));
+  for (const file of new Set([...fonts, ...licences])) {
+    const installed = path.join('node_modules', file);
+    await cp(path.join(ROOT, installed), path.resolve(ROOT, output, installed));
+  }
+}
+
+export async function buildServer(output = 'dist/server'): Promise<void> {
+  await bundle({ lacre: 'server/lacre.ts', ...WORKERS }, output);
+  await copyFonts(output);
 }
 
 /** The folder of today's workers. From source, each takes seconds to start. */

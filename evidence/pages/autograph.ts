@@ -51,6 +51,9 @@ export function readAutograph(png: Uint8Array): GrayImage {
   return shrink(image, inkedArea(image));
 }
 
+/** The marks and the evidence pages draw the same autographs. */
+const decoded = new WeakMap<Uint8Array, GrayImage>();
+
 /** Reads as many stored autographs as sealing has time for, smallest first. The rest are null. */
 export function readAutographs(pngs: readonly Uint8Array[]): (GrayImage | null)[] {
   const fitting = pngs
@@ -61,7 +64,10 @@ export function readAutographs(pngs: readonly Uint8Array[]): (GrayImage | null)[
   let spent = 0;
   for (const { png, index, ...header } of fitting) {
     spent += costOf(header);
-    if (spent <= MAX_PIXELS_IN_ALL) images[index] = readAutograph(png);
+    if (spent > MAX_PIXELS_IN_ALL) break;
+    const image = decoded.get(png) ?? readAutograph(png);
+    decoded.set(png, image);
+    images[index] = image;
   }
   return images;
 }

@@ -1,13 +1,20 @@
 import type { RGB } from '@libpdf/core';
 import type { GrayImage } from './autograph';
 import { PAGE, type TextStyle } from './style';
-import { typeface, type Weight } from './typeface';
+import { glyphsOf, lettersOf, type Glyph } from './typeface';
 
 export interface Box {
   x: number;
   y: number;
   width: number;
   height: number;
+}
+
+/** Glyphs of one font, each where the one before it leaves the pen. */
+interface Run {
+  first: Glyph;
+  x: number;
+  codes: string;
 }
 
 /** How far along a corner's sides the control points of a quarter circle lie from the corner. */
@@ -21,25 +28,42 @@ function channels({ red, green, blue }: RGB): string {
   return numbers(red, green, blue);
 }
 
+function showRun(
+  { first: { font, offset }, x, codes }: Run,
+  baseline: number,
+  size: number,
+): string {
+  const origin = numbers(x + (offset?.x ?? 0) * size, baseline - (offset?.y ?? 0) * size);
+  return `/${font.postscriptName} ${numbers(size)} Tf 1 0 0 -1 ${origin} Tm <${codes}> Tj`;
+}
+
 /** One page's content stream. Text enters it only as glyph numbers, so it can never be syntax. */
 export class Canvas {
-  private readonly operators = [`1 0 0 -1 0 ${PAGE.height} cm`];
-  readonly characters: Record<Weight, Set<string>> = { Medium: new Set(), Bold: new Set() };
+  private readonly operators: string[];
+  readonly glyphs = new Set<Glyph>();
   /** By resource name. */
   readonly images = new Map<string, GrayImage>();
 
+  constructor(height = PAGE.height) {
+    this.operators = [`1 0 0 -1 0 ${numbers(height)} cm`];
+  }
+
   /** Draws a line that `wrap` has made, in a band as high as the style's line. */
   text(line: string, x: number, y: number, { weight, size, lineHeight, color }: TextStyle): void {
-    const face = typeface(weight);
-    let codes = '';
-    for (const character of line) {
-      this.characters[weight].add(character);
-      codes += face.glyph(character)?.code ?? '';
+    const baseline = y + lineHeight / 2 + size * 0.35;
+    const runs: Run[] = [];
+    let run: Run | undefined;
+    for (const letter of lettersOf(line)) {
+      for (const glyph of glyphsOf(letter, weight)) {
+        if (run?.first.font !== glyph.font || run.first.offset || glyph.offset)
+          runs.push((run = { first: glyph, x, codes: '' }));
+        run.codes += glyph.code;
+        x += glyph.width * size;
+        this.glyphs.add(glyph);
+      }
     }
-    const origin = numbers(x, y + lineHeight / 2 + size * 0.35);
-    this.operators.push(
-      `BT /${weight} ${size} Tf ${channels(color)} rg 1 0 0 -1 ${origin} Tm <${codes}> Tj ET`,
-    );
+    const shown = runs.map(each => showRun(each, baseline, size));
+    this.operators.push(`BT ${channels(color)} rg ${shown.join(' ')} ET`);
   }
 
   rule({ x, y, width, height }: Box, color: RGB): void {

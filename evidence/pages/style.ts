@@ -1,5 +1,5 @@
 import { rgb, type RGB } from '@libpdf/core';
-import type { Weight } from './typeface';
+import type { Weight } from './font-files';
 
 /** Letter, the paper of Mexican courts. All measures are points, from the top left corner. */
 export const PAGE = { width: 612, height: 792, left: 48, right: 564, top: 88, bottom: 730 };

@@ -1,21 +1,25 @@
 import { toLine } from '@core/text';
 import type { TextStyle } from './style';
-import { typeface } from './typeface';
+import { glyphsOf, lettersOf } from './typeface';
 
 export function widthOf(text: string, { weight, size }: TextStyle): number {
-  const face = typeface(weight);
   let width = 0;
-  for (const character of text) width += face.glyph(character)?.width ?? 0;
+  for (const letter of lettersOf(text)) {
+    for (const glyph of glyphsOf(letter, weight)) width += glyph.width;
+  }
   return width * size;
 }
 
-/** A character that the font lacks, or that would not show, is spelled by its code point. */
+/** A character that the fonts lack, or that would not show, is spelled by its code point. */
 function printable(text: string, { weight }: TextStyle): string {
-  return toLine(text).replace(/[^ -~]/gu, character => {
-    if (typeface(weight).glyph(character) && !/\p{Cf}/u.test(character)) return character;
-    const point = (character.codePointAt(0) ?? 0).toString(16).toUpperCase().padStart(4, '0');
-    return `[U+${point}]`;
-  });
+  function spell(letter: string): string {
+    if (glyphsOf(letter, weight).length > 0) return letter;
+    const characters = [...letter];
+    if (characters.length > 1) return characters.map(spell).join('');
+    return `[U+${(letter.codePointAt(0) ?? 0).toString(16).toUpperCase().padStart(4, '0')}]`;
+  }
+  const line = toLine(text);
+  return /[^ -~]/.test(line) ? Array.from(lettersOf(line), spell).join('') : line;
 }
 
 /** Breaks any text into printable lines no wider than `width`, within words where it must. */
@@ -34,7 +38,7 @@ export function wrap(text: string, style: TextStyle, width: number): string[] {
   }
 
   for (const word of printable(text, style).split(' ')) {
-    const pieces = widthOf(word, style) <= width ? [word] : [...word];
+    const pieces = widthOf(word, style) <= width ? [word] : [...lettersOf(word)];
     pieces.forEach((piece, index) => add(index === 0 ? ' ' : '', piece));
   }
   return [...lines, line];

@@ -121,9 +121,9 @@ it.each([true, false])(
   },
 );
 
-it('shows what the font has, and spells out what it lacks or would hide', async () => {
-  const { text } = await sealed(withTypedText('Łódź Жук ) Tj 中 📄 a\u2060b'));
-  expect(text).toContain('Łódź Жук ) Tj [U+4E2D] [U+1F4C4] a[U+2060]b');
+it('shows what the fonts have, and spells out what they lack or would hide', async () => {
+  const { text } = await sealed(withTypedText('Łódź Жук ) Tj 佐藤さくら 김민준 Σοφία 📄 a\u2060b'));
+  expect(text).toContain('Łódź Жук ) Tj 佐藤さくら 김민준 Σοφία [U+1F4C4] a[U+2060]b');
 });
 
 it('seals whatever is typed, within the margins, and keeps it exactly in the manifest', async () => {

@@ -85,7 +85,7 @@ test('a comment typed offline stays a draft for its page, over a restart, until 
   await text(page, 'kept as a draft').waitFor({ state: 'hidden' });
   await page.goto(documentPath(document));
   await drawnPage(page, 3).waitFor();
-  await viewerIn(page).getByRole('document').press('Home');
+  await viewerIn(page).locator('.scroller').press('Home');
   await text(page, 'Draft for page 3').waitFor();
   expect(await commentsOn(document)).toEqual([]);
 

@@ -49,7 +49,7 @@ const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open
   await field(page, say(COMMENT_TEXTS.add)).fill(
     say({ en: 'And the parking?', es: '¿Y el estacionamiento?' }),
   );
-  await viewerIn(page).getByRole('document').press('End');
+  await viewerIn(page).locator('.scroller').press('End');
   await button(page, say(COMMENT_TEXTS.all(3))).click();
   await shoot(page, 'document-offline-draft');
 

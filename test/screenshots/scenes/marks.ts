@@ -15,7 +15,7 @@ const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open
 
   const page = await open({ as: kemper, path: marksPath(documents[0]) });
   await text(page, '1 / 2').waitFor();
-  await viewerIn(page).getByRole('document').press('End');
+  await viewerIn(page).locator('.scroller').press('End');
   await shoot(page, 'marks-none');
   for (const [person, right] of [
     [xochilt, -80],

@@ -1,13 +1,6 @@
-import { Email } from '@core/schemas/fields';
 import { readDataSettings } from '@server/platform/settings/read-settings';
-import { Command, InvalidArgumentError } from 'commander';
-import * as v from 'valibot';
-
-function parseEmail(typed: string): string {
-  const email = v.safeParse(Email, typed);
-  if (!email.success) throw new InvalidArgumentError('It must be an e-mail address.');
-  return email.output;
-}
+import { Command } from 'commander';
+import { parseEmail } from './parse-email';
 
 async function changeAccount(email: string, isSuspended: boolean): Promise<void> {
   const settings = readDataSettings(process.env);

@@ -64,6 +64,7 @@ describe('lacre doctor', () => {
     expect(await site.mailTo('ana@example.com')).toHaveLength(1);
     expect(await mailing('ana@no-relay.test')).toMatchObject(saying(1, 'Relay access denied'));
     expect(await mailing('ana@example.invalid')).toMatchObject(saying(1, 'refuses this address'));
+    expect((await mailing('ana')).stderr).toContain('must be an e-mail address');
   });
 
   it('warns of a provider’s certificate and a seal that end within 60 days', async () => {

@@ -82,6 +82,8 @@ describe('settings', () => {
     [{ LACRE_PORT: '80a' }, 'whole number'],
     [{ LACRE_SENDERS: 'example.com' }, 'e-mail addresses, @domains or *'],
     [{ LACRE_SENDERS: '@*.example.com' }, 'e-mail addresses, @domains or *'],
+    [{ LACRE_SENDERS: '@example.com; @example.org' }, 'separated by commas'],
+    [{ LACRE_SENDERS: '"@example.com"' }, 'e-mail addresses, @domains or *'],
     [{ LACRE_SENDERS: ',' }, 'must name someone'],
     [{ LACRE_SENDERS: ' ' }, 'LACRE_SENDERS is required'],
     [{ LACRE_BROWSER_SIGNING: 'maybe' }, 'true or false'],

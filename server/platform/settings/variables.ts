@@ -1,3 +1,4 @@
+import { Email } from '@core/schemas/fields';
 import ipaddr from 'ipaddr.js';
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
@@ -18,6 +19,10 @@ function wholeNumber(min: number, max: number): Variable<number> {
   const message = `must be a whole number from ${min} to ${max}`;
   const inRange = (text: string): boolean => /^\d+$/.test(text) && +text >= min && +text <= max;
   return v.pipe(v.string(), v.check(inRange, message), v.transform(Number));
+}
+
+function isSender(item: string): boolean {
+  return item === '*' || v.is(Email, item.replace(/^@/, 'anyone@'));
 }
 
 function listOf(isItem: (item: string) => boolean, what: string): Variable<string[]> {
@@ -123,7 +128,7 @@ export const VARIABLES = {
     v.toLowerCase(),
     // A domain is often written *@example.com.
     v.transform(text => text.replace(/(?<![^\s,])\*@/g, '@')),
-    listOf(item => /^(\*|[^@]*@[^@*]+\.[^@*]+)$/.test(item), 'e-mail addresses, @domains or *'),
+    listOf(isSender, 'e-mail addresses, @domains or *'),
     v.nonEmpty('must name someone, or be * for everyone'),
   ),
   LACRE_BROWSER_SIGNING: Flag,

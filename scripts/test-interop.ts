@@ -8,6 +8,7 @@ import { ensureCondaTool, ensureDebianPackages, ensureSystemTools, OPENSSL } fro
 await ensureSystemTools([OPENSSL]);
 const programs = {
   pyhanko: await ensureCondaTool('pyhanko=0.17', 'pyhanko'),
+  verapdf: await ensureCondaTool('verapdf', 'verapdf'),
   caddy: await ensureCondaTool('caddy>=2.11', 'caddy'),
   compose: await ensureCondaTool('docker-compose>=5', 'docker-compose'),
   pgbouncerFolder: await ensureDebianPackages('pgbouncer'),

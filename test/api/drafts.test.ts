@@ -19,7 +19,10 @@ const person = name => ({ name, email: `${name}@example.com`, taxId: 'CACX760510
 
 async function protectedPdf(passwords) {
   const pdf = await Document.load(PDF);
-  pdf.setProtection({ ...passwords, permissions: { modify: false } });
+  pdf.setProtection({
+    ...passwords,
+    permissions: { modify: false, annotate: false, fillForms: false },
+  });
   return pdf.save();
 }
 

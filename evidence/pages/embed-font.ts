@@ -73,7 +73,9 @@ function everydaySubset(font: Font): Subset {
 }
 
 function subsetOf(font: Font, used: readonly Glyph[]): Subset {
-  const distinct = new Map(used.map(glyph => [glyph.id, glyph]));
+  // A glyph that also stands alone is copied as that letter, without another's marks.
+  const alone = used.filter(({ offset }) => !offset);
+  const distinct = new Map([...used, ...alone].map(glyph => [glyph.id, glyph]));
   const glyphs = [...distinct.values()].sort((a, b) => a.id - b.id);
   const subset = font.createSubset();
   // Pages name a glyph by its number in the whole font. This gives its number in the subset.

@@ -5,6 +5,9 @@ import { FAMILIES, type Weight } from './font-files';
 /** What would not show, has no letter to sit on, or would pile up over the next line. */
 const UNFIT = /[\p{Cf}\p{Default_Ignorable_Code_Point}]|^\p{M}|\p{M}{4}/u;
 
+/** Placing marks is slow, and their mixtures are endless. */
+const MAX_REMEMBERED = 50_000;
+
 /** Its measures are for a size of one point. */
 export interface Glyph {
   font: Font;
@@ -19,7 +22,7 @@ export interface Glyph {
 }
 
 const fonts = new Map<string, Font>();
-const plainLetters: Record<Weight, Map<string, Glyph[]>> = { Medium: new Map(), Bold: new Map() };
+const remembered: Record<Weight, Map<string, Glyph[]>> = { Medium: new Map(), Bold: new Map() };
 
 function fontIn(file: string): Font {
   const font = fonts.get(file) ?? (openSync(createRequire(import.meta.url).resolve(file)) as Font);
@@ -34,10 +37,17 @@ export function lettersOf(text: string): Iterable<string> {
 
 /** The glyphs of a letter, from the first font that has them all. None if it cannot be printed. */
 export function glyphsOf(letter: string, weight: Weight): Glyph[] {
-  const known = plainLetters[weight].get(letter);
-  if (known) return known;
-  if (UNFIT.test(letter)) return [];
+  const letters = remembered[weight];
+  let glyphs = letters.get(letter);
+  if (!glyphs) {
+    if (letters.size >= MAX_REMEMBERED) letters.clear();
+    letters.set(letter, (glyphs = findGlyphs(letter, weight)));
+  }
+  return glyphs;
+}
 
+function findGlyphs(letter: string, weight: Weight): Glyph[] {
+  if (UNFIT.test(letter)) return [];
   const points = Array.from(letter, character => character.codePointAt(0) ?? 0);
   const family = FAMILIES.find(
     ({ scripts, files }) =>
@@ -46,11 +56,7 @@ export function glyphsOf(letter: string, weight: Weight): Glyph[] {
   );
   if (!family) return [];
   const font = fontIn(family.files[weight]);
-  if (points.length > 1) return withMarks(font, letter);
-
-  const glyphs = [plainGlyph(font, letter)];
-  plainLetters[weight].set(letter, glyphs);
-  return glyphs;
+  return points.length > 1 ? withMarks(font, letter) : [plainGlyph(font, letter)];
 }
 
 export function plainGlyph(font: Font, character: string): Glyph {

@@ -34,8 +34,8 @@ const FAULTS: Record<string, Fault> = {
 };
 
 /**
- * Whether an original that claims this part of PDF/A gives a PDF/A-3 when sealed. Contents, fonts
- * and images are never opened, so for those its claim is taken at its word.
+ * Whether an original that claims this part of PDF/A gives a PDF/A-3 when sealed. This is no full
+ * validation: beyond these faults, its claim is taken at its word.
  */
 export function staysArchival(file: PdfFile, claimedPart: number): boolean {
   const isEncrypted = file.table.trailer.has('Encrypt');

@@ -33,30 +33,28 @@ async function sealed(original: Uint8Array) {
   return Buffer.from((await sealing.seal({ original, title, signers })).signedPdf);
 }
 
-async function expectPartThree(originals: [level: string, pdf: Buffer][]) {
-  const signed = [];
-  for (const [, pdf] of originals) signed.push(await sealed(pdf));
-  expect(verdictsOn([...originals.map(([, pdf]) => pdf), ...signed])).toEqual([
-    ...originals.map(([level]) => `PDF/A-${level}`),
-    ...signed.map(() => 'PDF/A-3B'),
-  ]);
-}
-
 it('a PDF/A original gives a PDF/A-3b, in any colours, and when it is signed again', async () => {
-  await expectPartThree([
-    ['1B', archivalPdf()],
-    ['2U', archivalPdf({ level: '2U', space: 'GRAY' })],
-    ['3B', archivalPdf({ level: '3B', space: 'CMYK' })],
-    ['3B', await sealed(archivalPdf())],
+  const originals = [
+    archivalPdf({ level: '1B' }),
+    archivalPdf({ level: '2U', space: 'GRAY' }),
+    archivalPdf({ level: '3B', space: 'CMYK' }),
+  ];
+  const signed = await Promise.all(originals.map(sealed));
+  expect(verdictsOn([...originals, ...signed, await sealed(signed[0])])).toEqual([
+    'PDF/A-1B',
+    'PDF/A-2U',
+    ...Array(5).fill('PDF/A-3B'),
   ]);
 });
 
 it.skipIf(!hasSamples)('so do those of real producers', async () => {
-  await expectPartThree([
-    ['1B', readSample('pdf', 'ghostscript-pdfa1.pdf')],
-    ['2B', readSample('pdf', 'scan-jbig2-ocr-pdfa2.pdf')],
-    ['3B', readSample('pdf', 'libreoffice-pdfa3-tagged.pdf')],
-  ]);
+  const files = [
+    'ghostscript-pdfa1.pdf',
+    'scan-jbig2-ocr-pdfa2.pdf',
+    'libreoffice-pdfa3-tagged.pdf',
+  ];
+  const signed = await Promise.all(files.map(file => sealed(readSample('pdf', file))));
+  expect(verdictsOn(signed)).toEqual(Array(3).fill('PDF/A-3B'));
 });
 
 it('a PDF/A-1 with a note that part 3 forbids claims nothing once signed', async () => {

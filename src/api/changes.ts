@@ -10,7 +10,7 @@ import {
   refreshEnvelope,
   refreshInbox,
 } from './envelopes';
-import { refreshReadMarks } from './feed';
+import { forgetEventsOf, refreshReadMarks } from './feed';
 import { queryClient, readAgain } from './query-client';
 import { queryKeys } from './query-keys';
 
@@ -33,7 +33,10 @@ function catchUp(id: string, signalledRevision = 0): void {
 async function envelopeChanged({ envelopeId: id, revision }: ChangeSignal): Promise<void> {
   if (!id) return;
   void refreshInbox();
-  if (revision === null) return forgetEnvelope(id);
+  if (revision === null) {
+    forgetEventsOf(id);
+    return forgetEnvelope(id);
+  }
   const held = heldEnvelope(id);
   if (held) commentsChanged(held);
   if (held?.revision !== revision) await refreshEnvelope(id);

@@ -57,8 +57,15 @@ export function applyEvents({ kind, page }: Delivery): void {
   if (kind === 'latest' || !heldFeed()) queryClient.setQueryData(queryKeys.feed, page);
   else if (page.items.length + page.changes.length > 0) {
     editFeed(feed => ({ cursor: page.cursor, items: joined(feed.items, page.items) }));
-    takeReadMarks(page);
+    // The count waits for refreshReadMarks, so that it never disagrees with the rows.
+    const wasMarked = page.changes.some(({ subject }) => subject === 'feed');
+    if (!wasMarked || !heldFeed()?.items.some(event => event.unread)) takeReadMarks(page);
   }
+}
+
+/** The server has taken them from the feed of someone who can no longer open the envelope. */
+export function forgetEventsOf(envelopeId: string): void {
+  editFeed(feed => ({ items: feed.items.filter(event => event.envelopeId !== envelopeId) }));
 }
 
 /** Reads again each page that holds an event which is shown as unread. */

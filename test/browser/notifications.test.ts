@@ -77,3 +77,23 @@ it('marks no more than it lists of what arrived while the app was open, unless a
   await button(page, 'Mark all as read').click();
   await tab('Notifications').waitFor();
 });
+
+it('marks nothing read from the copy that was saved before the app closed', async () => {
+  const xochilt = await signIn(sandbox);
+  const { documents } = await sendEnvelope(fernando, { participants: [signatory(xochilt)] });
+  const page = await open({ as: xochilt });
+  await page.waitForFunction(() => localStorage['lacre.v1.reads']?.includes('"unread":true'));
+  await page.goto('/health');
+  for (let n = 0; n < 50; n++) {
+    await fernando.api('postComment', { id: documents[0].id, body: { page: 1, body: `${n}` } });
+  }
+  let savedCopyShown;
+  await page.route(/\/events(\?|$)/, async route => {
+    await (savedCopyShown ??= text(page, 'sent the envelope').waitFor());
+    await route.continue();
+  });
+  await page.goto('/notifications');
+  await button(page, 'Mark all as read').waitFor();
+  await page.getByRole('tab', { name: '1 Notifications unread', exact: true }).waitFor();
+  expect((await xochilt.api('listEvents')).unreadCount).toBe(1);
+});

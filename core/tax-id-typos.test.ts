@@ -6,11 +6,15 @@ import { TaxId } from './schemas/fields';
 import { hasWrongCheckDigit, wrongCharacterIn } from './tax-id-typos';
 
 it.each([
-  ['cacx-76o510-1p8', 'en', 'Character 7 is “O” and must be a digit. Is it “0”?'],
-  ['CACX76O5101P8', 'es', 'El carácter 7 es “O” y debe ser un número. ¿Es “0”?'],
-  ['G0ME7605101P8', 'en', 'Character 2 is “0” and must be a letter with no accent. Is it “O”?'],
-  ['EKU90031l3C9', 'en', 'Character 9 is “L” and must be a digit. Is it “1”?'],
-  ['CÁCX7605101P8', 'en', 'Character 2 is “Á” and must be a letter with no accent'],
+  ['cacx-76o510-1p8', 'en', 'Character 7 is the letter O and must be a digit. Is it the digit 0?'],
+  ['CACX76O5101P8', 'es', 'El carácter 7 es the letter O y debe ser un número. ¿Es the digit 0?'],
+  [
+    'G0ME7605101P8',
+    'en',
+    'Character 2 is the digit 0 and must be a letter with no accent. Is it the letter O?',
+  ],
+  ['EKU90031l3C9', 'en', 'Character 9 is the letter L and must be a digit. Is it the digit 1?'],
+  ['CÁCX7605101P8', 'en', 'Character 2 is the letter Á and must be a letter with no accent'],
   ['CACX7605101P', 'en', FIELD_MESSAGES.tax_id.en],
   ['EKU90031733C9', 'en', FIELD_MESSAGES.tax_id.en],
   ['CACX76', 'en', FIELD_MESSAGES.tax_id.en],

@@ -52,16 +52,26 @@ const KINDS_OF_CHARACTER = {
   either: { en: 'a digit or a letter from A to Z', es: 'un número o una letra de la A a la Z' },
 };
 
+/** In words, since O and 0 look the same in a message too. */
+function spelledOut(character: string): Translated {
+  if (/\d/.test(character)) return { en: `the digit ${character}`, es: `el número ${character}` };
+  if (/\p{L}/u.test(character))
+    return { en: `the letter ${character}`, es: `la letra ${character}` };
+  return { en: `“${character}”`, es: `“${character}”` };
+}
+
 /** Names the character at fault, where there is one. */
 export function saysWhyNoTaxId(issue: BaseIssue<string>): string {
   const wrong = wrongCharacterIn(issue.input);
   if (!wrong) return says('tax_id')(issue);
-  const { position, found, wanted, lookalike } = wrong;
-  const kind = KINDS_OF_CHARACTER[wanted];
+  const { position, lookalike = '' } = wrong;
+  const found = spelledOut(wrong.found);
+  const wanted = KINDS_OF_CHARACTER[wrong.wanted];
+  const meant = spelledOut(lookalike);
   const [fault, guess] =
     issue.lang === 'es'
-      ? [`El carácter ${position} es “${found}” y debe ser ${kind.es}`, `¿Es “${lookalike}”?`]
-      : [`Character ${position} is “${found}” and must be ${kind.en}`, `Is it “${lookalike}”?`];
+      ? [`El carácter ${position} es ${found.es} y debe ser ${wanted.es}`, `¿Es ${meant.es}?`]
+      : [`Character ${position} is ${found.en} and must be ${wanted.en}`, `Is it ${meant.en}?`];
   return lookalike ? `${fault}. ${guess}` : fault;
 }
 

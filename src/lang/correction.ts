@@ -28,8 +28,8 @@ export const CORRECTION_TEXTS = {
     es: 'Este sobre se anula y se envía una copia corregida con los mismos documentos.',
   },
   signAgain: (names: string) => ({
-    en: `Will be told why, and asked to sign again: ${names}`,
-    es: `Le diremos el motivo y le pediremos firmar otra vez a: ${names}`,
+    en: `We will say why, and ask ${names} to sign again.`,
+    es: `Avisaremos el motivo y pediremos otra vez la firma de ${names}.`,
   }),
   resendReason: (name: string) => ({
     en: `There was a mistake in the details of ${name}.`,

@@ -35,13 +35,9 @@ export const PARTICIPANT_FORM_TEXTS = {
   method: { en: 'Signs with', es: 'Firma con' },
   efirma: { en: 'e.firma', es: 'e.firma' },
   autograph: { en: 'Autograph', es: 'Autógrafa' },
-  efirmaProves: {
-    en: 'An advanced signature: a certificate from SAT proves who signed. Someone who has none can draw an autograph, which proves less.',
-    es: 'Es una firma avanzada: un certificado del SAT prueba quién firmó. Quien no lo tiene puede trazar su firma autógrafa, que prueba menos.',
-  },
   autographProves: {
-    en: 'A simple signature. It proves that whoever holds this e-mail agreed and drew it, and when. It does not prove who they are: the name and tax ID are your word.',
-    es: 'Es una firma simple. Prueba que quien tiene este correo aceptó y la trazó, y cuándo. No prueba quién es: el nombre y el RFC los declaras tú.',
+    en: 'A drawn autograph is a simple signature. It proves that whoever holds this e-mail agreed and drew it, and when. It does not prove who they are: the name and tax ID are your word.',
+    es: 'La autógrafa es una firma simple. Prueba que quien tiene este correo aceptó y la trazó, y cuándo. No prueba quién es: el nombre y el RFC los declaras tú.',
   },
 
   simpleSignatory: { en: 'Signs with a drawn autograph', es: 'Traza su firma autógrafa' },

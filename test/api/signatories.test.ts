@@ -13,7 +13,7 @@ const add = async body => creator.call('addParticipant', { ...(await draft(creat
 it.each([
   [{ representedTaxId: OTHER_TAX_ID }, 'representedTaxId: Enter the company’s tax ID'],
   [{ representedName: 'Kemper' }, 'representedTaxId: Enter the company’s tax ID'],
-  [{ representedTaxId: 'EKU9O03173C9' }, 'representedTaxId: Character 5 is “O”'],
+  [{ representedTaxId: 'EKU9O03173C9' }, 'representedTaxId: Character 5 is the letter O'],
   [{ method: 'stamp' }, 'method: This value is not valid'],
   [{ name: ' ' }, 'name: This is required'],
 ])('refuses %j', async (fields, message) => {

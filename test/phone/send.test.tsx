@@ -20,3 +20,17 @@ it('sends no document that arrived while the question covered the editor', async
   await app.press('Send now');
   await app.see('Your turn');
 });
+
+it('hands a participant’s link to the system’s share sheet', async () => {
+  const { sandbox, signIn, sendEnvelope, signatory } = await backend();
+  const [creator, signer] = [await signIn(sandbox), await signIn(sandbox, 'fernando')];
+  const { id, participants } = await sendEnvelope(creator, { participants: [signatory(signer)] });
+  const app = await launchApp({ as: creator, path: `/envelope/${id}` });
+  const share = jest.spyOn(require('react-native').Share, 'share').mockResolvedValue({});
+  await app.press('Envelope options');
+  await app.press('Share a link');
+  await app.press(/^Share .*Fernando/);
+  expect(share).toHaveBeenCalledWith({
+    message: `${creator.name} asks you to sign “Arrendamiento 2027”\n${participants[0].invitationUrl}`,
+  });
+});

@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { displayEmail } from '@core/email';
 import type { Envelope } from '@core/schemas/envelope';
 import { Card } from '@/components/Card';
 import { RoundButton } from '@/components/RoundButton';
@@ -36,7 +37,7 @@ export function InvitationLinksSheet({ envelope, sheet }: Props): ReactNode {
               <Row
                 key={id}
                 title={name}
-                subtitle={copied === url ? t.copied : email}
+                subtitle={copied === url ? t.copied : displayEmail(email)}
                 subtitleTone={copied === url ? 'good' : undefined}
                 trailing={
                   <View style={styles.buttons}>

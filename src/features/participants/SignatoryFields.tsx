@@ -99,20 +99,13 @@ export function SignatoryFields({ form, others }: Props): ReactNode {
         </Aside>
       )}
       <Aside label={t.noEfirma} inUse={isSimple}>
-        <View style={styles.choice}>
-          <Text variant="caption" tone="neutral">
-            {t.method}
-          </Text>
-          <Segmented
-            label={t.method}
-            options={SIGNING_METHODS.map(value => ({ value, label: t[value] }))}
-            value={method}
-            onChange={chosen => form.setValue('method', chosen, { shouldDirty: true })}
-          />
-          <Text variant="caption" tone="neutral" aria-live="polite">
-            {isSimple ? t.autographProves : t.efirmaProves}
-          </Text>
-        </View>
+        <Notice tone="primary" message={t.autographProves} />
+        <Segmented
+          label={t.method}
+          options={SIGNING_METHODS.map(value => ({ value, label: t[value] }))}
+          value={method}
+          onChange={chosen => form.setValue('method', chosen, { shouldDirty: true })}
+        />
       </Aside>
     </>
   );

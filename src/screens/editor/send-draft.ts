@@ -10,6 +10,7 @@ function shownOf(draft: DraftContents): string {
     [draft.title, draft.message, draft.ordering, draft.deadlineAt, draft.reminderEveryDays],
     draft.documents.map(({ id }) => id),
     draft.participants.map(one => PARTICIPANT_FIELDS.map(field => one[field])),
+    draft.marks,
   ]);
 }
 

@@ -21,6 +21,7 @@ export type DraftContents = Pick<
   | 'reminderEveryDays'
   | 'documents'
   | 'participants'
+  | 'marks'
 >;
 export type DraftList = 'documents' | 'participants';
 type Arrangement = Pick<EnvelopeChanges, 'ordering' | 'documentOrder' | 'participantOrder'>;
@@ -33,6 +34,7 @@ const BLANK: DraftContents = {
   reminderEveryDays: DEFAULT_REMINDER_DAYS,
   documents: [],
   participants: [],
+  marks: [],
 };
 
 export interface Draft extends DraftWriter {

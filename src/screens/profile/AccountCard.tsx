@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { displayEmail } from '@core/email';
 import { UserChanges } from '@core/schemas/account';
 import { Card } from '@/components/Card';
 import { FieldSheet } from '@/components/FieldSheet';
@@ -25,7 +26,7 @@ export function AccountCard(): ReactNode {
         <Row
           icon="person-outline"
           title={account.fullName}
-          subtitle={account.email}
+          subtitle={displayEmail(account.email)}
           chevron
           onPress={() => setEditing('fullName')}
         />

@@ -57,7 +57,7 @@ export function useSignerCredential(
     const asked =
       latest.length > 0
         ? meantCredential(latest, participant, now)
-        : fitting.find(({ id }) => id === chosenId);
+        : candidates.find(({ id }) => id === chosenId);
     const wanted = asked ?? suggestedCredential(candidates, participant, now) ?? only;
     if (!wanted || !refusalOf(wanted)) return wanted;
     const { taxId } = wanted.facts;

@@ -42,13 +42,11 @@ it('keeps a failure in view after a double tap on Sign', async () => {
   const sheet = {
     screen: require('@testing-library/react-native').within(app.screen.getByTestId('modal')),
   };
-  for (const [timestamp, dismiss] of [
-    [130, 'enabled'],
-    [400, 'enabled'],
-    [600, 'absent'],
-  ]) {
+  // A sheet that was closed stays on screen while it slides away.
+  const isOpen = () => app.screen.UNSAFE_queryAllByProps({ isVisible: true }).length > 0;
+  for (const timestamp of [130, 400, 600]) {
     await tap(sheet, 'Close', timestamp);
-    expect(await app.button('Dismiss')).toBe(dismiss);
+    expect(isOpen()).toBe(timestamp < 500);
   }
 });
 

@@ -1,9 +1,9 @@
 import type { Driver, Words } from '../acceptance/driver';
 import type { Device } from './device';
 
-const realNow = Date.now;
+const RealDate = Date;
 afterEach(() => {
-  Date.now = realNow;
+  globalThis.Date = RealDate;
 });
 
 function inherited(node, prop: string) {
@@ -95,7 +95,11 @@ export function phoneDriver(screen, device: Device): Driver {
     },
     async skipAhead(milliseconds) {
       const earlier = Date.now;
-      Date.now = () => earlier() + milliseconds;
+      const now = () => earlier() + milliseconds;
+      globalThis.Date = new Proxy(RealDate, {
+        construct: (_, given) => new RealDate(...(given.length > 0 ? given : [now()])),
+        get: (_, name) => (name === 'now' ? now : RealDate[name]),
+      });
     },
   };
 }

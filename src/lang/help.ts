@@ -54,8 +54,8 @@ export const QUESTIONS: Passage[] = [
   {
     title: { en: 'I sent an envelope with a mistake', es: 'Envié un sobre con un error' },
     body: {
-      en: 'You can correct a person’s details until someone signs or approves; after that, only the e-mail of a signatory yet to sign. Documents never change once sent: void the envelope and use it again.',
-      es: 'Puedes corregir los datos de una persona hasta que alguien firme o apruebe; después, solo el correo de quien aún no firma. Los documentos enviados nunca cambian: anula el sobre y úsalo de nuevo.',
+      en: 'You can correct whatever no signature rests on. Where one does, “Correct and send again” voids the envelope and sends a corrected copy. Documents never change once sent: void the envelope and use it again.',
+      es: 'Puedes corregir cualquier dato del que no dependa una firma. Si alguna depende de él, «Corregir y reenviar» anula el sobre y envía una copia corregida. Los documentos enviados nunca cambian: anula el sobre y úsalo de nuevo.',
     },
   },
   {

@@ -67,10 +67,6 @@ export const SIGN_TEXTS = {
   },
   opened: { en: 'Opened', es: 'Abierto' },
   notOpened: { en: 'Not opened', es: 'Sin abrir' },
-  markedOn: (count: number, pages: string) => ({
-    en: `Your signature will show on ${count === 1 ? 'page' : 'pages'} ${pages}`,
-    es: `Tu firma aparecerá en ${count === 1 ? 'la página' : 'las páginas'} ${pages}`,
-  }),
   earlierSignatures: {
     en: 'It already has digital signatures. They stay intact in the original, attached to the signed PDF, but PDF readers will list only Lacre’s seal.',
     es: 'Ya tiene firmas digitales. Quedan intactas en el original, adjunto al PDF firmado, pero los lectores de PDF solo mostrarán el sello de Lacre.',

@@ -90,7 +90,7 @@ export function whoSignsChecks({ it, expect, backend, open }: Runner) {
     await app.press('Sign');
     await app.see('You sign as Witness');
     await app.see('A simple signature is not an e.firma');
-    await app.see(/^Your signature will show on page 2$/);
+    await app.see(/^Your signature: page 2$/);
     expect(await app.button('Continue')).toBe('disabled');
     await app.drawAutograph();
     await app.press('Continue');

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { markedPages } from '@core/rules/marks';
 import { participantOf } from '@core/rules/state';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import type { Envelope } from '@core/schemas/envelope';
@@ -11,12 +12,12 @@ import { Text } from '@/components/Text';
 import { useAccount } from '@/contexts/account';
 import { useTexts } from '@/contexts/language';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
+import { MARK_TEXTS } from '@/lang/marks';
 import { SIGN_TEXTS } from '@/lang/sign';
 import { joinWithDots } from '@/lang/texts';
 import { routes } from '@/routes';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme';
-import { pageRanges } from './page-ranges';
 
 interface Props {
   envelope: Envelope;
@@ -29,14 +30,11 @@ interface Props {
 export function DocumentToSign({ envelope, document, hash }: Props): ReactNode {
   const t = useTexts(SIGN_TEXTS);
   const { pages, comments } = useTexts(ENVELOPE_TEXTS);
+  const { yoursOn } = useTexts(MARK_TEXTS);
   const router = useRouter();
   const me = participantOf(envelope, useAccount());
   const opened = useAppSelector(state => document.id in state.readingPlaces);
-  const markedPages = new Set(
-    envelope.marks
-      .filter(mark => mark.documentId === document.id && mark.participantId === me?.id)
-      .map(mark => mark.page),
-  );
+  const marked = me ? markedPages(envelope.marks, me.id, document.id) : [];
   return (
     <View>
       <Row
@@ -51,9 +49,9 @@ export function DocumentToSign({ envelope, document, hash }: Props): ReactNode {
         )}
         onPress={() => router.push(routes.document(document))}
       />
-      {markedPages.size > 0 && (
-        <Text variant="caption" tone="primary" style={styles.note}>
-          {t.markedOn(markedPages.size, pageRanges(markedPages))}
+      {marked.length > 0 && (
+        <Text variant="label" style={styles.note}>
+          {yoursOn(marked)}
         </Text>
       )}
       {Boolean(document.earlierSignatureCount) && (

@@ -56,7 +56,15 @@ export function SignFooter(props: Props): ReactNode {
     );
   }
   if (!locked || signer.problem) return <PickPrompt keyring={keyring} problem={signer.problem} />;
-  if (early) return <EarlyCheckFooter keyring={keyring} locked={locked} onDone={onLeave} />;
+  if (early)
+    return (
+      <EarlyCheckFooter
+        key={keyring.pickCount}
+        keyring={keyring}
+        locked={locked}
+        onDone={onLeave}
+      />
+    );
   return (
     <UnlockForm
       keyring={keyring}

@@ -8,7 +8,13 @@ import { pfxOf } from '@test/support/credential-files';
 import { signerOn } from '@test/support/signing-pages';
 import type { Scenes } from '../scene';
 
-const scenes: Scenes = async ({ people: { kemper, fernando }, locale, say, open, shoot }) => {
+const scenes: Scenes = async ({
+  people: { kemper, fernando, xochilt },
+  locale,
+  say,
+  open,
+  shoot,
+}) => {
   const credential = await kemper.credential();
   const [key, certificate] = filesOf(credential);
   const page = await open({ as: kemper, path: '/credential' });
@@ -50,6 +56,14 @@ const scenes: Scenes = async ({ people: { kemper, fernando }, locale, say, open,
   await button(page, say(COMMON_TEXTS.cancel)).click();
   await button(page, say(COMMON_TEXTS.back)).click();
   await shoot(page, 'credential-list');
+
+  await button(page, say(CREDENTIAL_TEXTS.addAnother)).click();
+  const clients = await Promise.all([xochilt.credential(), fernando.credential()]);
+  await signer.pick('chooseFiles', ...clients.flatMap(filesOf));
+  await signer.password.fill(credential.password);
+  await signer.save.click();
+  await text(page, say(CREDENTIAL_TEXTS.savedFor(''))).waitFor();
+  await shoot(page, 'credential-several');
 };
 
 export default scenes;

@@ -51,6 +51,7 @@ const SEALED_EVENTS: Partial<Record<EventType, DetailsRule>> = {
   commented: ({ document, page }) => ({ document, page }),
   rescheduled: ({ deadlineAt, reminderEveryDays }) => ({ deadlineAt, reminderEveryDays }),
   corrected: maskFormerValues,
+  observer_removed: maskFormerValues,
   reminded: dropFormerNames,
 };
 

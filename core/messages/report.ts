@@ -69,7 +69,21 @@ export interface Caveat extends Translated {
   appliesTo(report: Report): boolean;
 }
 
+/** Gravest first, as a small screen shows only two. */
 const CAVEATS: Caveat[] = [
+  {
+    kind: 'same_signer',
+    appliesTo: ({ signers, simpleSigners }) =>
+      [...signers, ...simpleSigners].some(({ sameSignerAs }) => sameSignerAs.length > 0),
+    en: 'Two or more signatories signed with the same e.firma or tax ID, so they may be one person.',
+    es: 'Dos o más firmantes firmaron con la misma e.firma o el mismo RFC, así que pueden ser una sola persona.',
+  },
+  {
+    kind: 'simple_signatures',
+    appliesTo: report => report.simpleSigners.length > 0,
+    en: 'It has simple signatures, which were drawn by hand and are backed by no e.firma.',
+    es: 'Tiene firmas simples, que se trazaron a mano y no están respaldadas por una e.firma.',
+  },
   {
     kind: 'reading_copy',
     appliesTo: report => report.readingCopy,
@@ -87,19 +101,6 @@ const CAVEATS: Caveat[] = [
     appliesTo: report => report.uncheckedSignatures,
     en: 'The document has earlier signatures that Lacre did not check, such as another product’s. They are kept in original.pdf.',
     es: 'El documento tiene firmas anteriores que Lacre no verificó, como las de otro producto. Se conservan en original.pdf.',
-  },
-  {
-    kind: 'simple_signatures',
-    appliesTo: report => report.simpleSigners.length > 0,
-    en: 'It has simple signatures, which were drawn by hand and are backed by no e.firma.',
-    es: 'Tiene firmas simples, que se trazaron a mano y no están respaldadas por una e.firma.',
-  },
-  {
-    kind: 'same_signer',
-    appliesTo: ({ signers, simpleSigners }) =>
-      [...signers, ...simpleSigners].some(({ sameSignerAs }) => sameSignerAs.length > 0),
-    en: 'Two or more signatories signed with the same e.firma or tax ID, so they may be one person.',
-    es: 'Dos o más firmantes firmaron con la misma e.firma o el mismo RFC, así que pueden ser una sola persona.',
   },
 ];
 

@@ -11,6 +11,7 @@ import {
 } from '@core/messages/signers';
 import {
   CHARACTER_NAMES,
+  METHOD_NAMES,
   ROLE_NAMES,
   SOURCE_NAMES,
   WHAT_A_SIMPLE_SIGNATURE_PROVES,
@@ -24,7 +25,7 @@ import { readCms } from '../pki/read-cms';
 import { tokenIn } from '../pki/token';
 import type { AutographProof, SignatoryProof } from '../proofs/proofs';
 import { readAutographs, type GrayImage } from './autograph';
-import { paragraph, stack, type Block } from './blocks';
+import { paragraph, space, stack, type Block } from './blocks';
 import { bilingual, card, columns, field, FULL, HALF, heading, passage, THIRD } from './cards';
 import { formatTime } from './formats';
 import { PEOPLE_WORDS } from './people-words';
@@ -57,11 +58,14 @@ function stampAndRecord(proof: SignatoryProof | AutographProof, width: number): 
   ];
 }
 
-function emailAndLocalTime({ participant, proof }: ParticipantProof<{ timestampAt: Date }>): Block {
-  return columns(
-    field(WORDS.email, participant.email),
+function localTimeAndEmail({
+  participant,
+  proof,
+}: ParticipantProof<{ timestampAt: Date }>): Block[] {
+  return [
     field(PEOPLE_WORDS.localTime, MEXICO_CITY_TIME.format(proof.timestampAt)),
-  );
+    field(WORDS.email, participant.email),
+  ];
 }
 
 function characterField({ character }: ManifestParticipant, width: number): Block {
@@ -106,8 +110,8 @@ function signatureRows(signature: ParticipantProof<SignatoryProof>, label: Trans
       characterField(participant, THIRD),
       field(PEOPLE_WORDS.serial, serial, { width: THIRD, note: issuer?.name }),
     ),
-    columns(statusCheck(proof), ...stampAndRecord(proof, THIRD)),
-    emailAndLocalTime(signature),
+    columns(...stampAndRecord(proof, THIRD), statusCheck(proof)),
+    columns(...localTimeAndEmail(signature), space(0)),
   ];
 }
 
@@ -131,8 +135,11 @@ function autographRows(
   image?: GrayImage | null,
 ): Block[] {
   const { participant, proof } = drawn;
-  const { name, expectedTaxId } = participant;
-  const person = field(label, name, { style: TEXT.name, note: FROM_SENDER });
+  const { name, method, expectedTaxId } = participant;
+  const person = [
+    field(label, name, { style: TEXT.name, note: FROM_SENDER }),
+    ...(method ? [field(PEOPLE_WORDS.method, inBoth(METHOD_NAMES[method]))] : []),
+  ];
   const capacity = expectedTaxId
     ? [
         columns(
@@ -142,11 +149,11 @@ function autographRows(
       ]
     : [];
   return [
-    columns(person, autographPanel(image)),
+    columns(stack(person, 6), autographPanel(image)),
     ...namedCompany(participant).map(sendersField),
     ...capacity,
     columns(...stampAndRecord(proof, HALF)),
-    emailAndLocalTime(drawn),
+    columns(...localTimeAndEmail(drawn)),
   ];
 }
 
@@ -196,7 +203,7 @@ export function peopleSection({
         ),
       ),
       heading(PEOPLE_WORDS.simpleSignatures),
-      { ...simpleSignatureTerms(), keepWithNext: true },
+      simpleSignatureTerms(),
     ),
     ...sectionOf(
       approvals.map((each, index) => {

@@ -10,7 +10,8 @@ export const PEOPLE_WORDS = {
   status: { es: 'Estado al firmar', en: 'Status at signing' },
   good: { es: 'Vigente, no revocado', en: 'Good' },
   timestamp: { es: 'Sello de tiempo', en: 'Time stamp' },
-  localTime: { es: 'Hora de la Ciudad de México', en: 'Mexico City time' },
+  localTime: { es: 'En Ciudad de México', en: 'In Mexico City' },
+  method: { es: 'Forma de firma', en: 'Method' },
   record: { es: 'Constancia NOM-151', en: 'Record ID' },
   consent: { es: 'Texto que aceptó cada firmante', en: 'What each signatory accepted' },
   autographAttached: {

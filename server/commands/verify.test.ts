@@ -2,7 +2,7 @@ import { sealDocument } from '@evidence/package/seal-document';
 import { sha256Hex } from '@evidence/pki/digest';
 import { makeSealKey } from '@evidence/pki/seal-key';
 import { scratchFolder } from '@test/support/pki';
-import { flipped } from '@test/support/reports';
+import { flipped, rezipped } from '@test/support/reports';
 import { runCommand } from '@test/support/run-command';
 import { NAMED_REPRESENTATIVE, PARTY, startSealing, WORKER } from '@test/support/sealed-package';
 import { existsSync } from 'node:fs';
@@ -62,6 +62,14 @@ test('gives the cause of a refusal first, in the reader’s language', async () 
   const cut = scratch.write('cut.pdf', signedPdf.subarray(0, signedPdf.length * 0.95));
   expect((await verify(cut, '--lang', 'es')).out).toMatch(
     /^NO VÁLIDO\nEste archivo está incompleto/,
+  );
+});
+
+test('minds the file’s name', async () => {
+  const zip = await rezipped(evidenceZip, files => files.file('Thumbs.db', input.original));
+  expect((await verify(scratch.write('hiding.zip', zip))).exitCode).toBe(0);
+  expect((await verify(scratch.write('hiding.pdf', zip))).out).toMatch(
+    /^NOT VALID\n.*named as a PDF/,
   );
 });
 

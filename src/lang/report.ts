@@ -41,7 +41,7 @@ export const REPORT_TEXTS = {
   approvals: { en: 'Approvals', es: 'Aprobaciones' },
   unreadable: { en: 'Could not be read', es: 'No se pudo leer' },
   taxId: { en: 'Tax ID', es: 'RFC' },
-  withCompanyCredential: { en: 'Signed with the e.firma of', es: 'Firmó con la e.firma de' },
+  withEfirmaOf: { en: 'Signed with the e.firma of', es: 'Firmó con la e.firma de' },
   representativeTaxId: { en: 'Representative’s tax ID', es: 'RFC del representante' },
   timestamp: { en: 'Time stamp', es: 'Sello de tiempo' },
   conservationRecord: { en: 'Conservation record', es: 'Constancia de conservación' },

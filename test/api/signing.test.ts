@@ -11,6 +11,7 @@ import {
   sign,
 } from '@test/support/envelopes';
 import { autographPng } from '@test/support/pdfs';
+import { rezipped } from '@test/support/reports';
 import JSZip from 'jszip';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { formOf } from './strict-client';
@@ -106,6 +107,9 @@ describe('an envelope', () => {
       const report = await office.nobody.call('verifyFile', { form: formOf({}, file) });
       expect(report).toMatchObject({ verdict: 'valid', testEvidence: true });
     }
+    const hidingPdf = await rezipped(evidence, zip => zip.file('Thumbs.db', PDF));
+    const form = formOf({}, hidingPdf, 'signed.pdf');
+    expect((await office.nobody.call('verifyFile', { form })).reason).toBe('misnamed');
     const manifest = JSON.parse(
       await (await JSZip.loadAsync(evidence)).file('manifest.json').async('text'),
     );

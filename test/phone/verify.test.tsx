@@ -77,6 +77,25 @@ it('says that a file could not be compared with a code that has no record', asyn
   await app.see('This file is incomplete');
 });
 
+it('calls an autograph a simple signature, and lists the signatures that came before it', async () => {
+  const { sandbox, signIn, sendEnvelope, signatory, whenSealed, download, autographPng } =
+    await backend();
+  const signer = await signIn(sandbox);
+  const { id, documents } = await sendEnvelope(signer, {
+    documents: [{ name: 'Firmado.pdf', bytes: await signedPdf() }],
+    participants: [{ ...signatory(signer), method: 'autograph' }],
+  });
+  const body = { autograph: autographPng().toString('base64'), consent: true };
+  await whenSealed(signer, await signer.api('signSimple', { id, body }));
+  const bytes = await download(signer, documents[0].id, 'signed');
+
+  const app = await launchApp({ path: '/verify' });
+  await app.pickFiles('Choose a file', { name: 'Firmado.pdf', bytes });
+  await app.see('Party · Simple signature');
+  await app.see('Person who signs · According to the sender');
+  await app.see(/^Earlier signatures$/);
+});
+
 it('offers the settings after a refusal, and scans on the return from them', async () => {
   Object.assign(mockCamera, { status: 'undetermined', answer: 'denied' });
   const app = await launchApp({ path: '/verify/scan' });

@@ -84,15 +84,8 @@ export function SignerCard(props: { signer: ReportedSigner; verdict: Verdict }):
   const capacity = capacityOf(props.signer)[locale];
   return (
     <EvidenceCard evidence={props.signer} verdict={props.verdict}>
-      <Fact
-        label={
-          representativeTaxId
-            ? joinWithDots(capacity, t.withCompanyCredential)
-            : certified(capacity)
-        }
-        value={name ?? t.unreadable}
-      />
-      <Fact label={t.taxId} value={taxId ?? t.unreadable} />
+      <Fact label={joinWithDots(capacity, t.withEfirmaOf)} value={name ?? t.unreadable} />
+      <Fact label={certified(t.taxId)} value={taxId ?? t.unreadable} />
       {representativeTaxId && (
         <Fact label={certified(t.representativeTaxId)} value={representativeTaxId} />
       )}

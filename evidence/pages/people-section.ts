@@ -28,6 +28,7 @@ import { readAutographs, type GrayImage } from './autograph';
 import { paragraph, space, stack, type Block } from './blocks';
 import { bilingual, card, columns, field, FULL, HALF, heading, passage, THIRD } from './cards';
 import { formatTime } from './formats';
+import { formatMexicoCityTime } from './local-time';
 import { PEOPLE_WORDS } from './people-words';
 import { COLOR, TEXT } from './style';
 import { inBoth, WORDS } from './words';
@@ -35,12 +36,6 @@ import { inBoth, WORDS } from './words';
 const AUTOGRAPH = { height: 72, margin: 8 };
 const FROM_CERTIFICATE = inBoth(SOURCE_NAMES.certificate);
 const FROM_SENDER = inBoth(SOURCE_NAMES.sender);
-const MEXICO_CITY_TIME = new Intl.DateTimeFormat('es-MX', {
-  timeZone: 'America/Mexico_City',
-  dateStyle: 'medium',
-  timeStyle: 'medium',
-  hourCycle: 'h23',
-});
 
 function numbered({ es, en }: Translated, index: number, count: number): Translated {
   return { es: `${es} ${index + 1} de ${count}`, en };
@@ -63,7 +58,7 @@ function localTimeAndEmail({
   proof,
 }: ParticipantProof<{ timestampAt: Date }>): Block[] {
   return [
-    field(PEOPLE_WORDS.localTime, MEXICO_CITY_TIME.format(proof.timestampAt)),
+    field(PEOPLE_WORDS.localTime, formatMexicoCityTime(proof.timestampAt)),
     field(WORDS.email, participant.email),
   ];
 }

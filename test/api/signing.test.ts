@@ -189,7 +189,7 @@ async function signWhile({ id, body: request }, meanwhile) {
   const identity = await authenticate(services, `Bearer ${first.token}`);
   return recordSigning(
     { services, ...identity, params: { id }, request: { headers: {} } },
-    { permission: 'sign', fingerprint: '', gather },
+    { permission: 'sign', method: 'efirma', fingerprint: '', gather },
   );
 }
 

@@ -12,13 +12,15 @@ const REFUSED = 'Signed records cannot be changed or deleted';
 const FREE_COLUMNS = {
   envelopes: [
     'updated_at',
+    'revision',
+    'sealing_failed_at',
     'search_text',
     'last_reminded_at',
     'next_reminder_at',
     'reminder_every_days',
   ],
   documents: ['comment_count'],
-  participants: ['mail_undelivered', 'viewed_at'],
+  participants: ['mail_undelivered', 'mail_occasion', 'mail_status', 'viewed_at'],
   acts: [],
   signatures: [],
   events: [],

@@ -23,7 +23,12 @@ const { database, sealer, seals } = sandbox.server.services;
 const signer = await signIn(sandbox);
 afterAll(() => sandbox.close().then(bucket.close));
 
-const newEnvelope = () => sendEnvelope(signer, { participants: [signatory(signer)] });
+/** Once its invitation has gone out, which changes it. */
+async function newEnvelope() {
+  const { id } = await sendEnvelope(signer, { participants: [signatory(signer)] });
+  await sandbox.server.runDueJobs();
+  return signer.api('getEnvelope', { id });
+}
 
 /** Returns what mends it. */
 function breakDown(service: Parameters<typeof sandbox.setFault>[0] | 'storage', fault: Fault) {

@@ -13,6 +13,7 @@ import { addInvitations } from './0011-invitations';
 import { addMethodsAndMarks } from './0012-methods-and-marks';
 import { allowCorrections } from './0013-corrections';
 import { addEarlierSignatures } from './0014-earlier-signatures';
+import { protectBoundAccounts } from './0015-bound-accounts';
 
 export const MIGRATIONS: Migrations = {
   '0001-platform': createPlatformTables,
@@ -29,4 +30,5 @@ export const MIGRATIONS: Migrations = {
   '0012-methods-and-marks': addMethodsAndMarks,
   '0013-corrections': allowCorrections,
   '0014-earlier-signatures': addEarlierSignatures,
+  '0015-bound-accounts': protectBoundAccounts,
 };

@@ -128,7 +128,7 @@ canvas {
 .box > :is(b, small) {
   padding: 0 5cqw;
   overflow: hidden;
-  font-size: min(30cqh, 9cqw, 18px);
+  font-size: min(30cqh, 7.2cqw, 18px);
   line-height: 1.3;
   text-overflow: ellipsis;
   white-space: nowrap;

@@ -1,3 +1,4 @@
+import { METHOD_NAMES } from '@core/messages/terms';
 import { plural, type Texts } from './texts';
 
 const MAX_PAGES_LISTED = 5;
@@ -12,8 +13,7 @@ const inEnglish = (pages: number[]): string => pageList(pages, 'page', 'pages', 
 const inSpanish = (pages: number[]): string => pageList(pages, 'página', 'páginas', 'y');
 
 export const MARK_TEXTS = {
-  efirma: { en: 'e.firma', es: 'e.firma' },
-  autograph: { en: 'Simple signature', es: 'Firma simple' },
+  ...METHOD_NAMES,
   approval: { en: 'Approval', es: 'Aprobación' },
   onPages: (pages: number[]) => ({ en: inEnglish(pages), es: inSpanish(pages) }),
   yoursOn: (pages: number[]) => ({

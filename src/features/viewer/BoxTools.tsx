@@ -47,6 +47,7 @@ export function BoxTools({ viewer, id }: { viewer: Viewer; id: string }): ReactN
           key={direction.label}
           icon={direction.icon}
           label={t[direction.label]}
+          tone="primary"
           repeatable
           onPress={() => move(direction)}
         />
@@ -54,12 +55,14 @@ export function BoxTools({ viewer, id }: { viewer: Viewer; id: string }): ReactN
       <Tool
         icon="contract-outline"
         label={t.makeSmaller}
+        tone="primary"
         repeatable
         onPress={() => viewer.send({ type: 'scale-box', id, by: -1 })}
       />
       <Tool
         icon="expand-outline"
         label={t.makeLarger}
+        tone="primary"
         repeatable
         onPress={() => viewer.send({ type: 'scale-box', id, by: 1 })}
       />

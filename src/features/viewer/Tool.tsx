@@ -2,18 +2,19 @@ import type { ReactNode } from 'react';
 import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { makeStyles } from '@/contexts/theme';
-import { opacity, radius, TOUCH_TARGET } from '@/theme';
+import { opacity, radius, TOUCH_TARGET, type Tone } from '@/theme';
 
 interface Props {
   icon: IconName;
   label: string;
+  tone?: Tone;
   disabled?: boolean;
   repeatable?: boolean;
   onPress: () => void;
 }
 
 /** A plain icon on a card. */
-export function Tool({ icon, label, ...control }: Props): ReactNode {
+export function Tool({ icon, label, tone, ...control }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
@@ -26,7 +27,7 @@ export function Tool({ icon, label, ...control }: Props): ReactNode {
         control.disabled && styles.disabled,
       ]}
     >
-      <Icon name={icon} size={20} />
+      <Icon name={icon} size={20} tone={tone} />
     </Touchable>
   );
 }

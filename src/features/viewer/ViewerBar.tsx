@@ -7,6 +7,7 @@ import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
 import { DOCUMENT_TEXTS } from '@/lang/document';
 import { COLUMN_WIDTH, CONTROL_HEIGHT, radius, space } from '@/theme';
+import { JumpSheet } from './JumpSheet';
 import { PageTools } from './PageTools';
 import type { Viewer } from './use-viewer';
 
@@ -25,8 +26,12 @@ export function ViewerBar({ viewer, aside, children }: Props): ReactNode {
   const styles = useStyles();
   const [isWide, setIsWide] = useState(false);
   const [wantsTools, setWantsTools] = useState<boolean>();
+  // Not the tools' own, since they mount afresh when the phone is turned.
+  const [isJumping, setIsJumping] = useState(false);
   const showsTools = wantsTools ?? isWide;
-  const tools = showsTools && position && <PageTools viewer={viewer} position={position} />;
+  const tools = showsTools && position && (
+    <PageTools viewer={viewer} position={position} onJump={() => setIsJumping(true)} />
+  );
 
   return (
     <View
@@ -58,6 +63,12 @@ export function ViewerBar({ viewer, aside, children }: Props): ReactNode {
         <View style={styles.round}>{aside}</View>
         <View style={styles.main}>{children}</View>
       </View>
+      <JumpSheet
+        visible={isJumping}
+        pageCount={position?.pageCount ?? 1}
+        onGoTo={viewer.goTo}
+        onClose={() => setIsJumping(false)}
+      />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { around, centreOf, clearOf, dragged, scaled, unturned } from './box-geometry';
 import { tellApp } from './bridge';
-import type { Box, Point } from './layout';
+import type { Point } from './layout';
 import type { Pages } from './pages';
 import type { Boxes, BoxMessage, Grip, PageBox } from './protocol';
 

@@ -1,4 +1,5 @@
 import { LacreError } from '@core/errors';
+import { stampMarks } from '../marks/stamp-marks';
 import { evidencePages } from '../pages/evidence-pages';
 import { appendEvidence, openBase, type UnsealedPdf } from '../pdf/append-evidence';
 import { digestForSeal, type SealDigests } from '../pdf/seal-digests';
@@ -34,6 +35,8 @@ export async function layOutPdf(
   const described = { ...input, document: { ...document, base: base.kind } };
   const { manifest, attachments } = evidenceFiles(described, proofs, sealing);
 
+  const marks = input.envelope.marks.filter(({ documentId }) => documentId === document.id);
+  stampMarks(base.pdf, marks, proofs);
   const unsealed = appendEvidence(base, {
     label: `lacre-${document.id}`,
     date,

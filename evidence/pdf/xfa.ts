@@ -40,8 +40,14 @@ function takesValueFromXfa(file: PdfFile, field: Dict): boolean {
   return isNamedWidget && !hasState && inherited(file, field, 'V') === null;
 }
 
-/** An empty value hides a field's default, and has its background and border painted. */
+/**
+ * An empty value hides a field's default, and has its background and border painted. In a form that
+ * asks to be redrawn, it has the whole field drawn anew.
+ */
 function showsEmptyValue(file: PdfFile, field: Dict): boolean {
   const look = file.dictAt(field.get('MK'));
-  return inherited(file, field, 'DV') !== null || ['BG', 'BC'].some(key => look?.has(key));
+  const isRedrawn = file.isTrue(file.form.get('NeedAppearances'));
+  return (
+    isRedrawn || inherited(file, field, 'DV') !== null || ['BG', 'BC'].some(key => look?.has(key))
+  );
 }

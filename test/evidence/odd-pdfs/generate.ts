@@ -25,6 +25,8 @@ export const RARE_RECIPES = [
     layout: ['a table in a stream', 'an odd generation', 'saved by qpdf'],
     picks: [5018, 2882, 1361, 7898, 6983, 3011, 1259],
   },
+  { drawing: ['an odd form', 'a value in an XFA twin'], layout: [], picks: [0, 2, 0, 1, 1] },
+  { drawing: ['an odd form', 'a value in an XFA twin'], layout: [], picks: [0, 0, 0, 1, 1] },
   { drawing: ['a wrong length'], layout: [], picks: [1138, 1410, 6890, 4219, 9600, 8196] },
   {
     drawing: ['an earlier signature'],

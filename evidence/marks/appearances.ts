@@ -3,7 +3,8 @@ import { CHARACTER_NAMES } from '@core/messages/terms';
 import type { ParticipantProofs } from '../package/participant-proofs';
 import { readAutographs, type GrayImage } from '../pages/autograph';
 import { Canvas } from '../pages/canvas';
-import { formatTime } from '../pages/formats';
+import { mexicoCityOffset } from '../pages/formats';
+import { formatMexicoCityTime } from '../pages/local-time';
 import { COLOR, type TextStyle } from '../pages/style';
 import { widthOf, wrap } from '../pages/text';
 import { deflatedStream, Dict, dict, type Ref } from '../pdf/objects';
@@ -75,13 +76,18 @@ function inWords(name: string, details: readonly string[]): Appearance {
   };
 }
 
+/** In UTC, a contract signed in the evening would bear the next day's date. */
+function localTime(time: Date): string {
+  return `${formatMexicoCityTime(time)} ${mexicoCityOffset(time.toISOString())}`;
+}
+
 function ofCertificate({ certificate, timestampAt }: SignatoryProof): Appearance {
   const { holderName, taxId, representativeTaxId } = readCertificate(certificate);
   const representative = `${CHARACTER_NAMES.legal_representative.es} ${representativeTaxId}`;
   return inWords(holderName, [
     `e.firma · RFC ${taxId}`,
     ...(representativeTaxId ? [representative] : []),
-    formatTime(timestampAt),
+    localTime(timestampAt),
   ]);
 }
 
@@ -127,7 +133,7 @@ export function appearancesOf(
     if (!ids.has(id)) continue;
     appearances.set(
       id,
-      image ? ofAutograph(pdf, image) : inWords(name, [formatTime(proof.timestampAt)]),
+      image ? ofAutograph(pdf, image) : inWords(name, [localTime(proof.timestampAt)]),
     );
   }
   return appearances;

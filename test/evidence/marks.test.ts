@@ -206,8 +206,8 @@ it('an e.firma’s mark has the certificate’s name, tax ID and time, in a file
   const file = saveIn(sealing.dataDir, signedPdf);
 
   const [text] = pageTextsOf(file);
-  for (const fact of [PARTY.name, PARTY.taxId, `${timestampAt.toISOString().slice(11, 19)} UTC`])
-    expect(text).toContain(fact);
+  const clock = new Date(timestampAt - 6 * 3_600_000).toISOString().slice(11, 19).replace(/^0/, '');
+  for (const fact of [PARTY.name, PARTY.taxId, `${clock} UTC-6`]) expect(text).toContain(fact);
   expect(faultsOf(file)).toEqual([]);
   expect(signaturesOf(file)).toEqual([{ valid: true, whole: true }]);
   expect((await verifyFile(signedPdf, sealing.trust)).report.verdict).toBe('valid');

@@ -1,7 +1,9 @@
+import { onePagePdf } from '@test/support/pdfs';
 import { inkOn, totalInk } from '@test/support/viewer-ink';
 import { eventually, startViewerSuite } from '@test/support/viewer-page';
 import { clausePage, clausesPdf, pdfOf, scannedPdf } from '@test/support/viewer-pdfs';
 import { PART_BYTES } from '@viewer/protocol';
+import { PNG } from 'pngjs';
 import { describe, expect, test } from 'vitest';
 
 const open = await startViewerSuite();
@@ -222,4 +224,11 @@ describe('long and large files', () => {
     expect(Math.max(...lengths)).toBe(PART_BYTES);
     expect(lengths.reduce((sum, length) => sum + length)).toBeLessThan(pdf.length / 4);
   });
+});
+
+test('nothing lies over a page that has no text', async () => {
+  const { page } = await open(onePagePdf({ content: '' }));
+  await page.locator('.textLayer[data-main-rotation]').waitFor({ state: 'attached' });
+  const { data } = PNG.sync.read(await page.screenshot());
+  expect(data.filter(shade => shade < 100)).toHaveLength(0);
 });

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { displayEmail } from '@core/email';
 import { useSession } from '@/contexts/account';
 import { useTexts } from '@/contexts/language';
 import { SIGN_IN_TEXTS } from '@/lang/sign-in';
@@ -23,10 +24,10 @@ function EmailThenCode(): ReactNode {
   return (
     <CodeStep
       to={sent.to}
-      address={email}
+      address={displayEmail(email)}
       backLabel={t.changeEmail}
       onBack={() => {
-        setAbandoned(email);
+        setAbandoned(displayEmail(email));
         sent.abandon();
       }}
     />

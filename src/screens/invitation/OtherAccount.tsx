@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { displayEmail } from '@core/email';
 import type { Invitation } from '@core/schemas/invitation';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
@@ -38,7 +39,7 @@ export function OtherAccount({ invitation, readableId }: Props): ReactNode {
           <Notice
             tone="waiting"
             icon="person-circle"
-            message={t.otherAccount(invitation.maskedEmail, email)}
+            message={t.otherAccount(invitation.maskedEmail, displayEmail(email))}
           />
           <Button label={t.switchAccount} onPress={() => sheet.open('question')} />
           <TextButton label={t.stay} onPress={stay} />

@@ -14,6 +14,7 @@ import { useAccount } from '@/contexts/account';
 import { useTexts } from '@/contexts/language';
 import { COMMENT_TEXTS } from '@/lang/comments';
 import { COMMON_TEXTS } from '@/lang/common';
+import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme';
 import { CommentRow } from './CommentRow';
 
@@ -53,6 +54,7 @@ export function CommentList({ document, query, page, mayDelete, onGoTo }: Props)
   const t = useTexts(COMMENT_TEXTS);
   const common = useTexts(COMMON_TEXTS);
   const account = useAccount();
+  const hasOutgoing = useAppSelector(state => document.id in state.outgoingComments);
   const list = useRef<ScrollView>(null);
   const tops = useRef(new Map<string, number>());
   const deletion = useDeleteComment(document);
@@ -90,7 +92,9 @@ export function CommentList({ document, query, page, mayDelete, onGoTo }: Props)
         onLayout={showNewest}
         onContentSizeChange={showNewest}
       >
-        {comments.length === 0 && <NoComments query={query} page={page} />}
+        {comments.length === 0 && !(hasOutgoing && query.data) && (
+          <NoComments query={query} page={page} />
+        )}
         {comments.map(comment => {
           const isMine = comment.authorId === account.id;
           return (

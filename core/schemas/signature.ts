@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { MAX_AUTOGRAPH_BYTES, MAX_DOCUMENTS } from '../limits';
-import { base64Of, Id, Sha256, Time } from './fields';
+import { base64Of, Id, Sha256, TaxId, Time } from './fields';
 
 const MAX_CERTIFICATE_BYTES = 16 * 1024;
 const SignatureValue = base64Of(1024);
@@ -38,4 +38,12 @@ export const ApproveRequest = v.object({ autograph: base64Of(MAX_AUTOGRAPH_BYTES
 export const SignSimpleRequest = v.object({
   ...ApproveRequest.entries,
   consent: v.pipe(v.literal(true), v.description('The signer accepted the consent text.')),
+  signingAs: v.pipe(
+    v.optional(
+      v.strictObject({ expectedTaxId: v.nullable(TaxId), representedTaxId: v.nullable(TaxId) }),
+    ),
+    v.description(
+      'What the signer was shown. The call is refused if that has been corrected since.',
+    ),
+  ),
 });

@@ -50,6 +50,23 @@ it('takes an approval, a simple signature and a company’s to files that verify
   expect((await auditEnvelope(tools, stored)).join()).toContain('simple_signature failed');
 });
 
+it('refuses a simple signature for a company that was corrected since it was shown', async () => {
+  const { id, participants } = await send(creator, [{ ...forCompany, method: 'autograph' }]);
+  const correction = { representedTaxId: 'IIA040805DZ4' };
+  await creator.call('updateParticipant', {
+    id,
+    participantId: participants[0].id,
+    body: correction,
+  });
+  const signFor = representedTaxId =>
+    holder.outcome('signSimple', {
+      id,
+      body: { ...body, signingAs: { expectedTaxId: holder.taxId, representedTaxId } },
+    });
+  expect(await signFor(COMPANY)).toBe('409 invalid_signature');
+  expect(await signFor(correction.representedTaxId)).toBe('200');
+});
+
 it('refuses another company’s e.firma, and takes the person’s own', async () => {
   const envelope = await send(creator, [forCompany]);
   const signing = await signingOf(holder, envelope, await companyCredential('IIA040805DZ4'));

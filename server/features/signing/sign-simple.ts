@@ -1,7 +1,9 @@
 import { LacreError } from '@core/errors';
 import { FRESH_CODE_MINUTES } from '@core/limits';
 import type { Context, Handler } from '@server/http/handler';
+import type { ParticipantRow } from '@server/schema/envelope-rows';
 import { later, MINUTE_MS } from '@server/platform/time';
+import { findById } from '@server/store/envelopes/stored-envelope';
 import { byAutograph } from './gather-autograph';
 import { recordSigning } from './record-signing';
 
@@ -15,6 +17,14 @@ async function ensureFreshCode({ services, tokenId }: Context<'signSimple'>): Pr
     .executeTakeFirstOrThrow(() => new LacreError('fresh_code_required'));
 }
 
+/** The server builds this statement, so nothing else shows that the signer saw a correction. */
+function ensureAsShown({ body }: Context<'signSimple'>, signer: ParticipantRow): void {
+  const { expectedTaxId, representedTaxId } = body.signingAs ?? signer;
+  if (expectedTaxId !== signer.expectedTaxId || representedTaxId !== signer.representedTaxId) {
+    throw new LacreError('invalid_signature');
+  }
+}
+
 export const signSimple: Handler<'signSimple'> = call => {
   const { fingerprint, gather } = byAutograph(call);
   return recordSigning(call, {
@@ -22,6 +32,10 @@ export const signSimple: Handler<'signSimple'> = call => {
     method: 'autograph',
     fingerprint,
     // Checked here, so that the repeat of a call that succeeded is answered however late it comes.
-    gather: (...turn) => ensureFreshCode(call).then(() => gather(...turn)),
+    async gather(envelope, participantId, ledger) {
+      ensureAsShown(call, findById(envelope.participants, participantId));
+      await ensureFreshCode(call);
+      return gather(envelope, participantId, ledger);
+    },
   });
 };

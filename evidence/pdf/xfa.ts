@@ -6,6 +6,7 @@ import { bytesOf, isString } from './strings';
 
 const ELEMENT_WITH_CONTENT = /<([^\s/>]+)(?=[\s/>])(?!\s*(?:\/>|><\/))/g;
 const PLAIN_NAME = /^([\p{L}\d_-]+)(?:\[\d+\])?$/u;
+const RADIO_OR_PUSH_BUTTON = 32_768 | 65_536;
 
 /**
  * Whether the pages could look different without the form's XFA twin. Given one, pdf.js fills a
@@ -32,9 +33,10 @@ export function drawsFromXfa(file: PdfFile, fields: readonly Dict[]): boolean {
 
 function takesValueFromXfa(file: PdfFile, field: Dict): boolean {
   const isNamedWidget = file.resolve(field.get('Subtype')) === 'Widget' && field.has('T');
-  // A check box goes by its own state.
+  // A check box goes by its own state; other buttons do not.
   const hasState =
     inherited(file, field, 'FT') === 'Btn' &&
+    (Number(inherited(file, field, 'Ff')) & RADIO_OR_PUSH_BUTTON) === 0 &&
     typeof file.resolve(field.get('AS')) === 'string' &&
     file.dictAt(file.dictAt(field.get('AP'))?.get('N')) !== undefined;
   return isNamedWidget && !hasState && inherited(file, field, 'V') === null;

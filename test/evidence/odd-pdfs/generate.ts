@@ -27,6 +27,7 @@ export const RARE_RECIPES = [
   },
   { drawing: ['an odd form', 'a value in an XFA twin'], layout: [], picks: [0, 2, 0, 1, 1] },
   { drawing: ['an odd form', 'a value in an XFA twin'], layout: [], picks: [0, 0, 0, 1, 1] },
+  { drawing: ['a value in an XFA twin'], layout: [], picks: [3, 2, 3, 0] },
   { drawing: ['a wrong length'], layout: [], picks: [1138, 1410, 6890, 4219, 9600, 8196] },
   {
     drawing: ['an earlier signature'],

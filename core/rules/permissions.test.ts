@@ -10,7 +10,7 @@ const participants = ['reviewer', 'signatory', 'observer'].map((role, orderIndex
   orderIndex,
   status: 'notified',
 }));
-const [reviewer, signatory, observer] = participants;
+const [reviewer] = participants;
 const envelope = status => ({ ownerId: 'creator', ordering: 'parallel', status, participants });
 const now = new Date('2027-01-07T12:00:00Z');
 

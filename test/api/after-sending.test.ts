@@ -49,7 +49,7 @@ describe('mail', () => {
     const [mail] = await office.mailAbout(envelope, newcomer);
     expect(mail.subject).toBe('Creator te pide firmar “<b>Año</b> Bcc: x@example.com”');
     expect(mail.text).toContain('Necesitas tu e.firma');
-    expect(mail.text).toContain(`\n${office.url}/envelope/${envelope.id}\n`);
+    expect(mail.text).toContain(`\n${envelope.participants[0].invitationUrl}\n`);
     expect(mail.html).toContain('&lt;img src=x&gt;');
     expect(mail.html).not.toMatch(/<b>|<img/);
     expect((await office.mailAbout(envelope, first))[0].subject).toMatch(/^Creator shared/);

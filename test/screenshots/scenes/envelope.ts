@@ -43,7 +43,8 @@ const scenes: Scenes = async ({ people: { xochilt, fernando, kemper }, say, open
   await shoot(page, 'package-documents');
   await page.getByRole('radio', { name: say(PACKAGE_TEXTS.evidence) }).click();
   await shoot(page, 'package-evidence');
-  // Sealing is over too soon to draw.
+  // Sealing is over too soon to draw, and the Inbox's list would bring the sealed copy.
+  await page.route(/\/envelopes(\?|$)/, () => undefined);
   await page.route(`**/envelopes/${lease.id}`, route => route.fulfill({ json: unsealed }));
   await page.goto(`/envelope/${lease.id}/package`);
   await text(page, say(T.preparing)).waitFor();

@@ -1,13 +1,18 @@
 import { COMMENT_TEXTS } from '@/lang/comments';
 import { COMMON_TEXTS as COMMON } from '@/lang/common';
+import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { ENVELOPE_TEXTS, REMINDER_TEXTS } from '@/lang/envelope';
 import { EMPTY_INBOX_TITLES, INBOX_TEXTS } from '@/lang/inbox';
 import { INTEGRATION_STATE_TEXTS } from '@/lang/integrations';
 import { NOTIFICATIONS_TEXTS } from '@/lang/notifications';
 import { PROFILE_TEXTS } from '@/lang/profile';
+import { DAY_MS } from '@server/platform/time';
+import { X509Certificate } from 'node:crypto';
+import { filesOf } from '../../acceptance/driver';
 import { button, field, pickFiles, text } from '../../support/browser';
 import { createDraft, fileOf, sendEnvelope, signatory } from '../../support/envelopes';
+import { signerOn } from '../../support/signing-pages';
 import type { Scenes } from '../scene';
 
 const LONG_NAME = 'Contrato_Arrendamiento_Local_2027';
@@ -99,6 +104,19 @@ const scenes: Scenes = async ({ people: { xochilt, fernando }, locale, say, open
   const profile = await open({ as: { ...fernando, user }, path: '/profile' });
   await text(profile, say(PROFILE_TEXTS.mailInOtherLanguage)).waitFor();
   await shoot(profile, 'trouble-mail-language');
+
+  const credential = await xochilt.credential();
+  const holder = await open({ as: xochilt, path: '/credential' });
+  const expiry = Date.parse(new X509Certificate(credential.certificate).validTo);
+  await holder.clock.setSystemTime(expiry - 10 * DAY_MS);
+  const signer = signerOn(holder, locale);
+  await signer.pick('chooseFiles', ...filesOf(credential));
+  await signer.password.fill(credential.password);
+  await signer.save.click();
+  await text(holder, say(CREDENTIAL_TEXTS.remove)).waitFor();
+  await button(holder, say(COMMON.back)).click();
+  await button(holder, say(CREDENTIAL_TEXTS.see)).waitFor();
+  await shoot(holder, 'trouble-expiry');
 };
 
 export default scenes;

@@ -7,7 +7,7 @@ import { hasWrongCheckDigit, wrongCharacterIn } from './tax-id-typos';
 
 it.each([
   ['cacx-76o510-1p8', 'en', 'Character 7 is the letter O and must be a digit. Is it the digit 0?'],
-  ['CACX76O5101P8', 'es', 'El carácter 7 es the letter O y debe ser un número. ¿Es the digit 0?'],
+  ['CACX76O5101P8', 'es', 'El carácter 7 es la letra O y debe ser un número. ¿Es el número 0?'],
   [
     'G0ME7605101P8',
     'en',

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
 import { Button } from '@/components/Button';
@@ -7,8 +8,10 @@ import { Screen } from '@/components/Screen';
 import { useAccount } from '@/contexts/account';
 import { useLocale, useTexts } from '@/contexts/language';
 import { useReturnToEnvelope } from '@/features/envelope/use-return-to-envelope';
+import { CORRECTION_TEXTS } from '@/lang/correction';
 import { SIGN_TEXTS } from '@/lang/sign';
 import { voidReasonText } from '@/lang/void-reason';
+import { routes } from '@/routes';
 import { hindranceOf } from './hindrance';
 
 const LOOKS = {
@@ -22,17 +25,23 @@ const LOOKS = {
 /** In place of Sign or Approve, when that is not the envelope's `myAction`. */
 export function CannotAct({ envelope }: { envelope: Envelope }): ReactNode {
   const t = useTexts(SIGN_TEXTS);
+  const { replaced, openReplacement } = useTexts(CORRECTION_TEXTS);
   const locale = useLocale();
   const leave = useReturnToEnvelope(envelope.id);
   const hindrance = hindranceOf(envelope, useAccount());
+  const { replacedById, ownerName, voidReason } = envelope;
+  const onward = replacedById
+    ? { label: openReplacement, onPress: () => router.replace(routes.envelope(replacedById)) }
+    : { label: t.backToEnvelope, onPress: leave };
+  const whyVoided = replacedById ? (
+    <Notice tone="waiting" message={replaced(ownerName, voidReason ?? '')} />
+  ) : (
+    <Notice tone="bad" message={voidReasonText(envelope)[locale]} />
+  );
   return (
-    <Screen
-      leading="close"
-      onLeave={leave}
-      footer={<Button label={t.backToEnvelope} onPress={leave} />}
-    >
+    <Screen leading="close" onLeave={leave} footer={<Button {...onward} />}>
       <EmptyState {...LOOKS[hindrance]} title={t[hindrance]} message={envelope.title}>
-        {hindrance === 'voided' && <Notice tone="bad" message={voidReasonText(envelope)[locale]} />}
+        {hindrance === 'voided' && whyVoided}
       </EmptyState>
     </Screen>
   );

@@ -11,6 +11,10 @@ export const AUTOGRAPH_TEXTS = {
     en: 'A dot or a line is not enough: draw your whole autograph',
     es: 'Un punto o una línea no basta: traza tu firma completa',
   },
+  corrected: {
+    en: 'Nothing was signed: the sender has just corrected your details. Close this and check them',
+    es: 'No se firmó nada: el remitente acaba de corregir tus datos. Cierra y revísalos',
+  },
   whyCode: {
     en: 'You have not signed yet: confirm that this address is yours.',
     es: 'Aún no has firmado: confirma que el correo es tuyo.',

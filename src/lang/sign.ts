@@ -34,11 +34,11 @@ export const SIGN_TEXTS = {
 
   taxIdDiffers: (typed: string, certified: string) => ({
     en: `The sender typed tax ID ${typed}, and this e.firma has ${certified}.`,
-    es: `El remitente escribió el RFC ${typed}, y esta e.firma es de ${certified}.`,
+    es: `El remitente escribió el RFC ${typed}, y esta e.firma es del RFC ${certified}.`,
   }),
   companyDiffers: (typed: string, certified: string) => ({
     en: `The sender named the company ${typed}, and this e.firma belongs to ${certified}.`,
-    es: `El remitente indicó la empresa ${typed}, y esta e.firma es de ${certified}.`,
+    es: `El remitente indicó la empresa con RFC ${typed}, y esta e.firma es del RFC ${certified}.`,
   }),
   representativeDiffers: (typed: string, certified: string) => ({
     en: `The sender typed your tax ID as ${typed}, and this e.firma’s representative is ${certified}.`,

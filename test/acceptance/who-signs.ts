@@ -31,7 +31,7 @@ export function whoSignsChecks({ it, expect, backend, open }: Runner) {
     const { signer, send, companyCredential, signaturesOf } = await given();
     const envelope = await send(FOR_THE_SCHOOL);
     const app = await open({ as: signer, path: `/envelope/${envelope.id}/sign` });
-    await app.see(`On behalf of Kemper · ${SCHOOL}`);
+    await app.see(`On behalf of Kemper (${SCHOOL})`);
     await addCredential(app, await companyCredential(FORGE, 'HERRERIA'));
     await app.see(`named the company ${SCHOOL}, and this e.firma belongs to ${FORGE}`);
     expect(await app.button('Sign 1 document')).toBe('absent');
@@ -49,8 +49,8 @@ export function whoSignsChecks({ it, expect, backend, open }: Runner) {
     await app.choose('Evidence');
     await app.see('Legal Representative · According to the sender');
     await app.see(signer.name);
-    await app.see(`Kemper · ${SCHOOL}`);
-    await app.see(`ESCUELA KEMPER URGATE · ${SCHOOL}`);
+    await app.see(`Kemper (${SCHOOL})`);
+    await app.see(`ESCUELA KEMPER URGATE (${SCHOOL})`);
   });
 
   it('has the signer confirm a company that the sender did not name', async () => {
@@ -98,6 +98,20 @@ export function whoSignsChecks({ it, expect, backend, open }: Runner) {
     await app.press('Accept and sign');
     await app.see('1 of 2 signed');
     expect(await signaturesOf({ id })).toMatchObject([{ kind: 'autograph', certSerial: null }]);
+  });
+
+  it('signs for no company that the sender put in after the signer drew', async () => {
+    const { signer, sender, send, signaturesOf } = await given();
+    const { id, participants } = await send({ ...FOR_THE_SCHOOL, method: 'autograph' });
+    const app = await open({ as: signer, path: `/envelope/${id}/sign` });
+    await app.drawAutograph();
+    await app.press('Continue');
+    const body = { representedTaxId: FORGE, representedName: 'Herrería' };
+    await sender.api('updateParticipant', { id, participantId: participants[0].id, body });
+    await app.press('Accept and sign');
+    await app.see('the sender has just corrected your details');
+    await app.see(`On behalf of Herrería (${FORGE})`);
+    expect(await signaturesOf({ id })).toHaveLength(0);
   });
 
   it('takes a new code in place, and keeps the drawing and the e.firmas', async () => {

@@ -153,7 +153,7 @@ describe.skipIf(!hasSamples)('with SAT’s own test files', () => {
     const envelope = await whenSealed(signers[0].person, { id });
     expect(envelope.signatures).toHaveLength(8);
     await expectEvidence(page, envelope);
-    await text(page, 'ESCUELA KEMPER URGATE SA DE CV · EKU9003173C9').waitFor();
+    await text(page, 'ESCUELA KEMPER URGATE SA DE CV (EKU9003173C9)').waitFor();
     await expectSignedPdf(page, envelope);
   });
 });

@@ -13,6 +13,7 @@ const NO_SWIPE_BACK = { gestureEnabled: false };
 
 interface Drawn {
   envelope: Envelope;
+  purpose: Purpose;
   strokes: readonly Stroke[];
 }
 
@@ -40,14 +41,14 @@ export function AutographFlow({ latest, purpose, ...aroundPad }: Props): ReactNo
         envelope={envelope}
         purpose={purpose}
         onDrawn={strokes => {
-          setDrawn({ envelope, strokes });
+          setDrawn({ envelope, purpose, strokes });
           setSheetOpen(true);
         }}
       />
       {drawn && (
         <AutographSheet
           latest={latest}
-          purpose={purpose}
+          purpose={drawn.purpose}
           strokes={drawn.strokes}
           visible={sheetOpen}
           onClose={() => setSheetOpen(false)}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { companyOf } from '@core/messages/company';
 import { CHARACTER_NAMES } from '@core/messages/terms';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
@@ -9,7 +10,6 @@ import { TextButton } from '@/components/TextButton';
 import { useLocale, useTexts } from '@/contexts/language';
 import { CredentialSummaryRow } from '@/features/credential/CredentialSummaryRow';
 import { DocumentToSign } from '@/features/signing/DocumentToSign';
-import { namedCompany } from '@/features/signing/named-company';
 import { BATCH_SIGN_TEXTS } from '@/lang/batch-sign';
 import { COMMON_TEXTS } from '@/lang/common';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
@@ -42,7 +42,7 @@ export function BatchCard({ entry, namesCredential, onAction }: Props): ReactNod
   const common = useTexts(COMMON_TEXTS);
   const locale = useLocale();
   const character = participant?.character && CHARACTER_NAMES[participant.character][locale];
-  const company = participant && namedCompany(participant);
+  const company = participant && companyOf(participant);
   const remedy = obstacle?.remedy;
 
   return (

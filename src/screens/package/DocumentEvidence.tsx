@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { signedWithCompanyCredential } from '@core/credential/signer-checks';
+import { companyOf } from '@core/messages/company';
 import { CHARACTER_NAMES, ROLE_NAMES, SOURCE_NAMES } from '@core/messages/terms';
 import { actingOrder } from '@core/rules/turn';
 import type { EnvelopeDocument } from '@core/schemas/document';
@@ -11,7 +12,6 @@ import { Fact } from '@/components/Fact';
 import { Hash } from '@/components/Hash';
 import { Text } from '@/components/Text';
 import { useFormat, useLocale, useTexts } from '@/contexts/language';
-import { namedCompany } from '@/features/signing/named-company';
 import { PACKAGE_TEXTS } from '@/lang/package';
 import { joinWithDots } from '@/lang/texts';
 
@@ -56,7 +56,7 @@ function SignatureCard({ participant, signature }: CardProps): ReactNode {
   const forCompany = signedWithCompanyCredential(participant, certSubjectTaxId);
   // A company's certificate has its representative's tax ID, and not their name.
   const certifiedName = forCompany ? null : certHolderName;
-  const company = namedCompany(participant);
+  const company = companyOf(participant);
 
   return (
     <Card padded>
@@ -79,7 +79,7 @@ function SignatureCard({ participant, signature }: CardProps): ReactNode {
       {forCompany && (
         <Fact
           label={joinWithDots(t.company, source.certificate)}
-          value={joinWithDots(certHolderName, certSubjectTaxId)}
+          value={`${certHolderName} (${certSubjectTaxId})`}
         />
       )}
       <Fact label={t.timestamp} value={format.exactTime(signature.timestampAt)} />

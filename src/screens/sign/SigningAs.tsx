@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { companyOf } from '@core/messages/company';
 import { CHARACTER_NAMES } from '@core/messages/terms';
 import type { Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { useLocale, useTexts } from '@/contexts/language';
-import { namedCompany } from '@/features/signing/named-company';
 import { SIGN_TEXTS } from '@/lang/sign';
 import { joinWithDots } from '@/lang/texts';
 
@@ -21,7 +21,7 @@ export function SigningAs({ envelope, participant, children }: Props): ReactNode
   const t = useTexts(SIGN_TEXTS);
   const locale = useLocale();
   const { name, character, expectedTaxId, method } = participant;
-  const company = namedCompany(participant);
+  const company = companyOf(participant);
   // With no certificate, the name that the sender typed is the one in the evidence.
   const person = joinWithDots(
     method === 'autograph' && name,

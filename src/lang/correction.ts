@@ -12,6 +12,10 @@ export const CORRECTION_TEXTS = {
     en: 'They have already signed or approved, so any change means sending the envelope again.',
     es: 'Ya firmó o aprobó, así que cualquier cambio requiere enviar el sobre de nuevo.',
   },
+  newCharacter: {
+    en: 'A new character means sending the envelope again.',
+    es: 'Cambiar el carácter requiere enviar el sobre de nuevo.',
+  },
   onlyNames: {
     en: 'Someone has signed. Changing anything but a name means sending the envelope again.',
     es: 'Alguien ya firmó. Cambiar algo más que un nombre requiere enviar el sobre de nuevo.',
@@ -28,17 +32,17 @@ export const CORRECTION_TEXTS = {
     es: 'Este sobre se anula y se envía una copia corregida con los mismos documentos.',
   },
   signAgain: (names: string) => ({
-    en: `We will say why, and ask ${names} to sign again.`,
-    es: `Avisaremos el motivo y pediremos otra vez la firma de ${names}.`,
+    en: `We will say why, and ask ${names} to sign or approve again.`,
+    es: `Avisaremos el motivo y pediremos otra vez la firma o la aprobación de ${names}.`,
   }),
   resendReason: (name: string) => ({
-    en: `There was a mistake in the details of ${name}.`,
-    es: `Había un error en los datos de ${name}.`,
+    en: `The details of ${name} were corrected.`,
+    es: `Se corrigieron los datos de ${name}.`,
   }),
   voidAndResend: { en: 'Void and send again', es: 'Anular y reenviar' },
-  replaced: (name: string, reason: string) => ({
-    en: `${name} voided this envelope and sent a corrected copy: ${reason}`,
-    es: `${name} anuló este sobre y envió una copia corregida: ${reason}`,
+  replaced: (reason: string) => ({
+    en: `This envelope was voided, and a corrected copy was sent: ${reason}`,
+    es: `Este sobre se anuló y se envió una copia corregida: ${reason}`,
   }),
   openReplacement: { en: 'Open the new envelope', es: 'Abrir el sobre nuevo' },
 

@@ -85,7 +85,7 @@ export const SENDERS_PATHS: Record<string, (stage: Stage) => Promise<void>> = {
     await chooseToCorrect(app, /^Xochilt/);
     await app.type('Tax ID (RFC)', xochilt.taxId);
     await app.press('Correct and send again');
-    await app.see('ask Adriana Valdés to sign again');
+    await app.see('ask Adriana Valdés to sign or approve again');
     await app.press('Void and send again');
     await app.see('0 of 2 signed');
 

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { changedFields, frozenField } from '@core/rules/corrections';
 import type { Envelope } from '@core/schemas/envelope';
-import type { NewParticipant, Participant, ParticipantChanges } from '@core/schemas/participant';
+import type { NewParticipant, Participant } from '@core/schemas/participant';
 import { useWriter } from '@/api/writes';
 import { Card } from '@/components/Card';
 import { FormSheet } from '@/components/FormSheet';
@@ -23,7 +23,7 @@ interface Props {
   envelope: Envelope;
   /** As they were when the sheet opened. */
   participant: Participant;
-  onResend: (changes: ParticipantChanges) => void;
+  onResend: (changes: Partial<NewParticipant>) => void;
   onRemove: () => void;
 }
 
@@ -40,7 +40,7 @@ export function CorrectionSheet(props: Props): ReactNode {
   const form = useParticipantForm(participant, others);
   const typed = v.safeParse(ShownFields, useWatch({ control: form.control }));
   const correction = useMutation({
-    mutationFn: (body: ParticipantChanges) =>
+    mutationFn: (body: Partial<NewParticipant>) =>
       write('updateParticipant', { id: envelope.id, participantId, body }),
     onSuccess: () => sheet.close(),
   });
@@ -64,11 +64,12 @@ export function CorrectionSheet(props: Props): ReactNode {
   }
 
   const limit = limitText();
+  const resends = typed.success && needsResending(typed.output);
   return (
     <FormSheet
       sheet={sheet}
       title={t.correctNamed(participant.name)}
-      submitLabel={typed.success && needsResending(typed.output) ? t.correctAndResend : common.save}
+      submitLabel={resends ? t.correctAndResend : common.save}
       dirty={form.formState.isDirty}
       mutation={correction}
       onSubmit={form.handleSubmit(submit)}
@@ -81,6 +82,7 @@ export function CorrectionSheet(props: Props): ReactNode {
       />
       <ParticipantField form={form} name="name" />
       {role === 'signatory' && <SignatoryFields form={form} others={others} />}
+      {resends && limit === null && <Notice tone="primary" message={t.newCharacter} />}
       {role === 'observer' && (
         <Card inner>
           <Row

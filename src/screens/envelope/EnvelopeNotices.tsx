@@ -47,7 +47,7 @@ export function EnvelopeNotices({ envelope }: { envelope: Envelope }): ReactNode
       <Notice
         tone="waiting"
         icon="swap-horizontal"
-        message={correction.replaced(envelope.ownerName, envelope.voidReason ?? '')}
+        message={correction.replaced(envelope.voidReason ?? '')}
         action={
           <TextButton
             label={correction.openReplacement}

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
-import type { Participant, ParticipantChanges } from '@core/schemas/participant';
+import type { NewParticipant, Participant } from '@core/schemas/participant';
 import { useWriter } from '@/api/writes';
 import { Card } from '@/components/Card';
 import { Sheet } from '@/components/Sheet';
@@ -19,7 +19,7 @@ import { ResendSheet } from './ResendSheet';
 export type EnvelopeSheet =
   | { kind: 'menu' | MenuOption }
   | { kind: 'correct' | 'remove'; participant: Participant }
-  | { kind: 'resend'; participant: Participant; changes: ParticipantChanges };
+  | { kind: 'resend'; participant: Participant; changes: Partial<NewParticipant> };
 
 interface Props {
   sheets: Sheets<EnvelopeSheet>;

@@ -2,8 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ReasonRequest, type Envelope } from '@core/schemas/envelope';
-import type { Participant, ParticipantChanges } from '@core/schemas/participant';
+import type { NewParticipant, Participant } from '@core/schemas/participant';
 import { useWriter } from '@/api/writes';
+import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
 import { FormSheet } from '@/components/FormSheet';
 import { Notice } from '@/components/Notice';
@@ -11,6 +12,7 @@ import { Text } from '@/components/Text';
 import { useSchemaForm } from '@/components/use-schema-form';
 import type { SheetControl } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
+import { ParticipantRow } from '@/features/participants/ParticipantRow';
 import { CORRECTION_TEXTS } from '@/lang/correction';
 import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
 import { routes } from '@/routes';
@@ -19,7 +21,7 @@ interface Props {
   sheet: SheetControl;
   envelope: Envelope;
   participant: Participant;
-  changes: ParticipantChanges;
+  changes: Partial<NewParticipant>;
 }
 
 export function ResendSheet({ sheet, envelope, participant, changes }: Props): ReactNode {
@@ -55,6 +57,9 @@ export function ResendSheet({ sheet, envelope, participant, changes }: Props): R
       <Text tone="neutral" center>
         {t.resendWarning}
       </Text>
+      <Card inner>
+        <ParticipantRow participant={{ ...participant, ...changes }} />
+      </Card>
       {signingAgain.length > 0 && (
         <Notice tone="waiting" message={t.signAgain(signingAgain.join(', '))} />
       )}

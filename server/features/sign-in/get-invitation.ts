@@ -1,3 +1,4 @@
+import { displayEmail } from '@core/email';
 import type { Handler } from '@server/http/handler';
 import { findInvitation } from '@server/store/envelopes/invitations';
 import { masked } from '@server/store/envelopes/people';
@@ -6,7 +7,7 @@ export const getInvitation: Handler<'getInvitation'> = async ({ services, params
   const { envelope, participant } = await findInvitation(services.database, params.token);
   const { role, email } = participant;
   // The domain stays, to tell its owner which of their mailboxes to open.
-  const maskedEmail = email.replace(/^[^@]*/, masked);
+  const maskedEmail = displayEmail(email).replace(/^[^@]*/, masked);
   return {
     participantId: participant.id,
     senderName: envelope.ownerName,

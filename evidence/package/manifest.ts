@@ -33,12 +33,22 @@ const ParticipantOfFormat1 = v.object({
   expectedTaxId: v.nullable(v.string()),
 });
 
-const ManifestParticipant = v.object({
-  ...ParticipantOfFormat1.entries,
-  method: v.nullable(v.picklist(METHODS)),
-  representedTaxId: v.nullable(v.string()),
-  representedName: v.nullable(v.string()),
-});
+/** One word of a statement's line. With a line break in it, it could stand in for other lines. */
+const Word = v.pipe(v.string(), v.regex(/^\S+$/));
+
+const ManifestParticipant = v.pipe(
+  v.object({
+    ...ParticipantOfFormat1.entries,
+    expectedTaxId: v.nullable(Word),
+    method: v.nullable(v.picklist(METHODS)),
+    representedTaxId: v.nullable(Word),
+    representedName: v.nullable(v.string()),
+  }),
+  v.check(
+    ({ method, email }) => method !== 'autograph' || v.is(Word, email),
+    'A simple signer’s address is not one word',
+  ),
+);
 export type ManifestParticipant = v.InferOutput<typeof ManifestParticipant>;
 
 const Mark = v.object({
@@ -60,7 +70,10 @@ const EnvelopeOfFormat1 = v.object({
 
 const ManifestEnvelope = v.object({
   ...EnvelopeOfFormat1.entries,
-  participants: v.array(ManifestParticipant),
+  participants: v.pipe(
+    v.array(ManifestParticipant),
+    v.check(all => new Set(all.map(({ id }) => id)).size === all.length, 'Someone is listed twice'),
+  ),
   // Those of all its documents, as the statements name them all.
   marks: v.array(Mark),
 });

@@ -103,6 +103,21 @@ describe('changed and sealed again with the operator’s key', () => {
     ['a mark’s place', (_, { envelope }) => envelope.marks[0].y++, BOTH],
     ['a mark, to none', (_, { envelope }) => envelope.marks.pop(), BOTH],
     [
+      'a mark, to a line inside an address',
+      (_, { envelope }) => {
+        envelope.participants[2].email += `\nmark ${Object.values(envelope.marks.pop()).join(' ')}`;
+      },
+      ['manifest'],
+    ],
+    [
+      'the company, to an observer with the same id',
+      (_, { envelope: { participants } }) => {
+        participants.push({ ...participants[1], role: 'observer' });
+        participants[1].representedTaxId = null;
+      },
+      ['manifest'],
+    ],
+    [
       'the format, to 1',
       (_, manifest) => (manifest.format = 1),
       expect.arrayContaining(['approval', 'statement']),

@@ -26,7 +26,7 @@ describe('changed after sealing', () => {
       ['original', 'seal', 'signature'],
     ],
     ['a byte of an evidence page', flipped(signedPdf, pageStream + 12), ['seal']],
-    ['an audit event', flipped(signedPdf, 'approved"'), ['seal']],
+    ['an audit event', flipped(signedPdf, 'approved",'), ['seal']],
     [
       'an attachment',
       flipped(signedPdf, input.approvals[reviewer].autograph),

@@ -1,4 +1,5 @@
 import type { Translated } from '@core/locale';
+import { METHOD_NAMES } from '@core/messages/terms';
 import type { EventType } from '@core/schemas/event';
 import { Time } from '@core/schemas/fields';
 import * as v from 'valibot';
@@ -60,9 +61,16 @@ const RULE: Block = {
   draw: (canvas, x, y) => canvas.rule({ x, y, width: COLUMN_WIDTH, height: 0.5 }, COLOR.hairline),
 };
 
+function describeValue(key: string, value: string): string {
+  if (key !== 'method') return v.is(Time, value) ? formatTime(value) : value;
+  return value
+    .replace('efirma', METHOD_NAMES.efirma.es)
+    .replace('autograph', inBoth(METHOD_NAMES.autograph));
+}
+
 function describeDetail([key, value]: [string, string]): string {
   const name = DETAIL_NAMES.get(key);
-  return `${name ? inBoth(name) : key}: ${v.is(Time, value) ? formatTime(value) : value}`;
+  return `${name ? inBoth(name) : key}: ${describeValue(key, value)}`;
 }
 
 function eventLines({ type, at, actor, details }: AuditEvent): Block[] {

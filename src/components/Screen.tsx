@@ -46,7 +46,8 @@ export function Screen(props: Props): ReactNode {
   const [roomHeight, setRoomHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const colors = useColors();
-  const edge = { borderTopColor: contentHeight > roomHeight + 1 ? colors.hairline : 'transparent' };
+  const overflows = !scroll || contentHeight > roomHeight + 1;
+  const edge = { borderTopColor: overflows ? colors.hairline : 'transparent' };
 
   return (
     <Frame>

@@ -11,7 +11,7 @@ import { markIn } from '@test/support/marks';
 import { autographPng } from '@test/support/pdfs';
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it } from 'vitest';
-import { strictClientOf, formOf } from './strict-client';
+import { clientOf, formOf } from '@test/support/client';
 import { draft, openOffice, PDF, signInAll, signingOf, uploadOf, withReason } from './office';
 
 const office = await openOffice({ env: { LACRE_ALLOW_PRIVATE_WEBHOOKS: 'true' } });
@@ -104,8 +104,8 @@ const operations = Object.values(openApi.paths).flatMap(methods =>
 );
 
 const HOOK = { url: `${office.url}/health` };
-const othersToken = await integrator.call('createApiToken', { body: { name: 'ERP' } });
-const othersWebhook = await integrator.call('createWebhook', { body: HOOK });
+const othersToken = await integrator.api('createApiToken', { body: { name: 'ERP' } });
+const othersWebhook = await integrator.api('createWebhook', { body: HOOK });
 // Not those that made the envelope's state, or the call would count as a repeat.
 const secondCredential = await signatory.issueCredential();
 const secondAutograph = autographPng(300, 120).toString('base64');
@@ -117,16 +117,16 @@ const template = await draft(creator, [
 const NOTE = { page: 1, body: 'Check clause 4' };
 
 async function envelopeIn(state) {
-  const envelope = await creator.call('duplicateEnvelope', template);
-  const comment = await creator.call('postComment', { ...envelope.documents[0], body: NOTE });
-  const guest = await creator.call('addParticipant', {
+  const envelope = await creator.api('duplicateEnvelope', template);
+  const comment = await creator.api('postComment', { ...envelope.documents[0], body: NOTE });
+  const guest = await creator.api('addParticipant', {
     ...envelope,
     body: asObserver({ email: `${randomUUID()}@example.com`, name: 'Guest' }),
   });
-  if (state !== 'draft') await creator.call('sendEnvelope', envelope);
+  if (state !== 'draft') await creator.api('sendEnvelope', envelope);
   if (state === 'to sign' || state === 'completed') await approve(reviewer, envelope);
   if (state === 'completed') await sign(signatory, envelope).then(office.runDueJobs);
-  if (state === 'voided') await creator.call('voidEnvelope', withReason(envelope));
+  if (state === 'voided') await creator.api('voidEnvelope', withReason(envelope));
 
   const { verificationToken } = await office.services.database
     .selectFrom('documents')
@@ -191,12 +191,12 @@ async function attempt(caller, name, input) {
   if (name === 'signOut' && caller.id) {
     const session = { userId: caller.id, kind: 'session', name: '', createdAt: office.inMs(0) };
     const { token } = await issueToken(office.services.database, session);
-    return strictClientOf(office.url, token).outcome(name);
+    return clientOf(office, token).outcome(name);
   }
   const outcome = await caller.outcome(name, input);
   if (name === 'createWebhook' && caller.id) {
-    for (const webhook of (await caller.call('listWebhooks')).items)
-      await caller.call('deleteWebhook', webhook);
+    for (const webhook of (await caller.api('listWebhooks')).items)
+      await caller.api('deleteWebhook', webhook);
   }
   return outcome;
 }
@@ -236,7 +236,7 @@ it('refuses an API token wherever a person must act, as the OpenAPI document say
       'createWebhook',
     ]),
   );
-  const program = strictClientOf(office.url, othersToken.token);
+  const program = clientOf(office, othersToken.token);
   for (const name of personal) {
     expect([name, await program.outcome(name, template)]).toEqual([name, '403 forbidden']);
   }

@@ -3,7 +3,7 @@ import { sendEnvelopeMail } from '@server/features/mail/send-envelope-mail';
 import { DAY_MS, HOUR_MS } from '@server/platform/time';
 import { observer as asObserver, signatory as asSignatory, sign } from '@test/support/envelopes';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { outcomeOf } from './strict-client';
+import { outcomeOf } from '@test/support/client';
 import {
   ANNEX,
   auditTrailOf,
@@ -38,10 +38,10 @@ async function remindersTo(person, envelope) {
 
 describe('mail', () => {
   const isUndelivered = async (person, envelope) =>
-    (await person.call('getEnvelope', envelope)).participants[0].mailUndelivered;
+    (await person.api('getEnvelope', envelope)).participants[0].mailUndelivered;
 
   it('is in the reader’s language, or else the creator’s, and keeps typed text as text', async () => {
-    await creator.call('updateMe', { body: { locale: 'es' } });
+    await creator.api('updateMe', { body: { locale: 'es' } });
     const newcomer = { ...second, email: 'newcomer@example.com' };
     const typed = { title: '<b>Año</b>\r\nBcc: x@example.com', message: '<img src=x>' };
     const envelope = await send(creator, [asSignatory(newcomer), asObserver(first)], typed);
@@ -68,7 +68,7 @@ describe('mail', () => {
       unread: true,
     });
     expect(await feedOf(second, envelope)).toHaveLength(1);
-    await creator.call('updateParticipant', correction(envelope, 0, { email: first.email }));
+    await creator.api('updateParticipant', correction(envelope, 0, { email: first.email }));
     expect(await isUndelivered(creator, envelope)).toBe(false);
   });
 
@@ -78,7 +78,7 @@ describe('mail', () => {
       ordering: 'parallel',
     });
     const lastMail = async (reader = creator) =>
-      (await reader.call('getEnvelope', { id })).participants.map(
+      (await reader.api('getEnvelope', { id })).participants.map(
         person => person.lastMail && `${person.lastMail.occasion} ${person.lastMail.status}`,
       );
 
@@ -87,7 +87,7 @@ describe('mail', () => {
       ['remindEnvelope', 'reminder'],
     ]) {
       office.setFault('mail', { down: true });
-      await creator.call(call, { id });
+      await creator.api(call, { id });
       await office.advance(HOUR_MS);
       expect(await lastMail()).toEqual([`${occasion} waiting`, `${occasion} waiting`]);
       office.setFault('mail', {});
@@ -102,7 +102,7 @@ describe('mail', () => {
     await office.runDueJobs();
     await sendEnvelopeMail.giveUp(office.services, { envelopeId: envelope.id, to: first.email });
     expect(await isUndelivered(creator, envelope)).toBe(true);
-    await creator.call('remindEnvelope', envelope);
+    await creator.api('remindEnvelope', envelope);
     await office.runDueJobs();
     expect(await isUndelivered(creator, envelope)).toBe(false);
   });
@@ -114,7 +114,7 @@ it('uses an envelope again, with its documents and people and nothing that they 
   await sign(first, envelope);
   await office.runDueJobs();
 
-  const copy = await creator.call('duplicateEnvelope', envelope);
+  const copy = await creator.api('duplicateEnvelope', envelope);
   expect(copy).toMatchObject({
     status: 'draft',
     message: 'For January',
@@ -125,7 +125,7 @@ it('uses an envelope again, with its documents and people and nothing that they 
   });
   expect(statusesOf(copy)).toEqual(['pending', 'pending']);
   expect((await auditTrailOf(office, envelope)).at(-1)).toBe('duplicated');
-  expect((await sign(first, await creator.call('sendEnvelope', copy))).status).toBe('completed');
+  expect((await sign(first, await creator.api('sendEnvelope', copy))).status).toBe('completed');
 });
 
 describe('a deadline', () => {
@@ -138,10 +138,10 @@ describe('a deadline', () => {
     expect(await change({ deadlineAt: null, title: 'Sale' })).toBe('409 not_draft');
     expect(await change({ deadlineAt: office.inMs(DAY_MS) })).toBe('200');
     await office.advance(2 * HOUR_MS);
-    expect((await first.call('getEnvelope', envelope)).status).toBe('in_progress');
+    expect((await first.api('getEnvelope', envelope)).status).toBe('in_progress');
 
     await office.advance(DAY_MS);
-    expect(await first.call('getEnvelope', envelope)).toMatchObject({
+    expect(await first.api('getEnvelope', envelope)).toMatchObject({
       status: 'voided',
       voidCause: 'deadline',
     });
@@ -154,7 +154,7 @@ describe('a deadline', () => {
     const participants = [asSignatory(first), asSignatory(second), asObserver(third)];
     const envelope = await send(creator, participants, { ordering: 'parallel' });
     await sign(first, envelope);
-    await creator.call('updateEnvelope', {
+    await creator.api('updateEnvelope', {
       ...envelope,
       body: { deadlineAt: office.inMs(DAY_MS) },
     });
@@ -192,12 +192,12 @@ describe('reminders', () => {
       asSignatory(second),
       asObserver(third),
     ]);
-    await creator.call('remindEnvelope', envelope);
+    await creator.api('remindEnvelope', envelope);
     const again = await creator.request('remindEnvelope', envelope);
     expect(Number(again.headers.get('retry-after'))).toBeGreaterThan(3000);
     expect(await outcomeOf(again)).toBe('429 rate_limited');
     await office.advance(HOUR_MS);
-    await creator.call('remindEnvelope', envelope);
+    await creator.api('remindEnvelope', envelope);
     expect(
       await Promise.all([first, second, third].map(person => remindersTo(person, envelope))),
     ).toEqual([2, 0, 0]);
@@ -214,7 +214,7 @@ describe('reminders', () => {
     await office.advance(2 * DAY_MS);
     expect(await remindersTo(second, envelope)).toBe(0);
     await office.advance(DAY_MS);
-    await creator.call('updateEnvelope', { id: envelope.id, body: { reminderEveryDays: null } });
+    await creator.api('updateEnvelope', { id: envelope.id, body: { reminderEveryDays: null } });
     await office.advance(10 * DAY_MS);
     expect([await remindersTo(first, envelope), await remindersTo(second, envelope)]).toEqual([
       2, 1,
@@ -240,7 +240,7 @@ it('a creator cannot lengthen the audit trail until it no longer seals', async (
     createdAt: office.inMs(0),
   }));
   await office.services.database.insertInto('events').values(earlier).execute();
-  await creator.call('updateParticipant', correction(envelope, 0, { name: 'Last' }));
+  await creator.api('updateParticipant', correction(envelope, 0, { name: 'Last' }));
 
   for (const [call, input] of [
     ['updateParticipant', correction(envelope, 0, { name: 'Refused' })],
@@ -254,7 +254,7 @@ it('a creator cannot lengthen the audit trail until it no longer seals', async (
     status: 'completed',
     participants: [{ name: 'Last' }],
   });
-  expect(await creator.call('duplicateEnvelope', { id })).toMatchObject({ status: 'draft' });
+  expect(await creator.api('duplicateEnvelope', { id })).toMatchObject({ status: 'draft' });
 });
 
 it('limits the people whom one account sends to in an hour', async () => {

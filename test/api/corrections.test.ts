@@ -22,7 +22,7 @@ import {
   signingOf,
   statusesOf,
 } from './office';
-import { formOf } from './strict-client';
+import { formOf } from '@test/support/client';
 
 const office = await openOffice();
 afterAll(() => office.close());
@@ -38,20 +38,20 @@ const about = ({ id, participants }, at, body?) => ({
   body,
 });
 const correct = (...input) => creator.outcome('updateParticipant', about(...input));
-const latest = envelope => creator.call('getEnvelope', envelope);
+const latest = envelope => creator.api('getEnvelope', envelope);
 const mistyped = person => asSignatory(person, 'party', OTHER_TAX_ID);
 
 async function verdictOn(envelope) {
   const { documents } = await whenSealed(creator, envelope);
   const form = formOf({}, await download(creator, documents[0].id, 'signed'));
-  return (await office.nobody.call('verifyFile', { form })).verdict;
+  return (await office.nobody.api('verifyFile', { form })).verdict;
 }
 
 describe('a correction', () => {
   it('takes the envelope from the old address and invites the new one', async () => {
     const envelope = await send(creator, [mistyped(first)]);
-    await first.call('viewEnvelope', envelope);
-    const corrected = await creator.call(
+    await first.api('viewEnvelope', envelope);
+    const corrected = await creator.api(
       'updateParticipant',
       about(envelope, 0, asSignatory(second)),
     );
@@ -59,8 +59,8 @@ describe('a correction', () => {
 
     expect(await first.outcome('getEnvelope', envelope)).toBe('404 not_found');
     expect(await first.outcome('downloadOriginal', envelope.documents[0])).toBe('404 not_found');
-    expect(await first.call('listEnvelopes')).toMatchObject({ items: [], toActCount: 0 });
-    expect(await first.call('listEvents')).toMatchObject({ items: [], unreadCount: 0 });
+    expect(await first.api('listEnvelopes')).toMatchObject({ items: [], toActCount: 0 });
+    expect(await first.api('listEvents')).toMatchObject({ items: [], unreadCount: 0 });
 
     expect(await office.mailAbout(envelope, second)).toHaveLength(1);
     expect(await feedOf(second, envelope)).toMatchObject([
@@ -164,14 +164,14 @@ describe('a mistyped observer', () => {
     });
     const people = [asObserver(stranger), asSignatory(first), asSignatory(second)];
     const envelope = await send(creator, people);
-    await stranger.call('viewEnvelope', envelope);
+    await stranger.api('viewEnvelope', envelope);
     await sign(first, envelope);
-    await creator.call(call, about(envelope, 0, body));
+    await creator.api(call, about(envelope, 0, body));
 
     const token = envelope.participants[0].invitationUrl.split('/').at(-1);
     expect(await stranger.outcome('getInvitation', { token })).toBe('404 not_found');
-    expect((await stranger.call('listEnvelopes')).items).toEqual([]);
-    expect(await stranger.call('listEvents', { query: { changesSince: '0' } })).toMatchObject({
+    expect((await stranger.api('listEnvelopes')).items).toEqual([]);
+    expect(await stranger.api('listEvents', { query: { changesSince: '0' } })).toMatchObject({
       items: [],
       changes: expect.arrayContaining([
         { subject: 'envelope', envelopeId: envelope.id, revision: null },
@@ -195,7 +195,7 @@ describe('a mistyped observer', () => {
     const remove = (caller, at) => caller.outcome('removeParticipant', about(envelope, at));
     expect(await remove(first, 0)).toBe('403 forbidden');
     expect(await remove(creator, 0)).toBe('204');
-    const copy = await creator.call('duplicateEnvelope', envelope);
+    const copy = await creator.api('duplicateEnvelope', envelope);
     expect(copy.participants.map(({ orderIndex }) => orderIndex)).toEqual([0, 1]);
 
     const direct = at =>
@@ -222,7 +222,7 @@ describe('correcting and sending again', () => {
       await send(creator, [asSignatory(first), mistyped(second), asSignatory(third)], fields),
     );
     const request = resending(old, 1, { expectedTaxId: second.taxId });
-    const copy = await creator.call('correctAndResend', request);
+    const copy = await creator.api('correctAndResend', request);
 
     expect(copy).toMatchObject({
       ...fields,
@@ -231,7 +231,7 @@ describe('correcting and sending again', () => {
       documents: [{ sha256: old.documents[0].sha256 }],
     });
     expect(statusesOf(copy)).toEqual(['notified', 'pending', 'pending']);
-    expect(await first.call('getEnvelope', old)).toMatchObject({
+    expect(await first.api('getEnvelope', old)).toMatchObject({
       status: 'voided',
       voidReason: REASON,
       replacedById: copy.id,
@@ -252,18 +252,18 @@ describe('correcting and sending again', () => {
   it('leaves a mistyped address neither envelope, and no word of why', async () => {
     const people = [asSignatory(first), { ...asSignatory(third), method: 'autograph' }];
     const old = await sign(first, await send(creator, people, { ordering: 'parallel' }));
-    const copy = await creator.call('correctAndResend', resending(old, 1, { email: second.email }));
-    expect((await second.call('getEnvelope', copy)).myAction).toBe('sign');
-    expect((await third.call('listEnvelopes')).items).toEqual([]);
+    const copy = await creator.api('correctAndResend', resending(old, 1, { email: second.email }));
+    expect((await second.api('getEnvelope', copy)).myAction).toBe('sign');
+    expect((await third.api('listEnvelopes')).items).toEqual([]);
     expect(await third.outcome('downloadOriginal', old.documents[0])).toBe('404 not_found');
     expect(await office.mailAbout(old, third)).toHaveLength(1);
   });
 
   it('promises no new envelope to a signer who is not in it', async () => {
     const old = await sign(first, await send(creator, [asSignatory(first), asSignatory(second)]));
-    const copy = await creator.call('correctAndResend', resending(old, 0, { email: third.email }));
+    const copy = await creator.api('correctAndResend', resending(old, 0, { email: third.email }));
     expect((await mailTo(first))[0].subject).toBe('“Lease” was voided');
-    expect((await first.call('getEnvelope', old)).signatures).toHaveLength(1);
+    expect((await first.api('getEnvelope', old)).signatures).toHaveLength(1);
     expect(await first.outcome('getEnvelope', copy)).toBe('404 not_found');
   });
 
@@ -277,6 +277,6 @@ describe('correcting and sending again', () => {
       uses: allowance.max - 2,
     });
     expect(await resend({ email: third.email })).toBe('429 rate_limited');
-    expect((await creator.call('listEnvelopes')).items).toEqual([old]);
+    expect((await creator.api('listEnvelopes')).items).toEqual([old]);
   });
 });

@@ -9,7 +9,7 @@ import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { request } from 'node:http';
 import { afterAll, describe, expect, it } from 'vitest';
-import { formOf, outcomeOf } from './strict-client';
+import { formOf, outcomeOf } from '@test/support/client';
 import { ANNEX, draft, openOffice, PDF, send, uploadOf } from './office';
 
 const office = await openOffice();
@@ -58,7 +58,7 @@ function startUpload(envelope, bytes) {
 describe('uploads', () => {
   it('keeps the bytes and the name', async () => {
     const envelope = await draft(creator, [], { files: [] });
-    const document = await creator.call('uploadDocument', uploadOf(envelope, PDF, 'Año "1".pdf'));
+    const document = await creator.api('uploadDocument', uploadOf(envelope, PDF, 'Año "1".pdf'));
     expect(document).toMatchObject({
       fileName: 'Año "1".pdf',
       pageCount: 2,
@@ -71,7 +71,7 @@ describe('uploads', () => {
     expect(Buffer.from(await response.arrayBuffer())).toEqual(PDF);
 
     const form = formOf({ envelopeId: envelope.id, fileName: 'Pagaré.pdf' }, PDF, 'cached.pdf');
-    expect((await creator.call('uploadDocument', { form })).fileName).toBe('Pagaré.pdf');
+    expect((await creator.api('uploadDocument', { form })).fileName).toBe('Pagaré.pdf');
   });
 
   it.each([
@@ -101,7 +101,7 @@ describe('uploads', () => {
     const response = await creator.request('uploadDocument', uploadOf(envelope, await file()));
     expect((await response.json()).error.message).toContain(message);
     expect(response.status).toBe(status);
-    expect(await creator.call('getEnvelope', envelope)).toEqual(envelope);
+    expect(await creator.api('getEnvelope', envelope)).toEqual(envelope);
   });
 
   it('refuses an upload of no stated length without waiting for its end', async () => {
@@ -118,7 +118,7 @@ describe('uploads', () => {
       await new Promise(written => upload.write(' ', written));
       upload.destroy();
     }
-    expect((await creator.call('uploadDocument', uploadOf(envelope))).position).toBe(0);
+    expect((await creator.api('uploadDocument', uploadOf(envelope))).position).toBe(0);
     const scratchFiles = () =>
       readdirSync(office.dataDir, { recursive: true }).filter(name => name.includes('scratch/'));
     await eventually(() => expect(scratchFiles()).toEqual([]));
@@ -131,9 +131,9 @@ describe('uploads', () => {
     expect(envelope.documents[0].sizeBytes).toBe(MAX_PDF_BYTES);
     await sign(creator, envelope);
     await office.runDueJobs();
-    const evidence = await creator.call('downloadEvidence', envelope.documents[0]);
+    const evidence = await creator.api('downloadEvidence', envelope.documents[0]);
     expect(evidence.length).toBeGreaterThan(2 * MAX_PDF_BYTES);
-    expect((await office.nobody.call('verifyFile', { form: formOf({}, evidence) })).verdict).toBe(
+    expect((await office.nobody.api('verifyFile', { form: formOf({}, evidence) })).verdict).toBe(
       'valid',
     );
   });
@@ -146,7 +146,7 @@ describe('uploads', () => {
     expect(outcomes.filter(outcome => outcome !== '200')).toEqual(
       Array(2).fill('409 too_many_documents'),
     );
-    const { documents } = await creator.call('getEnvelope', envelope);
+    const { documents } = await creator.api('getEnvelope', envelope);
     expect(documents.map(({ position }) => position)).toEqual([...Array(20).keys()]);
   });
 
@@ -154,9 +154,9 @@ describe('uploads', () => {
     const envelope = await draft(creator, [], { files: [] });
     const noFile = new FormData();
     noFile.append('envelopeId', envelope.id);
-    await expect(creator.call('uploadDocument', { form: noFile })).rejects.toThrow(/^file:/);
-    await expect(creator.call('uploadDocument', { body: {} })).rejects.toThrow(/^file:/);
-    await expect(creator.call('uploadDocument', { form: formOf({}, PDF) })).rejects.toThrow(
+    await expect(creator.api('uploadDocument', { form: noFile })).rejects.toThrow(/^file:/);
+    await expect(creator.api('uploadDocument', { body: {} })).rejects.toThrow(/^file:/);
+    await expect(creator.api('uploadDocument', { form: formOf({}, PDF) })).rejects.toThrow(
       /^envelopeId:/,
     );
 
@@ -178,7 +178,7 @@ describe('a draft', () => {
     const empty = await draft(creator, [asSignatory(person('a'))], { files: [] });
     expect(await creator.outcome('sendEnvelope', empty)).toBe('409 no_document');
     const unsigned = await draft(creator, [asObserver(person('a'))]);
-    await expect(creator.call('sendEnvelope', unsigned)).rejects.toThrow(
+    await expect(creator.api('sendEnvelope', unsigned)).rejects.toThrow(
       'Add at least one signatory',
     );
   });
@@ -195,8 +195,8 @@ describe('a draft', () => {
     const known = await office.signIn('Known');
     const envelope = await send(creator, [asSignatory(known)]);
     expect(envelope.participants[0].userId).toBeNull();
-    await known.call('viewEnvelope', envelope);
-    expect((await creator.call('getEnvelope', envelope)).participants[0].userId).toBe(known.id);
+    await known.api('viewEnvelope', envelope);
+    expect((await creator.api('getEnvelope', envelope)).participants[0].userId).toBe(known.id);
   });
 
   it('refuses a repeated address and a malformed tax ID', async () => {
@@ -212,7 +212,7 @@ describe('a draft', () => {
     expect(await change({ email: 'A@example.com' })).toBe('409 duplicate_email');
     expect(await add(asSignatory(person('c'), 'party', 'CACX760510'))).toBe('400 invalid_request');
     expect(await change({ role: 'signatory' })).toBe('400 invalid_request');
-    expect(await creator.call('getEnvelope', envelope)).toEqual(envelope);
+    expect(await creator.api('getEnvelope', envelope)).toEqual(envelope);
   });
 
   it('is reordered and trimmed, with no gaps', async () => {
@@ -227,13 +227,13 @@ describe('a draft', () => {
       '400 invalid_request',
     );
 
-    await creator.call('updateEnvelope', {
+    await creator.api('updateEnvelope', {
       id,
       body: { title: ' Sale ', documentOrder, participantOrder },
     });
-    await creator.call('deleteDocument', documents[1]);
-    await creator.call('removeParticipant', { id, participantId: participants[1].id });
-    expect(await creator.call('getEnvelope', { id: id.toUpperCase() })).toMatchObject({
+    await creator.api('deleteDocument', documents[1]);
+    await creator.api('removeParticipant', { id, participantId: participants[1].id });
+    expect(await creator.api('getEnvelope', { id: id.toUpperCase() })).toMatchObject({
       title: 'Sale',
       documents: [
         { id: documents[2].id, position: 0 },
@@ -249,16 +249,16 @@ describe('a draft', () => {
   it('is deleted with its comments, and its file goes with the last copy', async () => {
     const envelope = await draft(creator, [asSignatory(person('a'))]);
     const [{ id, storageKey }] = envelope.documents;
-    await creator.call('postComment', { id, body: { page: 1, body: 'Check the date' } });
-    const copy = await creator.call('duplicateEnvelope', envelope);
+    await creator.api('postComment', { id, body: { page: 1, body: 'Check the date' } });
+    const copy = await creator.api('duplicateEnvelope', envelope);
     const deleteAndWait = async doomed => {
-      await creator.call('deleteEnvelope', doomed);
+      await creator.api('deleteEnvelope', doomed);
       await office.advance(2 * DAY_MS);
     };
 
     await deleteAndWait(envelope);
     expect(await creator.outcome('getEnvelope', envelope)).toBe('404 not_found');
-    expect(await creator.call('downloadOriginal', copy.documents[0])).toEqual(PDF);
+    expect(await creator.api('downloadOriginal', copy.documents[0])).toEqual(PDF);
     await deleteAndWait(copy);
     await expect(office.services.storage.read(storageKey)).rejects.toThrow();
   });

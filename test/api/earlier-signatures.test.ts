@@ -12,7 +12,7 @@ const SIGNED = onePagePdf({
 it('a document tells its earlier signatures, in a copy too, and SQL cannot hide them', async () => {
   const creator = await office.signIn('Creator');
   const envelope = await draft(creator, [], { files: [PDF, SIGNED] });
-  const copy = await creator.call('duplicateEnvelope', envelope);
+  const copy = await creator.api('duplicateEnvelope', envelope);
   for (const { documents } of [envelope, copy])
     expect(documents.map(each => each.earlierSignatureCount)).toEqual([0, 1]);
 

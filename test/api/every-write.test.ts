@@ -30,8 +30,8 @@ const template = await draft(creator, [
 const NOTE = { page: 1, body: 'Check clause 4' };
 const HOOK = { url: `${office.url}/health` };
 
-const aDraft = () => creator.call('duplicateEnvelope', template);
-const inReview = async () => creator.call('sendEnvelope', await aDraft());
+const aDraft = () => creator.api('duplicateEnvelope', template);
+const inReview = async () => creator.api('sendEnvelope', await aDraft());
 const toSign = async () => approve(reviewer, await inReview());
 const secondIn = ({ id, participants }) => ({ id, participantId: participants[1].id });
 const noteOn = ({ documents }) => ({ id: documents[0].id, body: NOTE });
@@ -65,8 +65,8 @@ const WRITES = {
   async signSimple() {
     const { id, participants } = await aDraft();
     const change = { id, participantId: participants[0].id, body: { method: 'autograph' } };
-    await creator.call('updateParticipant', change);
-    await approve(reviewer, await creator.call('sendEnvelope', { id }));
+    await creator.api('updateParticipant', change);
+    await approve(reviewer, await creator.api('sendEnvelope', { id }));
     return [first, { id, body: { autograph: autographPng().toString('base64'), consent: true } }];
   },
   approveEnvelope: async () => [
@@ -78,20 +78,20 @@ const WRITES = {
   deleteDocument: async () => [creator, (await aDraft()).documents[0]],
   postComment: async () => [reviewer, noteOn(await inReview())],
   async deleteComment() {
-    const { id } = await reviewer.call('postComment', noteOn(await inReview()));
+    const { id } = await reviewer.api('postComment', noteOn(await inReview()));
     return [reviewer, { id }];
   },
   async markEventsRead() {
     await inReview();
-    return [reviewer, { body: { cursor: (await reviewer.call('listEvents')).cursor } }];
+    return [reviewer, { body: { cursor: (await reviewer.api('listEvents')).cursor } }];
   },
   createApiToken: async () => [newcomer, { body: { name: 'ERP' } }],
   revokeApiToken: async () => [
     newcomer,
-    await newcomer.call('createApiToken', { body: { name: 'ERP' } }),
+    await newcomer.api('createApiToken', { body: { name: 'ERP' } }),
   ],
   createWebhook: async () => [newcomer, { body: HOOK }],
-  deleteWebhook: async () => [newcomer, await newcomer.call('createWebhook', { body: HOOK })],
+  deleteWebhook: async () => [newcomer, await newcomer.api('createWebhook', { body: HOOK })],
 };
 
 it('has a row for every signed-in write', () => {
@@ -136,7 +136,7 @@ describe('repeating a write under its key', () => {
   async function keyed(name) {
     const [caller, input] = await prepare(name);
     const headers = { 'idempotency-key': randomUUID() };
-    return () => caller.call(name, input, headers);
+    return () => caller.api(name, input, headers);
   }
 
   it.each(Object.keys(WRITES))('%s is done once', async name => {
@@ -165,15 +165,15 @@ describe('whoever can see a change hears of it, and nobody else', () => {
 
   /** All that a reader can see of this test's doings, by the subject that a signal would name. */
   async function viewOf(reader) {
-    const feed = await reader.call('listEvents');
+    const feed = await reader.api('listEvents');
     const seen = {
-      account: await reader.call('getMe'),
-      api_tokens: await reader.call('listApiTokens'),
-      webhooks: await reader.call('listWebhooks'),
+      account: await reader.api('getMe'),
+      api_tokens: await reader.api('listApiTokens'),
+      webhooks: await reader.api('listWebhooks'),
     };
-    const { items } = await reader.call('listEnvelopes');
+    const { items } = await reader.api('listEnvelopes');
     for (const envelope of items.filter(({ createdAt }) => createdAt >= startedAt)) {
-      const comments = envelope.documents.map(document => reader.call('listComments', document));
+      const comments = envelope.documents.map(document => reader.api('listComments', document));
       seen[envelope.id] = { ...envelope, revision: 0, comments: await Promise.all(comments) };
     }
     return { reader, feed, seen };
@@ -203,7 +203,7 @@ describe('whoever can see a change hears of it, and nobody else', () => {
       changesSeen += changed.length;
 
       const query = { changesSince: feed.changeCursor };
-      const { changes } = await reader.call('listEvents', { query });
+      const { changes } = await reader.api('listEvents', { query });
       const told = changes.map(({ subject, envelopeId }) => envelopeId ?? subject);
       expect(told, reader.name).toEqual(changed.length > 0 ? expect.arrayContaining(changed) : []);
       if (changed.length > 0) expect((await waits[index]).changes, reader.name).not.toEqual([]);
@@ -217,13 +217,13 @@ describe('whoever can see a change hears of it, and nobody else', () => {
 
   it.each(Object.keys(WRITES))('%s', async name => {
     const [caller, input] = await prepare(name);
-    await expectSignalled(() => caller.call(name, input));
+    await expectSignalled(() => caller.api(name, input));
   });
 
   it('a deadline that is moved, and then passes', async () => {
     const { id } = await inReview();
     const body = { deadlineAt: office.inMs(60_000) };
-    await expectSignalled(() => creator.call('updateEnvelope', { id, body }));
+    await expectSignalled(() => creator.api('updateEnvelope', { id, body }));
     await expectSignalled(() => office.advance(60_000));
   });
 

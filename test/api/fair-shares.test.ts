@@ -8,7 +8,7 @@ import { Readable } from 'node:stream';
 import { PNG } from 'pngjs';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { draft, openOffice, PDF, send, signInAll, uploadOf } from './office';
-import { formOf } from './strict-client';
+import { formOf } from '@test/support/client';
 
 const office = await openOffice({
   env: {
@@ -66,8 +66,8 @@ describe('mail', () => {
     const short = await draft(bystander, [signatory(guest)]);
 
     office.mailbox.setFault({ delayMs: 2000 });
-    await bulk.call('sendEnvelope', long);
-    await bystander.call('sendEnvelope', short);
+    await bulk.api('sendEnvelope', long);
+    await bystander.api('sendEnvelope', short);
     await office.codeFor('late@example.com');
     office.mailbox.setFault({});
     await office.runDueJobs();
@@ -83,7 +83,7 @@ describe('mail', () => {
     expect(await office.nobody.outcome('requestCode', { body })).toBe('503 mail_unavailable');
 
     const envelope = await draft(creator, [signatory({ ...creator, ...body })]);
-    await creator.call('sendEnvelope', envelope);
+    await creator.api('sendEnvelope', envelope);
     for (const ms of [0, 60_000]) await office.advance(ms);
     const jobs = office.services.database.selectFrom('jobs').select(['attempts', 'lastError']);
     const [queued] = await jobs.where('payload', 'like', '%no-relay%').execute();
@@ -97,17 +97,15 @@ it('delivers other accounts’ webhooks while one account’s hang', async () =>
   const hanging = await addReceiver(stuck, { hangs: true });
   const working = await addReceiver(bystander);
   onTestFinished(async () => {
-    await stuck.call('deleteWebhook', hanging);
+    await stuck.api('deleteWebhook', hanging);
     for (const receiver of [hanging, working]) receiver.close();
   });
   const waiting = await draft(bystander, [signatory(bystander)]);
   const [{ id }] = (await send(stuck, [signatory(stuck)])).documents;
-  await Promise.all(
-    many(80, () => stuck.call('postComment', { id, body: { page: 1, body: '?' } })),
-  );
+  await Promise.all(many(80, () => stuck.api('postComment', { id, body: { page: 1, body: '?' } })));
   await eventually(() => expect(hanging.types.length).toBeGreaterThanOrEqual(16 * SERVERS));
 
-  await Promise.all([working.nextDelivery(), bystander.call('sendEnvelope', waiting)]);
+  await Promise.all([working.nextDelivery(), bystander.api('sendEnvelope', waiting)]);
   expect(hanging.types).toHaveLength(16 * SERVERS);
 });
 
@@ -162,7 +160,7 @@ describe('uploads in flight', () => {
     const [owner, stranger] = await signInAll(office, 'Owner', 'Stranger');
     const start = startOf(await draft(owner, [], { files: [] }));
     const usedKey = { 'idempotency-key': 'used' };
-    await stranger.call('updateMe', { body: { fullName: 'Stranger' } }, usedKey);
+    await stranger.api('updateMe', { body: { fullName: 'Stranger' } }, usedKey);
     const headers = { authorization: `Bearer ${stranger.token}`, ...usedKey };
     const holdRoom = vi.spyOn(office.services.storage, 'holdRoom');
     onTestFinished(() => holdRoom.mockRestore());
@@ -206,7 +204,7 @@ describe('uploads in flight', () => {
     for (let round = 0; round < 3; round++) {
       const { sent, hangUp } = unlucky.holdOpen(MAX_DOCUMENTS, { start });
       await sent;
-      if (round > 0) await office.nobody.call('checkHealth');
+      if (round > 0) await office.nobody.api('checkHealth');
       hangUp();
     }
     await eventually(async () => {

@@ -15,7 +15,7 @@ const office = await openOffice();
 afterAll(() => office.close());
 
 const titlesFor = async (person, query) =>
-  (await person.call('listEnvelopes', { query })).items.map(({ title }) => title);
+  (await person.api('listEnvelopes', { query })).items.map(({ title }) => title);
 
 describe('the Inbox', () => {
   it('files each envelope under one filter for each person', async () => {
@@ -25,7 +25,7 @@ describe('the Inbox', () => {
     await send(creator, both, { title: 'new' });
     await sign(first, await send(creator, both, { title: 'half' }));
     await sign(first, await send(creator, [both[0]], { title: 'done' }));
-    await creator.call('voidEnvelope', withReason(await send(creator, both, { title: 'void' })));
+    await creator.api('voidEnvelope', withReason(await send(creator, both, { title: 'void' })));
 
     const filed = person =>
       Promise.all(
@@ -42,17 +42,15 @@ describe('the Inbox', () => {
       'half',
       'new',
     ]);
-    expect((await second.call('listEnvelopes', { query: { filter: 'voided' } })).toActCount).toBe(
-      1,
-    );
+    expect((await second.api('listEnvelopes', { query: { filter: 'voided' } })).toActCount).toBe(1);
   });
 
   it('pages through everything once', async () => {
     const creator = await office.signIn('Creator');
     const titles = Array.from({ length: 50 }, (_, at) => `Lease ${at}`);
     await Promise.all(titles.map(title => draft(creator, [], { title, files: [] })));
-    const one = await creator.call('listEnvelopes');
-    const two = await creator.call('listEnvelopes', { query: { cursor: one.nextCursor } });
+    const one = await creator.api('listEnvelopes');
+    const two = await creator.api('listEnvelopes', { query: { cursor: one.nextCursor } });
     expect([...one.items, ...two.items].map(({ title }) => title).sort()).toEqual(titles.sort());
     expect(two.nextCursor).toBeNull();
     expect(await creator.outcome('listEnvelopes', { query: { cursor: 'x' } })).toBe(
@@ -69,7 +67,7 @@ describe('search', async () => {
     title: LOAN,
     files: [],
   });
-  await creator.call('uploadDocument', uploadOf(loan, PDF, 'Pagaré_final.pdf'));
+  await creator.api('uploadDocument', uploadOf(loan, PDF, 'Pagaré_final.pdf'));
   const crowd = Array.from({ length: 20 }, (_, at) =>
     asObserver({ name: `member${at}x`.repeat(12), email: `member${at}@example.com` }),
   );
@@ -99,18 +97,18 @@ describe('comments and the feed', () => {
     const [creator, signer] = await signInAll(office, 'Creator', 'Signer');
     const envelope = await send(creator, [asSignatory(signer)]);
     const [{ id }] = envelope.documents;
-    const { cursor } = await creator.call('listEvents');
-    const waiting = creator.call('listEvents', { query: { since: cursor, wait: '25' } });
+    const { cursor } = await creator.api('listEvents');
+    const waiting = creator.api('listEvents', { query: { since: cursor, wait: '25' } });
 
-    const comment = await signer.call('postComment', {
+    const comment = await signer.api('postComment', {
       id,
       body: { page: 2, body: 'Check clause 4' },
     });
     expect((await waiting).items).toMatchObject([
       { type: 'commented', documentId: id, page: 2, unread: true },
     ]);
-    expect(await creator.call('listComments', { id })).toEqual({ items: [comment] });
-    expect((await creator.call('getEnvelope', envelope)).commentCount).toBe(1);
+    expect(await creator.api('listComments', { id })).toEqual({ items: [comment] });
+    expect((await creator.api('getEnvelope', envelope)).commentCount).toBe(1);
     for (const body of [
       { page: 3, body: 'a' },
       { page: 1, body: ' ' },
@@ -119,17 +117,17 @@ describe('comments and the feed', () => {
       expect(await signer.outcome('postComment', { id, body })).toBe('400 invalid_request');
     }
 
-    await signer.call('deleteComment', { id: comment.id });
+    await signer.api('deleteComment', { id: comment.id });
     expect(await signer.outcome('deleteComment', { id: comment.id })).toBe('404 not_found');
-    expect(await creator.call('listComments', { id })).toEqual({ items: [] });
-    expect((await creator.call('getEnvelope', envelope)).commentCount).toBe(0);
+    expect(await creator.api('listComments', { id })).toEqual({ items: [] });
+    expect((await creator.api('getEnvelope', envelope)).commentCount).toBe(0);
   });
 
   it('takes a 500th comment and no more', async () => {
     const creator = await office.signIn('Creator');
     const [{ id }] = (await draft(creator)).documents;
     const posting = { id, body: { page: 1, body: 'a' } };
-    const comment = await creator.call('postComment', posting);
+    const comment = await creator.api('postComment', posting);
     const copies = Array.from({ length: 498 }, () => ({ ...comment, id: crypto.randomUUID() }));
     await office.services.database.insertInto('comments').values(copies).execute();
     expect(await creator.outcome('postComment', posting)).toBe('200');
@@ -140,7 +138,7 @@ describe('comments and the feed', () => {
     const [creator, signer] = await signInAll(office, 'Creator', 'Signer');
     await sign(signer, await send(creator, [asSignatory(signer)]));
     await office.runDueJobs();
-    const feed = await creator.call('listEvents');
+    const feed = await creator.api('listEvents');
     expect(feed.items.map(({ type, unread }) => `${type} ${unread}`)).toEqual([
       'sent false',
       'signed true',
@@ -150,15 +148,15 @@ describe('comments and the feed', () => {
 
     const counts = [feed.unreadCount];
     for (const cursor of ['2', '1', '999']) {
-      await creator.call('markEventsRead', { body: { cursor } });
-      counts.push((await creator.call('listEvents')).unreadCount);
+      await creator.api('markEventsRead', { body: { cursor } });
+      counts.push((await creator.api('listEvents')).unreadCount);
     }
     expect(counts).toEqual([2, 1, 1, 0]);
     for (const query of [
       { since: feed.cursor, wait: '0.1' },
       { since: '999', wait: '25' },
     ]) {
-      expect(await creator.call('listEvents', { query })).toMatchObject({
+      expect(await creator.api('listEvents', { query })).toMatchObject({
         items: [],
         cursor: feed.cursor,
       });
@@ -169,8 +167,8 @@ describe('comments and the feed', () => {
     const creator = await office.signIn('Creator');
     const [{ id }] = (await send(creator, [asSignatory(creator)])).documents;
     for (let count = 0; count < 59; count++)
-      await creator.call('postComment', { id, body: { page: 1, body: 'a' } });
-    const page = query => creator.call('listEvents', { query });
+      await creator.api('postComment', { id, body: { page: 1, body: 'a' } });
+    const page = query => creator.api('listEvents', { query });
 
     const latest = await page({});
     const older = await page({ before: latest.olderCursor });

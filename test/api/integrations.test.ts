@@ -11,7 +11,7 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
-import { strictClientOf, formOf } from './strict-client';
+import { clientOf, formOf } from '@test/support/client';
 import { openOffice, PDF, send, signInAll, withReason } from './office';
 
 const office = await openOffice({ env: { LACRE_ALLOW_PRIVATE_WEBHOOKS: 'true' } });
@@ -26,7 +26,7 @@ async function addWebhook(owner, statuses = []) {
     response.writeHead((await statuses.shift()) ?? 204, { location: '/elsewhere' }).end();
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  const webhook = await owner.call('createWebhook', {
+  const webhook = await owner.api('createWebhook', {
     body: { url: `http://127.0.0.1:${server.address().port}/hook` },
   });
   onTestFinished(async () => {
@@ -38,16 +38,16 @@ async function addWebhook(owner, statuses = []) {
 
 it('shows an API token once, notes its use, and revokes it', async () => {
   const owner = await office.signIn('Creator');
-  const { token, ...listed } = await owner.call('createApiToken', { body: { name: 'ERP' } });
-  expect(await owner.call('listApiTokens')).toEqual({ items: [listed] });
+  const { token, ...listed } = await owner.api('createApiToken', { body: { name: 'ERP' } });
+  expect(await owner.api('listApiTokens')).toEqual({ items: [listed] });
 
-  const program = strictClientOf(office.url, token);
-  expect((await program.call('getMe')).id).toBe(owner.id);
+  const program = clientOf(office, token);
+  expect((await program.api('getMe')).id).toBe(owner.id);
   await office.advance(2 * 60_000);
   const usedAfter = office.inMs(0);
-  await program.call('getMe');
-  expect((await owner.call('listApiTokens')).items[0].lastUsedAt >= usedAfter).toBe(true);
-  await owner.call('revokeApiToken', listed);
+  await program.api('getMe');
+  expect((await owner.api('listApiTokens')).items[0].lastUsedAt >= usedAfter).toBe(true);
+  await owner.api('revokeApiToken', listed);
   expect(await program.outcome('getMe')).toBe('401 unauthenticated');
 });
 
@@ -57,7 +57,7 @@ describe('a webhook', () => {
     const { received } = await addWebhook(owner, [307]);
     await send(owner, [asSignatory(owner)]);
     await eventually(async () =>
-      expect((await owner.call('listWebhooks')).items).toMatchObject([
+      expect((await owner.api('listWebhooks')).items).toMatchObject([
         { lastAttemptDelivered: true },
       ]),
     );
@@ -74,7 +74,7 @@ describe('a webhook', () => {
     await addWebhook(owner, Array(50).fill(410));
     await send(owner, [asSignatory(owner)]);
     await office.runDueJobs();
-    expect((await owner.call('listWebhooks')).items).toMatchObject([
+    expect((await owner.api('listWebhooks')).items).toMatchObject([
       { lastAttemptDelivered: false, lastAttemptFailure: 'status', lastAttemptStatus: 410 },
     ]);
   });
@@ -91,16 +91,14 @@ describe('a webhook', () => {
     await deliver();
     endFirst(500);
     await expect(slow).rejects.toThrow('500');
-    expect((await owner.call('listWebhooks')).items).toMatchObject([
-      { lastAttemptDelivered: true },
-    ]);
+    expect((await owner.api('listWebhooks')).items).toMatchObject([{ lastAttemptDelivered: true }]);
   });
 
   it('does not show the password in its URL', async () => {
     const owner = await office.signIn('Creator');
     const url = office.url.replace('//', '//erp:hunter2@');
-    const created = await owner.call('createWebhook', { body: { url } });
-    const { items } = await owner.call('listWebhooks');
+    const created = await owner.api('createWebhook', { body: { url } });
+    const { items } = await owner.api('listWebhooks');
     expect([created.url, items[0].url]).toEqual(Array(2).fill(`${url.replace('hunter2', '***')}/`));
   });
 
@@ -110,8 +108,8 @@ describe('a webhook', () => {
     await send(other, [asSignatory(owner)]);
     const own = await send(owner, [asSignatory(other)]);
     await office.runDueJobs();
-    await owner.call('deleteWebhook', webhook);
-    await owner.call('voidEnvelope', withReason(own));
+    await owner.api('deleteWebhook', webhook);
+    await owner.api('voidEnvelope', withReason(own));
     await office.runDueJobs();
     expect(webhook.received).toMatchObject([
       { data: { envelopeId: own.id, status: 'in_progress' } },
@@ -148,7 +146,7 @@ describe('the API guide', () => {
     );
     const owner = await office.signIn('Creator');
     const signer = await office.signIn('Xochilt Casas Chavez', { email: 'xochilt@example.com' });
-    const { token } = await owner.call('createApiToken', { body: { name: 'ERP' } });
+    const { token } = await owner.api('createApiToken', { body: { name: 'ERP' } });
     const { secret, received } = await addWebhook(owner);
     const cwd = folderForTest();
     const env = { PATH: process.env.PATH, LACRE: office.url, TOKEN: token, SECRET: secret };
@@ -157,7 +155,7 @@ describe('the API guide', () => {
 
     writeFileSync(join(cwd, 'contract.pdf'), PDF);
     await run(sending);
-    await sign(signer, (await signer.call('listEnvelopes')).items[0]);
+    await sign(signer, (await signer.api('listEnvelopes')).items[0]);
     await office.runDueJobs();
 
     const { body, headers } = received.find(({ type }) => type === 'envelope.sealed');
@@ -170,7 +168,7 @@ describe('the API guide', () => {
 
     for (const name of ['signed.pdf', 'evidence.zip']) {
       const form = formOf({}, readFileSync(join(cwd, name)));
-      expect((await office.nobody.call('verifyFile', { form })).verdict).toBe('valid');
+      expect((await office.nobody.api('verifyFile', { form })).verdict).toBe('valid');
     }
   });
 

@@ -3,7 +3,7 @@ import { codeFrom } from '@test/support/people';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it } from 'vitest';
 import { ANNEX, draft, openOffice, PDF, send, signInAll, withReason } from './office';
-import { strictClientOf } from './strict-client';
+import { clientOf } from '@test/support/client';
 
 const office = await openOffice();
 afterAll(() => office.close());
@@ -20,9 +20,9 @@ const linkOf = ({ invitationUrl }) => ({ token: invitationUrl.split('/').at(-1) 
 async function signInBy(participant) {
   const link = linkOf(participant);
   const code = await codeFrom(office, participant.email, () =>
-    nobody.call('requestInvitationCode', link),
+    nobody.api('requestInvitationCode', link),
   );
-  return nobody.call('verifyCode', { body: { invitation: link.token, code } });
+  return nobody.api('verifyCode', { body: { invitation: link.token, code } });
 }
 
 it('mails each participant a link of their own, which only the sender can also copy', async () => {
@@ -30,17 +30,17 @@ it('mails each participant a link of their own, which only the sender can also c
   const urlsIn = envelope => envelope.participants.map(({ invitationUrl }) => invitationUrl);
   expect(urlsIn(unsent)).toEqual([null, null]);
 
-  const urls = urlsIn(await creator.call('sendEnvelope', unsent));
+  const urls = urlsIn(await creator.api('sendEnvelope', unsent));
   expect(new Set(urls).size).toBe(2);
   expect((await office.mailAbout(unsent, signer))[0].text).toContain(`\n${urls[0]}\n`);
   expect((await office.mailAbout(unsent, other))[0].text).toContain(`\n${urls[1]}\n`);
-  expect(urlsIn(await signer.call('getEnvelope', unsent))).toEqual([null, null]);
+  expect(urlsIn(await signer.api('getEnvelope', unsent))).toEqual([null, null]);
 });
 
 it('says who asks for what, and grants nothing', async () => {
   const envelope = await send(creator, [asSignatory(signer)], { files: [PDF, ANNEX] });
   const link = linkOf(envelope.participants[0]);
-  expect(await nobody.call('getInvitation', link)).toEqual({
+  expect(await nobody.api('getInvitation', link)).toEqual({
     participantId: envelope.participants[0].id,
     senderName: 'Creator',
     senderEmail: creator.email,
@@ -53,11 +53,11 @@ it('says who asks for what, and grants nothing', async () => {
     status: 'in_progress',
     awaited: true,
   });
-  const holder = strictClientOf(office.url, link.token);
+  const holder = clientOf(office, link.token);
   expect(await holder.outcome('getEnvelope', envelope)).toBe('401 unauthenticated');
   const othersCode = { invitation: link.token, code: await office.codeFor(other.email) };
   expect(await nobody.outcome('verifyCode', { body: othersCode })).toBe('401 invalid_code');
-  expect(await creator.call('getEnvelope', envelope)).toEqual(envelope);
+  expect(await creator.api('getEnvelope', envelope)).toEqual(envelope);
 });
 
 it('signs a newcomer in under the name that the sender gave, and renames nobody', async () => {
@@ -65,7 +65,7 @@ it('signs a newcomer in under the name that the sender gave, and renames nobody'
   const envelope = await send(creator, participants);
   const [first, second] = await Promise.all(envelope.participants.map(signInBy));
   expect([first.user.fullName, second.user.fullName]).toEqual(['Xochilt Casas', 'Other']);
-  const opened = await strictClientOf(office.url, first.token).call('getEnvelope', envelope);
+  const opened = await clientOf(office, first.token).api('getEnvelope', envelope);
   expect(opened.myAction).toBe('sign');
 });
 
@@ -74,12 +74,12 @@ it('asks no more of someone who has signed, or once the envelope is voided', asy
   const awaited = () =>
     Promise.all(
       envelope.participants.map(
-        async person => (await nobody.call('getInvitation', linkOf(person))).awaited,
+        async person => (await nobody.api('getInvitation', linkOf(person))).awaited,
       ),
     );
   await sign(signer, envelope);
   expect(await awaited()).toEqual([false, true]);
-  await creator.call('voidEnvelope', withReason(envelope));
+  await creator.api('voidEnvelope', withReason(envelope));
   expect(await awaited()).toEqual([false, false]);
 });
 
@@ -88,7 +88,7 @@ it('ends with a corrected address, and outlasts a corrected name', async () => {
   const [participant] = envelope.participants;
   const link = linkOf(participant);
   const correct = body =>
-    creator.call('updateParticipant', { id: envelope.id, participantId: participant.id, body });
+    creator.api('updateParticipant', { id: envelope.id, participantId: participant.id, body });
   expect(linkOf(await correct({ name: 'Xochilt Casas Chavez' }))).toEqual(link);
 
   const code = await office.codeFor(participant.email);

@@ -11,9 +11,9 @@ const person = name => ({ name, email: `${name}@example.com`, taxId: 'CACX760510
 const people = [signatory(person('ana')), reviewer(person('beto')), observer(person('caro'))];
 const other = await draft(creator, people, { files: [PDF, ANNEX] });
 
-const aDraft = () => creator.call('duplicateEnvelope', other);
-const setMarks = ({ id }, marks) => creator.call('setMarks', { id, body: { marks } });
-const marksOf = async envelope => (await creator.call('getEnvelope', envelope)).marks;
+const aDraft = () => creator.api('duplicateEnvelope', other);
+const setMarks = ({ id }, marks) => creator.api('setMarks', { id, body: { marks } });
+const marksOf = async envelope => (await creator.api('getEnvelope', envelope)).marks;
 const idOf = ({ participants }, role) => participants.find(one => one.role === role).id;
 
 /** The signatory's on the first document, and the reviewer's on the second. */
@@ -84,29 +84,29 @@ it('does not send a draft whose marks changed after it was last seen', async () 
 
 it('removes a document’s marks with it', async () => {
   const envelope = await markedDraft();
-  await creator.call('deleteDocument', envelope.documents[0]);
+  await creator.api('deleteDocument', envelope.documents[0]);
   expect(await marksOf(envelope)).toEqual([envelope.marks[1]]);
 });
 
 it('removes a participant’s marks with them', async () => {
   const envelope = await markedDraft();
   const participantId = idOf(envelope, 'reviewer');
-  await creator.call('removeParticipant', { id: envelope.id, participantId });
+  await creator.api('removeParticipant', { id: envelope.id, participantId });
   expect(await marksOf(envelope)).toEqual([envelope.marks[0]]);
 });
 
 it('keeps the marks of someone who is renamed, until they become an observer', async () => {
   const envelope = await markedDraft();
   const who = { id: envelope.id, participantId: idOf(envelope, 'reviewer') };
-  await creator.call('updateParticipant', { ...who, body: { name: 'Alberto' } });
+  await creator.api('updateParticipant', { ...who, body: { name: 'Alberto' } });
   expect(await marksOf(envelope)).toEqual(envelope.marks);
-  await creator.call('updateParticipant', { ...who, body: { role: 'observer' } });
+  await creator.api('updateParticipant', { ...who, body: { role: 'observer' } });
   expect(await marksOf(envelope)).toEqual([envelope.marks[0]]);
 });
 
 it('carries a sent envelope’s marks to its copy, under the copy’s ids', async () => {
-  const sent = await creator.call('sendEnvelope', await markedDraft());
-  const copy = await creator.call('duplicateEnvelope', sent);
+  const sent = await creator.api('sendEnvelope', await markedDraft());
+  const copy = await creator.api('duplicateEnvelope', sent);
   expect(copy.marks).toEqual(twoMarksIn(copy));
   expect(await marksOf(sent)).toEqual(twoMarksIn(sent));
 });

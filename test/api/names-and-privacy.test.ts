@@ -7,7 +7,7 @@ import {
 } from '@test/support/envelopes';
 import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { feedOf, openOffice, sealedWordsOf, send, signInAll } from './office';
-import { strictClientOf } from './strict-client';
+import { clientOf } from '@test/support/client';
 
 const office = await openOffice();
 afterAll(() => office.close());
@@ -20,9 +20,9 @@ beforeEach(async () => {
 describe('a name', () => {
   it('of the sender stays as it was at sending', async () => {
     const envelope = await send(creator, [asSignatory(signer)]);
-    await creator.call('updateMe', { body: { fullName: 'Renamed' } });
+    await creator.api('updateMe', { body: { fullName: 'Renamed' } });
     const note = { id: envelope.documents[0].id, body: { page: 1, body: 'Clause 4' } };
-    expect((await creator.call('postComment', note)).authorName).toBe('Creator');
+    expect((await creator.api('postComment', note)).authorName).toBe('Creator');
     expect((await sign(signer, envelope)).ownerName).toBe('Creator');
     expect((await feedOf(signer, envelope))[0]).toMatchObject({ actorName: 'Creator' });
 
@@ -35,7 +35,7 @@ describe('a name', () => {
     const named = asReviewer({ ...other, name: 'Lic. Urgate' });
     const envelope = await send(creator, [asSignatory(signer), named]);
     const note = { id: envelope.documents[0].id, body: { page: 1, body: 'Clause 4' } };
-    expect((await other.call('postComment', note)).authorName).toBe('Lic. Urgate');
+    expect((await other.api('postComment', note)).authorName).toBe('Lic. Urgate');
     await approve(other, envelope);
     expect((await feedOf(creator, envelope)).slice(1)).toMatchObject([
       { type: 'commented', actorName: 'Lic. Urgate', documentName: 'contract.pdf' },
@@ -49,20 +49,20 @@ it('seals the fact of a correction, and nothing that is a stranger’s or the cr
   const stranger = await office.signIn('Stranger', { email: 'stranger@mistyped.example' });
   const envelope = await send(creator, [asSignatory({ ...stranger, email: 'x@lost.invalid' })]);
   const correct = body =>
-    creator.call('updateParticipant', {
+    creator.api('updateParticipant', {
       id: envelope.id,
       participantId: envelope.participants[0].id,
       body,
     });
   await correct({ email: stranger.email });
-  await stranger.call('viewEnvelope', envelope);
-  await creator.call('remindEnvelope', envelope);
-  await creator.call('duplicateEnvelope', envelope);
+  await stranger.api('viewEnvelope', envelope);
+  await creator.api('remindEnvelope', envelope);
+  await creator.api('duplicateEnvelope', envelope);
   await correct(asSignatory(signer));
 
   const sealed = await sealedWordsOf(
     creator,
-    await sign(signer, await signer.call('getEnvelope', envelope)),
+    await sign(signer, await signer.api('getEnvelope', envelope)),
   );
   expect(sealed).toContain(`s•••@m••• -> ${signer.email}`);
   expect(sealed).not.toMatch(/stranger|mistyped|lost\.invalid|duplicated|undelivered/i);
@@ -70,25 +70,22 @@ it('seals the fact of a correction, and nothing that is a stranger’s or the cr
 
 describe('a token that has ended', () => {
   it('gets no answer from a wait that it began before', async () => {
-    const { token, id } = await signer.call('createApiToken', { body: { name: 'ERP' } });
-    const waiting = strictClientOf(office.url, token).outcome('listEvents', {
+    const { token, id } = await signer.api('createApiToken', { body: { name: 'ERP' } });
+    const waiting = clientOf(office, token).outcome('listEvents', {
       query: { wait: 25 },
     });
-    await vi.waitUntil(
-      async () => (await signer.call('listApiTokens')).items[0].lastUsedAt,
-      20_000,
-    );
-    await signer.call('revokeApiToken', { id });
+    await vi.waitUntil(async () => (await signer.api('listApiTokens')).items[0].lastUsedAt, 20_000);
+    await signer.api('revokeApiToken', { id });
     await send(creator, [asSignatory(signer)]);
     expect(await waiting).toBe('401 unauthenticated');
   });
 
   it('can be a session that its device named by hash, but no API token', async () => {
-    const { token } = await signer.call('createApiToken', { body: { name: 'ERP' } });
+    const { token } = await signer.api('createApiToken', { body: { name: 'ERP' } });
     for (const ended of [token, signer.token, signer.token]) {
-      await office.nobody.call('endSession', { body: { tokenHash: sha256(Buffer.from(ended)) } });
+      await office.nobody.api('endSession', { body: { tokenHash: sha256(Buffer.from(ended)) } });
     }
     expect(await signer.outcome('getMe')).toBe('401 unauthenticated');
-    expect(await strictClientOf(office.url, token).outcome('getMe')).toBe('200');
+    expect(await clientOf(office, token).outcome('getMe')).toBe('200');
   });
 });

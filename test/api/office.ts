@@ -5,7 +5,7 @@ import { codeFrom, signIn } from '@test/support/people';
 import { folderForTest } from '@test/support/platform';
 import { startTestSandbox } from '@test/support/sandbox';
 import { waitFor } from '@test/support/wait-for';
-import { formOf, strictClientOf } from './strict-client';
+import { formOf, clientOf } from '@test/support/client';
 
 export const OTHER_TAX_ID = 'CAÑF770131PA3';
 export const PDF = await textPdf('Contrato', 2);
@@ -15,18 +15,18 @@ export const ANNEX = await textPdf('Anexo');
 export async function openOffice(options?) {
   const sandbox = await startTestSandbox(options);
   const { services, runDueJobs } = sandbox.server;
-  const nobody = strictClientOf(sandbox.url);
+  const nobody = clientOf(sandbox);
   return {
     ...sandbox,
     services,
     runDueJobs,
     nobody,
     codeFor: email =>
-      codeFrom(sandbox, email, () => nobody.call('requestCode', { body: { email } })),
+      codeFrom(sandbox, email, () => nobody.api('requestCode', { body: { email } })),
     inMs: ms => new Date(sandbox.clock().getTime() + ms).toISOString(),
     async signIn(name, changes = {}) {
       const person = await signIn(sandbox, 'xochilt', { name, ...changes });
-      return { ...person, ...strictClientOf(sandbox.url, person.token), id: person.user.id };
+      return { ...person, id: person.user.id };
     },
     /** Oldest first, once the queue is empty. */
     async mailAbout(envelope, { email }) {
@@ -48,7 +48,7 @@ export function draft(creator, participants = [], { files = [PDF], ...fields } =
 /** The envelope once its mail has gone out, so that it changes no more by itself. */
 export function settled(creator, { id }) {
   return waitFor('its mail to go out', async () => {
-    const envelope = await creator.call('getEnvelope', { id });
+    const envelope = await creator.api('getEnvelope', { id });
     const isWaiting = envelope.participants.some(({ lastMail }) => lastMail?.status === 'waiting');
     return isWaiting ? undefined : envelope;
   });
@@ -56,7 +56,7 @@ export function settled(creator, { id }) {
 
 export async function send(creator, participants, fields?) {
   const { id } = await draft(creator, participants, fields);
-  return settled(creator, await creator.call('sendEnvelope', { id }));
+  return settled(creator, await creator.api('sendEnvelope', { id }));
 }
 
 export const uploadOf = (envelope, file = PDF, name?) => ({
@@ -70,7 +70,7 @@ export const withReason = ({ id }, reason = 'Wrong annex') => ({ id, body: { rea
 export const statusesOf = envelope => envelope.participants.map(({ status }) => status);
 
 export async function feedOf(reader, envelope) {
-  const { items } = await reader.call('listEvents');
+  const { items } = await reader.api('listEvents');
   return items.filter(({ envelopeId }) => envelopeId === envelope.id);
 }
 

@@ -19,7 +19,7 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { ANNEX, openOffice, OTHER_TAX_ID, PDF, send, signInAll, signingOf } from './office';
-import { formOf } from './strict-client';
+import { formOf } from '@test/support/client';
 
 const office = await openOffice({ env: { LACRE_LOG_LEVEL: 'silent' } });
 afterAll(() => office.close());
@@ -88,8 +88,8 @@ const keptFor = ({ id }) =>
 async function expectValidOnceSealed(envelope) {
   await whenSealed(creator, envelope);
   for (const document of envelope.documents) {
-    const form = formOf({}, await creator.call('downloadEvidence', document));
-    expect(await office.nobody.call('verifyFile', { form })).toMatchObject({ verdict: 'valid' });
+    const form = formOf({}, await creator.api('downloadEvidence', document));
+    expect(await office.nobody.api('verifyFile', { form })).toMatchObject({ verdict: 'valid' });
   }
   for (const subject of [...envelope.participants, ...envelope.documents])
     expect(await keptFor(subject)).toEqual([]);
@@ -108,7 +108,7 @@ describe.each([
     const envelope = await sendTo(role(signer));
     const input = await inputFor(envelope);
     const bought = await startCounting();
-    const replies = await atOnce(10, () => signer.call(call, input, headersFor(envelope)));
+    const replies = await atOnce(10, () => signer.api(call, input, headersFor(envelope)));
 
     expect(await bought()).toEqual(price);
     expect(replies[0].signatures).toHaveLength(2);
@@ -146,7 +146,7 @@ describe('a caller who varies the request', () => {
     for (const outcome of outcomes) expect(outcome).toMatch(/^50/);
     expect(await bought()).toMatchObject(waste);
     await mend();
-    await signer.call('approveEnvelope', approvalOf(envelope, 10));
+    await signer.api('approveEnvelope', approvalOf(envelope, 10));
     await expectValidOnceSealed(await sign(last, envelope));
   });
 
@@ -167,7 +167,7 @@ describe('a caller who varies the request', () => {
 
     mend();
     await office.advance(wait);
-    await signer.call('signEnvelope', inputs.at(index));
+    await signer.api('signEnvelope', inputs.at(index));
     expect(await bought()).toMatchObject({ timestamp: stamps, conservation: 2 });
     await expectValidOnceSealed(await sign(last, envelope));
   });
@@ -210,12 +210,12 @@ describe('a signature that fails midway', () => {
   ])('and is corrected %i minutes later needs %i new stamps to verify', async (minutes, stamps) => {
     const { envelope, bought } = await failToSign('the record provider is down');
     await office.advance(minutes * MINUTE_MS);
-    await creator.call('updateParticipant', {
+    await creator.api('updateParticipant', {
       id: envelope.id,
       participantId: envelope.participants[1].id,
       body: { expectedTaxId: OTHER_TAX_ID },
     });
-    const corrected = await sign(signer, await signer.call('getEnvelope', envelope));
+    const corrected = await sign(signer, await signer.api('getEnvelope', envelope));
     expect(await bought()).toMatchObject({ timestamp: 3 + stamps, conservation: 2 });
     const credential = await last.issueCredential({ taxId: OTHER_TAX_ID });
     await expectValidOnceSealed(await sign(last, corrected, credential));
@@ -299,7 +299,7 @@ describe('a seal', () => {
 
   it.each(Object.keys(FAULTS))('is held up for days while %s, and paid for once', async fault => {
     const { envelope, bought, mend } = await complete(FAULTS[fault]);
-    const isHeldUp = async () => (await creator.call('getEnvelope', envelope)).sealingHeldUp;
+    const isHeldUp = async () => (await creator.api('getEnvelope', envelope)).sealingHeldUp;
     for (const wait of [0, MINUTE_MS, MINUTE_MS, MINUTE_MS, 2 * DAY_MS]) await office.advance(wait);
     await sweepPurchases.run(office.services, null);
     expect(await isHeldUp()).toBe(true);
@@ -312,9 +312,7 @@ describe('a seal', () => {
     const servers = onCluster && fault === 'the database cannot keep a purchase' ? [1, 2] : [1];
     expect(await bought()).toMatchObject({ timestamp: expect.toBeOneOf(servers), conservation: 1 });
 
-    const zip = await JSZip.loadAsync(
-      await creator.call('downloadEvidence', envelope.documents[0]),
-    );
+    const zip = await JSZip.loadAsync(await creator.api('downloadEvidence', envelope.documents[0]));
     const { verificationUrl } = JSON.parse(await zip.file('manifest.json').async('text'));
     const token = verificationUrl.split('/').at(-1);
     expect(await office.nobody.outcome('getSealedRecord', { token })).toBe('200');

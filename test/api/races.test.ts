@@ -20,7 +20,7 @@ const atOnce = (times, work) => Promise.all(Array.from({ length: times }, (_, at
 
 /** Starts the rival later in each round, so that the two meet at different points. */
 async function afterCalls(count, rival) {
-  for (let call = 0; call < count; call++) await creator.call('getMe');
+  for (let call = 0; call < count; call++) await creator.api('getMe');
   return rival();
 }
 
@@ -32,7 +32,7 @@ it('20 signers at once complete an envelope once', async () => {
     { ordering: 'parallel' },
   );
   const signings = await atOnce(20, at => signingOf(signers[at], envelope));
-  const replies = await atOnce(20, at => signers[at].call('signEnvelope', signings[at]));
+  const replies = await atOnce(20, at => signers[at].api('signEnvelope', signings[at]));
 
   expect(new Set(replies.map(({ signatures }) => signatures.length)).size).toBe(20);
   expect(replies.filter(({ status }) => status === 'completed')).toHaveLength(1);
@@ -55,10 +55,10 @@ it('double taps send, remind, approve and sign once', async () => {
     '200',
     '429 rate_limited',
   ]);
-  await atOnce(3, () => reviewer.call('viewEnvelope', envelope));
+  await atOnce(3, () => reviewer.api('viewEnvelope', envelope));
   await atOnce(3, () => approve(reviewer, envelope));
   const signing = await signingOf(signer, envelope);
-  const replies = await atOnce(3, () => signer.call('signEnvelope', signing));
+  const replies = await atOnce(3, () => signer.api('signEnvelope', signing));
 
   expect(replies[0].signatures).toHaveLength(2);
   for (const reply of replies) expect(reply.signatures).toEqual(replies[0].signatures);
@@ -90,7 +90,7 @@ it.each([
     expect(outcomes.toSorted()).toEqual(['200', '409 not_in_progress']);
 
     await office.runDueJobs();
-    const { status, signatures } = await creator.call('getEnvelope', envelope);
+    const { status, signatures } = await creator.api('getEnvelope', envelope);
     expect([status, signatures.length, await auditTrailOf(office, envelope)]).toEqual(
       outcomes[0] === '200'
         ? ['completed', 1, ['sent', 'signed', 'completed', 'sealed']]
@@ -118,14 +118,14 @@ it.each([
     const envelope = await draft(creator, [asSignatory(signer)]);
     const [edit, sent] = await Promise.all([
       afterCalls(editLag, () => creator.outcome(call, inputFor(envelope))),
-      afterCalls(sendLag, () => creator.call('sendEnvelope', envelope).catch(error => error)),
+      afterCalls(sendLag, () => creator.api('sendEnvelope', envelope).catch(error => error)),
     ]);
     if (sent instanceof Error) {
       expect(['no_document', 'no_signatory', 'not_found']).toContain(sent.code);
       expect(edit).toBe('204');
     } else {
       expect(edit).toBe(contentsOf(sent) === contentsOf(envelope) ? '409 not_draft' : '200');
-      expect(await creator.call('getEnvelope', envelope)).toEqual(sent);
+      expect(await creator.api('getEnvelope', envelope)).toEqual(sent);
     }
   }
 });
@@ -136,9 +136,9 @@ it('a reader who follows the cursor gets each of many concurrent events once', a
   const envelopes = await atOnce(8, at =>
     at % 2 ? send(owner, [asSignatory(reader)]) : send(reader, [asSignatory(owner)]),
   );
-  let { cursor } = await reader.call('listEvents');
+  let { cursor } = await reader.api('listEvents');
   const posting = atOnce(80, at =>
-    owner.call('postComment', {
+    owner.api('postComment', {
       ...envelopes[at % 8].documents[0],
       body: { page: 1, body: 'Check' },
     }),
@@ -146,7 +146,7 @@ it('a reader who follows the cursor gets each of many concurrent events once', a
 
   const seen = [];
   while (seen.length < 80) {
-    const page = await reader.call('listEvents', { query: { since: cursor, wait: '25' } });
+    const page = await reader.api('listEvents', { query: { since: cursor, wait: '25' } });
     seen.push(...page.items.map(({ id }) => id));
     cursor = page.cursor;
   }

@@ -4,7 +4,7 @@ import { observer as asObserver, signatory as asSignatory } from '@test/support/
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it } from 'vitest';
 import { ANNEX, draft, openOffice, PDF, signInAll, uploadOf } from './office';
-import { formOf } from './strict-client';
+import { formOf } from '@test/support/client';
 
 const office = await openOffice();
 afterAll(() => office.close());
@@ -16,7 +16,7 @@ const titled = title => ({ body: { title, ordering: 'parallel' } });
 describe('an idempotency key', () => {
   it('is refused with another request', async () => {
     const key = newKey();
-    const envelope = await creator.call('createEnvelope', titled('Sale'), key);
+    const envelope = await creator.api('createEnvelope', titled('Sale'), key);
     expect([
       await creator.outcome('createEnvelope', titled('Lease'), key),
       await creator.outcome('deleteEnvelope', envelope, key),
@@ -27,7 +27,7 @@ describe('an idempotency key', () => {
     const [envelope, key] = [await draft(creator, [], { files: [] }), newKey()];
     const revised = Buffer.concat([PDF, Buffer.from('%b')]);
     const original = Buffer.concat([PDF, Buffer.from('%a')]);
-    await creator.call('uploadDocument', uploadOf(envelope, original), key);
+    await creator.api('uploadDocument', uploadOf(envelope, original), key);
     expect(await creator.outcome('uploadDocument', uploadOf(envelope, revised), key)).toBe(
       '409 idempotency_conflict',
     );
@@ -35,7 +35,7 @@ describe('an idempotency key', () => {
 
   it('belongs to one account, and lasts a day', async () => {
     const key = newKey();
-    const idFor = async person => (await person.call('createEnvelope', titled('Sale'), key)).id;
+    const idFor = async person => (await person.api('createEnvelope', titled('Sale'), key)).id;
     const id = await idFor(creator);
     expect(await idFor(other)).not.toBe(id);
     await office.advance(DAY_MS - 60_000);
@@ -47,13 +47,13 @@ describe('an idempotency key', () => {
   it('remembers no refusal', async () => {
     const [envelope, key] = [await draft(creator), newKey()];
     expect(await creator.outcome('sendEnvelope', envelope, key)).toBe('409 no_signatory');
-    await creator.call('addParticipant', { ...envelope, body: asSignatory(other) });
+    await creator.api('addParticipant', { ...envelope, body: asSignatory(other) });
     expect(await creator.outcome('sendEnvelope', envelope, key)).toBe('200');
   });
 
   it('stores no secret in clear, and shows it to no other session', async () => {
     const [input, key] = [{ body: { name: 'ERP' } }, newKey()];
-    const { token } = await creator.call('createApiToken', input, key);
+    const { token } = await creator.api('createApiToken', input, key);
     const rows = await office.services.database
       .selectFrom('idempotentReplies')
       .selectAll()
@@ -72,10 +72,10 @@ it('sends a draft only at the revision that its sender saw', async () => {
     files: [PDF, ANNEX],
   });
   const sendAt = ({ id, revision }) => creator.outcome('sendEnvelope', { id, body: { revision } });
-  await creator.call('deleteDocument', seen.documents[1]);
+  await creator.api('deleteDocument', seen.documents[1]);
   expect(await sendAt(seen)).toBe('409 draft_changed');
 
-  const current = await creator.call('getEnvelope', seen);
+  const current = await creator.api('getEnvelope', seen);
   expect(current.status).toBe('draft');
   expect(await sendAt(current)).toBe('200');
 });
@@ -83,12 +83,12 @@ it('sends a draft only at the revision that its sender saw', async () => {
 it('puts a late upload at the position that it asks for', async () => {
   const envelope = await draft(creator, [], { files: [PDF, PDF] });
   const uploadAt = (position, name) =>
-    creator.call('uploadDocument', {
+    creator.api('uploadDocument', {
       form: formOf({ envelopeId: envelope.id, position }, ANNEX, name),
     });
   await uploadAt('1', 'between.pdf');
   await uploadAt('15', 'last.pdf');
-  const { documents } = await creator.call('getEnvelope', envelope);
+  const { documents } = await creator.api('getEnvelope', envelope);
   expect(documents.map(({ position, fileName }) => `${position} ${fileName}`)).toEqual([
     '0 contract.pdf',
     '1 between.pdf',

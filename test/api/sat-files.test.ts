@@ -6,7 +6,7 @@ import { signatory as asSignatory } from '@test/support/envelopes';
 import { hasSamples, readSample, sampleManifest, samplePath } from '@test/support/samples';
 import { randomBytes } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { formOf } from './strict-client';
+import { formOf } from '@test/support/client';
 import { openOffice, send, signInAll } from './office';
 
 const HOLDERS = [
@@ -30,13 +30,13 @@ async function signWith(stem, signer, envelope) {
   const key = unlockKey(readSample('pki', file), password, certificate);
   const documentHashes = {};
   for (const { id } of envelope.documents)
-    documentHashes[id] = sha256Hex(await signer.call('downloadOriginal', { id }));
+    documentHashes[id] = sha256Hex(await signer.api('downloadOriginal', { id }));
   const participantId = envelope.participants.find(({ email }) => email === signer.email).id;
   const body = await signEnvelope(
     { envelope, participantId, certificate, key, documentHashes },
     { sha256, randomBytes },
   );
-  return signer.call('signEnvelope', { id: envelope.id, body });
+  return signer.api('signEnvelope', { id: envelope.id, body });
 }
 
 describe.skipIf(!hasSamples)('SAT’s own test files', () => {
@@ -77,8 +77,8 @@ describe.skipIf(!hasSamples)('SAT’s own test files', () => {
 
     await office.runDueJobs();
     for (const document of envelope.documents) {
-      const form = formOf({}, await creator.call('downloadSigned', document));
-      const report = await office.nobody.call('verifyFile', { form });
+      const form = formOf({}, await creator.api('downloadSigned', document));
+      const report = await office.nobody.api('verifyFile', { form });
       expect(report).toMatchObject({
         verdict: 'valid',
         signers: HOLDERS.map(([, character, , name]) => ({ character, name })),

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@server/platform/time';
 import { afterAll, expect, it } from 'vitest';
-import { outcomeOf } from './strict-client';
+import { outcomeOf } from '@test/support/client';
 import { openOffice } from './office';
 
 const office = await openOffice();
@@ -11,7 +11,7 @@ const verify = (email, code) => nobody.outcome('verifyCode', { body: { email, co
 it('takes an address and a code as people type them, once', async () => {
   const code = await office.codeFor('typed@example.com');
   const body = { email: ' Typed@Example.COM ', code: `${code.slice(0, 4)} ${code.slice(4)}\n` };
-  const { user } = await nobody.call('verifyCode', { body }, { 'accept-language': 'es-MX' });
+  const { user } = await nobody.api('verifyCode', { body }, { 'accept-language': 'es-MX' });
   expect(user).toMatchObject({ email: 'typed@example.com', fullName: '', locale: 'es' });
   expect(await verify(user.email, code)).toBe('401 invalid_code');
 });
@@ -39,7 +39,7 @@ it('lets a code expire after ten minutes, and sweeps it', async () => {
 
 it('sends an address ten codes an hour', async () => {
   const body = { email: 'eager@example.com' };
-  for (let sent = 0; sent < 10; sent++) await nobody.call('requestCode', { body });
+  for (let sent = 0; sent < 10; sent++) await nobody.api('requestCode', { body });
   const refused = await nobody.request('requestCode', { body });
   expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(3000);
   expect(await outcomeOf(refused)).toBe('429 rate_limited');
@@ -62,9 +62,9 @@ it('stores neither codes nor tokens', async () => {
 it('ends one session at sign-out, and leaves the others', async () => {
   const phone = await office.signIn('Creator');
   const browser = await office.signIn('Creator', { email: phone.email });
-  await phone.call('signOut');
+  await phone.api('signOut');
   expect(await phone.outcome('getMe')).toBe('401 unauthenticated');
-  expect((await browser.call('getMe')).id).toBe(phone.id);
+  expect((await browser.api('getMe')).id).toBe(phone.id);
 });
 
 it('ends a session after 30 idle days, or 90 in all', async () => {
@@ -80,7 +80,7 @@ it('ends a session after 30 idle days, or 90 in all', async () => {
 
 it('tidies a profile, and names a bad field in the caller’s language', async () => {
   const person = await office.signIn('Creator');
-  const saved = await person.call('updateMe', { body: { taxId: ' can\u0303f-770131-pa3' } });
+  const saved = await person.api('updateMe', { body: { taxId: ' can\u0303f-770131-pa3' } });
   expect(saved).toMatchObject({ fullName: 'Creator', taxId: 'CAÑF770131PA3' });
   const refused = await person.request(
     'updateMe',
@@ -94,7 +94,7 @@ it('tidies a profile, and names a bad field in the caller’s language', async (
       message: 'fullName: Este dato es obligatorio',
     },
   });
-  expect(await person.call('updateMe', { body: {} })).toEqual(saved);
+  expect(await person.api('updateMe', { body: {} })).toEqual(saved);
 });
 
 it.each([

@@ -7,7 +7,7 @@ import { autographPng } from '@test/support/pdfs';
 import JSZip from 'jszip';
 import { afterAll, expect, it } from 'vitest';
 import { ANNEX, openOffice, PDF, send, signInAll, signingOf } from './office';
-import { formOf, strictClientOf } from './strict-client';
+import { formOf, clientOf } from '@test/support/client';
 
 const office = await openOffice();
 afterAll(() => office.close());
@@ -29,12 +29,12 @@ it('takes an approval, a simple signature and a company’s to files that verify
   const people = [reviewer(creator), byAutograph(worker), forCompany];
   const envelope = await send(creator, people, { files: [PDF, ANNEX] });
   await approve(creator, envelope);
-  await worker.call('signSimple', { id: envelope.id, body });
+  await worker.api('signSimple', { id: envelope.id, body });
   await whenSealed(creator, await sign(holder, envelope, await companyCredential(COMPANY)));
 
   for (const document of envelope.documents) {
-    const evidence = await creator.call('downloadEvidence', document);
-    expect(await office.nobody.call('verifyFile', { form: formOf({}, evidence) })).toMatchObject({
+    const evidence = await creator.api('downloadEvidence', document);
+    expect(await office.nobody.api('verifyFile', { form: formOf({}, evidence) })).toMatchObject({
       verdict: 'valid',
       signers: [{ taxId: COMPANY, invitedName: 'Holder', representedName: 'Kemper' }],
       simpleSigners: [{ email: worker.email, character: 'witness', result: 'passed' }],
@@ -53,7 +53,7 @@ it('takes an approval, a simple signature and a company’s to files that verify
 it('refuses a simple signature for a company that was corrected since it was shown', async () => {
   const { id, participants } = await send(creator, [{ ...forCompany, method: 'autograph' }]);
   const correction = { representedTaxId: 'IIA040805DZ4' };
-  await creator.call('updateParticipant', {
+  await creator.api('updateParticipant', {
     id,
     participantId: participants[0].id,
     body: correction,
@@ -89,7 +89,7 @@ it('lets nobody sign but in the way that the sender chose, or without consent', 
       '400 invalid_request',
     );
   }
-  expect((await creator.call('getEnvelope', { id })).signatures).toEqual([]);
+  expect((await creator.api('getEnvelope', { id })).signatures).toEqual([]);
 });
 
 it('wants a code of the last 15 minutes, but answers the repeat of a signature at any time', async () => {
@@ -103,6 +103,6 @@ it('wants a code of the last 15 minutes, but answers the repeat of a signature a
   expect(await worker.outcome('signSimple', second)).toBe('403 fresh_code_required');
 
   const answer = { email: worker.email, code: await office.codeFor(worker.email) };
-  const { token } = await office.nobody.call('verifyCode', { body: answer });
-  expect(await strictClientOf(office.url, token).outcome('signSimple', second)).toBe('200');
+  const { token } = await office.nobody.api('verifyCode', { body: answer });
+  expect(await clientOf(office, token).outcome('signSimple', second)).toBe('200');
 });

@@ -8,7 +8,7 @@ const [creator, first, second] = await signInAll(office, 'Creator', 'First', 'Se
 
 const COMPANY = { representedTaxId: 'EKU9003173C9', representedName: 'Kemper <SA>' };
 const representative = fields => ({ ...asSignatory(first, 'legal_representative'), ...fields });
-const add = async body => creator.call('addParticipant', { ...(await draft(creator)), body });
+const add = async body => creator.api('addParticipant', { ...(await draft(creator)), body });
 
 it.each([
   [{ representedTaxId: OTHER_TAX_ID }, 'representedTaxId: Enter the company’s tax ID'],
@@ -24,7 +24,7 @@ it('drops the company with the character, and the method with the role', async (
   const added = await add(representative({ ...COMPANY, method: 'autograph' }));
   expect(added).toMatchObject({ ...COMPANY, method: 'autograph' });
   const change = body =>
-    creator.call('updateParticipant', { id: added.envelopeId, participantId: added.id, body });
+    creator.api('updateParticipant', { id: added.envelopeId, participantId: added.id, body });
   expect(await change({ character: 'party' })).toMatchObject({
     method: 'autograph',
     representedTaxId: null,
@@ -41,7 +41,7 @@ it('takes a name from the address unless one is given, and mails an accented dom
     { name: 'Muñoz, Ana', email: 'ana@xn--muoz-hqa.example', lastMail: { status: 'sent' } },
   ]);
   const ana = await office.signIn('Ana', { email: 'ana@muñoz.example' });
-  expect((await ana.call('getEnvelope', envelope)).myAction).toBe('sign');
+  expect((await ana.api('getEnvelope', envelope)).myAction).toBe('sign');
 });
 
 it('warns the creator alone of likely mistakes, and sends all the same', async () => {
@@ -60,7 +60,7 @@ it('warns the creator alone of likely mistakes, and sends all the same', async (
     ['tax_id_check_digit'],
     [],
   ]);
-  const { participants } = await first.call('getEnvelope', envelope);
+  const { participants } = await first.api('getEnvelope', envelope);
   expect(participants.flatMap(({ warnings }) => warnings)).toEqual([]);
 });
 
@@ -70,7 +70,7 @@ it.each([
 ])(
   'mail in %s names the company, and asks no e.firma for an autograph',
   async (locale, company, simple) => {
-    for (const person of [first, second]) await person.call('updateMe', { body: { locale } });
+    for (const person of [first, second]) await person.api('updateMe', { body: { locale } });
     const people = [representative(COMPANY), { ...asSignatory(second), method: 'autograph' }];
     const envelope = await send(creator, people, { ordering: 'parallel' });
     const [toRepresentative] = await office.mailAbout(envelope, first);

@@ -14,7 +14,7 @@ import { autographPng } from '@test/support/pdfs';
 import { rezipped } from '@test/support/reports';
 import JSZip from 'jszip';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
-import { formOf } from './strict-client';
+import { formOf } from '@test/support/client';
 import {
   ANNEX,
   auditTrailOf,
@@ -68,7 +68,7 @@ describe('an envelope', () => {
   it('goes in order from sending to a package that verifies', async () => {
     const envelope = await send(creator, everyone, { files: [PDF, ANNEX] });
     expect(statusesOf(envelope)).toEqual(['pending', 'pending', 'notified', 'notified']);
-    await second.call('viewEnvelope', envelope);
+    await second.api('viewEnvelope', envelope);
     expect(statusesOf(await approve(reviewer, envelope))).toEqual([
       'notified',
       'pending',
@@ -84,8 +84,8 @@ describe('an envelope', () => {
     expect(await feedOf(second, envelope)).toMatchObject([
       { type: 'signed', actorName: 'First', yourTurn: true },
     ]);
-    await second.call('viewEnvelope', envelope);
-    expect(statusesOf(await second.call('getEnvelope', envelope))[1]).toBe('viewed');
+    await second.api('viewEnvelope', envelope);
+    expect(statusesOf(await second.api('getEnvelope', envelope))[1]).toBe('viewed');
 
     const lines = await linesOf(
       await second.request('signEnvelope', await signingOf(second, envelope), STREAMED),
@@ -101,22 +101,22 @@ describe('an envelope', () => {
     const trail = ['sent', 'viewed', 'approved', 'signed', 'signed', 'completed'];
     expect(await auditTrailOf(office, envelope)).toEqual([...trail, 'sealed']);
 
-    const signed = await observer.call('downloadSigned', envelope.documents[1]);
-    const evidence = await observer.call('downloadEvidence', envelope.documents[1]);
+    const signed = await observer.api('downloadSigned', envelope.documents[1]);
+    const evidence = await observer.api('downloadEvidence', envelope.documents[1]);
     for (const file of [signed, evidence]) {
-      const report = await office.nobody.call('verifyFile', { form: formOf({}, file) });
+      const report = await office.nobody.api('verifyFile', { form: formOf({}, file) });
       expect(report).toMatchObject({ verdict: 'valid', testEvidence: true });
     }
     const hidingPdf = await rezipped(evidence, zip => zip.file('Thumbs.db', PDF));
     const form = formOf({}, hidingPdf, 'signed.pdf');
-    expect((await office.nobody.call('verifyFile', { form })).reason).toBe('misnamed');
+    expect((await office.nobody.api('verifyFile', { form })).reason).toBe('misnamed');
     const manifest = JSON.parse(
       await (await JSZip.loadAsync(evidence)).file('manifest.json').async('text'),
     );
     expect(manifest.auditTrail.map(({ type }) => type)).toEqual(trail);
     expect(manifest.auditTrail[3].actor).toEqual({ name: 'FIRST', email: first.email });
     const token = manifest.verificationUrl.replace(`${office.url}/verify/`, '');
-    expect(await office.nobody.call('getSealedRecord', { token })).toEqual({
+    expect(await office.nobody.api('getSealedRecord', { token })).toEqual({
       originalSha256: sha256Hex(ANNEX),
       signedSha256: sha256Hex(signed),
       completedAt,
@@ -144,7 +144,7 @@ describe('an envelope', () => {
   it('is voided by a rejection, which everyone hears of, and then yields no signature', async () => {
     const envelope = await send(creator, everyone);
     await approve(reviewer, envelope);
-    const rejected = await first.call('rejectEnvelope', withReason(envelope));
+    const rejected = await first.api('rejectEnvelope', withReason(envelope));
     expect(rejected).toMatchObject({
       status: 'voided',
       voidCause: 'rejection',
@@ -200,7 +200,7 @@ describe('signing is refused, and changes nothing,', async () => {
   const altered = fields => ({ ...good, body: { ...good.body, ...fields } });
 
   async function expectUnchanged() {
-    expect(await creator.call('getEnvelope', envelope)).toEqual(envelope);
+    expect(await creator.api('getEnvelope', envelope)).toEqual(envelope);
     expect(await auditTrailOf(office, envelope)).toEqual(['sent']);
   }
 
@@ -287,7 +287,7 @@ describe('signing is refused, and changes nothing,', async () => {
   });
 
   it('from a browser, where the operator has turned that off', async () => {
-    expect(await office.nobody.call('getCapabilities')).toEqual({ browserSigning: false });
+    expect(await office.nobody.api('getCapabilities')).toEqual({ browserSigning: false });
     expect(await first.outcome('signEnvelope', good, { origin: office.url })).toBe(
       '403 browser_signing_disabled',
     );
@@ -299,21 +299,21 @@ describe('while the authorities answer', () => {
   const correct =
     body =>
     ({ id, participants }) =>
-      creator.call('updateParticipant', {
+      creator.api('updateParticipant', {
         id,
         participantId: participants.at(body.email ? 0 : 1).id,
         body,
       });
 
   it.each([
-    ['a void', envelope => creator.call('voidEnvelope', withReason(envelope)), 'not_in_progress'],
+    ['a void', envelope => creator.api('voidEnvelope', withReason(envelope)), 'not_in_progress'],
     ['another signer’s new tax ID', correct({ expectedTaxId: OTHER_TAX_ID }), 'invalid_signature'],
     ['the signer’s new address', correct({ email: 'other@example.com' }), 'not_found'],
   ])('%s stops the signature', async (_, interfere, code) => {
     const envelope = await send(creator, [asSignatory(first), asSignatory(second)]);
     const signing = await signingOf(first, envelope);
     await expect(signWhile(signing, () => interfere(envelope))).rejects.toMatchObject({ code });
-    expect((await creator.call('getEnvelope', envelope)).signatures).toEqual([]);
+    expect((await creator.api('getEnvelope', envelope)).signatures).toEqual([]);
   });
 });
 

@@ -9,7 +9,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { afterAll, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { auditTrailOf, openOffice, send, signInAll, withReason } from './office';
-import { strictClientOf } from './strict-client';
+import { clientOf } from '@test/support/client';
 
 const office = await openOffice({ env: { LACRE_ALLOW_PRIVATE_WEBHOOKS: 'true' } });
 afterAll(() => office.close());
@@ -25,14 +25,14 @@ const reinstate = email => runCommand(reinstateCommand(), email);
 it('ends an account’s sessions, API tokens, waiting calls and sign-in, and no other’s', async () => {
   const [rogue, signer] = await signInAll(office, 'Rogue', 'Signer');
   const envelope = await send(rogue, [signatory(signer)]);
-  const { token } = await rogue.call('createApiToken', { body: { name: 'ERP' } });
-  const program = strictClientOf(office.url, token);
-  const { cursor } = await program.call('listEvents');
+  const { token } = await rogue.api('createApiToken', { body: { name: 'ERP' } });
+  const program = clientOf(office, token);
+  const { cursor } = await program.api('listEvents');
   const waiting = program.outcome('listEvents', { query: { since: cursor, wait: '25' } });
 
   const { out } = await suspend(` ${rogue.email.toUpperCase()}`);
   expect(out).toContain(`Suspended ${rogue.email}`);
-  await signer.call('viewEnvelope', envelope);
+  await signer.api('viewEnvelope', envelope);
   const attempts = () =>
     [rogue, program].map(by => by.outcome('voidEnvelope', withReason(envelope)));
   expect(await Promise.all([waiting, ...attempts()])).toEqual(Array(3).fill('401 unauthenticated'));
@@ -42,7 +42,7 @@ it('ends an account’s sessions, API tokens, waiting calls and sign-in, and no 
   await reinstate(rogue.email);
   expect(await Promise.all(attempts())).toEqual(Array(2).fill('401 unauthenticated'));
   const back = await office.signIn('Rogue', { email: rogue.email });
-  expect((await back.call('getEnvelope', envelope)).status).toBe('in_progress');
+  expect((await back.api('getEnvelope', envelope)).status).toBe('in_progress');
 });
 
 it('holds its mail and webhooks until it is reinstated, and still seals what others sign', async () => {
@@ -77,13 +77,13 @@ it('sends no automatic reminder for it meanwhile', async () => {
 it('refuses a write that was let in before the suspension', async () => {
   const rogue = await office.signIn('Rogue');
   const envelope = await send(rogue, [signatory(rogue)]);
-  const { token } = await rogue.call('createApiToken', { body: { name: 'ERP' } });
+  const { token } = await rogue.api('createApiToken', { body: { name: 'ERP' } });
   const call = request(`${office.url}/envelopes/${envelope.id}/void`, {
     method: 'POST',
     headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
   });
   call.write('{"reason":');
-  await waitFor('its use', async () => (await rogue.call('listApiTokens')).items[0].lastUsedAt);
+  await waitFor('its use', async () => (await rogue.api('listApiTokens')).items[0].lastUsedAt);
   await suspend(rogue.email);
   const [reply] = await once(call.end('"Spite"}'), 'response');
   expect(reply.resume().statusCode).toBe(401);

@@ -15,7 +15,8 @@ import {
   signatory,
   upload,
 } from '../support/envelopes';
-import { clientOf, signIn, type Person } from '../support/people';
+import { clientOf } from '../support/client';
+import { signIn, type Person } from '../support/people';
 
 const { sandbox, open } = await startBrowserSuite({
   env: { LACRE_ALLOW_PRIVATE_WEBHOOKS: 'true' },

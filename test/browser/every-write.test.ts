@@ -6,7 +6,8 @@ import { button, field, pickFiles, text } from '../support/browser';
 import { startBrowserSuite } from '../support/browser-suite';
 import { createDraft, fileOf, reviewer, sendEnvelope, signatory } from '../support/envelopes';
 import { goWithoutSignals, loseReplies } from '../support/lost-replies';
-import { clientOf, codeFrom, signIn, type Person } from '../support/people';
+import { clientOf } from '../support/client';
+import { codeFrom, signIn, type Person } from '../support/people';
 import { signerOn } from '../support/signing-pages';
 import { waitFor } from '../support/wait-for';
 

@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { button, field, signInOnPage, text } from '../support/browser';
 import { startBrowserSuite } from '../support/browser-suite';
-import { clientOf, signIn } from '../support/people';
+import { clientOf } from '../support/client';
+import { signIn } from '../support/people';
 import { waitFor } from '../support/wait-for';
 
 const { sandbox, open } = await startBrowserSuite({

@@ -3,7 +3,8 @@ import { expect, it } from 'vitest';
 import { button, field, signInOnPage, text } from '../support/browser';
 import { startBrowserSuite } from '../support/browser-suite';
 import { sendEnvelope, signatory } from '../support/envelopes';
-import { clientOf, codeFrom, signIn, type Person } from '../support/people';
+import { clientOf } from '../support/client';
+import { codeFrom, signIn, type Person } from '../support/people';
 import { waitFor } from '../support/wait-for';
 
 const { sandbox, open } = await startBrowserSuite();

@@ -3,7 +3,8 @@ import { button, field, pickFiles, signInOnPage, text } from '../support/browser
 import { startBrowserSuite } from '../support/browser-suite';
 import { createDraft, fileOf, sendEnvelope, sha256, signatory } from '../support/envelopes';
 import { goWithoutSignals, loseReplies } from '../support/lost-replies';
-import { clientOf, signIn } from '../support/people';
+import { clientOf } from '../support/client';
+import { signIn } from '../support/people';
 
 const { sandbox, open } = await startBrowserSuite();
 const fernando = await signIn(sandbox, 'fernando');

@@ -9,7 +9,8 @@ import {
   upload,
   whenSealed,
 } from '@test/support/envelopes';
-import { clientOf, signIn } from '@test/support/people';
+import { clientOf } from '@test/support/client';
+import { signIn } from '@test/support/people';
 import { eventually } from '@test/support/platform';
 import { startTestSandbox } from '@test/support/sandbox';
 import { waitFor } from '@test/support/wait-for';

@@ -3,7 +3,7 @@ import { signIn } from '@test/support/people';
 import { startTestSandbox } from '@test/support/sandbox';
 import { serialize } from 'node:v8';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { formOf } from '../api/strict-client';
+import { formOf } from '@test/support/client';
 
 const given = vi.hoisted(() => []);
 

@@ -1,3 +1,4 @@
+import { clientOf } from '../support/client';
 import * as envelopes from '../support/envelopes';
 import { autographPng } from '../support/pdfs';
 import * as people from '../support/people';
@@ -7,6 +8,7 @@ import { startTestSandbox, type TestSandbox } from '../support/sandbox';
 export const backendOf = (sandbox: TestSandbox) => ({
   sandbox,
   autographPng,
+  clientOf,
   ...envelopes,
   ...people,
 });

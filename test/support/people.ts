@@ -1,10 +1,10 @@
-import { createApiClient } from '@core/api/client';
 import type { Locale } from '@core/locale';
 import type { CredentialRequest, IssuedCredential } from '@dev/authorities/credentials';
 import type { ReceivedMail } from '@dev/mailbox';
 import { signInCodeIn } from '@dev/sign-in-code';
 import { TEST_KEY_PASSWORD, TEST_LOGINS, type TestLogin } from '@dev/test-logins';
 import { randomBytes } from 'node:crypto';
+import { clientOf } from './client';
 import { waitFor } from './wait-for';
 
 /** A running server with its stand-ins, in this process or another. */
@@ -34,16 +34,6 @@ export function placeAt(url: string, consoleUrl: string): Place {
       return { certificate: Buffer.from(certificate, 'base64'), key: Buffer.from(key, 'base64') };
     },
   };
-}
-
-/** `api` is the typed client; `send` is fetch with the server's address and the token. */
-export function clientOf(place: Pick<Place, 'url'>, token?: string) {
-  const send = (path: string, request: RequestInit = {}) =>
-    fetch(place.url + path, {
-      ...request,
-      headers: { ...(token ? { authorization: `Bearer ${token}` } : {}), ...request.headers },
-    });
-  return { send, api: createApiClient(send) };
 }
 
 /** The code that `ask` causes to be mailed. */

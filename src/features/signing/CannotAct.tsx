@@ -29,12 +29,12 @@ export function CannotAct({ envelope }: { envelope: Envelope }): ReactNode {
   const locale = useLocale();
   const leave = useReturnToEnvelope(envelope.id);
   const hindrance = hindranceOf(envelope, useAccount());
-  const { replacedById, ownerName, voidReason } = envelope;
+  const { replacedById, voidReason } = envelope;
   const onward = replacedById
     ? { label: openReplacement, onPress: () => router.replace(routes.envelope(replacedById)) }
     : { label: t.backToEnvelope, onPress: leave };
   const whyVoided = replacedById ? (
-    <Notice tone="waiting" message={replaced(ownerName, voidReason ?? '')} />
+    <Notice tone="waiting" message={replaced(voidReason ?? '')} />
   ) : (
     <Notice tone="bad" message={voidReasonText(envelope)[locale]} />
   );

@@ -17,32 +17,42 @@ export function formOf(fields: Record<string, string>, file: Uint8Array, name = 
   return form;
 }
 
-/** A client that shows statuses and headers, and holds every reply to its schema exactly. */
-export function strictClientOf(url: string, token?: string) {
-  function request(name, input = {}, headers = {}) {
-    return fetch(url + pathOf(name, input), {
+/**
+ * `send` is fetch with the server's address and the token, and `request` makes a call by name.
+ * `api` gives its reply, held to its schema exactly, and `outcome` its status. Benchmarks time
+ * `unchecked`, which leaves the schema out.
+ */
+export function clientOf({ url }: { url: string }, token?: string) {
+  const send = (path: string, init: RequestInit = {}) =>
+    fetch(url + path, {
+      ...init,
+      headers: { ...(token && { authorization: `Bearer ${token}` }), ...init.headers },
+    });
+
+  const request = (name, input = {}, headers = {}) =>
+    send(pathOf(name, input), {
       method: routeOf(name).method,
       body: input.form ?? JSON.stringify(input.body),
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(input.body && { 'content-type': 'application/json' }),
-        ...headers,
-      },
+      headers: { ...(input.body && { 'content-type': 'application/json' }), ...headers },
     });
-  }
 
-  async function call(name, input?, headers?) {
+  async function unchecked(name, input?, headers?) {
     const response = await request(name, input, headers);
     await throwIfRefused(response);
-    if (!CALLS[name].reply) return Buffer.from(await response.arrayBuffer());
-    const reply = await response.json();
-    assert.deepEqual(reply, v.parse(CALLS[name].reply, reply));
+    return CALLS[name].reply ? response.json() : Buffer.from(await response.arrayBuffer());
+  }
+
+  async function api(name, input?, headers?) {
+    const reply = await unchecked(name, input, headers);
+    if (CALLS[name].reply) assert.deepEqual(reply, v.parse(CALLS[name].reply, reply));
     return reply;
   }
 
   return {
+    send,
     request,
-    call,
+    unchecked,
+    api,
     outcome: (name, input?, headers?) => request(name, input, headers).then(outcomeOf),
   };
 }

@@ -62,6 +62,7 @@ describe('settings', () => {
   it.each([
     ['*', null],
     ['*@Example.com, ana@example.org', ['@example.com', 'ana@example.org']],
+    ['@example.com;*@Muñoz.example', ['@example.com', '@xn--muoz-hqa.example']],
   ])('reads the senders %s', (LACRE_SENDERS, senders) => {
     expect(readSettings({ ...GOOD, LACRE_SENDERS }).senders).toEqual(senders);
   });
@@ -82,7 +83,6 @@ describe('settings', () => {
     [{ LACRE_PORT: '80a' }, 'whole number'],
     [{ LACRE_SENDERS: 'example.com' }, 'e-mail addresses, @domains or *'],
     [{ LACRE_SENDERS: '@*.example.com' }, 'e-mail addresses, @domains or *'],
-    [{ LACRE_SENDERS: '@example.com; @example.org' }, 'separated by commas'],
     [{ LACRE_SENDERS: '"@example.com"' }, 'e-mail addresses, @domains or *'],
     [{ LACRE_SENDERS: ',' }, 'must name someone'],
     [{ LACRE_SENDERS: ' ' }, 'LACRE_SENDERS is required'],

@@ -1,3 +1,4 @@
+import { readMailbox } from '@core/email';
 import { Email } from '@core/schemas/fields';
 import ipaddr from 'ipaddr.js';
 import { readFileSync } from 'node:fs';
@@ -28,7 +29,7 @@ function isSender(item: string): boolean {
 function listOf(isItem: (item: string) => boolean, what: string): Variable<string[]> {
   return v.pipe(
     v.string(),
-    v.transform(text => text.split(/[\s,]+/).filter(Boolean)),
+    v.transform(text => text.split(/[\s,;]+/).filter(Boolean)),
     v.everyItem(isItem, `must be ${what}, separated by commas`),
   );
 }
@@ -125,10 +126,10 @@ export const VARIABLES = {
   LACRE_WEB_DIR: Path,
   LACRE_SENDERS: v.pipe(
     Text,
-    v.toLowerCase(),
     // A domain is often written *@example.com.
-    v.transform(text => text.replace(/(?<![^\s,])\*@/g, '@')),
+    v.transform(text => text.replace(/(?<![^\s,;])\*@/g, '@')),
     listOf(isSender, 'e-mail addresses, @domains or *'),
+    v.mapItems(item => readMailbox(item).address),
     v.nonEmpty('must name someone, or be * for everyone'),
   ),
   LACRE_BROWSER_SIGNING: Flag,

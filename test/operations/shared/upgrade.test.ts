@@ -45,6 +45,8 @@ it('opens what release 1.0.0 stored, and finishes its half-signed envelope', asy
       ...envelope,
       // The creator took another name after these replies.
       ...(envelope.status === 'draft' && { ownerName: expect.any(String) }),
+      // That release did not count them, so it is not known that there are none.
+      documents: envelope.documents.map(document => ({ ...document, earlierSignatureCount: null })),
       participants: envelope.participants.map(({ userId, ...person }) => ({
         ...person,
         ...(person.actedAt && { userId }),

@@ -157,6 +157,6 @@ it('says that sealing is held up, then gives the files and names the company', a
     );
   }
   await page.getByRole('radio', { name: 'Evidence' }).click();
-  await text(page, 'Signed with the e.firma of ESCUELA KEMPER URGATE').waitFor();
+  await text(page, /^ESCUELA KEMPER URGATE SA DE CV \(EKU9003173C9\)$/).waitFor();
   await text(page, 'Test evidence: no legal value').waitFor();
 });

@@ -1,6 +1,7 @@
+import { clientOf } from '@test/support/client';
 import { toPem } from '@evidence/pki/pem';
 import { sendEnvelope, sign, signatory, whenSealed } from '@test/support/envelopes';
-import { clientOf, placeAt, signIn } from '@test/support/people';
+import { placeAt, signIn } from '@test/support/people';
 import { folderForTest } from '@test/support/platform';
 import { startTestSandbox } from '@test/support/sandbox';
 import { once } from 'node:events';

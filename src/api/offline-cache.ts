@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import type { User } from '@core/schemas/account';
@@ -38,7 +38,16 @@ export function restoreReads(owner: User): Promise<void> {
 
 /** Saves reads as they change, until the returned function is called. */
 export function keepReadsSaved(): () => void {
-  return persistQueryClientSubscribe(persistence);
+  let isDue = false;
+  // The library's own subscription copies the whole cache for each envelope of a page.
+  return queryClient.getQueryCache().subscribe(({ type }) => {
+    if (isDue || type.startsWith('observer')) return;
+    isDue = true;
+    queueMicrotask(() => {
+      isDue = false;
+      void persistQueryClientSave(persistence);
+    });
+  });
 }
 
 export async function wipeReads(): Promise<void> {

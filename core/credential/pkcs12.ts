@@ -2,7 +2,7 @@
 // made spells an ñ two ways, so the file is cut apart here and node-forge decrypts each part.
 // Its MAC goes unchecked: the key is checked against the certificate, and that by the server.
 import forge from 'node-forge';
-import { childrenOf, octetsOf, readElement, TAG, type Element } from '../encoding/der';
+import { childrenOf, octetsOf, readElement, TAG, withTag, type Element } from '../encoding/der';
 import { CredentialError, readOr } from './credential-error';
 import { MAX_KEY_ROUNDS } from './limits';
 import { asUtf8, isLatin1, spellingsOf } from './password-spellings';
@@ -14,12 +14,15 @@ const { encode: toBinary, decode: fromBinary } = util.binary.raw;
 /** As many rounds as SAT's own .key file has. */
 const KEY_ENCRYPTION = { algorithm: 'aes256', prfAlgorithm: 'sha256', count: 2048 } as const;
 
-// node-forge documents these two settings, and its types leave them out.
-const settings = forge as unknown as {
-  pbe: { maxIterations: number };
+// node-forge documents these, and its types leave them out.
+const untyped = forge as unknown as {
+  pbe: {
+    maxIterations: number;
+    getCipher(oid: string, parameters: forge.asn1.Asn1, password: string): forge.cipher.BlockCipher;
+  };
   random: forge.random.Random;
 };
-settings.pbe.maxIterations = MAX_KEY_ROUNDS;
+untyped.pbe.maxIterations = MAX_KEY_ROUNDS;
 
 interface Decrypted {
   plain: forge.asn1.Asn1;
@@ -27,11 +30,15 @@ interface Decrypted {
   password: string;
 }
 
+function oidOf(element: Element | undefined): string {
+  return asn1.derToOid(util.createBuffer(toBinary(withTag(TAG.oid, element).content)));
+}
+
 /** PKCS #12 wraps each thing in its type: RFC 7292, section 4. */
 function unwrap(element: Element | undefined): { type?: string; value?: Element } {
   const [oid, wrapper] = childrenOf(element);
   return {
-    type: oid && pki.oids[asn1.derToOid(util.createBuffer(toBinary(oid.content)))],
+    type: pki.oids[oidOf(oid)],
     value: childrenOf(wrapper, TAG.context0)[0],
   };
 }
@@ -40,20 +47,23 @@ function derOf(node: forge.asn1.Asn1): Uint8Array {
   return fromBinary(asn1.toDer(node).getBytes());
 }
 
+/** Null for the noise that a wrong password gives, whatever the parser makes of it. */
+function sequenceIn(decrypted: forge.util.ByteStringBuffer): forge.asn1.Asn1 | null {
+  try {
+    return decrypted.at(0) === TAG.sequence ? asn1.fromDer(decrypted) : null;
+  } catch {
+    return null;
+  }
+}
+
 function decrypt(scheme: Element | undefined, ciphertext: Uint8Array, typed: string): Decrypted {
-  if (!scheme) throw new CredentialError('bundle_unreadable');
-  const encrypted = asn1.create(asn1.Class.UNIVERSAL, asn1.Type.SEQUENCE, true, [
-    asn1.fromDer(toBinary(scheme.der)),
-    asn1.create(asn1.Class.UNIVERSAL, asn1.Type.OCTETSTRING, false, toBinary(ciphertext)),
-  ]);
+  const [oid, parameters] = childrenOf(scheme);
+  const settings = asn1.fromDer(toBinary(withTag(TAG.sequence, parameters).der));
   for (const password of spellingsOf(typed)) {
-    try {
-      const plain = pki.decryptPrivateKeyInfo(encrypted, password) as forge.asn1.Asn1 | null;
-      if (plain?.type === asn1.Type.SEQUENCE) return { plain, password };
-    } catch (error) {
-      // Any other error comes from parsing the noise that a wrong password gives.
-      if (/support|iteration/i.test(String(error))) throw new CredentialError('bundle_unreadable');
-    }
+    const cipher = untyped.pbe.getCipher(oidOf(oid), settings, password);
+    cipher.update(util.createBuffer(toBinary(ciphertext)));
+    const plain = cipher.finish() && sequenceIn(cipher.output);
+    if (plain) return { plain, password };
   }
   throw new CredentialError('wrong_password');
 }
@@ -87,7 +97,7 @@ export function openBundle(
   randomBytes: RandomBytes,
 ): Uint8Array[] {
   // On a phone node-forge finds no source of randomness by itself.
-  settings.random.seedFileSync = needed => toBinary(randomBytes(needed));
+  untyped.random.seedFileSync = needed => toBinary(randomBytes(needed));
   return readOr('bundle_unreadable', () => {
     const [, contents] = childrenOf(readElement(bundle));
     return childrenOf(readElement(octetsOf(unwrap(contents).value)))

@@ -4,6 +4,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { readCertificate } from '@core/credential/certificate';
 import { CredentialError } from '@core/credential/credential-error';
 import { MAX_CREDENTIAL_ZIP_BYTES, MAX_KEY_ROUNDS } from '@core/credential/limits';
+import { openBundle } from '@core/credential/pkcs12';
 import { unlockAnyKey } from '@core/credential/unlock-key';
 import { newRsaKey } from '@dev/authorities/identity';
 import { pfxOf, zipOf } from '@test/support/credential-files';
@@ -116,6 +117,15 @@ describe('a .pfx', () => {
       await unlock(found, secret);
       await expect(openPfx(pfx, `${secret}x`)).rejects.toThrow('Incorrect key password');
     });
+  });
+
+  it.each(['-legacy', ''])('calls every wrong password wrong (%s)', options => {
+    // A few decrypt to noise that passes for padded data.
+    const { bytes } = pfxOf(efirma, 'right', `-iter 1 ${options}`);
+    for (let attempt = 0; attempt < 400; attempt++) {
+      const open = () => openBundle(bytes, `wrong ${attempt}`, randomBytes);
+      expect(open).toThrow('Incorrect key password');
+    }
   });
 
   it('gives a key that OpenSSL opens with the password, and not without it', async () => {

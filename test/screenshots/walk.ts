@@ -11,12 +11,13 @@ export const WALKS = readdirSync(path.join(import.meta.dirname, 'scenes')).map(f
   path.basename(file, '.ts'),
 );
 
-// The last is the size that a walk goes on in.
-const VIEWPORTS = [
-  { width: 1280, height: 800 },
+export const VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
+  { width: 820, height: 1180 },
+  { width: 1440, height: 900 },
 ];
+export const SCHEMES = ['dark', 'light'] as const;
 const SHEET_SLIDE_MS = 450;
 const LAYOUT_MS = 200;
 
@@ -26,10 +27,13 @@ interface WalkOptions {
   locale: Locale;
   /** Without it the screens are checked and not drawn. */
   folder?: string;
+  viewports?: typeof VIEWPORTS;
+  schemes?: readonly (typeof SCHEMES)[number][];
 }
 
 /** Returns what axe and the browser's console found on the way. */
-export async function walk(name: string, { sandbox, browser, locale, folder }: WalkOptions) {
+export async function walk(name: string, options: WalkOptions) {
+  const { sandbox, browser, locale, folder, viewports = VIEWPORTS, schemes = SCHEMES } = options;
   const scenes: Scenes = (await import(`./scenes/${name}.ts`)).default;
   const [xochilt, fernando, kemper] = await Promise.all(
     (['xochilt', 'fernando', 'kemper'] as const).map(login => signIn(sandbox, login, { locale })),
@@ -39,19 +43,23 @@ export async function walk(name: string, { sandbox, browser, locale, folder }: W
 
   async function shoot(page: Page, scene: string) {
     await page.waitForTimeout(SHEET_SLIDE_MS);
-    for (const colorScheme of ['dark', 'light'] as const) {
+    const walkedIn = page.viewportSize();
+    for (const colorScheme of schemes) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(LAYOUT_MS);
       faults.push(
         ...(await accessibilityFaults(page)).map(fault => `${scene}, ${colorScheme}: ${fault}`),
       );
-      for (const viewport of folder ? VIEWPORTS : []) {
+      for (const viewport of folder ? viewports : []) {
         await page.setViewportSize(viewport);
         await page.waitForTimeout(LAYOUT_MS);
         await page.screenshot({
           path: `${folder}/${scene}.${locale}.${colorScheme}.${viewport.width}.png`,
         });
       }
+      if (!folder) continue;
+      await page.setViewportSize(walkedIn);
+      await page.waitForTimeout(LAYOUT_MS);
     }
   }
 

@@ -27,6 +27,7 @@ export const MAX_NAME_LENGTH = 120;
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_COMMENT_LENGTH = 1000;
 export const MAX_REASON_LENGTH = 500;
+export const MAX_EXTERNAL_ID_LENGTH = 255;
 export const MAX_IDEMPOTENCY_KEY_LENGTH = 255;
 
 export const SIGN_IN_CODE_DIGITS = 8;

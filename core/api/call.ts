@@ -1,5 +1,6 @@
 import type * as v from 'valibot';
-import { CALLS, type Call } from './calls';
+import type { Call } from './call-shape';
+import { CALLS } from './calls';
 
 export type Method = Call['route'] extends `${infer Name} /${string}` ? Name : never;
 

@@ -11,7 +11,12 @@ const participants = ['reviewer', 'signatory', 'observer'].map((role, orderIndex
   status: 'notified',
 }));
 const [reviewer] = participants;
-const envelope = status => ({ ownerId: 'creator', ordering: 'parallel', status, participants });
+const envelope = status => ({
+  senderSide: [{ id: 'creator' }],
+  ordering: 'parallel',
+  status,
+  participants,
+});
 const now = new Date('2027-01-07T12:00:00Z');
 
 describe('refusals', () => {

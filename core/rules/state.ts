@@ -9,14 +9,26 @@ export type ParticipantState = Pick<
 
 export interface EnvelopeState<P extends ParticipantState = ParticipantState> extends Pick<
   Envelope,
-  'ownerId' | 'status' | 'ordering'
+  'status' | 'ordering'
 > {
   participants: readonly P[];
+}
+
+/** An envelope with the accounts that act for its sender. */
+export interface OwnedEnvelope extends EnvelopeState, Pick<Envelope, 'teamId'> {
+  senderSide: readonly { id: string }[];
 }
 
 export interface Caller {
   id: string;
   email: string;
+  /** A team's API token reaches that team's work, and nothing else of the account's. */
+  onlyTeamId?: string | null;
+}
+
+/** Whether the caller's token reaches what this team owns or, for null, what a person does. */
+export function reaches({ onlyTeamId }: Caller, teamId: string | null): boolean {
+  return !onlyTeamId || onlyTeamId === teamId;
 }
 
 /** An address stands for its participant only until an account has taken that place. */
@@ -24,11 +36,16 @@ export function participantOf<P extends ParticipantState>(
   envelope: EnvelopeState<P>,
   caller: Caller,
 ): P | undefined {
+  if (!reaches(caller, null)) return undefined;
   return envelope.participants.find(
     ({ email, userId }) => email === caller.email && (userId ?? caller.id) === caller.id,
   );
 }
 
-export function isCreator(envelope: EnvelopeState, caller: Caller): boolean {
+export function isCreator(envelope: Pick<Envelope, 'ownerId'>, caller: Caller): boolean {
   return envelope.ownerId === caller.id;
+}
+
+export function isOnSenderSide({ senderSide, teamId }: OwnedEnvelope, caller: Caller): boolean {
+  return reaches(caller, teamId) && senderSide.some(({ id }) => id === caller.id);
 }

@@ -30,7 +30,13 @@ function send(ordering, roles, ownerId = 'creator') {
     status: 'pending',
   }));
   // Rows come in no particular order.
-  return invite({ ownerId, ordering, status: 'in_progress', participants: participants.reverse() });
+  return invite({
+    ownerId,
+    senderSide: [{ id: ownerId }],
+    ordering,
+    status: 'in_progress',
+    participants: participants.reverse(),
+  });
 }
 
 function apply(envelope, act, caller) {

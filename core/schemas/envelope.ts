@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import {
   MAX_DOCUMENTS,
+  MAX_EXTERNAL_ID_LENGTH,
   MAX_MESSAGE_LENGTH,
   MAX_PARTICIPANTS,
   MAX_REMINDER_DAYS,
@@ -26,6 +27,8 @@ export type VoidCause = (typeof VOID_CAUSES)[number];
 
 export const PERMISSIONS = [
   'read',
+  /** See what only the sender's side does: links, deliveries and warnings. */
+  'track',
   /** Change, send or delete a draft. */
   'edit',
   'comment',
@@ -44,12 +47,26 @@ export const Envelope = v.object({
   ownerId: Id,
   ownerName: v.string(),
   ownerEmail: v.string(),
+  teamId: v.pipe(v.nullable(Id), v.description('The team that owns it. Only for its own side.')),
+  teamName: v.pipe(v.nullable(v.string()), v.description('The team that it was sent for.')),
+  teamLogoUrl: v.nullable(v.string()),
+  assignee: v.pipe(
+    v.nullable(v.object({ id: Id, name: v.string(), email: v.string() })),
+    v.description('Who follows it up and gets its notices. Only for the sender’s side.'),
+  ),
+  externalId: v.pipe(v.nullable(v.string()), v.description('Only for the sender’s side.')),
+  bulkSendId: v.pipe(v.nullable(Id), v.description('Only for the sender’s side.')),
+  sendMail: v.boolean(),
   title: v.string(),
   message: v.nullable(v.string()),
   ordering: v.picklist(ORDERINGS),
   status: v.picklist(ENVELOPE_STATUSES),
   voidReason: v.nullable(v.string()),
   voidCause: v.nullable(v.picklist(VOID_CAUSES)),
+  voidedByName: v.pipe(
+    v.nullable(v.string()),
+    v.description('Who on the sender’s side voided it.'),
+  ),
   replacedById: v.pipe(
     v.nullable(Id),
     v.description('The corrected copy that was sent in place of this voided one.'),
@@ -87,6 +104,13 @@ export const NewEnvelope = v.object({
   reminderEveryDays: v.nullish(
     v.pipe(Count, v.minValue(1), v.maxValue(MAX_REMINDER_DAYS), v.description('Null for none.')),
   ),
+  teamId: v.nullish(v.pipe(Id, v.description('Sends in this team’s name.'))),
+  externalId: v.optional(
+    v.pipe(orBlank(line(MAX_EXTERNAL_ID_LENGTH)), v.description('A program’s own name for it.')),
+  ),
+  sendMail: v.optional(
+    v.pipe(v.boolean(), v.description('If false, Lacre mails its participants nothing about it.')),
+  ),
 });
 export type NewEnvelope = v.InferOutput<typeof NewEnvelope>;
 
@@ -104,15 +128,3 @@ export const SendRequest = v.object({
 });
 
 export const ReasonRequest = v.object({ reason: Reason });
-
-export const InboxQuery = v.partial(
-  v.object({ filter: v.picklist(INBOX_FILTERS), q: orBlank(line(200)), cursor: v.string() }),
-);
-export type InboxQuery = v.InferOutput<typeof InboxQuery>;
-
-export const InboxPage = v.object({
-  items: v.array(Envelope),
-  nextCursor: v.nullable(v.string()),
-  toActCount: v.pipe(Count, v.description('All that wait for the caller, whatever the query.')),
-});
-export type InboxPage = v.InferOutput<typeof InboxPage>;

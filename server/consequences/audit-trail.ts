@@ -1,5 +1,6 @@
 import { LacreError } from '@core/errors';
 import { MAX_FOLLOW_UPS } from '@core/limits';
+import { isOnSenderSide } from '@core/rules/state';
 import { EVENT_TYPES, type EventType } from '@core/schemas/event';
 import type { Tables } from '@server/platform/database/platform-tables';
 import { nameIn } from '@server/store/envelopes/people';
@@ -45,8 +46,9 @@ export async function writeAuditTrail(outcome: Outcome): Promise<RecordedEvent[]
         envelopeId: after.id,
         type,
         actorId: actor?.id,
-        actorName: actor && nameIn(after, actor.email),
+        actorName: actor && nameIn(after, actor),
         actorEmail: actor?.email,
+        bySenderSide: actor && Number(isOnSenderSide(after, actor)),
         details: JSON.stringify(details),
         createdAt: now,
       })

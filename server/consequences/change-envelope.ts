@@ -6,7 +6,7 @@ import type { Database } from '@server/platform/database/database';
 import type { Services } from '@server/platform/services';
 import { signalChange } from '@server/store/change-signals';
 import { lockEnvelope } from '@server/store/envelopes/access';
-import { readersOf } from '@server/store/envelopes/people';
+import { readersOf, senderSideOf } from '@server/store/envelopes/people';
 import {
   saveEnvelope,
   saveParticipant,
@@ -17,7 +17,7 @@ import { writeAuditTrail } from './audit-trail';
 import { updateFeeds } from './feeds';
 import { updateInboxes } from './inbox-entries';
 import { queueMail } from './mail';
-import { hasHappened, isCreatorsOwn, queueJob, type Happening, type Outcome } from './outcome';
+import { hasHappened, isSendersOwn, queueJob, type Happening, type Outcome } from './outcome';
 import { setTimers } from './timers';
 import { queueWebhooks } from './webhooks';
 
@@ -62,8 +62,8 @@ async function queueSealing(outcome: Outcome): Promise<void> {
 function signalReaders(outcome: Outcome): Promise<void> {
   const { before, after, happenings } = outcome;
   const readers = readersOf(after);
-  const told = happenings.every(isCreatorsOwn)
-    ? [after.ownerEmail]
+  const told = happenings.every(isSendersOwn)
+    ? senderSideOf(after)
     : [...readersOf(before), ...readers];
   return signalChange(outcome, told, {
     subject: 'envelope',

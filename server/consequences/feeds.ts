@@ -1,12 +1,12 @@
 import { participantsInTurn } from '@core/rules/turn';
 import { addressesOf, readersOf } from '@server/store/envelopes/people';
 import type { RecordedEvent } from './audit-trail';
-import { calledToAct, hasHappened, isCreatorsOwn, type Outcome } from './outcome';
+import { calledToAct, hasHappened, isSendersOwn, type Outcome } from './outcome';
 
 /** Whose feeds show an event. Someone who has not been invited yet hears only of a void. */
 function audienceOf(event: RecordedEvent, outcome: Outcome): string[] {
   const { after } = outcome;
-  if (isCreatorsOwn({ type: event.type })) return [after.ownerEmail];
+  if (isSendersOwn({ type: event.type })) return addressesOf(after, []);
   switch (event.type) {
     case 'reminded':
       return addressesOf(after, participantsInTurn(after));

@@ -1,9 +1,10 @@
 import { inboxFilterFor } from '@core/rules/turn';
 import { searchTextOf } from '@core/search';
 import type { InboxEntryRow } from '@server/schema/activity-rows';
-import { readersOf } from '@server/store/envelopes/people';
+import { addressesOf } from '@server/store/envelopes/people';
 import { saveEnvelope } from '@server/store/envelopes/save-envelope';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
+import { teamInbox } from '@server/store/teams/team-access';
 import { isDeepStrictEqual } from 'node:util';
 import type { Outcome } from './outcome';
 
@@ -11,12 +12,15 @@ import type { Outcome } from './outcome';
 const MAX_INDEXED_BYTES = 2000;
 
 export function inboxEntriesOf(envelope: StoredEnvelope): InboxEntryRow[] {
-  const { id: envelopeId, updatedAt, participants, searchText } = envelope;
+  const { id: envelopeId, teamId, status, updatedAt, participants, searchText } = envelope;
   const shortSearchText = Buffer.byteLength(searchText) <= MAX_INDEXED_BYTES ? searchText : null;
-  return readersOf(envelope).map(email => {
+  const isDraft = status === 'draft';
+  const lists = addressesOf(envelope, isDraft ? [] : participants);
+  if (teamId && !isDraft) lists.push(teamInbox(teamId));
+  return lists.map(email => {
     const id = participants.find(person => person.email === email)?.userId ?? '';
     const folder = inboxFilterFor(envelope, { id, email });
-    return { envelopeId, email, folder, updatedAt, shortSearchText };
+    return { envelopeId, email, teamId, folder, updatedAt, shortSearchText };
   });
 }
 
@@ -29,5 +33,5 @@ export async function updateInboxes({ transaction, before, after }: Outcome): Pr
   const entries = inboxEntriesOf(after);
   if (isDeepStrictEqual(entries, inboxEntriesOf(before))) return;
   await transaction.deleteFrom('inboxEntries').where('envelopeId', '=', after.id).execute();
-  await transaction.insertInto('inboxEntries').values(entries).execute();
+  if (entries.length > 0) await transaction.insertInto('inboxEntries').values(entries).execute();
 }

@@ -33,11 +33,11 @@ export function hasHappened({ happenings }: Outcome, type: Happening['type']): b
   return happenings.some(happening => happening.type === type);
 }
 
-const CREATORS_OWN: Happening['type'][] = ['duplicated', 'mail_undelivered', 'mail_settled'];
+const SENDERS_OWN: Happening['type'][] = ['duplicated', 'mail_undelivered', 'mail_settled'];
 
-/** Whether it concerns the creator alone, so that no participant may learn of it. */
-export function isCreatorsOwn({ type }: Happening): boolean {
-  return CREATORS_OWN.includes(type);
+/** Whether it concerns the sender's side alone, so that no participant may learn of it. */
+export function isSendersOwn({ type }: Happening): boolean {
+  return SENDERS_OWN.includes(type);
 }
 
 /** Those who are asked to act now: their turn has come, at this address, or they are reminded. */

@@ -1,19 +1,24 @@
 import type { RecordedEvent } from './audit-trail';
 import { queueJob, type Outcome } from './outcome';
 
-/** An account's webhooks hear of the envelopes that it created. */
+/** A team's webhooks hear of its envelopes, and an account's of those that it follows up. */
 export async function queueWebhooks(outcome: Outcome, events: RecordedEvent[]): Promise<void> {
   if (events.length === 0) return;
-  const { id: envelopeId, ownerId, title, status } = outcome.after;
+  const { id: envelopeId, teamId, assignee, externalId, title, status } = outcome.after;
   const webhooks = await outcome.transaction
     .selectFrom('webhooks')
     .select('id')
-    .where('userId', '=', ownerId)
+    .where(row =>
+      row.or([
+        ...(teamId ? [row('teamId', '=', teamId)] : []),
+        ...(assignee ? [row('userId', '=', assignee.id).and('teamId', 'is', null)] : []),
+      ]),
+    )
     .execute();
 
   for (const { id: eventId, type, createdAt, actorName, actorEmail, ...event } of events) {
     const details: unknown = JSON.parse(event.details);
-    const data = { envelopeId, title, status, actorName, actorEmail, details };
+    const data = { envelopeId, externalId, teamId, title, status, actorName, actorEmail, details };
     const body = JSON.stringify({ type: `envelope.${type}`, timestamp: createdAt, data });
     for (const { id: webhookId } of webhooks) {
       await queueJob(outcome, 'deliver-webhook', { webhookId, eventId, body });

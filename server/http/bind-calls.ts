@@ -1,5 +1,6 @@
 import { routeOf, type CallName } from '@core/api/call';
-import { CALLS, type Call } from '@core/api/calls';
+import type { Call } from '@core/api/call-shape';
+import { CALLS } from '@core/api/calls';
 import { notFound } from '@core/errors';
 import type { Services } from '@server/platform/services';
 import { authenticate, type Identity } from '@server/store/accounts/authenticate';

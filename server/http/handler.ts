@@ -30,4 +30,4 @@ type Answer<Name extends CallName> = (typeof CALLS)[Name] extends { file: string
 
 export type Handler<Name extends CallName> = (context: Context<Name>) => Answer<Name>;
 
-export type Handlers = { [Name in CallName]: Handler<Name> };
+export type Handlers<Names extends CallName = CallName> = { [Name in Names]: Handler<Name> };

@@ -1,4 +1,5 @@
-import { CALLS, type Call } from '@core/api/calls';
+import type { Call } from '@core/api/call-shape';
+import { CALLS } from '@core/api/calls';
 import { LacreError } from '@core/errors';
 import { MAX_IDEMPOTENCY_KEY_LENGTH } from '@core/limits';
 import { sha256Hex } from '@evidence/pki/digest';

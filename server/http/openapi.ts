@@ -1,5 +1,6 @@
 import { routeOf, type CallName } from '@core/api/call';
-import { CALLS, type Call } from '@core/api/calls';
+import type { Call } from '@core/api/call-shape';
+import { CALLS } from '@core/api/calls';
 import { MAX_IDEMPOTENCY_KEY_LENGTH } from '@core/limits';
 import { User } from '@core/schemas/account';
 import { EnvelopeDocument } from '@core/schemas/document';

@@ -1,4 +1,4 @@
-import type { Call } from '@core/api/calls';
+import type { Call } from '@core/api/call-shape';
 import { LacreError } from '@core/errors';
 import type { Locale } from '@core/locale';
 import { validationIn } from '@core/messages/fields';

@@ -1,4 +1,5 @@
-import { CALLS, type Call } from '@core/api/calls';
+import type { Call } from '@core/api/call-shape';
+import { CALLS } from '@core/api/calls';
 import { LacreError, type Problem } from '@core/errors';
 import type { MultipartFile } from '@fastify/multipart';
 import type { ScratchFile } from '@server/platform/storage/storage';

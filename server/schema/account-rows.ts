@@ -10,6 +10,7 @@ export interface UserRow {
   locale: Locale;
   createdAt: string;
   suspendedAt: string | null;
+  closedAt: string | null;
 }
 
 export interface SignInCodeRow {
@@ -35,6 +36,8 @@ export type TokenKind = 'session' | 'api';
 export interface AccessTokenRow {
   id: string;
   userId: string;
+  /** Where a team owns it. `userId` is then the admin who made it. */
+  teamId: string | null;
   kind: TokenKind;
   name: string;
   tokenHash: string;
@@ -46,6 +49,8 @@ export interface AccessTokenRow {
 export interface WebhookRow {
   id: string;
   userId: string;
+  /** Where a team owns it. `userId` is then the admin who made it. */
+  teamId: string | null;
   url: string;
   secret: string;
   createdAt: string;

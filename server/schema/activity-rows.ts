@@ -8,6 +8,7 @@ export interface CommentRow {
   documentId: string;
   authorId: string;
   authorName: string;
+  bySenderSide: Flag | null;
   page: number;
   body: string;
   createdAt: string;
@@ -22,6 +23,8 @@ export interface EventRow {
   actorId: string | null;
   actorName: string | null;
   actorEmail: string | null;
+  /** The actor stays named after leaving the team. */
+  bySenderSide: Flag | null;
   /** A JSON object of strings. */
   details: string;
   createdAt: string;
@@ -30,7 +33,9 @@ export interface EventRow {
 /** One for each envelope that an address sees, so that an Inbox reads only its own. */
 export interface InboxEntryRow {
   envelopeId: string;
+  /** Or a team's own list: see `teamInbox`. */
   email: string;
+  teamId: string | null;
   folder: InboxFilter;
   updatedAt: string;
   /** The envelope's search text, where it is short enough to be indexed. */

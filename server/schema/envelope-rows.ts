@@ -13,8 +13,18 @@ import type { Flag } from '@server/platform/database/platform-tables';
 export interface EnvelopeRow {
   id: string;
   ownerId: string;
-  /** The creator's name at sending. Null in a draft. */
+  /** Null while it is a person's own. */
+  teamId: string | null;
+  /** Who follows it up: its creator, until they leave its team. */
+  assigneeId: string;
+  /** These four are as they were at sending, and null in a draft. */
   senderName: string | null;
+  senderEmail: string | null;
+  senderTeamName: string | null;
+  senderLogoId: string | null;
+  externalId: string | null;
+  bulkSendId: string | null;
+  sendMail: Flag;
   /** Counts every change to the envelope or its parts. */
   revision: number;
   title: string;
@@ -23,6 +33,7 @@ export interface EnvelopeRow {
   status: EnvelopeStatus;
   voidReason: string | null;
   voidCause: VoidCause | null;
+  voidedByName: string | null;
   /** The corrected copy that was sent as this one was voided. */
   replacedById: string | null;
   deadlineAt: string | null;
@@ -45,6 +56,8 @@ export interface ParticipantRow {
   envelopeId: string;
   /** The account that opened the envelope at this address. Nobody else can take its place. */
   userId: string | null;
+  /** That account is gone, and the address is told nothing more. */
+  accountClosed: Flag;
   email: string;
   name: string;
   role: Role;

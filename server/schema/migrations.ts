@@ -14,6 +14,9 @@ import { addMethodsAndMarks } from './0012-methods-and-marks';
 import { allowCorrections } from './0013-corrections';
 import { addEarlierSignatures } from './0014-earlier-signatures';
 import { protectBoundAccounts } from './0015-bound-accounts';
+import { createTeamTables } from './0016-teams';
+import { addSendersSide } from './0017-senders-side';
+import { addProgramsFields } from './0018-programs';
 
 export const MIGRATIONS: Migrations = {
   '0001-platform': createPlatformTables,
@@ -31,4 +34,7 @@ export const MIGRATIONS: Migrations = {
   '0013-corrections': allowCorrections,
   '0014-earlier-signatures': addEarlierSignatures,
   '0015-bound-accounts': protectBoundAccounts,
+  '0016-teams': createTeamTables,
+  '0017-senders-side': addSendersSide,
+  '0018-programs': addProgramsFields,
 };

@@ -26,6 +26,7 @@ export async function signalChange(
   emails: string[],
   { subject, envelopeId = '', revisionFor = () => null }: Signal,
 ): Promise<void> {
+  if (emails.length === 0) return;
   const counters = { lastPosition: 0, readPosition: 0, unreadCount: 0, lastChange: 1 };
   const feeds = await transaction
     .insertInto('feeds')

@@ -4,11 +4,13 @@ import { insertDocument, insertParticipant } from '@server/store/envelopes/save-
 import { copyMarks } from '@server/store/envelopes/save-marks';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { randomUUID } from 'node:crypto';
-import { createDraft } from './create-envelope';
+import { createDraft } from './create-draft';
 
 /** A new draft with the same contents. Stored files never change, so the copy shares them. */
 export function copyEnvelope(call: CallersWrite, source: StoredEnvelope): Promise<Envelope> {
   const { title, message, ordering, deadlineAt, reminderEveryDays } = source;
+  const { teamId, externalId, bulkSendId } = source;
+  const origin = { teamId, externalId, bulkSendId, sendMail: Boolean(source.sendMail) };
   const newIds = new Map<string, string>();
   function newId(oldId: string): string {
     const id = randomUUID();
@@ -18,7 +20,7 @@ export function copyEnvelope(call: CallersWrite, source: StoredEnvelope): Promis
 
   return createDraft(
     call,
-    { title, message, ordering, deadlineAt, reminderEveryDays },
+    { title, message, ordering, deadlineAt, reminderEveryDays, ...origin },
     async copy => {
       for (const document of source.documents) {
         await insertDocument(copy, { ...document, id: newId(document.id) });

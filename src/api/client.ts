@@ -1,5 +1,6 @@
 import type { CallInput, CallName, Method, Parsed } from '@core/api/call';
-import { CALLS, type Call } from '@core/api/calls';
+import type { Call } from '@core/api/call-shape';
+import { CALLS } from '@core/api/calls';
 import { sendCall, type ApiClient, type ApiRequest, type ApiResponse } from '@core/api/client';
 import { LacreError } from '@core/errors';
 import type { Locale } from '@core/locale';

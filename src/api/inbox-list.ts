@@ -1,5 +1,5 @@
 import type { InfiniteData } from '@tanstack/react-query';
-import type { InboxPage } from '@core/schemas/envelope';
+import type { InboxPage } from '@core/schemas/inbox';
 
 export interface ListedPage extends Omit<InboxPage, 'items'> {
   ids: string[];

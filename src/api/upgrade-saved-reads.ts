@@ -2,8 +2,9 @@ import { hashKey } from '@tanstack/react-query';
 import { correctableFields } from '@core/rules/corrections';
 import { may } from '@core/rules/permissions';
 import { isCreator, type Caller } from '@core/rules/state';
-import { PERMISSIONS, type Envelope, type InboxPage } from '@core/schemas/envelope';
+import { PERMISSIONS, type Envelope } from '@core/schemas/envelope';
 import type { FeedPage } from '@core/schemas/event';
+import type { InboxPage } from '@core/schemas/inbox';
 import { SAVED_READS_FORMAT, type SavedQuery, type SavedReads } from './offline-reads';
 import { queryKeys } from './query-keys';
 
@@ -11,11 +12,21 @@ import { queryKeys } from './query-keys';
 
 /** The revision is below any that the server gives, so its first reply replaces this copy. */
 function upgradeEnvelope(old: Envelope, owner: Caller): Envelope {
+  const creator = { id: old.ownerId, name: old.ownerName, email: old.ownerEmail };
+  const owned = { ...old, teamId: null, senderSide: [creator] };
   return {
     ...old,
     revision: 0,
+    teamId: null,
+    teamName: null,
+    teamLogoUrl: null,
+    assignee: isCreator(old, owner) ? creator : null,
+    externalId: null,
+    bulkSendId: null,
+    sendMail: true,
+    voidedByName: old.voidCause === 'creator' ? old.ownerName : null,
     sealingHeldUp: false,
-    myPermissions: PERMISSIONS.filter(permission => may(permission, old, owner)),
+    myPermissions: PERMISSIONS.filter(permission => may(permission, owned, owner)),
     marks: [],
     documents: old.documents.map(document => ({ ...document, earlierSignatureCount: null })),
     replacedById: null,

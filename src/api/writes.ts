@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { CallInput, CallName, Parsed } from '@core/api/call';
-import { CALLS, type Call } from '@core/api/calls';
+import type { Call } from '@core/api/call-shape';
+import { CALLS } from '@core/api/calls';
 import type { ApiClient } from '@core/api/client';
 import { Envelope } from '@core/schemas/envelope';
 import { callServer, currentToken, ensureSessionIs } from './client';

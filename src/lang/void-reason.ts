@@ -8,5 +8,8 @@ export function voidReasonText(envelope: Envelope): Translated {
   const rejecter = envelope.participants.find(({ status }) => status === 'rejected');
   return rejecter
     ? ENVELOPE_TEXTS.rejectedBy(rejecter.name, rejecter.rejectReason ?? '')
-    : ENVELOPE_TEXTS.voidedBy(envelope.ownerName || envelope.ownerEmail, envelope.voidReason ?? '');
+    : ENVELOPE_TEXTS.voidedBy(
+        envelope.voidedByName || envelope.ownerEmail,
+        envelope.voidReason ?? '',
+      );
 }

@@ -9,23 +9,17 @@ export const listComments: Handler<'listComments'> = async call => {
   const rows = await database
     .selectFrom('comments')
     .innerJoin('users', 'users.id', 'comments.authorId')
-    .select([
-      'comments.id',
-      'documentId',
-      'authorId',
-      'page',
-      'body',
-      'comments.createdAt',
-      'email',
-    ])
+    .select(['comments.id', 'documentId', 'authorId', 'page', 'body', 'comments.createdAt'])
+    .select(['email', 'authorName', 'bySenderSide'])
     .where('documentId', '=', call.params.id)
     .where('deletedAt', 'is', null)
     .orderBy('sequence')
     .execute();
   return {
-    items: rows.map(({ email, ...comment }) => ({
-      ...comment,
-      authorName: nameIn(envelope, email),
-    })),
+    items: rows.map(({ email, authorName, bySenderSide, ...comment }) => {
+      const author = { id: comment.authorId, email };
+      const asColleague = bySenderSide ? authorName : undefined;
+      return { ...comment, authorName: nameIn(envelope, author, asColleague) };
+    }),
   };
 };

@@ -1,5 +1,6 @@
 import { LacreError } from '@core/errors';
 import { MAX_COMMENTS } from '@core/limits';
+import { isOnSenderSide } from '@core/rules/state';
 import { changeEnvelope } from '@server/consequences/change-envelope';
 import type { Handler } from '@server/http/handler';
 import { inTransaction } from '@server/http/idempotency';
@@ -33,11 +34,15 @@ export const postComment: Handler<'postComment'> = inTransaction(async call => {
 
     await transaction
       .insertInto('comments')
-      .values({ ...comment, authorName: nameIn(envelope, caller.email) })
+      .values({
+        ...comment,
+        authorName: nameIn(envelope, caller),
+        bySenderSide: Number(isOnSenderSide(envelope, caller)),
+      })
       .execute();
     await saveDocument(transaction, documentId, { commentCount: commentCount + 1 });
     const details = { documentId, document: fileName, page: String(body.page) };
     return [{ type: 'commented', details }];
   });
-  return { ...comment, authorName: nameIn(after, caller.email) };
+  return { ...comment, authorName: nameIn(after, caller) };
 });

@@ -5,14 +5,15 @@ import type { Happening } from '@server/consequences/outcome';
 import type { Handler } from '@server/http/handler';
 import { inTransaction } from '@server/http/idempotency';
 import { parseParticipantChange } from '@server/http/parse-participant-change';
+import { nameIn } from '@server/store/envelopes/people';
 import { saveCorrection, type ParticipantChange } from '@server/store/envelopes/save-correction';
 import {
   saveAsVoided,
   saveEnvelope,
   type LockedEnvelope,
 } from '@server/store/envelopes/save-envelope';
-import { copyEnvelope } from './copy-envelope';
-import { sendDraft } from './send-envelope';
+import { sendDraft } from '@server/workflows/send-draft';
+import { copyEnvelope } from '@server/workflows/copy-envelope';
 
 /** A mistyped address must not keep the voided envelope, unless it has signed or approved it. */
 async function withdrawOldAddress(
@@ -33,7 +34,7 @@ export const correctAndResend: Handler<'correctAndResend'> = inTransaction(async
       throw new LacreError('invalid_request', { field: 'body' });
     }
     const withdrawal = await withdrawOldAddress(locked, change);
-    await saveAsVoided(locked, 'creator', reason);
+    await saveAsVoided(locked, 'creator', reason, nameIn(locked.envelope, call.caller));
     return [...withdrawal, { type: 'voided', details: { reason } }];
   });
 

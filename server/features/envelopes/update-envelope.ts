@@ -6,6 +6,7 @@ import { changeEnvelope } from '@server/consequences/change-envelope';
 import type { Happening } from '@server/consequences/outcome';
 import type { Handler } from '@server/http/handler';
 import { inTransaction } from '@server/http/idempotency';
+import { ensureMaySend } from '@server/store/accounts/ensure-sender';
 import { presentEnvelope } from '@server/store/envelopes/present-envelope';
 import {
   orderDocuments,
@@ -13,6 +14,7 @@ import {
   saveEnvelope,
   type LockedEnvelope,
 } from '@server/store/envelopes/save-envelope';
+import { teamIdOf } from '@server/store/teams/team-access';
 
 const SCHEDULE = ['deadlineAt', 'reminderEveryDays'] as const;
 
@@ -31,7 +33,8 @@ async function reschedule(
   if (isPastDeadline(wanted, new Date(now))) {
     throw new LacreError('deadline_passed', { field: 'deadlineAt' });
   }
-  await saveEnvelope(transaction, envelope.id, changes);
+  const { deadlineAt, reminderEveryDays } = wanted;
+  await saveEnvelope(transaction, envelope.id, { deadlineAt, reminderEveryDays });
   const details = Object.fromEntries(changed.map(field => [field, String(wanted[field] ?? '-')]));
   return [{ type: 'rescheduled', details }];
 }
@@ -45,7 +48,7 @@ function checkOrder(ids: string[], parts: { id: string }[], field: string): void
 
 async function editDraft(
   { transaction, envelope, now }: LockedEnvelope,
-  { documentOrder, participantOrder, ...fields }: EnvelopeChanges,
+  { documentOrder, participantOrder, sendMail, ...fields }: EnvelopeChanges,
 ): Promise<Happening[]> {
   if (documentOrder) {
     checkOrder(documentOrder, envelope.documents, 'documentOrder');
@@ -55,18 +58,25 @@ async function editDraft(
     checkOrder(participantOrder, envelope.participants, 'participantOrder');
     await orderParticipants(transaction, participantOrder);
   }
-  await saveEnvelope(transaction, envelope.id, { ...fields, updatedAt: now });
+  await saveEnvelope(transaction, envelope.id, {
+    ...fields,
+    sendMail: Number(sendMail ?? envelope.sendMail),
+    updatedAt: now,
+  });
   return [{ type: 'edited' }];
 }
 
 export const updateEnvelope: Handler<'updateEnvelope'> = inTransaction(async call => {
   const { caller, params, body } = call;
-  const after = await changeEnvelope(call, params.id, 'read', locked => {
+  const after = await changeEnvelope(call, params.id, 'read', async locked => {
     if (isScheduleAlone(body) && may('manage', locked.envelope, caller)) {
       return reschedule(locked, body);
     }
     refuseIf(refusalOf('edit', locked.envelope, caller));
-    return editDraft(locked, body);
+    if (body.teamId === undefined) return editDraft(locked, body);
+    const teamId = teamIdOf(caller, body.teamId);
+    await ensureMaySend(call, teamId);
+    return editDraft(locked, { ...body, teamId });
   });
   return presentEnvelope(after, call);
 });

@@ -28,6 +28,7 @@ async function readEntries(
     .innerJoin('events', 'events.sequence', 'feedEntries.eventSequence')
     .select(['position', 'yourTurn', 'unread'])
     .select(['id', 'envelopeId', 'type', 'actorId', 'actorEmail', 'details', 'createdAt'])
+    .select(['actorName', 'bySenderSide'])
     .select(row => {
       const envelope = row
         .selectFrom('envelopes')
@@ -51,6 +52,7 @@ async function readEntries(
   return rows.map(row => {
     const details = JSON.parse(row.details) as Record<string, string>;
     const { subject, reason, documentId, document, page } = details;
+    const unlisted = row.bySenderSide ? row.actorName : row.actorEmail && masked(row.actorEmail);
     return {
       id: row.id,
       cursor: String(row.position),
@@ -59,7 +61,7 @@ async function readEntries(
       type: row.type,
       actorId: row.actorId,
       // What `nameIn` would answer, without loading up to fifty envelopes.
-      actorName: row.senderName ?? row.listedName ?? (row.actorEmail && masked(row.actorEmail)),
+      actorName: row.senderName ?? row.listedName ?? unlisted,
       subjectName: subject ?? null,
       reason: reason ?? null,
       documentId: documentId ?? null,

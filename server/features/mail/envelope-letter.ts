@@ -32,6 +32,7 @@ function factsOf(envelope: StoredEnvelope, locale: Locale, reader?: ParticipantR
     character: reader?.character ? CHARACTER_NAMES[reader.character][locale] : '',
     company: (reader && companyOf(reader)) ?? '',
     deadline: deadlineAt ? new Date(deadlineAt).toLocaleString(locale, format) : '',
+    voider: envelope.voidedByName ?? '',
     rejecter: participants.find(({ status }) => status === 'rejected')?.name ?? '',
   };
 }

@@ -11,6 +11,7 @@ export interface Facts {
   /** Whom the reader represents. Empty where the sender named nobody. */
   company: string;
   deadline: string;
+  voider: string;
   rejecter: string;
 }
 
@@ -37,6 +38,7 @@ function english({
   character,
   company,
   deadline,
+  voider,
   rejecter,
 }: Facts): Words {
   const documents = documentCount === 1 ? '1 document' : `${documentCount} documents`;
@@ -79,7 +81,7 @@ function english({
     },
     voided: {
       subject: `“${title}” was voided`,
-      creator: `${sender} voided “${title}” for this reason:`,
+      creator: `${voider} voided “${title}” for this reason:`,
       rejection: `${rejecter} rejected “${title}”, so it was voided. This is the reason:`,
       deadline: `“${title}” was voided because its deadline passed before everyone had signed.`,
       label: 'Open the envelope',
@@ -87,7 +89,7 @@ function english({
     },
     replaced: {
       subject: `“${title}” was corrected and sent again`,
-      opening: `${sender} voided “${title}” to correct a participant’s details, and sent it again with the same documents. This is the reason:`,
+      opening: `${voider} voided “${title}” to correct a participant’s details, and sent it again with the same documents. This is the reason:`,
       label: 'Open the new envelope',
       again:
         'Your signature stays with the voided envelope and does not carry over. We will ask for it again when it is your turn.',
@@ -112,6 +114,7 @@ function spanish({
   character,
   company,
   deadline,
+  voider,
   rejecter,
 }: Facts): Words {
   const documents = documentCount === 1 ? '1 documento' : `${documentCount} documentos`;
@@ -154,7 +157,7 @@ function spanish({
     },
     voided: {
       subject: `Se anuló “${title}”`,
-      creator: `${sender} anuló “${title}” por este motivo:`,
+      creator: `${voider} anuló “${title}” por este motivo:`,
       rejection: `${rejecter} rechazó “${title}”, por lo que el sobre quedó anulado. Este es el motivo:`,
       deadline: `Se anuló “${title}” porque la fecha límite pasó antes de que todos firmaran.`,
       label: 'Abrir el sobre',
@@ -162,7 +165,7 @@ function spanish({
     },
     replaced: {
       subject: `“${title}” se corrigió y se envió de nuevo`,
-      opening: `${sender} anuló “${title}” para corregir los datos de un participante y lo envió de nuevo con los mismos documentos. Este es el motivo:`,
+      opening: `${voider} anuló “${title}” para corregir los datos de un participante y lo envió de nuevo con los mismos documentos. Este es el motivo:`,
       label: 'Abrir el sobre nuevo',
       again:
         'Tu firma se queda en el sobre anulado y no pasa al nuevo. Te la pediremos otra vez cuando sea tu turno.',

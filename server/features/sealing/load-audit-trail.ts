@@ -3,7 +3,7 @@ import { CORRECTABLE_FIELDS, SIGNING_METHODS } from '@core/schemas/participant';
 import type { AuditEvent } from '@evidence/package/manifest';
 import type { Database } from '@server/platform/database/database';
 import type { EventRow } from '@server/schema/activity-rows';
-import { addressesOf, masked, nameIn } from '@server/store/envelopes/people';
+import { masked, nameIn } from '@server/store/envelopes/people';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 
 type Details = AuditEvent['details'];
@@ -55,24 +55,27 @@ const SEALED_EVENTS: Partial<Record<EventType, DetailsRule>> = {
   reminded: dropFormerNames,
 };
 
-function actorAt(email: string, envelope: StoredEnvelope): AuditEvent['actor'] {
+function actorOf(event: EventRow, envelope: StoredEnvelope): AuditEvent['actor'] {
+  const { actorId: id, actorEmail: email, actorName, bySenderSide } = event;
+  if (!id || !email) return null;
   const participant = envelope.participants.find(each => each.email === email);
   const signature = envelope.signatures.find(each => each.participantId === participant?.id);
+  const asColleague = bySenderSide && actorName ? actorName : undefined;
   return {
     // Evidence names a signatory as their certificate does, never as anyone typed.
-    name: signature?.certHolderName ?? nameIn(envelope, email),
-    email: addressesOf(envelope).includes(email) ? email : masked(email),
+    name: signature?.certHolderName ?? nameIn(envelope, { id, email }, asColleague),
+    email: participant || bySenderSide || id === envelope.ownerId ? email : masked(email),
   };
 }
 
 function sealedEvent(event: EventRow, envelope: StoredEnvelope): AuditEvent[] {
-  const { type, createdAt, actorEmail } = event;
+  const { type, createdAt } = event;
   const details = SEALED_EVENTS[type]?.(JSON.parse(event.details) as Details, envelope);
   if (!details) return [];
   const given = Object.entries(details).filter((entry): entry is [string, string] =>
     Boolean(entry[1]),
   );
-  const actor = actorEmail ? actorAt(actorEmail, envelope) : null;
+  const actor = actorOf(event, envelope);
   return [{ type, at: createdAt, actor, details: Object.fromEntries(given) }];
 }
 

@@ -1,4 +1,5 @@
 import { LacreError } from '@core/errors';
+import type { Caller } from '@core/rules/state';
 import type { Database } from '@server/platform/database/database';
 import type { Services } from '@server/platform/services';
 import { HOUR_MS, MINUTE_MS } from '@server/platform/time';
@@ -7,7 +8,7 @@ import { signalChange } from '../change-signals';
 import { expiryOf, hashSecret } from './tokens';
 
 export interface Identity {
-  caller: UserRow;
+  caller: UserRow & Caller;
   tokenId: string;
 }
 
@@ -40,6 +41,7 @@ export async function authenticate(
     .select([
       'token.id as tokenId',
       'token.createdAt as issuedAt',
+      'token.teamId as onlyTeamId',
       'kind',
       'lastUsedAt',
       'expiresAt',

@@ -1,6 +1,6 @@
 import { correctableFields } from '@core/rules/corrections';
 import { may } from '@core/rules/permissions';
-import { isCreator, type Caller } from '@core/rules/state';
+import { isOnSenderSide, type Caller } from '@core/rules/state';
 import { actionFor } from '@core/rules/turn';
 import { participantWarnings } from '@core/rules/warnings';
 import type { EnvelopeDocument } from '@core/schemas/document';
@@ -9,6 +9,7 @@ import type { Participant } from '@core/schemas/participant';
 import type { Signature } from '@core/schemas/signature';
 import type { Services } from '@server/platform/services';
 import type { DocumentRow, ParticipantRow } from '@server/schema/envelope-rows';
+import { logoUrlOf } from '../teams/logo-url';
 import { invitationUrlOf } from './invitations';
 import type { SignatureFacts, StoredEnvelope } from './stored-envelope';
 
@@ -41,7 +42,7 @@ function presentParticipant(
   { caller, services }: Reader,
 ): Participant {
   const { mailOccasion: occasion, mailStatus: status } = row;
-  const forCreator = isCreator(envelope, caller);
+  const forSender = isOnSenderSide(envelope, caller);
   return {
     id: row.id,
     envelopeId: row.envelopeId,
@@ -59,12 +60,12 @@ function presentParticipant(
     viewedAt: row.viewedAt,
     actedAt: row.actedAt,
     rejectReason: row.rejectReason,
-    mailUndelivered: forCreator && Boolean(row.mailUndelivered),
-    lastMail: forCreator && occasion && status ? { occasion, status } : null,
+    mailUndelivered: forSender && Boolean(row.mailUndelivered),
+    lastMail: forSender && occasion && status ? { occasion, status } : null,
     invitationUrl:
-      forCreator && envelope.status !== 'draft' ? invitationUrlOf(row, services.settings) : null,
-    correctableFields: forCreator ? correctableFields(envelope, row) : [],
-    warnings: forCreator ? participantWarnings(row, envelope.participants) : [],
+      forSender && envelope.status !== 'draft' ? invitationUrlOf(row, services.settings) : null,
+    correctableFields: forSender ? correctableFields(envelope, row) : [],
+    warnings: forSender ? participantWarnings(row, envelope.participants) : [],
   };
 }
 
@@ -90,18 +91,27 @@ function presentSignature(row: SignatureFacts): Signature {
 export function presentEnvelope(envelope: StoredEnvelope, reader: Reader): Envelope {
   const { caller } = reader;
   const { documents, participants, signatures } = envelope;
+  const forSender = isOnSenderSide(envelope, caller);
   return {
     id: envelope.id,
     revision: envelope.revision,
     ownerId: envelope.ownerId,
     ownerName: envelope.ownerName,
     ownerEmail: envelope.ownerEmail,
+    teamId: forSender ? envelope.teamId : null,
+    teamName: envelope.teamName,
+    teamLogoUrl: logoUrlOf(envelope.logoId, reader.services.settings),
+    assignee: forSender ? envelope.assignee : null,
+    externalId: forSender ? envelope.externalId : null,
+    bulkSendId: forSender ? envelope.bulkSendId : null,
+    sendMail: Boolean(envelope.sendMail),
     title: envelope.title,
     message: envelope.message,
     ordering: envelope.ordering,
     status: envelope.status,
     voidReason: envelope.voidReason,
     voidCause: envelope.voidCause,
+    voidedByName: envelope.voidedByName,
     replacedById: envelope.replacedById,
     deadlineAt: envelope.deadlineAt,
     reminderEveryDays: envelope.reminderEveryDays,

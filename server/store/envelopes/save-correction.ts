@@ -14,6 +14,7 @@ export interface ParticipantChange {
 const NOT_YET_INVITED = {
   status: 'pending',
   userId: null,
+  accountClosed: 0,
   viewedAt: null,
   mailOccasion: null,
   mailStatus: null,

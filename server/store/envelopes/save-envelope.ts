@@ -20,7 +20,7 @@ export interface LockedEnvelope {
 /** Returns the new draft's id. */
 export async function insertDraft(
   transaction: Database,
-  fields: NewEnvelope & Pick<EnvelopeRow, 'ownerId' | 'createdAt'>,
+  { sendMail = true, ...fields }: NewEnvelope & Pick<EnvelopeRow, 'ownerId' | 'createdAt'>,
 ): Promise<string> {
   const id = randomUUID();
   await transaction
@@ -29,6 +29,8 @@ export async function insertDraft(
       reminderEveryDays: DEFAULT_REMINDER_DAYS,
       ...fields,
       id,
+      assigneeId: fields.ownerId,
+      sendMail: Number(sendMail),
       status: 'draft',
       revision: 0,
       marksJson: '[]',
@@ -51,8 +53,9 @@ export function saveAsVoided(
   { transaction, envelope, now }: LockedEnvelope,
   voidCause: VoidCause,
   voidReason: string,
+  voidedByName?: string,
 ): Promise<void> {
-  const fields = { status: 'voided', voidCause, voidReason, voidedAt: now } as const;
+  const fields = { status: 'voided', voidCause, voidReason, voidedByName, voidedAt: now } as const;
   return saveEnvelope(transaction, envelope.id, fields);
 }
 
@@ -72,6 +75,7 @@ export async function insertParticipant(
       envelopeId: envelope.id,
       status: 'pending',
       mailUndelivered: 0,
+      accountClosed: 0,
       invitationToken: newInvitationToken(),
     })
     .execute();

@@ -7,6 +7,7 @@ import type {
   ParticipantRow,
   SignatureRow,
 } from '@server/schema/envelope-rows';
+import { loadColleagues, teamSideOf, type Account } from './sender-side';
 
 export type SignatureFacts = Omit<
   SignatureRow,
@@ -15,23 +16,30 @@ export type SignatureFacts = Omit<
 
 /** An envelope's rows, less the bytes of its evidence. It fits the rules in core. */
 export interface StoredEnvelope extends Omit<EnvelopeRow, 'marksJson'> {
-  /** The name that it was sent under or, for a draft, would be. */
+  /** These four are what it was sent under or, for a draft, would be. */
   ownerName: string;
   ownerEmail: string;
+  teamName: string | null;
+  logoId: string | null;
+  /** The accounts that act for its sender now. */
+  senderSide: Account[];
+  /** The one of them who follows it up. */
+  assignee: Account | null;
   documents: DocumentRow[];
   participants: ParticipantRow[];
   signatures: SignatureFacts[];
   marks: Mark[];
 }
 
-/** In the order of `ids`, with four queries however many there are. */
+/** In the order of `ids`, with at most five queries however many there are. */
 export async function loadEnvelopes(database: Database, ids: string[]): Promise<StoredEnvelope[]> {
   if (ids.length === 0) return [];
   const envelopes = await database
     .selectFrom('envelopes')
     .innerJoin('users', 'users.id', 'envelopes.ownerId')
+    .leftJoin('teams', 'teams.id', 'envelopes.teamId')
     .selectAll('envelopes')
-    .select(['users.fullName as accountName', 'users.email as ownerEmail'])
+    .select(['fullName', 'email', 'closedAt', 'teams.name as teamName', 'logoId'])
     .where('envelopes.id', 'in', ids)
     .execute();
   const participants = await database
@@ -55,17 +63,27 @@ export async function loadEnvelopes(database: Database, ids: string[]): Promise<
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
+  const colleagues = await loadColleagues(database, envelopes);
 
   return envelopes
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
-    .map(({ accountName, marksJson, ...envelope }) => {
+    .map(({ fullName, email, closedAt, teamName, logoId, marksJson, ...envelope }) => {
       const isOwn = (row: { envelopeId: string }): boolean => row.envelopeId === envelope.id;
+      const isDraft = envelope.status === 'draft';
       const people = participants.filter(isOwn);
+      const creator = { id: envelope.ownerId, email, name: fullName || email };
       // A creator who takes part goes by the name that they listed, so that they have only one.
-      const listedName = people.find(({ email }) => email === envelope.ownerEmail)?.name;
+      const listedName = people.find(person => person.email === email)?.name;
+      const ownSide = closedAt ? [] : [creator];
+      const senderSide = envelope.teamId ? teamSideOf(envelope, colleagues) : ownSide;
       return {
         ...envelope,
-        ownerName: envelope.senderName ?? listedName ?? (accountName || envelope.ownerEmail),
+        ownerName: envelope.senderName ?? listedName ?? creator.name,
+        ownerEmail: envelope.senderEmail ?? email,
+        teamName: isDraft ? teamName : envelope.senderTeamName,
+        logoId: isDraft ? logoId : envelope.senderLogoId,
+        senderSide,
+        assignee: senderSide.find(({ id }) => id === envelope.assigneeId) ?? null,
         participants: people,
         documents: documents.filter(isOwn),
         signatures: signatures.filter(isOwn),

@@ -3,11 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { displayEmail } from '@core/email';
 import { signedWithCompanyCredential } from '@core/format-1/signer';
 import { SOURCE_NAMES } from '@core/messages/terms';
-import { isCreator } from '@core/rules/state';
 import type { Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
 import { Text } from '@/components/Text';
-import { useAccount } from '@/contexts/account';
 import { useLocale, useTexts } from '@/contexts/language';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { onBehalfText } from '@/lang/participant';
@@ -23,7 +21,6 @@ interface Props {
 export function ParticipantFacts({ envelope, participant }: Props): ReactNode {
   const t = useTexts(ENVELOPE_TEXTS);
   const locale = useLocale();
-  const user = useAccount();
   const { id, email, character, expectedTaxId } = participant;
 
   function certificatesWord(): string | null {
@@ -49,7 +46,7 @@ export function ParticipantFacts({ envelope, participant }: Props): ReactNode {
 
   return (
     <>
-      {isCreator(envelope, user) && (
+      {envelope.myPermissions.includes('track') && (
         <Text selectable variant="caption" tone="neutral">
           {joinWithDots(displayEmail(email), expectedTaxId)}
         </Text>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { displayEmail } from '@core/email';
-import { isCreator } from '@core/rules/state';
 import { actingOrder, participantsInTurn } from '@core/rules/turn';
 import type { Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
@@ -108,7 +107,9 @@ export function ParticipantProgress({ envelope, onCorrect }: Props): ReactNode {
 
   function observerRow(observer: Participant): ReactNode {
     const { title, detail } = summaryOf(observer);
-    const address = isCreator(envelope, user) ? `\n${displayEmail(observer.email)}` : '';
+    const address = envelope.myPermissions.includes('track')
+      ? `\n${displayEmail(observer.email)}`
+      : '';
     return (
       <View key={observer.id}>
         <Row icon="person-outline" title={title} subtitle={detail + address} />

@@ -34,6 +34,9 @@ export const EndedSession = v.object({
   tokenHash: v.pipe(Sha256, v.description('The SHA-256 of the session’s token.')),
 });
 
+export const SESSION_END_CAUSES = ['signed_out_everywhere', 'account_closed'] as const;
+export type SessionEndCause = (typeof SESSION_END_CAUSES)[number];
+
 export const UserChanges = v.partial(
   v.object({ fullName: Name, taxId: orBlank(TaxId), locale: v.picklist(LOCALES) }),
 );

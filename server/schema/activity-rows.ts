@@ -37,9 +37,21 @@ export interface InboxEntryRow {
   email: string;
   teamId: string | null;
   folder: InboxFilter;
+  /** The rest are the envelope's own, the same in each of its entries. */
   updatedAt: string;
+  senderId: string;
+  sentAt: string | null;
+  externalId: string | null;
+  bulkSendId: string | null;
   /** The envelope's search text, where it is short enough to be indexed. */
   shortSearchText: string | null;
+}
+
+/** PostgreSQL refuses an index entry of more than about 2,700 bytes. */
+const MAX_INDEXED_BYTES = 2000;
+
+export function shortSearchTextOf(searchText: string): string | null {
+  return Buffer.byteLength(searchText) <= MAX_INDEXED_BYTES ? searchText : null;
 }
 
 /** One address's counters. Its row is the lock that puts that address's news in order. */

@@ -2,6 +2,8 @@ export const MAX_PDF_BYTES = 25 * 1024 * 1024;
 export const MAX_AUTOGRAPH_BYTES = 512 * 1024;
 /** In pixels. */
 export const MAX_AUTOGRAPH_SIDE = 4096;
+export const MAX_LOGO_BYTES = 20 * 1024 * 1024;
+export const MAX_LOGO_MEGAPIXELS = 40;
 /** SAT's files are under 2 KB. This leaves room for a PEM with its chain and a text dump. */
 export const MAX_CREDENTIAL_FILE_BYTES = 64 * 1024;
 export const MAX_DOCUMENTS = 20;

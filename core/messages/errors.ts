@@ -3,6 +3,8 @@ import {
   MAX_COMMENTS,
   MAX_DOCUMENTS,
   MAX_FOLLOW_UPS,
+  MAX_LOGO_BYTES,
+  MAX_LOGO_MEGAPIXELS,
   MAX_MARKS,
   MAX_PARTICIPANTS,
   MAX_PDF_BYTES,
@@ -11,6 +13,7 @@ import {
 } from '../limits';
 import type { Translated } from '../locale';
 
+const MAX_LOGO_MEGABYTES = MAX_LOGO_BYTES / 1024 / 1024;
 const MAX_PDF_MEGABYTES = MAX_PDF_BYTES / 1024 / 1024;
 
 /** One for each `Problem` in errors.ts. */
@@ -187,6 +190,26 @@ export const ERROR_MESSAGES = {
   autograph_unusable: {
     en: 'The autograph is blank or cannot be read. Draw it again',
     es: 'La firma autógrafa está en blanco o no se puede leer. Trázala de nuevo',
+  },
+  logo_not_picture: {
+    en: 'A logo must be a PNG or a JPEG. Save yours as one, or take a screenshot of it',
+    es: 'El logotipo debe ser PNG o JPEG. Guárdalo en uno de esos formatos o tómale una captura de pantalla',
+  },
+  logo_damaged: {
+    en: 'This picture cannot be read. Open it, save it again as a PNG and choose that file',
+    es: 'No se puede leer esta imagen. Ábrela, guárdala de nuevo como PNG y elige ese archivo',
+  },
+  logo_blank: {
+    en: 'This picture is blank. Choose another',
+    es: 'Esta imagen está en blanco. Elige otra',
+  },
+  logo_too_large: {
+    en: `A logo can have up to ${MAX_LOGO_MEGABYTES} MB and ${MAX_LOGO_MEGAPIXELS} megapixels. Choose a smaller copy`,
+    es: `El logotipo puede tener hasta ${MAX_LOGO_MEGABYTES} MB y ${MAX_LOGO_MEGAPIXELS} megapíxeles. Elige una copia más pequeña`,
+  },
+  nobody_to_remind: {
+    en: 'The account of whoever must act was closed. Correct that participant first',
+    es: 'Se dio de baja la cuenta de quien debe actuar. Corrige primero a ese participante',
   },
   mark_without_signer: {
     en: 'A mark must be for a signatory or a reviewer of this envelope',

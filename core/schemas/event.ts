@@ -18,6 +18,7 @@ export const EVENT_TYPES = [
   'rescheduled',
   'mail_undelivered',
   'duplicated',
+  'account_closed',
 ] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
 

@@ -53,6 +53,7 @@ export const PARTICIPANT_WARNINGS = [
   'tax_id_check_digit',
   'company_check_digit',
   'shared_tax_id',
+  'account_closed',
 ] as const;
 export type ParticipantWarning = (typeof PARTICIPANT_WARNINGS)[number];
 
@@ -99,7 +100,9 @@ export const Participant = v.object({
   ),
   warnings: v.pipe(
     v.array(v.picklist(PARTICIPANT_WARNINGS)),
-    v.description('What looks mistyped. It stops nothing. Told to the creator alone.'),
+    v.description(
+      'What looks mistyped, or that their account was closed. Told to the creator alone.',
+    ),
   ),
 });
 export type Participant = v.InferOutput<typeof Participant>;

@@ -33,7 +33,12 @@ export function hasHappened({ happenings }: Outcome, type: Happening['type']): b
   return happenings.some(happening => happening.type === type);
 }
 
-const SENDERS_OWN: Happening['type'][] = ['duplicated', 'mail_undelivered', 'mail_settled'];
+const SENDERS_OWN: Happening['type'][] = [
+  'duplicated',
+  'mail_undelivered',
+  'account_closed',
+  'mail_settled',
+];
 
 /** Whether it concerns the sender's side alone, so that no participant may learn of it. */
 export function isSendersOwn({ type }: Happening): boolean {
@@ -42,9 +47,12 @@ export function isSendersOwn({ type }: Happening): boolean {
 
 /** Those who are asked to act now: their turn has come, at this address, or they are reminded. */
 export function calledToAct(outcome: Outcome): ParticipantRow[] {
-  return hasHappened(outcome, 'reminded')
-    ? participantsInTurn(outcome.after)
-    : participantsCalled(outcome.before, outcome.after);
+  const { before, after } = outcome;
+  const reachable = participantsInTurn(after).filter(({ accountClosed }) => !accountClosed);
+  if (hasHappened(outcome, 'reminded')) return reachable;
+  const called = participantsCalled(before, after);
+  const wereClosed = before.participants.filter(row => row.accountClosed).map(({ id }) => id);
+  return reachable.filter(row => called.includes(row) || wereClosed.includes(row.id));
 }
 
 /** Queues work for the envelope, to commit with the operation. It counts as its creator's. */

@@ -1,4 +1,5 @@
 import type { Locale } from '@core/locale';
+import type { SessionEndCause } from '@core/schemas/account';
 import type { WebhookFailure } from '@core/schemas/integration';
 import type { Flag } from '@server/platform/database/platform-tables';
 
@@ -28,6 +29,15 @@ export interface SignInCodeRow {
 export interface SignInNetworkRow {
   /** A hash of the e-mail and a network from which its owner has signed in. */
   id: string;
+  email: string | null;
+  expiresAt: string;
+}
+
+/** A session that was ended from afar, so that its device can learn why. It names nobody. */
+export interface EndedSessionRow {
+  /** The hash of its token. */
+  id: string;
+  cause: SessionEndCause;
   expiresAt: string;
 }
 
@@ -63,6 +73,7 @@ export interface WebhookRow {
 export interface IdempotentReplyRow {
   /** A hash of the caller and their key. */
   id: string;
+  userId: string | null;
   /** The request's hash and its reply, encrypted with what only the caller holds. */
   ciphertext: Uint8Array;
   expiresAt: string;
@@ -73,6 +84,7 @@ declare module '@server/platform/database/platform-tables' {
     users: UserRow;
     signInCodes: SignInCodeRow;
     signInNetworks: SignInNetworkRow;
+    endedSessions: EndedSessionRow;
     accessTokens: AccessTokenRow;
     webhooks: WebhookRow;
     idempotentReplies: IdempotentReplyRow;

@@ -8,6 +8,7 @@ declare module '@server/platform/jobs/job-queue' {
     'remind-when-due': { envelopeId: string };
     'enforce-deadline': { envelopeId: string };
     'discard-file': { key: string };
+    'discard-logo': { logoId: string };
     'sweep-sign-ins': null;
     'sweep-idempotent-replies': null;
     'sweep-purchases': null;

@@ -17,6 +17,7 @@ import { protectBoundAccounts } from './0015-bound-accounts';
 import { createTeamTables } from './0016-teams';
 import { addSendersSide } from './0017-senders-side';
 import { addProgramsFields } from './0018-programs';
+import { prepareClosingAccounts } from './0020-closing-accounts';
 
 export const MIGRATIONS: Migrations = {
   '0001-platform': createPlatformTables,
@@ -37,4 +38,5 @@ export const MIGRATIONS: Migrations = {
   '0016-teams': createTeamTables,
   '0017-senders-side': addSendersSide,
   '0018-programs': addProgramsFields,
+  '0020-closing-accounts': prepareClosingAccounts,
 };

@@ -77,7 +77,7 @@ export async function saveReply(
   const fields = { ciphertext: encrypt(stored, key), expiresAt: later(now, DAY_MS) };
   await transaction
     .insertInto('idempotentReplies')
-    .values({ id: idOf(key), ...fields })
+    .values({ id: idOf(key), userId: key.userId, ...fields })
     // One that has expired may not have been swept yet.
     .onConflict(conflict => conflict.column('id').doUpdateSet(fields))
     .execute();

@@ -1,17 +1,21 @@
 import { LacreError } from '@core/errors';
 import { changedFields } from '@core/rules/corrections';
+import type { Envelope } from '@core/schemas/envelope';
 import { changeEnvelope } from '@server/consequences/change-envelope';
 import type { Happening } from '@server/consequences/outcome';
 import type { Handler } from '@server/http/handler';
 import { inTransaction } from '@server/http/idempotency';
 import { parseParticipantChange } from '@server/http/parse-participant-change';
+import type { Database } from '@server/platform/database/database';
 import { nameIn } from '@server/store/envelopes/people';
 import { saveCorrection, type ParticipantChange } from '@server/store/envelopes/save-correction';
 import {
   saveAsVoided,
   saveEnvelope,
+  saveParticipant,
   type LockedEnvelope,
 } from '@server/store/envelopes/save-envelope';
+import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { sendDraft } from '@server/workflows/send-draft';
 import { copyEnvelope } from '@server/workflows/copy-envelope';
 
@@ -23,6 +27,18 @@ async function withdrawOldAddress(
   if (email === stored.email || stored.status === 'done') return [];
   const details = await saveCorrection(transaction, { stored, wanted: { ...stored, email } });
   return [{ type: 'corrected', details }];
+}
+
+/** The copy goes out unseen, so it must not reach whoever now holds a closed account's address. */
+async function keepClosedPlaces(
+  transaction: Database,
+  voided: StoredEnvelope,
+  copy: Envelope,
+): Promise<void> {
+  for (const { email, userId, accountClosed } of voided.participants) {
+    const place = accountClosed && copy.participants.find(each => each.email === email);
+    if (place) await saveParticipant(transaction, place.id, { userId, accountClosed });
+  }
 }
 
 /** Voids an envelope and sends a corrected copy, which everyone signs anew: all of that or none. */
@@ -44,5 +60,6 @@ export const correctAndResend: Handler<'correctAndResend'> = inTransaction(async
   );
   const copy = await copyEnvelope(call, { ...voided, participants });
   await saveEnvelope(call.transaction, voided.id, { replacedById: copy.id });
+  await keepClosedPlaces(call.transaction, voided, copy);
   return sendDraft(call, copy.id);
 });

@@ -26,6 +26,6 @@ export async function findInvitation(
     .executeTakeFirstOrThrow(notFound);
   const envelope = await loadEnvelope(database, envelopeId);
   const participant = envelope.participants.find(row => row.invitationToken === token);
-  if (!participant || envelope.status === 'draft') throw notFound();
+  if (!participant || participant.accountClosed || envelope.status === 'draft') throw notFound();
   return { envelope, participant };
 }

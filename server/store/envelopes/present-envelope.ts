@@ -36,12 +36,19 @@ function presentDocument(row: DocumentRow): EnvelopeDocument {
   };
 }
 
+function warningsOf(row: ParticipantRow, envelope: StoredEnvelope): Participant['warnings'] {
+  const warnings = participantWarnings(row, envelope.participants);
+  const isGone = row.accountClosed && envelope.status === 'in_progress' && !row.actedAt;
+  return isGone ? ['account_closed', ...warnings] : warnings;
+}
+
 function presentParticipant(
   row: ParticipantRow,
   envelope: StoredEnvelope,
   { caller, services }: Reader,
 ): Participant {
   const { mailOccasion: occasion, mailStatus: status } = row;
+  const hasLink = envelope.status !== 'draft' && !row.accountClosed;
   const forSender = isOnSenderSide(envelope, caller);
   return {
     id: row.id,
@@ -62,10 +69,9 @@ function presentParticipant(
     rejectReason: row.rejectReason,
     mailUndelivered: forSender && Boolean(row.mailUndelivered),
     lastMail: forSender && occasion && status ? { occasion, status } : null,
-    invitationUrl:
-      forSender && envelope.status !== 'draft' ? invitationUrlOf(row, services.settings) : null,
+    invitationUrl: forSender && hasLink ? invitationUrlOf(row, services.settings) : null,
     correctableFields: forSender ? correctableFields(envelope, row) : [],
-    warnings: forSender ? participantWarnings(row, envelope.participants) : [],
+    warnings: forSender ? warningsOf(row, envelope) : [],
   };
 }
 

@@ -21,17 +21,20 @@ const NOT_YET_INVITED = {
   mailUndelivered: 0,
 } as const;
 
+/** Frees a place for whoever now holds its address, under a new link. */
+export function saveAsUninvited(transaction: Database, participantId: string): Promise<void> {
+  const fields = { ...NOT_YET_INVITED, invitationToken: newInvitationToken() };
+  return saveParticipant(transaction, participantId, fields);
+}
+
 /** Changes a participant of a sent envelope, and returns the details for the audit trail. */
 export async function saveCorrection(
   transaction: Database,
   { stored, wanted }: ParticipantChange,
 ): Promise<Record<string, string>> {
   const changed = changedFields(stored, wanted);
-  const afresh = changed.includes('email') && {
-    ...NOT_YET_INVITED,
-    invitationToken: newInvitationToken(),
-  };
-  await saveParticipant(transaction, stored.id, { ...wanted, ...afresh });
+  await saveParticipant(transaction, stored.id, wanted);
+  if (changed.includes('email')) await saveAsUninvited(transaction, stored.id);
 
   const details: Record<string, string> = { subject: wanted.name };
   for (const field of changed)

@@ -16,6 +16,11 @@ export const MAX_FOLLOW_UPS = 500;
 export const MAX_WEBHOOKS = 10;
 /** The participants of all the envelopes that one account sends. */
 export const MAX_RECIPIENTS_AN_HOUR = 10_000;
+/** Those of its bulk sends count apart, so that a batch never blocks a single envelope. */
+export const MAX_BULK_RECIPIENTS_AN_HOUR = 20_000;
+/** Of one person, or of one team. */
+export const MAX_TEMPLATES = 200;
+export const MAX_FIELDS = 500;
 
 /**
  * The largest evidence file. The original is in it loose, attached, and as a reading copy of up to

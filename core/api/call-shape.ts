@@ -8,8 +8,8 @@ export interface Call {
   access?: 'open' | 'session';
   query?: Fields;
   body?: Fields;
-  /** The parts of a multipart body, in order. */
-  multipart?: Record<string, 'required' | 'optional'>;
+  /** The parts of a multipart body, in order. One that has a schema is required, and is JSON. */
+  multipart?: Record<string, 'required' | 'optional' | 'repeated' | Fields>;
   /** A call with neither `reply` nor `file` answers 204. */
   reply?: v.GenericSchema;
   /** Its reply holds a secret that is shown only this once. */

@@ -4,6 +4,7 @@ import { ENVELOPE_CALLS } from './envelope-calls';
 import { INBOX_CALLS } from './inbox-calls';
 import { INTEGRATION_CALLS } from './integration-calls';
 import { TEAM_CALLS } from './team-calls';
+import { TEMPLATE_CALLS } from './template-calls';
 
 /** The REST API. The server's routes, its OpenAPI document and the typed client are made from it. */
 export const CALLS = {
@@ -13,4 +14,5 @@ export const CALLS = {
   ...DOCUMENT_CALLS,
   ...INTEGRATION_CALLS,
   ...TEAM_CALLS,
+  ...TEMPLATE_CALLS,
 };

@@ -2,16 +2,19 @@ import {
   MAX_AUTOGRAPH_SIDE,
   MAX_COMMENTS,
   MAX_DOCUMENTS,
+  MAX_FIELDS,
   MAX_FOLLOW_UPS,
   MAX_LOGO_BYTES,
   MAX_LOGO_MEGAPIXELS,
   MAX_MARKS,
   MAX_PARTICIPANTS,
   MAX_PDF_BYTES,
+  MAX_TEMPLATES,
   MAX_WEBHOOKS,
   MIN_MARK_SIDE,
 } from '../limits';
 import type { Translated } from '../locale';
+import { MAX_SHEET_BYTES } from '../fields/sheet';
 
 const MAX_LOGO_MEGABYTES = MAX_LOGO_BYTES / 1024 / 1024;
 const MAX_PDF_MEGABYTES = MAX_PDF_BYTES / 1024 / 1024;
@@ -263,6 +266,46 @@ export const ERROR_MESSAGES = {
   too_many_webhooks: {
     en: `An account can have at most ${MAX_WEBHOOKS} webhooks`,
     es: `Una cuenta admite hasta ${MAX_WEBHOOKS} webhooks`,
+  },
+  too_many_templates: {
+    en: `There is room for ${MAX_TEMPLATES} templates. Delete one first`,
+    es: `Caben hasta ${MAX_TEMPLATES} plantillas. Elimina una primero`,
+  },
+  template_changed: {
+    en: 'The template has changed since you opened it. Check it and try again',
+    es: 'La plantilla cambió desde que la abriste. Revísala y vuelve a intentar',
+  },
+  slot_repeated: {
+    en: 'Give each person who changes a different label',
+    es: 'Ponle una etiqueta distinta a cada persona que cambia',
+  },
+  field_repeated: {
+    en: 'There is already a field with this name',
+    es: 'Ya hay un campo con este nombre',
+  },
+  field_off_page: {
+    en: 'A field’s box must be on a page of one of the documents',
+    es: 'El recuadro de un campo debe estar en una página de los documentos',
+  },
+  too_many_fields: {
+    en: `A template can have up to ${MAX_FIELDS} fields and ${MAX_MARKS} placed boxes`,
+    es: `Una plantilla puede tener hasta ${MAX_FIELDS} campos y ${MAX_MARKS} recuadros colocados`,
+  },
+  sheet_too_large: {
+    en: `The sheet is larger than ${MAX_SHEET_BYTES / 1024 / 1024} MB`,
+    es: `La hoja pesa más de ${MAX_SHEET_BYTES / 1024 / 1024} MB`,
+  },
+  sheet_has_problems: {
+    en: 'The sheet has problems. Fix them and bring it again',
+    es: 'La hoja tiene errores. Corrígelos y vuelve a subirla',
+  },
+  bulk_send_discarded: {
+    en: 'The rows that were not sent have been deleted. Bring the sheet again',
+    es: 'Las filas que no se enviaron ya se borraron. Vuelve a subir la hoja',
+  },
+  mail_turned_off: {
+    en: 'This envelope was sent without mail, so it has no reminders. Share each person’s link',
+    es: 'Este sobre se envió sin correos, así que no tiene recordatorios. Comparte el enlace de cada persona',
   },
   reminded_recently: {
     en: 'A reminder went out less than an hour ago',

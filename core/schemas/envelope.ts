@@ -55,6 +55,7 @@ export const Envelope = v.object({
     v.description('Who follows it up and gets its notices. Only for the sender’s side.'),
   ),
   externalId: v.pipe(v.nullable(v.string()), v.description('Only for the sender’s side.')),
+  templateId: v.pipe(v.nullable(Id), v.description('Only for the sender’s side.')),
   bulkSendId: v.pipe(v.nullable(Id), v.description('Only for the sender’s side.')),
   sendMail: v.boolean(),
   title: v.string(),

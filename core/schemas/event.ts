@@ -47,7 +47,15 @@ export const FeedEvent = v.object({
 });
 export type FeedEvent = v.InferOutput<typeof FeedEvent>;
 
-export const CHANGE_SUBJECTS = ['envelope', 'feed', 'account', 'api_tokens', 'webhooks'] as const;
+export const CHANGE_SUBJECTS = [
+  'envelope',
+  'feed',
+  'account',
+  'api_tokens',
+  'webhooks',
+  'templates',
+  'bulk_sends',
+] as const;
 export type ChangeSubject = (typeof CHANGE_SUBJECTS)[number];
 
 /** Says that something which the reader can see is worth reading again. */

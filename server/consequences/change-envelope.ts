@@ -14,6 +14,7 @@ import {
 } from '@server/store/envelopes/save-envelope';
 import { loadEnvelope, type StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { writeAuditTrail } from './audit-trail';
+import { toldByBatch } from './batches';
 import { updateFeeds } from './feeds';
 import { updateInboxes } from './inbox-entries';
 import { queueMail } from './mail';
@@ -45,9 +46,10 @@ async function applyConsequences(outcome: Outcome): Promise<void> {
   await updateInboxes(outcome);
   const events = await writeAuditTrail(outcome);
   await queueWebhooks(outcome, events);
+  const spared = await toldByBatch(outcome);
   // Last, as these two hold each reader's feed until the commit.
-  await signalReaders(outcome);
-  await updateFeeds(outcome, events);
+  await signalReaders(outcome, spared);
+  await updateFeeds(outcome, events, spared);
 }
 
 async function queueSealing(outcome: Outcome): Promise<void> {
@@ -59,13 +61,14 @@ async function queueSealing(outcome: Outcome): Promise<void> {
 }
 
 /** Also those whose turn has not come, and anyone who has just lost access. */
-function signalReaders(outcome: Outcome): Promise<void> {
+function signalReaders(outcome: Outcome, spared: string[]): Promise<void> {
   const { before, after, happenings } = outcome;
   const readers = readersOf(after);
   const told = happenings.every(isSendersOwn)
     ? senderSideOf(after)
     : [...readersOf(before), ...readers];
-  return signalChange(outcome, told, {
+  const signalled = told.filter(email => !spared.includes(email));
+  return signalChange(outcome, signalled, {
     subject: 'envelope',
     envelopeId: after.id,
     revisionFor: email => (readers.includes(email) ? after.revision : null),

@@ -23,6 +23,9 @@ export interface EnvelopeRow {
   senderTeamName: string | null;
   senderLogoId: string | null;
   externalId: string | null;
+  templateId: string | null;
+  /** Tells that the same people and values have gone through that template before. */
+  entrySha256: string | null;
   bulkSendId: string | null;
   sendMail: Flag;
   /** Counts every change to the envelope or its parts. */

@@ -9,6 +9,8 @@ declare module '@server/platform/jobs/job-queue' {
     'enforce-deadline': { envelopeId: string };
     'discard-file': { key: string };
     'discard-logo': { logoId: string };
+    'send-rows': { bulkSendId: string; step: number };
+    'sweep-bulk-sends': null;
     'sweep-sign-ins': null;
     'sweep-idempotent-replies': null;
     'sweep-purchases': null;

@@ -18,6 +18,8 @@ import { createTeamTables } from './0016-teams';
 import { addSendersSide } from './0017-senders-side';
 import { addProgramsFields } from './0018-programs';
 import { prepareClosingAccounts } from './0020-closing-accounts';
+import { addInboxFilters } from './0021-inbox-filters';
+import { createTemplateTables } from './0023-templates';
 
 export const MIGRATIONS: Migrations = {
   '0001-platform': createPlatformTables,
@@ -39,4 +41,6 @@ export const MIGRATIONS: Migrations = {
   '0017-senders-side': addSendersSide,
   '0018-programs': addProgramsFields,
   '0020-closing-accounts': prepareClosingAccounts,
+  '0021-inbox-filters': addInboxFilters,
+  '0023-templates': createTemplateTables,
 };

@@ -109,6 +109,7 @@ export function presentEnvelope(envelope: StoredEnvelope, reader: Reader): Envel
     teamLogoUrl: logoUrlOf(envelope.logoId, reader.services.settings),
     assignee: forSender ? envelope.assignee : null,
     externalId: forSender ? envelope.externalId : null,
+    templateId: forSender ? envelope.templateId : null,
     bulkSendId: forSender ? envelope.bulkSendId : null,
     sendMail: Boolean(envelope.sendMail),
     title: envelope.title,

@@ -95,7 +95,7 @@ export async function orderParticipants(transaction: Database, ids: string[]): P
   }
 }
 
-type UploadedDocument = Pick<
+export type UploadedDocument = Pick<
   DocumentRow,
   | 'id'
   | 'position'

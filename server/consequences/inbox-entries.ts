@@ -1,26 +1,33 @@
 import { inboxFilterFor } from '@core/rules/turn';
 import { searchTextOf } from '@core/search';
-import type { InboxEntryRow } from '@server/schema/activity-rows';
+import { shortSearchTextOf, type InboxEntryRow } from '@server/schema/activity-rows';
 import { addressesOf } from '@server/store/envelopes/people';
 import { saveEnvelope } from '@server/store/envelopes/save-envelope';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { teamInbox } from '@server/store/teams/team-access';
 import { isDeepStrictEqual } from 'node:util';
+import { updateContacts } from './contacts';
 import type { Outcome } from './outcome';
 
-/** PostgreSQL refuses an index entry of more than about 2,700 bytes. */
-const MAX_INDEXED_BYTES = 2000;
-
 export function inboxEntriesOf(envelope: StoredEnvelope): InboxEntryRow[] {
-  const { id: envelopeId, teamId, status, updatedAt, participants, searchText } = envelope;
-  const shortSearchText = Buffer.byteLength(searchText) <= MAX_INDEXED_BYTES ? searchText : null;
+  const { teamId, status, participants } = envelope;
+  const shared = {
+    envelopeId: envelope.id,
+    teamId,
+    updatedAt: envelope.updatedAt,
+    senderId: envelope.ownerId,
+    sentAt: envelope.sentAt,
+    externalId: envelope.externalId,
+    bulkSendId: envelope.bulkSendId,
+    shortSearchText: shortSearchTextOf(envelope.searchText),
+  };
   const isDraft = status === 'draft';
   const lists = addressesOf(envelope, isDraft ? [] : participants);
   if (teamId && !isDraft) lists.push(teamInbox(teamId));
   return lists.map(email => {
-    const id = participants.find(person => person.email === email)?.userId ?? '';
-    const folder = inboxFilterFor(envelope, { id, email });
-    return { envelopeId, email, teamId, folder, updatedAt, shortSearchText };
+    const id =
+      participants.find(person => person.email === email && !person.accountClosed)?.userId ?? '';
+    return { ...shared, email, folder: inboxFilterFor(envelope, { id, email }) };
   });
 }
 
@@ -30,6 +37,7 @@ export async function updateInboxes({ transaction, before, after }: Outcome): Pr
     after.searchText = searchText;
     await saveEnvelope(transaction, after.id, { searchText });
   }
+  await updateContacts(transaction, before, after);
   const entries = inboxEntriesOf(after);
   if (isDeepStrictEqual(entries, inboxEntriesOf(before))) return;
   await transaction.deleteFrom('inboxEntries').where('envelopeId', '=', after.id).execute();

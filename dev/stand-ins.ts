@@ -30,6 +30,8 @@ export async function startStandIns(options: AuthorityOptions): Promise<StandIns
     env: {
       LACRE_DATA_DIR: options.dataDir,
       LACRE_SENDERS: '*',
+      LACRE_OPERATOR_NAME: 'Escuela Kemper Urgate',
+      LACRE_PRIVACY_URL: 'https://example.com/aviso-de-privacidad',
       LACRE_SMTP_URL: mailbox.url,
       LACRE_MAIL_FROM: 'Lacre <lacre@example.com>',
       LACRE_OCSP_URL: ocsp.url,

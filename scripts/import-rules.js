@@ -48,6 +48,7 @@ const FLOORS = {
   ],
   src: ['app', 'screens', 'features', 'components', 'contexts', 'api', 'store', 'device', 'lang'],
   'src/features': [
+    'templates',
     'autograph',
     'signing',
     'sign-in',
@@ -56,8 +57,11 @@ const FLOORS = {
     'schedule',
     'credential',
     'viewer',
+    'teams',
+    'exports',
     'envelope',
     'account',
+    'files',
   ],
 };
 

@@ -7,6 +7,11 @@ function envelopePath(id: string): string {
   return `/envelope/${encodeURIComponent(id)}`;
 }
 
+/** The plural is the API's. */
+function templatePath(id: string): string {
+  return `/template/${encodeURIComponent(id)}`;
+}
+
 /** Every address in the app. Each one matches a file in `src/app/`. */
 export const routes = {
   inbox: '/',
@@ -28,6 +33,18 @@ export const routes = {
   batchSign: (envelopeIds: string[]): Href => ({
     pathname: '/batch-sign',
     params: { ids: envelopeIds.join(',') },
+  }),
+
+  templates: '/template',
+  template: (id: string): Href => templatePath(id),
+  fillTemplate: (id: string): Href => `${templatePath(id)}/use`,
+  sendToMany: (templateId: string): Href => `${templatePath(templateId)}/send`,
+  templateDocument: (templateId: string, documentId: string): Href =>
+    `${templatePath(templateId)}/document/${encodeURIComponent(documentId)}`,
+  bulkSend: (id: string): Href => `/bulk-send/${encodeURIComponent(id)}`,
+  bulkSendInbox: ({ id, teamId }: { id: string; teamId: string | null }): Href => ({
+    pathname: '/',
+    params: { bulkSendId: id, bulkTeamId: teamId ?? '' },
   }),
 
   credential: '/credential',

@@ -15,5 +15,11 @@ export const queryKeys = {
   feed: ['feed'] as const,
   changeCursor: ['change-cursor'] as const,
   apiTokens: ['api-tokens'] as const,
+  templates: ['templates'] as const,
+  templateList: ['templates', 'list'] as const,
+  template: (id: string) => ['templates', id] as const,
+  bulkSends: ['bulk-sends'] as const,
+  bulkSendList: ['bulk-sends', 'list'] as const,
+  bulkSend: (id: string) => ['bulk-sends', id] as const,
   webhooks: ['webhooks'] as const,
 };

@@ -11,8 +11,8 @@ import { useTexts } from '@/contexts/language';
 import { ParticipantRow } from '@/features/participants/ParticipantRow';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { PARTICIPANT_FORM_TEXTS } from '@/lang/participant-form';
-import { Footnote } from './Footnote';
-import { orderAfterMove } from './reorder';
+import { Footnote } from '@/components/Footnote';
+import { orderAfterMove } from '@/features/envelope/reorder';
 import { ReorderableRows } from './ReorderableRows';
 import type { Draft } from './use-draft';
 

@@ -13,9 +13,9 @@ import { EDITOR_TEXTS } from '@/lang/editor';
 import { MARK_TEXTS } from '@/lang/marks';
 import { routes } from '@/routes';
 import { DeleteSheet } from './DeleteSheet';
-import { ItemSheet } from './ItemSheet';
+import { ItemSheet } from '@/components/ItemSheet';
 import { ParticipantSheet } from './ParticipantSheet';
-import { orderAfterMove } from './reorder';
+import { orderAfterMove } from '@/features/envelope/reorder';
 import { SendSheet } from './SendSheet';
 import type { Draft } from './use-draft';
 

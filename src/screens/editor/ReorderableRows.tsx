@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { makeStyles } from '@/contexts/theme';
 import { haptics } from '@/device/haptics';
 import { TOUCH_TARGET } from '@/theme';
-import { indexAfterDrag } from './reorder';
+import { indexAfterDrag } from '@/features/envelope/reorder';
 
 interface Props<Item> {
   items: readonly Item[];

@@ -3,7 +3,7 @@ import { LacreError } from '@core/errors';
 import { addDocumentProblem } from '@core/rules/contents';
 import { discardFile, findPickedFile, pickFiles } from '@/device/files';
 import type { LocalFile } from '@/device/files-shared';
-import { pickedPdfProblem } from './check-picked-pdf';
+import { pickedPdfProblem } from '@/features/envelope/check-picked-pdf';
 import type { Draft } from './use-draft';
 import { useUploadQueue, type Upload, type UploadQueue } from './use-upload-queue';
 

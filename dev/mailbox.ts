@@ -5,7 +5,7 @@ import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
-import PostalMime from 'postal-mime';
+import PostalMime, { type Email } from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import type { Fault } from './authorities/serve-routes';
 
@@ -35,6 +35,14 @@ function refusalOf(recipient: string): Error | undefined {
   return undefined;
 }
 
+/** Puts each attached picture where the HTML names it, as a mail reader does. */
+function htmlOf({ html = '', attachments }: Email): string {
+  return html.replace(/"cid:([^"]+)"/g, (reference, id: string) => {
+    const picture = attachments.find(({ contentId }) => contentId === `<${id}>`);
+    return picture ? `"data:${picture.mimeType};base64,${picture.content}"` : reference;
+  });
+}
+
 /** An SMTP server that keeps what it receives. */
 export async function startMailbox(dataDir: string): Promise<Mailbox> {
   const file = path.join(dataDir, 'mailbox.jsonl');
@@ -43,7 +51,9 @@ export async function startMailbox(dataDir: string): Promise<Mailbox> {
   let fault: Fault = {};
 
   async function receive(message: Readable, recipients: string[]): Promise<void> {
-    const { subject = '', text = '', html = '' } = await PostalMime.parse(await buffer(message));
+    const parsed = await PostalMime.parse(await buffer(message), { attachmentEncoding: 'base64' });
+    const { subject = '', text = '' } = parsed;
+    const html = htmlOf(parsed);
     for (const mail of recipients.map(to => ({ to, subject, text, html }))) {
       appendFileSync(file, `${JSON.stringify(mail)}\n`);
       received.push(mail);

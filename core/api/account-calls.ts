@@ -5,9 +5,11 @@ import {
   CodeRequest,
   EndedSession,
   Session,
+  SessionEnd,
   User,
   UserChanges,
 } from '../schemas/account';
+import { Envelope } from '../schemas/envelope';
 import { Invitation } from '../schemas/invitation';
 import type { Call } from './call-shape';
 
@@ -19,7 +21,17 @@ export const ACCOUNT_CALLS = {
   getInvitation: { route: 'GET /invitations/:token', access: 'open', reply: Invitation },
   requestInvitationCode: { route: 'POST /invitations/:token/code', access: 'open' },
   signOut: { route: 'POST /auth/sign-out', access: 'session' },
-  endSession: { route: 'POST /auth/end-session', access: 'open', body: EndedSession },
+  endSession: {
+    route: 'POST /auth/end-session',
+    access: 'open',
+    body: EndedSession,
+    reply: SessionEnd,
+  },
+  signOutEverywhere: { route: 'POST /auth/sign-out-everywhere', access: 'session' },
   getMe: { route: 'GET /me', reply: User },
   updateMe: { route: 'PATCH /me', access: 'session', body: UserChanges, reply: User },
+  inviteAgain: {
+    route: 'POST /envelopes/:id/participants/:participantId/invite-again',
+    reply: Envelope,
+  },
 } as const satisfies Record<string, Call>;

@@ -37,10 +37,21 @@ export const EndedSession = v.object({
 export const SESSION_END_CAUSES = ['signed_out_everywhere', 'account_closed'] as const;
 export type SessionEndCause = (typeof SESSION_END_CAUSES)[number];
 
+export const SessionEnd = v.object({
+  cause: v.pipe(
+    v.nullable(v.picklist(SESSION_END_CAUSES)),
+    v.description('Set where it was ended from afar: its device should remove what it holds.'),
+  ),
+});
+
 export const UserChanges = v.partial(
   v.object({ fullName: Name, taxId: orBlank(TaxId), locale: v.picklist(LOCALES) }),
 );
 export type UserChanges = v.InferOutput<typeof UserChanges>;
 
-export const Capabilities = v.object({ browserSigning: v.boolean() });
+export const Capabilities = v.object({
+  browserSigning: v.boolean(),
+  operatorName: v.pipe(v.nullable(v.string()), v.description('Who runs this server.')),
+  privacyUrl: v.pipe(v.nullable(v.string()), v.description('Their privacy notice.')),
+});
 export type Capabilities = v.InferOutput<typeof Capabilities>;

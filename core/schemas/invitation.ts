@@ -8,6 +8,8 @@ export const Invitation = v.object({
   participantId: Id,
   senderName: v.string(),
   senderEmail: v.string(),
+  teamName: v.pipe(v.nullable(v.string()), v.description('Whom the sender says it is sent for.')),
+  teamLogoUrl: v.nullable(v.string()),
   title: v.string(),
   role: v.picklist(ROLES),
   method: v.nullable(v.picklist(SIGNING_METHODS)),

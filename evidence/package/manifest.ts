@@ -70,6 +70,8 @@ const EnvelopeOfFormat1 = v.object({
 
 const ManifestEnvelope = v.object({
   ...EnvelopeOfFormat1.entries,
+  // The team that the creator said they sent it for. Nobody has verified that.
+  teamName: v.optional(v.string()),
   participants: v.pipe(
     v.array(ManifestParticipant),
     v.check(all => new Set(all.map(({ id }) => id)).size === all.length, 'Someone is listed twice'),

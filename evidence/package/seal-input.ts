@@ -18,6 +18,8 @@ export interface SealInput extends Proofs {
   document: ManifestDocument;
   /** Its participants are printed in this order. */
   envelope: ManifestEnvelope;
+  /** The opaque PNG that goes with the envelope's `teamName`. */
+  teamLogo?: Uint8Array;
   /** Oldest first. */
   auditTrail: AuditEvent[];
   /** What the QR code holds. */

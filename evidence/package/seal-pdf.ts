@@ -42,7 +42,7 @@ export async function layOutPdf(
     date,
     capacity,
     attachments,
-    pages: evidencePages(base.pdf, manifest, proofs, certificate),
+    pages: evidencePages(base.pdf, manifest, proofs, certificate, input.teamLogo),
   });
 
   const digests = digestForSeal(unsealed);

@@ -27,6 +27,7 @@ const EVENT_NAMES = new Map<string, Translated>(
     rescheduled: { es: 'Plazos modificados', en: 'Schedule changed' },
     mail_undelivered: { es: 'Correo no entregado', en: 'Mail not delivered' },
     duplicated: { es: 'Sobre usado de nuevo', en: 'Used again' },
+    account_closed: { es: 'Cuenta dada de baja', en: 'Account closed' },
   } satisfies Record<EventType, Translated>),
 );
 

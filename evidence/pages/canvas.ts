@@ -10,6 +10,11 @@ export interface Box {
   height: number;
 }
 
+/** Grey, unless it has three bytes to a pixel. */
+export interface PageImage extends GrayImage {
+  colorSpace?: 'DeviceRGB';
+}
+
 /** Glyphs of one font, each where the one before it leaves the pen. */
 interface Run {
   first: Glyph;
@@ -42,7 +47,7 @@ export class Canvas {
   private readonly operators: string[];
   readonly glyphs = new Set<Glyph>();
   /** By resource name. */
-  readonly images = new Map<string, GrayImage>();
+  readonly images = new Map<string, PageImage>();
 
   constructor(height = PAGE.height) {
     this.operators = [`1 0 0 -1 0 ${numbers(height)} cm`];
@@ -89,7 +94,7 @@ export class Canvas {
     this.operators.push(`q ${numbers(width, 0, 0, height, x, y)} cm ${operators} Q`);
   }
 
-  image(image: GrayImage, box: Box): void {
+  image(image: PageImage, box: Box): void {
     const name = `Image${this.images.size}`;
     this.images.set(name, image);
     this.figure(`1 0 0 -1 0 1 cm /${name} Do`, box);

@@ -19,9 +19,10 @@ export function evidencePages(
   manifest: Manifest,
   proofs: ParticipantProofs,
   sealCertificate: Uint8Array,
+  teamLogo?: Uint8Array,
 ): Dict[] {
   const canvases = paginate([
-    ...summarySection(manifest, declaredPageCount(pdf) > 0),
+    ...summarySection(manifest, declaredPageCount(pdf) > 0, teamLogo),
     ...peopleSection(proofs),
     ...auditSection(manifest.auditTrail),
     ...verificationSection(manifest.verificationUrl, sealCertificate),

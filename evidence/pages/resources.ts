@@ -2,8 +2,7 @@ import type { Font } from 'fontkit';
 import { defaultColorSpaces } from '../pdf/output-intent';
 import { deflatedStream, Dict, dict, type Ref } from '../pdf/objects';
 import type { PdfUpdate } from '../pdf/update';
-import type { GrayImage } from './autograph';
-import type { Canvas } from './canvas';
+import type { Canvas, PageImage } from './canvas';
 import { embedFont } from './embed-font';
 import type { Glyph } from './typeface';
 
@@ -26,13 +25,13 @@ function embedFonts(pdf: PdfUpdate, canvases: readonly Canvas[]): Dict {
   return new Dict(fonts.map(font => [font.postscriptName, embedFont(pdf, font, usedOf(font))]));
 }
 
-function embedImage(pdf: PdfUpdate, { width, height, pixels }: GrayImage): Ref {
+function embedImage(pdf: PdfUpdate, { width, height, pixels, colorSpace }: PageImage): Ref {
   const entries = dict({
     Type: 'XObject',
     Subtype: 'Image',
     Width: width,
     Height: height,
-    ColorSpace: 'DeviceGray',
+    ColorSpace: colorSpace ?? 'DeviceGray',
     BitsPerComponent: 8,
   });
   return pdf.register(deflatedStream(pixels, entries));

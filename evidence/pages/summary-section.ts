@@ -1,3 +1,4 @@
+import { senderText } from '@core/messages/sender';
 import type { Manifest } from '../package/manifest';
 import { parseCertificate } from '../pki/certificate';
 import { line, row, space, stack, type Block } from './blocks';
@@ -5,6 +6,7 @@ import { bilingual, card, columns, field, FULL, heading, passage } from './cards
 import { formatTime } from './formats';
 import { qrCode } from './qr-code';
 import { COLOR, COLUMN_WIDTH, TEXT } from './style';
+import { teamNote } from './team-note';
 import { PASSAGES, WORDS } from './words';
 
 const QR_SIDE = 92;
@@ -38,8 +40,13 @@ function describeFile({ document, envelope }: Manifest): string {
   ].join(' · ');
 }
 
-export function summarySection(manifest: Manifest, followsPages: boolean): Block[] {
+export function summarySection(
+  manifest: Manifest,
+  followsPages: boolean,
+  teamLogo?: Uint8Array,
+): Block[] {
   const { document, envelope, verificationUrl } = manifest;
+  const { creator, teamName } = envelope;
   return [
     opening(verificationUrl),
     ...(document.base === 'rewritten'
@@ -54,8 +61,9 @@ export function summarySection(manifest: Manifest, followsPages: boolean): Block
       }),
       columns(
         field(WORDS.file, document.fileName, { note: describeFile(manifest) }),
-        field(WORDS.creator, envelope.creator.name, { note: envelope.creator.email }),
+        field(WORDS.creator, senderText(creator.name, teamName).es, { note: creator.email }),
       ),
+      ...(teamName ? [teamNote(teamLogo)] : []),
       columns(
         field(WORDS.sentAt, formatTime(envelope.sentAt)),
         field(WORDS.completedAt, formatTime(envelope.completedAt)),

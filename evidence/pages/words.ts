@@ -30,6 +30,10 @@ export const PASSAGES = {
     es: 'Las personas que aquí figuran como firmantes firmaron el documento original, cada una del modo que se indica. Cada firma tiene un sello de tiempo y una constancia de conservación (NOM-151-SCFI-2016), que van adjuntos a este PDF.',
     en: 'The signatories listed here signed the original document, each in the way stated. Each signature has a time stamp and a conservation record, attached to this PDF.',
   },
+  teamIsSendersWord: {
+    es: 'El equipo figura según el remitente: nadie verificó su nombre, su logotipo ni quién lo representa.',
+    en: 'The team is shown according to the sender: nobody verified its name, its logo or who speaks for it.',
+  },
   readingCopy: {
     es: 'Las páginas anteriores son una copia de lectura, porque el archivo ya tenía firmas o protección, o requería reparación. Lo firmado es el adjunto original.pdf, que está intacto y conserva las firmas que ya tuviera.',
     en: 'The pages before this one are a reading copy, as the file was already signed or protected, or needed repair. What was signed is the attachment original.pdf, which is untouched and keeps any earlier signatures.',

@@ -3,6 +3,12 @@ import type { Texts } from './texts';
 
 export const ABOUT_TEXTS = {
   version: (version: string) => ({ en: `Version ${version}`, es: `Versión ${version}` }),
+  runBy: (operator: string) => ({ en: `Run by ${operator}`, es: `Operado por ${operator}` }),
+  operatorRole: {
+    en: 'Runs this service and answers for your data',
+    es: 'Opera este servicio y responde por tus datos',
+  },
+  privacyNotice: { en: 'Privacy notice', es: 'Aviso de privacidad' },
 } satisfies Texts;
 
 export const ABOUT_PASSAGES = [
@@ -26,16 +32,16 @@ export const ABOUT_PASSAGES = [
     icon: 'server-outline',
     title: { en: 'What the server keeps', es: 'Qué guarda el servidor' },
     body: {
-      en: 'Your e-mail, name and tax ID; your envelopes with their documents, comments and history; and your signatures, with your certificate or autograph. A sent envelope is evidence for everyone in it, and cannot be deleted.',
-      es: 'Tu correo, nombre y RFC; tus sobres con sus documentos, comentarios e historial; y tus firmas, con tu certificado o tu firma autógrafa. Un sobre enviado es evidencia para todos sus participantes y no se puede eliminar.',
+      en: 'Your e-mail, name and tax ID; your envelopes with their documents, comments and history; and your signatures, with your certificate or autograph. A sent envelope is evidence for everyone in it, and cannot be deleted. In Profile you can download your data, or close your account.',
+      es: 'Tu correo, nombre y RFC; tus sobres con sus documentos, comentarios e historial; y tus firmas, con tu certificado o tu firma autógrafa. Un sobre enviado es evidencia para todos sus participantes y no se puede eliminar. En Perfil puedes descargar tus datos o dar de baja tu cuenta.',
     },
   },
   {
     icon: 'eye-outline',
     title: { en: 'Who sees it', es: 'Quién lo ve' },
     body: {
-      en: 'The people in each envelope, and whoever runs this server, who answers for your data and your rights over it. SAT receives only your certificate’s serial number, and the certification provider only SHA-256 hashes.',
-      es: 'Los participantes de cada sobre y quien opera este servidor, que responde por tus datos y por tus derechos ARCO. El SAT solo recibe el número de serie de tu certificado; el prestador de servicios de certificación, solo huellas SHA-256.',
+      en: 'The people in each envelope, those who manage the team that sent it, and whoever runs this server, who answers for your data and your rights over it. SAT receives only your certificate’s serial number, and the certification provider only SHA-256 hashes.',
+      es: 'Los participantes de cada sobre, quienes gestionan el equipo que lo envió y quien opera este servidor, que responde por tus datos y por tus derechos ARCO. El SAT solo recibe el número de serie de tu certificado; el prestador de servicios de certificación, solo huellas SHA-256.',
     },
   },
   {

@@ -1,5 +1,6 @@
 import type { Locale } from '@core/locale';
 import { companyOf } from '@core/messages/company';
+import { senderText } from '@core/messages/sender';
 import { CHARACTER_NAMES } from '@core/messages/terms';
 import { participantsInTurn } from '@core/rules/turn';
 import type { MailOccasion } from '@core/schemas/participant';
@@ -17,6 +18,14 @@ interface Addressing {
   linksToReplacement: boolean;
 }
 
+/** Whoever has a closed account's address now is someone else. */
+export function participantAt(
+  { participants }: StoredEnvelope,
+  address: string,
+): ParticipantRow | undefined {
+  return participants.find(({ email, accountClosed }) => email === address && !accountClosed);
+}
+
 function factsOf(envelope: StoredEnvelope, locale: Locale, reader?: ParticipantRow): Facts {
   const { deadlineAt, participants } = envelope;
   const format = {
@@ -26,7 +35,7 @@ function factsOf(envelope: StoredEnvelope, locale: Locale, reader?: ParticipantR
   } as const;
   return {
     title: envelope.title,
-    sender: envelope.ownerName,
+    sender: senderText(envelope.ownerName, envelope.teamName)[locale],
     senderEmail: envelope.ownerEmail,
     documentCount: envelope.documents.length,
     character: reader?.character ? CHARACTER_NAMES[reader.character][locale] : '',
@@ -44,24 +53,24 @@ export function envelopeLetter(
   { to, locale, url, linksToReplacement }: Addressing,
 ): Letter | null {
   if (!addressesOf(envelope).includes(to)) return null;
-  const reader = envelope.participants.find(({ email }) => email === to);
+  const reader = participantAt(envelope, to);
   const words = ENVELOPE_WORDS[locale](factsOf(envelope, locale, reader));
 
   if (occasion === 'completed') {
     const { label, note, ...text } = words.completed;
-    return { ...text, action: { label, url }, notes: [note, words.signIn] };
+    return { ...text, action: { label, url }, notes: [words.sentBy, note, words.signIn] };
   }
   if (occasion === 'voided' && linksToReplacement) {
     // They never heard of this one.
     if (reader?.status === 'pending') return null;
     const { label, again, note, ...text } = words.replaced;
-    const notes = [reader?.status === 'done' ? again : note];
+    const notes = [reader?.status === 'done' ? again : note, words.sentBy];
     return { ...text, quote: envelope.voidReason, action: { label, url }, notes };
   }
   if (occasion === 'voided') {
     const { subject, label, note, [envelope.voidCause ?? 'creator']: opening } = words.voided;
     const quote = envelope.voidCause === 'deadline' ? null : envelope.voidReason;
-    return { subject, opening, quote, action: { label, url }, notes: [note] };
+    return { subject, opening, quote, action: { label, url }, notes: [note, words.sentBy] };
   }
 
   if (!reader || reader.status === 'done' || envelope.status !== 'in_progress') return null;

@@ -28,6 +28,7 @@ interface Words {
   afterReview: string;
   deadlineNote: string;
   signIn: string;
+  sentBy: string;
 }
 
 function english({
@@ -103,6 +104,7 @@ function english({
     afterReview: 'It is being reviewed first. We will write again when you can sign.',
     deadlineNote: `Deadline: ${deadline} (Mexico City time).`,
     signIn: 'Sign in with the address that received this e-mail.',
+    sentBy: `Sent by ${sender} (${senderEmail}).`,
   };
 }
 
@@ -179,6 +181,7 @@ function spanish({
     afterReview: 'Primero pasa por revisión. Te escribiremos de nuevo cuando puedas firmar.',
     deadlineNote: `Fecha límite: ${deadline} (hora de la Ciudad de México).`,
     signIn: 'Inicia sesión con la dirección que recibió este correo.',
+    sentBy: `Enviado por ${sender} (${senderEmail}).`,
   };
 }
 

@@ -9,7 +9,8 @@ import { isCreatorSuspended } from '@server/store/accounts/suspension';
 import { invitationUrlOf } from '@server/store/envelopes/invitations';
 import { saveParticipant } from '@server/store/envelopes/save-envelope';
 import { loadEnvelope } from '@server/store/envelopes/stored-envelope';
-import { envelopeLetter } from './envelope-letter';
+import { findLogo } from '@server/store/teams/logos';
+import { envelopeLetter, participantAt } from './envelope-letter';
 
 type QueuedMail = JobPayloads['send-envelope-mail'];
 
@@ -20,7 +21,7 @@ function noteResult(
   result: 'sent' | 'failed' | null,
 ): Promise<void> {
   const note: Operation = async ({ transaction, envelope }) => {
-    const participant = envelope.participants.find(({ email }) => email === to);
+    const participant = participantAt(envelope, to);
     if (!participant) return [];
     const { id, name, mailOccasion, mailStatus, mailUndelivered } = participant;
     await saveParticipant(transaction, id, {
@@ -55,8 +56,8 @@ export const sendEnvelopeMail: Job<'send-envelope-mail'> = {
     const locale = await localeOf(database, [to, envelope.ownerEmail]);
     const { replacedById } = envelope;
     const replacement = replacedById ? await loadEnvelope(database, replacedById) : undefined;
-    const inReplacement = replacement?.participants.find(({ email }) => email === to);
-    const participant = inReplacement ?? envelope.participants.find(({ email }) => email === to);
+    const inReplacement = replacement && participantAt(replacement, to);
+    const participant = inReplacement ?? participantAt(envelope, to);
     const url = participant
       ? invitationUrlOf(participant, settings)
       : `${settings.publicUrl}/envelope/${envelopeId}`;
@@ -64,7 +65,8 @@ export const sendEnvelopeMail: Job<'send-envelope-mail'> = {
     const letter = envelopeLetter(occasion, envelope, { to, locale, url, linksToReplacement });
     if (!letter) return noteResult(services, mail, null);
 
-    const answer = await mailer.send({ to, ...renderLetter(letter, locale) });
+    const logo = await findLogo(database, envelope.logoId);
+    const answer = await mailer.send({ to, ...renderLetter({ ...letter, logo }, locale) });
     await noteResult(services, mail, answer === 'sent' ? 'sent' : 'failed');
   },
 

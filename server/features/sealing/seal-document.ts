@@ -12,6 +12,7 @@ import {
   loadEnvelope,
   type StoredEnvelope,
 } from '@server/store/envelopes/stored-envelope';
+import { findLogo } from '@server/store/teams/logos';
 import { randomBytes } from 'node:crypto';
 import { loadAuditTrail } from './load-audit-trail';
 
@@ -29,6 +30,7 @@ function factsOf(envelope: StoredEnvelope): ManifestEnvelope {
     documents,
     marks,
     creator: { name: envelope.ownerName, email: envelope.ownerEmail },
+    teamName: envelope.teamName ?? undefined,
     participants: [...new Set([...actingOrder(participants), ...participants])],
   };
 }
@@ -78,6 +80,7 @@ async function seal(
       ...(await loadProofs(services, documentId)),
       document,
       envelope: factsOf(envelope),
+      teamLogo: await findLogo(services.database, envelope.logoId),
       auditTrail: await loadAuditTrail(services.database, envelope),
       verificationUrl: `${services.settings.publicUrl}/verify/${verificationToken}`,
     },

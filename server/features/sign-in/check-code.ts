@@ -1,10 +1,10 @@
 import { refuseIf, type Problem } from '@core/errors';
 import { SIGN_IN_CODE_MINUTES, SIGN_IN_CODE_TRIES } from '@core/limits';
 import type { Database } from '@server/platform/database/database';
-import { lockName } from '@server/platform/database/lock-name';
 import { networkOf } from '@server/platform/network';
 import type { Services } from '@server/platform/services';
 import { DAY_MS, HOUR_MS, later, MINUTE_MS } from '@server/platform/time';
+import { lockSignIn } from '@server/store/accounts/end-sessions';
 import { hashCode, idOfClaimant, type Claimant } from './claimant';
 
 const TRIES_PER_NETWORK = { max: 6000, windowMs: HOUR_MS };
@@ -63,7 +63,7 @@ export async function checkCode(
 
   // Throwing inside the transaction would roll the spent try back.
   const problem = await database.transaction().execute<Problem | null>(async transaction => {
-    await lockName(transaction, `sign-in:${email}`);
+    await lockSignIn(transaction, email);
     const { codes, wasLast } = await spendTry(services, transaction, claimant);
     const match = codes.find(({ codeHash }) => codeHash === hashCode(email, code));
     if (!match) return wasLast ? 'too_many_wrong_codes' : 'invalid_code';
@@ -72,7 +72,7 @@ export async function checkCode(
     const expiresAt = later(clock(), NETWORK_KNOWN_MS);
     await transaction
       .insertInto('signInNetworks')
-      .values({ id: idOfClaimant(claimant), expiresAt })
+      .values({ id: idOfClaimant(claimant), email, expiresAt })
       .onConflict(conflict => conflict.column('id').doUpdateSet({ expiresAt }))
       .execute();
     return null;

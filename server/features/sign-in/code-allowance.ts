@@ -1,7 +1,7 @@
-import { lockName } from '@server/platform/database/lock-name';
 import { networkOf, SITE_PREFIX } from '@server/platform/network';
 import type { Services } from '@server/platform/services';
 import { HOUR_MS } from '@server/platform/time';
+import { lockSignIn } from '@server/store/accounts/end-sessions';
 import { idOfClaimant, type Claimant } from './claimant';
 
 const CODES_PER_CLAIMANT = { max: 10, windowMs: HOUR_MS };
@@ -27,7 +27,7 @@ export function takeCodeAllowance(services: Services, claimant: Claimant): Promi
       counted.push(key);
       return services.limiter.hit(key, limit, { transaction });
     };
-    await lockName(transaction, `sign-in:${email}`);
+    await lockSignIn(transaction, email);
     await count(`codes-by:${id}`, CODES_PER_CLAIMANT);
 
     // Strangers cannot spend the allowance of a network where the owner has signed in.

@@ -2,6 +2,7 @@ import { displayEmail } from '@core/email';
 import type { Handler } from '@server/http/handler';
 import { findInvitation } from '@server/store/envelopes/invitations';
 import { masked } from '@server/store/envelopes/people';
+import { logoUrlOf } from '@server/store/teams/logo-url';
 
 export const getInvitation: Handler<'getInvitation'> = async ({ services, params }) => {
   const { envelope, participant } = await findInvitation(services.database, params.token);
@@ -12,6 +13,8 @@ export const getInvitation: Handler<'getInvitation'> = async ({ services, params
     participantId: participant.id,
     senderName: envelope.ownerName,
     senderEmail: envelope.ownerEmail,
+    teamName: envelope.teamName,
+    teamLogoUrl: logoUrlOf(envelope.logoId, services.settings),
     title: envelope.title,
     role,
     method: participant.method,

@@ -1,5 +1,6 @@
 import { LacreError } from '@core/errors';
 import type { Context, Handler } from '@server/http/handler';
+import { lockSignIn } from '@server/store/accounts/end-sessions';
 import { presentUser } from '@server/store/accounts/present-user';
 import { issueToken } from '@server/store/accounts/tokens';
 import { findInvitation } from '@server/store/envelopes/invitations';
@@ -25,6 +26,8 @@ export const verifyCode: Handler<'verifyCode'> = async call => {
   const createdAt = services.clock().toISOString();
 
   return services.database.transaction().execute(async transaction => {
+    // If the account is being closed, this waits and then makes a new one.
+    await lockSignIn(transaction, email);
     await transaction
       .insertInto('users')
       .values({ id: randomUUID(), email, fullName: name, locale, createdAt })

@@ -1,3 +1,4 @@
+import { LacreError } from '@core/errors';
 import type { Report } from '@core/schemas/report';
 import type { PdfFacts } from '@evidence/pdf/inspect-pdf';
 import type { Seals } from '../seals/seals';
@@ -14,6 +15,7 @@ const CAPS: Record<keyof PdfTasks, Caps> = {
   inspect: { computeMs: 4000, memoryMb: 512 + LOADER_MB },
   verify: { computeMs: 4000, memoryMb: 640 + LOADER_MB },
   checkAutograph: { computeMs: 4000, memoryMb: 512 + LOADER_MB },
+  makeLogo: { computeMs: 30_000, memoryMb: 1536 + LOADER_MB },
 };
 
 /** Opens the files that people bring, in other processes. A file that passes their caps is `pdf_too_complex`. */
@@ -21,6 +23,8 @@ export interface PdfWork {
   inspect(file: ScratchFile, accountId: string): Promise<PdfFacts>;
   verify(file: ScratchFile & { fileName: string }, network: string): Promise<Report>;
   checkAutograph(png: Uint8Array, accountId: string): Promise<void>;
+  /** One small PNG, from a picture as people have it. */
+  makeLogo(file: ScratchFile, accountId: string): Promise<Uint8Array>;
   close(): void;
 }
 
@@ -36,6 +40,7 @@ export function createPdfWork({ settings, seals }: { settings: Settings; seals: 
   const inspecting = createLane(settings.pdfWorkers, workersPerParty);
   const verifying = createLane(settings.pdfWorkers, workersPerParty);
   const checkingAutographs = createLane(1);
+  const makingLogos = createLane(1);
 
   return {
     inspect: ({ path, sizeBytes }, accountId) =>
@@ -49,6 +54,14 @@ export function createPdfWork({ settings, seals }: { settings: Settings; seals: 
     checkAutograph(png, accountId) {
       const check = (): Promise<void> => ownPool.run('checkAutograph', png, CAPS.checkAutograph);
       return checkingAutographs.run(png.length, check, accountId);
+    },
+
+    makeLogo({ path, sizeBytes }, accountId) {
+      const make = (): Promise<Uint8Array> => ownPool.run('makeLogo', path, CAPS.makeLogo);
+      return makingLogos.run(sizeBytes, make, accountId).catch((cause: unknown) => {
+        const passedCaps = cause instanceof LacreError && cause.problem === 'pdf_too_complex';
+        throw passedCaps ? new LacreError('logo_too_large', { cause }) : cause;
+      });
     },
 
     close() {

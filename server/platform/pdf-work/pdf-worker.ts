@@ -4,6 +4,7 @@ import { inspectPdf, type PdfFacts } from '@evidence/pdf/inspect-pdf';
 import type { TrustStore } from '@evidence/trust/trust-store';
 import { verifyFile } from '@evidence/verify/verify-file';
 import { readFileSync } from 'node:fs';
+import { makeLogo } from '../logos/make-logo';
 import { serveTasks } from './serve-tasks';
 
 interface VerifyTask {
@@ -21,6 +22,8 @@ const tasks = {
   },
 
   checkAutograph: async (png: Uint8Array): Promise<void> => checkAutograph(png),
+
+  makeLogo: async (path: string): Promise<Uint8Array> => makeLogo(readFileSync(path)),
 };
 
 export type PdfTasks = typeof tasks;

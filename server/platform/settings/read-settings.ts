@@ -84,6 +84,8 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     seal: readSeal(env),
     webFolder: readWebFolder(env),
     senders: readSenders(env),
+    operatorName: env.optional('LACRE_OPERATOR_NAME') ?? null,
+    privacyUrl: env.optional('LACRE_PRIVACY_URL') ?? null,
     browserSigning: env.optional('LACRE_BROWSER_SIGNING') ?? true,
     allowPrivateWebhooks: env.optional('LACRE_ALLOW_PRIVATE_WEBHOOKS') ?? false,
     appLinks: {

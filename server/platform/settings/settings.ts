@@ -43,6 +43,9 @@ export interface Settings extends DataSettings {
   webFolder: string | null;
   /** The addresses and @domains that may send envelopes. Null for everyone. */
   senders: string[] | null;
+  /** Who runs this install, and where their privacy notice is. */
+  operatorName: string | null;
+  privacyUrl: string | null;
   browserSigning: boolean;
   allowPrivateWebhooks: boolean;
   appLinks: {

@@ -132,6 +132,8 @@ export const VARIABLES = {
     v.mapItems(item => readMailbox(item).address),
     v.nonEmpty('must name someone, or be * for everyone'),
   ),
+  LACRE_OPERATOR_NAME: Text,
+  LACRE_PRIVACY_URL: TlsUrl,
   LACRE_BROWSER_SIGNING: Flag,
   LACRE_ALLOW_PRIVATE_WEBHOOKS: Flag,
   LACRE_APPLE_APP_ID: v.pipe(

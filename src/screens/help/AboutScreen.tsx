@@ -12,6 +12,7 @@ import { ABOUT_PASSAGES, ABOUT_TEXTS } from '@/lang/about';
 import { PROFILE_TEXTS } from '@/lang/profile';
 import { joinWithDots } from '@/lang/texts';
 import { space } from '@/theme';
+import { OperatorCard } from './OperatorCard';
 
 export function AboutScreen(): ReactNode {
   const t = useTexts(ABOUT_TEXTS);
@@ -27,6 +28,7 @@ export function AboutScreen(): ReactNode {
           {joinWithDots(version && t.version(version), serverAddress())}
         </Text>
       </View>
+      <OperatorCard />
       {ABOUT_PASSAGES.map(({ icon, title, body }) => (
         <Section key={icon} icon={icon} title={title[locale]}>
           <Card padded>

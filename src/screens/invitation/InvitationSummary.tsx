@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { senderText } from '@core/messages/sender';
 import type { Invitation } from '@core/schemas/invitation';
 import { Card } from '@/components/Card';
 import { EnvelopeStatusPill } from '@/components/EnvelopeStatusPill';
 import { Hero } from '@/components/Hero';
 import { Row } from '@/components/Row';
-import { useFormat, useTexts } from '@/contexts/language';
+import { useFormat, useLocale, useTexts } from '@/contexts/language';
 import { INVITATION_TEXTS } from '@/lang/invitation';
 import { space } from '@/theme';
 
@@ -14,12 +15,13 @@ export function InvitationSummary({ invitation }: { invitation: Invitation }): R
   const t = useTexts(INVITATION_TEXTS);
   const format = useFormat();
   const { senderName, senderEmail, title, documentCount, deadlineAt, status, awaited } = invitation;
+  const sender = senderText(senderName, invitation.teamName)[useLocale()];
   const role = awaited ? invitation.role : 'observer';
   const method = awaited ? invitation.method : null;
 
   return (
     <View style={styles.summary}>
-      <Hero icon="mail" tone="primary" lead={t[`${role}Request`](senderName)} title={title}>
+      <Hero icon="mail" tone="primary" lead={t[`${role}Request`](sender)} title={title}>
         {status !== 'in_progress' && <EnvelopeStatusPill envelope={{ status, myAction: null }} />}
       </Hero>
       <Card>

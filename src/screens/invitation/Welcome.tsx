@@ -9,6 +9,7 @@ import { SubmitButton } from '@/components/SubmitButton';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { useTexts } from '@/contexts/language';
+import { OperatorNote } from '@/features/account/OperatorNote';
 import { sendCode, type Addressee } from '@/features/sign-in/sent-code';
 import { INVITATION_TEXTS } from '@/lang/invitation';
 import { SIGN_IN_TEXTS } from '@/lang/sign-in';
@@ -37,7 +38,10 @@ export function Welcome({ envelopeId, token, invitation, onSent }: Props): React
           {isRefused ? (
             <Notice
               tone="bad"
-              message={t.undeliverable(invitation.maskedEmail, invitation.senderName)}
+              message={t.undeliverable(
+                invitation.maskedEmail,
+                invitation.teamName ?? invitation.senderName,
+              )}
             />
           ) : (
             <Text variant="caption" tone="neutral" center>
@@ -57,6 +61,7 @@ export function Welcome({ envelopeId, token, invitation, onSent }: Props): React
       }
     >
       <InvitationSummary invitation={invitation} />
+      <OperatorNote />
     </Screen>
   );
 }

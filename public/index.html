@@ -20,6 +20,29 @@
       #root {
         display: flex;
       }
+      :where(:focus-visible) {
+        outline: 2px solid var(--focus);
+        outline-offset: 2px;
+      }
+      :where(input, textarea, iframe) {
+        outline-offset: 0;
+      }
+      [data-part='pane'],
+      [data-part='sheet'] {
+        outline: none;
+      }
+      @media (hover: hover) {
+        :is(button, a, [role='radio'], [role='checkbox'], [role='switch']):not(
+            [aria-disabled='true']
+          ):hover::after {
+          content: '';
+          position: absolute;
+          inset: 0;
+          border-radius: inherit;
+          background: rgb(128 140 160 / 13%);
+          pointer-events: none;
+        }
+      }
     </style>
   </head>
   <body>

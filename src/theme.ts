@@ -65,6 +65,10 @@ export const TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 52;
 export const ROW_HEIGHT = 56;
 export const COLUMN_WIDTH = 720;
+/** The least width of the window for each layout, and of a screen for a document beside it. */
+export const breakpoints = { split: 700, rail: 1100, aside: 680 } as const;
+/** `least` and `most` bound a list or a form that has something beside it. */
+export const paneWidths = { rail: 220, least: 340, most: 460, dialog: 520 } as const;
 export const FLOATING_SHADOW = '0 2px 8px rgba(17, 24, 39, 0.12)';
 export const opacity = { pressed: 0.7, disabled: 0.45, backdrop: 0.45 } as const;
 

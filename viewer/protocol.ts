@@ -39,7 +39,7 @@ export type BoxMessage =
   | { type: 'boxes'; boxes: Boxes }
   | { type: 'reveal-box'; id: string }
   /** Asks for a free place on what shows of the current page. `box-added` answers. */
-  | { type: 'add-box' }
+  | { type: 'add-box'; shape?: 'line' }
   /** In pixels on screen. */
   | { type: 'move-box'; id: string; by: Point }
   | { type: 'scale-box'; id: string; by: 1 | -1 };

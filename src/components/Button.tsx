@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useColors } from '@/contexts/theme';
+import { keyboardPart } from '@/device/keyboard';
 import { CONTROL_HEIGHT, opacity, radius, space } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -41,6 +42,7 @@ export function Button(props: Props): ReactNode {
         </Text>
       ) : null}
       <Touchable
+        {...(variant === 'primary' && keyboardPart('main-button'))}
         role="button"
         aria-label={props.accessibilityLabel ?? label}
         aria-busy={busy}

@@ -54,7 +54,12 @@ export function ChoiceOptions<Value>(props: Props<Value>): ReactNode {
 }
 
 const useStyles = makeStyles(colors => ({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, borderRadius: radius.full },
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    borderRadius: radius.full,
+    outlineOffset: -2,
+  },
   pill: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.full },
   chosen: { backgroundColor: colors.fill, borderColor: colors.fill },
   chosenLabel: { color: colors.onFill },

@@ -1,22 +1,28 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '@/contexts/theme';
-import { radius, space, type Tone } from '@/theme';
+import { radius, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 
-export function Disc({ icon, tone }: { icon: IconName; tone: Tone }): ReactNode {
+interface Props {
+  icon: IconName;
+  tone: Tone;
+  size?: number;
+}
+
+export const DISC_SIZE = 64;
+
+export function Disc({ icon, tone, size = DISC_SIZE }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.disc}>
-      <Icon name={icon} size={space.xxl} tone={tone} />
+    <View style={[styles.disc, { width: size, height: size }]}>
+      <Icon name={icon} size={size / 2} tone={tone} />
     </View>
   );
 }
 
 const useStyles = makeStyles(colors => ({
   disc: {
-    width: space.xxl * 2,
-    height: space.xxl * 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,

@@ -16,7 +16,7 @@ interface Props {
 export function EmptyState({ icon, tone = 'primary', title, message, children }: Props): ReactNode {
   return (
     <View style={styles.state}>
-      <Hero icon={icon} tone={tone} title={title} subtitle={message} />
+      <Hero large icon={icon} tone={tone} title={title} subtitle={message} />
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );

@@ -29,7 +29,11 @@ export function RoundButton(props: Props): ReactNode {
       disabled={disabled}
       repeatable={repeatable}
       onPress={onPress}
-      style={({ pressed }) => [pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.target,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
     >
       {variant === 'primary' ? (
         <View style={[styles.disc, styles.filled]}>
@@ -52,6 +56,7 @@ export function RoundButton(props: Props): ReactNode {
 }
 
 const useStyles = makeStyles(colors => ({
+  target: { borderRadius: radius.full },
   disc: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

@@ -1,23 +1,23 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTexts } from '@/contexts/language';
-import { useColors } from '@/contexts/theme';
-import { useSystemBack } from '@/device/use-system-back';
-import { COMMON_TEXTS } from '@/lang/common';
-import { space, TOUCH_TARGET } from '@/theme';
+import { useRoomForAside } from '@/contexts/layout';
+import { makeStyles } from '@/contexts/theme';
+import { keyboardPart } from '@/device/keyboard';
+import { usePageTitle } from '@/device/page-title';
+import { useAndroidBack } from '@/device/use-system-back';
+import { paneWidths, space } from '@/theme';
 import { Frame, layout } from './Frame';
-import { RoundButton } from './RoundButton';
-import { Text } from './Text';
+import { ScreenHeading } from './screen-heading';
+import { ScreenBar, type Leading } from './ScreenBar';
 import { useGoBack } from './use-go-back';
 import { useRefreshControl } from './use-refresh-control';
 
-const LEADING_ICONS = { back: 'chevron-back', close: 'close' } as const;
-
 interface Props {
-  /** Without one, the round buttons float over the content, beside its Hero. */
+  /** Without one, the round buttons stand beside the disc of the content's Hero. */
   title?: string;
-  leading?: 'back' | 'close' | 'none';
+  leading?: Leading;
   /** In place of going back, by the screen's button or Android's. */
   onLeave?: () => void;
   actions?: ReactNode;
@@ -27,90 +27,94 @@ interface Props {
   scroll?: boolean;
   /** Uses a wide window whole. */
   wide?: boolean;
+  /** A document, beside the content. It is mounted only while it can be seen. */
+  aside?: ReactNode;
   onRefresh?: () => unknown;
   children?: ReactNode;
 }
 
-/** A screen that is pushed over the tabs. */
+/** A screen that is pushed over the tabs, or opened beside them. */
 export function Screen(props: Props): ReactNode {
-  const { title, leading = 'back', actions, footer, scroll = true, wide, children } = props;
-  const t = useTexts(COMMON_TEXTS);
+  const { title, leading = 'back', actions, footer, scroll = true, wide, aside, children } = props;
+  const styles = useStyles();
   const goBack = useGoBack();
-  useSystemBack(props.onLeave);
+  const focused = useIsFocused();
   const refreshControl = useRefreshControl(props.onRefresh);
   const aboveHomeBar = { paddingBottom: useSafeAreaInsets().bottom + space.lg };
   const column = [layout.column, wide && styles.wide];
   const floating = scroll && !title;
+  const hasAside = useRoomForAside() && Boolean(aside);
+  const [heading, setHeading] = useState<string>();
+  const [scrolled, setScrolled] = useState(false);
+  useAndroidBack(props.onLeave);
+  usePageTitle(title ?? heading);
 
   // Content that scrolls under the footer needs an edge to disappear behind.
   const [roomHeight, setRoomHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
-  const colors = useColors();
   const overflows = !scroll || contentHeight > roomHeight + 1;
-  const edge = { borderTopColor: overflows ? colors.hairline : 'transparent' };
 
   return (
     <Frame>
-      <View style={styles.fill}>
-        <View style={floating && styles.floating}>
-          <View style={[column, styles.bar]}>
-            <View style={styles.side}>
-              {leading !== 'none' && (
-                <RoundButton
-                  icon={LEADING_ICONS[leading]}
-                  label={t[leading]}
-                  onPress={props.onLeave ?? goBack}
-                />
-              )}
+      <View style={styles.row}>
+        <View style={hasAside ? styles.besideAside : styles.fill}>
+          <ScreenBar
+            title={title ?? heading}
+            leading={leading}
+            onLeave={props.onLeave ?? goBack}
+            actions={actions}
+            floating={floating}
+            scrolled={scroll && scrolled}
+            column={column}
+          />
+          <ScreenHeading value={setHeading}>
+            {scroll ? (
+              <ScrollView
+                tabIndex={overflows ? 0 : -1}
+                keyboardShouldPersistTaps="handled"
+                refreshControl={refreshControl}
+                scrollEventThrottle={16}
+                onScroll={event => setScrolled(event.nativeEvent.contentOffset.y > space.xs)}
+                onLayout={event => setRoomHeight(event.nativeEvent.layout.height)}
+                onContentSizeChange={(_, height) => setContentHeight(height)}
+                style={styles.scroller}
+                contentContainerStyle={[
+                  column,
+                  styles.content,
+                  floating && styles.besideButtons,
+                  !footer && aboveHomeBar,
+                ]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[column, styles.fill, styles.unpadded]}>{children}</View>
+            )}
+          </ScreenHeading>
+          {footer ? (
+            <View
+              {...keyboardPart('footer')}
+              style={[column, styles.footer, overflows && styles.edge, aboveHomeBar]}
+            >
+              {footer}
             </View>
-            {title ? (
-              <Text role="heading" variant="strong" center numberOfLines={2} style={styles.fill}>
-                {title}
-              </Text>
-            ) : null}
-            <View style={styles.side}>{actions}</View>
-          </View>
+          ) : null}
         </View>
-        {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            onLayout={event => setRoomHeight(event.nativeEvent.layout.height)}
-            onContentSizeChange={(_, height) => setContentHeight(height)}
-            contentContainerStyle={[
-              column,
-              styles.content,
-              floating && styles.underButtons,
-              !footer && aboveHomeBar,
-            ]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[column, styles.fill, styles.unpadded]}>{children}</View>
-        )}
+        {hasAside && <View style={styles.fill}>{focused && aside}</View>}
       </View>
-      {footer ? <View style={[column, styles.footer, edge, aboveHomeBar]}>{footer}</View> : null}
     </Frame>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(colors => ({
   fill: { flex: 1 },
+  row: { flex: 1, flexDirection: 'row' },
+  besideAside: { width: '44%', minWidth: paneWidths.least, maxWidth: paneWidths.most },
   wide: { maxWidth: '100%' },
   unpadded: { paddingHorizontal: 0 },
-  floating: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.md,
-    paddingVertical: space.md,
-    pointerEvents: 'box-none',
-  },
-  side: { minWidth: TOUCH_TARGET, flexDirection: 'row', gap: space.sm },
+  scroller: { outlineOffset: -2 },
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
-  underButtons: { paddingTop: space.xxl },
-  footer: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1 },
-});
+  besideButtons: { paddingTop: space.sm },
+  footer: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderTopColor: 'transparent' },
+  edge: { borderTopColor: colors.hairline },
+}));

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -10,8 +10,11 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Modal from 'react-native-modal';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '@/contexts/layout';
 import { makeStyles, useColors } from '@/contexts/theme';
-import { COLUMN_WIDTH, opacity, radius, space } from '@/theme';
+import { keyboardPart, returnFocus, takeFocus } from '@/device/keyboard';
+import { COLUMN_WIDTH, opacity, paneWidths, radius, space } from '@/theme';
+import { ScreenHeading } from './screen-heading';
 import { SheetHeader } from './SheetHeader';
 import { oncePerDoubleTap } from './Touchable';
 
@@ -43,12 +46,14 @@ function OpenedSheet(props: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const isDialog = useLayout() !== 'column';
+  const body = useRef<View>(null);
   const dismiss = (): void => (dismissible ? onClose() : undefined);
 
   const dragged = useSharedValue(0);
   const following = useAnimatedStyle(() => ({ transform: [{ translateY: dragged.get() }] }));
   const drag = Gesture.Pan()
-    .enabled(dismissible)
+    .enabled(dismissible && !isDialog)
     .runOnJS(true)
     .onUpdate(({ translationY }) => dragged.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
@@ -57,6 +62,11 @@ function OpenedSheet(props: Props): ReactNode {
       dragged.set(withTiming(0));
     });
 
+  function closed(): void {
+    returnFocus();
+    onClosed?.();
+  }
+
   return (
     <Modal
       isVisible={visible}
@@ -64,8 +74,10 @@ function OpenedSheet(props: Props): ReactNode {
       onBackdropPress={oncePerDoubleTap(dismiss)}
       onBackButtonPress={dismiss}
       // iOS drops whatever is presented before its own dismissal has ended.
-      {...(onClosed &&
-        (Platform.OS === 'ios' ? { onDismiss: onClosed } : { onModalHide: onClosed }))}
+      {...(Platform.OS === 'ios' ? { onDismiss: closed } : { onModalHide: closed })}
+      onModalShow={() => takeFocus(body.current)}
+      animationIn={isDialog ? 'fadeIn' : 'slideInUp'}
+      animationOut={isDialog ? 'fadeOut' : 'slideOutDown'}
       backdropColor={colors.backdrop}
       backdropOpacity={opacity.backdrop}
       animationInTiming={250}
@@ -80,27 +92,42 @@ function OpenedSheet(props: Props): ReactNode {
         behavior="padding"
         // The keyboard covers the home bar, so the room kept for that goes behind it.
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.room, { marginTop: insets.top + space.lg }]}
+        style={[styles.room, isDialog && styles.dialogRoom, { marginTop: insets.top + space.lg }]}
       >
-        <GestureHandlerRootView style={styles.column}>
-          <Animated.View
-            style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }, following]}
-          >
-            <GestureDetector gesture={drag}>
-              <View collapsable={false}>
-                <SheetHeader title={title} onClose={dismissible ? onClose : undefined} />
-              </View>
-            </GestureDetector>
-            <ScrollView
-              tabIndex={0}
-              bounces={false}
-              keyboardShouldPersistTaps="handled"
-              style={styles.scroller}
-              contentContainerStyle={styles.content}
+        <GestureHandlerRootView style={[styles.column, isDialog && styles.dialogColumn]}>
+          <Animated.View style={[styles.shrinking, following]}>
+            <View
+              ref={body}
+              {...keyboardPart('sheet')}
+              style={[
+                styles.sheet,
+                isDialog ? styles.dialog : { paddingBottom: insets.bottom + space.lg },
+              ]}
             >
-              {children}
-            </ScrollView>
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+              <GestureDetector gesture={drag}>
+                <View collapsable={false}>
+                  <SheetHeader
+                    title={title}
+                    hasHandle={!isDialog}
+                    onClose={dismissible ? onClose : undefined}
+                  />
+                </View>
+              </GestureDetector>
+              <ScrollView
+                tabIndex={0}
+                bounces={false}
+                keyboardShouldPersistTaps="handled"
+                style={styles.scroller}
+                contentContainerStyle={styles.content}
+              >
+                <ScreenHeading value={null}>{children}</ScreenHeading>
+              </ScrollView>
+              {footer ? (
+                <View {...keyboardPart('footer')} style={styles.footer}>
+                  {footer}
+                </View>
+              ) : null}
+            </View>
           </Animated.View>
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
@@ -118,7 +145,17 @@ const useStyles = makeStyles(colors => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  scroller: { flexGrow: 0 },
+  shrinking: { flexShrink: 1 },
+  dialogRoom: { justifyContent: 'center', marginBottom: space.xl },
+  dialogColumn: { maxWidth: paneWidths.dialog },
+  dialog: {
+    paddingHorizontal: space.sm,
+    paddingBottom: space.xl,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+  },
+  scroller: { flexGrow: 0, borderRadius: radius.input, outlineOffset: -2 },
   content: { gap: space.lg, paddingHorizontal: space.lg, paddingVertical: space.xs },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.lg },
 }));

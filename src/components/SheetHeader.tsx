@@ -8,18 +8,19 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function SheetHeader({
-  title,
-  onClose,
-}: {
+interface Props {
   title: string;
+  /** A dialog cannot be dragged away. */
+  hasHandle: boolean;
   onClose?: () => void;
-}): ReactNode {
+}
+
+export function SheetHeader({ title, hasHandle, onClose }: Props): ReactNode {
   const t = useTexts(COMMON_TEXTS);
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <View style={styles.handle} />
+      <View style={[styles.top, hasHandle && styles.handle]} />
       <Text role="heading" aria-level={2} variant="title" center>
         {title}
       </Text>
@@ -45,7 +46,8 @@ const useStyles = makeStyles(colors => ({
     paddingBottom: space.md,
     paddingHorizontal: TOUCH_TARGET + space.sm,
   },
-  handle: { width: 40, height: 5, borderRadius: radius.full, backgroundColor: colors.hairline },
+  top: { height: 5 },
+  handle: { width: 40, borderRadius: radius.full, backgroundColor: colors.hairline },
   close: {
     position: 'absolute',
     top: space.lg + space.xs,

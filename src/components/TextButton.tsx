@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { opacity, space, TOUCH_TARGET, type Tone } from '@/theme';
+import { opacity, radius, space, TOUCH_TARGET, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -47,6 +47,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: space.xs,
+    borderRadius: radius.input,
+    outlineOffset: -2,
   },
   label: { flexShrink: 1 },
 });

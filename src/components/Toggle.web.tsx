@@ -24,7 +24,7 @@ export function Toggle({ label, on, onChange }: ToggleProps): ReactNode {
 }
 
 const useStyles = makeStyles(colors => ({
-  target: { height: TOUCH_TARGET, justifyContent: 'center' },
+  target: { height: TOUCH_TARGET, justifyContent: 'center', borderRadius: radius.full },
   pressed: { opacity: opacity.pressed },
   track: { width: 51, padding: 2, borderRadius: radius.full, backgroundColor: colors.outline },
   on: { alignItems: 'flex-end', backgroundColor: colors.fill },

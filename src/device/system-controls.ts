@@ -4,6 +4,8 @@ import type { Scheme } from '@/theme';
 
 export interface SystemLook {
   appearance: Scheme | 'system';
+  /** What the appearance comes to now. */
+  scheme: Scheme;
   locale: Locale;
 }
 

@@ -7,6 +7,8 @@ export const DOCUMENT_TEXTS = {
     en: `Document ${number} of ${count}`,
     es: `Documento ${number} de ${count}`,
   }),
+  previousDocument: { en: 'Previous document', es: 'Documento anterior' },
+  openViewer: { en: 'Open in the viewer', es: 'Abrir en el visor' },
   nextDocument: { en: 'Next document', es: 'Siguiente documento' },
   needsConnection: { en: 'Needs a connection', es: 'Requiere conexión' },
   page: { en: 'Page', es: 'Página' },

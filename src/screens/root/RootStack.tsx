@@ -4,6 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { useSession } from '@/contexts/account';
 import { usePreferences } from '@/contexts/preferences';
+import { obeyKeyboard } from '@/device/keyboard';
 import { matchSystemControls } from '@/device/system-controls';
 import { SignInGuard } from '@/features/sign-in/SignInGuard';
 import { opensWithoutSignIn } from '@/routes';
@@ -26,7 +27,11 @@ export function RootStack(): ReactNode {
   const { user } = useSession();
   const { appearance, scheme, locale } = usePreferences();
 
-  useEffect(() => matchSystemControls({ appearance, locale }), [appearance, locale]);
+  useEffect(
+    () => matchSystemControls({ appearance, scheme, locale }),
+    [appearance, scheme, locale],
+  );
+  useEffect(() => obeyKeyboard(), []);
   useEffect(() => void setBackgroundColorAsync(palettes[scheme].screen), [scheme]);
 
   return (

@@ -1,0 +1,12 @@
+import type { View } from 'react-native';
+
+// On a phone or a tablet, the system works the focus and the keys of a keyboard.
+
+export type KeyboardPart = 'pane' | 'sheet' | 'footer' | 'main-button';
+
+export const keyboardPart: (part: KeyboardPart) => object = () => ({});
+export const onKeys: (handle: (key: string) => boolean) => object = () => ({});
+export const takeFocus: (view: View | null) => void = () => undefined;
+export const returnFocus = (): void => undefined;
+export const obeyKeyboard = (): (() => void) => () => undefined;
+export const onEscape: (close: () => void) => () => void = () => () => undefined;

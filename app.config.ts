@@ -5,6 +5,7 @@ import { description, version } from './package.json';
 
 const APP_ID = 'mx.lacre.app';
 const BRAND_BLUE = '#0069B4';
+const PDF = ['application/pdf'];
 
 /** Invitations and the evidence page's QR code open the app where it is installed. */
 const LINKED_PATHS = ['/envelope/', '/verify/'];
@@ -76,6 +77,16 @@ const config: ExpoConfig = {
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       CFBundleDevelopmentRegion: 'es',
+      // Puts the app in the share sheet of a PDF, with no extension and no entitlement.
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'PDF',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: ['com.adobe.pdf'],
+        },
+      ],
+      LSSupportsOpeningDocumentsInPlace: false,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       // AsyncStorage holds the saved reads and unsent comments.
       RCTAsyncStorageExcludeFromBackup: true,
@@ -109,6 +120,10 @@ const config: ExpoConfig = {
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
+    [
+      'expo-sharing',
+      { android: { enabled: true, singleShareMimeTypes: PDF, multipleShareMimeTypes: PDF } },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_BLUE }],
     [

@@ -53,6 +53,7 @@ export const routes = {
   help: '/account/help',
   about: '/account/about',
 
+  sharedFiles: (arrival: number): string => `/shared/${arrival}`,
   verify: '/verify',
   scan: '/verify/scan',
   record: (token: string): Href => `/verify/${encodeURIComponent(token)}`,
@@ -65,5 +66,5 @@ export function recordTokenIn(path: string): string | undefined {
 
 /** Takes a route's name, which is its file's path in `src/app/`. */
 export function opensWithoutSignIn(routeName: string): boolean {
-  return /^(verify(\/|$)|envelope\/\[id]\/invitation\/|\+not-found$)/.test(routeName);
+  return /^(verify(\/|$)|shared\/|envelope\/\[id]\/invitation\/|\+not-found$)/.test(routeName);
 }

@@ -12,16 +12,17 @@ function describe({ name, size, uri }: File): LocalFile {
   return { name, size, uri };
 }
 
+/** Moves the system's copy of a file to where signing out wipes it. */
+export async function adoptFile(uri: string, name: string): Promise<LocalFile> {
+  const copy = scratchFile(name);
+  await new File(uri).move(copy);
+  return { ...describe(copy), name };
+}
+
 /** Empty where the picker was cancelled. Each file is our own copy, to pass to `discardFile`. */
 export async function pickFiles(options: PickOptions = {}): Promise<LocalFile[]> {
   const picked = await openPicker(options);
-  return Promise.all(
-    picked.map(async ({ uri, name }) => {
-      const copy = scratchFile(name);
-      await new File(uri).move(copy);
-      return { ...describe(copy), name };
-    }),
-  );
+  return Promise.all(picked.map(({ uri, name }) => adoptFile(uri, name)));
 }
 
 /** A picked file outlasts a restart, unless the system has emptied the cache. */

@@ -11,11 +11,14 @@ import {
 const kept = new Map<string, LocalFile>();
 const pickedByUri = new Map<string, LocalFile>();
 
+export function holdFile(file: LocalFile): LocalFile {
+  pickedByUri.set(file.uri, file);
+  return file;
+}
+
 export async function pickFiles(options: PickOptions = {}): Promise<LocalFile[]> {
   const picked = await openPicker(options);
-  const files = picked.map(({ name, size = 0, uri, file }) => ({ name, size, uri, blob: file }));
-  for (const file of files) pickedByUri.set(file.uri, file);
-  return files;
+  return picked.map(({ name, size = 0, uri, file }) => holdFile({ name, size, uri, blob: file }));
 }
 
 export function findPickedFile({ uri }: LocalFile): LocalFile | undefined {

@@ -30,6 +30,12 @@ export const EDITOR_TEXTS = {
     en: `${fileNames.join(', ')} already ${fileNames.length > 1 ? 'have' : 'has'} digital signatures. They stay intact in the original, which is attached to the signed PDF, but PDF readers will list only Lacre’s seal.`,
     es: `${fileNames.join(', ')} ya ${fileNames.length > 1 ? 'tienen' : 'tiene'} firmas digitales. Quedan intactas en el original, que va adjunto al PDF firmado, pero los lectores de PDF solo mostrarán el sello de Lacre.`,
   }),
+  notAdded: (count: number) => ({
+    en: `${count} files were not added`,
+    es: `No se agregaron ${count} archivos`,
+  }),
+  seeAll: { en: 'See all', es: 'Ver todos' },
+  dismiss: { en: 'Got it', es: 'Entendido' },
   removeNamed: (name: string) => ({ en: `Remove ${name}`, es: `Quitar ${name}` }),
   view: { en: 'View', es: 'Ver' },
   edit: { en: 'Edit', es: 'Editar' },

@@ -8,6 +8,7 @@ import { TextButton } from '@/components/TextButton';
 import { useTexts } from '@/contexts/language';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { CREDENTIAL_HELP_TEXTS } from '@/lang/credential-help';
+import { CredentialDrop } from './CredentialDrop';
 import { HelpSheet } from './HelpSheet';
 import type { Keyring } from './use-keyring';
 
@@ -45,6 +46,7 @@ export function PickPrompt({ keyring, problem, label }: Props): ReactNode {
       )}
       <Button icon="key" busy={keyring.reading} {...nextStep()} />
       <TextButton label={help.title} onPress={() => setHelping(true)} />
+      <CredentialDrop keyring={keyring} />
       <HelpSheet visible={helping} onClose={() => setHelping(false)} />
     </>
   );

@@ -10,6 +10,7 @@ import { useErrorText, useTexts } from '@/contexts/language';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { LOCKOUT_SECONDS } from '@/store/key-lockout';
 import type { UnlockedCredential } from './credential-crypto';
+import { CredentialDrop } from './CredentialDrop';
 import { PickPrompt } from './PickPrompt';
 import { useKeyPassword } from './use-key-password';
 import type { Keyring, Locked } from './use-keyring';
@@ -55,6 +56,7 @@ export function UnlockForm(props: Props): ReactNode {
   }
   return (
     <>
+      <CredentialDrop keyring={keyring} />
       <ErrorNotice error={keyring.pickError} />
       <TextField
         ref={field}

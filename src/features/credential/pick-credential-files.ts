@@ -14,12 +14,12 @@ async function read(file: LocalFile): Promise<NamedFile> {
   return { name: file.name, bytes: isZip(start) ? await upTo(MAX_CREDENTIAL_ZIP_BYTES) : start };
 }
 
-/** Empty where the picker was cancelled. */
-export async function pickCredentialFiles(): Promise<NamedFile[]> {
+/** Opens the picker, unless files were dropped. Empty where it was cancelled. */
+export async function pickCredentialFiles(dropped?: LocalFile[]): Promise<NamedFile[]> {
   let files: LocalFile[] = [];
   try {
     // Any type: systems disagree on what a .key is, and iOS takes it for a Keynote file.
-    files = await pickFiles({ multiple: true });
+    files = dropped ?? (await pickFiles({ multiple: true }));
     return await Promise.all(files.map(read));
   } catch {
     throw new ExplainedError(CREDENTIAL_TEXTS.unreadableFile);

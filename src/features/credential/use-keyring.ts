@@ -3,11 +3,13 @@ import { meantCredential } from '@core/credential/choose-credential';
 import type { LocalCredential } from '@core/credential/local-credential';
 import {
   addFoundFiles,
+  missingPart,
   NOTHING_PICKED,
   wholeOnly,
   type PickedFiles,
 } from '@core/credential/picked-files';
 import type { ExpectedSigner } from '@core/credential/signer-checks';
+import type { LocalFile } from '@/device/files-shared';
 import { haptics } from '@/device/haptics';
 import { ExplainedError } from '@/lang/explained-error';
 import { SIGN_TEXTS } from '@/lang/sign';
@@ -35,6 +37,8 @@ export interface Keyring {
   pick: () => Promise<void>;
   /** For the missing half of the latest, or one in place of a half that was wrong. */
   pickPart: () => Promise<void>;
+  /** Files that were dropped on the screen, together or one after the other. */
+  take: (files: LocalFile[]) => void;
   /** Drops the files that make no whole e.firma yet, and lets none count as the latest. */
   endPicking: () => void;
   /** Saves a picked e.firma too. One that the device refuses to keep can sign all the same. */
@@ -65,9 +69,9 @@ export function useKeyring(saved: readonly LocalCredential[], signer?: ExpectedS
   const [reading, setReading] = useState(false);
   const [saveFailed, setSaveFailed] = useState(false);
 
-  async function pickOnto(base: PickedFiles): Promise<void> {
+  async function pickOnto(base: PickedFiles, dropped?: LocalFile[]): Promise<void> {
     try {
-      const files = await pickCredentialFiles();
+      const files = await pickCredentialFiles(dropped);
       if (files.length === 0) return;
       setReading(true);
       const { found, error } = await readCredentialFiles(files);
@@ -123,6 +127,7 @@ export function useKeyring(saved: readonly LocalCredential[], signer?: ExpectedS
     reading,
     pick: () => pickOnto(wholeOnly(picked)),
     pickPart: () => pickOnto(picked),
+    take: files => void pickOnto(missingPart(picked) ? picked : wholeOnly(picked), files),
     endPicking() {
       setPicked(wholeOnly);
       setPickError(null);

@@ -5,6 +5,8 @@ import { useSigningTurnedOff } from '@/api/signing-capability';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { QueryScreen } from '@/components/QueryScreen';
 import { useTexts } from '@/contexts/language';
+import type { LocalFile } from '@/device/files-shared';
+import { CredentialDrop } from '@/features/credential/CredentialDrop';
 import { SigningTurnedOff } from '@/features/credential/SigningTurnedOff';
 import { removeCredential, useCredentials } from '@/features/credential/use-credentials';
 import { COMMON_TEXTS } from '@/lang/common';
@@ -22,7 +24,7 @@ export function CredentialScreen(): ReactNode {
 function Credentials({ saved }: { saved: LocalCredential[] }): ReactNode {
   const t = useTexts(CREDENTIAL_TEXTS);
   const common = useTexts(COMMON_TEXTS);
-  const [adding, setAdding] = useState(saved.length === 0);
+  const [adding, setAdding] = useState<boolean | LocalFile[]>(saved.length === 0);
   const [removing, setRemoving] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);
   const removal = useMutation({
@@ -32,11 +34,14 @@ function Credentials({ saved }: { saved: LocalCredential[] }): ReactNode {
   // A single e.firma needs no list.
   const shown = saved.length === 1 ? saved[0] : saved.find(each => credentialId(each) === openId);
 
+  const isSettingUp = adding !== false || saved.length === 0;
+
   function page(): ReactNode {
-    if (adding || saved.length === 0) {
+    if (isSettingUp) {
       return (
         <CredentialSetup
           saved={saved}
+          dropped={Array.isArray(adding) ? adding : undefined}
           onLeave={saved.length > 0 ? () => setAdding(false) : undefined}
           onSaved={id => {
             setOpenId(id);
@@ -65,6 +70,7 @@ function Credentials({ saved }: { saved: LocalCredential[] }): ReactNode {
   return (
     <>
       {page()}
+      {!isSettingUp && <CredentialDrop keyring={{ take: setAdding }} />}
       <ConfirmSheet
         destructive
         visible={removing}

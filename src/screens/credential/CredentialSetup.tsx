@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import type { CertificateFacts } from '@core/credential/certificate';
 import { bestFirst, isUsable } from '@core/credential/choose-credential';
 import { credentialId, type LocalCredential } from '@core/credential/local-credential';
@@ -6,6 +6,7 @@ import { Hero } from '@/components/Hero';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { useTexts } from '@/contexts/language';
+import type { LocalFile } from '@/device/files-shared';
 import { haptics } from '@/device/haptics';
 import type { UnlockedCredential } from '@/features/credential/credential-crypto';
 import { CredentialChoices } from '@/features/credential/CredentialChoices';
@@ -19,11 +20,13 @@ import { PickedFileRows } from './PickedFileRows';
 
 interface Props {
   saved: readonly LocalCredential[];
+  /** Files that were dropped on the list of saved ones. */
+  dropped?: LocalFile[];
   onSaved: (id: string) => void;
   onLeave?: () => void;
 }
 
-export function CredentialSetup({ saved, onSaved, onLeave }: Props): ReactNode {
+export function CredentialSetup({ saved, dropped, onSaved, onLeave }: Props): ReactNode {
   const t = useTexts(CREDENTIAL_TEXTS);
   const keyring = useKeyring(saved);
   const [chosenId, setChosenId] = useState<string>();
@@ -34,6 +37,8 @@ export function CredentialSetup({ saved, onSaved, onLeave }: Props): ReactNode {
   );
   const candidate = found.find(({ id }) => id === chosenId) ?? found[0];
   const locked = toUnlock(keyring, candidate);
+  const take = useEffectEvent(keyring.take);
+  useEffect(() => dropped && take(dropped), [dropped]);
 
   function finish(credential: UnlockedCredential): void {
     if (!credential.saved) return haptics.failure();

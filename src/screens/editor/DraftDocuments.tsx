@@ -4,7 +4,7 @@ import { useOnline } from '@/api/use-online';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
-import { useErrorText, useFormat, useTexts } from '@/contexts/language';
+import { useFormat, useTexts } from '@/contexts/language';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { joinWithDots } from '@/lang/texts';
@@ -25,7 +25,6 @@ export function DraftDocuments({ draft, uploads, onOpen }: Props): ReactNode {
   const t = useTexts(EDITOR_TEXTS);
   const envelope = useTexts(ENVELOPE_TEXTS);
   const format = useFormat();
-  const errorText = useErrorText();
   const online = useOnline();
   const { documents } = draft.contents;
   const alreadySigned = documents.filter(one => one.earlierSignatureCount).map(one => one.fileName);
@@ -65,13 +64,6 @@ export function DraftDocuments({ draft, uploads, onOpen }: Props): ReactNode {
       {alreadySigned.length > 0 && (
         <Notice tone="waiting" message={t.alreadySigned(alreadySigned)} />
       )}
-      {uploads.refusals.map(({ fileName, error }, index) => (
-        <Notice
-          key={index}
-          tone="bad"
-          message={fileName ? `${fileName}: ${errorText(error)}` : errorText(error)}
-        />
-      ))}
     </Section>
   );
 }

@@ -8,8 +8,11 @@ import { useTexts } from '@/contexts/language';
 import { discardUnsavedWork } from '@/features/envelope/unsaved-work';
 import { useDeleteDraft } from '@/features/envelope/use-delete-draft';
 import { useLeaveGuard } from '@/features/envelope/use-leave-guard';
+import { DropTarget } from '@/features/files/DropTarget';
+import { useHandedFiles } from '@/features/files/handed-files';
 import { ScheduleRow } from '@/features/schedule/ScheduleRow';
 import { EDITOR_TEXTS } from '@/lang/editor';
+import { FILE_TEXTS } from '@/lang/files';
 import { DraftDocuments } from './DraftDocuments';
 import { DraftParticipants } from './DraftParticipants';
 import { EditorSheets, type EditorSheet } from './EditorSheets';
@@ -26,6 +29,7 @@ function holdsNothing({ documents, participants }: DraftContents): boolean {
 /** Without `savedId`, the draft is created when something is first entered. */
 export function Editor({ savedId }: { savedId?: string }): ReactNode {
   const t = useTexts(EDITOR_TEXTS);
+  const { dropToAdd } = useTexts(FILE_TEXTS);
   const draft = useDraft(savedId);
   const text = useDraftText(draft);
   const uploads = useUploads(draft, text.suggestTitle);
@@ -57,6 +61,7 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
       }),
   });
   useLeaveWhenEnded(draft, sheets, leave);
+  useHandedFiles(uploads.add);
 
   return (
     <Screen
@@ -75,7 +80,7 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
         <SendFooter
           draft={draft}
           text={text}
-          uploads={uploads.unfinished}
+          uploads={uploads}
           onReady={() => sheets.open({ kind: 'send' })}
         />
       }
@@ -111,6 +116,7 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
       <Card>
         <ScheduleRow schedule={draft.contents} onPress={() => sheets.open({ kind: 'schedule' })} />
       </Card>
+      <DropTarget label={dropToAdd} onFiles={uploads.add} />
       <EditorSheets key={sheets.key} sheets={sheets} draft={draft} />
     </Screen>
   );

@@ -12,14 +12,15 @@ import { useErrorText, useLocale, useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
 import { COMMON_TEXTS } from '@/lang/common';
 import { EDITOR_TEXTS } from '@/lang/editor';
+import { RefusedFiles } from './RefusedFiles';
 import type { Draft } from './use-draft';
 import type { DraftText } from './use-draft-text';
-import type { Upload } from './use-upload-queue';
+import type { Uploads } from './use-uploads';
 
 interface Props {
   draft: Draft;
   text: DraftText;
-  uploads: readonly Upload[];
+  uploads: Uploads;
   /** The draft is saved and can be sent. */
   onReady: () => void;
 }
@@ -35,8 +36,8 @@ export function SendFooter({ draft, text, uploads, onReady }: Props): ReactNode 
 
   function whyDisabled(): string | null {
     if (!online) return common.needsConnection;
-    if (uploads.some(upload => upload.percent === undefined)) return t.retryToSend;
-    return uploads.length > 0 ? t.waitToSend : null;
+    if (uploads.unfinished.some(upload => upload.percent === undefined)) return t.retryToSend;
+    return uploads.unfinished.length > 0 ? t.waitToSend : null;
   }
 
   async function check(): Promise<void> {
@@ -49,9 +50,10 @@ export function SendFooter({ draft, text, uploads, onReady }: Props): ReactNode 
   }
 
   const disabledReason = whyDisabled();
-  const hasNoWarning = !disabledReason && !problem && !draft.error;
+  const hasNoWarning = !disabledReason && !problem && !draft.error && uploads.refusals.length === 0;
   return (
     <>
+      <RefusedFiles uploads={uploads} />
       <ErrorNotice error={draft.error} />
       {text.error ? (
         <Notice

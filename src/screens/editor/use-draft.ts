@@ -54,7 +54,7 @@ function sortedBy<Item extends { id: string }>(items: Item[], order?: string[]):
 
 export function useDraft(savedId: string | undefined): Draft {
   const { untitled } = useTexts(EDITOR_TEXTS);
-  const navigation = useNavigation<{ setParams: (params: { id: string }) => void }>();
+  const navigation = useNavigation<{ setParams: (params: object) => void }>();
   const dispatch = useAppDispatch();
   const [id, setId] = useState(savedId);
   const [writer] = useState(() =>
@@ -65,7 +65,7 @@ export function useDraft(savedId: string | undefined): Draft {
         setId(createdId);
         dispatch(draftCreated({ draftId: NEW_DRAFT_ID, createdId }));
         // A reload then opens this draft, not another new one.
-        navigation.setParams({ id: createdId });
+        navigation.setParams({ id: createdId, files: undefined });
       },
     }),
   );

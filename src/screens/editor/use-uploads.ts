@@ -15,7 +15,9 @@ interface Refusal {
 export interface Uploads extends Omit<UploadQueue, 'start'> {
   /** The files of the last pick that cannot be added. */
   refusals: Refusal[];
+  dismissRefusals: () => void;
   pick: () => Promise<void>;
+  add: (files: LocalFile[]) => void;
   /** Asks for the file again where this device no longer holds it, as a reloaded page does not. */
   retry: (upload: Upload) => void;
 }
@@ -56,7 +58,9 @@ export function useUploads(draft: Draft, onAdded: (fileName: string) => void): U
     unfinished,
     cancel,
     refusals,
+    dismissRefusals: () => setRefusals([]),
     pick: () => pick(),
+    add: files => void add(files),
     retry(upload) {
       const file = findPickedFile(upload.file);
       if (file) start(file, upload);

@@ -4,7 +4,9 @@ import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Text } from '@/components/Text';
 import { useTexts } from '@/contexts/language';
+import { DropTarget } from '@/features/files/DropTarget';
 import { COMMON_TEXTS } from '@/lang/common';
+import { FILE_TEXTS } from '@/lang/files';
 import { VERIFY_TEXTS } from '@/lang/verify';
 import type { FileCheck } from './use-file-check';
 
@@ -17,12 +19,14 @@ interface Props {
 export function CheckFileButton({ check, label, help }: Props): ReactNode {
   const t = useTexts(VERIFY_TEXTS);
   const { needsConnection } = useTexts(COMMON_TEXTS);
+  const { dropToVerify } = useTexts(FILE_TEXTS);
   const online = useOnline();
   const { isBusy, sentShare, error, start } = check;
   const stage = sentShare < 1 ? t.sending(Math.floor(sentShare * 100)) : t.checking;
 
   return (
     <>
+      <DropTarget label={dropToVerify} onFiles={check.take} />
       <ErrorNotice error={error} />
       {help && online && !error ? (
         <Text variant="caption" tone="neutral" center>

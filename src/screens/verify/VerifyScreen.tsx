@@ -8,6 +8,7 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useTexts } from '@/contexts/language';
+import { useHandedFiles } from '@/features/files/handed-files';
 import { VERIFY_TEXTS } from '@/lang/verify';
 import { routes } from '@/routes';
 import { CheckFileButton } from './CheckFileButton';
@@ -18,6 +19,7 @@ export function VerifyScreen(): ReactNode {
   const t = useTexts(VERIFY_TEXTS);
   const online = useOnline();
   const check = useFileCheck();
+  useHandedFiles(check.take);
 
   if (check.result) return <ReportScreen {...check.result} check={check} />;
   return (

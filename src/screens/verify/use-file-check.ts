@@ -7,6 +7,7 @@ import { discardFile, pickFiles } from '@/device/files';
 import type { LocalFile } from '@/device/files-shared';
 import { haptics } from '@/device/haptics';
 import { ExplainedError } from '@/lang/explained-error';
+import { FILE_TEXTS } from '@/lang/files';
 import { VERIFY_TEXTS } from '@/lang/verify';
 
 export interface CheckedFile {
@@ -22,6 +23,7 @@ export interface FileCheck {
   sentShare: number;
   error: unknown;
   start: () => void;
+  take: (files: LocalFile[]) => void;
   clear: () => void;
 }
 
@@ -30,19 +32,21 @@ const TOO_LARGE = VERIFY_TEXTS.tooLarge(Math.floor(MAX_PACKAGE_BYTES / 1024 / 10
 export function useFileCheck(): FileCheck {
   const [sentShare, setSentShare] = useState(0);
   const checking = useMutation({
-    async mutationFn(file: LocalFile): Promise<CheckedFile> {
+    async mutationFn([file, ...others]: LocalFile[]): Promise<CheckedFile> {
+      // One file's verdict would be taken for them all.
+      if (!file || others.length > 0) throw new ExplainedError(FILE_TEXTS.oneAtATime);
       if (file.size > MAX_PACKAGE_BYTES) throw new ExplainedError(TOO_LARGE);
       setSentShare(0);
       const report = await uploadFile('verifyFile', file, { onProgress: setSentShare });
       return { fileName: file.name, report };
     },
     onSuccess: ({ report }) => (report.verdict === 'valid' ? haptics.success() : haptics.failure()),
-    onSettled: (_result, _error, file) => discardFile(file),
+    onSettled: (_result, _error, files) => files.forEach(discardFile),
   });
   const picking = useMutation({
     // Any type: mail and chat apps often save a PDF or a ZIP as plain bytes.
     mutationFn: () => pickFiles(),
-    onSuccess: ([file]) => file && checking.mutate(file),
+    onSuccess: files => files.length > 0 && checking.mutate(files),
   });
 
   return {
@@ -51,6 +55,7 @@ export function useFileCheck(): FileCheck {
     sentShare,
     error: picking.error ?? checking.error,
     start: () => picking.mutate(),
+    take: checking.mutate,
     clear: checking.reset,
   };
 }

@@ -1,0 +1,54 @@
+import { fromEvent } from 'file-selector';
+import type { FileDropTarget } from './file-drop-target';
+import type { LocalFile } from './files-shared';
+import { holdFile } from './files.web';
+
+/** The last one gets the files, wherever in the window they are dropped. */
+let targets: FileDropTarget[] = [];
+/** How many nested elements the files are over. */
+let depth = 0;
+
+function localFileOf(blob: File): LocalFile {
+  return holdFile({ name: blob.name, size: blob.size, uri: URL.createObjectURL(blob), blob });
+}
+
+function setDepth(next: number): void {
+  depth = Math.max(0, next);
+  for (const target of targets) target.onHover(depth > 0 && target === targets.at(-1));
+}
+
+function onFileDrag(
+  type: 'dragenter' | 'dragleave' | 'dragover' | 'drop',
+  listener: (event: DragEvent, transfer: DataTransfer) => void,
+): void {
+  window.addEventListener(type, event => {
+    if (!event.dataTransfer?.types.includes('Files')) return;
+    // Even with no target: the browser would leave the app to show the file.
+    event.preventDefault();
+    listener(event, event.dataTransfer);
+  });
+}
+
+onFileDrag('dragenter', () => setDepth(depth + 1));
+onFileDrag('dragleave', () => setDepth(depth - 1));
+onFileDrag('dragover', (_, transfer) => {
+  transfer.dropEffect = targets.length > 0 ? 'copy' : 'none';
+});
+onFileDrag('drop', event => {
+  const target = targets.at(-1);
+  setDepth(0);
+  if (!target) return;
+  // A folder gives the files inside it.
+  void fromEvent(event).then(found => {
+    const files = found.filter(each => each instanceof File);
+    if (files.length > 0) target.onFiles(files.map(localFileOf));
+  });
+});
+
+export function acceptDrops(target: FileDropTarget): () => void {
+  targets = target.yields ? [target, ...targets] : [...targets, target];
+  return () => {
+    targets = targets.filter(other => other !== target);
+    target.onHover(false);
+  };
+}

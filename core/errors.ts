@@ -62,6 +62,7 @@ const CODE_OF_REASON = {
   pdf_damaged: 'not_pdf',
   pdf_dynamic_form: 'not_pdf',
   pdf_would_change: 'not_pdf',
+  pdf_already_signed: 'invalid_request',
   autograph_too_large: 'invalid_request',
   autograph_unusable: 'invalid_request',
   logo_not_picture: 'invalid_request',

@@ -186,6 +186,10 @@ export const ERROR_MESSAGES = {
     en: 'This PDF is built in a way that could make it look different once signed. Print it to PDF or export it again, and add that copy',
     es: 'Por la forma en que está hecho, este PDF podría verse distinto al quedar firmado. Imprímelo como PDF o expórtalo de nuevo, y agrega esa copia',
   },
+  pdf_already_signed: {
+    en: 'This PDF already has a digital signature, which filling it would break. Use a copy without it',
+    es: 'Este PDF ya tiene una firma digital, que se invalidaría al llenarlo. Usa una copia sin firmar',
+  },
   autograph_too_large: {
     en: `An autograph can be at most ${MAX_AUTOGRAPH_SIDE} pixels wide or high`,
     es: `Una firma autógrafa puede medir hasta ${MAX_AUTOGRAPH_SIDE} píxeles de ancho o de alto`,

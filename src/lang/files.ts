@@ -3,6 +3,7 @@ import type { Texts } from './texts';
 export const FILE_TEXTS = {
   dropToSend: { en: 'Drop PDFs to start an envelope', es: 'Suelta los PDF para crear un sobre' },
   dropToAdd: { en: 'Drop PDFs to add them', es: 'Suelta los PDF para agregarlos' },
+  showsHere: { en: 'Your documents will show here', es: 'Aquí verás tus documentos' },
   dropToVerify: { en: 'Drop a signed file to verify it', es: 'Suelta el archivo para verificarlo' },
   dropCredential: {
     en: 'Drop your e.firma’s files. They stay on this device',

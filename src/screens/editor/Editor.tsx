@@ -11,11 +11,13 @@ import { useLeaveGuard } from '@/features/envelope/use-leave-guard';
 import { DropTarget } from '@/features/files/DropTarget';
 import { useHandedFiles } from '@/features/files/handed-files';
 import { ScheduleRow } from '@/features/schedule/ScheduleRow';
+import { useDocumentPane } from '@/features/viewer/use-document-pane';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { FILE_TEXTS } from '@/lang/files';
 import { DraftDocuments } from './DraftDocuments';
 import { DraftParticipants } from './DraftParticipants';
 import { EditorSheets, type EditorSheet } from './EditorSheets';
+import { NoDocumentYet } from './NoDocumentYet';
 import { SendFooter } from './SendFooter';
 import { useDraft, type DraftContents } from './use-draft';
 import { useDraftText } from './use-draft-text';
@@ -67,6 +69,7 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
     <Screen
       title={savedId ? t.editDraft : t.newEnvelope}
       leading="close"
+      aside={useDocumentPane(draft.saved) ?? <NoDocumentYet />}
       actions={
         draft.exists && (
           <RoundButton

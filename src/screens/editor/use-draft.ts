@@ -40,6 +40,7 @@ const BLANK: DraftContents = {
 export interface Draft extends DraftWriter {
   exists: boolean;
   ended: 'sent' | 'deleted' | null;
+  saved: Envelope | undefined;
   contents: DraftContents;
   unsaved: UnsavedWork;
   /** Shown at once, and undone if the server refuses. */
@@ -100,6 +101,7 @@ export function useDraft(savedId: string | undefined): Draft {
   return {
     ...writer,
     exists: id !== undefined,
+    saved: latest,
     ended: hasCode(error, 'not_found') ? 'deleted' : sent,
     unsaved: unsaved ?? NO_UNSAVED_WORK,
     contents: {

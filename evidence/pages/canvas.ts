@@ -25,11 +25,11 @@ interface Run {
 /** How far along a corner's sides the control points of a quarter circle lie from the corner. */
 const CORNER_CONTROL = 0.448;
 
-function numbers(...values: number[]): string {
+export function numbers(...values: number[]): string {
   return values.map(value => Math.round(value * 1000) / 1000).join(' ');
 }
 
-function channels({ red, green, blue }: RGB): string {
+export function channels({ red, green, blue }: RGB): string {
   return numbers(red, green, blue);
 }
 

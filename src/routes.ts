@@ -38,10 +38,12 @@ export const routes = {
   templates: '/template',
   template: (id: string): Href => templatePath(id),
   fillTemplate: (id: string): Href => `${templatePath(id)}/use`,
+  templatePreview: (id: string): Href => `${templatePath(id)}/preview`,
   sendToMany: (templateId: string): Href => `${templatePath(templateId)}/send`,
   templateDocument: (templateId: string, documentId: string): Href =>
     `${templatePath(templateId)}/document/${encodeURIComponent(documentId)}`,
   bulkSend: (id: string): Href => `/bulk-send/${encodeURIComponent(id)}`,
+  bulkSendRow: (id: string, row: number): Href => `/bulk-send/${encodeURIComponent(id)}/row/${row}`,
   bulkSendInbox: ({ id, teamId }: { id: string; teamId: string | null }): Href => ({
     pathname: '/',
     params: { bulkSendId: id, bulkTeamId: teamId ?? '' },

@@ -9,6 +9,7 @@ import { sweepRateLimits } from './platform/jobs/sweep-rate-limits';
 import { sweepIdempotentReplies } from './store/idempotent-replies';
 import { discardFile } from './store/stored-files';
 import { sweepPurchases } from './store/sweep-purchases';
+import { discardLogo } from './store/teams/logos';
 
 export const JOB_HANDLERS: AnyJob[] = [
   sealDocument,
@@ -17,6 +18,7 @@ export const JOB_HANDLERS: AnyJob[] = [
   remindWhenDue,
   enforceDeadline,
   discardFile,
+  discardLogo,
   sweepSignIns,
   sweepIdempotentReplies,
   sweepPurchases,

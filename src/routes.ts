@@ -52,6 +52,7 @@ export const routes = {
   credential: '/credential',
   apiTokens: '/account/tokens',
   webhooks: '/account/webhooks',
+  closeAccount: '/account/close',
   help: '/account/help',
   about: '/account/about',
 

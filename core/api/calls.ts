@@ -3,6 +3,7 @@ import { DOCUMENT_CALLS } from './document-calls';
 import { ENVELOPE_CALLS } from './envelope-calls';
 import { INBOX_CALLS } from './inbox-calls';
 import { INTEGRATION_CALLS } from './integration-calls';
+import { LOGO_CALLS } from './logo-calls';
 import { TEAM_CALLS } from './team-calls';
 import { TEMPLATE_CALLS } from './template-calls';
 
@@ -15,4 +16,5 @@ export const CALLS = {
   ...INTEGRATION_CALLS,
   ...TEAM_CALLS,
   ...TEMPLATE_CALLS,
+  ...LOGO_CALLS,
 };

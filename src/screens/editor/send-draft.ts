@@ -11,6 +11,7 @@ function shownOf(draft: DraftContents): string {
     draft.documents.map(({ id }) => id),
     draft.participants.map(one => PARTICIPANT_FIELDS.map(field => one[field])),
     draft.marks,
+    draft.teamId,
   ]);
 }
 

@@ -14,6 +14,7 @@ import { createDraftWriter, type DraftWriter } from './draft-writer';
 
 export type DraftContents = Pick<
   Envelope,
+  | 'teamId'
   | 'title'
   | 'message'
   | 'ordering'
@@ -27,6 +28,7 @@ export type DraftList = 'documents' | 'participants';
 type Arrangement = Pick<EnvelopeChanges, 'ordering' | 'documentOrder' | 'participantOrder'>;
 
 const BLANK: DraftContents = {
+  teamId: null,
   title: '',
   message: null,
   ordering: 'sequential',

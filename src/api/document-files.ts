@@ -3,6 +3,7 @@ import { throwIfRefused } from '@core/api/client';
 import { findKeptFile, keepFile, wipeFiles } from '@/device/files';
 import type { LocalFile } from '@/device/files-shared';
 import { authorizedFetch } from './client';
+import { isCutShort } from './download';
 import { UnreachableError } from './unreachable-error';
 
 const DOCUMENT_COPIES = {
@@ -21,12 +22,6 @@ function keptName(documentId: string, copy: DocumentCopy): string {
   return `${encodeURIComponent(documentId)}.${copy}.${DOCUMENT_COPIES[copy].extension}`;
 }
 
-/** When a connection drops, Android's fetch hands over what had arrived, with no error. */
-function isCutShort({ headers }: Response, content: ArrayBuffer): boolean {
-  const promised = headers.has('content-encoding') ? 0 : Number(headers.get('content-length'));
-  return content.byteLength < promised;
-}
-
 async function download(id: string, copy: DocumentCopy): Promise<LocalFile> {
   const { call, mediaType } = DOCUMENT_COPIES[copy];
   const { signal } = untilWiped;
@@ -35,7 +30,7 @@ async function download(id: string, copy: DocumentCopy): Promise<LocalFile> {
   const content = await response.arrayBuffer().catch((cause: unknown) => {
     throw new UnreachableError(cause);
   });
-  if (signal.aborted || isCutShort(response, content)) throw new UnreachableError();
+  if (signal.aborted || isCutShort(response, content.byteLength)) throw new UnreachableError();
   return keepFile({ name: keptName(id, copy), mediaType, content });
 }
 

@@ -1,39 +1,31 @@
 import { distinctName } from '@core/distinct-name';
-import { LacreError } from '@core/errors';
-import type { Translated } from '@core/locale';
+import { attachmentHeader } from '@server/http/file-names';
 import type { Handler } from '@server/http/handler';
 import { readEnvelope } from '@server/store/envelopes/access';
+import {
+  COPY_ENDINGS,
+  openDocumentFile,
+  type DocumentCopy,
+} from '@server/store/envelopes/document-files';
 import { envelopeIdOfDocument, findById } from '@server/store/envelopes/stored-envelope';
-import { attachmentHeader } from './file-names';
 
-function download(
-  column: 'storageKey' | 'signedStorageKey' | 'evidenceStorageKey',
-  ending: Translated,
-): Handler<'downloadOriginal'> {
+function download(copy: DocumentCopy): Handler<'downloadOriginal'> {
   return async call => {
     const envelope = await readEnvelope(
       call,
       await envelopeIdOfDocument(call.services.database, call.params.id),
     );
     const document = findById(envelope.documents, call.params.id);
-    const key = document[column];
-    if (key === null) throw new LacreError('not_ready');
-    const { stream, sizeBytes } = await call.services.storage.open(key);
+    const { stream, sizeBytes } = await openDocumentFile(call.services, document, copy);
     const name = distinctName(document, envelope.documents);
     call.reply.headers({
       'content-length': sizeBytes,
-      'content-disposition': attachmentHeader(name, ending[call.locale]),
+      'content-disposition': attachmentHeader(name, COPY_ENDINGS[copy][call.locale]),
     });
     return stream;
   };
 }
 
-export const downloadOriginal = download('storageKey', { en: '.pdf', es: '.pdf' });
-export const downloadSigned = download('signedStorageKey', {
-  en: ' (signed).pdf',
-  es: ' (firmado).pdf',
-});
-export const downloadEvidence = download('evidenceStorageKey', {
-  en: ' (evidence).zip',
-  es: ' (evidencia).zip',
-});
+export const downloadOriginal = download('original');
+export const downloadSigned = download('signed');
+export const downloadEvidence = download('evidence');

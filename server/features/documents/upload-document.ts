@@ -17,7 +17,7 @@ import { insertDocument, orderDocuments } from '@server/store/envelopes/save-env
 import { findById } from '@server/store/envelopes/stored-envelope';
 import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
-import { tidyFileName } from './file-names';
+import { tidyFileName } from '@server/http/file-names';
 
 const UPLOADS_PER_ACCOUNT = { max: 5000, windowMs: HOUR_MS };
 

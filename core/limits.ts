@@ -14,6 +14,10 @@ export const MIN_MARK_SIDE = 200;
 export const MAX_COMMENTS = 500;
 export const MAX_FOLLOW_UPS = 500;
 export const MAX_WEBHOOKS = 10;
+/** That one person is in. */
+export const MAX_TEAMS = 20;
+/** With those who are invited. */
+export const MAX_MEMBERS = 500;
 /** The participants of all the envelopes that one account sends. */
 export const MAX_RECIPIENTS_AN_HOUR = 10_000;
 /** Those of its bulk sends count apart, so that a batch never blocks a single envelope. */

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { ACCOUNT_HANDLERS } from './handlers/account-handlers';
 import { DOCUMENT_HANDLERS } from './handlers/document-handlers';
 import { ENVELOPE_HANDLERS } from './handlers/envelope-handlers';
+import { EXPORT_HANDLERS } from './handlers/export-handlers';
 import { INBOX_HANDLERS } from './handlers/inbox-handlers';
 import { INTEGRATION_HANDLERS } from './handlers/integration-handlers';
 import { TEAM_HANDLERS } from './handlers/team-handlers';
@@ -19,6 +20,7 @@ const HANDLERS: Handlers = {
   ...DOCUMENT_HANDLERS,
   ...INTEGRATION_HANDLERS,
   ...TEAM_HANDLERS,
+  ...EXPORT_HANDLERS,
 };
 
 export async function registerApi(fastify: FastifyInstance, services: Services): Promise<void> {

@@ -12,6 +12,10 @@ function templatePath(id: string): string {
   return `/template/${encodeURIComponent(id)}`;
 }
 
+function teamPath(id: string): string {
+  return `/team/${encodeURIComponent(id)}`;
+}
+
 /** Every address in the app. Each one matches a file in `src/app/`. */
 export const routes = {
   inbox: '/',
@@ -48,6 +52,12 @@ export const routes = {
     pathname: '/',
     params: { bulkSendId: id, bulkTeamId: teamId ?? '' },
   }),
+
+  teams: '/team',
+  team: (id: string): Href => teamPath(id),
+  teamLog: (id: string): Href => `${teamPath(id)}/log`,
+  teamApiTokens: (id: string): Href => `${teamPath(id)}/tokens`,
+  teamWebhooks: (id: string): Href => `${teamPath(id)}/webhooks`,
 
   credential: '/credential',
   apiTokens: '/account/tokens',

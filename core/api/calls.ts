@@ -1,6 +1,7 @@
 import { ACCOUNT_CALLS } from './account-calls';
 import { DOCUMENT_CALLS } from './document-calls';
 import { ENVELOPE_CALLS } from './envelope-calls';
+import { EXPORT_CALLS } from './export-calls';
 import { INBOX_CALLS } from './inbox-calls';
 import { INTEGRATION_CALLS } from './integration-calls';
 import { LOGO_CALLS } from './logo-calls';
@@ -17,4 +18,5 @@ export const CALLS = {
   ...TEAM_CALLS,
   ...TEMPLATE_CALLS,
   ...LOGO_CALLS,
+  ...EXPORT_CALLS,
 };

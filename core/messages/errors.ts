@@ -7,8 +7,10 @@ import {
   MAX_LOGO_BYTES,
   MAX_LOGO_MEGAPIXELS,
   MAX_MARKS,
+  MAX_MEMBERS,
   MAX_PARTICIPANTS,
   MAX_PDF_BYTES,
+  MAX_TEAMS,
   MAX_TEMPLATES,
   MAX_WEBHOOKS,
   MIN_MARK_SIDE,
@@ -268,8 +270,32 @@ export const ERROR_MESSAGES = {
     es: `Un sobre en curso admite hasta ${MAX_FOLLOW_UPS} correcciones, recordatorios, cambios de fecha y copias`,
   },
   too_many_webhooks: {
-    en: `An account can have at most ${MAX_WEBHOOKS} webhooks`,
-    es: `Una cuenta admite hasta ${MAX_WEBHOOKS} webhooks`,
+    en: `An account or a team can have at most ${MAX_WEBHOOKS} webhooks`,
+    es: `Una cuenta o un equipo admite hasta ${MAX_WEBHOOKS} webhooks`,
+  },
+  too_many_teams: {
+    en: `You can be in at most ${MAX_TEAMS} teams`,
+    es: `Puedes estar hasta en ${MAX_TEAMS} equipos`,
+  },
+  too_many_members: {
+    en: `A team can have at most ${MAX_MEMBERS} members, counting invitations`,
+    es: `Un equipo admite hasta ${MAX_MEMBERS} integrantes, contando las invitaciones`,
+  },
+  already_member: {
+    en: 'This person is already in the team',
+    es: 'Esta persona ya está en el equipo',
+  },
+  last_admin: {
+    en: 'A team needs an admin. Make someone else an admin first',
+    es: 'El equipo necesita un administrador. Antes, dale ese rol a otra persona',
+  },
+  heir_not_member: {
+    en: 'The envelopes can only pass to someone else who is in the team',
+    es: 'Los sobres solo pueden pasar a otra persona que esté en el equipo',
+  },
+  team_suspended: {
+    en: 'This team has been stopped from sending. Ask whoever runs Lacre for you',
+    es: 'Se suspendieron los envíos de este equipo. Consulta a quien administra Lacre',
   },
   too_many_templates: {
     en: `There is room for ${MAX_TEMPLATES} templates. Delete one first`,

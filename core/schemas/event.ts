@@ -53,6 +53,9 @@ export const CHANGE_SUBJECTS = [
   'account',
   'api_tokens',
   'webhooks',
+  'teams',
+  // Which envelopes the reader may open, or who follows them up, has changed for many at once.
+  'access',
   'templates',
   'bulk_sends',
 ] as const;

@@ -5,6 +5,7 @@ declare module '@server/platform/jobs/job-queue' {
     'seal-document': { envelopeId: string; documentId: string };
     'send-envelope-mail': { occasion: MailOccasion; envelopeId: string; to: string };
     'deliver-webhook': { webhookId: string; eventId: string; body: string };
+    'send-team-invitation': { memberId: string };
     'remind-when-due': { envelopeId: string };
     'enforce-deadline': { envelopeId: string };
     'discard-file': { key: string };

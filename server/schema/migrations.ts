@@ -19,6 +19,7 @@ import { addSendersSide } from './0017-senders-side';
 import { addProgramsFields } from './0018-programs';
 import { prepareClosingAccounts } from './0020-closing-accounts';
 import { addInboxFilters } from './0021-inbox-filters';
+import { createUsageEntries } from './0022-usage';
 import { createTemplateTables } from './0023-templates';
 
 export const MIGRATIONS: Migrations = {
@@ -42,5 +43,6 @@ export const MIGRATIONS: Migrations = {
   '0018-programs': addProgramsFields,
   '0020-closing-accounts': prepareClosingAccounts,
   '0021-inbox-filters': addInboxFilters,
+  '0022-usage': createUsageEntries,
   '0023-templates': createTemplateTables,
 };

@@ -22,4 +22,8 @@ export const queryKeys = {
   bulkSendList: ['bulk-sends', 'list'] as const,
   bulkSend: (id: string) => ['bulk-sends', id] as const,
   webhooks: ['webhooks'] as const,
+  /** The account's teams and invitations. What is read about one team lies under it. */
+  teams: ['teams'] as const,
+  members: (teamId: string) => ['teams', teamId, 'members'] as const,
+  teamLog: (teamId: string) => ['teams', teamId, 'log'] as const,
 };

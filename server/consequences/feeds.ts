@@ -23,9 +23,13 @@ function audienceOf(event: RecordedEvent, outcome: Outcome): string[] {
   }
 }
 
-async function appendEvent(event: RecordedEvent, outcome: Outcome): Promise<void> {
+async function appendEvent(
+  event: RecordedEvent,
+  outcome: Outcome,
+  spared: string[],
+): Promise<void> {
   const { transaction, caller } = outcome;
-  const audience = audienceOf(event, outcome);
+  const audience = audienceOf(event, outcome).filter(email => !spared.includes(email));
   if (audience.length === 0) return;
   const called = calledToAct(outcome).map(({ email }) => email);
   // It is no news to whoever caused it. Nor is sealing, which comes right after completion.
@@ -80,9 +84,13 @@ async function withdrawFrom(email: string, { transaction, after }: Outcome): Pro
 }
 
 /** The notices that people read. Signalling the change has made, locked and woken these feeds. */
-export async function updateFeeds(outcome: Outcome, events: RecordedEvent[]): Promise<void> {
+export async function updateFeeds(
+  outcome: Outcome,
+  events: RecordedEvent[],
+  spared: string[],
+): Promise<void> {
   const readers = readersOf(outcome.after);
   const gone = readersOf(outcome.before).filter(email => !readers.includes(email));
   for (const email of gone) await withdrawFrom(email, outcome);
-  for (const event of events) await appendEvent(event, outcome);
+  for (const event of events) await appendEvent(event, outcome, spared);
 }

@@ -2,6 +2,7 @@ import {
   ApiToken,
   CreatedApiToken,
   CreatedWebhook,
+  IntegrationQuery,
   NewApiToken,
   NewWebhook,
   Webhook,
@@ -9,7 +10,12 @@ import {
 import { listOf, type Call } from './call-shape';
 
 export const INTEGRATION_CALLS = {
-  listApiTokens: { route: 'GET /api-tokens', access: 'session', reply: listOf(ApiToken) },
+  listApiTokens: {
+    route: 'GET /api-tokens',
+    access: 'session',
+    query: IntegrationQuery,
+    reply: listOf(ApiToken),
+  },
   createApiToken: {
     route: 'POST /api-tokens',
     access: 'session',
@@ -19,7 +25,12 @@ export const INTEGRATION_CALLS = {
   },
   revokeApiToken: { route: 'DELETE /api-tokens/:id', access: 'session' },
 
-  listWebhooks: { route: 'GET /webhooks', access: 'session', reply: listOf(Webhook) },
+  listWebhooks: {
+    route: 'GET /webhooks',
+    access: 'session',
+    query: IntegrationQuery,
+    reply: listOf(Webhook),
+  },
   createWebhook: {
     route: 'POST /webhooks',
     access: 'session',

@@ -2,10 +2,17 @@ import * as v from 'valibot';
 import { says, saysTooLong } from '../messages/fields';
 import { Count, Id, Name, Time } from './fields';
 
-export const NewApiToken = v.object({ name: Name });
+const TeamId = v.pipe(Id, v.description('The team that owns it. Only its admins may name it.'));
+const OWNERS = { teamId: v.nullable(Id), creatorId: Id };
+
+/** Without a team, the caller's own. */
+export const IntegrationQuery = v.object({ teamId: v.optional(TeamId) });
+
+export const NewApiToken = v.object({ name: Name, teamId: v.nullish(TeamId) });
 
 export const ApiToken = v.object({
   id: Id,
+  ...OWNERS,
   name: v.string(),
   createdAt: Time,
   lastUsedAt: v.nullable(Time),
@@ -16,6 +23,7 @@ export const CreatedApiToken = v.object({ ...ApiToken.entries, token: v.string()
 
 export const NewWebhook = v.object({
   url: v.pipe(v.string(), v.trim(), v.maxLength(2000, saysTooLong), v.url(says('url'))),
+  teamId: v.nullish(TeamId),
 });
 
 export const WEBHOOK_FAILURES = [
@@ -29,6 +37,7 @@ export type WebhookFailure = (typeof WEBHOOK_FAILURES)[number];
 
 export const Webhook = v.object({
   id: Id,
+  ...OWNERS,
   url: v.pipe(v.string(), v.description('With `***` for any password in it.')),
   createdAt: Time,
   lastAttemptAt: v.nullable(Time),

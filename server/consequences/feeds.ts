@@ -1,5 +1,8 @@
 import { participantsInTurn } from '@core/rules/turn';
+import type { Database } from '@server/platform/database/database';
+import type { Tables } from '@server/platform/database/platform-tables';
 import { addressesOf, readersOf } from '@server/store/envelopes/people';
+import type { SelectQueryBuilder } from 'kysely';
 import type { RecordedEvent } from './audit-trail';
 import { calledToAct, hasHappened, isSendersOwn, type Outcome } from './outcome';
 
@@ -63,12 +66,12 @@ async function appendEvent(
     .execute();
 }
 
-/** Takes the envelope out of the feed of an address that no longer takes part in it. */
-async function withdrawFrom(email: string, { transaction, after }: Outcome): Promise<void> {
-  const events = transaction
-    .selectFrom('events')
-    .select('sequence')
-    .where('envelopeId', '=', after.id);
+/** Takes events out of a feed, which the transaction must hold. */
+export async function withdrawEvents(
+  transaction: Database,
+  email: string,
+  events: SelectQueryBuilder<Tables, 'events', { sequence: number }>,
+): Promise<void> {
   const removed = await transaction
     .deleteFrom('feedEntries')
     .where('email', '=', email)
@@ -91,6 +94,11 @@ export async function updateFeeds(
 ): Promise<void> {
   const readers = readersOf(outcome.after);
   const gone = readersOf(outcome.before).filter(email => !readers.includes(email));
-  for (const email of gone) await withdrawFrom(email, outcome);
+  const { transaction, after } = outcome;
+  const own = transaction
+    .selectFrom('events')
+    .select('sequence')
+    .where('envelopeId', '=', after.id);
+  for (const email of gone) await withdrawEvents(transaction, email, own);
   for (const event of events) await appendEvent(event, outcome, spared);
 }

@@ -15,7 +15,7 @@ export async function createTeamTables(database: Kysely<unknown>): Promise<void>
     .$call(idColumn)
     .$call(reference('founderId', 'users.id'))
     .$call(required('text', 'name', 'createdAt'))
-    .$call(optional('text', 'logoId'))
+    .$call(optional('text', 'logoId', 'suspendedAt'))
     .$call(optional('integer', 'monthlyRecordLimit'))
     .execute();
   await createIndex(database, 'teams', 'founderId');
@@ -24,6 +24,7 @@ export async function createTeamTables(database: Kysely<unknown>): Promise<void>
     .createTable('members')
     .$call(idColumn)
     .$call(reference('teamId', 'teams.id'))
+    .$call(reference('inviterId', 'users.id'))
     .$call(required('text', 'email', 'role', 'invitedAt'))
     .$call(optional('text', 'userId', 'joinedAt'))
     .addUniqueConstraint('membersEmail', ['teamId', 'email'])

@@ -1,4 +1,5 @@
 import type { TeamRole } from '@core/rules/team-roles';
+import type { TeamLogType } from '@core/schemas/team';
 import type { Generated } from 'kysely';
 
 export interface TeamRow {
@@ -7,6 +8,7 @@ export interface TeamRow {
   founderId: string;
   logoId: string | null;
   monthlyRecordLimit: number | null;
+  suspendedAt: string | null;
   createdAt: string;
 }
 
@@ -17,13 +19,14 @@ export interface MemberRow {
   /** Null until the invited person accepts. Only then does the role count. */
   userId: string | null;
   role: TeamRole;
+  inviterId: string;
   invitedAt: string;
   joinedAt: string | null;
 }
 
 export interface TeamLogRow {
   teamId: string;
-  type: string;
+  type: TeamLogType;
   actorName: string;
   actorEmail: string;
   /** A JSON object of strings. */

@@ -22,6 +22,8 @@ export interface Choices {
   unsavedLocale?: Locale | null;
   appearance?: Appearance;
   notices?: boolean;
+  /** Whose envelopes the Inbox shows. It holds only for the account that chose. */
+  team?: { accountId: string; teamId: string | null } | null;
 }
 
 interface Preferences extends Required<Choices> {
@@ -36,6 +38,7 @@ const DEFAULTS: Preferences = {
   unsavedLocale: null,
   appearance: 'system',
   notices: true,
+  team: null,
   scheme: 'light',
   choose() {},
 };

@@ -1,16 +1,23 @@
 import { notFound } from '@core/errors';
 import type { Handler } from '@server/http/handler';
 import { inTransaction } from '@server/http/idempotency';
-import { signalChange } from '@server/store/change-signals';
+import { lockOwned, signalKeepers } from '@server/store/teams/integration-owner';
+import { recordTeamAct } from '@server/store/teams/team-log';
 
 export const revokeApiToken: Handler<'revokeApiToken'> = inTransaction(async call => {
   const { transaction, caller, params } = call;
-  await transaction
+  const { teamId } = await transaction
+    .selectFrom('accessTokens')
+    .select('teamId')
+    .where('id', '=', params.id)
+    .where('kind', '=', 'api')
+    .executeTakeFirstOrThrow(notFound);
+  const { name } = await transaction
     .deleteFrom('accessTokens')
     .where('id', '=', params.id)
-    .where('userId', '=', caller.id)
-    .where('kind', '=', 'api')
-    .returning('id')
+    .where(await lockOwned(transaction, caller, teamId))
+    .returning('name')
     .executeTakeFirstOrThrow(notFound);
-  await signalChange(call, [caller.email], { subject: 'api_tokens' });
+  if (teamId) await recordTeamAct(call, teamId, 'token_revoked', { name });
+  await signalKeepers(call, { teamId, email: caller.email }, 'api_tokens');
 });

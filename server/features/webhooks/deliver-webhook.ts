@@ -3,30 +3,48 @@ import type { Job } from '@server/platform/jobs/job';
 import type { Services } from '@server/platform/services';
 import { HOUR_MS } from '@server/platform/time';
 import type { UserRow, WebhookRow } from '@server/schema/account-rows';
-import { signalChange } from '@server/store/change-signals';
+import { signalKeepers } from '@server/store/teams/integration-owner';
 import { Webhook } from 'standardwebhooks';
 import { postWebhook, type DeliveryResult } from './post-webhook';
 
 interface Attempt extends DeliveryResult {
   webhookId: string;
-  ownerEmail: string;
+  webhook: OwnedWebhook;
   startedAt: string;
 }
 
-type OwnedWebhook = Pick<WebhookRow, 'url' | 'secret'> & Pick<UserRow, 'email' | 'suspendedAt'>;
+type OwnedWebhook = Pick<WebhookRow, 'url' | 'secret' | 'userId' | 'teamId'> &
+  Pick<UserRow, 'email' | 'suspendedAt'>;
 
 function findWebhook(database: Database, id: string): Promise<OwnedWebhook | undefined> {
   return database
     .selectFrom('webhooks')
     .innerJoin('users', 'users.id', 'webhooks.userId')
-    .select(['url', 'secret', 'email', 'suspendedAt'])
+    .select(['url', 'secret', 'userId', 'teamId', 'email', 'suspendedAt'])
     .where('webhooks.id', '=', id)
     .executeTakeFirst();
 }
 
+/** Someone who has left a team hears no more of its envelopes, not even what was queued. */
+async function hasPassedOn(
+  database: Database,
+  { teamId, userId }: OwnedWebhook,
+  body: string,
+): Promise<boolean> {
+  if (teamId) return false;
+  const { data } = JSON.parse(body) as { data: { envelopeId: string } };
+  const passedOn = await database
+    .selectFrom('envelopes')
+    .select('id')
+    .where('id', '=', data.envelopeId)
+    .where('assigneeId', '<>', userId)
+    .executeTakeFirst();
+  return passedOn !== undefined;
+}
+
 /** A slow failure can end after a later attempt has succeeded, and must not replace its result. */
 function noteAttempt(services: Services, attempt: Attempt): Promise<void> {
-  const { webhookId, ownerEmail, startedAt, failure, status } = attempt;
+  const { webhookId, webhook, startedAt, failure, status } = attempt;
   return services.database.transaction().execute(async transaction => {
     await transaction
       .updateTable('webhooks')
@@ -39,7 +57,7 @@ function noteAttempt(services: Services, attempt: Attempt): Promise<void> {
       .where('id', '=', webhookId)
       .where(row => row('lastAttemptAt', 'is', null).or('lastAttemptAt', '<=', startedAt))
       .execute();
-    await signalChange({ services, transaction }, [ownerEmail], { subject: 'webhooks' });
+    await signalKeepers({ services, transaction }, webhook, 'webhooks');
   });
 }
 
@@ -59,7 +77,7 @@ export const deliverWebhook: Job<'deliver-webhook'> = {
   async run(services, { webhookId, eventId, body }) {
     const { database, clock, limiter, settings } = services;
     const webhook = await findWebhook(database, webhookId);
-    if (!webhook) return;
+    if (!webhook || (await hasPassedOn(database, webhook, body))) return;
 
     const now = clock();
     const headers = {
@@ -72,7 +90,7 @@ export const deliverWebhook: Job<'deliver-webhook'> = {
     const allowPrivate = settings.allowPrivateWebhooks;
     const result = await postWebhook(new URL(webhook.url), { headers, body, allowPrivate });
     const startedAt = now.toISOString();
-    const attempt = { ...result, webhookId, ownerEmail: webhook.email, startedAt };
+    const attempt = { ...result, webhookId, webhook, startedAt };
     await limiter.oneAtATime(webhook.email, () => noteAttempt(services, attempt));
     if (result.failure) throw new Error(`Not delivered: ${result.status ?? result.failure}`);
   },

@@ -12,6 +12,8 @@ function withoutSecret(address: string): string {
 export function presentWebhook(row: WebhookRow): Webhook {
   return {
     id: row.id,
+    teamId: row.teamId,
+    creatorId: row.userId,
     url: withoutSecret(row.url),
     createdAt: row.createdAt,
     lastAttemptAt: row.lastAttemptAt,

@@ -1,10 +1,11 @@
 import { LacreError } from '@core/errors';
 import type { Caller } from '@core/rules/state';
 import type { Database } from '@server/platform/database/database';
+import { lockName } from '@server/platform/database/lock-name';
 import type { Services } from '@server/platform/services';
 import { HOUR_MS, MINUTE_MS } from '@server/platform/time';
 import type { TokenKind, UserRow } from '@server/schema/account-rows';
-import { signalChange } from '../change-signals';
+import { signalKeepers } from '../teams/integration-owner';
 import { expiryOf, hashSecret } from './tokens';
 
 export interface Identity {
@@ -64,17 +65,24 @@ export async function authenticate(
         .where('id', '=', tokenId)
         .execute();
       if (kind !== 'api') return;
-      await signalChange({ services, transaction }, [caller.email], { subject: 'api_tokens' });
+      const owner = { teamId: caller.onlyTeamId, email: caller.email };
+      await signalKeepers({ services, transaction }, owner, 'api_tokens');
     });
   }
   return { caller, tokenId };
 }
 
+/** An account's writes take turns on every server, so that none commits behind its closing. */
+export function lockAccount(transaction: Database, userId: string): Promise<void> {
+  return lockName(transaction, `account:${userId}`);
+}
+
 /** A token can be revoked while its call's body is still arriving, which can take minutes. */
 export async function ensureStillSignedIn(
   transaction: Database,
-  { tokenId }: Identity,
+  { caller, tokenId }: Identity,
 ): Promise<void> {
+  await lockAccount(transaction, caller.id);
   await transaction
     .selectFrom('accessTokens')
     .select('id')

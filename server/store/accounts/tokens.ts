@@ -8,6 +8,7 @@ const SESSION_LIFE_MS = 90 * DAY_MS;
 
 interface NewToken {
   userId: string;
+  teamId?: string | null;
   kind: TokenKind;
   name: string;
   createdAt: string;

@@ -2,7 +2,10 @@ import { notFound, refuseIf } from '@core/errors';
 import { reaches, type Caller } from '@core/rules/state';
 import { teamRefusalOf, type TeamPermission, type TeamRole } from '@core/rules/team-roles';
 import type { Database } from '@server/platform/database/database';
+import { lockName } from '@server/platform/database/lock-name';
 import type { TeamRow } from '@server/schema/team-rows';
+
+export type CallersTeam = TeamRow & { role: TeamRole };
 
 /** Loads a team for a caller who has this permission in it, and refuses any other. */
 export async function readTeam(
@@ -10,7 +13,7 @@ export async function readTeam(
   caller: Caller,
   teamId: string,
   permission: TeamPermission,
-): Promise<TeamRow & { role: TeamRole }> {
+): Promise<CallersTeam> {
   if (!reaches(caller, teamId)) throw notFound();
   const team = await database
     .selectFrom('teams')
@@ -23,6 +26,22 @@ export async function readTeam(
     .executeTakeFirstOrThrow(notFound);
   refuseIf(teamRefusalOf(permission, team.role));
   return team;
+}
+
+/** Changes to a team and its members take turns. This lock comes before any envelope's. */
+export function lockMembers(transaction: Database, teamId: string): Promise<void> {
+  return lockName(transaction, `members:${teamId}`);
+}
+
+/** As `readTeam`, with an answer that holds until the commit. */
+export async function lockTeam(
+  transaction: Database,
+  caller: Caller,
+  teamId: string,
+  permission: TeamPermission,
+): Promise<CallersTeam> {
+  await lockMembers(transaction, teamId);
+  return readTeam(transaction, caller, teamId, permission);
 }
 
 /** The team that a call is about: the one that it names, or else its token's. */

@@ -1,0 +1,58 @@
+import type { Database } from '@server/platform/database/database';
+import type { Tables } from '@server/platform/database/platform-tables';
+import type { InboxEntryRow } from '@server/schema/activity-rows';
+import type { SelectQueryBuilder } from 'kysely';
+import type { JoinedMember } from './members';
+import { teamInbox } from './team-access';
+
+export type EnvelopeIds = SelectQueryBuilder<Tables, 'envelopes', { id: string }>;
+
+type CopiedColumn = Exclude<keyof InboxEntryRow, 'email'>;
+
+// Written as a record, so that a new column cannot be forgotten.
+const COPIED_COLUMNS = Object.keys({
+  envelopeId: true,
+  teamId: true,
+  folder: true,
+  updatedAt: true,
+  senderId: true,
+  sentAt: true,
+  externalId: true,
+  bulkSendId: true,
+  shortSearchText: true,
+} satisfies Record<CopiedColumn, true>) as CopiedColumn[];
+
+export function followedUpBy(database: Database, teamId: string, userId: string): EnvelopeIds {
+  return database
+    .selectFrom('envelopes')
+    .select('id')
+    .where('assigneeId', '=', userId)
+    .where('teamId', '=', teamId);
+}
+
+/** Makes these envelopes the heir's, with two statements however many they are. Returns how many. */
+export async function handOver(
+  transaction: Database,
+  teamId: string,
+  envelopes: EnvelopeIds,
+  heir: JoinedMember,
+): Promise<number> {
+  // A draft has one Inbox row. Of a sent envelope's, the team's is as its sender would see it.
+  const entries = transaction
+    .selectFrom('inboxEntries')
+    .select(row => [row.val(heir.email).as('heir'), ...COPIED_COLUMNS])
+    .where('envelopeId', 'in', envelopes)
+    .where(row => row('folder', '=', 'drafts').or('email', '=', teamInbox(teamId)));
+  await transaction
+    .insertInto('inboxEntries')
+    .columns(['email', ...COPIED_COLUMNS])
+    .expression(entries)
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  const { numUpdatedRows } = await transaction
+    .updateTable('envelopes')
+    .set(row => ({ assigneeId: heir.userId, revision: row('revision', '+', 1) }))
+    .where('id', 'in', envelopes)
+    .executeTakeFirstOrThrow();
+  return Number(numUpdatedRows);
+}

@@ -1,0 +1,88 @@
+import { LacreError } from '@core/errors';
+import type { Member } from '@core/schemas/team';
+import { signalChange } from '@server/store/change-signals';
+import { followedUpBy, handOver } from '@server/store/teams/hand-over';
+import {
+  findMember,
+  hasJoined,
+  loadMembers,
+  thoseWhoMay,
+  type JoinedMember,
+} from '@server/store/teams/members';
+import { lockMembers } from '@server/store/teams/team-access';
+import { recordTeamAct, type TeamWrite } from '@server/store/teams/team-log';
+import { endAdminsGrants, withdrawTeamsWork } from './withdraw-access';
+
+/** The longest-standing admin beside this member. A team is never left without one. */
+export function otherAdmin(members: Member[], { id }: Member): JoinedMember {
+  const admin = thoseWhoMay('administer', members).find(each => each.id !== id);
+  if (!admin) throw new LacreError('last_admin');
+  return admin;
+}
+
+/** Declined, where the caller is the one invited, and otherwise withdrawn. */
+export async function endInvitation(
+  write: TeamWrite,
+  teamId: string,
+  { id, email }: Member,
+): Promise<void> {
+  await write.transaction.deleteFrom('members').where('id', '=', id).execute();
+  const type = email === write.caller.email ? 'invitation_declined' : 'invitation_withdrawn';
+  await recordTeamAct(write, teamId, type, { email }, [email]);
+}
+
+/**
+ * Ends a member's access to the team's work, and passes on what they followed up. The transaction
+ * must hold the team's lock. There is no heir only where nobody else is left.
+ */
+export async function endMembership(
+  write: TeamWrite,
+  teamId: string,
+  leaver: JoinedMember,
+  heir: JoinedMember | null,
+): Promise<void> {
+  const { transaction, caller } = write;
+  const { name, email, userId } = leaver;
+  const envelopes = followedUpBy(transaction, teamId, userId);
+  // In the order of someone who is sending: their envelope, then their place in the team. Once that
+  // place is gone they can start no other, so the hand-over misses none.
+  await envelopes.orderBy('id').forUpdate().execute();
+  await transaction.deleteFrom('members').where('id', '=', leaver.id).execute();
+  const inheritance = heir && {
+    heirName: heir.name,
+    heirEmail: heir.email,
+    envelopes: String(await handOver(transaction, teamId, envelopes, heir)),
+  };
+  const { uninvited, counts } = await endAdminsGrants(transaction, teamId, leaver);
+
+  const type = userId === caller.id ? 'left' : 'removed';
+  const details = { name, email, ...inheritance, ...counts };
+  await recordTeamAct(write, teamId, type, details, [email, ...uninvited]);
+  await withdrawTeamsWork(transaction, teamId, leaver);
+  const overseers = thoseWhoMay('oversee', await loadMembers(transaction, teamId));
+  const affected = [leaver, heir ?? leaver, ...overseers].map(member => member.email);
+  await signalChange(write, affected, { subject: 'access' });
+}
+
+/** For an account that is closing. A team whose only member it was is left with nobody. */
+export async function leaveAllTeams(write: TeamWrite): Promise<void> {
+  const { transaction, caller } = write;
+  const places = transaction
+    .selectFrom('members')
+    .select(['id', 'teamId'])
+    .where('email', '=', caller.email)
+    .orderBy('teamId');
+  for (const { teamId } of await places.execute()) await lockMembers(transaction, teamId);
+
+  // Read again, as an admin may have been removing them.
+  for (const { id, teamId } of await places.execute()) {
+    const members = await loadMembers(transaction, teamId);
+    const own = findMember(members, id);
+    if (hasJoined(own)) {
+      const isAlone = members.filter(hasJoined).length === 1;
+      await endMembership(write, teamId, own, isAlone ? null : otherAdmin(members, own));
+    } else {
+      await endInvitation(write, teamId, own);
+    }
+  }
+}

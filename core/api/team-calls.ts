@@ -53,6 +53,4 @@ export const TEAM_CALLS = {
     access: 'session',
     query: RemovalQuery,
   },
-
-  downloadLogo: { route: 'GET /logos/:id', access: 'open', file: 'image/png' },
 } as const satisfies Record<string, Call>;

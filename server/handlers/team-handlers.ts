@@ -1,7 +1,6 @@
 import type { TEAM_CALLS } from '@core/api/team-calls';
 import { createTeam } from '@server/features/teams/create-team';
 import { declineTeam } from '@server/features/teams/decline-team';
-import { downloadLogo } from '@server/features/teams/download-logo';
 import { getHoldings } from '@server/features/teams/get-holdings';
 import { inviteMember } from '@server/features/teams/invite-member';
 import { joinTeam } from '@server/features/teams/join-team';
@@ -27,5 +26,4 @@ export const TEAM_HANDLERS: Handlers<keyof typeof TEAM_CALLS> = {
   updateMember,
   getHoldings,
   removeMember,
-  downloadLogo,
 };

@@ -1,15 +1,25 @@
 import { systemClock } from '@core/clock';
 import type { DataSettings } from '@server/platform/settings/settings';
-import { reinstateAccount, suspendAccount } from '@server/store/accounts/suspension';
+import {
+  reinstateAccount,
+  setTeamSuspended,
+  suspendAccount,
+} from '@server/store/accounts/suspension';
 import { openInstall } from './open-install';
 
-/** The servers may be running: each reads the change at the account's next call or job. */
+export type Suspended = { email: string } | { team: string };
+
+/** The servers may be running: each reads the change at its next call or job. */
 export async function setSuspended(
   settings: DataSettings,
-  email: string,
+  who: Suspended,
   isSuspended: boolean,
 ): Promise<void> {
-  const database = await openInstall(settings);
-  const change = isSuspended ? suspendAccount : reinstateAccount;
-  await change({ database, clock: systemClock }, email).finally(() => database.destroy());
+  const needs = { database: await openInstall(settings), clock: systemClock };
+  const changeAccount = isSuspended ? suspendAccount : reinstateAccount;
+  const change =
+    'team' in who
+      ? setTeamSuspended(needs, who.team, isSuspended)
+      : changeAccount(needs, who.email);
+  await change.finally(() => needs.database.destroy());
 }

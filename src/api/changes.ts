@@ -10,7 +10,7 @@ import {
   refreshEnvelope,
   refreshInbox,
 } from './envelopes';
-import { forgetEventsOf, refreshReadMarks } from './feed';
+import { forgetEventsOf, refreshReadMarks, reloadFeed } from './feed';
 import { queryClient, readAgain } from './query-client';
 import { queryKeys } from './query-keys';
 
@@ -43,12 +43,40 @@ async function envelopeChanged({ envelopeId: id, revision }: ChangeSignal): Prom
   catchUp(id, revision);
 }
 
+async function readAllAgain(...keys: QueryKey[]): Promise<void> {
+  await Promise.all(keys.map(readAgain));
+}
+
+/** What is on screen is read at once, and each other copy next. One that is refused is forgotten. */
+async function accessChanged(): Promise<void> {
+  await Promise.all([readAgain(queryKeys.envelopes), refreshInbox(), reloadFeed()]);
+}
+
+/** While a batch is being sent, this one signal stands for those of its envelopes. */
+async function bulkSendsChanged(): Promise<void> {
+  const awaitingMail = [...heldEnvelopes().values()].filter(
+    ({ bulkSendId, participants }) =>
+      bulkSendId && participants.some(({ lastMail }) => lastMail?.status === 'waiting'),
+  );
+  const envelopes = awaitingMail.map(({ id }) => queryKeys.envelope(id));
+  await Promise.all([readAllAgain(queryKeys.bulkSends, ...envelopes), refreshInbox()]);
+}
+
+function teamsChanged(): Promise<void> {
+  const { teams, templates, bulkSends, apiTokens, webhooks } = queryKeys;
+  return readAllAgain(teams, templates, bulkSends, apiTokens, webhooks);
+}
+
 const WHEN_CHANGED: Record<ChangeSubject, (signal: ChangeSignal) => Promise<void>> = {
   envelope: envelopeChanged,
   feed: refreshReadMarks,
   account: () => readAgain(queryKeys.account),
   api_tokens: () => readAgain(queryKeys.apiTokens),
   webhooks: () => readAgain(queryKeys.webhooks),
+  teams: teamsChanged,
+  access: accessChanged,
+  templates: () => readAgain(queryKeys.templates),
+  bulk_sends: bulkSendsChanged,
 };
 
 function isInvalidated(queryKey: QueryKey): boolean {
@@ -74,10 +102,8 @@ export async function applyChanges(page: FeedPage): Promise<void> {
   const reads = page.changes.map(signal => WHEN_CHANGED[signal.subject]?.(signal));
   // With no cursor, or after the server was restored from a backup, anything may have changed.
   if (before === undefined || Number(before) > Number(page.changeCursor)) {
-    for (const queryKey of [queryKeys.envelopes, queryKeys.allComments, queryKeys.account]) {
-      reads.push(readAgain(queryKey));
-    }
-    reads.push(refreshInbox());
+    const { envelopes, allComments, account } = queryKeys;
+    reads.push(readAllAgain(envelopes, allComments, account), teamsChanged(), refreshInbox());
   }
   if (before !== page.changeCursor) {
     queryClient.setQueryData(queryKeys.changeCursor, page.changeCursor);

@@ -68,6 +68,15 @@ export function forgetEventsOf(envelopeId: string): void {
   editFeed(feed => ({ items: feed.items.filter(event => event.envelopeId !== envelopeId) }));
 }
 
+/** Starts again from the latest page, as the server may have withdrawn any number of events. */
+export async function reloadFeed(): Promise<void> {
+  const { items, cursor, olderCursor } = await api('listEvents');
+  editFeed(feed => {
+    const arrivedSince = feed.items.filter(event => Number(event.cursor) > Number(cursor));
+    return { olderCursor, items: joined(items, arrivedSince) };
+  });
+}
+
 /** Reads again each page that holds an event which is shown as unread. */
 export async function refreshReadMarks(): Promise<void> {
   let checkedUpTo = 0;

@@ -1,4 +1,7 @@
+import type { Caller } from '@core/rules/state';
+import type { ChangeSignal } from '@core/schemas/event';
 import type { Context, Handler } from '@server/http/handler';
+import type { Database } from '@server/platform/database/database';
 import { authenticate } from '@server/store/accounts/authenticate';
 import { readChanges, topicOfFeed } from '@server/store/change-signals';
 import { readFeedPage, readFeedState, type FeedState } from './read-feed';
@@ -31,13 +34,33 @@ async function waitForNews(
   return news;
 }
 
+/** A team's token hears only of that team's envelopes. */
+async function reachedChanges(
+  database: Database,
+  { onlyTeamId }: Caller,
+  changes: ChangeSignal[],
+): Promise<ChangeSignal[]> {
+  if (!onlyTeamId) return changes;
+  const ids = changes.flatMap(({ envelopeId }) => envelopeId ?? []);
+  if (ids.length === 0) return [];
+  const reached = await database
+    .selectFrom('envelopes')
+    .select('id')
+    .where('id', 'in', ids)
+    .where('teamId', '=', onlyTeamId)
+    .execute();
+  return changes.filter(({ envelopeId }) => reached.some(({ id }) => id === envelopeId));
+}
+
 export const listEvents: Handler<'listEvents'> = async call => {
   const { database } = call.services;
-  const { query } = call;
+  const { caller, query } = call;
   const news = query.wait ? await waitForNews(call, query.wait) : undefined;
-  const feed = news ?? (await readFeedState(database, call.caller.email));
+  const feed = news ?? (await readFeedState(database, caller.email));
+  const { changes, changeCursor } = await readChanges(database, feed, query.changesSince);
   return {
-    ...(await readFeedPage(database, feed, query)),
-    ...(await readChanges(database, feed, query.changesSince)),
+    ...(await readFeedPage(database, caller, feed, query)),
+    changes: await reachedChanges(database, caller, changes),
+    changeCursor,
   };
 };

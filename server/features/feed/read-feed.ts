@@ -1,7 +1,9 @@
+import type { Caller } from '@core/rules/state';
 import type { FeedEvent, FeedPage } from '@core/schemas/event';
 import type { Database } from '@server/platform/database/database';
 import type { FeedRow } from '@server/schema/activity-rows';
 import { masked } from '@server/store/envelopes/people';
+import { sql, type RawBuilder } from 'kysely';
 
 const PAGE_SIZE = 50;
 
@@ -16,11 +18,30 @@ export async function readFeedState(database: Database, email: string): Promise<
   return state ?? { email, lastPosition: 0, unreadCount: 0, lastChange: 0 };
 }
 
+/** A team's token reaches only the events of that team's envelopes. */
+export function isReachedBy({ onlyTeamId }: Caller): RawBuilder<boolean> {
+  if (!onlyTeamId) return sql`true`;
+  return sql`exists (select 1 from envelopes
+    where envelopes.id = events.envelope_id and team_id = ${onlyTeamId})`;
+}
+
+async function countUnread(database: Database, caller: Caller): Promise<number> {
+  const { count } = await database
+    .selectFrom('feedEntries')
+    .innerJoin('events', 'events.sequence', 'feedEntries.eventSequence')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('email', '=', caller.email)
+    .where('unread', '=', 1)
+    .where(isReachedBy(caller))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** A page and one more, from either end of the range. */
 async function readEntries(
   database: Database,
-  email: string,
-  after: number,
-  upTo: number,
+  caller: Caller,
+  { after, upTo, order }: { after: number; upTo: number; order: 'asc' | 'desc' },
 ): Promise<FeedEvent[]> {
   if (upTo <= after) return [];
   const rows = await database
@@ -43,10 +64,12 @@ async function readEntries(
         participant.select('name').as('listedName'),
       ];
     })
-    .where('email', '=', email)
+    .where('email', '=', caller.email)
     .where('position', '>', after)
     .where('position', '<=', upTo)
-    .orderBy('position')
+    .where(isReachedBy(caller))
+    .orderBy('position', order)
+    .limit(PAGE_SIZE + 1)
     .execute();
 
   return rows.map(row => {
@@ -74,19 +97,25 @@ async function readEntries(
   });
 }
 
-/** Each reader's positions count up from 1, so a page is a range of them. */
+/** Each reader's positions count up from 1, with gaps where they have lost access. */
 export async function readFeedPage(
   database: Database,
-  { email, lastPosition, unreadCount }: FeedState,
+  caller: Caller,
+  feed: FeedState,
   { since, before }: { since?: string; before?: string },
 ): Promise<Omit<FeedPage, 'changes' | 'changeCursor'>> {
-  const end = Math.max(0, Math.min(lastPosition, Number(before ?? Infinity) - 1));
-  const after = since === undefined ? Math.max(0, end - PAGE_SIZE) : Math.min(Number(since), end);
-  const upTo = Math.min(end, after + PAGE_SIZE);
+  const upTo = Math.max(0, Math.min(feed.lastPosition, Number(before ?? Infinity) - 1));
+  const after = Math.min(Number(since ?? 0), upTo);
+  const order = since === undefined ? 'desc' : 'asc';
+  const found = await readEntries(database, caller, { after, upTo, order });
+  const [items, beyond] = [found.slice(0, PAGE_SIZE), found[PAGE_SIZE]];
+
+  const start = beyond && order === 'desc' ? Number(beyond.cursor) : after;
+  const end = beyond && order === 'asc' ? Number(beyond.cursor) - 1 : upTo;
   return {
-    items: await readEntries(database, email, after, upTo),
-    cursor: String(upTo),
-    olderCursor: after > 0 ? String(after + 1) : null,
-    unreadCount,
+    items: order === 'asc' ? items : items.reverse(),
+    cursor: String(end),
+    olderCursor: start > 0 ? String(start + 1) : null,
+    unreadCount: caller.onlyTeamId ? await countUnread(database, caller) : feed.unreadCount,
   };
 }

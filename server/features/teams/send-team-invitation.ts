@@ -1,5 +1,5 @@
 import type { Locale } from '@core/locale';
-import { TEAM_ROLE_NAMES, TEAM_ROLE_RIGHTS } from '@core/messages/team-roles';
+import { TEAM_ROLE_NAMES, TEAM_ROLE_RIGHTS } from '@core/messages/team';
 import type { TeamInvitation } from '@core/schemas/team';
 import type { Job } from '@server/platform/jobs/job';
 import { renderLetter, type Letter } from '@server/platform/mail/render-letter';

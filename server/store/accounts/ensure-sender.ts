@@ -10,12 +10,14 @@ interface Sender {
   caller: Caller;
 }
 
-/** Each envelope spends the operator's storage, mail and paid records. */
-export function ensureSender({ senders }: Settings, email: string): void {
+export function isSender({ senders }: Settings, email: string): boolean {
   const domain = email.slice(email.lastIndexOf('@'));
-  if (senders && !senders.includes(email) && !senders.includes(domain)) {
-    throw new LacreError('sender_not_allowed');
-  }
+  return !senders || senders.includes(email) || senders.includes(domain);
+}
+
+/** Each envelope spends the operator's storage, mail and paid records. */
+export function ensureSender(settings: Settings, email: string): void {
+  if (!isSender(settings, email)) throw new LacreError('sender_not_allowed');
 }
 
 /** An allowed sender founded each team, so its members need no more than their place in it. */
@@ -23,6 +25,15 @@ export async function ensureMaySend(
   { services, transaction, caller }: Sender,
   teamId: string | null,
 ): Promise<void> {
-  if (teamId) await readTeam(transaction, caller, teamId, 'send');
-  else ensureSender(services.settings, caller.email);
+  if (!teamId) return ensureSender(services.settings, caller.email);
+  // Their removal waits for this commit, and so hands over what it makes.
+  await transaction
+    .selectFrom('members')
+    .select('id')
+    .where('teamId', '=', teamId)
+    .where('email', '=', caller.email)
+    .forKeyShare()
+    .execute();
+  const { suspendedAt } = await readTeam(transaction, caller, teamId, 'send');
+  if (suspendedAt) throw new LacreError('team_suspended');
 }

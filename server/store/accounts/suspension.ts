@@ -34,16 +34,45 @@ export function reinstateAccount({ database, clock }: Needs, email: string): Pro
   });
 }
 
-/** For a job's `isHeld`. */
+/** Takes the team's id, or a name that only it has. Its members can still read what it sent. */
+export async function setTeamSuspended(
+  { database, clock }: Needs,
+  idOrName: string,
+  isSuspended: boolean,
+): Promise<void> {
+  const teams = await database
+    .selectFrom('teams')
+    .innerJoin('users', 'users.id', 'teams.founderId')
+    .select(['teams.id', 'email'])
+    .where(row => row('teams.id', '=', idOrName).or('name', '=', idOrName))
+    .execute();
+  const [team] = teams;
+  if (!team) throw new SetupError(`No team has the id or name ${idOrName}.`);
+  if (teams.length > 1) {
+    const choices = teams.map(({ id, email }) => `  ${id}, founded by ${email}`);
+    throw new SetupError(['Several teams have that name. Give an id:', ...choices].join('\n'));
+  }
+  await database.transaction().execute(async transaction => {
+    await transaction
+      .updateTable('teams')
+      .set({ suspendedAt: isSuspended ? clock().toISOString() : null })
+      .where('id', '=', team.id)
+      .execute();
+    if (!isSuspended) await resumeHeldJobs(transaction, clock());
+  });
+}
+
+/** For a job's `isHeld`. What a leaver sent is their heir's, whatever becomes of their account. */
 export async function isCreatorSuspended(
   { database }: Pick<Services, 'database'>,
   { envelopeId }: { envelopeId: string },
 ): Promise<boolean> {
-  const creator = await database
+  const sender = await database
     .selectFrom('envelopes')
-    .innerJoin('users', 'users.id', 'envelopes.ownerId')
-    .select('suspendedAt')
+    .innerJoin('users', 'users.id', 'envelopes.assigneeId')
+    .leftJoin('teams', 'teams.id', 'envelopes.teamId')
+    .select(['users.suspendedAt', 'teams.suspendedAt as teamSuspendedAt'])
     .where('envelopes.id', '=', envelopeId)
     .executeTakeFirst();
-  return Boolean(creator?.suspendedAt);
+  return Boolean(sender?.suspendedAt ?? sender?.teamSuspendedAt);
 }

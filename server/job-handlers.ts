@@ -3,6 +3,7 @@ import { enforceDeadline } from './features/reminders/enforce-deadline';
 import { remindWhenDue } from './features/reminders/remind-envelope';
 import { sealDocument } from './features/sealing/seal-document';
 import { sweepSignIns } from './features/sign-in/sweep-sign-ins';
+import { sendTeamInvitation } from './features/teams/send-team-invitation';
 import { deliverWebhook } from './features/webhooks/deliver-webhook';
 import type { AnyJob } from './platform/jobs/job';
 import { sweepRateLimits } from './platform/jobs/sweep-rate-limits';
@@ -23,4 +24,5 @@ export const JOB_HANDLERS: AnyJob[] = [
   sweepIdempotentReplies,
   sweepPurchases,
   sweepRateLimits,
+  sendTeamInvitation,
 ];

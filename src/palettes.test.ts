@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { palettes, tint } from './theme';
+import { palettes, tint } from './palettes';
 
 const TONES = ['primary', 'good', 'waiting', 'bad', 'neutral'] as const;
 

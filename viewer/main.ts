@@ -10,6 +10,7 @@ import { Pages } from './pages';
 import { Painter } from './painter';
 import type { Position } from './protocol';
 import { obeyKeyboardAndWheel } from './shortcuts';
+import { Thumbnails } from './thumbnails';
 import { zoomByDoubleTap, zoomByPinch } from './touch';
 import { Viewport } from './viewport';
 
@@ -19,6 +20,8 @@ scroller.className = 'scroller';
 scroller.tabIndex = 0;
 scroller.setAttribute('role', 'document');
 column.className = 'column';
+const strip = document.createElement('nav');
+strip.className = 'thumbnails';
 
 let shown:
   { viewport: Viewport; finder: Finder; boxTool: BoxTool; turnPage: () => void } | undefined;
@@ -34,15 +37,17 @@ function report({ page, zoom, maxZoom, layout: { pageCount } }: Viewport): void 
 async function show(size: number, firstPage: number): Promise<void> {
   const pdf = await openPdf(size);
   const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
+  if (pdf.numPages > 1) scroller.before(strip);
   const viewport = new Viewport(new Layout(pdf.numPages, height / width), scroller, column);
   const pages = new Pages(pdf, viewport);
   const finder = new Finder(pages);
   const boxTool = new BoxTool(pages);
-  const painter = new Painter(pages, finder, boxTool, column, () => report(viewport));
+  const thumbnails = new Thumbnails(pages, strip);
+  const painter = new Painter(pages, finder, boxTool, column, announce);
   finder.onChange = boxTool.onChange = () => painter.update();
   viewport.onChange = () => {
     painter.update();
-    if (reported) report(viewport);
+    if (reported) announce();
   };
   viewport.goTo(firstPage);
   zoomByPinch(scroller, viewport);
@@ -51,10 +56,16 @@ async function show(size: number, firstPage: number): Promise<void> {
   dragBoxes(scroller, boxTool);
   steerBoxesByKeyboard(scroller, boxTool);
 
+  function announce(): void {
+    report(viewport);
+    thumbnails.follow(viewport.page);
+  }
+
   function turnPage(): void {
     pages.turn(viewport.page);
     viewport.goTo(viewport.page);
     painter.redraw(viewport.page);
+    thumbnails.redraw(viewport.page);
   }
   shown = { viewport, finder, boxTool, turnPage };
 }

@@ -13,7 +13,7 @@ const MAX_CANVAS_SIDE = 8192;
 type Layer = 'whole' | 'detail';
 
 // Safari frees a canvas's memory only once it has no size.
-function release(canvas: HTMLCanvasElement): void {
+export function release(canvas: HTMLCanvasElement): void {
   canvas.remove();
   canvas.width = canvas.height = 0;
 }

@@ -19,6 +19,60 @@ body {
   outline-offset: -2px;
 }
 
+.thumbnails {
+  position: fixed;
+  inset: 0 auto 0 0;
+  display: none;
+  width: 136px;
+  overflow: hidden auto;
+  scrollbar-width: thin;
+  scrollbar-color: rgb(128 128 128 / 60%) transparent;
+}
+
+@media (min-width: 700px) and (min-height: 400px) {
+  .thumbnails {
+    display: block;
+  }
+
+  .thumbnails + .scroller {
+    left: 136px;
+  }
+}
+
+.thumbnails button {
+  position: absolute;
+  left: 10px;
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  justify-content: center;
+  gap: 6px;
+  width: 112px;
+  padding: 0;
+  border: 0;
+  border-radius: 12px;
+  background: none;
+  font:
+    12px system-ui,
+    sans-serif;
+  outline-offset: -2px;
+  cursor: pointer;
+}
+
+.thumbnails button:hover {
+  background: rgb(128 128 128 / 12%);
+}
+
+.thumbnails button[aria-current='true'] {
+  background: rgb(128 128 128 / 24%);
+  font-weight: bold;
+}
+
+.thumbnails canvas {
+  position: static;
+  box-shadow: 0 1px 4px rgb(0 0 0 / 20%);
+}
+
 .column {
   position: relative;
   grid-area: 2 / 2;

@@ -1,30 +1,36 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageTitle } from '@/device/page-title';
 import { space, TOUCH_TARGET } from '@/theme';
 import { Frame, layout } from './Frame';
 import { Text } from './Text';
 
 interface Props {
   title: string;
+  /** The actions take the title's line, as a search field does. */
+  hideTitle?: boolean;
   actions?: ReactNode;
   children: ReactNode;
 }
 
-export function TabScreen({ title, actions, children }: Props): ReactNode {
+export function TabScreen({ title, hideTitle, actions, children }: Props): ReactNode {
+  usePageTitle(title);
   return (
     <Frame>
       <View style={[layout.column, styles.bar]}>
-        <Text
-          role="heading"
-          variant="display"
-          maxFontSizeMultiplier={1.3}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        {!hideTitle && (
+          <Text
+            role="heading"
+            variant="display"
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        )}
         {actions}
       </View>
       {children}
@@ -44,7 +50,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    marginVertical: space.md,
+    marginVertical: space.sm,
   },
   title: { flex: 1 },
 });

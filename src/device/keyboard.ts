@@ -4,8 +4,16 @@ import type { View } from 'react-native';
 
 export type KeyboardPart = 'pane' | 'sheet' | 'footer' | 'main-button';
 
+export interface KeyTaker {
+  /** Says whether it had a use for the key. */
+  handle: (key: string) => boolean;
+  /** The keyboard, and no pointer, has brought the focus. */
+  onReached: () => void;
+  onLeft: () => void;
+}
+
 export const keyboardPart: (part: KeyboardPart) => object = () => ({});
-export const onKeys: (handle: (key: string) => boolean) => object = () => ({});
+export const onKeys: (taker: KeyTaker) => object = () => ({});
 export const takeFocus: (view: View | null) => void = () => undefined;
 export const returnFocus = (): void => undefined;
 export const obeyKeyboard = (): (() => void) => () => undefined;

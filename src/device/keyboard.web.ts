@@ -1,5 +1,5 @@
 import type { View } from 'react-native';
-import type { KeyboardPart } from './keyboard';
+import type { KeyboardPart, KeyTaker } from './keyboard';
 
 const CHOICES = '[role=checkbox], [role=radio], [role=switch]';
 const CONTROLS = `a, button, textarea, ${CHOICES}`;
@@ -17,10 +17,12 @@ export function keyboardPart(part: KeyboardPart): object {
   return { dataSet: { part }, ...((part === 'pane' || part === 'sheet') && { tabIndex: -1 }) };
 }
 
-/** Props for a view that takes keys. `handle` says whether it had a use for one. */
-export function onKeys(handle: (key: string) => boolean): object {
+/** Props for a view that takes keys. */
+export function onKeys({ handle, onReached, onLeft }: KeyTaker): object {
   return {
     tabIndex: 0,
+    onFocus: () => usesKeys && onReached(),
+    onBlur: onLeft,
     onKeyDown: (event: KeyboardEvent) => handle(event.key) && event.preventDefault(),
   };
 }

@@ -4,6 +4,10 @@ export const AUTOGRAPH_TEXTS = {
   autograph: { en: 'Your autograph', es: 'Tu firma autógrafa' },
   pad: { en: 'Autograph pad', es: 'Recuadro de firma' },
   padHint: { en: 'Sign here', es: 'Firma aquí' },
+  keysHint: {
+    en: 'The arrows move the pen. Space puts it down or lifts it',
+    es: 'Las flechas mueven la pluma. La barra espaciadora la baja o la levanta',
+  },
   undo: { en: 'Undo', es: 'Deshacer' },
   redo: { en: 'Redo', es: 'Rehacer' },
   clear: { en: 'Clear', es: 'Borrar' },

@@ -45,6 +45,7 @@ export const ENVELOPE_TEXTS = {
     es: `No se pudo entregar el correo a ${email}`,
   }),
 
+  sentWithoutMail: { en: 'Sent without mail', es: 'Enviado sin correos' },
   waitingForOthers: {
     en: 'You can read the documents now. We will tell you when it is your turn.',
     es: 'Ya puedes leer los documentos. Te avisaremos cuando sea tu turno.',

@@ -4,6 +4,12 @@ export const NAVIGATION_TEXTS = {
   inbox: { en: 'Inbox', es: 'Bandeja' },
   notifications: { en: 'Notifications', es: 'Notificaciones' },
   profile: { en: 'Profile', es: 'Perfil' },
+  templates: { en: 'Templates', es: 'Plantillas' },
+  team: { en: 'Team', es: 'Equipo' },
+  opensHere: {
+    en: 'The envelope that you choose opens here',
+    es: 'Aquí se abre el sobre que elijas',
+  },
   unread: { en: 'unread', es: 'sin leer' },
   notFound: { en: 'There is nothing at this address', es: 'No hay nada en esta dirección' },
   checkTheLink: {

@@ -11,6 +11,7 @@ import { useTexts } from '@/contexts/language';
 import { useRecordFirstView } from '@/features/envelope/use-record-first-view';
 import { useReturnToEnvelope } from '@/features/envelope/use-return-to-envelope';
 import { DocumentToSign } from '@/features/signing/DocumentToSign';
+import { useDocumentPane } from '@/features/viewer/use-document-pane';
 import { AUTOGRAPH_TEXTS } from '@/lang/autograph';
 import { COMMON_TEXTS } from '@/lang/common';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -45,11 +46,13 @@ export function AutographForm({
     unsent?.envelopeId === envelope.id ? unsent.strokes : [],
   );
   useEffect(() => () => void dispatch(autographDropped()), [dispatch]);
+  const documentPane = useDocumentPane(envelope);
   useRecordFirstView(envelope);
   const advice = strokes.length === 0 ? t.drawFirst : t.drawMore;
 
   return (
     <Screen
+      aside={documentPane}
       title={purpose.title}
       leading="close"
       onLeave={leave}

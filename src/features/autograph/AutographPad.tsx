@@ -1,15 +1,17 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from '@/components/Text';
 import { useTexts } from '@/contexts/language';
+import { onKeys } from '@/device/keyboard';
 import { AUTOGRAPH_TEXTS } from '@/lang/autograph';
 import { radius, space } from '@/theme';
 import { Ink, PAPER, PEN } from './Ink';
 import { extendStroke, pathOfStroke, type Stroke } from './strokes';
+import { useKeyboardPen } from './use-keyboard-pen';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -22,6 +24,8 @@ interface Props {
 export function AutographPad({ strokes, onStroke }: Props): ReactNode {
   const t = useTexts(AUTOGRAPH_TEXTS);
   const size = useSharedValue({ width: Infinity, height: Infinity });
+  const keyboardPen = useKeyboardPen(onStroke);
+  const [hasKeys, setHasKeys] = useState(false);
   const penDown = useSharedValue(false);
   const currentStroke = useSharedValue<Stroke>([]);
   const currentPath = useAnimatedProps(() => ({ d: pathOfStroke(currentStroke.get()) || 'M0 0' }));
@@ -50,6 +54,14 @@ export function AutographPad({ strokes, onStroke }: Props): ReactNode {
   return (
     <GestureDetector gesture={draw}>
       <View
+        {...onKeys({
+          handle: key => keyboardPen.obey(key, size.get()),
+          onReached: () => setHasKeys(true),
+          onLeft() {
+            setHasKeys(false);
+            keyboardPen.putAway();
+          },
+        })}
         accessible
         role="img"
         aria-label={t.pad}
@@ -62,11 +74,17 @@ export function AutographPad({ strokes, onStroke }: Props): ReactNode {
         <View style={styles.sheet}>
           <View style={styles.line}>
             <Text variant="caption" center style={styles.hint}>
-              {t.padHint}
+              {hasKeys ? t.keysHint : t.padHint}
             </Text>
           </View>
           <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
             <Ink strokes={strokes} />
+            {keyboardPen.tip && (
+              <>
+                <Path {...PEN} d={pathOfStroke(keyboardPen.stroke)} />
+                <Circle cx={keyboardPen.tip.x} cy={keyboardPen.tip.y} r={5} fill={PAPER.primary} />
+              </>
+            )}
             <AnimatedPath {...PEN} animatedProps={currentPath} />
           </Svg>
         </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/RoundButton';
 import { Text } from '@/components/Text';
 import { useTexts } from '@/contexts/language';
+import { usePageTitle } from '@/device/page-title';
 import { COMMON_TEXTS } from '@/lang/common';
 import { space } from '@/theme';
 
@@ -16,6 +17,7 @@ interface Props {
 
 export function ViewerHeader({ title, subtitle, onBack, children }: Props): ReactNode {
   const { back } = useTexts(COMMON_TEXTS);
+  usePageTitle(title);
   return (
     <View style={styles.header}>
       <RoundButton icon="chevron-back" label={back} onPress={onBack} />
@@ -38,8 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    paddingBottom: space.sm,
+    paddingVertical: space.sm,
   },
   words: { flex: 1 },
 });

@@ -1,6 +1,7 @@
-import { useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { AppMessage, Findings, Position } from '@viewer/protocol';
 import type { ViewerFrameHandle } from '@/device/viewer-frame-props';
+import { useIsSeen } from '@/features/envelope/use-is-seen';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { pageRead } from '@/store/reading-places';
 
@@ -29,10 +30,14 @@ export function useViewer(documentId: string, linkedPage: number | undefined): V
 
   function moveTo(reached: Position | null): void {
     setPosition(reached);
-    if (!reached) return;
-    setPage(reached.page);
-    if (reached.page !== lastPage) dispatch(pageRead({ documentId, page: reached.page }));
+    if (reached) setPage(reached.page);
   }
+
+  // This is also what marks a document as opened, so the page must be drawn and in sight.
+  const seenPage = useIsSeen() ? position?.page : undefined;
+  useEffect(() => {
+    if (seenPage !== undefined) dispatch(pageRead({ documentId, page: seenPage }));
+  }, [dispatch, documentId, seenPage]);
 
   return {
     frameRef,

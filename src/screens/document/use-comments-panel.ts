@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { usePaneWidth } from '@/contexts/layout';
 import { commentsPlace, type CommentsPlace } from './comments-place';
 
 // Below this, as on a phone held sideways or with its keyboard up, every line goes to comments.
@@ -22,7 +23,7 @@ export function useCommentsPanel(startsOpen: boolean): CommentsPanelState {
   const [isOpen, setOpen] = useState(startsOpen);
   const [isExpanded, setExpanded] = useState(false);
   const [height, setHeight] = useState(window.height);
-  const room = { ...window, height };
+  const room = { ...window, width: usePaneWidth(), height };
 
   return {
     place: isOpen ? commentsPlace(room, isExpanded) : null,

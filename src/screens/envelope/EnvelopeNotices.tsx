@@ -76,6 +76,9 @@ export function EnvelopeNotices({ envelope }: { envelope: Envelope }): ReactNode
       {deadlineAt !== null && (
         <Notice tone="waiting" icon="hourglass" message={due(dateTime(deadlineAt))} />
       )}
+      {!envelope.sendMail && envelope.myPermissions.includes('track') && (
+        <Notice tone="neutral" icon="mail-outline" message={t.sentWithoutMail} />
+      )}
       <ReminderNotice envelope={envelope} />
     </>
   );

@@ -8,11 +8,15 @@ import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useGoBack } from '@/components/use-go-back';
 import { useSheets } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
+import { useOpenBeside } from '@/contexts/open-beside';
+import { useSystemBack } from '@/device/use-system-back';
 import { EnvelopeHero } from '@/features/envelope/EnvelopeHero';
 import { useOpenEnvelope } from '@/features/envelope/use-open-envelope';
 import { useRecordFirstView } from '@/features/envelope/use-record-first-view';
+import { useDocumentPane } from '@/features/viewer/use-document-pane';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
 import { routes } from '@/routes';
@@ -40,6 +44,10 @@ function SentEnvelope({ envelope }: { envelope: Envelope }): ReactNode {
   const t = useTexts(ENVELOPE_TEXTS);
   const { options } = useTexts(ENVELOPE_MENU_TEXTS);
   const sheets = useSheets<EnvelopeSheet>();
+  const documentPane = useDocumentPane(envelope);
+  const isBesideList = useOpenBeside().openId !== null;
+  const goBack = useGoBack();
+  useSystemBack(isBesideList && goBack);
   useRecordFirstView(envelope);
   const { id, message, myPermissions } = envelope;
   const action = envelope.status === 'completed' ? 'package' : envelope.myAction;
@@ -48,6 +56,7 @@ function SentEnvelope({ envelope }: { envelope: Envelope }): ReactNode {
 
   return (
     <Screen
+      aside={documentPane}
       actions={
         hasMenu && (
           <RoundButton

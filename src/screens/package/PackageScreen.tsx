@@ -11,6 +11,7 @@ import { useTexts } from '@/contexts/language';
 import { EnvelopeHero } from '@/features/envelope/EnvelopeHero';
 import { openDocument } from '@/features/envelope/open-document';
 import { useOpenEnvelope } from '@/features/envelope/use-open-envelope';
+import { useDocumentPane } from '@/features/viewer/use-document-pane';
 import { PACKAGE_TEXTS } from '@/lang/package';
 import { DocumentEvidence } from './DocumentEvidence';
 import { DocumentFiles } from './DocumentFiles';
@@ -19,8 +20,9 @@ const PARTS = ['documents', 'evidence'] as const;
 
 export function PackageScreen({ id }: { id: string }): ReactNode {
   const query = useOpenEnvelope(id);
+  const documentPane = useDocumentPane(query.data?.status === 'completed' ? query.data : null);
   return (
-    <Screen onRefresh={query.refetch}>
+    <Screen aside={documentPane} onRefresh={query.refetch}>
       <QueryState query={query}>{envelope => <Package envelope={envelope} />}</QueryState>
     </Screen>
   );

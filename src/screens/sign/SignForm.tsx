@@ -21,6 +21,7 @@ import { documentHashesQuery, type DocumentHashes } from '@/features/signing/doc
 import { DocumentToSign } from '@/features/signing/DocumentToSign';
 import type { SigningJob } from '@/features/signing/signing-run';
 import type { SigningOrder } from '@/features/signing/use-signing';
+import { useDocumentPane } from '@/features/viewer/use-document-pane';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { SIGN_TEXTS } from '@/lang/sign';
 import { MismatchAdvice } from './MismatchAdvice';
@@ -43,6 +44,7 @@ export function SignForm({ envelope, participant, keyring, lastJob, onSign }: Pr
   const hashes = useQuery(documentHashesQuery(envelope));
   const signer = useSignerCredential(keyring, participant, lastJob);
   const [choosing, setChoosing] = useState(false);
+  const documentPane = useDocumentPane(envelope);
   useRecordFirstView(envelope);
 
   const early = envelope.myAction !== 'sign';
@@ -59,6 +61,7 @@ export function SignForm({ envelope, participant, keyring, lastJob, onSign }: Pr
 
   return (
     <Screen
+      aside={documentPane}
       title={early ? t.checkEarly : t.title}
       leading="close"
       onLeave={leave}

@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { NativeTabs } from 'expo-router/unstable-native-tabs';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { useLayout } from '@/contexts/layout';
 import { useColors } from '@/contexts/theme';
 import { fonts, tint } from '@/theme';
 import { useTabs } from './use-tabs';
@@ -10,9 +11,11 @@ const { Trigger } = NativeTabs;
 
 export function TabsLayout(): ReactNode {
   const colors = useColors();
+  const hasRail = useLayout() === 'rail';
   const tabs = useTabs();
   return (
     <NativeTabs
+      hidden={hasRail}
       backgroundColor={colors.card}
       tintColor={colors.primary}
       iconColor={{ default: colors.neutral, selected: colors.primary }}

@@ -1,9 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { useTexts } from '@/contexts/language';
+import { useLayout, usePaneWidth } from '@/contexts/layout';
 import { useColors } from '@/contexts/theme';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
 import { COLUMN_WIDTH, fonts, ROW_HEIGHT, space, typography } from '@/theme';
@@ -15,7 +15,8 @@ export function TabsLayout(): ReactNode {
   const colors = useColors();
   const tabs = useTabs();
   const { bottom } = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const width = usePaneWidth();
+  const hasRail = useLayout() === 'rail';
   return (
     <Tabs
       screenOptions={{
@@ -31,6 +32,7 @@ export function TabsLayout(): ReactNode {
           backgroundColor: colors.badFill,
         },
         tabBarStyle: {
+          display: hasRail ? 'none' : 'flex',
           height: ROW_HEIGHT + space.xs + bottom,
           paddingHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2),
         },

@@ -4,5 +4,5 @@ import { EnvelopeScreen } from '@/screens/envelope/EnvelopeScreen';
 
 export default function EnvelopeRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <EnvelopeScreen id={id} />;
+  return <EnvelopeScreen key={id} id={id} />;
 }

@@ -12,6 +12,7 @@ export const KEY_COLUMNS = [
   ['documents', 'signedStorageKey'],
   ['documents', 'evidenceStorageKey'],
   ['acts', 'autographKey'],
+  ['templateFiles', 'storageKey'],
 ] as const;
 
 async function isFileInUse(database: Database, key: string): Promise<boolean> {

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { chromium } from 'playwright-core';
 import { SEAL } from '@core/seal-drawing';
-import { BRAND_BLUE } from '@/theme';
+import { BRAND_BLUE } from '@/palettes';
 import { ROOT } from './run';
 import { BROWSER, ensureSystemTools, findTool } from './tools';
 

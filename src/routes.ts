@@ -19,6 +19,8 @@ function teamPath(id: string): string {
 /** Every address in the app. Each one matches a file in `src/app/`. */
 export const routes = {
   inbox: '/',
+  notifications: '/notifications',
+  profile: '/profile',
   signIn: '/sign-in',
 
   newDraft: `/draft/${NEW_DRAFT_ID}`,

@@ -34,6 +34,9 @@ function start(device: Device, path: string) {
   const life = new AbortController();
   const stopTimers = ownTimers();
   globalThis.device = device;
+  // Jest's own screen is a tablet's.
+  const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  require('react-native').Dimensions.set({ window: size, screen: size });
   // Expo installs its native fetch as it loads. Node's takes that place.
   require('expo');
   globalThis.fetch = (url, { signal, ...request } = {}) => {

@@ -21,6 +21,7 @@ const HANDLERS: Handlers = {
   ...INTEGRATION_HANDLERS,
   ...TEAM_HANDLERS,
   ...EXPORT_HANDLERS,
+  ...EXPORT_HANDLERS,
 };
 
 export async function registerApi(fastify: FastifyInstance, services: Services): Promise<void> {

@@ -65,6 +65,11 @@ export const routes = {
   apiTokens: '/account/tokens',
   webhooks: '/account/webhooks',
   closeAccount: '/account/close',
+  /** A team's or, without one, that of the person's own envelopes. */
+  usage: (teamId?: string): Href => ({
+    pathname: '/account/usage',
+    params: teamId ? { teamId } : {},
+  }),
   help: '/account/help',
   about: '/account/about',
 

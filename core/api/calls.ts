@@ -16,6 +16,7 @@ export const CALLS = {
   ...DOCUMENT_CALLS,
   ...INTEGRATION_CALLS,
   ...TEAM_CALLS,
+  ...EXPORT_CALLS,
   ...TEMPLATE_CALLS,
   ...LOGO_CALLS,
   ...EXPORT_CALLS,

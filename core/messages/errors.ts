@@ -140,6 +140,14 @@ export const ERROR_MESSAGES = {
     en: 'Too many attempts. Wait a while and try again',
     es: 'Demasiados intentos. Espera un poco e inténtalo de nuevo',
   },
+  budget_exceeded: {
+    en: 'Sending this would exceed the team’s monthly budget of NOM-151 records. Ask an admin to raise it, void envelopes that are no longer needed, or wait until next month',
+    es: 'Este envío rebasaría el presupuesto mensual de constancias NOM-151 del equipo. Pide a un administrador que lo aumente, anula los sobres que ya no hagan falta o espera al próximo mes',
+  },
+  exports_busy: {
+    en: 'You already have two exports running. Try again once one has finished',
+    es: 'Ya tienes dos exportaciones en curso. Inténtalo de nuevo cuando termine una',
+  },
   uploads_busy: {
     en: 'Too many files are being received right now. Try again in a moment',
     es: 'Se están recibiendo demasiados archivos. Inténtalo de nuevo en un momento',

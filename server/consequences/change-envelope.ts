@@ -20,6 +20,7 @@ import { updateInboxes } from './inbox-entries';
 import { queueMail } from './mail';
 import { hasHappened, isSendersOwn, queueJob, type Happening, type Outcome } from './outcome';
 import { setTimers } from './timers';
+import { updateUsage } from './usage';
 import { queueWebhooks } from './webhooks';
 
 /** Checks, writes, and returns what happened: nothing, if it found nothing to do. */
@@ -44,6 +45,7 @@ async function applyConsequences(outcome: Outcome): Promise<void> {
   await setTimers(outcome);
   await queueSealing(outcome);
   await updateInboxes(outcome);
+  await updateUsage(outcome);
   const events = await writeAuditTrail(outcome);
   await queueWebhooks(outcome, events);
   const spared = await toldByBatch(outcome);

@@ -21,6 +21,7 @@ export const queryKeys = {
   bulkSends: ['bulk-sends'] as const,
   bulkSendList: ['bulk-sends', 'list'] as const,
   bulkSend: (id: string) => ['bulk-sends', id] as const,
+  usage: (teamId?: string, month?: string) => ['usage', teamId, month] as const,
   webhooks: ['webhooks'] as const,
   /** The account's teams and invitations. What is read about one team lies under it. */
   teams: ['teams'] as const,

@@ -1,11 +1,15 @@
-import { routeOf, type Parsed } from '@core/api/call';
+import { pathOf, type CallName, type ParamsOf, type Parsed } from '@core/api/call';
+import type { CALLS } from '@core/api/calls';
 import { errorFromReply } from '@core/api/client';
 import type { LocalFile } from '@/device/files-shared';
 import { requestHeaders, serverUrl, watchReply } from './client';
 import { postMultipart, type UploadOptions } from './multipart';
 import { UnreachableError } from './unreachable-error';
+import { newWriteKey, untilAnswered, writeHeaders } from './writes';
 
-type UploadCall = 'uploadDocument' | 'verifyFile';
+type UploadCall = {
+  [Name in CallName]: (typeof CALLS)[Name] extends { multipart: object } ? Name : never;
+}[CallName];
 
 function parseJson(text: string): unknown {
   try {
@@ -18,9 +22,9 @@ function parseJson(text: string): unknown {
 export async function uploadFile<Call extends UploadCall>(
   call: Call,
   file: LocalFile,
-  options: UploadOptions = {},
+  { params, ...options }: UploadOptions & { params?: ParamsOf<Call> } = {},
 ): Promise<Parsed<Call, 'reply'>> {
-  const url = serverUrl(routeOf(call).path);
+  const url = serverUrl(pathOf(call, params ?? ({} as ParamsOf<Call>)));
   const headers = { ...requestHeaders(), ...options.headers };
   const { status, body } = await watchReply(
     postMultipart({ ...options, url, headers, file }),
@@ -30,4 +34,17 @@ export async function uploadFile<Call extends UploadCall>(
   if (status >= 300) throw errorFromReply(reply);
   if (reply === null) throw new UnreachableError();
   return reply as Parsed<Call, 'reply'>;
+}
+
+/** One write, repeated under its key while there is no answer. */
+export function uploadOnce<Call extends UploadCall>(
+  call: Call,
+  file: LocalFile,
+  params: ParamsOf<Call>,
+  fields: Record<string, string>,
+): Promise<Parsed<Call, 'reply'>> {
+  const headers = writeHeaders(newWriteKey());
+  return untilAnswered(() =>
+    uploadFile(call, file, { params, headers, fields: { fileName: file.name, ...fields } }),
+  );
 }

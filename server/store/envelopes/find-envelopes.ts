@@ -2,7 +2,6 @@ import { LacreError } from '@core/errors';
 import { may } from '@core/rules/permissions';
 import type { Caller } from '@core/rules/state';
 import { rolesThatMay } from '@core/rules/team-roles';
-import type { InboxFilter } from '@core/schemas/envelope';
 import { sortedBy, type EnvelopeQuery, type InboxQuery } from '@core/schemas/inbox';
 import type { Database } from '@server/platform/database/database';
 import { sql, type RawBuilder } from 'kysely';
@@ -22,8 +21,12 @@ export interface Found {
 }
 
 /** No envelope is in two of these. */
-function listsOf({ own, overseen }: InboxScope, caller: Caller, filter?: InboxFilter): Entries[] {
-  if (!filter) return overseen ? [overseen, own.where('folder', '=', 'drafts')] : [own];
+function listsOf({ own, overseen }: InboxScope, caller: Caller, query: EnvelopeQuery): Entries[] {
+  const { filter } = query;
+  if (!filter) {
+    const drafts = sortedBy(query) === 'sentAt' ? [] : [own.where('folder', '=', 'drafts')];
+    return overseen ? [overseen, ...drafts] : [own];
+  }
   // A team's token takes part in nothing.
   if (filter === 'to_act' && caller.onlyTeamId) return [];
   if (!overseen || filter === 'to_act' || filter === 'drafts') {
@@ -49,18 +52,46 @@ function isAfter(cursor: string, column: string): RawBuilder<boolean> {
 }
 
 function conditionsOf(query: InboxQuery, caller: Caller): RawBuilder<boolean>[] {
-  const { from, to, senderId, externalId, bulkSendId, ids, cursor } = query;
+  const { from, to, senderId, externalId, bulkSendId, cursor } = query;
   const conditions = mentions(SEARCH_TEXT, query.q);
   if (from) conditions.push(sql`sent_at >= ${from}`);
-  if (to) conditions.push(sql`sent_at <= ${to}`);
+  // Of two upper bounds, SQLite may seek to the looser one and read on from there.
+  if (to && !(cursor && cursor < to)) conditions.push(sql`sent_at <= ${to}`);
+  if (cursor) conditions.push(isAfter(cursor, sortedBy(query)));
   if (senderId) conditions.push(sql`sender_id = ${senderId}`);
   if (externalId) conditions.push(sql`external_id = ${externalId}`);
   if (bulkSendId) conditions.push(sql`bulk_send_id = ${bulkSendId}`);
   // A participant is shown neither, and so must not be able to test a guess.
   if (externalId || bulkSendId) conditions.push(isOnSenderSide(caller));
-  if (ids) conditions.push(ids.length > 0 ? sql`envelope_id in (${sql.join(ids)})` : sql`false`);
-  if (cursor) conditions.push(isAfter(cursor, sortedBy(query)));
   return conditions;
+}
+
+async function readEntries(
+  database: Database,
+  entries: Entries,
+  query: EnvelopeQuery,
+  limit?: number,
+): Promise<{ id: string; time: string | null }[]> {
+  const column = sortedBy(query);
+  if (query.ids?.length === 0) return [];
+  if (query.ids) {
+    // Asked the other way round, SQLite reads the whole list to find them.
+    return database
+      .selectFrom('envelopes as chosen')
+      .select(['id', `${column} as time`])
+      .where('id', 'in', query.ids)
+      .where(
+        'id',
+        '=',
+        entries.select('envelopeId').where('envelopeId', '=', sql.ref<string>('chosen.id')),
+      )
+      .execute();
+  }
+  const sorted = entries
+    .select(['envelopeId as id', `${column} as time`])
+    .orderBy(column, 'desc')
+    .orderBy('envelopeId', 'desc');
+  return (limit ? sorted.limit(sql.lit(limit)) : sorted).execute();
 }
 
 /**
@@ -75,16 +106,11 @@ export async function findEnvelopes(
 ): Promise<Found[]> {
   const scope = await readInboxScope(database, caller, query.teamId);
   const conditions = conditionsOf(query, caller);
-  const column = sortedBy(query);
   const cursors = new Map<string, string>();
-  for (const list of listsOf(scope, caller, query.filter)) {
-    const sorted = list
-      .where(row => row.and(conditions))
-      .select(row => ['envelopeId', row.ref(column).as('time')])
-      .orderBy(column, 'desc')
-      .orderBy('envelopeId', 'desc');
-    const rows = await (limit ? sorted.limit(sql.lit(limit)) : sorted).execute();
-    for (const { envelopeId, time } of rows) cursors.set(envelopeId, `${time}_${envelopeId}`);
+  for (const list of listsOf(scope, caller, query)) {
+    const matching = list.where(row => row.and(conditions));
+    const rows = await readEntries(database, matching, query, limit);
+    for (const { id, time } of rows) cursors.set(id, `${time}_${id}`);
   }
   return Array.from(cursors, ([id, cursor]) => ({ id, cursor }))
     .sort((a, b) => (a.cursor < b.cursor ? 1 : -1))

@@ -23,6 +23,7 @@ function upgradeEnvelope(old: Envelope, owner: Caller): Envelope {
     assignee: isCreator(old, owner) ? creator : null,
     externalId: null,
     bulkSendId: null,
+    templateId: null,
     sendMail: true,
     voidedByName: old.voidCause === 'creator' ? old.ownerName : null,
     sealingHeldUp: false,

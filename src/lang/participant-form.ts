@@ -7,6 +7,7 @@ export const PARTICIPANT_FORM_TEXTS = {
   edit: { en: 'Edit participant', es: 'Editar participante' },
   email: { en: 'E-mail', es: 'Correo electrónico' },
   name: { en: 'Name', es: 'Nombre' },
+  suggestions: { en: 'Sent to before', es: 'Destinatarios anteriores' },
   role: { en: 'Role', es: 'Rol' },
   character: { en: 'Signs as', es: 'Carácter con el que firma' },
   expectedTaxId: { en: 'Tax ID (RFC)', es: 'RFC' },
@@ -61,5 +62,9 @@ export const PARTICIPANT_WARNING_TEXTS = {
   shared_tax_id: {
     en: 'More than one signatory has this tax ID, so one person could sign as two.',
     es: 'Más de un firmante tiene este RFC, así que una persona podría firmar por dos.',
+  },
+  account_closed: {
+    en: 'Their account was closed, so they can no longer open this envelope.',
+    es: 'Su cuenta se dio de baja, así que ya no puede abrir este sobre.',
   },
 } satisfies Record<ParticipantWarning, Translated>;

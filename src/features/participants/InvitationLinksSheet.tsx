@@ -12,6 +12,7 @@ import type { SheetControl } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { canShareText, shareText } from '@/device/share';
 import { INVITATION_TEXTS } from '@/lang/invitation';
+import { SENDER_TEXTS } from '@/lang/sender';
 import { space } from '@/theme';
 
 interface Props {
@@ -21,6 +22,7 @@ interface Props {
 
 export function InvitationLinksSheet({ envelope, sheet }: Props): ReactNode {
   const t = useTexts(INVITATION_TEXTS);
+  const { sender } = useTexts(SENDER_TEXTS);
   const [copied, setCopied] = useState<string | null>(null);
   const copy = async (url: string): Promise<void> =>
     setCopied((await setStringAsync(url)) ? url : null);
@@ -52,7 +54,7 @@ export function InvitationLinksSheet({ envelope, sheet }: Props): ReactNode {
                         label={t.shareLinkOf(name)}
                         onPress={() =>
                           shareText(
-                            `${t[`${role}Request`](envelope.ownerName)} “${envelope.title}”\n${url}`,
+                            `${t[`${role}Request`](sender(envelope))} “${envelope.title}”\n${url}`,
                           )
                         }
                       />

@@ -17,9 +17,11 @@ interface Props {
   form: ParticipantForm;
   name: keyof typeof KEYBOARDS;
   hint?: string | null;
+  /** Gets the field's text after each key. */
+  onType?: (text: string) => void;
 }
 
-export function ParticipantField({ form, name, hint }: Props): ReactNode {
+export function ParticipantField({ form, name, hint, onType }: Props): ReactNode {
   const t = useTexts(PARTICIPANT_FORM_TEXTS);
 
   function splitMailbox(typed: string): void {
@@ -39,7 +41,10 @@ export function ParticipantField({ form, name, hint }: Props): ReactNode {
       hint={hint}
       autoComplete="off"
       autoCorrect={false}
-      onChangeText={name === 'email' ? splitMailbox : undefined}
+      onChangeText={typed => {
+        if (name === 'email') splitMailbox(typed);
+        onType?.(form.getValues(name) ?? '');
+      }}
     />
   );
 }

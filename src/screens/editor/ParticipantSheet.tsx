@@ -10,7 +10,7 @@ import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import type { SheetControl } from '@/components/use-sheets';
 import { useLocale, useTexts } from '@/contexts/language';
-import { ParticipantField } from '@/features/participants/ParticipantField';
+import { PersonFields } from '@/features/participants/PersonFields';
 import { SignatoryFields } from '@/features/participants/SignatoryFields';
 import { useParticipantForm } from '@/features/participants/use-participant-form';
 import { COMMON_TEXTS } from '@/lang/common';
@@ -68,8 +68,7 @@ export function ParticipantSheet({ sheet, draft, person }: Props): ReactNode {
           {role === 'signatory' && method === 'autograph' ? t.simpleSignatory : t[role]}
         </Text>
       </View>
-      <ParticipantField form={form} name="email" />
-      <ParticipantField form={form} name="name" />
+      <PersonFields form={form} teamId={draft.contents.teamId} others={others} />
       {role === 'signatory' && <SignatoryFields form={form} others={others} />}
     </FormSheet>
   );

@@ -1,4 +1,5 @@
 import { clientOf } from '@test/support/client';
+import { INBOX_FILTERS } from '@core/schemas/envelope';
 import { toPem } from '@evidence/pki/pem';
 import { sendEnvelope, sign, signatory, whenSealed } from '@test/support/envelopes';
 import { placeAt, signIn } from '@test/support/people';
@@ -45,6 +46,21 @@ describe('the sandbox', () => {
     expect(
       await statusOf(http.get(`${consoleUrl}/mail`, { headers: { host: 'example.com' } })),
     ).toBe(403);
+  });
+
+  it('fills an Inbox with envelopes in every state, once however often it is asked', async () => {
+    const sandbox = await start();
+    const fill = () => fetch(`${sandbox.consoleUrl}/samples`, { method: 'POST' });
+    for (const reply of await Promise.all([fill(), fill()])) {
+      expect(reply.status, await reply.text()).toBe(204);
+    }
+
+    const { api } = await signIn(sandbox, 'xochilt', { email: 'xochilt@example.com' });
+    const counts = {};
+    for (const filter of INBOX_FILTERS) {
+      counts[filter] = (await api('listEnvelopes', { query: { filter } })).items.length;
+    }
+    expect(counts).toEqual({ to_act: 2, waiting: 3, completed: 1, drafts: 1, voided: 2 });
   });
 
   it('keeps its envelopes, mail and authorities across a restart', async () => {

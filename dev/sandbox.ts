@@ -40,7 +40,7 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
     { clock },
   );
   const url = server.services.settings.publicUrl;
-  const sandboxConsole = await startConsole(standIns, url, port === 0 ? 0 : port + 1);
+  const sandboxConsole = await startConsole(standIns, server.services, port === 0 ? 0 : port + 1);
 
   return {
     ...standIns,

@@ -91,6 +91,9 @@ ul.card > li > :first-child {
   white-space: nowrap;
 }
 .button {
+  border: 0;
+  font-family: inherit;
+  cursor: pointer;
   padding-inline: 24px;
   background: light-dark(#0069b4, #2563eb);
   color: #fff;

@@ -55,6 +55,10 @@ export function consolePage(appUrl: string): string {
 </header>
 <main>
   <section>
+    <h2>See it at once</h2>
+    <ul class="card"><li><div><strong>Envelopes in every state</strong>
+      <small id="filled" role="status">For the Inbox of ${TEST_LOGINS.xochilt.email}</small></div>
+      <button class="button" id="fill">Fill the Inbox</button></li></ul>
     <h2>Try it</h2>
     <ol class="card">
       <li>Sign in with a test login, or any address. Its code arrives in this mailbox.</li>
@@ -78,6 +82,14 @@ export function consolePage(appUrl: string): string {
     const latest = await (await fetch('/mail.html')).text();
     if (latest !== shown) document.querySelector('#mail').innerHTML = shown = latest;
   }
+  document.querySelector('#fill').onclick = async () => {
+    const status = document.querySelector('#filled');
+    status.textContent = 'Filling…';
+    const reply = await fetch('/samples', { method: 'POST' }).catch(() => null);
+    status.textContent = reply?.ok
+      ? 'Done. Open the app and sign in as ${TEST_LOGINS.xochilt.email}'
+      : 'It failed. Is the sandbox running, with no fault turned on?';
+  };
   showMail();
   setInterval(showMail, 1000);
 </script>

@@ -1,9 +1,12 @@
 import { Name, orBlank, TaxId } from '@core/schemas/fields';
 import { normalizeEmail } from '@core/text';
 import { isLoopback } from '@server/platform/loopback';
+import type { Services } from '@server/platform/services';
 import Fastify from 'fastify';
+import pLimit from 'p-limit';
 import * as v from 'valibot';
 import { CREDENTIAL_KINDS } from '../authorities/credentials';
+import { fillInbox } from '../samples/fill-inbox';
 import { STAND_IN_SERVICES, type StandIns } from '../stand-ins';
 import { registerDownloads } from './downloads';
 import { consolePage, mailList } from './page';
@@ -29,10 +32,12 @@ const FaultRequest = v.object({
 
 export async function startConsole(
   standIns: StandIns,
-  appUrl: string,
+  services: Services,
   port: number,
 ): Promise<{ url: string; close(): Promise<void> }> {
   const { authorities, mailbox } = standIns;
+  const appUrl = services.settings.publicUrl;
+  const inTurn = pLimit(1);
   const fastify = Fastify({ forceCloseConnections: true });
 
   // A web page whose name resolves to loopback must not read the sign-in codes.
@@ -63,6 +68,10 @@ export async function startConsole(
     return reply.code(204).send();
   });
   fastify.get('/counts', async () => authorities.counts());
+  fastify.post('/samples', async (_request, reply) => {
+    await inTurn(() => fillInbox({ services, authorities }));
+    return reply.code(204).send();
+  });
   registerDownloads(fastify, authorities);
 
   return { url: await fastify.listen({ host: '127.0.0.1', port }), close: () => fastify.close() };

@@ -72,9 +72,15 @@ it('names each refused file with its cause, and leaves no empty draft behind', a
     { name: 'Escaneo.pdf', bytes: Buffer.alloc(MAX_PDF_BYTES + 1, '%PDF-1.7\n') },
     { name: 'Roto.pdf', bytes: Buffer.from('%PDF-1.7\n') },
   );
-  await text(page, 'Foto.pdf: Only PDF files can be added').waitFor();
-  await text(page, 'Escaneo.pdf: A PDF can be at most 25 MB').waitFor();
-  await text(page, 'Roto.pdf: This PDF is damaged').waitFor();
+  await text(page, '3 files were not added. Foto.pdf: Only PDF files can be added').waitFor();
+  await button(page, 'See all').click();
+  const list = page.getByRole('dialog');
+  await text(list, 'Roto.pdf').waitFor();
+  expect(await list.innerText()).toMatch(
+    /Escaneo.pdf\s+A PDF can be at most 25 MB.*Roto.pdf\s+This PDF is damaged/s,
+  );
+  await page.keyboard.press('Escape');
+  await list.waitFor({ state: 'hidden' });
   await button(page, 'Close').click();
   await button(page, 'Create envelope').waitFor();
   await expectStored();

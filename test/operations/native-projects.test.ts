@@ -84,6 +84,13 @@ describe('the iOS project', () => {
     expect(info().CFBundleURLTypes[0].CFBundleURLSchemes).toContain('lacre');
   });
 
+  it('is offered a shared PDF, and gets a copy of it', () => {
+    expect(info()).toMatchObject({
+      CFBundleDocumentTypes: [{ LSItemContentTypes: ['com.adobe.pdf'] }],
+      LSSupportsOpeningDocumentsInPlace: false,
+    });
+  });
+
   it('refuses plain HTTP off the local network', () => {
     expect(info().NSAppTransportSecurity).toEqual({
       NSAllowsArbitraryLoads: false,
@@ -129,7 +136,7 @@ describe('the Android project', () => {
     );
   });
 
-  it('opens its own scheme, and its server’s invitations and QR codes', () => {
+  it('opens its own scheme, its server’s invitations and QR codes, and shared PDFs', () => {
     const filters = manifest().application.activity['intent-filter'].filter(({ data }) => data);
     const server = { scheme: 'https', host: 'firma.example.com' };
     expect(filters).toMatchObject([
@@ -141,6 +148,10 @@ describe('the Android project', () => {
           { ...server, pathPrefix: '/verify/' },
         ],
       },
+      ...['SEND', 'SEND_MULTIPLE'].map(name => ({
+        action: { name: `android.intent.action.${name}` },
+        data: [{ mimeType: 'application/pdf' }],
+      })),
     ]);
   });
 

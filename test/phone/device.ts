@@ -19,6 +19,8 @@ export function newDevice() {
     /** What the person chooses in the next date dialog. */
     nextDay: 0,
     shared: [] as TestFile[],
+    /** What another app has shared, on Android. */
+    incoming: [] as object[],
     notices: [] as { title: string; body: string }[],
   };
 }

@@ -73,9 +73,13 @@ function start(device: Device, path: string) {
 }
 
 /** The whole app on a new phone, against the real server. One phone is on at a time. */
-export async function launchApp({ as, path = '/' }: { as?: Person; path?: string } = {}) {
+export async function launchApp({
+  as,
+  path = '/',
+  incoming = [],
+}: { as?: Person; path?: string; incoming?: object[] } = {}) {
   process.env.EXPO_PUBLIC_SERVER_URL = (await backend()).sandbox.url;
-  const device = newDevice();
+  const device = { ...newDevice(), incoming };
   disks.add(device.disk);
   if (as) {
     device.keychain.set('lacre.v1.token', as.token);

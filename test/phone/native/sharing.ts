@@ -8,4 +8,7 @@ export default {
     const file = fileURLToPath(uri);
     device.shared.push({ name: path.basename(file), bytes: readFileSync(file) });
   },
+  getSharedPayloads: () => device.incoming,
+  getResolvedSharedPayloadsAsync: async () => [...device.incoming],
+  clearSharedPayloads: () => device.incoming.splice(0),
 };

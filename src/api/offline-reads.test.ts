@@ -1,6 +1,7 @@
 import { dehydrate, hydrate, QueryClient } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { keyOf } from './inbox-view';
 import { isKeptOffline, serializeReads } from './offline-reads';
 import { queryKeys } from './query-keys';
 
@@ -30,6 +31,21 @@ it('writes neither the credential, nor searches, nor any read that it does not k
   client.setQueryData(queryKeys.envelope('a'), 'lease');
   expect(save(client)).toContain('lease');
   expect(save(client)).not.toContain('secret');
+});
+
+it('keeps the teams and a team’s list, but not its members or a narrowed list', () => {
+  const client = openingClient();
+  const kept = [queryKeys.teams, keyOf({ teamId: 't' }), WHOLE_INBOX];
+  const others = [
+    queryKeys.members('t'),
+    keyOf({ senderId: 's' }),
+    [...keyOf({ teamId: 't' }), 'top'],
+  ];
+  for (const key of [...kept, ...others]) client.setQueryData(key, { pages: [], pageParams: [] });
+  const saved = restart(save(client));
+  expect([...kept, ...others].filter(key => saved.getQueryData(key))).toEqual(kept);
+  // As version 1.0.0 saved it.
+  expect(keyOf({ q: undefined })).toEqual(['inbox', 'all', '']);
 });
 
 it('keeps an envelope whose last refresh failed', async () => {

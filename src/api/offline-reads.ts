@@ -18,14 +18,18 @@ export const KEPT_OFFLINE: unknown[] = [
   'envelope',
   'comments',
   'feed',
+  'teams',
 ];
 
 // Android cannot read back a stored value of more than 2 MB.
 export const MAX_SAVED_BYTES = 1_900_000;
 
 export function isKeptOffline({ queryKey, state }: Pick<Query, 'queryKey' | 'state'>): boolean {
-  const [kind, , search, part] = queryKey;
-  return state.data !== undefined && KEPT_OFFLINE.includes(kind) && !search && !part;
+  const [kind, id, narrowing] = queryKey;
+  // Of teams, only the list that the Inbox's switch needs.
+  if (kind === 'teams' && id) return false;
+  const isWhole = !narrowing && queryKey.at(-1) !== 'top';
+  return state.data !== undefined && KEPT_OFFLINE.includes(kind) && isWhole;
 }
 
 function isInboxList({ queryKey }: SavedQuery): boolean {
@@ -54,7 +58,7 @@ function worthSaving(queries: SavedQuery[]): SavedQuery[] {
   const inAnyList = idsOf(lists);
 
   function rankOf({ queryKey: [kind, id], meta }: SavedQuery): number {
-    if (kind === 'inbox' || kind === 'change-cursor') return 4;
+    if (kind === 'inbox' || kind === 'change-cursor' || kind === 'teams') return 4;
     if (inWholeInbox.has(id)) return 3;
     if (kind !== 'envelope' || meta?.opened) return 2;
     return inAnyList.has(id) ? 1 : 0;

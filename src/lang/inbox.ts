@@ -1,4 +1,4 @@
-import { formatNumber, plural, type Texts } from './texts';
+import type { Texts } from './texts';
 
 export const INBOX_TAB_TEXTS = {
   all: { en: 'All', es: 'Todos' },
@@ -11,11 +11,13 @@ export const INBOX_TAB_TEXTS = {
 
 export const EMPTY_INBOX_TITLES = {
   all: { en: 'No envelopes yet', es: 'Aún no tienes sobres' },
+  team: { en: 'No envelopes for this team yet', es: 'Aún no tienes sobres en este equipo' },
   to_act: { en: 'You are all caught up', es: 'Estás al día' },
   waiting: { en: 'You are not waiting on anyone', es: 'No esperas a nadie' },
   completed: { en: 'Nothing completed yet', es: 'Aún no hay sobres completados' },
   drafts: { en: 'No drafts', es: 'No hay borradores' },
   voided: { en: 'Nothing voided', es: 'No hay sobres anulados' },
+  narrowed: { en: 'No envelope fits these filters', es: 'Ningún sobre cumple estos filtros' },
   search: { en: 'Nothing found', es: 'Sin resultados' },
   not_saved: { en: 'Nothing found on this device', es: 'Sin resultados en este dispositivo' },
 } satisfies Texts;
@@ -45,6 +47,14 @@ export const EMPTY_INBOX_HELP = {
     en: 'Envelopes that were voided or rejected are kept here.',
     es: 'Aquí se guardan los sobres anulados o rechazados.',
   },
+  team: {
+    en: 'What you create here goes out in the team’s name. Whatever waits for you is under To act.',
+    es: 'Lo que crees aquí se envía en nombre del equipo. Lo que te toca está en Por atender.',
+  },
+  narrowed: {
+    en: 'Tap a filter above to clear it.',
+    es: 'Toca un filtro de arriba para quitarlo.',
+  },
   search: {
     en: 'Try another title, file name, person or tax ID, or another filter.',
     es: 'Prueba con otro título, archivo, persona o RFC, o con otro filtro.',
@@ -59,15 +69,17 @@ export const INBOX_TEXTS = {
   filter: { en: 'Filter', es: 'Filtro' },
   search: { en: 'Search', es: 'Buscar' },
   closeSearch: { en: 'Stop searching', es: 'Dejar de buscar' },
-  searchBy: { en: 'Title, file, person or tax ID', es: 'Título, archivo, persona o RFC' },
+  searchBy: { en: 'Title, person or tax ID', es: 'Título, persona o RFC' },
   verify: { en: 'Verify a document', es: 'Verificar un documento' },
   newEnvelope: { en: 'New envelope', es: 'Nuevo sobre' },
   createEnvelope: { en: 'Create envelope', es: 'Crear sobre' },
-  creator: { en: 'Creator', es: 'Creador' },
-  progress: (done: number, required: number) => ({
-    en: `${done} of ${required}`,
-    es: `${done} de ${required}`,
-  }),
+  options: { en: 'Inbox options', es: 'Opciones de la bandeja' },
+  filterHint: { en: 'By date or sender', es: 'Por fecha o remitente' },
+  select: { en: 'Select envelopes', es: 'Elegir sobres' },
+  selectHint: { en: 'To remind, download or void', es: 'Para recordar, descargar o anular' },
+  export: { en: 'Export', es: 'Exportar' },
+  exportHint: { en: 'This list, or its signed files', es: 'Esta lista o sus archivos firmados' },
+  verifyHint: { en: 'From its file or its QR code', es: 'Con su archivo o su código QR' },
   deleteDraft: (title: string) => ({
     en: `Delete draft ${title}`,
     es: `Eliminar borrador ${title}`,
@@ -76,17 +88,5 @@ export const INBOX_TEXTS = {
   deleteWarning: (title: string) => ({
     en: `“${title}” and its documents will be deleted. This cannot be undone.`,
     es: `Se eliminará “${title}” con sus documentos. No se puede deshacer.`,
-  }),
-  signSeveral: { en: 'Sign several', es: 'Firmar varios' },
-  selectAll: { en: 'Select all', es: 'Elegir todos' },
-  selectNone: { en: 'Select none', es: 'Quitar todos' },
-  chooseSome: { en: 'Choose the envelopes to sign', es: 'Elige los sobres que vas a firmar' },
-  batchLimit: (limit: number) => ({
-    en: `Up to ${formatNumber(limit)} envelopes at a time`,
-    es: `Hasta ${formatNumber(limit)} sobres a la vez`,
-  }),
-  signChosen: (count: number) => ({
-    en: `Sign ${plural(count, 'envelope', 'envelopes')}`,
-    es: `Firmar ${plural(count, 'sobre', 'sobres')}`,
   }),
 } satisfies Texts;

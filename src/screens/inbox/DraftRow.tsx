@@ -8,15 +8,15 @@ import { useTexts } from '@/contexts/language';
 import { makeStyles, useColors } from '@/contexts/theme';
 import { INBOX_TEXTS } from '@/lang/inbox';
 import { radius, space, TOUCH_TARGET } from '@/theme';
-import { EnvelopeRow, ROW_GAP } from './EnvelopeRow';
+import { EnvelopeRow, type EnvelopeRowProps } from './EnvelopeRow';
 
-interface Props {
-  draft: Envelope;
+interface Props extends EnvelopeRowProps {
   onDelete: (draft: Envelope) => void;
 }
 
 /** Only a draft can be deleted: by a swipe, or by its button. */
-export const DraftRow = memo(function DraftRow({ draft, onDelete }: Props): ReactNode {
+export const DraftRow = memo(function DraftRow({ onDelete, ...row }: Props): ReactNode {
+  const draft = row.envelope;
   const t = useTexts(INBOX_TEXTS);
   const styles = useStyles();
   const colors = useColors();
@@ -40,7 +40,7 @@ export const DraftRow = memo(function DraftRow({ draft, onDelete }: Props): Reac
         </View>
       )}
     >
-      <EnvelopeRow envelope={draft} disabled={swiping} />
+      <EnvelopeRow {...row} disabled={swiping} />
       <Touchable
         role="button"
         aria-label={t.deleteDraft(draft.title)}
@@ -59,14 +59,13 @@ const useStyles = makeStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     marginLeft: space.sm,
-    marginBottom: ROW_GAP,
     borderRadius: radius.card,
     backgroundColor: colors.badFill,
   },
   button: {
     position: 'absolute',
     right: space.xs,
-    bottom: ROW_GAP + space.xs,
+    bottom: space.xs,
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
     alignItems: 'center',

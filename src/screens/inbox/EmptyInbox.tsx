@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import type { InboxView } from '@/api/inbox-view';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useTexts } from '@/contexts/language';
@@ -13,20 +14,39 @@ const ICONS = {
   completed: 'shield-checkmark',
   drafts: 'pencil',
   voided: 'archive',
+  team: 'people',
+  narrowed: 'options',
   search: 'search',
   not_saved: 'cloud-offline',
 } as const;
 
-export function EmptyInbox({ reason }: { reason: keyof typeof ICONS }): ReactNode {
+type Reason = keyof typeof ICONS;
+
+const MAY_HIDE_OTHERS: Reason[] = ['narrowed', 'search', 'not_saved'];
+
+function reasonOf({ filter, teamId, q, ...narrowing }: InboxView): Reason {
+  if (q) return 'search';
+  if (Object.values(narrowing).some(Boolean)) return 'narrowed';
+  return filter ?? (teamId ? 'team' : 'all');
+}
+
+interface Props {
+  view: InboxView;
+  /** This list was never saved, and the server cannot be asked. */
+  isUnknown: boolean;
+}
+
+export function EmptyInbox({ view, isUnknown }: Props): ReactNode {
+  const reason = isUnknown ? 'not_saved' : reasonOf(view);
   const t = useTexts(INBOX_TEXTS);
   const titles = useTexts(EMPTY_INBOX_TITLES);
   const help = useTexts(EMPTY_INBOX_HELP);
   const router = useRouter();
   return (
     <EmptyState icon={ICONS[reason]} title={titles[reason]} message={help[reason]}>
-      {reason !== 'search' && reason !== 'not_saved' && (
+      {!MAY_HIDE_OTHERS.includes(reason) && (
         <Button
-          variant={reason === 'all' ? 'primary' : 'secondary'}
+          variant={view.filter ? 'secondary' : 'primary'}
           icon="add"
           label={t.createEnvelope}
           onPress={() => router.navigate(routes.newDraft)}

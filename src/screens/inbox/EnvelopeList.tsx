@@ -4,32 +4,49 @@ import type { Envelope } from '@core/schemas/envelope';
 import type { Inbox } from '@/api/inbox';
 import { ListEnd } from '@/components/ListEnd';
 import { useColumnAboveTabBar } from '@/components/TabScreen';
+import { TextButton } from '@/components/TextButton';
 import { useRefreshControl } from '@/components/use-refresh-control';
+import { useTexts } from '@/contexts/language';
+import { useLayout } from '@/contexts/layout';
+import { arrowKeysBetween } from '@/device/arrow-keys';
 import { ExpiryWarning } from '@/features/credential/ExpiryWarning';
+import { SELECTION_TEXTS } from '@/lang/inbox-selection';
 import { space } from '@/theme';
 import { DeleteDraftSheet } from './DeleteDraftSheet';
 import { DraftRow } from './DraftRow';
-import { EnvelopeRow } from './EnvelopeRow';
+import { EnvelopeRow, ROW_TEST_ID } from './EnvelopeRow';
 import type { Selection } from './use-selection';
 
 interface Props {
   inbox: Inbox;
   envelopes: Envelope[];
   selection: Selection;
+  offersSigning: boolean;
   empty: ReactElement;
   onTopReached: () => void;
+}
+
+function CardGap(): ReactNode {
+  return <View style={styles.gap} />;
 }
 
 export function EnvelopeList({
   inbox: { pages: query, savedOnly },
   envelopes,
   selection,
+  offersSigning,
   empty,
   onTopReached,
 }: Props): ReactNode {
+  const t = useTexts(SELECTION_TEXTS);
+  const dense = useLayout() !== 'column';
   const column = useColumnAboveTabBar();
   const refreshControl = useRefreshControl(query.refetch);
   const [doomed, setDoomed] = useState<Envelope | null>(null);
+  const canSignSeveral =
+    offersSigning &&
+    !selection.purpose &&
+    envelopes.filter(({ myAction }) => myAction === 'sign').length > 1;
 
   async function loadMore(): Promise<void> {
     if (!query.hasNextPage) return;
@@ -38,20 +55,29 @@ export function EnvelopeList({
     await query.fetchNextPage({ cancelRefetch: false });
   }
 
-  function renderRow({ item }: { item: Envelope }): ReactElement {
-    if (item.status === 'draft') return <DraftRow draft={item} onDelete={setDoomed} />;
-    const checked = selection.active ? selection.chosenIds.includes(item.id) : undefined;
-    return <EnvelopeRow envelope={item} checked={checked} onToggle={selection.toggle} />;
+  function renderRow({ item, index }: { item: Envelope; index: number }): ReactElement {
+    const row = {
+      envelope: item,
+      dense,
+      isFirst: index === 0,
+      isLast: index === envelopes.length - 1,
+    };
+    if (selection.purpose) {
+      return <EnvelopeRow {...row} checked={selection.has(item.id)} onToggle={selection.toggle} />;
+    }
+    if (item.status === 'draft') return <DraftRow {...row} onDelete={setDoomed} />;
+    return <EnvelopeRow {...row} />;
   }
 
   return (
-    <>
+    <View style={styles.frame} {...arrowKeysBetween(ROW_TEST_ID)}>
       <FlatList
         testID="inbox-list"
         data={envelopes}
         renderItem={renderRow}
         windowSize={7}
-        initialNumToRender={8}
+        initialNumToRender={dense ? 14 : 8}
+        ItemSeparatorComponent={dense ? undefined : CardGap}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[column, styles.list]}
         refreshControl={refreshControl}
@@ -66,8 +92,16 @@ export function EnvelopeList({
               <ListEnd error={query.error} onRetry={query.refetch} />
             )}
             <ExpiryWarning />
-            {/* Earns the gap below a notice, and takes no room without one. */}
-            <View />
+            {/* Earns the gap below a notice, and takes no room while it is empty. */}
+            <View style={styles.offer}>
+              {canSignSeveral && (
+                <TextButton
+                  icon="checkmark-done"
+                  label={t.signSeveral}
+                  onPress={() => selection.start('sign')}
+                />
+              )}
+            </View>
           </>
         }
         ListFooterComponent={
@@ -79,11 +113,14 @@ export function EnvelopeList({
         }
       />
       {doomed && <DeleteDraftSheet draft={doomed} onClosed={() => setDoomed(null)} />}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
   list: { flexGrow: 1, paddingTop: space.xs },
   header: { gap: space.md },
+  offer: { alignItems: 'flex-start' },
+  gap: { height: space.sm },
 });

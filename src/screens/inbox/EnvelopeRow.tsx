@@ -1,103 +1,88 @@
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { CHARACTER_NAMES, ROLE_NAMES } from '@core/messages/terms';
-import { participantOf } from '@core/rules/state';
 import type { Envelope } from '@core/schemas/envelope';
-import { EnvelopeStatusPill } from '@/components/EnvelopeStatusPill';
 import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useAccount } from '@/contexts/account';
-import { useFormat, useLocale } from '@/contexts/language';
+import { useOpenBeside } from '@/contexts/open-beside';
 import { makeStyles } from '@/contexts/theme';
-import { signingProgress } from '@/features/envelope/signing-progress';
-import { INBOX_TEXTS } from '@/lang/inbox';
-import { joinWithDots } from '@/lang/texts';
 import { routes } from '@/routes';
-import { radius, space } from '@/theme';
-import { ProgressMarks } from './ProgressMarks';
+import { radius, space, tint } from '@/theme';
+import { CardSummary } from './CardSummary';
+import { DenseSummary } from './DenseSummary';
 
-export const ROW_GAP = space.md;
+export const ROW_TEST_ID = 'inbox-row';
 
-interface Props {
+export interface EnvelopeRowProps {
   envelope: Envelope;
+  /** One of the rows of a single card, rather than a card of its own. */
+  dense: boolean;
+  isFirst: boolean;
+  isLast: boolean;
   /** Given while envelopes are being chosen: a tap then toggles the row instead of opening it. */
   checked?: boolean;
-  onToggle?: (id: string) => void;
+  onToggle?: (envelope: Envelope) => void;
   disabled?: boolean;
 }
 
-export const EnvelopeRow = memo(function EnvelopeRow(props: Props): ReactNode {
-  const { envelope, checked, onToggle, disabled } = props;
+export const EnvelopeRow = memo(function EnvelopeRow(props: EnvelopeRowProps): ReactNode {
+  const { envelope, dense, isFirst, isLast, checked, onToggle, disabled } = props;
   const styles = useStyles();
-  const locale = useLocale();
-  const format = useFormat();
-  const me = participantOf(envelope, useAccount());
-  const isDraft = envelope.status === 'draft';
+  const { openId, open } = useOpenBeside();
+  const isOpen = envelope.id === openId;
+  const routeTo = envelope.status === 'draft' ? routes.draft : routes.envelope;
   const choosing = checked !== undefined;
 
   return (
     <Touchable
+      testID={ROW_TEST_ID}
       role={choosing ? 'checkbox' : 'button'}
       aria-checked={checked}
+      aria-current={isOpen || undefined}
       disabled={disabled}
-      onPress={() =>
-        choosing
-          ? onToggle?.(envelope.id)
-          : router.navigate(isDraft ? routes.draft(envelope.id) : routes.envelope(envelope.id))
-      }
-      style={({ pressed }) => [styles.row, checked && styles.checked, pressed && styles.pressed]}
+      onPress={() => (choosing ? onToggle?.(envelope) : open(routeTo(envelope.id)))}
+      style={({ pressed }) => [
+        styles.ground,
+        (!dense || isFirst) && styles.top,
+        !dense || isLast ? styles.bottom : styles.ruled,
+        pressed && styles.pressed,
+      ]}
     >
-      {choosing && (
-        <Icon
-          name={checked ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
-          tone={checked ? 'primary' : 'neutral'}
-        />
-      )}
-      <View style={styles.body}>
-        <Text variant="strong" numberOfLines={2}>
-          {envelope.title}
-        </Text>
-        <Text variant="caption" tone="neutral">
-          {joinWithDots(
-            (me ? ROLE_NAMES[me.role] : INBOX_TEXTS.creator)[locale],
-            me?.character && CHARACTER_NAMES[me.character][locale],
-            format.recent(envelope.updatedAt),
-          )}
-        </Text>
-        <View style={styles.state}>
-          <EnvelopeStatusPill envelope={envelope} />
-          {!isDraft && <ProgressMarks {...signingProgress(envelope)} />}
-        </View>
+      <View style={[styles.row, dense && styles.dense, (checked ?? isOpen) && styles.marked]}>
+        {choosing && (
+          <Icon
+            name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+            size={24}
+            tone={checked ? 'primary' : 'neutral'}
+          />
+        )}
+        {dense ? <DenseSummary envelope={envelope} /> : <CardSummary envelope={envelope} />}
+        {isOpen && !choosing && <View style={styles.openMark} />}
       </View>
     </Touchable>
   );
 });
 
 const useStyles = makeStyles(colors => ({
+  ground: { overflow: 'hidden', backgroundColor: colors.card, outlineOffset: -2 },
+  top: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  bottom: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  ruled: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  pressed: { backgroundColor: colors.pressed },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    marginBottom: ROW_GAP,
-    paddingHorizontal: space.lg - 2,
+    paddingHorizontal: space.lg,
     paddingVertical: space.md,
-    borderRadius: radius.card,
-    borderWidth: 2,
-    borderColor: 'transparent',
-    backgroundColor: colors.card,
   },
-  checked: { borderColor: colors.primary },
-  pressed: { backgroundColor: colors.pressed },
-  body: { flex: 1 },
-  state: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-    marginTop: space.sm + 2,
+  dense: { paddingVertical: space.sm },
+  marked: { backgroundColor: tint(colors.primary) },
+  openMark: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 3,
+    backgroundColor: colors.primary,
   },
 }));

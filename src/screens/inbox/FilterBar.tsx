@@ -1,13 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { INBOX_FILTERS } from '@core/schemas/envelope';
-import type { InboxTab } from '@/api/inbox';
+import type { InboxTab } from '@/api/inbox-view';
 import { Chips } from '@/components/Chips';
 import { layout } from '@/components/Frame';
 import { useTexts } from '@/contexts/language';
+import { useLayout } from '@/contexts/layout';
+import { TeamSwitch } from '@/features/teams/TeamSwitch';
 import { INBOX_TAB_TEXTS, INBOX_TEXTS } from '@/lang/inbox';
 import { formatNumber } from '@/lang/texts';
-import { COLUMN_WIDTH, space } from '@/theme';
+import { space } from '@/theme';
 
 const TABS: InboxTab[] = ['all', ...INBOX_FILTERS];
 
@@ -20,7 +22,7 @@ interface Props {
 export function FilterBar({ tab, toActCount, onChange }: Props): ReactNode {
   const t = useTexts(INBOX_TEXTS);
   const names = useTexts(INBOX_TAB_TEXTS);
-  const { width } = useWindowDimensions();
+  const windowLayout = useLayout();
 
   // The last count stays while another filter loads, or the chips would jump.
   const [count, setCount] = useState(0);
@@ -34,7 +36,14 @@ export function FilterBar({ tab, toActCount, onChange }: Props): ReactNode {
   const chips = <Chips label={t.filter} options={options} value={tab} onChange={onChange} />;
 
   // A mouse cannot drag a row sideways, so in a wide window the chips wrap.
-  if (width >= COLUMN_WIDTH) return <View style={[layout.column, styles.chips]}>{chips}</View>;
+  if (windowLayout !== 'column') {
+    return (
+      <View style={[layout.column, styles.chips]}>
+        {windowLayout === 'split' && <TeamSwitch />}
+        {chips}
+      </View>
+    );
+  }
   return (
     <View>
       <ScrollView
@@ -43,6 +52,7 @@ export function FilterBar({ tab, toActCount, onChange }: Props): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
+        <TeamSwitch />
         {chips}
       </ScrollView>
     </View>
@@ -50,5 +60,5 @@ export function FilterBar({ tab, toActCount, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  chips: { paddingHorizontal: space.lg, paddingBottom: space.xs, columnGap: space.sm },
 });

@@ -1,107 +1,79 @@
-import { useRouter } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { MAX_TITLE_LENGTH } from '@core/limits';
-import { trimAndRefreshInbox, useInbox, type InboxTab } from '@/api/inbox';
-import { layout } from '@/components/Frame';
+import type { ReactNode } from 'react';
+import { trimAndRefreshInbox, useInbox } from '@/api/inbox';
 import { QueryState } from '@/components/QueryState';
-import { RoundButton } from '@/components/RoundButton';
 import { TabScreen } from '@/components/TabScreen';
-import { TextField } from '@/components/TextField';
+import { useSheets } from '@/components/use-sheets';
 import { useAccount } from '@/contexts/account';
 import { useTexts } from '@/contexts/language';
 import { useSystemBack } from '@/device/use-system-back';
-import { INBOX_TEXTS } from '@/lang/inbox';
+import { DropToSend } from '@/features/files/DropToSend';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
-import { routes } from '@/routes';
-import { space } from '@/theme';
+import { ActiveFilters } from './ActiveFilters';
 import { EmptyInbox } from './EmptyInbox';
 import { EnvelopeList } from './EnvelopeList';
 import { FilterBar } from './FilterBar';
+import { InboxButtons } from './InboxButtons';
+import { InboxSheets, sheetFor, type InboxSheet } from './InboxSheets';
+import { SearchBar } from './SearchBar';
 import { SelectionBar } from './SelectionBar';
 import { SelectionFooter } from './SelectionFooter';
-import { useSearch } from './use-search';
+import { useInboxFilters } from './use-inbox-filters';
+import { useInboxTools } from './use-inbox-tools';
 import { useSelection } from './use-selection';
 
 export function InboxScreen(): ReactNode {
-  const t = useTexts(INBOX_TEXTS);
   const titles = useTexts(NAVIGATION_TEXTS);
-  const router = useRouter();
-  const [tab, setTab] = useState<InboxTab>('all');
-  const { typed, setTyped, searchTerm } = useSearch();
-  const inbox = useInbox(useAccount(), tab, searchTerm);
-  const selection = useSelection(inbox);
-  const asked = searchTerm ? 'search' : tab;
-  const closeSearch = (): void => setTyped(null);
-  useSystemBack(selection.active ? selection.end : typed !== null && closeSearch);
+  const filters = useInboxFilters();
+  const { view, tab, typed, setTyped } = filters;
+  const inbox = useInbox(useAccount(), view);
+  const selection = useSelection(view);
+  const sheets = useSheets<InboxSheet>();
+  const tools = useInboxTools({
+    filter: () => sheets.open({ kind: 'filter' }),
+    select: () => selection.start('chase'),
+    export: () => sheets.open({ kind: 'export', query: view }),
+  });
+  const isChoosing = selection.purpose !== null;
+  const isSearching = typed !== null;
+  const openMenu = (): void => sheets.open({ kind: 'menu' });
+  useSystemBack(isChoosing ? selection.end : isSearching && (() => setTyped(null)));
+
+  function header(): ReactNode {
+    if (isChoosing) return <SelectionBar selection={selection} />;
+    if (isSearching) return <SearchBar typed={typed} onType={setTyped} onMenu={openMenu} />;
+    return <InboxButtons tools={tools} onSearch={() => setTyped('')} onMenu={openMenu} />;
+  }
 
   return (
-    <TabScreen
-      title={titles.inbox}
-      actions={
-        <>
-          {typed === null ? (
-            <RoundButton icon="search" label={t.search} onPress={() => setTyped('')} />
-          ) : (
-            <RoundButton icon="close" label={t.closeSearch} onPress={closeSearch} />
-          )}
-          <RoundButton
-            icon="qr-code-outline"
-            label={t.verify}
-            onPress={() => router.navigate(routes.verify)}
-          />
-          <RoundButton
-            variant="primary"
-            icon="add"
-            label={t.newEnvelope}
-            onPress={() => router.navigate(routes.newDraft)}
-          />
-        </>
-      }
-    >
-      {typed !== null && (
-        <View style={[layout.column, styles.search]}>
-          <TextField
-            role="searchbox"
-            label={t.search}
-            hideLabel
-            placeholder={t.searchBy}
-            value={typed}
-            onChangeText={setTyped}
-            maxLength={MAX_TITLE_LENGTH}
-            autoFocus
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="search"
-          />
-        </View>
-      )}
-      <FilterBar
-        tab={tab}
-        toActCount={inbox.toActCount}
-        onChange={next => {
-          selection.end();
-          setTab(next);
-        }}
-      />
-      {tab === 'to_act' && <SelectionBar selection={selection} />}
+    <TabScreen title={titles.inbox} hideTitle={isChoosing || isSearching} actions={header()}>
+      <FilterBar tab={tab} toActCount={inbox.toActCount} onChange={filters.setTab} />
+      <ActiveFilters filters={filters} />
       <QueryState query={{ ...inbox.pages, data: inbox.envelopes }}>
         {envelopes => (
           <EnvelopeList
-            key={`${tab} ${searchTerm}`}
+            key={JSON.stringify(view)}
             inbox={inbox}
-            envelopes={selection.active ? selection.signable : envelopes}
+            envelopes={envelopes.filter(selection.takes)}
             selection={selection}
-            empty={
-              <EmptyInbox reason={inbox.savedOnly && !inbox.pages.data ? 'not_saved' : asked} />
-            }
-            onTopReached={() => selection.active || trimAndRefreshInbox(tab, searchTerm)}
+            offersSigning={tab === 'to_act'}
+            empty={<EmptyInbox view={view} isUnknown={inbox.savedOnly && !inbox.pages.data} />}
+            onTopReached={() => isChoosing || trimAndRefreshInbox(view)}
           />
         )}
       </QueryState>
-      {selection.active && <SelectionFooter selection={selection} />}
+      {isChoosing && (
+        <SelectionFooter
+          selection={selection}
+          onAct={action => sheets.open(sheetFor(action, selection, view))}
+        />
+      )}
+      <InboxSheets
+        sheets={sheets}
+        filters={filters}
+        selection={selection}
+        menu={isSearching ? [...tools.inHeader, ...tools.inMenu] : tools.inMenu}
+      />
+      <DropToSend />
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({ search: { paddingBottom: space.sm } });

@@ -4,14 +4,14 @@ import type { Progress } from '@core/rules/turn';
 import { Text } from '@/components/Text';
 import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
-import { INBOX_TEXTS } from '@/lang/inbox';
+import { ROW_TEXTS } from '@/lang/inbox-row';
 import { radius, space } from '@/theme';
 
 const MAX_MARKS = 5;
 
 /** A mark for each signatory or, where they are many, one bar. */
 export function ProgressMarks({ done, required }: Progress): ReactNode {
-  const t = useTexts(INBOX_TEXTS);
+  const t = useTexts(ROW_TEXTS);
   const styles = useStyles();
   return (
     <View style={styles.progress}>

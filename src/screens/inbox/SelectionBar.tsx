@@ -1,37 +1,34 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { layout } from '@/components/Frame';
+import { StyleSheet } from 'react-native';
+import { useOnline } from '@/api/use-online';
+import { RoundButton } from '@/components/RoundButton';
+import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
-import { INBOX_TEXTS } from '@/lang/inbox';
-import { space } from '@/theme';
-import { MAX_BATCH, type Selection } from './use-selection';
+import { SELECTION_TEXTS } from '@/lang/inbox-selection';
+import type { Selection } from './use-selection';
 
+/** Stands in the title's place while envelopes are being chosen. */
 export function SelectionBar({ selection }: { selection: Selection }): ReactNode {
-  const t = useTexts(INBOX_TEXTS);
+  const t = useTexts(SELECTION_TEXTS);
   const common = useTexts(COMMON_TEXTS);
-  const { active, signable, chosenIds, chooseAll, chooseNone, end } = selection;
-  const allChosen = chosenIds.length === Math.min(signable.length, MAX_BATCH);
-
-  if (!active && signable.length < 2) return null;
+  const online = useOnline();
+  const { purpose, reach, chosen } = selection;
+  const canTakeMore = reach === 'some' || reach === 'failed';
   return (
-    <View style={[layout.column, styles.bar]}>
-      {active ? (
-        <>
-          <TextButton
-            label={allChosen ? t.selectNone : t.selectAll}
-            onPress={allChosen ? chooseNone : chooseAll}
-          />
-          <TextButton label={common.cancel} onPress={end} />
-        </>
-      ) : (
-        <TextButton icon="checkmark-done" label={t.signSeveral} onPress={chooseNone} />
-      )}
-    </View>
+    <>
+      <Text variant="heading" aria-live="polite" maxFontSizeMultiplier={1.3} style={styles.count}>
+        {t.chosen(chosen.length)}
+      </Text>
+      <TextButton
+        label={canTakeMore ? t.selectAll : t.selectNone}
+        disabled={canTakeMore && !online}
+        onPress={() => (canTakeMore ? selection.chooseAll() : purpose && selection.start(purpose))}
+      />
+      <RoundButton icon="close" label={common.cancel} onPress={selection.end} />
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -space.xs },
-});
+const styles = StyleSheet.create({ count: { flex: 1 } });

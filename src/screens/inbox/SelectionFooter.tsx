@@ -7,38 +7,55 @@ import { useColumnAboveTabBar } from '@/components/TabScreen';
 import { Text } from '@/components/Text';
 import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
-import { INBOX_TEXTS } from '@/lang/inbox';
+import { SELECTION_TEXTS } from '@/lang/inbox-selection';
 import { routes } from '@/routes';
 import { space } from '@/theme';
-import { MAX_BATCH, type Selection } from './use-selection';
+import { ChaseButtons, type SelectionAction } from './ChaseButtons';
+import type { Selection } from './use-selection';
 
-export function SelectionFooter({ selection }: { selection: Selection }): ReactNode {
-  const t = useTexts(INBOX_TEXTS);
+interface Props {
+  selection: Selection;
+  onAct: (action: SelectionAction) => void;
+}
+
+export function SelectionFooter({ selection, onAct }: Props): ReactNode {
+  const t = useTexts(SELECTION_TEXTS);
   const common = useTexts(COMMON_TEXTS);
   const router = useRouter();
   const online = useOnline();
   const column = useColumnAboveTabBar();
-  const count = selection.chosenIds.length;
-  const missing = count === 0 ? t.chooseSome : null;
+  const { purpose, reach, limit, chosen } = selection;
+  const count = chosen.length;
+  const missing = count === 0 ? t.chooseToSign : null;
 
   function review(): void {
-    router.navigate(routes.batchSign(selection.chosenIds));
+    router.navigate(routes.batchSign(chosen.map(({ id }) => id)));
     selection.end();
   }
 
   return (
     <View style={[column, styles.footer]}>
-      {count === MAX_BATCH && (
-        <Text variant="caption" tone="neutral" center>
-          {t.batchLimit(MAX_BATCH)}
+      {reach !== 'some' && reach !== 'whole' && (
+        <Text
+          variant="caption"
+          tone={reach === 'loading' ? 'neutral' : 'waiting'}
+          center
+          aria-live="polite"
+        >
+          {reach === 'limited' ? t.limit(limit) : t[reach]}
         </Text>
       )}
-      <Button
-        icon="create"
-        label={count === 0 ? t.signSeveral : t.signChosen(count)}
-        disabledReason={online ? missing : common.needsConnection}
-        onPress={review}
-      />
+      {purpose === 'sign' ? (
+        <Button
+          icon="create"
+          label={count === 0 ? t.signSeveral : t.signChosen(count)}
+          disabled={reach === 'loading'}
+          disabledReason={online ? missing : common.needsConnection}
+          onPress={review}
+        />
+      ) : (
+        <ChaseButtons selection={selection} onAct={onAct} />
+      )}
     </View>
   );
 }

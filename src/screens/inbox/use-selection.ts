@@ -1,60 +1,120 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
-import { heldEnvelope } from '@/api/envelopes';
-import type { Inbox } from '@/api/inbox';
-import { idsIn } from '@/api/inbox-list';
+import { MAX_CHOSEN_ENVELOPES } from '@core/schemas/inbox';
+import { api } from '@/api/client';
+import { heldEnvelope, useHeldEnvelopes } from '@/api/envelopes';
+import { isUnderFilter, latestFirst, type InboxView } from '@/api/inbox-view';
+import { useAccount } from '@/contexts/account';
 import { haptics } from '@/device/haptics';
 
-// Their ids travel in the address of the signing screen.
-export const MAX_BATCH = 200;
+const PURPOSES = {
+  // An approval needs its own autograph.
+  sign: { limit: MAX_CHOSEN_ENVELOPES, takes: ({ myAction }: Envelope) => myAction === 'sign' },
+  // The largest bulk send can be chased whole.
+  chase: { limit: 5000, takes: () => true },
+};
+type Purpose = keyof typeof PURPOSES;
+
+/** How far "Select all" has got. */
+type Reach = 'some' | 'loading' | 'whole' | 'limited' | 'failed';
+
+interface Choice {
+  view: InboxView;
+  purpose: Purpose;
+  reach: Reach;
+  /** By id, with a copy of those that lie beyond the loaded rows. */
+  chosen: ReadonlyMap<string, Envelope | null>;
+}
 
 export interface Selection {
-  active: boolean;
-  /** What can be chosen: an approval needs its own autograph. */
-  signable: Envelope[];
+  /** Null while nothing is being chosen. */
+  purpose: Purpose | null;
+  reach: Reach;
+  limit: number;
+  takes: (envelope: Envelope) => boolean;
   /** In the list's order, without those that have left it since. */
-  chosenIds: string[];
-  toggle: (id: string) => void;
+  chosen: Envelope[];
+  has: (id: string) => boolean;
+  toggle: (envelope: Envelope) => void;
   /** Starts choosing, or starts over. */
-  chooseNone: () => void;
-  chooseAll: () => Promise<void>;
+  start: (purpose: Purpose) => void;
+  chooseAll: () => void;
   end: () => void;
 }
 
-function isSignable(envelope: Envelope | undefined): boolean {
-  return envelope?.myAction === 'sign';
+function withChosen(choice: Choice, envelopes: Envelope[], reach: Reach): Choice {
+  const { limit, takes } = PURPOSES[choice.purpose];
+  const chosen = new Map(choice.chosen);
+  for (const envelope of envelopes.filter(takes)) {
+    if (chosen.has(envelope.id)) continue;
+    if (chosen.size === limit) return { ...choice, chosen, reach: 'limited' };
+    chosen.set(envelope.id, heldEnvelope(envelope.id) ? null : envelope);
+  }
+  return { ...choice, chosen, reach };
 }
 
-/** The envelopes chosen for signing in one batch. */
-export function useSelection({ envelopes = [], pages, savedOnly }: Inbox): Selection {
-  const [chosen, setChosen] = useState<readonly string[] | null>(null);
-  const signable = envelopes.filter(isSignable);
+function toggled(choice: Choice, envelope: Envelope): Choice {
+  if (choice.reach === 'loading') return choice;
+  const chosen = new Map(choice.chosen);
+  if (chosen.delete(envelope.id)) return { ...choice, chosen, reach: 'some' };
+  return withChosen(choice, [envelope], 'some');
+}
 
-  const toggle = useCallback((id: string) => {
+/** The envelopes chosen in one list. Changing any filter starts the choice over. */
+export function useSelection(view: InboxView): Selection {
+  const account = useAccount();
+  const held = useHeldEnvelopes();
+  const [choice, setChoice] = useState<Choice | null>(null);
+  const start = (purpose: Purpose, reach: Reach = 'some'): void =>
+    setChoice({ view, purpose, reach, chosen: new Map() });
+  if (choice && choice.view !== view) {
+    if (choice.purpose === 'sign') setChoice(null);
+    else start(choice.purpose);
+  }
+
+  const isLoading = choice?.reach === 'loading';
+  useEffect(() => {
+    if (!isLoading) return undefined;
+    let isWanted = true;
+    const add = (envelopes: Envelope[], reach: Reach): void => {
+      if (isWanted) setChoice(now => now && withChosen(now, envelopes, reach));
+    };
+    async function addFrom(cursor?: string): Promise<void> {
+      const { items, nextCursor } = await api('listEnvelopes', { query: { ...view, cursor } });
+      add(items, nextCursor ? 'loading' : 'whole');
+      if (nextCursor && isWanted) await addFrom(nextCursor);
+    }
+    addFrom().catch(() => add([], 'failed'));
+    return () => {
+      isWanted = false;
+    };
+  }, [isLoading, view]);
+
+  const toggle = useCallback((envelope: Envelope) => {
     haptics.selection();
-    setChosen(
-      ids =>
-        ids &&
-        (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id].slice(0, MAX_BATCH)),
-    );
+    setChoice(now => now && toggled(now, envelope));
   }, []);
 
+  const { limit, takes } = PURPOSES[choice?.purpose ?? 'chase'];
+  const chosen = useMemo(
+    () =>
+      [...(choice?.chosen ?? [])]
+        .flatMap(([id, copy]) => held.get(id) ?? copy ?? [])
+        .filter(envelope => takes(envelope) && isUnderFilter(envelope, view, account))
+        .sort(latestFirst(view)),
+    [choice, held, takes, view, account],
+  );
+
   return {
-    active: chosen !== null,
-    signable,
-    chosenIds: chosen ? signable.map(({ id }) => id).filter(id => chosen.includes(id)) : [],
+    purpose: choice?.purpose ?? null,
+    reach: choice?.reach ?? 'some',
+    limit,
+    takes,
+    chosen,
+    has: id => choice?.chosen.has(id) ?? false,
     toggle,
-    chooseNone: () => setChosen([]),
-    async chooseAll() {
-      const all = new Set(signable.map(({ id }) => id));
-      let loaded = pages;
-      while (!savedOnly && loaded.hasNextPage && all.size < MAX_BATCH) {
-        loaded = await loaded.fetchNextPage({ cancelRefetch: false });
-        if (loaded.isError) break;
-        for (const id of idsIn(loaded.data)) if (isSignable(heldEnvelope(id))) all.add(id);
-      }
-      setChosen(ids => ids && [...all].slice(0, MAX_BATCH));
-    },
-    end: () => setChosen(null),
+    start,
+    chooseAll: () => start(choice?.purpose ?? 'chase', 'loading'),
+    end: () => setChoice(null),
   };
 }

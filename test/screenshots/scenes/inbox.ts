@@ -1,5 +1,6 @@
 import { COMMON_TEXTS } from '@/lang/common';
 import { INBOX_TAB_TEXTS, INBOX_TEXTS as T } from '@/lang/inbox';
+import { SELECTION_TEXTS } from '@/lang/inbox-selection';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
 import { button, text } from '../../support/browser';
 import {
@@ -76,7 +77,7 @@ export default async function inbox(stage: Stage) {
   await button(page, say(T.closeSearch)).click();
 
   await page.getByRole('radio', { name: say(INBOX_TAB_TEXTS.to_act) }).click();
-  await button(page, say(T.signSeveral)).click();
+  await button(page, say(SELECTION_TEXTS.signSeveral)).click();
   await page.getByRole('checkbox').first().click();
   await shoot(page, 'inbox-choosing');
 

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Envelope } from '@core/schemas/envelope';
+import { EnvelopeStatusPill } from '@/components/EnvelopeStatusPill';
+import { Text } from '@/components/Text';
+import { useTexts } from '@/contexts/language';
+import { signingProgress } from '@/features/envelope/signing-progress';
+import { ROW_TEXTS } from '@/lang/inbox-row';
+import { space, TOUCH_TARGET } from '@/theme';
+import { StandingLine } from './StandingLine';
+import { useMyPart } from './use-my-part';
+
+/** What a row says beside the open envelope: two lines, unless the pane is too narrow. */
+export function DenseSummary({ envelope }: { envelope: Envelope }): ReactNode {
+  const t = useTexts(ROW_TEXTS);
+  const myPart = useMyPart(envelope, false);
+  const { done, required } = signingProgress(envelope);
+  const isDraft = envelope.status === 'draft';
+  return (
+    <View style={[styles.summary, isDraft && styles.beforeDeleteButton]}>
+      <View style={[styles.line, styles.first]}>
+        <Text variant="label" numberOfLines={2} style={styles.main}>
+          {envelope.title}
+        </Text>
+        <EnvelopeStatusPill envelope={envelope} />
+      </View>
+      <View style={styles.line}>
+        <View style={styles.main}>
+          <StandingLine envelope={envelope} />
+        </View>
+        <View style={styles.aside}>
+          <Text variant="caption" tone="neutral" numberOfLines={1} style={styles.shrinking}>
+            {myPart}
+          </Text>
+          {!isDraft && (
+            <Text variant="caption" tone="neutral">
+              · {t.progress(done, required)}
+            </Text>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, gap: 2 },
+  beforeDeleteButton: { marginRight: TOUCH_TARGET - space.sm },
+  line: { flexDirection: 'row', gap: space.sm },
+  first: { alignItems: 'center' },
+  main: { flex: 1 },
+  aside: { maxWidth: '42%', flexDirection: 'row', alignItems: 'flex-start', gap: 3 },
+  shrinking: { flexShrink: 1 },
+});

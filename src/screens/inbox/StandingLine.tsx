@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Envelope } from '@core/schemas/envelope';
+import { Text } from '@/components/Text';
+import { useAccount } from '@/contexts/account';
+import { useLocale } from '@/contexts/language';
+import { standingOf } from './standing';
+
+/** Two texts, so that a long name is shortened and what holds the envelope up never is. */
+export function StandingLine({ envelope }: { envelope: Envelope }): ReactNode {
+  const { who, state, isStuck } = standingOf(envelope, useAccount(), useLocale());
+  return (
+    <View style={styles.line}>
+      <Text variant="caption" numberOfLines={2}>
+        {state ? `${who} ·` : who}
+      </Text>
+      {state ? (
+        <Text
+          variant={isStuck ? 'tag' : 'caption'}
+          tone={isStuck ? 'bad' : 'neutral'}
+          numberOfLines={2}
+        >
+          {state}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
+});

@@ -1,0 +1,75 @@
+import type { Locale } from '@core/locale';
+import type { Caller } from '@core/rules/state';
+import { actingOrder, participantsInTurn } from '@core/rules/turn';
+import type { Envelope } from '@core/schemas/envelope';
+import type { Participant } from '@core/schemas/participant';
+import { STANDING_TEXTS } from '@/lang/inbox-row';
+import { SENDER_TEXTS } from '@/lang/sender';
+import { textsIn, type InOneLanguage } from '@/lang/texts';
+
+/** A row's line about the other side, and what the envelope waits for. */
+export interface Standing {
+  who: string;
+  state?: string;
+  /** It will not move until the sender does something. */
+  isStuck?: boolean;
+}
+
+type Words = InOneLanguage<typeof STANDING_TEXTS>;
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+function calendarDaysSince(time: string, now: Date): number {
+  const startOf = (moment: Date | string): number => new Date(moment).setHours(0, 0, 0, 0);
+  return Math.max(0, Math.round((startOf(now) - startOf(time)) / DAY_MS));
+}
+
+function namesOf([first, ...rest]: Participant[], t: Words): string {
+  if (!first) return t.nobodyElse;
+  return rest.length > 0 ? t.andMore(first.name, rest.length) : first.name;
+}
+
+/** Those who sign, or failing that anyone else who takes part. */
+function otherSideOf({ participants, ownerEmail }: Envelope, me: Caller): Participant[] {
+  const others = participants.filter(({ email }) => email !== me.email && email !== ownerEmail);
+  const signatories = others.filter(({ role }) => role === 'signatory');
+  return signatories.length > 0 ? signatories : others;
+}
+
+function obstacleIn(envelope: Envelope, me: Caller, t: Words): Standing | undefined {
+  const yetToAct = actingOrder(envelope.participants).filter(
+    ({ status, userId }) => status !== 'done' && userId !== me.id,
+  );
+  for (const { name: who, warnings, mailUndelivered } of yetToAct) {
+    if (warnings.includes('account_closed')) return { who, state: t.accountClosed, isStuck: true };
+    if (mailUndelivered) return { who, state: t.undelivered, isStuck: true };
+  }
+  return undefined;
+}
+
+function openingOf(people: Participant[], t: Words, now: Date): string {
+  const views = people.flatMap(({ viewedAt }) => viewedAt ?? []).sort();
+  const latest = views.at(-1);
+  if (!latest) return t.notOpened;
+  if (views.length < people.length) return t.notOpenedBy(people.length - views.length);
+  return t.viewed(calendarDaysSince(latest, now));
+}
+
+export function standingOf(envelope: Envelope, me: Caller, locale: Locale): Standing {
+  const t = textsIn(locale, STANDING_TEXTS);
+  const awaited = envelope.myAction ? [] : participantsInTurn(envelope);
+  if (!envelope.myPermissions.includes('track')) {
+    const who = t.from(SENDER_TEXTS.sender(envelope)[locale]);
+    return awaited.length > 0 ? { who, state: t.waitingFor(namesOf(awaited, t)) } : { who };
+  }
+
+  const obstacle = envelope.status === 'in_progress' && obstacleIn(envelope, me, t);
+  if (obstacle) return obstacle;
+  if (awaited.length > 0) {
+    return { who: namesOf(awaited, t), state: openingOf(awaited, t, new Date()) };
+  }
+  const rejecter = envelope.participants.find(({ status }) => status === 'rejected');
+  if (rejecter) return { who: rejecter.name, state: t.rejected };
+  const who = namesOf(otherSideOf(envelope, me), t);
+  return envelope.voidCause === 'deadline' ? { who, state: t.expired } : { who };
+}

@@ -1,0 +1,68 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import type { Sender } from '@core/schemas/inbox';
+import type { InboxTab, InboxView } from '@/api/inbox-view';
+import { useSettledSearch } from '@/api/use-settled-search';
+import { useChooseTeam, useCurrentTeam } from '@/features/teams/use-current-team';
+import type { Period } from './periods';
+
+/** What the filter sheet chooses. */
+export interface Narrowing {
+  period?: Period;
+  sender?: Sender;
+}
+
+export interface InboxFilters {
+  view: InboxView;
+  tab: InboxTab;
+  setTab: (tab: InboxTab) => void;
+  /** Null while the search field is closed. */
+  typed: string | null;
+  setTyped: (typed: string | null) => void;
+  narrowing: Narrowing;
+  narrow: (narrowing: Narrowing) => void;
+  leaveBulkSend: () => void;
+}
+
+type BulkSendParams = Partial<Record<'bulkSendId' | 'bulkTeamId', string>>;
+
+export function useInboxFilters(): InboxFilters {
+  const { bulkSendId, bulkTeamId } = useLocalSearchParams<BulkSendParams>();
+  const navigation = useNavigation<{ setParams: (params: BulkSendParams) => void }>();
+  const teamId = useCurrentTeam()?.id;
+  const chooseTeam = useEffectEvent(useChooseTeam());
+  const [tab, setTab] = useState<InboxTab>('all');
+  const [typed, setTyped] = useState<string | null>(null);
+  const [narrowing, narrow] = useState<Narrowing>({});
+  const q = useSettledSearch(typed);
+
+  // A link to a bulk send shows all of it, whatever was being looked at before.
+  const [shownBulkSendId, setShownBulkSendId] = useState(bulkSendId);
+  if (bulkSendId !== shownBulkSendId) {
+    setShownBulkSendId(bulkSendId);
+    if (bulkSendId) {
+      setTab('all');
+      setTyped(null);
+      narrow({});
+    }
+  }
+  useEffect(() => {
+    if (bulkSendId) chooseTeam(bulkTeamId || null);
+  }, [bulkSendId, bulkTeamId]);
+
+  const view = useMemo(
+    (): InboxView => ({
+      filter: tab === 'all' ? undefined : tab,
+      // What waits for someone is never hidden by the team that they are looking at.
+      teamId: (tab !== 'to_act' && teamId) || undefined,
+      q: q || undefined,
+      ...narrowing.period,
+      senderId: narrowing.sender?.id,
+      bulkSendId,
+    }),
+    [tab, teamId, q, narrowing, bulkSendId],
+  );
+  const leaveBulkSend = (): void =>
+    navigation.setParams({ bulkSendId: undefined, bulkTeamId: undefined });
+  return { view, tab, setTab, typed, setTyped, narrowing, narrow, leaveBulkSend };
+}

@@ -6,11 +6,14 @@ export const MAX_SHEET_BYTES = 10 * 1024 * 1024;
 
 /** The columns that a template wants. */
 export interface SheetLayout {
-  slots: readonly { name: string; needsTaxId: boolean }[];
+  slots: readonly { name: string; needsTaxId: boolean; mayNameCompany?: boolean }[];
   fields: readonly Pick<TemplateField, 'name' | 'kind' | 'required'>[];
 }
 
-export type SheetPerson = Record<'name' | 'email' | 'expectedTaxId', string>;
+export type SheetPerson = Record<
+  'name' | 'email' | 'expectedTaxId' | 'representedName' | 'representedTaxId',
+  string
+>;
 
 export interface SheetCells {
   /** By slot, as the sheet has them: the participants' rules have not been applied. */

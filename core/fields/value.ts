@@ -9,9 +9,13 @@ import type { Reading } from './reading';
 
 export type FieldRules = Pick<TemplateField, 'kind' | 'required'>;
 
+/** Word processors leave these unseen in copied text, to say where a line may break. */
+const BREAK_HINTS = /[\u00AD\u2060]/g;
+
 /** What someone typed, as documents will show it. Reading the result again changes nothing. */
 export function readValue({ kind, required }: FieldRules, typed: string): Reading {
-  const text = kind === 'text' ? toParagraphs(typed) : toLine(typed);
+  const visible = typed.replace(BREAK_HINTS, '');
+  const text = kind === 'text' ? toParagraphs(visible) : toLine(visible);
   if (!text) return required ? { fault: FIELD_MESSAGES.required } : { text };
   if (text.length > MAX_VALUE_LENGTH)
     return { fault: VALUE_FAULTS.tooManyCharacters(MAX_VALUE_LENGTH) };

@@ -11,6 +11,9 @@ const HUNG_MS = 5 * 60 * 1000;
 /** A worker parses what strangers send, and any other variable may hold a secret. */
 const INHERITED_VARIABLES = ['PATH', 'LD_LIBRARY_PATH', 'TMPDIR', 'TZ', 'TSX_TSCONFIG_PATH'];
 
+/** For workers that yield the processor to the server and to other workers. */
+export const HALF_SHARE_NICENESS = 3;
+
 /** What the TypeScript loader takes, where a worker runs from source. */
 export const LOADER_MB = import.meta.url.endsWith('.ts') ? 200 : 0;
 

@@ -16,6 +16,8 @@ const REQUIRE =
 const WORKERS = {
   'pdf-worker': 'server/platform/pdf-work/pdf-worker.ts',
   'seal-worker': 'server/platform/pdf-work/seal-worker.ts',
+  'fill-worker': 'server/platform/pdf-work/fill-worker.ts',
+  'sheet-worker': 'server/platform/pdf-work/sheet-worker.ts',
 };
 
 async function bundle(entryPoints: Record<string, string>, output: string): Promise<void> {

@@ -7,6 +7,7 @@ import { createJobs } from './platform/jobs/job-table';
 import { createLimiter } from './platform/limiter';
 import type { Log } from './platform/log';
 import { createMailer } from './platform/mail/mailer';
+import { createFiller } from './platform/pdf-work/filler';
 import { createPdfWork } from './platform/pdf-work/pdf-work';
 import { createSealer } from './platform/pdf-work/sealer';
 import { createPurchases } from './platform/purchases/purchases';
@@ -14,6 +15,7 @@ import { openSeals } from './platform/seals/seals';
 import { followTrustFolder } from './platform/seals/trust-folder';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings/settings';
+import { createSheets } from './platform/sheets/sheets';
 import { openStorage } from './platform/storage/open-storage';
 import { openWakeups } from './platform/wakeups/wakeups';
 import { MIGRATIONS } from './schema/migrations';
@@ -50,6 +52,8 @@ async function servicesOver(
     authorities,
     purchases: createPurchases(database, clock, log),
     pdfWork: createPdfWork({ settings, seals }),
+    filler: createFiller({ settings, storage }),
+    sheets: createSheets(settings),
     sealer: createSealer({ settings, storage, authorities, seals, clock }),
   };
 }
@@ -66,9 +70,8 @@ export async function openServices(settings: Settings, given: Surroundings): Pro
 }
 
 export async function closeServices(services: Services): Promise<void> {
-  const { pdfWork, sealer, wakeups, database } = services;
-  pdfWork.close();
-  sealer.close();
+  const { pdfWork, filler, sheets, sealer, wakeups, database } = services;
+  for (const workers of [pdfWork, filler, sheets, sealer]) workers.close();
   await wakeups.close();
   await database.destroy();
 }

@@ -3,10 +3,12 @@ import { inherited } from '../pdf/fields';
 import { syntaxOf, type Ref, type Value } from '../pdf/objects';
 import type { PdfFile } from '../pdf/pdf-file';
 
-type Rectangle = [left: number, bottom: number, right: number, top: number];
+export type PageBox = Pick<Mark, 'page' | 'x' | 'y' | 'width' | 'height'>;
+
+export type Rectangle = [left: number, bottom: number, right: number, top: number];
 
 /** How viewers display a page. A user unit scales all of it alike, so it plays no part. */
-interface PageFrame {
+export interface PageFrame {
   view: Rectangle;
   /** Clockwise, 0 to 3. */
   quarterTurns: number;
@@ -25,9 +27,9 @@ export interface Placement {
   size: Size;
 }
 
-const LETTER: Rectangle = [0, 0, 612, 792];
+export const LETTER: Rectangle = [0, 0, 612, 792];
 
-function numberOf(file: PdfFile, value: Value): number {
+export function numberOf(file: PdfFile, value: Value | undefined): number {
   return Number(syntaxOf(file.resolve(value)));
 }
 
@@ -39,30 +41,58 @@ function between([x1 = 0, y1 = 0, x2 = 0, y2 = 0]: readonly number[]): Rectangle
   return [Math.min(x1, x2), Math.min(y1, y2), Math.max(x1, x2), Math.max(y1, y2)];
 }
 
-function boxOf(file: PdfFile, page: Ref, key: string): Rectangle | undefined {
-  const corners = file.itemsAt(inherited(file, page, key)).map(item => numberOf(file, item));
+export function rectangleOf(file: PdfFile, value: Value | undefined): Rectangle | undefined {
+  const corners = file.itemsAt(value).map(item => numberOf(file, item));
   const isSound = corners.length === 4 && corners.every(Number.isFinite);
   return isSound ? unlessEmpty(between(corners)) : undefined;
 }
 
-/** Where a value is unusable, this takes what pdf.js takes: that is the page that signers saw. */
-function frameOf(file: PdfFile, page: Ref): PageFrame {
-  const media = boxOf(file, page, 'MediaBox') ?? LETTER;
-  const crop = boxOf(file, page, 'CropBox') ?? media;
-  const shared = unlessEmpty([
-    Math.max(media[0], crop[0]),
-    Math.max(media[1], crop[1]),
-    Math.min(media[2], crop[2]),
-    Math.min(media[3], crop[3]),
+export function overlapOf(a: Rectangle, b: Rectangle): Rectangle | undefined {
+  return unlessEmpty([
+    Math.max(a[0], b[0]),
+    Math.max(a[1], b[1]),
+    Math.min(a[2], b[2]),
+    Math.min(a[3], b[3]),
   ]);
-  const turns = numberOf(file, inherited(file, page, 'Rotate')) / 90;
+}
+
+export function quarterTurnsOf(file: PdfFile, degrees: Value | undefined): number {
+  const turns = numberOf(file, degrees) / 90;
+  return Number.isInteger(turns) ? ((turns % 4) + 4) % 4 : 0;
+}
+
+/** The first four entries of a matrix that turns counterclockwise. */
+export function turnedBy(quarterTurns: number): number[] {
+  const angle = (quarterTurns * Math.PI) / 2;
+  const [cosine, sine] = [Math.round(Math.cos(angle)), Math.round(Math.sin(angle))];
+  return [cosine, sine, -sine, cosine];
+}
+
+/** Where a value is unusable, this takes what pdf.js takes: that is the page that signers saw. */
+export function frameOf(file: PdfFile, page: Ref): PageFrame {
+  const media = rectangleOf(file, inherited(file, page, 'MediaBox')) ?? LETTER;
+  const crop = rectangleOf(file, inherited(file, page, 'CropBox')) ?? media;
   return {
-    view: shared ?? media,
-    quarterTurns: Number.isInteger(turns) ? ((turns % 4) + 4) % 4 : 0,
+    view: overlapOf(media, crop) ?? media,
+    quarterTurns: quarterTurnsOf(file, inherited(file, page, 'Rotate')),
   };
 }
 
-export function placementOf(mark: Mark, file: PdfFile, page: Ref): Placement {
+/** A rectangle on the page, in a mark's coordinates. */
+export function displayedBox(
+  [x1, y1, x2, y2]: Rectangle,
+  { view: [left, bottom, right, top], quarterTurns }: PageFrame,
+): Omit<PageBox, 'page'> {
+  function displayed(pageX: number, pageY: number): number[] {
+    let [x, y] = [(pageX - left) / (right - left), (top - pageY) / (top - bottom)];
+    for (let turn = 0; turn < quarterTurns; turn++) [x, y] = [1 - y, x];
+    return [x, y].map(share => Math.round(share * PAGE_PARTS));
+  }
+  const [x, y, farX, farY] = between([...displayed(x1, y1), ...displayed(x2, y2)]);
+  return { x, y, width: farX - x, height: farY - y };
+}
+
+export function placementOf(mark: PageBox, file: PdfFile, page: Ref): Placement {
   const { view, quarterTurns } = frameOf(file, page);
   const [left, bottom, right, top] = view;
   const [across, down] = [right - left, top - bottom];
@@ -73,14 +103,12 @@ export function placementOf(mark: Mark, file: PdfFile, page: Ref): Placement {
     return [left + x * across, top - y * down];
   }
 
-  const angle = (quarterTurns * Math.PI) / 2;
-  const [cosine, sine] = [Math.round(Math.cos(angle)), Math.round(Math.sin(angle))];
   const [pageWidth, pageHeight] = quarterTurns % 2 ? [down, across] : [across, down];
   const scale = LETTER[2] / Math.min(across, down) / PAGE_PARTS;
   const { x, y, width, height } = mark;
   return {
     rectangle: between([...onPage(x, y), ...onPage(x + width, y + height)]),
-    matrix: [cosine, sine, -sine, cosine, 0, 0],
+    matrix: [...turnedBy(quarterTurns), 0, 0],
     size: { width: width * pageWidth * scale, height: height * pageHeight * scale },
   };
 }

@@ -1,4 +1,5 @@
-export type Weight = 'Medium' | 'Bold';
+/** `Plain` is for values in people's own documents. It has Helvetica's widths, as forms expect. */
+export type Weight = 'Medium' | 'Bold' | 'Plain';
 
 export interface Family {
   /** The characters for which it is worth reading the file. */
@@ -19,6 +20,7 @@ export const FAMILIES: readonly Family[] = [
     files: {
       Medium: '@expo-google-fonts/montserrat/500Medium/Montserrat_500Medium.ttf',
       Bold: '@expo-google-fonts/montserrat/700Bold/Montserrat_700Bold.ttf',
+      Plain: '@expo-google-fonts/arimo/400Regular/Arimo_400Regular.ttf',
     },
   },
   {
@@ -26,12 +28,20 @@ export const FAMILIES: readonly Family[] = [
     files: {
       Medium: '@expo-google-fonts/noto-sans/500Medium/NotoSans_500Medium.ttf',
       Bold: '@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf',
+      Plain: '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf',
     },
   },
-  // These are 10 and 6 MB, so one weight serves for both.
+  // These are 10 and 6 MB, so one weight serves for all.
   {
     scripts: /^[\p{sc=Han}\u2460-\u27bf\u3000-\u33ff\uff00-\uffef]/u,
-    files: { Medium: CHINESE_AND_JAPANESE, Bold: CHINESE_AND_JAPANESE },
+    files: {
+      Medium: CHINESE_AND_JAPANESE,
+      Bold: CHINESE_AND_JAPANESE,
+      Plain: CHINESE_AND_JAPANESE,
+    },
   },
-  { scripts: /^[\p{sc=Hangul}\p{sc=Han}]/u, files: { Medium: KOREAN, Bold: KOREAN } },
+  {
+    scripts: /^[\p{sc=Hangul}\p{sc=Han}]/u,
+    files: { Medium: KOREAN, Bold: KOREAN, Plain: KOREAN },
+  },
 ];

@@ -22,7 +22,11 @@ export interface Glyph {
 }
 
 const fonts = new Map<string, Font>();
-const remembered: Record<Weight, Map<string, Glyph[]>> = { Medium: new Map(), Bold: new Map() };
+const remembered: Record<Weight, Map<string, Glyph[]>> = {
+  Medium: new Map(),
+  Bold: new Map(),
+  Plain: new Map(),
+};
 
 function fontIn(file: string): Font {
   const font = fonts.get(file) ?? (openSync(createRequire(import.meta.url).resolve(file)) as Font);

@@ -13,12 +13,18 @@ export function fieldsOf(file: PdfFile, pages: readonly Ref[]): Dict[] {
   return [...fields].filter(field => field !== undefined);
 }
 
-/** An entry of a field or a page, or else that of its nearest ancestor. */
-export function inherited(file: PdfFile, owner: Value, key: string): Value {
+/** A field or a page, and then its ancestors. Each is read only when it is asked for. */
+export function* lineageOf(file: PdfFile, owner: Value): Generator<Dict> {
   const line = new Set([file.dictAt(owner)]);
   for (const node of line) {
-    if (node?.has(key)) return file.resolve(node.get(key));
-    line.add(file.dictAt(node?.get('Parent')));
+    if (!node) return;
+    yield node;
+    line.add(file.dictAt(node.get('Parent')));
   }
+}
+
+/** An entry of a field or a page, or else that of its nearest ancestor. */
+export function inherited(file: PdfFile, owner: Value, key: string): Value {
+  for (const node of lineageOf(file, owner)) if (node.has(key)) return file.resolve(node.get(key));
   return null;
 }

@@ -44,6 +44,11 @@ export class PdfFile {
     return (this.catalogCopy ??= new Dict(stored));
   }
 
+  /** As the header gives it. */
+  get version(): string | undefined {
+    return /^%PDF-(\d\.\d)/.exec(this.bytes.toString('latin1', 0, 8))?.[1];
+  }
+
   /** Empty where the document has none. */
   get form(): Dict {
     return this.dictAt(this.catalog.get('AcroForm')) ?? new Dict();

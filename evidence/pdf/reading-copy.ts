@@ -1,6 +1,6 @@
 import { LacreError } from '@core/errors';
 import { MAX_PDF_BYTES } from '@core/limits';
-import { Ref, without } from './objects';
+import { Ref, without, type Value } from './objects';
 import type { PdfFile } from './pdf-file';
 import { Reach } from './references';
 import { checkNumbering } from './survey';
@@ -10,15 +10,18 @@ import { PdfWriter } from './writer';
 /** What the largest evidence file allows for. */
 const MAX_COPY_BYTES = 2 * MAX_PDF_BYTES;
 
-/** The whole document saved afresh. Each object keeps its number, and each value its bytes. */
-export function makeReadingCopy(file: PdfFile): Buffer {
+/**
+ * The whole document saved afresh, with whatever `alsoKept` leads to. Each object keeps its number,
+ * and each value its bytes.
+ */
+export function makeReadingCopy(file: PdfFile, alsoKept: Value[] = []): Buffer {
   const catalog = without(file.catalog, 'Perms', 'DSS');
   const trailer = identityOf(file);
   const reach = new Reach(file);
-  reach.addLeniently([catalog, trailer]);
+  reach.addLeniently([catalog, trailer, alsoKept]);
   const { objects, lost } = reach;
 
-  const writer = PdfWriter.newFile(/^%PDF-(\d\.\d)/.exec(file.bytes.toString('latin1', 0, 8))?.[1]);
+  const writer = PdfWriter.newFile(file.version);
   let lastTaken = 0;
   function unusedRef(): Ref {
     do lastTaken++;

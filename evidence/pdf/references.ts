@@ -11,7 +11,7 @@ export class Reach {
   /** Every reference that leads to nothing readable. */
   readonly lost: Ref[] = [];
 
-  constructor(private readonly file: PdfFile) {}
+  constructor(private readonly file: Pick<PdfFile, 'read'>) {}
 
   /** Refuses a malformed object, and shows `check` each entry that is a reference. */
   addStrictly(roots: readonly Value[], check: EntryCheck): void {

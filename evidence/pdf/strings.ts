@@ -1,3 +1,4 @@
+import { PdfString } from '@libpdf/core';
 import { asBuffer } from './bytes';
 import { Token, type Value } from './objects';
 
@@ -17,6 +18,11 @@ export function bytesOf({ text }: Token): Buffer {
     return character ? (CONTROLS[character] ?? character) : '';
   });
   return Buffer.from(unescaped, 'latin1');
+}
+
+/** A text string in any of PDF's encodings. Anything else is empty. */
+export function textOf(value: Value): string {
+  return isString(value) ? PdfString.fromBytes(bytesOf(value)).asString() : '';
 }
 
 export function hexString(bytes: Uint8Array): Token {

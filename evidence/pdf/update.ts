@@ -27,6 +27,7 @@ export class PdfUpdate {
   readonly catalog: Dict;
   readonly form: Dict;
   readonly trailer: Dict;
+  private readonly byNumber = new Map<number, Value>();
   private nextNumber: number;
 
   constructor(readonly base: PdfFile) {
@@ -36,12 +37,25 @@ export class PdfUpdate {
     this.nextNumber = firstUnusedNumber(base);
   }
 
+  /** An empty update whose numbers follow this one's. */
+  branch(): PdfUpdate {
+    const next = new PdfUpdate(this.base);
+    next.nextNumber = this.nextNumber;
+    return next;
+  }
+
+  /** An object as it stands after the update. */
+  read(ref: Ref): Value | undefined {
+    return this.byNumber.has(ref.number) ? this.byNumber.get(ref.number) : this.base.read(ref);
+  }
+
   reserve(): Ref {
     return new Ref(this.nextNumber++);
   }
 
   put(ref: Ref, value: Value): Ref {
     this.objects.set(ref, value);
+    this.byNumber.set(ref.number, value);
     return ref;
   }
 

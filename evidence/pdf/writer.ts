@@ -16,8 +16,8 @@ const FREE_LIST_HEAD: Row = { ref: new Ref(0, 65_535), offset: 0 };
 /** Writes objects after the bytes that it starts with, and then their table. */
 export class PdfWriter {
   position: number;
-  private readonly chunks: Uint8Array[];
-  private readonly rows: Row[] = [];
+  private chunks: Uint8Array[];
+  private rows: Row[] = [];
   private text = '';
 
   constructor(start: Uint8Array) {
@@ -30,6 +30,14 @@ export class PdfWriter {
     const writer = new PdfWriter(Buffer.from(`%PDF-${version}\n%âãÏÓ`, 'latin1'));
     writer.rows.push(FREE_LIST_HEAD);
     return writer;
+  }
+
+  /** A writer that goes on from here by itself, so that many files can share one beginning. */
+  branch(): PdfWriter {
+    const next = new PdfWriter(new Uint8Array());
+    [next.chunks, next.rows] = [[...this.chunks], [...this.rows]];
+    [next.text, next.position] = [this.text, this.position];
+    return next;
   }
 
   write(text: string): void {

@@ -1,8 +1,7 @@
-import { PdfString } from '@libpdf/core';
 import { inherited } from './fields';
 import { Stream, type Dict } from './objects';
 import type { PdfFile } from './pdf-file';
-import { bytesOf, isString } from './strings';
+import { textOf } from './strings';
 
 const ELEMENT_WITH_CONTENT = /<([^\s/>]+)(?=[\s/>])(?!\s*(?:\/>|><\/))/g;
 const PLAIN_NAME = /^([\p{L}\d_-]+)(?:\[\d+\])?$/u;
@@ -21,9 +20,7 @@ export function drawsFromXfa(file: PdfFile, fields: readonly Dict[]): boolean {
   const filled = new Set(Array.from(xml.matchAll(ELEMENT_WITH_CONTENT), ([, name]) => name));
 
   function mayBeFilled(field: Dict): boolean {
-    const title = file.resolve(field.get('T'));
-    const text = isString(title) ? PdfString.fromBytes(bytesOf(title)).asString() : '';
-    const name = PLAIN_NAME.exec(text)?.[1];
+    const name = PLAIN_NAME.exec(textOf(file.resolve(field.get('T'))))?.[1];
     return !name || filled.has(name);
   }
   return fields

@@ -5,11 +5,13 @@ import type { Jobs } from './jobs/job-queue';
 import type { Limiter } from './limiter';
 import type { Log } from './log';
 import type { Mailer } from './mail/mailer';
+import type { Filler } from './pdf-work/filler';
 import type { PdfWork } from './pdf-work/pdf-work';
 import type { Sealer } from './pdf-work/sealer';
 import type { Purchases } from './purchases/purchases';
 import type { Seals } from './seals/seals';
 import type { Settings } from './settings/settings';
+import type { Sheets } from './sheets/sheets';
 import type { Storage } from './storage/storage';
 import type { Wakeups } from './wakeups/wakeups';
 
@@ -27,6 +29,8 @@ export interface Services {
   authorities: Authorities;
   purchases: Purchases;
   pdfWork: PdfWork;
+  filler: Filler;
+  sheets: Sheets;
   sealer: Sealer;
   seals: Seals;
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { MAX_DOCUMENTS, MAX_PARTICIPANTS } from '../limits';
+import { MAX_DOCUMENTS, MAX_FIELDS, MAX_PARTICIPANTS } from '../limits';
 import { EnvelopeDocument } from './document';
 import { NewEnvelope, ORDERINGS } from './envelope';
 import { Count, Id, line, Name, Time } from './fields';
@@ -7,9 +7,6 @@ import { Mark } from './mark';
 import { Participant, ParticipantChanges } from './participant';
 import { FieldSettings, TemplateField } from './template-field';
 
-/** Of one person, or of one team. */
-export const MAX_TEMPLATES = 200;
-export const MAX_FIELDS = 500;
 export const MAX_SLOT_NAME_LENGTH = 60;
 export const MAX_DEADLINE_DAYS = 3650;
 

@@ -37,12 +37,20 @@ function recipientsOf(outcome: Outcome, invited: ParticipantRow[]): Record<MailO
   };
 }
 
+function isUnwanted(outcome: Outcome, to: string): boolean {
+  const { after, caller } = outcome;
+  if (!after.sendMail) return after.participants.some(({ email }) => email === to);
+  // Whoever signs a whole batch of their own needs no invitation to each of its envelopes.
+  return after.bulkSendId !== null && to === caller?.email && hasHappened(outcome, 'sent');
+}
+
 /** Queues each mail that is now due. It counts as waiting until its job has handed it over. */
 export async function queueMail(outcome: Outcome): Promise<void> {
   const { transaction, after } = outcome;
   const recipients = recipientsOf(outcome, await markInvited(outcome));
   for (const occasion of MAIL_OCCASIONS) {
     for (const to of recipients[occasion]) {
+      if (isUnwanted(outcome, to)) continue;
       await queueJob(outcome, 'send-envelope-mail', { occasion, envelopeId: after.id, to });
       const participant = after.participants.find(({ email }) => email === to);
       if (!participant) continue;

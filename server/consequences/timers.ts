@@ -1,3 +1,4 @@
+import { LacreError } from '@core/errors';
 import { DAY_MS, later } from '@server/platform/time';
 import { saveEnvelope } from '@server/store/envelopes/save-envelope';
 import { calledToAct, queueJob, type Outcome } from './outcome';
@@ -11,6 +12,7 @@ export async function setTimers(outcome: Outcome): Promise<void> {
   const { transaction, before, after, now } = outcome;
   const { id: envelopeId, status, deadlineAt, reminderEveryDays } = after;
   if (status !== 'in_progress') return;
+  if (reminderEveryDays && !after.sendMail) throw new LacreError('mail_turned_off');
 
   if (deadlineAt && (before.status === 'draft' || deadlineAt !== before.deadlineAt)) {
     await queueJob(outcome, 'enforce-deadline', { envelopeId }, new Date(deadlineAt));

@@ -3,6 +3,7 @@ import { ERROR_MESSAGES } from '@core/messages/errors';
 import type { ErrorReply } from '@core/schemas/error';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
+import { FieldFault } from './parse-input';
 import { requestLocale } from './request-locale';
 
 const FrameworkRefusal = v.object({ statusCode: v.pipe(v.number(), v.maxValue(499)) });
@@ -23,7 +24,7 @@ export function reportError(thrown: unknown, request: FastifyRequest): ErrorRepl
   const isAboutField =
     ['invalid_request', 'unknown_field'].includes(problem) && field !== undefined;
   const text =
-    isAboutField && v.isValiError(cause)
+    isAboutField && cause instanceof FieldFault
       ? cause.message
       : ERROR_MESSAGES[problem][requestLocale(request)];
   const reason = problem === code ? undefined : problem;

@@ -54,13 +54,16 @@ function parametersOf({ route, query, access }: Call): object[] {
   ];
 }
 
+function partOf(name: string, kind: NonNullable<Call['multipart']>[string]): object {
+  if (typeof kind !== 'string') return convert(kind);
+  const part = { type: 'string', format: name === 'file' ? 'binary' : undefined };
+  return kind === 'repeated' ? { type: 'array', items: part } : part;
+}
+
 function requestBodyOf({ body, multipart }: Call): object | undefined {
   if (!multipart) return body && { required: !is(body, {}), content: json(body) };
-  const parts = Object.keys(multipart).map(name => [
-    name,
-    { type: 'string', format: name === 'file' ? 'binary' : undefined },
-  ]);
-  const required = Object.keys(multipart).filter(name => multipart[name] === 'required');
+  const parts = Object.entries(multipart).map(([name, kind]) => [name, partOf(name, kind)]);
+  const required = Object.keys(multipart).filter(name => multipart[name] !== 'optional');
   const schema = { type: 'object', required, properties: Object.fromEntries(parts) };
   return { required: true, content: { 'multipart/form-data': { schema } } };
 }

@@ -38,19 +38,24 @@ function auditState(envelope: StoredEnvelope, now: Date): string[] {
   return problems;
 }
 
+export async function auditFile(
+  storage: AuditTools['storage'],
+  { name, key, sha256 }: { name: string; key: string | null; sha256: string | null },
+): Promise<string[]> {
+  if (!key) return [];
+  return storage.hash(key).then(
+    found => (found === sha256 ? [] : [`its ${name} (${key}) has changed`]),
+    ({ cause }: Error) => [`its ${name} (${key}) cannot be read: ${describeError(cause)}`],
+  );
+}
+
 async function auditFiles({ storage }: AuditTools, document: DocumentRow): Promise<string[]> {
   const files = [
     { name: 'original', key: document.storageKey, sha256: document.sha256 },
     { name: 'signed PDF', key: document.signedStorageKey, sha256: document.signedSha256 },
     { name: 'evidence file', key: document.evidenceStorageKey, sha256: document.evidenceSha256 },
   ];
-  const problems = files.map(async ({ name, key, sha256 }) => {
-    if (!key) return [];
-    return storage.hash(key).then(
-      found => (found === sha256 ? [] : [`its ${name} (${key}) has changed`]),
-      ({ cause }: Error) => [`its ${name} (${key}) cannot be read: ${describeError(cause)}`],
-    );
-  });
+  const problems = files.map(file => auditFile(storage, file));
   return (await Promise.all(problems)).flat();
 }
 

@@ -12,8 +12,17 @@ export async function removeTemplatesOf(write: Write, userId: string): Promise<v
   for (const batch of await batches.orderBy('id').forUpdate().execute()) {
     await discardBatch(write, batch, batch.teamId ? {} : { record: false });
   }
-  const templates = transaction.selectFrom('templates').select('id').where('ownerId', '=', userId);
-  for (const { id } of await templates.where('teamId', 'is', null).execute()) {
-    await removeTemplate(write, id);
-  }
+  // Nobody could reach those of a team that it leaves empty.
+  const joined = transaction.selectFrom('members').select('teamId');
+  const emptied = joined
+    .where('userId', '=', userId)
+    .where('teamId', 'not in', joined.where('userId', '<>', userId));
+  const templates = await transaction
+    .selectFrom('templates')
+    .select('id')
+    .where(row =>
+      row.or([row('ownerId', '=', userId).and('teamId', 'is', null), row('teamId', 'in', emptied)]),
+    )
+    .execute();
+  for (const { id } of templates) await removeTemplate(write, id);
 }

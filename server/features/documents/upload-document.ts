@@ -1,5 +1,5 @@
 import { refuseIf } from '@core/errors';
-import { MAX_DOCUMENTS, MAX_PDF_BYTES } from '@core/limits';
+import { MAX_DOCUMENTS } from '@core/limits';
 import { addDocumentProblem } from '@core/rules/contents';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import { Id } from '@core/schemas/fields';
@@ -8,18 +8,15 @@ import { changeEnvelope, type Operation } from '@server/consequences/change-enve
 import type { Context, Handler } from '@server/http/handler';
 import { isRepeat, writeOnce, type Commit } from '@server/http/idempotency';
 import { parseInput } from '@server/http/parse-input';
-import { receiveUpload } from '@server/http/receive-upload';
+import { fieldsOf, receiveUpload } from '@server/http/receive-upload';
 import type { ScratchFile } from '@server/platform/storage/storage';
-import { HOUR_MS } from '@server/platform/time';
 import { readEnvelope } from '@server/store/envelopes/access';
 import { presentEnvelope } from '@server/store/envelopes/present-envelope';
 import { insertDocument, orderDocuments } from '@server/store/envelopes/save-envelope';
 import { findById } from '@server/store/envelopes/stored-envelope';
-import { randomUUID } from 'node:crypto';
+import { countUpload, keepPdf, pdfLimitsOf } from '@server/workflows/keep-pdf';
 import * as v from 'valibot';
 import { tidyFileName } from '@server/http/file-names';
-
-const UPLOADS_PER_ACCOUNT = { max: 5000, windowMs: HOUR_MS };
 
 const Fields = v.object({
   envelopeId: Id,
@@ -46,13 +43,9 @@ async function ensureRoom(call: UploadCall, envelopeId: string): Promise<void> {
 }
 
 async function admit(call: UploadCall, part: MultipartFile): Promise<Target> {
-  const sent = Object.entries(part.fields).map(([name, field]) => [
-    name,
-    field && 'value' in field ? field.value : undefined,
-  ]);
-  const fields = parseInput(Fields, Object.fromEntries(sent), call.locale);
+  const fields = parseInput(Fields, fieldsOf(part), call.locale);
   await ensureRoom(call, fields.envelopeId);
-  await call.services.limiter.hit(`uploads:${call.caller.id}`, UPLOADS_PER_ACCOUNT);
+  await countUpload(call);
   return { ...fields, fileName: tidyFileName(fields.fileName ?? part.filename ?? '') };
 }
 
@@ -62,10 +55,7 @@ async function addDocument(
   file: ScratchFile,
   { envelopeId, fileName, position = MAX_DOCUMENTS }: Target,
 ): Promise<EnvelopeDocument> {
-  const { services, caller } = call;
-  const inspected = await services.pdfWork.inspect(file, caller.id);
-  const { key: storageKey } = await services.storage.keep(file);
-  const document = { ...file, ...inspected, id: randomUUID(), fileName, storageKey };
+  const document = await keepPdf(call, file, fileName);
 
   const add: Operation = async locked => {
     const others = locked.envelope.documents.map(({ id }) => id);
@@ -84,10 +74,7 @@ async function addDocument(
 
 export const uploadDocument: Handler<'uploadDocument'> = call =>
   receiveUpload(call, {
-    maxBytes: MAX_PDF_BYTES,
-    whenLarger: 'pdf_too_large',
-    party: call.caller.id,
-    filesAtOnce: MAX_DOCUMENTS,
+    ...pdfLimitsOf(call),
     admit: part => admit(call, part),
     use(file, target) {
       // Not its position, which a retry works out again from the documents that are there by then.

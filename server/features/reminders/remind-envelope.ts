@@ -15,13 +15,19 @@ import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 /** An envelope that everyone has forgotten must not send mail for ever. */
 const ABANDONED_AFTER_MS = 90 * DAY_MS;
 
+/** A closed account is mailed nothing, so the audit trail must not say that it was reminded. */
+function namesToRemind(envelope: StoredEnvelope): string[] {
+  return participantsInTurn(envelope).flatMap(person => (person.accountClosed ? [] : person.name));
+}
+
 function reminderOf(envelope: StoredEnvelope): Happening {
-  const names = participantsInTurn(envelope).map(({ name }) => name);
-  return { type: 'reminded', details: { subject: names.join(', ') } };
+  return { type: 'reminded', details: { subject: namesToRemind(envelope).join(', ') } };
 }
 
 export const remindEnvelope: Handler<'remindEnvelope'> = inTransaction(async call => {
   const after = await changeEnvelope(call, call.params.id, 'manage', async ({ envelope, now }) => {
+    if (!envelope.sendMail) throw new LacreError('mail_turned_off');
+    if (namesToRemind(envelope).length === 0) throw new LacreError('nobody_to_remind');
     const retryAfterSeconds = secondsUntilReminder(envelope, new Date(now));
     if (retryAfterSeconds > 0) throw new LacreError('reminded_recently', { retryAfterSeconds });
     await saveEnvelope(call.transaction, envelope.id, { lastRemindedAt: now });
@@ -33,6 +39,7 @@ export const remindEnvelope: Handler<'remindEnvelope'> = inTransaction(async cal
 function isDue({ envelope, now }: LockedEnvelope): boolean {
   const { status, nextReminderAt, sentAt, participants } = envelope;
   if (status !== 'in_progress' || nextReminderAt === null || nextReminderAt > now) return false;
+  if (namesToRemind(envelope).length === 0) return false;
   const steps = [sentAt, ...participants.map(({ actedAt }) => actedAt)];
   const isAlive = steps.some(time => time && later(time, ABANDONED_AFTER_MS) > now);
   return isAlive && !isPastDeadline(envelope, new Date(now));

@@ -109,6 +109,17 @@ export function leaseNext(
     .executeTakeFirst();
 }
 
+/** Whether more than this many of an account's jobs are waiting for a slot. */
+export async function hasBacklog(
+  database: Database,
+  due: Due,
+  accountId: string,
+  count: number,
+): Promise<boolean> {
+  const waiting = freeJobs(database, due).select('id').where('accountId', '=', accountId);
+  return (await waiting.limit(1).offset(count).executeTakeFirst()) !== undefined;
+}
+
 type Changes = Updateable<Tables['jobs']>;
 
 async function update(database: Database, lease: Lease, changes: Changes): Promise<void> {

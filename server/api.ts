@@ -7,6 +7,7 @@ import { EXPORT_HANDLERS } from './handlers/export-handlers';
 import { INBOX_HANDLERS } from './handlers/inbox-handlers';
 import { INTEGRATION_HANDLERS } from './handlers/integration-handlers';
 import { TEAM_HANDLERS } from './handlers/team-handlers';
+import { TEMPLATE_HANDLERS } from './handlers/template-handlers';
 import { bindCalls } from './http/bind-calls';
 import { sendError } from './http/errors';
 import type { Handlers } from './http/handler';
@@ -22,6 +23,7 @@ const HANDLERS: Handlers = {
   ...TEAM_HANDLERS,
   ...EXPORT_HANDLERS,
   ...EXPORT_HANDLERS,
+  ...TEMPLATE_HANDLERS,
 };
 
 export async function registerApi(fastify: FastifyInstance, services: Services): Promise<void> {

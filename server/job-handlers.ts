@@ -1,3 +1,5 @@
+import { sendRows } from './features/bulk-sends/send-rows';
+import { sweepBulkSends } from './features/bulk-sends/sweep-bulk-sends';
 import { sendEnvelopeMail } from './features/mail/send-envelope-mail';
 import { enforceDeadline } from './features/reminders/enforce-deadline';
 import { remindWhenDue } from './features/reminders/remind-envelope';
@@ -25,4 +27,6 @@ export const JOB_HANDLERS: AnyJob[] = [
   sweepPurchases,
   sweepRateLimits,
   sendTeamInvitation,
+  sendRows,
+  sweepBulkSends,
 ];

@@ -18,6 +18,11 @@ async function runAudit(): Promise<void> {
     shownAt = performance.now();
     console.error(`Audited ${seen.envelopes} of ${total} envelopes`);
   }
+  const { auditTemplates } = await import('@server/operations/audit-templates');
+  for await (const problem of auditTemplates(settings)) {
+    console.log(problem);
+    seen.problems += 1;
+  }
   const totals = Object.entries(seen).map(([name, count]) => `${name}: ${count}`);
   console.log(totals.join(', '));
   process.exitCode = seen.problems === 0 ? 0 : 1;

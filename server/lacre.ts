@@ -9,6 +9,7 @@ import { sealCommand } from './commands/seal';
 import { serveCommand } from './commands/serve';
 import { reinstateCommand, suspendCommand } from './commands/suspend';
 import { trustCommand } from './commands/trust';
+import { usageCommand } from './commands/usage';
 import { verifyCommand } from './commands/verify';
 import { describeError } from './platform/describe-error';
 
@@ -18,6 +19,7 @@ const program = new Command('lacre')
   .version(version)
   .addCommand(serveCommand())
   .addCommand(verifyCommand())
+  .addCommand(usageCommand())
   .addCommand(doctorCommand())
   .addCommand(trustCommand())
   .addCommand(sealCommand())

@@ -27,3 +27,28 @@ export function teamRefusalOf(permission: TeamPermission, role?: TeamRole): Erro
   if (!role) return 'not_found';
   return mayInTeam(permission, role) ? null : 'forbidden';
 }
+
+interface MemberState {
+  id: string;
+  /** Null for someone who is only invited. */
+  userId: string | null;
+  role: TeamRole;
+}
+
+/** The first admin beside this member. Without one, they can neither leave nor step down. */
+export function otherAdminOf<M extends MemberState>(
+  members: M[],
+  { id }: MemberState,
+): M | undefined {
+  return members.find(each => each.id !== id && each.userId && mayInTeam('administer', each.role));
+}
+
+/** Who takes over a leaver's envelopes unless another is chosen: whoever removes them, or an admin. */
+export function defaultHeirOf<M extends MemberState>(
+  members: M[],
+  leaver: MemberState,
+  removerId: string,
+): M | undefined {
+  const remover = members.find(({ id, userId }) => userId === removerId && id !== leaver.id);
+  return remover ?? otherAdminOf(members, leaver);
+}

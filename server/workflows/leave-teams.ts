@@ -1,4 +1,5 @@
 import { LacreError } from '@core/errors';
+import { otherAdminOf } from '@core/rules/team-roles';
 import type { Member } from '@core/schemas/team';
 import { signalChange } from '@server/store/change-signals';
 import { followedUpBy, handOver } from '@server/store/teams/hand-over';
@@ -13,9 +14,9 @@ import { lockMembers } from '@server/store/teams/team-access';
 import { recordTeamAct, type TeamWrite } from '@server/store/teams/team-log';
 import { endAdminsGrants, withdrawTeamsWork } from './withdraw-access';
 
-/** The longest-standing admin beside this member. A team is never left without one. */
-export function otherAdmin(members: Member[], { id }: Member): JoinedMember {
-  const admin = thoseWhoMay('administer', members).find(each => each.id !== id);
+/** A team is never left without an admin. */
+export function ensureOtherAdmin(members: Member[], member: Member): JoinedMember {
+  const admin = otherAdminOf(members.filter(hasJoined), member);
   if (!admin) throw new LacreError('last_admin');
   return admin;
 }
@@ -80,7 +81,7 @@ export async function leaveAllTeams(write: TeamWrite): Promise<void> {
     const own = findMember(members, id);
     if (hasJoined(own)) {
       const isAlone = members.filter(hasJoined).length === 1;
-      await endMembership(write, teamId, own, isAlone ? null : otherAdmin(members, own));
+      await endMembership(write, teamId, own, isAlone ? null : ensureOtherAdmin(members, own));
     } else {
       await endInvitation(write, teamId, own);
     }

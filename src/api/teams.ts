@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { notFound } from '@core/errors';
 import type { Member, Team, TeamList } from '@core/schemas/team';
 import { api } from './client';
-import { queryClient, readAgain } from './query-client';
+import { readAgain } from './query-client';
 import { queryKeys } from './query-keys';
 
 const teamsQuery = { queryKey: queryKeys.teams, queryFn: () => api('listTeams') };
@@ -32,15 +32,13 @@ export function useTeam(id: string): UseQueryResult<Team> {
   return useQuery({ ...teamsQuery, select });
 }
 
-export function useMembers(id: string): UseQueryResult<Member[]> {
+/** Without a team it reads nothing. */
+export function useMembers(id = ''): UseQueryResult<Member[]> {
   return useQuery({
     queryKey: queryKeys.members(id),
     queryFn: async () => (await api('listMembers', { id })).items,
+    enabled: id !== '',
   });
-}
-
-export function heldTeams(): TeamList | undefined {
-  return queryClient.getQueryData(queryKeys.teams);
 }
 
 /** Also their members and logs. */

@@ -70,3 +70,21 @@ export const WEBHOOK_TEXTS: IntegrationTexts = {
     es: `${url} dejará de recibir eventos.`,
   }),
 };
+
+export const TEAM_API_TOKEN_TEXTS: IntegrationTexts = {
+  ...API_TOKEN_TEXTS,
+  title: { en: 'Team’s API tokens', es: 'Tokens del equipo' },
+  purpose: {
+    en: 'A team’s token creates, sends, tracks and downloads the team’s envelopes, and no others. It ends when whoever made it stops being an admin.',
+    es: 'Un token del equipo crea, envía, sigue y descarga los sobres del equipo, y ningún otro. Deja de servir cuando quien lo creó deja de ser administrador.',
+  },
+};
+
+export const TEAM_WEBHOOK_TEXTS: IntegrationTexts = {
+  ...WEBHOOK_TEXTS,
+  title: { en: 'Team’s webhooks', es: 'Webhooks del equipo' },
+  purpose: {
+    en: 'Lacre calls your address at each event of the team’s envelopes. A webhook ends when whoever made it stops being an admin.',
+    es: 'Lacre llama a tu dirección con cada evento de los sobres del equipo. El webhook se elimina cuando quien lo creó deja de ser administrador.',
+  },
+};

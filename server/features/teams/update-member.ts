@@ -5,7 +5,7 @@ import { signalChange } from '@server/store/change-signals';
 import { findMember, hasJoined, loadMembers } from '@server/store/teams/members';
 import { lockTeam } from '@server/store/teams/team-access';
 import { recordTeamAct } from '@server/store/teams/team-log';
-import { otherAdmin } from '@server/workflows/leave-teams';
+import { ensureOtherAdmin } from '@server/workflows/leave-teams';
 import { endAdminsGrants, withdrawTeamsWork } from '@server/workflows/withdraw-access';
 
 export const updateMember: Handler<'updateMember'> = inTransaction(async call => {
@@ -18,7 +18,7 @@ export const updateMember: Handler<'updateMember'> = inTransaction(async call =>
   if (role === earlierRole) return member;
 
   const wasAdmin = hasJoined(member) && mayInTeam('administer', earlierRole);
-  if (wasAdmin) otherAdmin(members, member);
+  if (wasAdmin) ensureOtherAdmin(members, member);
   await transaction.updateTable('members').set({ role }).where('id', '=', id).execute();
   const ended = wasAdmin ? await endAdminsGrants(transaction, teamId, member) : undefined;
 

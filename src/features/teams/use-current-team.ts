@@ -1,5 +1,5 @@
 import type { Team } from '@core/schemas/team';
-import { useTeams } from '@/api/teams';
+import { useTeamList, useTeams } from '@/api/teams';
 import { useAccount } from '@/contexts/account';
 import { usePreferences } from '@/contexts/preferences';
 
@@ -16,4 +16,12 @@ export function useChooseTeam(): (teamId: string | null) => void {
   const { id: accountId } = useAccount();
   const { choose } = usePreferences();
   return teamId => choose({ team: { accountId, teamId } });
+}
+
+/** Whom a new envelope is for. Someone who may not send in their own name sends for a team. */
+export function useSendingTeamId(): string | null {
+  const current = useCurrentTeam();
+  const { data: list } = useTeamList();
+  const fallback = list?.mayFound ? undefined : list?.items[0];
+  return (current ?? fallback)?.id ?? null;
 }

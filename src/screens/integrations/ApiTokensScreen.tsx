@@ -3,19 +3,25 @@ import { NewApiToken } from '@core/schemas/integration';
 import { api } from '@/api/client';
 import { queryKeys } from '@/api/query-keys';
 import { useFormat, useTexts } from '@/contexts/language';
-import { API_TOKEN_TEXTS, INTEGRATION_STATE_TEXTS } from '@/lang/integrations';
+import {
+  API_TOKEN_TEXTS,
+  INTEGRATION_STATE_TEXTS,
+  TEAM_API_TOKEN_TEXTS,
+} from '@/lang/integrations';
 import { joinWithDots } from '@/lang/texts';
 import { IntegrationScreen } from './IntegrationScreen';
 
-export function ApiTokensScreen(): ReactNode {
+/** A team's or, without one, the account's own. */
+export function ApiTokensScreen({ teamId }: { teamId?: string }): ReactNode {
   const t = useTexts(INTEGRATION_STATE_TEXTS);
   const format = useFormat();
   return (
     <IntegrationScreen
-      texts={API_TOKEN_TEXTS}
+      teamId={teamId}
+      texts={teamId ? TEAM_API_TOKEN_TEXTS : API_TOKEN_TEXTS}
       icon="code-slash-outline"
-      queryKey={queryKeys.apiTokens}
-      list={() => api('listApiTokens')}
+      queryKey={[...queryKeys.apiTokens, teamId]}
+      list={() => api('listApiTokens', { query: { teamId } })}
       describe={({ name, createdAt, lastUsedAt }) => ({
         name,
         state: joinWithDots(
@@ -25,7 +31,9 @@ export function ApiTokensScreen(): ReactNode {
       })}
       input={{ autoCapitalize: 'sentences' }}
       schema={NewApiToken.entries.name}
-      create={async (write, name) => (await write('createApiToken', { body: { name } })).token}
+      create={async (write, name) =>
+        (await write('createApiToken', { body: { name, teamId } })).token
+      }
       remove={(write, id) => write('revokeApiToken', { id })}
     />
   );

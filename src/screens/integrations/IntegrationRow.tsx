@@ -1,22 +1,26 @@
 import type { ReactNode } from 'react';
+import { useMembers } from '@/api/teams';
 import { Row } from '@/components/Row';
 import { TextButton } from '@/components/TextButton';
 import { useTexts } from '@/contexts/language';
+import { joinWithDots } from '@/lang/texts';
 import type { Integration } from './integration';
 
-interface Props<Item extends { id: string }> {
+interface Props<Item extends { id: string; creatorId: string }> {
   integration: Integration<Item>;
   item: Item;
   onRemove: () => void;
 }
 
-export function IntegrationRow<Item extends { id: string }>({
+export function IntegrationRow<Item extends { id: string; creatorId: string }>({
   integration,
   item,
   onRemove,
 }: Props<Item>): ReactNode {
   const t = useTexts(integration.texts);
   const { name, state, failing } = integration.describe(item);
+  const { data: members } = useMembers(integration.teamId);
+  const creator = members?.find(({ userId }) => userId === item.creatorId);
   const tone = failing ? 'bad' : 'neutral';
 
   return (
@@ -24,7 +28,7 @@ export function IntegrationRow<Item extends { id: string }>({
       icon={failing ? 'alert-circle-outline' : integration.icon}
       iconTone={tone}
       title={name}
-      subtitle={state}
+      subtitle={joinWithDots(creator?.name, state)}
       subtitleTone={tone}
       trailing={
         <TextButton

@@ -14,7 +14,7 @@ import type { Integration } from './integration';
 import { IntegrationRow } from './IntegrationRow';
 import { RemoveSheet } from './RemoveSheet';
 
-export function IntegrationScreen<Item extends { id: string }>(
+export function IntegrationScreen<Item extends { id: string; creatorId: string }>(
   integration: Integration<Item>,
 ): ReactNode {
   const t = useTexts(integration.texts);

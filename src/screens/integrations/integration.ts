@@ -7,6 +7,7 @@ import type { IntegrationTexts } from '@/lang/integrations';
 
 /** API tokens and webhooks are kept alike: listed, made from one field with a secret, removed. */
 export interface Integration<Item extends { id: string }> {
+  teamId?: string;
   texts: IntegrationTexts;
   icon: IconName;
   queryKey: QueryKey;

@@ -1,0 +1,1 @@
+export { TeamLogScreen as default } from '@/screens/team/TeamLogScreen';

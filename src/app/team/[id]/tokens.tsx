@@ -1,0 +1,1 @@
+export { TeamApiTokensScreen as default } from '@/screens/integrations/TeamIntegrationScreens';

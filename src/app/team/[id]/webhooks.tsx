@@ -1,0 +1,1 @@
+export { TeamWebhooksScreen as default } from '@/screens/integrations/TeamIntegrationScreens';

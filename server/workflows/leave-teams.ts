@@ -3,6 +3,7 @@ import { otherAdminOf } from '@core/rules/team-roles';
 import type { Member } from '@core/schemas/team';
 import { signalChange } from '@server/store/change-signals';
 import { followedUpBy, handOver } from '@server/store/teams/hand-over';
+import { releaseLogo } from '@server/store/teams/logos';
 import {
   findMember,
   hasJoined,
@@ -65,6 +66,14 @@ export async function endMembership(
   await signalChange(write, affected, { subject: 'access' });
 }
 
+async function dropLogo({ services, transaction }: TeamWrite, teamId: string): Promise<void> {
+  const team = transaction.selectFrom('teams').select('logoId').where('id', '=', teamId);
+  const { logoId } = await team.executeTakeFirstOrThrow();
+  if (!logoId) return;
+  await transaction.updateTable('teams').set({ logoId: null }).where('id', '=', teamId).execute();
+  await releaseLogo(services, transaction, logoId);
+}
+
 /** For an account that is closing. A team whose only member it was is left with nobody. */
 export async function leaveAllTeams(write: TeamWrite): Promise<void> {
   const { transaction, caller } = write;
@@ -82,6 +91,7 @@ export async function leaveAllTeams(write: TeamWrite): Promise<void> {
     if (hasJoined(own)) {
       const isAlone = members.filter(hasJoined).length === 1;
       await endMembership(write, teamId, own, isAlone ? null : ensureOtherAdmin(members, own));
+      if (isAlone) await dropLogo(write, teamId);
     } else {
       await endInvitation(write, teamId, own);
     }

@@ -2,6 +2,8 @@ import { LacreError, refuseIf } from '@core/errors';
 import { refusalOf } from '@core/rules/permissions';
 import type { CallersWrite } from '@server/consequences/change-envelope';
 import { updateInboxes } from '@server/consequences/inbox-entries';
+import type { Outcome } from '@server/consequences/outcome';
+import { updateUsage } from '@server/consequences/usage';
 import type { Handler } from '@server/http/handler';
 import { inTransaction } from '@server/http/idempotency';
 import { signalChange } from '@server/store/change-signals';
@@ -54,7 +56,9 @@ async function move(write: CallersWrite, ids: string[], teamId: string): Promise
   const now = services.clock().toISOString();
   for (const after of moved) {
     const before = findById(earlier, after.id);
-    await updateInboxes({ ...write, now, before, after, happenings: [{ type: 'edited' }] });
+    const outcome: Outcome = { ...write, now, before, after, happenings: [{ type: 'edited' }] };
+    await updateInboxes(outcome);
+    await updateUsage(outcome);
   }
   return moved;
 }

@@ -6,7 +6,7 @@ import { signalChange } from '../change-signals';
 import { hasJoined, loadMembers } from './members';
 
 export interface TeamWrite {
-  services: Pick<Services, 'clock' | 'wakeups'>;
+  services: Pick<Services, 'clock' | 'jobs' | 'wakeups'>;
   transaction: Database;
   caller: Pick<UserRow, 'id' | 'email' | 'fullName'>;
 }

@@ -32,6 +32,7 @@ export function Invitation({ invitation }: { invitation: TeamInvitation }): Reac
 
   return (
     <Screen
+      heading={teamName}
       footer={
         <>
           <SubmitButton label={t.accept} mutation={joining} onPress={joining.mutate} />

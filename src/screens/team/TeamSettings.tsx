@@ -18,7 +18,6 @@ import { TEAM_TEXTS } from '@/lang/team';
 import { USAGE_TEXTS } from '@/lang/usage';
 import { routes } from '@/routes';
 import { LeaveRow } from './LeaveRow';
-import { LogoRow } from './LogoRow';
 import { Members } from './Members';
 import { MoveAllRow } from './MoveAllRow';
 import { NameRow } from './NameRow';
@@ -35,7 +34,7 @@ export function TeamSettings({ team }: { team: Team }): ReactNode {
   const isAdmin = mayInTeam('administer', role);
 
   return (
-    <Screen onRefresh={refreshTeams}>
+    <Screen heading={team.name} onRefresh={refreshTeams}>
       <Hero icon="business" tone="primary" title={team.name}>
         <Pill raised tone="primary" icon={ROLE_ICONS[role]} label={TEAM_ROLE_NAMES[role][locale]} />
       </Hero>
@@ -44,7 +43,6 @@ export function TeamSettings({ team }: { team: Team }): ReactNode {
       {mayInTeam('oversee', role) && (
         <Card>
           {isAdmin && <NameRow team={team} />}
-          {isAdmin && <LogoRow team={team} />}
           <LinkRow
             icon="bar-chart-outline"
             title={USAGE_TEXTS.title[locale]}

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { LOCALES } from '../locale';
-import { Email, Id, Name, orBlank, Sha256, TaxId, Time, TypedCode } from './fields';
+import { Count, Email, Id, Name, orBlank, Sha256, TaxId, Time, TypedCode } from './fields';
 
 export const User = v.object({
   id: Id,
@@ -55,3 +55,21 @@ export const Capabilities = v.object({
   privacyUrl: v.pipe(v.nullable(v.string()), v.description('Their privacy notice.')),
 });
 export type Capabilities = v.InferOutput<typeof Capabilities>;
+
+/** What closing the account would do now. */
+export const ClosingEffects = v.object({
+  draftCount: Count,
+  voidedCount: v.pipe(Count, v.description('Open envelopes that nobody else could follow up.')),
+  awaitedCount: v.pipe(Count, v.description('Others’ envelopes that they have yet to act in.')),
+  teams: v.array(
+    v.object({
+      id: Id,
+      name: v.string(),
+      outcome: v.pipe(
+        v.picklist(['leaves', 'ends', 'needs_admin']),
+        v.description('`needs_admin` keeps the account from closing.'),
+      ),
+    }),
+  ),
+});
+export type ClosingEffects = v.InferOutput<typeof ClosingEffects>;

@@ -2,6 +2,7 @@ import { hex } from '@scure/base';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { useSyncExternalStore } from 'react';
+import type { SessionEndCause } from '@core/schemas/account';
 import { sha256 } from '@/device/crypto';
 import { storedValue } from '@/device/stored-value';
 import { api } from './client';
@@ -19,17 +20,38 @@ const oneEditAtATime = pLimit(1);
 const oneAttemptAtATime = pLimit(1);
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-let isDelayed = false;
-const delayListeners = new Set<() => void>();
-
-function setDelayed(delayed: boolean): void {
-  isDelayed = delayed;
-  delayListeners.forEach(listener => listener());
+interface Status {
+  /** This device has left a session that may still be open on the server. */
+  isDelayed: boolean;
+  /** What the server says ended this device's last session from afar. */
+  cause: SessionEndCause | null;
 }
 
-function subscribeToDelay(listener: () => void): () => void {
-  delayListeners.add(listener);
-  return () => void delayListeners.delete(listener);
+let status: Status = { isDelayed: false, cause: null };
+const listeners = new Set<() => void>();
+
+export function updateSessionEnd(changes: Partial<Status>): void {
+  status = { ...status, ...changes };
+  listeners.forEach(listener => listener());
+}
+
+const setDelayed = (isDelayed: boolean): void => updateSessionEnd({ isDelayed });
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+type EndedFromAfar = (tokenHash: string, cause: SessionEndCause) => Promise<void>;
+let onEndedFromAfar: EndedFromAfar | undefined;
+
+/** A session stays queued until this has succeeded, so it runs again after a restart. */
+export function whenEndedFromAfar(handler: EndedFromAfar): void {
+  onEndedFromAfar = handler;
+}
+
+export async function hashOfToken(token: string): Promise<string> {
+  return hex.encode(await sha256(new TextEncoder().encode(token)));
 }
 
 function editStoredHashes(edit: (hashes: string[]) => string[]): Promise<void> {
@@ -38,7 +60,9 @@ function editStoredHashes(edit: (hashes: string[]) => string[]): Promise<void> {
 
 async function sendHash(tokenHash: string): Promise<void> {
   const slowTimer = setTimeout(() => setDelayed(true), SLOW_ANSWER_MS);
-  await api('endSession', { body: { tokenHash } }).finally(() => clearTimeout(slowTimer));
+  const ending = api('endSession', { body: { tokenHash } });
+  const { cause } = await ending.finally(() => clearTimeout(slowTimer));
+  if (cause) await onEndedFromAfar?.(tokenHash, cause);
   if (unsavedHashes.has(tokenHash)) unsavedHashes.delete(tokenHash);
   else await editStoredHashes(hashes => hashes.filter(hash => hash !== tokenHash));
 }
@@ -59,7 +83,7 @@ function attemptToSend(): void {
 
 /** Has the server end the token's session, now or once it can be reached. Waits for no network. */
 export async function queueSessionEnd(token: string): Promise<void> {
-  const tokenHash = hex.encode(await sha256(new TextEncoder().encode(token)));
+  const tokenHash = await hashOfToken(token);
   await editStoredHashes(hashes => [...hashes, tokenHash]).catch(() =>
     unsavedHashes.add(tokenHash),
   );
@@ -79,7 +103,6 @@ export function keepEndingSessions(): () => void {
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }
 
-/** Whether this device has left a session that may still be open on the server. */
-export function useSessionEndDelayed(): boolean {
-  return useSyncExternalStore(subscribeToDelay, () => isDelayed);
+export function useSessionEnd(): Status {
+  return useSyncExternalStore(subscribe, () => status);
 }

@@ -1,8 +1,13 @@
-import type { Session, User } from '@core/schemas/account';
+import type { Session, SessionEndCause, User } from '@core/schemas/account';
 import { takeToken, updateRequestContext } from '@/api/client';
 import { wipeDocumentFiles } from '@/api/document-files';
 import { wipeReads } from '@/api/offline-cache';
-import { queueSessionEnd } from '@/api/sessions-to-end';
+import {
+  hashOfToken,
+  queueSessionEnd,
+  updateSessionEnd,
+  whenEndedFromAfar,
+} from '@/api/sessions-to-end';
 import { wipeCredentials } from '@/device/credential-store';
 import { notices } from '@/device/notices';
 import { restartWhenChangedElsewhere } from '@/device/other-tabs';
@@ -48,9 +53,21 @@ export async function wipeAccount(): Promise<void> {
   ]);
 }
 
+/** A token that merely expired leaves the device as it is. */
+async function wipeEndedSession(tokenHash: string, cause: SessionEndCause): Promise<void> {
+  const token = await secureStorage.read(TOKEN_KEY);
+  const hasSignedInSince = token && (await hashOfToken(token)) !== tokenHash;
+  if (hasSignedInSince) return;
+  if (await storedOwner.load()) await wipeAccount();
+  updateSessionEnd({ cause });
+}
+
+whenEndedFromAfar(wipeEndedSession);
+
 export async function saveSession({ token, user }: Session): Promise<void> {
   if ((await storedOwner.load())?.id === user.id) await dropToken();
   else await wipeAccount();
   await Promise.all([secureStorage.write(TOKEN_KEY, token), storedOwner.save(user)]);
+  updateSessionEnd({ cause: null });
   updateRequestContext({ token });
 }

@@ -25,6 +25,13 @@ export const PROFILE_TEXTS = {
   help: { en: 'Help', es: 'Ayuda' },
   about: { en: 'About and privacy', es: 'Lacre y tu privacidad' },
   signOut: { en: 'Sign out', es: 'Cerrar sesión' },
+  downloadData: { en: 'Download my data', es: 'Descargar mis datos' },
+  signOutEverywhere: { en: 'Sign out everywhere', es: 'Cerrar sesión en todas partes' },
+  signOutEverywhereQuestion: { en: 'Sign out everywhere?', es: '¿Cerrar sesión en todas partes?' },
+  signOutEverywhereWarning: {
+    en: 'Your session ends on every device, this one too. Each removes your e.firma and downloads when it next connects. Your API tokens and webhooks keep working.',
+    es: 'Tu sesión termina en todos tus dispositivos, también en este. Cada uno quita tu e.firma y tus descargas en cuanto se conecte. Tus tokens de API y webhooks siguen funcionando.',
+  },
   signOutQuestion: { en: 'Sign out?', es: '¿Cerrar sesión?' },
   signOutWarning: {
     en: 'Your e.firma, downloaded documents and unsent comments and changes will be removed from this device. Your envelopes stay in your account.',

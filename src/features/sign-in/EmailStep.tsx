@@ -2,13 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { CodeRequest } from '@core/schemas/account';
-import { useSessionEndDelayed } from '@/api/sessions-to-end';
+import { useSessionEnd } from '@/api/sessions-to-end';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { Notice } from '@/components/Notice';
 import { SubmitButton } from '@/components/SubmitButton';
 import { useSchemaForm } from '@/components/use-schema-form';
 import { useTexts } from '@/contexts/language';
+import { OperatorNote } from '@/features/account/OperatorNote';
+import { SESSION_END_TEXTS } from '@/lang/account-data';
 import { SIGN_IN_TEXTS } from '@/lang/sign-in';
 import { routes } from '@/routes';
 import { sendCode, type Addressee } from './sent-code';
@@ -22,7 +24,8 @@ interface Props {
 export function EmailStep({ email, onSent }: Props): ReactNode {
   const t = useTexts(SIGN_IN_TEXTS);
   const router = useRouter();
-  const sessionEndDelayed = useSessionEndDelayed();
+  const causes = useTexts(SESSION_END_TEXTS);
+  const { isDelayed, cause } = useSessionEnd();
   const form = useSchemaForm(CodeRequest, { email });
   const request = useMutation({ mutationFn: sendCode, onSuccess: onSent });
   const submit = form.handleSubmit(body => request.isPending || request.mutate(body));
@@ -32,14 +35,18 @@ export function EmailStep({ email, onSent }: Props): ReactNode {
       title="Lacre"
       message={t.promise}
       aside={
-        <Button
-          variant="secondary"
-          icon="shield-checkmark-outline"
-          label={t.verifyDocument}
-          onPress={() => router.push(routes.verify)}
-        />
+        <>
+          <Button
+            variant="secondary"
+            icon="shield-checkmark-outline"
+            label={t.verifyDocument}
+            onPress={() => router.push(routes.verify)}
+          />
+          <OperatorNote />
+        </>
       }
     >
+      {cause && <Notice tone="good" message={causes[cause]} />}
       <FormField
         control={form.control}
         name="email"
@@ -53,7 +60,7 @@ export function EmailStep({ email, onSent }: Props): ReactNode {
         onSubmitEditing={() => submit()}
       />
       <SubmitButton label={t.sendCode} mutation={request} onPress={submit} />
-      {sessionEndDelayed && <Notice tone="waiting" icon="time" message={t.sessionEndDelayed} />}
+      {isDelayed && <Notice tone="waiting" icon="time" message={t.sessionEndDelayed} />}
     </StepFrame>
   );
 }

@@ -28,7 +28,7 @@ export function StepFrame({ title, message, aside, children }: Props): ReactNode
         </View>
         {children}
       </View>
-      <View style={styles.narrow}>{aside}</View>
+      <View style={[styles.narrow, styles.aside]}>{aside}</View>
     </Screen>
   );
 }
@@ -36,5 +36,6 @@ export function StepFrame({ title, message, aside, children }: Props): ReactNode
 const styles = StyleSheet.create({
   narrow: { width: '100%', maxWidth: 400, alignSelf: 'center' },
   middle: { flexGrow: 1, justifyContent: 'center', gap: space.lg, paddingBottom: space.xl },
+  aside: { gap: space.lg },
   brand: { alignItems: 'center', gap: space.md, paddingBottom: space.lg },
 });

@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { TabScreen, useColumnAboveTabBar } from '@/components/TabScreen';
 import { useTexts } from '@/contexts/language';
+import { CLOSING_TEXTS } from '@/lang/account-data';
 import { API_TOKEN_TEXTS, WEBHOOK_TEXTS } from '@/lang/integrations';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
 import { PROFILE_TEXTS } from '@/lang/profile';
@@ -13,8 +14,10 @@ import { space } from '@/theme';
 import { CredentialRow } from './CredentialRow';
 import { AccountCard } from './AccountCard';
 import { AppearanceRow } from './AppearanceRow';
+import { DownloadDataRow } from './DownloadDataRow';
 import { LanguageRow } from './LanguageRow';
 import { NoticesRow } from './NoticesRow';
+import { SignOutEverywhereRow } from './SignOutEverywhereRow';
 import { SignOutRow } from './SignOutRow';
 
 export function ProfileScreen(): ReactNode {
@@ -22,6 +25,7 @@ export function ProfileScreen(): ReactNode {
   const titles = useTexts(NAVIGATION_TEXTS);
   const tokens = useTexts(API_TOKEN_TEXTS);
   const webhooks = useTexts(WEBHOOK_TEXTS);
+  const closing = useTexts(CLOSING_TEXTS);
   const router = useRouter();
   const column = useColumnAboveTabBar();
   const open = (route: Href) => () => router.navigate(route);
@@ -65,7 +69,17 @@ export function ProfileScreen(): ReactNode {
           />
         </Card>
         <Card>
+          <DownloadDataRow />
+          <Row
+            icon="person-remove-outline"
+            title={closing.title}
+            chevron
+            onPress={open(routes.closeAccount)}
+          />
+        </Card>
+        <Card>
           <SignOutRow />
+          <SignOutEverywhereRow />
         </Card>
       </ScrollView>
     </TabScreen>

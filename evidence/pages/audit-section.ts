@@ -1,6 +1,6 @@
 import type { Translated } from '@core/locale';
+import { EVENT_NAMES } from '@core/messages/events';
 import { METHOD_NAMES } from '@core/messages/terms';
-import type { EventType } from '@core/schemas/event';
 import { Time } from '@core/schemas/fields';
 import * as v from 'valibot';
 import type { AuditEvent } from '../package/manifest';
@@ -10,26 +10,7 @@ import { formatTime } from './formats';
 import { COLOR, COLUMN_WIDTH, TEXT } from './style';
 import { inBoth, WORDS } from './words';
 
-const EVENT_NAMES = new Map<string, Translated>(
-  Object.entries({
-    sent: { es: 'Sobre enviado', en: 'Sent' },
-    viewed: { es: 'Sobre abierto', en: 'Viewed' },
-    commented: { es: 'Comentario', en: 'Commented' },
-    approved: { es: 'Aprobación', en: 'Approved' },
-    signed: { es: 'Firma', en: 'Signed' },
-    completed: { es: 'Sobre completado', en: 'Completed' },
-    voided: { es: 'Sobre anulado', en: 'Voided' },
-    rejected: { es: 'Rechazo', en: 'Rejected' },
-    sealed: { es: 'Documentos sellados', en: 'Sealed' },
-    corrected: { es: 'Participante corregido', en: 'Participant corrected' },
-    observer_removed: { es: 'Observador retirado', en: 'Observer removed' },
-    reminded: { es: 'Recordatorio', en: 'Reminder' },
-    rescheduled: { es: 'Plazos modificados', en: 'Schedule changed' },
-    mail_undelivered: { es: 'Correo no entregado', en: 'Mail not delivered' },
-    duplicated: { es: 'Sobre usado de nuevo', en: 'Used again' },
-    account_closed: { es: 'Cuenta dada de baja', en: 'Account closed' },
-  } satisfies Record<EventType, Translated>),
-);
+const KNOWN_EVENTS = new Map(Object.entries(EVENT_NAMES));
 
 const DETAIL_NAMES = new Map<string, Translated>(
   Object.entries({
@@ -75,7 +56,7 @@ function describeDetail([key, value]: [string, string]): string {
 }
 
 function eventLines({ type, at, actor, details }: AuditEvent): Block[] {
-  const name = EVENT_NAMES.get(type);
+  const name = KNOWN_EVENTS.get(type);
   const who = actor ? [actor.name, actor.email].filter(Boolean).join(' · ') : inBoth(WORDS.system);
   const notes = [who, ...Object.entries(details).map(describeDetail)];
   const all = [

@@ -56,6 +56,10 @@ const SENTENCES: Record<EventType, (did: Did, event: FeedEvent) => Translated> =
       'la fecha límite o los recordatorios',
     ),
   duplicated: did => theEnvelope(did('reused', 'reutilizó', 'Reutilizaste')),
+  account_closed: (_, { subjectName }) => ({
+    en: `The account of ${subjectName} was closed. Correct this participant to go on`,
+    es: `Se dio de baja la cuenta de ${subjectName}. Corrige a este participante para continuar`,
+  }),
   mail_undelivered: (_, { subjectName }) => ({
     en: `The mail to ${subjectName} could not be delivered`,
     es: `No se pudo entregar el correo a ${subjectName}`,

@@ -7,6 +7,7 @@ import { TestEvidencePill } from '@/components/TestEvidencePill';
 import { useAccount } from '@/contexts/account';
 import { useFormat, useTexts } from '@/contexts/language';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
+import { SENDER_TEXTS } from '@/lang/sender';
 import { signingProgress } from './signing-progress';
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -20,6 +21,7 @@ const DISCS = {
 
 export function EnvelopeHero({ envelope }: { envelope: Envelope }): ReactNode {
   const t = useTexts(ENVELOPE_TEXTS);
+  const { sender, you } = useTexts(SENDER_TEXTS);
   const date = useFormat()
     .date(envelope.sentAt ?? envelope.createdAt)
     .replaceAll(' ', NO_BREAK_SPACE);
@@ -28,10 +30,9 @@ export function EnvelopeHero({ envelope }: { envelope: Envelope }): ReactNode {
   return (
     <Hero
       {...DISCS[envelope.status]}
+      logoUrl={envelope.teamLogoUrl}
       title={envelope.title}
-      subtitle={
-        mine ? t.sentByYou(date) : t.sentBy(envelope.ownerName || envelope.ownerEmail, date)
-      }
+      subtitle={t.sentBy(mine ? you(envelope) : sender(envelope), date)}
     >
       <EnvelopeStatusPill envelope={envelope} raised detail={t.signedCount(done, required)} />
       {envelope.signatures.some(signature => signature.testEvidence) && <TestEvidencePill />}

@@ -14,6 +14,7 @@ import { BATCH_SIGN_TEXTS } from '@/lang/batch-sign';
 import { COMMON_TEXTS } from '@/lang/common';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
+import { SENDER_TEXTS } from '@/lang/sender';
 import { SIGN_TEXTS } from '@/lang/sign';
 import { joinWithDots } from '@/lang/texts';
 import { space } from '@/theme';
@@ -38,6 +39,7 @@ export function BatchCard({ entry, namesCredential, onAction }: Props): ReactNod
   const { envelope, participant, credential, documentHashes, obstacle } = entry;
   const t = useTexts(BATCH_SIGN_TEXTS);
   const { sentBy, onBehalfOf } = useTexts(SIGN_TEXTS);
+  const { sender } = useTexts(SENDER_TEXTS);
   const { comments } = useTexts(ENVELOPE_TEXTS);
   const common = useTexts(COMMON_TEXTS);
   const locale = useLocale();
@@ -54,7 +56,7 @@ export function BatchCard({ entry, namesCredential, onAction }: Props): ReactNod
           </Text>
           {envelope && (
             <Text variant="caption" tone="neutral">
-              {sentBy(envelope.ownerName || envelope.ownerEmail)}
+              {sentBy(sender(envelope))}
             </Text>
           )}
         </View>

@@ -17,6 +17,7 @@ import { SignatoryFields } from '@/features/participants/SignatoryFields';
 import { ShownFields, useParticipantForm } from '@/features/participants/use-participant-form';
 import { COMMON_TEXTS } from '@/lang/common';
 import { CORRECTION_TEXTS } from '@/lang/correction';
+import { InviteAgain } from './InviteAgain';
 
 interface Props {
   sheet: SheetControl;
@@ -74,6 +75,7 @@ export function CorrectionSheet(props: Props): ReactNode {
       mutation={correction}
       onSubmit={form.handleSubmit(submit)}
     >
+      <InviteAgain participant={participant} onInvited={sheet.close} />
       {limit !== null && <Notice tone="primary" message={limit} />}
       <ParticipantField
         form={form}

@@ -21,7 +21,14 @@ export function InvitationSummary({ invitation }: { invitation: Invitation }): R
 
   return (
     <View style={styles.summary}>
-      <Hero icon="mail" tone="primary" lead={t[`${role}Request`](sender)} title={title}>
+      <Hero
+        large
+        logoUrl={invitation.teamLogoUrl}
+        icon="mail"
+        tone="primary"
+        lead={t[`${role}Request`](sender)}
+        title={title}
+      >
         {status !== 'in_progress' && <EnvelopeStatusPill envelope={{ status, myAction: null }} />}
       </Hero>
       <Card>

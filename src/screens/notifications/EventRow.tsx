@@ -29,6 +29,7 @@ const MARKS: Partial<Record<EventType, Mark>> = {
   voided: ['close-circle', 'bad'],
   reminded: ['alarm', 'waiting'],
   rescheduled: ['calendar', 'neutral'],
+  account_closed: ['person-remove', 'waiting'],
   mail_undelivered: ['warning', 'waiting'],
 };
 

@@ -5,6 +5,7 @@ import type { Envelope } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
 import { Notice } from '@/components/Notice';
 import { useTexts } from '@/contexts/language';
+import { whomToAsk } from '@/lang/sender';
 import { SIGN_TEXTS } from '@/lang/sign';
 
 interface Props {
@@ -28,6 +29,6 @@ export function MismatchAdvice({ envelope, participant, facts }: Props): ReactNo
       : t.taxIdDiffers(expectedTaxId ?? '', taxId);
   }
 
-  const remedy = t.askToCorrect(envelope.ownerEmail);
+  const remedy = t.askToCorrect(whomToAsk(envelope));
   return <Notice tone="waiting" message={facts ? `${difference(facts)} ${remedy}` : remedy} />;
 }

@@ -6,6 +6,7 @@ import type { Participant } from '@core/schemas/participant';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { useLocale, useTexts } from '@/contexts/language';
+import { SENDER_TEXTS } from '@/lang/sender';
 import { SIGN_TEXTS } from '@/lang/sign';
 import { joinWithDots } from '@/lang/texts';
 
@@ -19,6 +20,7 @@ interface Props {
 /** What is signed, in which character, and for whom. */
 export function SigningAs({ envelope, participant, children }: Props): ReactNode {
   const t = useTexts(SIGN_TEXTS);
+  const { sender } = useTexts(SENDER_TEXTS);
   const locale = useLocale();
   const { name, character, expectedTaxId, method } = participant;
   const company = companyOf(participant);
@@ -33,7 +35,7 @@ export function SigningAs({ envelope, participant, children }: Props): ReactNode
         icon="mail-outline"
         iconTone="primary"
         title={envelope.title}
-        subtitle={t.sentBy(envelope.ownerName || envelope.ownerEmail)}
+        subtitle={t.sentBy(sender(envelope))}
       />
       {character && (
         <Row

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { EventType, FeedEvent } from '@core/schemas/event';
@@ -7,6 +6,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useAccount } from '@/contexts/account';
 import { useFormat, useLocale, useTexts } from '@/contexts/language';
+import { useOpenBeside } from '@/contexts/open-beside';
 import { makeStyles, useColors } from '@/contexts/theme';
 import { eventText } from '@/lang/event-text';
 import { NOTIFICATIONS_TEXTS } from '@/lang/notifications';
@@ -43,14 +43,14 @@ export const EventRow = memo(function EventRow({ event, unread }: Props): ReactN
   const styles = useStyles();
   const colors = useColors();
   const format = useFormat();
-  const router = useRouter();
+  const { open } = useOpenBeside();
   const sentence = eventText(event, useAccount().id, useLocale());
   const [icon, tone] = event.yourTurn ? YOUR_TURN : (MARKS[event.type] ?? OTHER);
 
   return (
     <Touchable
       role="button"
-      onPress={() => router.navigate(routes.envelope(event.envelopeId))}
+      onPress={() => open(routes.envelope(event.envelopeId))}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <View style={[styles.mark, { backgroundColor: tint(colors[tone]) }]}>

@@ -3,6 +3,7 @@ import { clientOf } from '@test/support/client';
 import { download, observer, sha256, sign, signatory, whenSealed } from '@test/support/envelopes';
 import { folderForTest } from '@test/support/platform';
 import { runCommand } from '@test/support/run-command';
+import { addMember } from '@test/support/teams';
 import JSZip from 'jszip';
 import { readFileSync } from 'node:fs';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -27,15 +28,6 @@ const nextHolderOf = ({ email }) => office.signIn('Next Holder', { email });
 const endOf = async ({ token }) =>
   (await office.nobody.api('endSession', { body: { tokenHash: sha256(Buffer.from(token)) } }))
     .cause;
-
-async function joinTeam(admin, team, person, role = 'member') {
-  const member = await admin.api('inviteMember', {
-    id: team.id,
-    body: { email: person.email, role },
-  });
-  await person.api('joinTeam', team);
-  return member;
-}
 
 async function tablesHolding(text) {
   const holding = [];
@@ -208,7 +200,7 @@ describe('closing an account', () => {
   it('has a team’s last admin hand over first, and passes its envelopes on', async () => {
     const [admin, colleague, signer] = await signInAll(office, 'Admin', 'Colleague', 'Signer');
     const team = await admin.api('createTeam', { body: { name: 'Legal' } });
-    const member = await joinTeam(admin, team, colleague);
+    const member = await addMember(admin, team, colleague);
     const envelope = await send(admin, [signatory(signer)], { teamId: team.id });
     const own = await send(admin, [signatory(signer)]);
     expect((await admin.api('getClosingEffects')).teams).toMatchObject([
@@ -258,7 +250,7 @@ it('signs out every session, and neither an API token nor anyone else', async ()
 it('exports what is held of a person, with no secret and nothing that they cannot see', async () => {
   const [person, admin] = await signInAll(office, 'Begoña Núñez', 'Admin');
   const team = await admin.api('createTeam', { body: { name: 'Legal' } });
-  await joinTeam(admin, team, person);
+  await addMember(admin, team, person);
   await send(admin, [signatory(admin)], { title: 'Unseen merger', teamId: team.id });
   await draft(admin, [signatory(person)], { title: 'Unseen draft' });
   const signed = await send(person, [signatory(person), observer(admin)], { title: '../Loan: 1' });

@@ -2,7 +2,7 @@ import type { CallersWrite } from '@server/consequences/change-envelope';
 import { resumeHeldJobs } from '@server/platform/jobs/job-table';
 import { endSessions } from '@server/store/accounts/end-sessions';
 import { topicOfFeed } from '@server/store/change-signals';
-import { leaveEveryTeam } from '@server/workflows/leave-team';
+import { leaveAllTeams } from '@server/workflows/leave-teams';
 import { removeTemplatesOf } from '@server/workflows/remove-templates';
 import { leaveEnvelopes, lockEnvelopesOf } from './leave-envelopes';
 
@@ -49,7 +49,7 @@ export async function closeAccount(
   }
   await lockEnvelopesOf(call);
   await leaveEnvelopes(call);
-  await leaveEveryTeam(call);
+  await leaveAllTeams(call);
   await eraseProfile(call);
   await forgetAddress(call);
   if (caller.suspendedAt) await resumeHeldJobs(transaction, services.clock());

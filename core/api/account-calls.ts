@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import {
   Capabilities,
+  ClosingEffects,
   CodeAnswer,
   CodeRequest,
   EndedSession,
@@ -30,6 +31,9 @@ export const ACCOUNT_CALLS = {
   signOutEverywhere: { route: 'POST /auth/sign-out-everywhere', access: 'session' },
   getMe: { route: 'GET /me', reply: User },
   updateMe: { route: 'PATCH /me', access: 'session', body: UserChanges, reply: User },
+  exportAccount: { route: 'GET /me/export', access: 'session', file: 'application/zip' },
+  getClosingEffects: { route: 'GET /me/closing-effects', access: 'session', reply: ClosingEffects },
+  closeAccount: { route: 'DELETE /me', access: 'session' },
   inviteAgain: {
     route: 'POST /envelopes/:id/participants/:participantId/invite-again',
     reply: Envelope,

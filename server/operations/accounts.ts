@@ -13,6 +13,7 @@ import type { Settings } from '@server/platform/settings/settings';
 import { SetupError } from '@server/platform/setup-error';
 import type { UserRow } from '@server/schema/account-rows';
 import { lockAccount } from '@server/store/accounts/authenticate';
+import { findEnvelopeIds, readablePages } from '@server/store/envelopes/find-envelopes';
 import { randomUUID } from 'node:crypto';
 import { open, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
@@ -99,14 +100,14 @@ export async function signOut(holder: Holder): Promise<void> {
 
 /** It replaces no file, and leaves none if it fails. */
 export async function exportTo(holder: Holder, path: string): Promise<void> {
+  const { services, caller } = holder;
+  const ids = await findEnvelopeIds(services.database, caller, {});
+  const envelopes = readablePages(services.database, caller, ids);
+  const zip = await zipAccount({ services, caller, locale: caller.locale }, envelopes);
   const file = await open(path, 'wx', 0o600);
   try {
-    await pipeline(
-      await zipAccount({ ...holder, locale: holder.caller.locale }),
-      file.createWriteStream(),
-    );
+    await pipeline(zip, file.createWriteStream());
   } catch (error) {
-    await file.close();
     await rm(path);
     throw error;
   }

@@ -26,6 +26,10 @@ export const PROFILE_TEXTS = {
   about: { en: 'About and privacy', es: 'Lacre y tu privacidad' },
   signOut: { en: 'Sign out', es: 'Cerrar sesión' },
   downloadData: { en: 'Download my data', es: 'Descargar mis datos' },
+  downloadDataHint: {
+    en: 'Profile, envelopes and evidence, in one ZIP',
+    es: 'Perfil, sobres y evidencia, en un ZIP',
+  },
   signOutEverywhere: { en: 'Sign out everywhere', es: 'Cerrar sesión en todas partes' },
   signOutEverywhereQuestion: { en: 'Sign out everywhere?', es: '¿Cerrar sesión en todas partes?' },
   signOutEverywhereWarning: {

@@ -269,7 +269,7 @@ it('exports what is held of a person, with no secret and nothing that they canno
     body: { url: `${office.url}/hook?key=hunter2` },
   });
 
-  const files = await filesIn(await person.api('exportAccount'));
+  const files = await filesIn(await person.api('exportAccount', {}, { 'accept-language': 'en' }));
   const contents = [...files.values()];
   const copiesOf = bytes => contents.filter(file => file.equals(bytes)).length;
   const sealed = await Promise.all(

@@ -29,7 +29,7 @@ it('downloads the data, closes the account though the reply is lost, and lets th
   await button(page, /^Download my data/).click();
   const zip = await JSZip.loadAsync(readFileSync(await (await downloading).path()));
   expect(await zip.file('README.txt')!.async('text')).toContain(xochilt.email);
-  await page.reload();
+  await button(page, 'Done').click();
 
   await button(page, 'Close my account').click();
   await field(page, 'E-mail').fill(fernando.email);

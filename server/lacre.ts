@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { description, version } from '../package.json';
+import { accountCommand } from './commands/account';
 import { auditCommand } from './commands/audit';
 import { backupCommand, restoreCommand } from './commands/backup';
 import { doctorCommand } from './commands/doctor';
@@ -23,6 +24,7 @@ const program = new Command('lacre')
   .addCommand(doctorCommand())
   .addCommand(trustCommand())
   .addCommand(sealCommand())
+  .addCommand(accountCommand())
   .addCommand(suspendCommand())
   .addCommand(reinstateCommand())
   .addCommand(backupCommand())

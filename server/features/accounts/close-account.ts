@@ -1,10 +1,30 @@
 import type { CallersWrite } from '@server/consequences/change-envelope';
 import { resumeHeldJobs } from '@server/platform/jobs/job-table';
+import type { UserRow } from '@server/schema/account-rows';
 import { endSessions } from '@server/store/accounts/end-sessions';
 import { topicOfFeed } from '@server/store/change-signals';
+import { lockMembers } from '@server/store/teams/team-access';
 import { leaveAllTeams } from '@server/workflows/leave-teams';
 import { removeTemplatesOf } from '@server/workflows/remove-templates';
-import { leaveEnvelopes, lockEnvelopesOf } from './leave-envelopes';
+import { leaveEnvelopes } from './leave-envelopes';
+
+/** All before anything is changed, and in the order that other writes take: teams, then envelopes. */
+async function lockTeamsAndEnvelopes({ transaction, caller }: CallersWrite): Promise<void> {
+  const places = transaction
+    .selectFrom('members')
+    .select('teamId')
+    .where('email', '=', caller.email);
+  for (const { teamId } of await places.orderBy('teamId').execute()) {
+    await lockMembers(transaction, teamId);
+  }
+  const ids = transaction
+    .selectFrom('participants')
+    .select('envelopeId as id')
+    .where('email', '=', caller.email)
+    .union(transaction.selectFrom('envelopes').select('id').where('assigneeId', '=', caller.id));
+  const envelopes = transaction.selectFrom('envelopes').select('id').where('id', 'in', ids);
+  await envelopes.orderBy('id').forUpdate().execute();
+}
 
 async function forgetAddress({ services, transaction, caller }: CallersWrite): Promise<void> {
   const { email } = caller;
@@ -38,16 +58,17 @@ async function eraseProfile({ services, transaction, caller }: CallersWrite): Pr
 }
 
 /** All of it or none. The transaction must hold the account's lock. */
-export async function closeAccount(
-  call: CallersWrite & { caller: { suspendedAt: string | null } },
-): Promise<void> {
+export async function closeAccount(call: CallersWrite & { caller: UserRow }): Promise<void> {
   const { services, transaction, caller } = call;
   await removeTemplatesOf(call, caller.id);
+  await lockTeamsAndEnvelopes(call);
   await endSessions(call, caller, 'account_closed');
-  for (const table of ['accessTokens', 'webhooks', 'idempotentReplies'] as const) {
-    await transaction.deleteFrom(table).where('userId', '=', caller.id).execute();
+  // Those that it made for a team end as it leaves, which that team's log records.
+  for (const table of ['accessTokens', 'webhooks'] as const) {
+    const made = transaction.deleteFrom(table).where('userId', '=', caller.id);
+    await made.where('teamId', 'is', null).execute();
   }
-  await lockEnvelopesOf(call);
+  await transaction.deleteFrom('idempotentReplies').where('userId', '=', caller.id).execute();
   await leaveEnvelopes(call);
   await leaveAllTeams(call);
   await eraseProfile(call);

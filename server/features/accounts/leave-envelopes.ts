@@ -13,17 +13,6 @@ const VOID_REASON: Translated = {
   es: 'Se dio de baja la cuenta del remitente',
 };
 
-/** All at once, since no envelope's lock may be awaited while a feed's is held. */
-export async function lockEnvelopesOf({ transaction, caller }: CallersWrite): Promise<void> {
-  const ids = transaction
-    .selectFrom('participants')
-    .select('envelopeId as id')
-    .where('email', '=', caller.email)
-    .union(transaction.selectFrom('envelopes').select('id').where('assigneeId', '=', caller.id));
-  const envelopes = transaction.selectFrom('envelopes').select('id').where('id', 'in', ids);
-  await envelopes.orderBy('id').forUpdate().execute();
-}
-
 async function voidAbandoned(call: CallersWrite, id: string, reason: string): Promise<void> {
   await changeEnvelope(call, id, 'manage', async locked => {
     await saveAsVoided(locked, 'creator', reason, nameIn(locked.envelope, call.caller));

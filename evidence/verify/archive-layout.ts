@@ -60,7 +60,7 @@ function holdsJust(zip64Field: Buffer, values: number[]): boolean {
   return isRecord(zip64Field, '', fields);
 }
 
-function checkIsPlain({ path, isFolder, central, local }: ArchiveEntry): void {
+export function checkIsPlain({ path, isFolder, central, local }: ArchiveEntry): void {
   const attributes = central.externalFileAttributes;
   const type = isFolder ? UNIX_TYPE.folder : UNIX_TYPE.file;
   ensure(
@@ -76,7 +76,7 @@ function checkIsPlain({ path, isFolder, central, local }: ArchiveEntry): void {
   }
 }
 
-function checkLocalHeader({ path, central, local }: ArchiveEntry): void {
+export function checkLocalHeader({ path, central, local }: ArchiveEntry): void {
   // What is written as a stream leaves zeros here, and gives the numbers after the data.
   const blank = central.generalPurposeBitFlag & FLAG.dataDescriptor ? [0] : [];
   const zip64 = zip64FieldIn(local.extraFields);
@@ -177,7 +177,7 @@ function checkEndRecords(records: Buffer, { count, size, start }: Directory): vo
   );
 }
 
-function centralHeaderSize({ central }: ArchiveEntry): number {
+export function centralHeaderSize({ central }: ArchiveEntry): number {
   const { fileNameLength, extraFieldLength, fileCommentLength } = central;
   return CENTRAL_HEADER_BYTES + fileNameLength + extraFieldLength + fileCommentLength;
 }

@@ -11,7 +11,7 @@ const SYSTEM_FILE = /^__MACOSX\/(.+\/)?\._[^/]*$|(^|\/)(\.DS_Store|Thumbs\.db|de
 /** The files of a ZIP, by their paths within the folder that holds them all. */
 export type LooseFiles = ReadonlyMap<string, Buffer>;
 
-export function isUsersFile({ path, isFolder }: ArchiveEntry): boolean {
+export function isUsersFile({ path, isFolder }: Pick<ArchiveEntry, 'path' | 'isFolder'>): boolean {
   return !isFolder && !SYSTEM_FILE.test(path);
 }
 

@@ -21,7 +21,7 @@ function noteResult(
   result: 'sent' | 'failed' | null,
 ): Promise<void> {
   const note: Operation = async ({ transaction, envelope }) => {
-    const participant = participantAt(envelope, to);
+    const participant = envelope.participants.find(({ email }) => email === to);
     if (!participant) return [];
     const { id, name, mailOccasion, mailStatus, mailUndelivered } = participant;
     await saveParticipant(transaction, id, {

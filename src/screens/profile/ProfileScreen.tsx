@@ -5,10 +5,12 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { TabScreen, useColumnAboveTabBar } from '@/components/TabScreen';
 import { useTexts } from '@/contexts/language';
+import { TeamsCard } from '@/features/teams/TeamRows';
 import { CLOSING_TEXTS } from '@/lang/account-data';
 import { API_TOKEN_TEXTS, WEBHOOK_TEXTS } from '@/lang/integrations';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
 import { PROFILE_TEXTS } from '@/lang/profile';
+import { USAGE_TEXTS } from '@/lang/usage';
 import { routes } from '@/routes';
 import { space } from '@/theme';
 import { CredentialRow } from './CredentialRow';
@@ -25,6 +27,7 @@ export function ProfileScreen(): ReactNode {
   const titles = useTexts(NAVIGATION_TEXTS);
   const tokens = useTexts(API_TOKEN_TEXTS);
   const webhooks = useTexts(WEBHOOK_TEXTS);
+  const usage = useTexts(USAGE_TEXTS);
   const closing = useTexts(CLOSING_TEXTS);
   const router = useRouter();
   const column = useColumnAboveTabBar();
@@ -40,12 +43,19 @@ export function ProfileScreen(): ReactNode {
         <Card>
           <CredentialRow />
         </Card>
+        <TeamsCard />
         <Card>
           <NoticesRow />
           <LanguageRow />
           <AppearanceRow />
         </Card>
         <Card>
+          <Row
+            icon="bar-chart-outline"
+            title={usage.title}
+            chevron
+            onPress={open(routes.usage())}
+          />
           <Row
             icon="code-slash-outline"
             title={tokens.title}

@@ -22,6 +22,7 @@ import { Members } from './Members';
 import { MoveAllRow } from './MoveAllRow';
 import { NameRow } from './NameRow';
 import { ROLE_ICONS } from './RoleChoices';
+import { LogoRow } from './LogoRow';
 
 function LinkRow({ to, ...row }: { icon: IconName; title: string; to: Href }): ReactNode {
   return <Row {...row} chevron onPress={() => router.navigate(to)} />;
@@ -43,6 +44,7 @@ export function TeamSettings({ team }: { team: Team }): ReactNode {
       {mayInTeam('oversee', role) && (
         <Card>
           {isAdmin && <NameRow team={team} />}
+          {isAdmin && <LogoRow team={team} />}
           <LinkRow
             icon="bar-chart-outline"
             title={USAGE_TEXTS.title[locale]}

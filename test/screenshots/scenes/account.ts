@@ -1,17 +1,23 @@
 import { CLOSING_TEXTS, INVITE_AGAIN_TEXTS, SESSION_END_TEXTS } from '@/lang/account-data';
 import { COMMON_TEXTS } from '@/lang/common';
 import { CORRECTION_TEXTS } from '@/lang/correction';
+import { LOGO_TEXTS } from '@/lang/logo';
 import { PROFILE_TEXTS } from '@/lang/profile';
 import { SIGN_IN_TEXTS } from '@/lang/sign-in';
-import { button, field, text } from '@test/support/browser';
-import { formOf } from '@test/support/client';
+import { routes } from '@/routes';
+import { button, field, pickFiles, text } from '@test/support/browser';
 import { sendEnvelope, signatory } from '@test/support/envelopes';
 import { logoPng } from '@test/support/logos';
 import type { Scenes } from '../scene';
 
 const scenes: Scenes = async ({ people: { xochilt, fernando }, say, open, shoot }) => {
   const team = await fernando.api('createTeam', { body: { name: 'Escuela Kemper Urgate' } });
-  await fernando.api('uploadLogo', { id: team.id, form: formOf({}, logoPng(), 'logo.png') });
+  const sender = await open({ as: fernando, path: routes.team(team.id) });
+  await button(sender, new RegExp(`^${say(LOGO_TEXTS.title)}`)).click();
+  await pickFiles(button(sender, say(LOGO_TEXTS.choose)), { name: 'logo.png', bytes: logoPng() });
+  await sender.getByRole('dialog').locator('img').waitFor();
+  await shoot(sender, 'team-logo');
+
   const { id, participants } = await sendEnvelope(fernando, {
     teamId: team.id,
     participants: [signatory(xochilt)],
@@ -39,7 +45,7 @@ const scenes: Scenes = async ({ people: { xochilt, fernando }, say, open, shoot 
   await text(page, say(SESSION_END_TEXTS.account_closed)).waitFor();
   await shoot(page, 'account-closed');
 
-  const sender = await open({ as: fernando, path: `/envelope/${id}` });
+  await sender.goto(`/envelope/${id}`);
   const correct = button(sender, say(CORRECTION_TEXTS.correctNamed(xochilt.name)));
   await correct.waitFor();
   await shoot(sender, 'account-signer-closed');

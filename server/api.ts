@@ -6,6 +6,7 @@ import { ENVELOPE_HANDLERS } from './handlers/envelope-handlers';
 import { EXPORT_HANDLERS } from './handlers/export-handlers';
 import { INBOX_HANDLERS } from './handlers/inbox-handlers';
 import { INTEGRATION_HANDLERS } from './handlers/integration-handlers';
+import { LOGO_HANDLERS } from './handlers/logo-handlers';
 import { TEAM_HANDLERS } from './handlers/team-handlers';
 import { TEMPLATE_HANDLERS } from './handlers/template-handlers';
 import { bindCalls } from './http/bind-calls';
@@ -24,6 +25,7 @@ const HANDLERS: Handlers = {
   ...EXPORT_HANDLERS,
   ...EXPORT_HANDLERS,
   ...TEMPLATE_HANDLERS,
+  ...LOGO_HANDLERS,
 };
 
 export async function registerApi(fastify: FastifyInstance, services: Services): Promise<void> {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTeams } from '@/api/teams';
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
 import { RoundButton } from '@/components/RoundButton';
@@ -11,6 +12,7 @@ import { useLeaveGuard } from '@/features/envelope/use-leave-guard';
 import { DropTarget } from '@/features/files/DropTarget';
 import { useHandedFiles } from '@/features/files/handed-files';
 import { ScheduleRow } from '@/features/schedule/ScheduleRow';
+import { SendAsRow } from '@/features/teams/SendAsRow';
 import { useDocumentPane } from '@/features/viewer/use-document-pane';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { FILE_TEXTS } from '@/lang/files';
@@ -36,6 +38,7 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
   const text = useDraftText(draft);
   const uploads = useUploads(draft, text.suggestTitle);
   const sheets = useSheets<EditorSheet>();
+  const hasTeams = useTeams().length > 0;
   const deletion = useDeleteDraft();
   const uploading = uploads.unfinished.length > 0;
   const emptied = draft.exists && text.blank && holdsNothing(draft.contents);
@@ -117,6 +120,9 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
         onOpen={participant => sheets.open({ kind: 'participant', participant })}
       />
       <Card>
+        {hasTeams && (
+          <SendAsRow teamId={draft.contents.teamId} onChange={teamId => draft.update({ teamId })} />
+        )}
         <ScheduleRow schedule={draft.contents} onPress={() => sheets.open({ kind: 'schedule' })} />
       </Card>
       <DropTarget label={dropToAdd} onFiles={uploads.add} />

@@ -12,6 +12,8 @@ export interface DraftWriter {
     run: (id: string, write: ApiClient) => Result | Promise<Result>,
   ) => Promise<Result>;
   update: (changes: EnvelopeChanges) => Promise<Envelope>;
+  /** The team that it will be created for, which may become known after the editor has opened. */
+  createFor: (teamId: string | null) => void;
   /** Shows a change that the server has accepted at once, then reads the draft again. */
   showAccepted: (change: (draft: Envelope) => Partial<Envelope>) => void;
   /** The draft as the server has it once every change has ended, if it can be read. */
@@ -27,10 +29,12 @@ interface Options {
 
 export function createDraftWriter({ id, untitled, onCreated }: Options): DraftWriter {
   const write = createWriter();
+  let teamId: string | null = null;
   let last: Promise<unknown> = Promise.resolve();
 
   async function create(): Promise<string> {
-    ({ id } = await write('createEnvelope', { body: { title: untitled, ordering: 'sequential' } }));
+    const body = { title: untitled, ordering: 'sequential', teamId } as const;
+    ({ id } = await write('createEnvelope', { body }));
     onCreated(id);
     return id;
   }
@@ -45,6 +49,9 @@ export function createDraftWriter({ id, untitled, onCreated }: Options): DraftWr
     currentId: () => id ?? NEW_DRAFT_ID,
     change,
     update: body => change(id => write('updateEnvelope', { id, body })),
+    createFor(chosen) {
+      teamId = chosen;
+    },
     showAccepted(change) {
       const draft = id && heldEnvelope(id);
       if (!draft) return;

@@ -1,11 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { DEFAULT_REMINDER_DAYS } from '@core/limits';
 import type { Envelope, EnvelopeChanges } from '@core/schemas/envelope';
 import { envelopeQuery } from '@/api/envelopes';
 import { hasCode } from '@/api/unreachable-error';
 import { useTexts } from '@/contexts/language';
+import { useSendingTeamId } from '@/features/teams/use-current-team';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { NEW_DRAFT_ID } from '@/routes';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -72,6 +73,8 @@ export function useDraft(savedId: string | undefined): Draft {
       },
     }),
   );
+  const teamId = useSendingTeamId();
+  useEffect(() => writer.createFor(teamId), [writer, teamId]);
   const unsaved = useAppSelector(state => state.unsavedDrafts[writer.currentId()]);
   const { data, error } = useQuery({
     ...envelopeQuery(id ?? NEW_DRAFT_ID),
@@ -81,7 +84,7 @@ export function useDraft(savedId: string | undefined): Draft {
   // A deleted draft stays on screen while the editor closes.
   const [latest, setLatest] = useState(data);
   if (data && data !== latest) setLatest(data);
-  const saved = latest ?? BLANK;
+  const saved = latest ?? { ...BLANK, teamId };
   const sent = latest && latest.status !== 'draft' ? 'sent' : null;
 
   const arranging = useMutation({

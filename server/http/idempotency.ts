@@ -28,7 +28,9 @@ function keyOf({ name, caller, request }: SignedInCall): ReplyKey | null {
   const { revealsSecret }: Call = CALLS[name];
   // A key may be easy to guess, so it is not left to guard a secret alone.
   const token = revealsSecret ? bearerToken(request.headers.authorization) : '';
-  return { userId: caller.id, key, token };
+  // A team's token must not be answered with what its maker did outside the team.
+  const scoped = caller.onlyTeamId ? `${caller.onlyTeamId}\n${key}` : key;
+  return { userId: caller.id, key: scoped, token };
 }
 
 /** Whether a call of this kind, with this one's key, has succeeded already. */

@@ -51,7 +51,7 @@ describe('filters', async () => {
       teamId,
       externalId: `folio-${n % 3}`,
     });
-    if (n % 3 === 0) {
+    if (n % 3 === 0 && n % 5) {
       await database
         .updateTable('envelopes')
         .set('bulkSendId', BULK_SEND)

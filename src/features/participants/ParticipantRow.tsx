@@ -1,12 +1,15 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { displayEmail } from '@core/email';
-import type { Participant } from '@core/schemas/participant';
+import type { NewParticipant } from '@core/schemas/participant';
 import { Row } from '@/components/Row';
 import { useLocale } from '@/contexts/language';
 import { onBehalfText, partText } from '@/lang/participant';
 import { joinWithDots } from '@/lang/texts';
 
-type Props = { participant: Participant } & Omit<ComponentProps<typeof Row>, 'title' | 'subtitle'>;
+type Props = { participant: NewParticipant } & Omit<
+  ComponentProps<typeof Row>,
+  'title' | 'subtitle'
+>;
 
 /** All that the sender has entered for someone. */
 export function ParticipantRow({ participant, ...row }: Props): ReactNode {

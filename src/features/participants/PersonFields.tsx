@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { displayEmail } from '@core/email';
 import type { Contact } from '@core/schemas/inbox';
-import type { Participant } from '@core/schemas/participant';
+import type { NewParticipant } from '@core/schemas/participant';
 import { useContacts } from '@/api/contacts';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
@@ -21,7 +21,7 @@ interface Props {
   form: ParticipantForm;
   teamId: string | null;
   /** Already in the envelope, and so not suggested. */
-  others: readonly Participant[];
+  others: readonly NewParticipant[];
 }
 
 /** Address and name. Typing in either suggests people who were sent to before. */

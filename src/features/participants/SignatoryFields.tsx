@@ -6,7 +6,7 @@ import { participantWarnings } from '@core/rules/warnings';
 import {
   CHARACTERS,
   SIGNING_METHODS,
-  type Participant,
+  type NewParticipant,
   type ParticipantWarning,
 } from '@core/schemas/participant';
 import { normalizeTaxId } from '@core/tax-id';
@@ -40,7 +40,7 @@ function Aside({ label, inUse, children }: AsideProps): ReactNode {
 
 interface Props {
   form: ParticipantForm;
-  others: readonly Participant[];
+  others: readonly NewParticipant[];
 }
 
 export function SignatoryFields({ form, others }: Props): ReactNode {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { participantWarnings } from '@core/rules/warnings';
-import { PARTICIPANT_WARNINGS, type Participant } from '@core/schemas/participant';
+import { PARTICIPANT_WARNINGS, type NewParticipant } from '@core/schemas/participant';
 import { Notice } from '@/components/Notice';
 import { useTexts } from '@/contexts/language';
 import { PARTICIPANT_WARNING_TEXTS } from '@/lang/participant-form';
 
 /** A notice for each kind of likely mistake, naming those whom it concerns. */
-export function WarningNotices({ participants }: { participants: Participant[] }): ReactNode {
+export function WarningNotices({ participants }: { participants: NewParticipant[] }): ReactNode {
   const t = useTexts(PARTICIPANT_WARNING_TEXTS);
   // The reply to adding one person says nothing of the warnings that this gives the others.
   const warned = participants.map(person => ({

@@ -23,7 +23,7 @@ export const ShownFields = v.pipe(
 
 export function useParticipantForm(
   person: Partial<Participant>,
-  others: readonly Participant[],
+  others: readonly NewParticipant[],
 ): ParticipantForm {
   const schema = v.pipe(
     ShownFields,

@@ -47,7 +47,14 @@ export const EnvelopeRow = memo(function EnvelopeRow(props: EnvelopeRowProps): R
         pressed && styles.pressed,
       ]}
     >
-      <View style={[styles.row, dense && styles.dense, (checked ?? isOpen) && styles.marked]}>
+      <View
+        style={[
+          styles.row,
+          dense ? styles.dense : styles.card,
+          !dense && checked && styles.ringed,
+          dense && (checked ?? isOpen) && styles.marked,
+        ]}
+      >
         {choosing && (
           <Icon
             name={checked ? 'checkmark-circle' : 'ellipse-outline'}
@@ -72,10 +79,16 @@ const useStyles = makeStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
   },
-  dense: { paddingVertical: space.sm },
+  card: {
+    paddingHorizontal: space.lg - 2,
+    paddingVertical: space.md - 2,
+    borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  ringed: { borderColor: colors.primary },
+  dense: { paddingHorizontal: space.lg, paddingVertical: space.sm - 2 },
   marked: { backgroundColor: tint(colors.primary) },
   openMark: {
     position: 'absolute',

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/Sheet';
 import type { SheetControl } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { FILTER_TEXTS } from '@/lang/inbox-filters';
-import { periodOf, presetPeriods, PRESETS, type Period, type Preset } from './periods';
+import { periodOf, presetOf, presetPeriods, PRESETS } from './periods';
 import { SenderChoice } from './SenderChoice';
 import type { InboxFilters } from './use-inbox-filters';
 
@@ -15,13 +15,6 @@ const DATE_CHOICES = ['anyTime', ...PRESETS, 'otherDates'] as const;
 type DateChoice = (typeof DATE_CHOICES)[number];
 
 const EARLIEST_DAY = new Date(2020, 0, 1);
-
-function choiceOf(period: Period | undefined, presets: Record<Preset, Period>): DateChoice {
-  if (!period) return 'anyTime';
-  const fits = (name: Preset): boolean =>
-    presets[name].from === period.from && presets[name].to === period.to;
-  return PRESETS.find(fits) ?? 'otherDates';
-}
 
 interface Props {
   sheet: SheetControl;
@@ -33,7 +26,9 @@ export function FilterSheet({ sheet, filters }: Props): ReactNode {
   const [presets] = useState(() => presetPeriods(new Date()));
   const [sender, setSender] = useState(filters.narrowing.sender);
   const [period, setPeriod] = useState(filters.narrowing.period);
-  const [choice, setChoice] = useState(() => choiceOf(period, presets));
+  const [choice, setChoice] = useState<DateChoice>(() =>
+    period ? (presetOf(period) ?? 'otherDates') : 'anyTime',
+  );
 
   function choose(next: DateChoice): void {
     setChoice(next);

@@ -47,7 +47,7 @@ export function InboxScreen(): ReactNode {
   return (
     <TabScreen title={titles.inbox} hideTitle={isChoosing || isSearching} actions={header()}>
       <FilterBar tab={tab} toActCount={inbox.toActCount} onChange={filters.setTab} />
-      <ActiveFilters filters={filters} />
+      <ActiveFilters filters={filters} showsSearch={isChoosing} />
       <QueryState query={{ ...inbox.pages, data: inbox.envelopes }}>
         {envelopes => (
           <EnvelopeList

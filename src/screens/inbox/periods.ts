@@ -26,3 +26,8 @@ export function presetPeriods(today: Date): Record<Preset, Period> {
     lastQuarter: months(month - (month % 3) - 3, 3),
   };
 }
+
+export function presetOf({ from, to }: Period): Preset | undefined {
+  const periods = presetPeriods(new Date());
+  return PRESETS.find(name => periods[name].from === from && periods[name].to === to);
+}

@@ -63,6 +63,7 @@ export function standingOf(envelope: Envelope, me: Caller, locale: Locale): Stan
     return awaited.length > 0 ? { who, state: t.waitingFor(namesOf(awaited, t)) } : { who };
   }
 
+  if (envelope.participants.length === 0) return { who: t.nobodyYet };
   const obstacle = envelope.status === 'in_progress' && obstacleIn(envelope, me, t);
   if (obstacle) return obstacle;
   if (awaited.length > 0) {

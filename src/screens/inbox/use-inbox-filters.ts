@@ -58,7 +58,7 @@ export function useInboxFilters(): InboxFilters {
       q: q || undefined,
       ...narrowing.period,
       senderId: narrowing.sender?.id,
-      bulkSendId,
+      bulkSendId: bulkSendId || undefined,
     }),
     [tab, teamId, q, narrowing, bulkSendId],
   );

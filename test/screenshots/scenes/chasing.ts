@@ -56,7 +56,7 @@ export default async function chasing(stage: Stage) {
   await shoot(page, 'inbox-selection');
   await press(SELECTION_TEXTS.void);
   await shoot(page, 'inbox-void');
-  await press(COMMON_TEXTS.close);
+  await press(COMMON_TEXTS.dismiss);
   await press(SELECTION_TEXTS.remind);
   await press(CHASE_TEXTS.remindConfirm(4));
   await button(page, say(COMMON_TEXTS.done)).waitFor();

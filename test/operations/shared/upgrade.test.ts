@@ -53,6 +53,13 @@ it('opens what release 1.0.0 stored, and finishes its half-signed envelope', asy
       })),
     })),
   );
+  const found = await creator.api('listEnvelopes', {
+    query: { q: 'Ñabarro, fernando@example.com' },
+  });
+  expect(found.items.map(({ status }) => status).sort()).toEqual(['draft', 'in_progress']);
+  expect((await creator.api('listContacts', { query: { q: 'Casas, Xochilt' } })).items).toEqual([
+    { name: 'Xochilt Casas Chavez', email: 'xochilt@example.com', taxId: 'CACX7605101P8' },
+  ]);
   const feed = await clientOf(sandbox, released.sessionOfFirst).api('listEvents');
   expect(feed).toMatchObject(released.feedOfFirst);
 

@@ -1,11 +1,10 @@
 import type { Handler } from '@server/http/handler';
 import { inTransaction } from '@server/http/idempotency';
 import { signalChange } from '@server/store/change-signals';
-import { isReachedBy } from './read-feed';
 
 export const markEventsRead: Handler<'markEventsRead'> = inTransaction(async call => {
-  const { transaction, caller, body } = call;
-  const { email, onlyTeamId } = caller;
+  const { transaction, body } = call;
+  const { email } = call.caller;
   const feed = await transaction
     .selectFrom('feeds')
     .selectAll()
@@ -23,22 +22,13 @@ export const markEventsRead: Handler<'markEventsRead'> = inTransaction(async cal
     .where('position', '>=', first)
     .where('position', '<=', last)
     .where('unread', '=', 1)
-    .where(row =>
-      row.exists(
-        row
-          .selectFrom('events')
-          .select('sequence')
-          .whereRef('sequence', '=', 'feedEntries.eventSequence')
-          .where(isReachedBy(caller)),
-      ),
-    )
     .executeTakeFirst();
   if (numUpdatedRows === 0n) return;
 
   await transaction
     .updateTable('feeds')
     .set({
-      readPosition: first === feed.readPosition + 1 && !onlyTeamId ? last : feed.readPosition,
+      readPosition: first === feed.readPosition + 1 ? last : feed.readPosition,
       unreadCount: feed.unreadCount - Number(numUpdatedRows),
     })
     .where('email', '=', email)

@@ -8,6 +8,7 @@ import { useSyncExternalStore } from 'react';
 import { notFound } from '@core/errors';
 import type { Envelope } from '@core/schemas/envelope';
 import { api } from './client';
+import { discardDocumentFiles } from './document-files';
 import { queryClient, readAgain } from './query-client';
 import { queryKeys } from './query-keys';
 import { hasCode } from './unreachable-error';
@@ -60,6 +61,7 @@ export function refreshEnvelope(id: string): Promise<void> {
 export function forgetEnvelope(id: string): void {
   for (const document of heldEnvelope(id)?.documents ?? []) {
     queryClient.removeQueries({ queryKey: queryKeys.comments(document.id) });
+    discardDocumentFiles(document.id);
   }
   const query = cache.build(queryClient, { queryKey: queryKeys.envelope(id) });
   query.setState({

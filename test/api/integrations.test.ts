@@ -84,7 +84,11 @@ describe('a webhook', () => {
     let endFirst;
     const { id, received } = await addWebhook(owner, [new Promise(end => (endFirst = end))]);
     const deliver = () =>
-      deliverWebhook.run(office.services, { webhookId: id, eventId: id, body: '{}' });
+      deliverWebhook.run(office.services, {
+        webhookId: id,
+        eventId: id,
+        body: JSON.stringify({ data: { envelopeId: id } }),
+      });
     const slow = deliver();
     await eventually(() => expect(received).toHaveLength(1));
     await office.advance(1000);

@@ -79,6 +79,24 @@ it('sends an inherited draft in the heir’s name', async () => {
   });
 });
 
+it('lets no envelope but a team’s draft change its owner, even by SQL', async () => {
+  const { admin, leaver, sendBy } = await newFirm('member');
+  for (const { id } of [await sendBy(leaver), await draft(leaver)]) {
+    const change = office.services.database.updateTable('envelopes').set({ ownerId: admin.id });
+    await expect(change.where('id', '=', id).execute()).rejects.toThrow('cannot be changed');
+  }
+});
+
+it('hands over every draft that a leaver makes while being removed', async () => {
+  const { admin, leaver, team, place } = await newFirm('member');
+  const body = { title: 'Loan', ordering: 'sequential', teamId: team.id };
+  const making = Array.from({ length: 20 }, () => leaver.outcome('createEnvelope', { body }));
+  await Promise.race(making);
+  await admin.api('removeMember', place);
+  const made = (await Promise.all(making)).filter(outcome => outcome !== '404 not_found');
+  expect(made).toEqual((await listed(admin)).map(() => '200'));
+});
+
 it('wakes a leaver’s waiting call with nothing of the team’s, and replays no reply', async () => {
   const { admin, leaver, place, sendBy } = await newFirm('member');
   const envelope = await sendBy(leaver);

@@ -19,7 +19,7 @@ export async function readFeedState(database: Database, email: string): Promise<
 }
 
 /** A team's token reaches only the events of that team's envelopes. */
-export function isReachedBy({ onlyTeamId }: Caller): RawBuilder<boolean> {
+function isReachedBy({ onlyTeamId }: Caller): RawBuilder<boolean> {
   if (!onlyTeamId) return sql`true`;
   return sql`exists (select 1 from envelopes
     where envelopes.id = events.envelope_id and team_id = ${onlyTeamId})`;

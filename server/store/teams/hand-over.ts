@@ -30,7 +30,7 @@ export function followedUpBy(database: Database, teamId: string, userId: string)
     .where('teamId', '=', teamId);
 }
 
-/** Makes these envelopes the heir's, with two statements however many they are. Returns how many. */
+/** Makes these envelopes the heir's, in a few statements however many. Returns their number. */
 export async function handOver(
   transaction: Database,
   teamId: string,
@@ -49,6 +49,19 @@ export async function handOver(
     .expression(entries)
     .onConflict(conflict => conflict.doNothing())
     .execute();
+  // A draft will go out in the name of whoever sends it, not of someone who has left.
+  const drafts = envelopes.where('status', '=', 'draft');
+  await transaction
+    .updateTable('inboxEntries')
+    .set({ senderId: heir.userId })
+    .where('envelopeId', 'in', drafts)
+    .execute();
+  await transaction
+    .updateTable('envelopes')
+    .set({ ownerId: heir.userId })
+    .where('id', 'in', drafts)
+    .execute();
+
   const { numUpdatedRows } = await transaction
     .updateTable('envelopes')
     .set(row => ({ assigneeId: heir.userId, revision: row('revision', '+', 1) }))

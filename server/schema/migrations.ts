@@ -17,6 +17,7 @@ import { protectBoundAccounts } from './0015-bound-accounts';
 import { createTeamTables } from './0016-teams';
 import { addSendersSide } from './0017-senders-side';
 import { addProgramsFields } from './0018-programs';
+import { allowInheritedDrafts } from './0019-inherited-drafts';
 import { prepareClosingAccounts } from './0020-closing-accounts';
 import { addInboxFilters } from './0021-inbox-filters';
 import { createUsageEntries } from './0022-usage';
@@ -41,6 +42,7 @@ export const MIGRATIONS: Migrations = {
   '0016-teams': createTeamTables,
   '0017-senders-side': addSendersSide,
   '0018-programs': addProgramsFields,
+  '0019-inherited-drafts': allowInheritedDrafts,
   '0020-closing-accounts': prepareClosingAccounts,
   '0021-inbox-filters': addInboxFilters,
   '0022-usage': createUsageEntries,

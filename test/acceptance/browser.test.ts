@@ -1,14 +1,4 @@
-import { expect, it } from 'vitest';
-import { backendOf } from '../phone/backend';
-import { startBrowserSuite } from '../support/browser-suite';
-import { browserDriver } from './browser-driver';
-import { acceptanceChecks } from './checks';
+import { PHONE } from '../support/browser';
+import { checkInBrowser } from './in-browser';
 
-const { sandbox, open } = await startBrowserSuite();
-
-acceptanceChecks({
-  it,
-  expect,
-  backend: async () => backendOf(sandbox),
-  open: async options => browserDriver(await open(options)),
-});
+await checkInBrowser(PHONE);

@@ -11,10 +11,14 @@ const { values, positionals } = parseArgs({
     locale: { type: 'string' },
     scheme: { type: 'string' },
     width: { type: 'string', multiple: true },
+    'large-text': { type: 'boolean' },
+    tablet: { type: 'boolean' },
   },
   allowPositionals: true,
 });
 const forms = {
+  largeText: values['large-text'],
+  tablet: values.tablet,
   viewports: VIEWPORTS.filter(({ width }) => values.width?.includes(String(width)) ?? true),
   schemes: SCHEMES.filter(scheme => (values.scheme ?? scheme) === scheme),
 };

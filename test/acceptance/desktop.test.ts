@@ -1,0 +1,4 @@
+import { DESKTOP } from '../support/browser';
+import { checkInBrowser } from './in-browser';
+
+await checkInBrowser(DESKTOP);

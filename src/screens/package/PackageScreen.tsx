@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { distinctName } from '@core/distinct-name';
 import type { Envelope } from '@core/schemas/envelope';
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
@@ -11,6 +12,7 @@ import { useTexts } from '@/contexts/language';
 import { EnvelopeHero } from '@/features/envelope/EnvelopeHero';
 import { openDocument } from '@/features/envelope/open-document';
 import { useOpenEnvelope } from '@/features/envelope/use-open-envelope';
+import { DownloadAllRow } from '@/features/exports/DownloadAllRow';
 import { useDocumentPane } from '@/features/viewer/use-document-pane';
 import { PACKAGE_TEXTS } from '@/lang/package';
 import { DocumentEvidence } from './DocumentEvidence';
@@ -70,6 +72,11 @@ function Package({ envelope }: { envelope: Envelope }): ReactNode {
           )}
         </Section>
       ))}
+      {part === 'documents' && envelope.documents.every(each => each.signedStorageKey) && (
+        <Card>
+          <DownloadAllRow envelope={envelope} />
+        </Card>
+      )}
     </>
   );
 }

@@ -3,11 +3,14 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadCount } from '@/api/feed';
+import { useTeams } from '@/api/teams';
 import { Button } from '@/components/Button';
 import { SealMark } from '@/components/SealMark';
 import { Text } from '@/components/Text';
 import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
+import { TeamSwitch } from '@/features/teams/TeamSwitch';
+import { useCurrentTeam } from '@/features/teams/use-current-team';
 import { INBOX_TEXTS } from '@/lang/inbox';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
 import { routes } from '@/routes';
@@ -22,6 +25,8 @@ export function Rail({ stack }: { stack: StackRoute[] }): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const unread = useUnreadCount();
+  const [firstTeam] = useTeams();
+  const team = useCurrentTeam() ?? firstTeam;
   const pushed = stack[1]?.name;
   const section = /^(template|team)\b/.exec(pushed ?? '')?.[1] ?? tabOf(stack);
   // Each is one step, so that a screen with unsaved work can hold it back.
@@ -35,6 +40,7 @@ export function Rail({ stack }: { stack: StackRoute[] }): ReactNode {
           <SealMark size={32} />
           <Text variant="title">Lacre</Text>
         </View>
+        <TeamSwitch look="card" />
         <Button icon="add" label={newEnvelope} onPress={startDraft} />
         <View style={styles.items}>
           <RailItem
@@ -56,6 +62,14 @@ export function Rail({ stack }: { stack: StackRoute[] }): ReactNode {
             current={section === 'template'}
             onPress={() => go(routes.templates)}
           />
+          {team && (
+            <RailItem
+              icon="people"
+              label={t.team}
+              current={section === 'team'}
+              onPress={() => go(routes.team(team.id))}
+            />
+          )}
           <RailItem
             icon="person-circle"
             label={t.profile}

@@ -25,6 +25,8 @@ export interface PageBox {
   title: string;
   caption: string;
   color: string;
+  /** It stays as it is while the others are edited. */
+  isFixed?: boolean;
 }
 
 export interface Boxes {

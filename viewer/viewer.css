@@ -188,6 +188,19 @@ canvas {
   white-space: nowrap;
 }
 
+/* A box for one line of text has room for its title alone. */
+@container (aspect-ratio > 6) {
+  .box > b {
+    padding: 0 3px;
+    font-size: min(90cqh, 14px);
+    line-height: 1.1;
+  }
+
+  .box > small {
+    display: none;
+  }
+}
+
 button.box {
   cursor: move;
   pointer-events: auto;

@@ -6,8 +6,6 @@ export const queryKeys = {
   /** Every list of the Inbox. */
   inbox: ['inbox'] as const,
   inboxList: (filter: InboxFilter | 'all', search: string) => ['inbox', filter, search] as const,
-  inboxTop: (filter: InboxFilter | 'all', search: string) =>
-    ['inbox', filter, search, 'top'] as const,
   envelopes: ['envelope'] as const,
   envelope: (id: string) => ['envelope', id] as const,
   allComments: ['comments'] as const,

@@ -91,7 +91,7 @@ export function ActiveFilters({ filters, showsSearch }: Props): ReactNode {
 const useStyles = makeStyles(colors => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginTop: -space.xs },
   place: { maxWidth: '100%', alignItems: 'flex-start' },
-  rest: { flexGrow: 1, flexBasis: 3 * TOUCH_TARGET },
+  rest: { flexGrow: 1, flexBasis: 2.5 * TOUCH_TARGET },
   target: {
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,

@@ -4,17 +4,21 @@ import type { Envelope } from '@core/schemas/envelope';
 import { EnvelopeStatusPill } from '@/components/EnvelopeStatusPill';
 import { Text } from '@/components/Text';
 import { useTexts } from '@/contexts/language';
+import { usePaneWidth } from '@/contexts/layout';
 import { signingProgress } from '@/features/envelope/signing-progress';
 import { ROW_TEXTS } from '@/lang/inbox-row';
 import { space, TOUCH_TARGET } from '@/theme';
 import { StandingLine } from './StandingLine';
 import { useMyPart } from './use-my-part';
 
+const TWO_LINE_PANE_WIDTH = 400;
+
 /** What a row says beside the open envelope: two lines, unless the pane is too narrow. */
 export function DenseSummary({ envelope }: { envelope: Envelope }): ReactNode {
   const t = useTexts(ROW_TEXTS);
   const myPart = useMyPart(envelope, false);
   const { done, required } = signingProgress(envelope);
+  const isNarrow = usePaneWidth() < TWO_LINE_PANE_WIDTH;
   const isDraft = envelope.status === 'draft';
   return (
     <View style={[styles.summary, isDraft && styles.beforeDeleteButton]}>
@@ -24,11 +28,11 @@ export function DenseSummary({ envelope }: { envelope: Envelope }): ReactNode {
         </Text>
         <EnvelopeStatusPill envelope={envelope} />
       </View>
-      <View style={styles.line}>
-        <View style={styles.main}>
+      <View style={!isNarrow && styles.line}>
+        <View style={!isNarrow && styles.main}>
           <StandingLine envelope={envelope} />
         </View>
-        <View style={styles.aside}>
+        <View style={[styles.part, !isNarrow && styles.aside]}>
           <Text variant="caption" tone="neutral" numberOfLines={1} style={styles.shrinking}>
             {myPart}
           </Text>
@@ -49,6 +53,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.sm },
   first: { alignItems: 'center' },
   main: { flex: 1 },
-  aside: { maxWidth: '42%', flexDirection: 'row', alignItems: 'flex-start', gap: 3 },
+  aside: { maxWidth: '42%' },
+  part: { flexDirection: 'row', alignItems: 'flex-start', gap: 3 },
   shrinking: { flexShrink: 1 },
 });

@@ -12,7 +12,7 @@ export function StandingLine({ envelope }: { envelope: Envelope }): ReactNode {
   return (
     <View style={styles.line}>
       <Text variant="caption" numberOfLines={2}>
-        {state ? `${who} ·` : who}
+        {state ? `${who}\u00a0·` : who}
       </Text>
       {state ? (
         <Text

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { WARNING_MESSAGES } from '@core/messages/warnings';
 import { CHARACTER_NAMES } from '@core/messages/terms';
 import { participantWarnings } from '@core/rules/warnings';
 import {
@@ -16,7 +17,7 @@ import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { useLocale, useTexts } from '@/contexts/language';
-import { PARTICIPANT_FORM_TEXTS, PARTICIPANT_WARNING_TEXTS } from '@/lang/participant-form';
+import { PARTICIPANT_FORM_TEXTS } from '@/lang/participant-form';
 import { space } from '@/theme';
 import { ParticipantField } from './ParticipantField';
 import type { ParticipantForm } from './use-participant-form';
@@ -45,7 +46,7 @@ interface Props {
 
 export function SignatoryFields({ form, others }: Props): ReactNode {
   const t = useTexts(PARTICIPANT_FORM_TEXTS);
-  const warningTexts = useTexts(PARTICIPANT_WARNING_TEXTS);
+  const warningTexts = useTexts(WARNING_MESSAGES);
   const locale = useLocale();
   const [character, method, taxId, companyTaxId] = useWatch({
     control: form.control,

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
+import { WARNING_MESSAGES } from '@core/messages/warnings';
 import { participantWarnings } from '@core/rules/warnings';
 import { PARTICIPANT_WARNINGS, type NewParticipant } from '@core/schemas/participant';
 import { Notice } from '@/components/Notice';
 import { useTexts } from '@/contexts/language';
-import { PARTICIPANT_WARNING_TEXTS } from '@/lang/participant-form';
 
 /** A notice for each kind of likely mistake, naming those whom it concerns. */
 export function WarningNotices({ participants }: { participants: NewParticipant[] }): ReactNode {
-  const t = useTexts(PARTICIPANT_WARNING_TEXTS);
+  const t = useTexts(WARNING_MESSAGES);
   // The reply to adding one person says nothing of the warnings that this gives the others.
   const warned = participants.map(person => ({
     name: person.name,

@@ -37,9 +37,10 @@ export class BoxLayer {
     this.shown = new Map();
     this.element.dataset.mainRotation = String(90 * quarterTurns);
     for (const box of items.filter(({ page }) => page === this.page)) {
-      const element = before.get(box.id) ?? this.element.appendChild(boxElement(Boolean(editing)));
+      const isEditable = editing !== undefined && !box.isFixed;
+      const element = before.get(box.id) ?? this.element.appendChild(boxElement(isEditable));
       fill(element, box);
-      if (editing) element.setAttribute('aria-pressed', String(box.id === editing.selectedId));
+      if (isEditable) element.setAttribute('aria-pressed', String(box.id === editing.selectedId));
       this.shown.set(box.id, element);
     }
     for (const [id, element] of before) if (!this.shown.has(id)) element.remove();

@@ -5,7 +5,7 @@ import type { Pages } from './pages';
 import type { Boxes, BoxMessage, Grip, PageBox } from './protocol';
 
 /** In short sides of the page. */
-const NEW_BOX = { width: 0.36, height: 0.11 };
+const NEW_BOXES = { block: { width: 0.36, height: 0.11 }, line: { width: 0.4, height: 0.03 } };
 const SCALE_STEP = 1.15;
 
 function aboutMiddle({ x, y }: Point, quarterTurns: number): Point {
@@ -33,7 +33,7 @@ export class BoxTool {
       case 'reveal-box':
         return this.reveal(message.id);
       case 'add-box':
-        return this.add();
+        return this.add(NEW_BOXES[message.shape ?? 'block']);
       case 'move-box':
         return this.nudge(message.id, 'move', message.by);
       case 'scale-box':
@@ -97,13 +97,13 @@ export class BoxTool {
     if (box) this.change({ ...box, area: scaled(box.area, factor, this.minSide) });
   }
 
-  private add(): void {
+  private add(size: { width: number; height: number }): void {
     const { page, layout, middleOfPage } = this.pages.viewport;
     const [turns, shownRatio] = [this.pages.turnsOf(page), layout.ratioOf(page)];
     const ratio = turns % 2 ? 1 / shownRatio : shownRatio;
     const shortSide = Math.min(1, ratio);
     const centre = aboutMiddle({ x: middleOfPage.x, y: middleOfPage.y / shownRatio }, turns);
-    const area = around(centre, NEW_BOX.width * shortSide, (NEW_BOX.height * shortSide) / ratio);
+    const area = around(centre, size.width * shortSide, (size.height * shortSide) / ratio);
     const others = this.given.items.filter(box => box.page === page).map(box => box.area);
     tellApp({ type: 'box-added', page, area: clearOf(area, others) });
   }

@@ -5,6 +5,7 @@ import { commentDraftsSlice } from './comment-drafts';
 import { keyLockoutSlice } from './key-lockout';
 import { outgoingCommentsSlice } from './outgoing-comments';
 import { readingPlacesSlice } from './reading-places';
+import { templateEntriesSlice } from './template-entries';
 import { unsavedDraftsSlice } from './unsaved-drafts';
 import { unsentAutographSlice } from './unsent-autograph';
 
@@ -13,6 +14,7 @@ const slices = combineSlices(
   commentDraftsSlice,
   outgoingCommentsSlice,
   readingPlacesSlice,
+  templateEntriesSlice,
   unsavedDraftsSlice,
   unsentAutographSlice,
 );

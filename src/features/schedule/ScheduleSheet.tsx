@@ -1,23 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { LacreError } from '@core/errors';
-import { DEFAULT_REMINDER_DAYS } from '@core/limits';
 import { isPastDeadline } from '@core/rules/schedule';
 import { Card } from '@/components/Card';
-import { Chips } from '@/components/Chips';
 import { DayPicker } from '@/components/DayPicker';
 import { FormSheet } from '@/components/FormSheet';
 import { Row } from '@/components/Row';
-import { Section } from '@/components/Section';
 import { Toggle } from '@/components/Toggle';
 import type { SheetControl } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
 import { SCHEDULE_TEXTS } from '@/lang/schedule';
+import { ReminderChoice } from './ReminderChoice';
 import type { Schedule } from './ScheduleRow';
 
 const SUGGESTED_DAYS = 14;
-const REMINDER_DAYS = [null, 1, DEFAULT_REMINDER_DAYS, 7];
 
 function endOfDay(day: Date, daysLater = 0): string {
   const date = day.getDate() + daysLater;
@@ -43,7 +40,6 @@ export function ScheduleSheet({ sheet, schedule, onSave }: Props): ReactNode {
     },
     onSuccess: () => sheet.close(),
   });
-  const intervals = [...new Set([...REMINDER_DAYS, schedule.reminderEveryDays])];
 
   return (
     <FormSheet
@@ -76,14 +72,7 @@ export function ScheduleSheet({ sheet, schedule, onSave }: Props): ReactNode {
           onChange={day => setDeadlineAt(endOfDay(day))}
         />
       )}
-      <Section icon="alarm-outline" title={t.reminders}>
-        <Chips
-          label={t.reminders}
-          options={intervals.map(days => ({ value: days, label: days ? t.every(days) : t.never }))}
-          value={reminderEveryDays}
-          onChange={setReminderEveryDays}
-        />
-      </Section>
+      <ReminderChoice everyDays={reminderEveryDays} onChange={setReminderEveryDays} />
     </FormSheet>
   );
 }

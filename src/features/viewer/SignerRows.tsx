@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { markedPages } from '@core/rules/marks';
 import type { Mark } from '@core/schemas/mark';
-import type { Participant } from '@core/schemas/participant';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { useTexts } from '@/contexts/language';
 import { MARK_TEXTS } from '@/lang/marks';
 import { joinWithDots } from '@/lang/texts';
+import type { Signer } from './use-mark-boxes';
 
 interface Props {
-  signers: Participant[];
+  signers: Signer[];
   marks: Mark[];
   documentId: string;
   onChoose: (participantId: string) => void;

@@ -3,6 +3,7 @@ import { useTeams } from '@/api/teams';
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
 import { RoundButton } from '@/components/RoundButton';
+import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { useSheets } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
@@ -13,9 +14,11 @@ import { DropTarget } from '@/features/files/DropTarget';
 import { useHandedFiles } from '@/features/files/handed-files';
 import { ScheduleRow } from '@/features/schedule/ScheduleRow';
 import { SendAsRow } from '@/features/teams/SendAsRow';
+import { TemplateOffer } from '@/features/templates/TemplateOffer';
 import { useDocumentPane } from '@/features/viewer/use-document-pane';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { FILE_TEXTS } from '@/lang/files';
+import { TEMPLATE_TEXTS } from '@/lang/templates';
 import { DraftDocuments } from './DraftDocuments';
 import { DraftParticipants } from './DraftParticipants';
 import { EditorSheets, type EditorSheet } from './EditorSheets';
@@ -34,6 +37,7 @@ function holdsNothing({ documents, participants }: DraftContents): boolean {
 export function Editor({ savedId }: { savedId?: string }): ReactNode {
   const t = useTexts(EDITOR_TEXTS);
   const { dropToAdd } = useTexts(FILE_TEXTS);
+  const { saveAs, saveAsHint } = useTexts(TEMPLATE_TEXTS);
   const draft = useDraft(savedId);
   const text = useDraftText(draft);
   const uploads = useUploads(draft, text.suggestTitle);
@@ -91,6 +95,7 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
         />
       }
     >
+      {!savedId && !uploading && holdsNothing(draft.contents) && <TemplateOffer />}
       <FormField
         control={text.form.control}
         name="title"
@@ -124,6 +129,16 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
           <SendAsRow teamId={draft.contents.teamId} onChange={teamId => draft.update({ teamId })} />
         )}
         <ScheduleRow schedule={draft.contents} onPress={() => sheets.open({ kind: 'schedule' })} />
+        {draft.contents.documents.length > 0 && (
+          <Row
+            icon="bookmark-outline"
+            title={saveAs}
+            subtitle={saveAsHint}
+            chevron
+            disabled={uploading || text.unsaved}
+            onPress={() => sheets.open({ kind: 'template' })}
+          />
+        )}
       </Card>
       <DropTarget label={dropToAdd} onFiles={uploads.add} />
       <EditorSheets key={sheets.key} sheets={sheets} draft={draft} />

@@ -9,6 +9,7 @@ import type { Sheets } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { openDocument } from '@/features/envelope/open-document';
 import { ScheduleSheet } from '@/features/schedule/ScheduleSheet';
+import { SaveTemplateSheet } from '@/features/templates/SaveTemplateSheet';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { MARK_TEXTS } from '@/lang/marks';
 import { routes } from '@/routes';
@@ -20,7 +21,7 @@ import { SendSheet } from './SendSheet';
 import type { Draft } from './use-draft';
 
 export type EditorSheet =
-  | { kind: 'schedule' | 'send' | 'delete' }
+  | { kind: 'schedule' | 'template' | 'send' | 'delete' }
   | { kind: 'document'; document: EnvelopeDocument }
   | { kind: 'participant'; participant: Participant }
   | { kind: 'person'; person: Partial<Participant> }
@@ -83,6 +84,8 @@ export function EditorSheets({ sheets, draft }: Props): ReactNode {
       return <ParticipantSheet sheet={sheets} draft={draft} person={current.person} />;
     case 'schedule':
       return <ScheduleSheet sheet={sheets} schedule={draft.contents} onSave={draft.update} />;
+    case 'template':
+      return draft.saved && <SaveTemplateSheet sheet={sheets} envelope={draft.saved} />;
     case 'send':
       return <SendSheet sheet={sheets} draft={draft} />;
     case 'delete':

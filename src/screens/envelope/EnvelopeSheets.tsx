@@ -9,6 +9,8 @@ import { useTexts } from '@/contexts/language';
 import { InvitationLinksSheet } from '@/features/participants/InvitationLinksSheet';
 import { ParticipantRow } from '@/features/participants/ParticipantRow';
 import { ScheduleSheet } from '@/features/schedule/ScheduleSheet';
+import { MoveSheet } from '@/features/teams/MoveSheet';
+import { SaveTemplateSheet } from '@/features/templates/SaveTemplateSheet';
 import { CORRECTION_TEXTS } from '@/lang/correction';
 import { CorrectionSheet } from './CorrectionSheet';
 import { MenuSheet, type MenuOption } from './MenuSheet';
@@ -36,7 +38,9 @@ export function EnvelopeSheets({ sheets, envelope }: Props): ReactNode {
   const about = current && 'participant' in current ? current.participant : null;
   const hasGone = about !== null && !envelope.participants.some(one => one.id === about.id);
   const isMoot = status !== 'in_progress' || hasGone;
-  const closeForms = useEffectEvent(() => current?.kind === 'menu' || sheets.close());
+  const closeForms = useEffectEvent(
+    () => current?.kind === 'menu' || current?.kind === 'template' || sheets.close(),
+  );
   useEffect(() => {
     if (isMoot) closeForms();
   }, [isMoot]);
@@ -57,8 +61,12 @@ export function EnvelopeSheets({ sheets, envelope }: Props): ReactNode {
           onSave={body => write('updateEnvelope', { id, body })}
         />
       );
+    case 'template':
+      return <SaveTemplateSheet sheet={sheets} envelope={envelope} />;
     case 'links':
       return <InvitationLinksSheet sheet={sheets} envelope={envelope} />;
+    case 'move':
+      return <MoveSheet sheet={sheets} envelopeId={id} />;
     case 'choose':
       return (
         <Sheet {...sheets.props} title={t.correctSomeone}>

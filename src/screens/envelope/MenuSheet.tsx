@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { secondsUntilReminder } from '@core/rules/schedule';
 import type { Envelope } from '@core/schemas/envelope';
+import { useTeams } from '@/api/teams';
 import { useOnline } from '@/api/use-online';
 import { useWriter } from '@/api/writes';
 import { Card } from '@/components/Card';
@@ -14,14 +15,17 @@ import type { SheetControl } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
 import { ScheduleRow } from '@/features/schedule/ScheduleRow';
+import { UseTemplateAgainRow } from '@/features/templates/UseTemplateAgainRow';
 import { COMMON_TEXTS } from '@/lang/common';
 import { CORRECTION_TEXTS } from '@/lang/correction';
 import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
 import { INVITATION_TEXTS } from '@/lang/invitation';
+import { MOVE_TEXTS } from '@/lang/team';
+import { TEMPLATE_TEXTS } from '@/lang/templates';
 import { routes } from '@/routes';
 
 /** The options that lead to a sheet of their own. */
-export type MenuOption = 'void' | 'reject' | 'schedule' | 'choose' | 'links';
+export type MenuOption = 'void' | 'reject' | 'schedule' | 'choose' | 'links' | 'template' | 'move';
 
 interface Props {
   sheet: SheetControl;
@@ -34,6 +38,9 @@ export function MenuSheet({ sheet, envelope, onOpen }: Props): ReactNode {
   const common = useTexts(COMMON_TEXTS);
   const { correctSomeone } = useTexts(CORRECTION_TEXTS);
   const { links } = useTexts(INVITATION_TEXTS);
+  const { moveOne } = useTexts(MOVE_TEXTS);
+  const hasTeams = useTeams().length > 0;
+  const { saveAs, saveAsHint } = useTexts(TEMPLATE_TEXTS);
   const write = useWriter();
   const online = useOnline();
   const [openedAt] = useState(() => new Date());
@@ -50,6 +57,8 @@ export function MenuSheet({ sheet, envelope, onOpen }: Props): ReactNode {
     action.isPending || action.isSuccess
       ? 0
       : Math.ceil(secondsUntilReminder(envelope, openedAt) / 60);
+  const mayCopy = envelope.myPermissions.includes('duplicate');
+  const copy = (): void => action.mutate('duplicateEnvelope');
   const hasLinks = envelope.participants.some(one => one.invitationUrl);
 
   return (
@@ -58,13 +67,15 @@ export function MenuSheet({ sheet, envelope, onOpen }: Props): ReactNode {
       <ErrorNotice error={action.error} />
       {manages && (
         <Card inner>
-          <Row
-            icon="notifications-outline"
-            title={t.remind}
-            subtitle={minutesToWait > 0 ? t.remindAgainIn(minutesToWait) : t.remindHint}
-            disabled={disabled || minutesToWait > 0}
-            onPress={() => action.mutate('remindEnvelope')}
-          />
+          {envelope.sendMail && (
+            <Row
+              icon="notifications-outline"
+              title={t.remind}
+              subtitle={minutesToWait > 0 ? t.remindAgainIn(minutesToWait) : t.remindHint}
+              disabled={disabled || minutesToWait > 0}
+              onPress={() => action.mutate('remindEnvelope')}
+            />
+          )}
           {hasLinks && (
             <Row icon="link-outline" title={links} chevron onPress={() => onOpen('links')} />
           )}
@@ -79,13 +90,39 @@ export function MenuSheet({ sheet, envelope, onOpen }: Props): ReactNode {
         </Card>
       )}
       <Card inner>
-        {envelope.myPermissions.includes('duplicate') && (
+        {mayCopy && envelope.templateId && (
+          <UseTemplateAgainRow
+            sheet={sheet}
+            templateId={envelope.templateId}
+            disabled={disabled}
+            onCopy={copy}
+          />
+        )}
+        {mayCopy && !envelope.templateId && (
           <Row
             icon="copy-outline"
             title={t.useAgain}
             subtitle={t.useAgainHint}
             disabled={disabled}
-            onPress={() => action.mutate('duplicateEnvelope')}
+            onPress={copy}
+          />
+        )}
+        {mayCopy && (
+          <Row
+            icon="bookmark-outline"
+            title={saveAs}
+            subtitle={saveAsHint}
+            disabled={disabled}
+            onPress={() => onOpen('template')}
+          />
+        )}
+        {hasTeams && !envelope.teamId && envelope.myPermissions.includes('track') && (
+          <Row
+            icon="arrow-redo-outline"
+            title={moveOne}
+            chevron
+            disabled={disabled}
+            onPress={() => onOpen('move')}
           />
         )}
         {envelope.myPermissions.includes('reject') && !envelope.myAction && (

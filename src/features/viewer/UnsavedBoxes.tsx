@@ -7,29 +7,34 @@ import { useErrorText, useTexts } from '@/contexts/language';
 import { useLeaveGuard } from '@/features/envelope/use-leave-guard';
 import { COMMON_TEXTS } from '@/lang/common';
 import { EDITOR_TEXTS } from '@/lang/editor';
-import { MARK_TEXTS } from '@/lang/marks';
-import type { DraftMarks } from './use-draft-marks';
+import type { SavedBoxes } from './use-saved-boxes';
+
+export type SaveState = Pick<SavedBoxes<unknown>, 'isUnsaved' | 'error' | 'save'>;
+
+interface Props {
+  saved: SaveState;
+  leaveWarning: string;
+}
 
 /** Says that a save failed. Leaving saves first, and asks if that fails too. */
-export function UnsavedMarks({ draft }: { draft: DraftMarks }): ReactNode {
-  const { leaveWarning } = useTexts(MARK_TEXTS);
+export function UnsavedBoxes({ saved, leaveWarning }: Props): ReactNode {
   const editor = useTexts(EDITOR_TEXTS);
   const { retry } = useTexts(COMMON_TEXTS);
   const errorText = useErrorText();
   const sheet = useSheets<{ leave: () => void }>();
   useLeaveGuard({
-    unsettled: draft.isUnsaved,
-    settle: draft.save,
+    unsettled: saved.isUnsaved,
+    settle: saved.save,
     ask: leave => sheet.open({ leave }),
   });
 
   return (
     <>
-      {draft.error ? (
+      {saved.error ? (
         <Notice
           tone="bad"
-          message={errorText(draft.error)}
-          action={<TextButton label={retry} onPress={() => void draft.save()} />}
+          message={errorText(saved.error)}
+          action={<TextButton label={retry} onPress={() => void saved.save()} />}
         />
       ) : null}
       <ConfirmSheet

@@ -1,7 +1,8 @@
+import { markFault, markKey } from '@core/rules/marks';
 import { markIn } from '@test/support/marks';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { awaitingAnswer, mergeMarks } from './merge-marks';
+import { awaitingAnswer, inOrderOf, mergeBoxes } from './merge-boxes';
 
 const envelope = {
   participants: [{ id: 'ana', role: 'signatory' }],
@@ -9,6 +10,8 @@ const envelope = {
 };
 const [a, b, c] = [1, 2, 3].map(x => markIn(envelope, { x }));
 const gone = markIn(envelope, { participantId: 'removed' });
+const mergeMarks = (edits, items) =>
+  mergeBoxes(edits, { items, fits: mark => !markFault(mark, envelope) }, markKey);
 
 test.each([
   ['keeps one added elsewhere', { base: [a], wanted: [b] }, [a, c], [b, c]],
@@ -18,8 +21,7 @@ test.each([
   ['sends again what never arrived', { unconfirmed: [b], wanted: [b] }, [], [b]],
   ['drops one whose signer has been removed', { wanted: [gone, a] }, [], [a]],
 ])('%s', (_, edits, marks, merged) => {
-  const latest = { ...envelope, marks };
-  expect(mergeMarks({ base: [], unconfirmed: [], ...edits }, latest)).toEqual(merged);
+  expect(mergeMarks({ base: [], unconfirmed: [], ...edits }, marks)).toEqual(merged);
 });
 
 test('whichever unanswered saves arrived, the next one stores just what is on screen', () => {
@@ -28,10 +30,14 @@ test('whichever unanswered saves arrived, the next one stores just what is on sc
     fc.property(some, fc.array(fc.tuple(some, fc.boolean())), (first, saves) => {
       let [marks, edits] = [first, { base: first, unconfirmed: [] }];
       for (const [wanted, arrives] of saves) {
-        const sent = mergeMarks({ ...edits, wanted }, { ...envelope, marks });
+        const sent = mergeMarks({ ...edits, wanted }, marks);
         expect(sent).toEqual(wanted);
-        [marks, edits] = [arrives ? sent : marks, awaitingAnswer({ ...edits, wanted })];
+        [marks, edits] = [arrives ? sent : marks, awaitingAnswer({ ...edits, wanted }, markKey)];
       }
     }),
   );
+});
+
+test('a saved box keeps its place in the list, and one from elsewhere comes last', () => {
+  expect(inOrderOf([c, a], [a, b, c], markKey)).toEqual([c, a, b]);
 });

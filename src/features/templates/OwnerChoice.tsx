@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { mayInTeam } from '@core/rules/team-roles';
+import { useTeams } from '@/api/teams';
+import { useTexts } from '@/contexts/language';
+import { TEMPLATE_TEXTS } from '@/lang/templates';
+import { ChoiceField } from './ChoiceField';
+
+interface Props {
+  teamId: string | null;
+  onChange: (teamId: string | null) => void;
+}
+
+/** Shows nothing to someone who can edit no team's templates. */
+export function OwnerChoice({ teamId, onChange }: Props): ReactNode {
+  const t = useTexts(TEMPLATE_TEXTS);
+  const teams = useTeams().filter(({ role }) => mayInTeam('oversee', role));
+  if (teams.length === 0) return null;
+
+  return (
+    <ChoiceField
+      label={t.whose}
+      options={[
+        { value: null, label: t.onlyMe },
+        ...teams.map(({ id, name }) => ({ value: id, label: name })),
+      ]}
+      value={teamId}
+      onChange={onChange}
+    />
+  );
+}

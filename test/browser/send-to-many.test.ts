@@ -14,6 +14,7 @@ import { formOf } from '../support/client';
 import { download, sign, whenSealed } from '../support/envelopes';
 import { signIn } from '../support/people';
 import { viewerIn } from '../support/viewer-screen';
+import { waitFor } from '../support/wait-for';
 
 const { sandbox, open } = await startBrowserSuite();
 const csv = (loans, name = 'Enero.csv') => ({ name, bytes: Buffer.from(sheetOf(loans)) });
@@ -91,9 +92,11 @@ it('names problems a few at a time, previews any row, and takes a corrected shee
   // Its second half falls where the sheet puts Send now.
   await button(page, 'Send 3 envelopes').dblclick();
   await button(page, 'Cancel').click();
-  await expect
-    .poll(async () => (await batchesOf(sender)).filter(({ status }) => status !== 'discarded'))
-    .toMatchObject([{ fileName: 'Enero 2.csv', status: 'ready' }]);
+  const kept = await waitFor('the first sheet to be discarded', async () => {
+    const batches = (await batchesOf(sender)).filter(({ status }) => status !== 'discarded');
+    return batches.length === 1 && batches[0];
+  });
+  expect(kept).toMatchObject({ fileName: 'Enero 2.csv', status: 'ready' });
   await button(page, 'Send 3 envelopes').click();
   await button(page, 'Send now').click();
   await text(page, '3 of 3 sent').waitFor();

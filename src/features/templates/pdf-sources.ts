@@ -11,8 +11,9 @@ type SourceOf = (document: TemplateDocument) => PdfSource;
 
 /** Why a value cannot be drawn is worded by the server alone, in the person's language. */
 function explainValue(error: unknown): never {
-  const isAboutValue = error instanceof LacreError && error.details.field?.startsWith('values.');
-  throw isAboutValue ? new ExplainedError({ en: error.message, es: error.message }) : error;
+  if (!(error instanceof LacreError) || !error.details.field?.startsWith('values.')) throw error;
+  const words = error.message.replace(/^values\./, '');
+  throw new ExplainedError({ en: words, es: words });
 }
 
 function sourceAt(path: string, version?: unknown, request?: RawRequest): PdfSource {

@@ -10,7 +10,7 @@ import { palettes } from '@/theme';
 import type { BoxContent } from './placed-boxes';
 
 // Paper is white in the dark too.
-const { text, neutral } = palettes.light;
+const { primary, neutral } = palettes.light;
 
 interface BoxLabels {
   signers: Signer[];
@@ -34,7 +34,7 @@ export function useBoxLabels({ participants, fields }: Template): BoxLabels {
       signers,
       labelOf: content =>
         'name' in content
-          ? { title: content.name, caption: t[content.kind], color: text }
+          ? { title: content.name, caption: t[content.kind], color: primary }
           : markLabelOf(content),
       pdfBoxesOn: documentId =>
         pageBoxesOf(own, documentId, ({ name }) => ({

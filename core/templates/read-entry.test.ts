@@ -73,7 +73,7 @@ it('finds every problem at once, each in its place', () => {
   ]);
 });
 
-it('ends a deadline with its day in central Mexico, and counts the same days back', () => {
+it('ends a deadline with its day in Mexico City, and counts the same days back', () => {
   expect(deadlineAfter(7, new Date('2027-01-08T05:00:00Z'))).toBe('2027-01-15T05:59:59.000Z');
   const time = fc.date({ min: new Date('2024'), max: new Date('2060'), noInvalidDate: true });
   fc.assert(

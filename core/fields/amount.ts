@@ -14,6 +14,14 @@ export function isScientific(typed: string): boolean {
   return /^-?\d(?:[.,]\d+)?e[+-]\d+$/i.test(typed);
 }
 
+/** Scientific notation in plain digits, if it has them all down to the cents. */
+function writtenOut(figure: string): string {
+  const [, first, rest = '', exponent] = /^(\d)[.,](\d+)e\+(\d+)$/.exec(figure) ?? [];
+  const places = Number(exponent);
+  if (!first || rest.length < places + 2) return figure;
+  return `${first}${rest.slice(0, places)}.${rest.slice(places)}00`;
+}
+
 function figureOf(typed: string): { figure: string; isNegative: boolean } {
   const signed = typed
     .toLowerCase()
@@ -22,7 +30,7 @@ function figureOf(typed: string): { figure: string; isNegative: boolean } {
     .replace(/^\$? ?\((.+)\)$/, '-$1')
     .replace(PESOS_BEFORE, '$1')
     .replace(PESOS_AFTER, '');
-  return { figure: signed.replace(/^- ?/, ''), isNegative: signed.startsWith('-') };
+  return { figure: writtenOut(signed.replace(/^- ?/, '')), isNegative: signed.startsWith('-') };
 }
 
 /** Reads pesos and writes them as "$250,000.00". It works on the digits, so none is ever rounded. */

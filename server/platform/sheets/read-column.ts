@@ -22,13 +22,13 @@ const FOREIGN_STYLES = {
 
 const EMPTY: Cell = { text: '' };
 
-/** What a spreadsheet does to a value of any kind. */
-function damageTo(cell: Cell): Translated | undefined {
+/** What a spreadsheet may have done to a value. */
+function damageTo(cell: Cell, { kind }: FieldRules): Translated | undefined {
   const shown = cell.text.trim();
   if (cell.fault) return cell.fault;
   if (ERROR.test(shown)) return SHEET_FAULTS.errorCell(shown);
   if (GARBLED.test(shown)) return SHEET_FAULTS.garbled(toLine(shown));
-  return isScientific(shown) ? VALUE_FAULTS.lostDigits(shown) : undefined;
+  return kind === 'text' && isScientific(shown) ? VALUE_FAULTS.lostDigits(shown) : undefined;
 }
 
 /** Reads one column's cell of any of these rows. A column that the sheet lacks is blank. */
@@ -43,7 +43,7 @@ export function columnReader(
   const foreign = style && rows.find(row => style.isIn(toLine(typedIn(row))));
 
   return row => {
-    const [fault, typed] = [damageTo(cellIn(row)), typedIn(row)];
+    const [fault, typed] = [damageTo(cellIn(row), rules), typedIn(row)];
     if (fault) return { fault };
     if (foreign && style.mayBeIn(toLine(typed)))
       return { fault: style.fault(toLine(typed), foreign.row) };

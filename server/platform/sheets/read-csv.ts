@@ -10,7 +10,7 @@ import { findHeader } from './header';
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Excel obeys this line, and neither shows nor counts it. */
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
-const NOT_A_TABLE = /\0|^\s*(?:%PDF-|<[?!a-z]|\{\\rtf)/i;
+const NOT_A_TABLE = /^[^]{0,16}\0|^\s*(?:%PDF-|<[?!a-z]|\{\\rtf)/i;
 /** How programs keep Excel off a number's zeros, and quotes after a separator and a space. */
 const WRAPPED = /^="(.*)"$|^'(\d+)$|^ +"(.*)" *$/;
 

@@ -267,6 +267,12 @@ describe('a workbook', () => {
     expect(problemsOf(sheet)).toEqual([problem(4, null, 'hidden')]);
   });
 
+  test('does not take a row of unsaved results for an empty one', async () => {
+    const rows = { 1: ['a'], 2: ['x'], 3: [{ xml: '<f>A2</f>' }] };
+    const sheet = await read(await workbook([{ rows }]), field('a'));
+    expect(problemsOf(sheet)).toEqual([problem(3, 'a', 'no saved result')]);
+  });
+
   test('does not choose between two sheets that have the columns', async () => {
     const file = await workbook(
       ['Enero', 'Febrero'].map(name => ({ name, rows: { 1: HEADER, 2: ROW } })),

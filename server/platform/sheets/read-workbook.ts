@@ -19,10 +19,12 @@ async function archiveFault(bytes: Buffer): Promise<Translated | undefined> {
 }
 
 function gridOf({ name, rows: values, cells: details, rowDefs, merges = [] }: Worksheet): Grid {
+  const formulas = [...(details ?? [])].filter(([, cell]) => cell.formula !== undefined);
+  const withFormulas = new Set(formulas.map(([place]) => Number.parseInt(place)));
   const rows = new Map<number, GridRow>();
   for (const [index, line] of values.entries()) {
     if (rows.size >= ENOUGH_ROWS) break;
-    if (line.every(value => value === null)) continue;
+    if (line.every(value => value === null) && !withFormulas.has(index)) continue;
     const cells = line.map((value, at) => workbookCell(value, details?.get(`${index},${at}`)));
     const fault = rowDefs?.get(index)?.hidden ? SHEET_FAULTS.hiddenRow : undefined;
     if (cells.some(hasContent)) rows.set(index, { row: index + 1, cells, fault });

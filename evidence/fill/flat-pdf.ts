@@ -55,7 +55,9 @@ function addPageForm(pdf: PdfUpdate, page: Ref, areas: Area[]): PageForm {
 
 function drawArea({ box, decoration, picture, layer }: Area, name: string, text?: Canvas): string {
   const at = (matrix: number[], operators?: string): string =>
-    operators ? `q ${numbers(...matrix)} cm ${operators} Q\n` : '';
+    operators
+      ? `q ${matrix.map(entry => Number(entry.toFixed(5))).join(' ')} cm ${operators} Q\n`
+      : '';
   const drawn = picture
     ? at(picture.matrix, `/${name} Do`)
     : at(box.matrix, decoration) + at(box.matrix, text?.toString());

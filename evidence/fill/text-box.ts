@@ -42,7 +42,9 @@ function styleAt(size: number, { color }: TextBox): TextStyle {
 function* stylesFor(box: TextBox, widestAtOnePoint: number, room: number): Generator<TextStyle> {
   const wanted = box.fontSize ?? USUAL_SIZE;
   const smallest = Math.min(SMALLEST_SIZE, wanted);
-  const largest = Math.min(wanted, box.height, room / widestAtOnePoint);
+  // LibreOffice leaves the padding outside a field, which may then be lower than its own text.
+  const height = box.height + (box.fontSize ? 2 * PADDING : 0);
+  const largest = Math.min(wanted, height, room / widestAtOnePoint);
   if (largest < smallest) return;
   for (let size = Math.min(largest, box.height / LEADING); size > smallest; size -= SHRINK_STEP)
     yield styleAt(size, box);

@@ -70,7 +70,8 @@ export async function closeAccount(call: CallersWrite & { caller: UserRow }): Pr
   }
   await transaction.deleteFrom('idempotentReplies').where('userId', '=', caller.id).execute();
   await leaveEnvelopes(call);
-  await leaveAllTeams(call);
+  // Without their name, which the log of a team that only invited them has never had.
+  await leaveAllTeams({ ...call, caller: { ...caller, fullName: '' } });
   await eraseProfile(call);
   await forgetAddress(call);
   if (caller.suspendedAt) await resumeHeldJobs(transaction, services.clock());

@@ -68,13 +68,6 @@ export function LogoRow({ team }: { team: Pick<Team, 'id' | 'logoUrl'> }): React
         title={t.title}
         footer={
           <>
-            <ErrorNotice error={change.error} />
-            <Button
-              label={logoUrl ? t.replace : t.choose}
-              busy={change.isPending}
-              disabledReason={online ? null : needsConnection}
-              onPress={() => change.mutate('upload')}
-            />
             {logoUrl !== null && (
               <TextButton
                 tone="bad"
@@ -83,6 +76,13 @@ export function LogoRow({ team }: { team: Pick<Team, 'id' | 'logoUrl'> }): React
                 onPress={() => change.mutate('remove')}
               />
             )}
+            <ErrorNotice error={change.error} />
+            <Button
+              label={logoUrl ? t.replace : t.choose}
+              busy={change.isPending}
+              disabledReason={online ? null : needsConnection}
+              onPress={() => change.mutate('upload')}
+            />
           </>
         }
       >

@@ -10,6 +10,7 @@ import { CLOSING_TEXTS } from '@/lang/account-data';
 import { API_TOKEN_TEXTS, WEBHOOK_TEXTS } from '@/lang/integrations';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
 import { PROFILE_TEXTS } from '@/lang/profile';
+import { TEMPLATE_TEXTS } from '@/lang/templates';
 import { USAGE_TEXTS } from '@/lang/usage';
 import { routes } from '@/routes';
 import { space } from '@/theme';
@@ -27,6 +28,7 @@ export function ProfileScreen(): ReactNode {
   const titles = useTexts(NAVIGATION_TEXTS);
   const tokens = useTexts(API_TOKEN_TEXTS);
   const webhooks = useTexts(WEBHOOK_TEXTS);
+  const templates = useTexts(TEMPLATE_TEXTS);
   const usage = useTexts(USAGE_TEXTS);
   const closing = useTexts(CLOSING_TEXTS);
   const router = useRouter();
@@ -42,6 +44,13 @@ export function ProfileScreen(): ReactNode {
         <AccountCard />
         <Card>
           <CredentialRow />
+          <Row
+            icon="copy-outline"
+            title={templates.templates}
+            subtitle={templates.templatesHint}
+            chevron
+            onPress={open(routes.templates)}
+          />
         </Card>
         <TeamsCard />
         <Card>

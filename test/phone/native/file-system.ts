@@ -41,6 +41,9 @@ class FileSystemFile extends Entry {
   async text() {
     return fs.readFileSync(this.path, 'utf8');
   }
+  create() {
+    fs.writeFileSync(this.path, '', { flag: 'wx' });
+  }
   write(content) {
     fs.writeFileSync(this.path, content);
   }
@@ -51,6 +54,7 @@ class FileSystemFile extends Entry {
       readBytes(length) {
         return new Uint8Array(content.subarray(this.offset, (this.offset += length)));
       },
+      writeBytes: bytes => fs.appendFileSync(this.path, bytes),
       close() {},
     };
   }

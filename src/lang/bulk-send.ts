@@ -32,7 +32,6 @@ export const BULK_SEND_TEXTS = {
     en: 'For Excel, with this template’s columns',
     es: 'Para Excel, con las columnas de esta plantilla',
   },
-  columns: { en: 'Columns', es: 'Columnas' },
   choose: { en: 'Choose a spreadsheet', es: 'Elegir hoja de cálculo' },
   drop: { en: 'Drop the spreadsheet here', es: 'Suelta aquí la hoja de cálculo' },
   limits: {

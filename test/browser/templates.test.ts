@@ -148,3 +148,15 @@ it('keeps a form through a reload, sends it once, and starts the next one blank'
   expect(await field(page, 'Folio').inputValue()).toBe('');
   expect(await field(page, 'E-mail').inputValue()).toBe('');
 });
+
+it('fills the document beside the form in a wide window', async () => {
+  const { id } = await saveLoanTemplate(sender);
+  const viewport = { width: 1440, height: 900 };
+  const page = await open({ as: sender, path: `/template/${id}/use`, viewport });
+  for (const folio of ['F-0001', 'Peña 2']) {
+    await field(page, 'Folio').fill(folio);
+    await viewerIn(page).getByText(folio).waitFor({ state: 'attached' });
+  }
+  expect(await viewerIn(page).getByText('F-0001').count()).toBe(0);
+  expect(await field(page, 'Folio').and(page.locator(':focus')).count()).toBe(1);
+});

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
+import { displayEmail } from '@core/email';
 import { useBulkSendRow } from '@/api/bulk-sends';
 import { api } from '@/api/client';
 import { hasCode } from '@/api/unreachable-error';
@@ -66,7 +67,7 @@ export function RowChooser({ id, row, lastRow, onChoose }: Props): ReactNode {
                 key={slot}
                 icon="person-outline"
                 title={name || slot}
-                subtitle={joinWithDots(slot, email, expectedTaxId)}
+                subtitle={`${joinWithDots(slot, expectedTaxId)}\n${displayEmail(email ?? '')}`}
               />
             ))}
           </Card>

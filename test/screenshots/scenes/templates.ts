@@ -8,7 +8,7 @@ import { MAX_BULK_RECIPIENTS_AN_HOUR } from '@core/limits';
 import { button, field, pickFiles, text } from '@test/support/browser';
 import { loansOf, sheetOf } from '@test/support/bulk-sends';
 import { createDraft, signatory } from '@test/support/envelopes';
-import { drawnPage, viewerIn } from '@test/support/viewer-screen';
+import { dragByMouse, drawnPage, viewerIn } from '@test/support/viewer-screen';
 import type { Scenes } from '../scene';
 
 const scenes: Scenes = async ({ sandbox, people: { xochilt, kemper }, say, open, shoot }) => {
@@ -37,6 +37,7 @@ const scenes: Scenes = async ({ sandbox, people: { xochilt, kemper }, say, open,
   await page.getByRole('radio', { name: say(TEMPLATE_EDITOR_TEXTS.amount) }).click();
   await shoot(page, 'templates-field');
   await pressOnly(TEMPLATE_EDITOR_TEXTS.placeField);
+  await dragByMouse(viewerIn(page).getByLabel(/^Monto,/), -65, 110);
   await text(page, say(TEMPLATE_EDITOR_TEXTS.boxCount(1))).waitFor();
   await shoot(page, 'templates-place');
   await pressOnly(COMMON_TEXTS.done);

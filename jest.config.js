@@ -8,6 +8,7 @@ const NATIVE_BINDINGS = {
   ExpoCrypto: 'crypto',
   ExpoDocumentPicker: 'document-picker',
   ExpoFileSystem: 'file-system',
+  ExpoLinking: 'linking',
   ExpoSecureStore: 'secure-store',
   'NativeModule\\w+Picker': 'date-picker',
   NativeSvgViewModule: 'svg-view',

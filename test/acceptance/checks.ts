@@ -213,7 +213,9 @@ export function acceptanceChecks({ it, expect, backend, open }: Runner) {
       const envelope = await sendEnvelope(b, { participants: [signatory(a), signatory(b)] });
       async function openCommentsOfPageTwo(app: Driver) {
         await app.press(/Contrato\.pdf/);
-        await app.press(/^Page 1 \/ /);
+        await app.see('1 / 2');
+        // A wide window has the tools out already.
+        if ((await app.button('Next page')) === 'absent') await app.press(/^Page 1 \/ /);
         await app.press('Next page');
         await app.see('2 / 2');
         await app.press(/^Comments: \d/);

@@ -63,8 +63,9 @@ it('approves with an autograph drawn by the arrows, and confirms it with Enter',
 });
 
 it('keeps the focus in a dialog, and gives it back at each Escape', async () => {
-  await sendEnvelope(fernando, { title: 'Minutes', participants: [signatory(xochilt)] });
-  const page = await open({ as: fernando, viewport: DESKTOP });
+  const kemper = await signIn(sandbox, 'kemper');
+  await sendEnvelope(kemper, { title: 'Minutes', participants: [signatory(xochilt)] });
+  const page = await open({ as: kemper, viewport: DESKTOP });
   const app = keyboardDriver(page);
   const options = button(page, 'Envelope options');
   await app.press(/Minutes/);

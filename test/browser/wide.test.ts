@@ -36,7 +36,7 @@ it('shows the rail, ten rows, the envelope and its document, and keeps the choic
   }
   await drawnPage(page, 1).waitFor();
   const tenth = await button(page, /Loan 16/).boundingBox();
-  expect.soft(tenth.y + tenth.height).toBeLessThanOrEqual(DESKTOP.height);
+  expect(tenth.y + tenth.height).toBeLessThanOrEqual(DESKTOP.height);
 
   await button(page, 'Open in the viewer').click();
   await page.waitForURL(/document/);
@@ -62,7 +62,7 @@ it('keeps the filter, the scroll, the page, an open sheet and its text through a
   await button(page, /Loan 10/).waitFor();
   await list.evaluate(element => (element.scrollTop = 120));
   await viewerIn(page).getByText('Contrato').first().waitFor();
-  await viewerIn(page).getByRole('document').press('End');
+  await viewerIn(page).getByRole('document', { name: 'Contrato.pdf' }).press('End');
   await button(page, 'Reject').click();
   await field(page, 'Reason').fill('The amount is wrong');
 
@@ -71,7 +71,7 @@ it('keeps the filter, the scroll, the page, an open sheet and its text through a
   expect(await filter.isChecked()).toBe(true);
   expect(await list.evaluate(element => element.scrollTop)).toBeGreaterThan(0);
   await drawnPage(page, 2).waitFor();
-  const pages = viewerIn(page).getByRole('document');
+  const pages = viewerIn(page).getByRole('document', { name: 'Contrato.pdf' });
   expect(await pages.evaluate(element => element.scrollTop)).toBeGreaterThan(100);
 });
 

@@ -5,7 +5,6 @@ export const ENVELOPE_TEXTS = {
     en: `Sent by ${name} · ${date}`,
     es: `Enviado por ${name} · ${date}`,
   }),
-  sentByYou: (date: string) => ({ en: `Sent by you · ${date}`, es: `Enviado por ti · ${date}` }),
   signedCount: (done: number, required: number) => ({
     en: `${done} of ${required} signed`,
     es: `${done} de ${plural(required, 'firma', 'firmas')}`,

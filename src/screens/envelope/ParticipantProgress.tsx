@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { WARNING_MESSAGES } from '@core/messages/warnings';
 import { displayEmail } from '@core/email';
 import { actingOrder, participantsInTurn } from '@core/rules/turn';
 import type { Envelope } from '@core/schemas/envelope';
@@ -15,7 +16,6 @@ import { useFormat, useLocale, useTexts } from '@/contexts/language';
 import { CORRECTION_TEXTS } from '@/lang/correction';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { partText } from '@/lang/participant';
-import { PARTICIPANT_WARNING_TEXTS } from '@/lang/participant-form';
 import { joinWithDots } from '@/lang/texts';
 import { space } from '@/theme';
 import { ParticipantFacts } from './ParticipantFacts';
@@ -28,7 +28,7 @@ interface Props {
 export function ParticipantProgress({ envelope, onCorrect }: Props): ReactNode {
   const t = useTexts(ENVELOPE_TEXTS);
   const { correct, correctNamed } = useTexts(CORRECTION_TEXTS);
-  const warningTexts = useTexts(PARTICIPANT_WARNING_TEXTS);
+  const warningTexts = useTexts(WARNING_MESSAGES);
   const locale = useLocale();
   const { dateTime } = useFormat();
   const user = useAccount();

@@ -60,16 +60,18 @@ it('keeps the filter, the scroll, the page, an open sheet and its text through a
   const list = page.getByTestId('inbox-list');
   await filter.click();
   await button(page, /Loan 10/).waitFor();
-  await list.evaluate(element => (element.scrollTop = 120));
   await viewerIn(page).getByText('Contrato').first().waitFor();
   await viewerIn(page).getByRole('document', { name: 'Contrato.pdf' }).press('End');
   await button(page, 'Reject').click();
   await field(page, 'Reason').fill('The amount is wrong');
+  const scrolled = () => list.evaluate(element => element.scrollTop);
+  await list.evaluate(element => (element.scrollTop = 80));
+  expect(await scrolled()).toBe(80);
 
   await resizeThroughEveryLayout(page);
   expect(await field(page, 'Reason').inputValue()).toBe('The amount is wrong');
   expect(await filter.isChecked()).toBe(true);
-  expect(await list.evaluate(element => element.scrollTop)).toBeGreaterThan(0);
+  expect(await scrolled()).toBeGreaterThan(0);
   await drawnPage(page, 2).waitFor();
   const pages = viewerIn(page).getByRole('document', { name: 'Contrato.pdf' });
   expect(await pages.evaluate(element => element.scrollTop)).toBeGreaterThan(100);

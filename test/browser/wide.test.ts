@@ -21,7 +21,8 @@ const heading = (page, name) => page.getByRole('heading', { name, exact: true })
 
 async function resizeThroughEveryLayout(page) {
   for (const size of [TABLET, PHONE, DESKTOP]) {
-    await page.setViewportSize(size);
+    // At a tablet's height the whole list fits, and has nowhere to be scrolled to.
+    await page.setViewportSize({ ...DESKTOP, width: size.width });
     await page.locator('nav').waitFor({ state: size === DESKTOP ? 'attached' : 'detached' });
     await page.evaluate('new Promise(done => requestAnimationFrame(() => setTimeout(done)))');
   }

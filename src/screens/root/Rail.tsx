@@ -18,6 +18,13 @@ import { paneWidths, space, TOUCH_TARGET } from '@/theme';
 import { tabOf, type StackRoute } from './panes';
 import { RailItem } from './RailItem';
 
+/** By the folder of the first screen over the tabs. Any other belongs to the tab under it. */
+const SECTIONS: Partial<Record<string, string>> = {
+  template: 'template',
+  'bulk-send': 'template',
+  team: 'team',
+};
+
 /** In a wide window, it takes the place of the tab bar and stays beside every screen. */
 export function Rail({ stack }: { stack: StackRoute[] }): ReactNode {
   const t = useTexts(NAVIGATION_TEXTS);
@@ -28,7 +35,7 @@ export function Rail({ stack }: { stack: StackRoute[] }): ReactNode {
   const [firstTeam] = useTeams();
   const team = useCurrentTeam() ?? firstTeam;
   const pushed = stack[1]?.name;
-  const section = /^(template|team)\b/.exec(pushed ?? '')?.[1] ?? tabOf(stack);
+  const section = SECTIONS[pushed?.split('/')[0] ?? ''] ?? tabOf(stack);
   // Each is one step, so that a screen with unsaved work can hold it back.
   const go = (href: Href): void => (pushed ? router.dismissTo(href) : router.navigate(href));
   const startDraft = (): void => router[pushed ? 'replace' : 'navigate'](routes.newDraft);

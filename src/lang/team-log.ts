@@ -11,68 +11,64 @@ function roleIn({ role }: Details): Translated {
   return { en: en.toLowerCase(), es: es.toLowerCase() };
 }
 
-/** Each follows the name of whoever did it. */
 const ACTS: Record<TeamLogType, (details: Details) => Translated> = {
-  founded: () => ({ en: 'created the team', es: 'creó el equipo' }),
+  founded: () => ({ en: 'Created the team', es: 'Creó el equipo' }),
   renamed: ({ name, earlierName }) => ({
-    en: `changed its name from “${earlierName}” to “${name}”`,
-    es: `cambió el nombre de “${earlierName}” a “${name}”`,
+    en: `Changed its name from “${earlierName}” to “${name}”`,
+    es: `Cambió el nombre de “${earlierName}” a “${name}”`,
   }),
   budget_changed: ({ limit }) =>
     limit
       ? {
-          en: `set the monthly budget of records to ${formatNumber(Number(limit))}`,
-          es: `fijó el presupuesto mensual de constancias en ${formatNumber(Number(limit))}`,
+          en: `Set the monthly budget of records to ${formatNumber(Number(limit))}`,
+          es: `Fijó el presupuesto mensual de constancias en ${formatNumber(Number(limit))}`,
         }
-      : { en: 'removed the monthly budget', es: 'quitó el presupuesto mensual' },
-  logo_changed: () => ({ en: 'changed the logo', es: 'cambió el logotipo' }),
-  logo_removed: () => ({ en: 'removed the logo', es: 'quitó el logotipo' }),
+      : { en: 'Removed the monthly budget', es: 'Quitó el presupuesto mensual' },
+  logo_changed: () => ({ en: 'Changed the logo', es: 'Cambió el logotipo' }),
+  logo_removed: () => ({ en: 'Removed the logo', es: 'Quitó el logotipo' }),
   invited: details => ({
-    en: `invited ${details.email} as ${roleIn(details).en}`,
-    es: `invitó a ${details.email} como ${roleIn(details).es}`,
+    en: `Invited ${details.email} as ${roleIn(details).en}`,
+    es: `Invitó a ${details.email} como ${roleIn(details).es}`,
   }),
   invitation_withdrawn: ({ email }) => ({
-    en: `withdrew the invitation to ${email}`,
-    es: `retiró la invitación a ${email}`,
+    en: `Withdrew the invitation to ${email}`,
+    es: `Retiró la invitación a ${email}`,
   }),
-  invitation_declined: () => ({ en: 'declined the invitation', es: 'rechazó la invitación' }),
+  invitation_declined: () => ({ en: 'Declined the invitation', es: 'Rechazó la invitación' }),
   joined: details => ({
-    en: `joined as ${roleIn(details).en}`,
-    es: `se unió como ${roleIn(details).es}`,
+    en: `Joined as ${roleIn(details).en}`,
+    es: `Se unió como ${roleIn(details).es}`,
   }),
   role_changed: details => ({
-    en: `changed the role of ${details.name} to ${roleIn(details).en}`,
-    es: `cambió el rol de ${details.name} a ${roleIn(details).es}`,
+    en: `Changed the role of ${details.name} to ${roleIn(details).en}`,
+    es: `Cambió el rol de ${details.name} a ${roleIn(details).es}`,
   }),
-  removed: ({ name, email }) => ({
-    en: `removed ${name} (${email})`,
-    es: `dio de baja a ${name} (${email})`,
-  }),
-  left: () => ({ en: 'left the team', es: 'salió del equipo' }),
+  removed: ({ name }) => ({ en: `Removed ${name}`, es: `Dio de baja a ${name}` }),
+  left: () => ({ en: 'Left the team', es: 'Salió del equipo' }),
   envelopes_moved: ({ envelopes }) => ({
-    en: `moved ${plural(Number(envelopes), 'envelope', 'envelopes')} to the team`,
-    es: `pasó ${plural(Number(envelopes), 'sobre', 'sobres')} al equipo`,
+    en: `Moved ${plural(Number(envelopes), 'envelope', 'envelopes')} to the team`,
+    es: `Pasó ${plural(Number(envelopes), 'sobre', 'sobres')} al equipo`,
   }),
   token_created: ({ name }) => ({
-    en: `created the API token “${name}”`,
-    es: `creó el token de API “${name}”`,
+    en: `Created the API token “${name}”`,
+    es: `Creó el token de API “${name}”`,
   }),
   token_revoked: ({ name }) => ({
-    en: `revoked the API token “${name}”`,
-    es: `revocó el token de API “${name}”`,
+    en: `Revoked the API token “${name}”`,
+    es: `Revocó el token de API “${name}”`,
   }),
   webhook_created: ({ host }) => ({
-    en: `created a webhook to ${host}`,
-    es: `creó un webhook a ${host}`,
+    en: `Created a webhook to ${host}`,
+    es: `Creó un webhook a ${host}`,
   }),
   webhook_deleted: ({ host }) => ({
-    en: `deleted a webhook to ${host}`,
-    es: `eliminó un webhook a ${host}`,
+    en: `Deleted a webhook to ${host}`,
+    es: `Eliminó un webhook a ${host}`,
   }),
 };
 
 /** For an act that only a newer server knows. */
-const OTHER_ACT: Translated = { en: 'changed the team', es: 'hizo un cambio en el equipo' };
+const OTHER_ACT: Translated = { en: 'Changed the team', es: 'Hizo un cambio en el equipo' };
 
 /** What followed from a removal or a change of role, by the detail that counts it. */
 const RESULTS: Record<string, (count: number, details: Details) => Translated | null> = {
@@ -97,11 +93,13 @@ const RESULTS: Record<string, (count: number, details: Details) => Translated | 
   }),
 };
 
-export function teamLogText({ type, actorName, details }: TeamLogEntry, locale: Locale): string {
-  const act = ACTS[type]?.(details) ?? OTHER_ACT;
-  const results = Object.entries(RESULTS).flatMap(([name, describe]) => {
+export function actText({ type, details }: TeamLogEntry, locale: Locale): string {
+  return (ACTS[type]?.(details) ?? OTHER_ACT)[locale];
+}
+
+export function resultTexts({ details }: TeamLogEntry, locale: Locale): string[] {
+  return Object.entries(RESULTS).flatMap(([name, describe]) => {
     const count = Number(details[name]);
     return (count > 0 && describe(count, details)?.[locale]) || [];
   });
-  return [`${actorName} ${act[locale]}`, ...results].join('. ');
 }

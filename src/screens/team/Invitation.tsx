@@ -32,7 +32,6 @@ export function Invitation({ invitation }: { invitation: TeamInvitation }): Reac
 
   return (
     <Screen
-      heading={teamName}
       footer={
         <>
           <SubmitButton label={t.accept} mutation={joining} onPress={joining.mutate} />

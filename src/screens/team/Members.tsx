@@ -39,8 +39,9 @@ export function Members({ team }: { team: Team }): ReactNode {
   const { current, key } = sheets;
 
   function describe({ userId, email, role }: Member): string {
-    const who = userId === account.id ? t.you : displayEmail(email);
-    return joinWithDots(TEAM_ROLE_NAMES[role][locale], userId ? who : t.notAccepted);
+    const roleName = TEAM_ROLE_NAMES[role][locale];
+    if (!userId) return joinWithDots(roleName, t.notAccepted);
+    return `${joinWithDots(roleName, userId === account.id && t.you)}\n${displayEmail(email)}`;
   }
 
   return (

@@ -28,7 +28,12 @@ export function RemovalSheet({ sheet, teamId: id, member }: Props): ReactNode {
   const goBack = useGoBack();
   const { data: members = [] } = useMembers(id);
   const holdings = useHoldings(id, member.id);
-  const [heirId, setHeirId] = useState(defaultHeirOf(members, member, account.id)?.id);
+  const suggested = defaultHeirOf(members, member, account.id);
+  const [heirId, setHeirId] = useState(suggested?.id);
+  // The suggested heir comes first, so that nobody confirms one who is out of view.
+  const candidates = members
+    .filter(each => each.userId && each.id !== member.id)
+    .sort((a, b) => Number(b === suggested) - Number(a === suggested));
   const isSelf = member.userId === account.id;
   const removal = useTeamWrite(
     write => write('removeMember', { id, memberId: member.id, query: { heirId } }),
@@ -53,7 +58,7 @@ export function RemovalSheet({ sheet, teamId: id, member }: Props): ReactNode {
             <WhatEnds holdings={held} />
             <HeirChoices
               holdings={held}
-              candidates={members.filter(each => each.userId && each.id !== member.id)}
+              candidates={candidates}
               heirId={heirId}
               onChoose={setHeirId}
             />

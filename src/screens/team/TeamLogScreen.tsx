@@ -14,7 +14,7 @@ import { Screen } from '@/components/Screen';
 import { useFormat, useLocale, useTexts } from '@/contexts/language';
 import { ForAdmins } from '@/features/teams/ForAdmins';
 import { TEAM_TEXTS } from '@/lang/team';
-import { teamLogText } from '@/lang/team-log';
+import { actText, resultTexts } from '@/lang/team-log';
 import { joinWithDots } from '@/lang/texts';
 
 const ICONS: Record<TeamLogType, IconName> = {
@@ -59,11 +59,12 @@ function TeamLog({ id }: { id: string }): ReactNode {
                 <Row
                   key={entry.id}
                   icon={ICONS[entry.type]}
-                  title={teamLogText(entry, locale)}
-                  subtitle={joinWithDots(
-                    format.dateTime(entry.createdAt),
+                  title={actText(entry, locale)}
+                  subtitle={[
+                    ...resultTexts(entry, locale),
+                    joinWithDots(entry.actorName, format.dateTime(entry.createdAt)),
                     displayEmail(entry.actorEmail),
-                  )}
+                  ].join('\n')}
                 />
               ))}
           </Card>

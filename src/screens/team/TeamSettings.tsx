@@ -35,7 +35,7 @@ export function TeamSettings({ team }: { team: Team }): ReactNode {
   const isAdmin = mayInTeam('administer', role);
 
   return (
-    <Screen heading={team.name} onRefresh={refreshTeams}>
+    <Screen onRefresh={refreshTeams}>
       <Hero icon="business" tone="primary" title={team.name}>
         <Pill raised tone="primary" icon={ROLE_ICONS[role]} label={TEAM_ROLE_NAMES[role][locale]} />
       </Hero>

@@ -40,14 +40,14 @@ export async function dropToken(): Promise<void> {
   await secureStorage.remove(TOKEN_KEY);
 }
 
-export async function wipeAccount(): Promise<void> {
+export async function wipeAccount({ keepFiles = false } = {}): Promise<void> {
   await Promise.all([
     // First, so that if the app is closed midway its next start finishes the wipe.
     storedOwner.clear(),
     dropToken(),
     wipeCredentials(),
     wipeReads(),
-    wipeDocumentFiles(),
+    keepFiles || wipeDocumentFiles(),
     wipeStore(),
     notices.clear(),
   ]);
@@ -65,8 +65,10 @@ async function wipeEndedSession(tokenHash: string, cause: SessionEndCause): Prom
 whenEndedFromAfar(wipeEndedSession);
 
 export async function saveSession({ token, user }: Session): Promise<void> {
-  if ((await storedOwner.load())?.id === user.id) await dropToken();
-  else await wipeAccount();
+  const owner = await storedOwner.load();
+  if (owner?.id === user.id) await dropToken();
+  // With no earlier owner, a file here was just shared with the app and is on its way to a draft.
+  else await wipeAccount({ keepFiles: !owner });
   await Promise.all([secureStorage.write(TOKEN_KEY, token), storedOwner.save(user)]);
   updateSessionEnd({ cause: null });
   updateRequestContext({ token });

@@ -12,9 +12,14 @@ function localFileOf(blob: File): LocalFile {
   return holdFile({ name: blob.name, size: blob.size, uri: URL.createObjectURL(blob), blob });
 }
 
+/** A frame keeps a drag's events to itself, until the target has been shown over it. */
+export function showDropTarget(isOver: boolean): void {
+  for (const target of targets) target.onHover(isOver && target === targets.at(-1));
+}
+
 function setDepth(next: number): void {
   depth = Math.max(0, next);
-  for (const target of targets) target.onHover(depth > 0 && target === targets.at(-1));
+  showDropTarget(depth > 0);
 }
 
 function onFileDrag(
@@ -29,6 +34,8 @@ function onFileDrag(
   });
 }
 
+// A drag that ends over a frame sends no word of it, and the pointer moves only once it has ended.
+window.addEventListener('pointermove', () => setDepth(0));
 onFileDrag('dragenter', () => setDepth(depth + 1));
 onFileDrag('dragleave', () => setDepth(depth - 1));
 onFileDrag('dragover', (_, transfer) => {

@@ -1,7 +1,7 @@
 import JSZip from 'jszip';
 import { readFile } from 'node:fs/promises';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { button, field, text } from '../support/browser';
+import { button, consoleFaultsOf, field, text } from '../support/browser';
 import { startBrowserSuite } from '../support/browser-suite';
 import { sendEnvelope, sign, signatory, whenSealed } from '../support/envelopes';
 import { signIn } from '../support/people';
@@ -51,6 +51,8 @@ it('downloads all of an envelope, and saves nothing that was cut or cancelled', 
   expect(saved).toEqual(['Arrendamiento 2027.zip']);
   const zip = await JSZip.loadAsync(await readFile(await file.path()), { checkCRC32: true });
   expect(Object.keys(zip.files)).toHaveLength(5);
+  // The browser itself logs the connection that was cut.
+  expect(consoleFaultsOf(page).splice(0)).toEqual([expect.stringContaining('net::ERR_')]);
 });
 
 it('shows a team’s usage, also to a screen reader, and sets its budget', async () => {

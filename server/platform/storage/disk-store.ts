@@ -24,7 +24,10 @@ export function createDiskStore(folder: string): FileStore {
       const path = pathOfKey(folder, key);
       const { size } = await stat(path);
       const handle = await open(path);
-      return { stream: handle.createReadStream({ highWaterMark: CHUNK_BYTES }), sizeBytes: size };
+      // Told the end, a stream takes no whole chunk's memory for a small file, nor reads once more.
+      const end = Math.max(size - 1, 0);
+      const stream = handle.createReadStream({ highWaterMark: CHUNK_BYTES, end });
+      return { stream, sizeBytes: size };
     },
     remove: key => rm(pathOfKey(folder, key), { force: true }),
   };

@@ -7,7 +7,7 @@ import { centralHeader, endRecords, localHeader } from './zip-records';
 /** A file's checksum goes before it, so one that is too large to hold is read twice. */
 export const MAX_HELD_BYTES = 4 * 1024 * 1024;
 /** The next files are read while one is sent, which hides a bucket's round trips. */
-const READ_AHEAD = 4;
+const READ_AHEAD = 2;
 const HEADERS_PER_CHUNK = 256;
 
 type Chunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;

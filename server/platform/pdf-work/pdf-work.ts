@@ -6,10 +6,8 @@ import type { Settings } from '../settings/settings';
 import type { ScratchFile } from '../storage/storage';
 import { createLane } from './lane';
 import type { PdfTasks } from './pdf-worker';
-import { createProcessPool, LOADER_MB, workerEntry } from './process-pool';
+import { createProcessPool, HALF_SHARE_NICENESS, LOADER_MB, workerEntry } from './process-pool';
 import type { Caps } from './watchdog';
-
-const HALF_SHARE_NICENESS = 3;
 
 const CAPS: Record<keyof PdfTasks, Caps> = {
   inspect: { computeMs: 4000, memoryMb: 512 + LOADER_MB },

@@ -1,5 +1,4 @@
 import type { Clock } from '@core/clock';
-import { LacreError } from '@core/errors';
 import type { Authorities } from '@evidence/authorities/authorities';
 import type { SealInput } from '@evidence/package/seal-input';
 import { signLayoutOnce } from '@evidence/package/seal-once';
@@ -12,6 +11,7 @@ import type { Seals } from '../seals/seals';
 import type { Settings } from '../settings/settings';
 import { withScratchPath } from '../storage/scratch';
 import type { ScratchFile, Storage, StoredFile } from '../storage/storage';
+import { withCheckedCopy, type StoredOriginal } from './checked-copy';
 import { createLane } from './lane';
 import { createProcessPool, LOADER_MB, workerEntry } from './process-pool';
 import type { Layout, SealPaths, SealTasks } from './seal-worker';
@@ -33,7 +33,7 @@ interface SealedFiles<File> {
 export interface Sealer {
   /** Checks the stored original's hash, seals it and stores both results. */
   seal(
-    original: Pick<StoredFile, 'key' | 'sha256'>,
+    original: StoredOriginal,
     input: Omit<SealInput, 'original'>,
     ledger: Ledger,
   ): Promise<SealedFiles<StoredFile>>;
@@ -88,19 +88,15 @@ export function createSealer({
   }
 
   return {
-    async seal({ key, sha256 }, input, ledger) {
-      const { stream } = await storage.open(key);
-      const sealCopy = (copy: ScratchFile): ReturnType<Sealer['seal']> => {
-        if (copy.sha256 !== sha256) throw new LacreError('hash_mismatch');
-        return withScratchPath(settings, signed =>
+    seal: (original, input, ledger) =>
+      withCheckedCopy(storage, original, copy =>
+        withScratchPath(settings, signed =>
           withScratchPath(settings, evidence => {
             const paths = { original: copy.path, signed, evidence };
             return sealing.run(copy.sizeBytes, () => makeFiles(paths, input, ledger)).then(store);
           }),
-        );
-      };
-      return storage.receive(stream, sealCopy).finally(() => stream.destroy());
-    },
+        ),
+      ),
 
     close: pool.close,
   };

@@ -46,8 +46,8 @@ export const routes = {
   fillTemplate: (id: string): Href => `${templatePath(id)}/use`,
   templatePreview: (id: string): Href => `${templatePath(id)}/preview`,
   sendToMany: (templateId: string): Href => `${templatePath(templateId)}/send`,
-  templateDocument: (templateId: string, documentId: string): Href =>
-    `${templatePath(templateId)}/document/${encodeURIComponent(documentId)}`,
+  templateDocument: (id: string, documentId: string, page?: number): Href =>
+    `${templatePath(id)}/document/${encodeURIComponent(documentId)}${page ? `?page=${page}` : ''}`,
   bulkSend: (id: string): Href => `/bulk-send/${encodeURIComponent(id)}`,
   bulkSendRow: (id: string, row: number): Href => `/bulk-send/${encodeURIComponent(id)}/row/${row}`,
   bulkSendInbox: ({ id, teamId }: { id: string; teamId: string | null }): Href => ({

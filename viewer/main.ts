@@ -92,4 +92,11 @@ listenToApp(message => {
       return shown?.boxTool.obey(message);
   }
 });
+addEventListener('dragover', event => {
+  if (!event.dataTransfer?.types.includes('Files')) return;
+  // They are the app's to take: dropped here, the browser would open them.
+  event.preventDefault();
+  event.dataTransfer.dropEffect = 'none';
+  tellApp({ type: 'files-over' });
+});
 tellApp({ type: 'ready' });

@@ -104,6 +104,8 @@ export const ViewerMessage = v.variant('type', [
   /** Something in the document could not be drawn. */
   v.object({ type: v.literal('incomplete') }),
   v.object({ type: v.literal('failed') }),
+  /** Files are being dragged over the pages. */
+  v.object({ type: v.literal('files-over') }),
   BoxEvent,
 ]);
 export type ViewerMessage = v.InferOutput<typeof ViewerMessage>;

@@ -10,6 +10,7 @@ import { TextButton } from '@/components/TextButton';
 import { useSheets } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
+import { showDropTarget } from '@/device/file-drop';
 import { ViewerFrame } from '@/device/viewer-frame';
 import type { ViewerEvent, ViewerFrameProps } from '@/device/viewer-frame-props';
 import { COMMON_TEXTS } from '@/lang/common';
@@ -58,6 +59,8 @@ export function PdfView(props: PdfViewProps): ReactNode {
         return setFindings(event);
       case 'link':
         return link.current === null ? link.open(event.address) : undefined;
+      case 'files-over':
+        return showDropTarget(true);
       case 'incomplete':
         return setIsIncomplete(true);
       case 'failed':

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { FORM_FACTOR } from '@/device/form-factor';
 import { breakpoints } from '@/theme';
 
@@ -10,7 +10,8 @@ export function useLayout(): Layout {
   const { width } = useWindowDimensions();
   // A phone on its side is wide enough for two panes, and too low for them.
   if (FORM_FACTOR === 'phone' || width < breakpoints.split) return 'column';
-  return width < breakpoints.rail ? 'split' : 'rail';
+  // An iPad keeps the system's tabs, which lay themselves out for its width.
+  return width < breakpoints.rail || Platform.OS === 'ios' ? 'split' : 'rail';
 }
 
 export const PaneWidth = createContext<number | null>(null);

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { EventType, FeedEvent } from '@core/schemas/event';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -43,7 +43,8 @@ export const EventRow = memo(function EventRow({ event, unread }: Props): ReactN
   const styles = useStyles();
   const colors = useColors();
   const format = useFormat();
-  const { open } = useOpenBeside();
+  const { openId, open } = useOpenBeside();
+  const isOpen = event.envelopeId === openId;
   const sentence = eventText(event, useAccount().id, useLocale());
   const [icon, tone] = event.yourTurn ? YOUR_TURN : (MARKS[event.type] ?? OTHER);
 
@@ -53,6 +54,7 @@ export const EventRow = memo(function EventRow({ event, unread }: Props): ReactN
       onPress={() => open(routes.envelope(event.envelopeId))}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
+      {isOpen && <View style={styles.open} />}
       <View style={[styles.mark, { backgroundColor: tint(colors[tone]) }]}>
         <Icon name={icon} size={20} tone={tone} />
       </View>
@@ -86,11 +88,16 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.card,
   },
   pressed: { backgroundColor: colors.pressed },
+  open: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: radius.card,
+    backgroundColor: tint(colors.primary),
+  },
   mark: {
-    padding: space.sm + 2,
     borderRadius: radius.full,
     width: 40,
     height: 40,
+    alignItems: 'center',
     justifyContent: 'center',
   },
   words: { flex: 1, gap: 2 },

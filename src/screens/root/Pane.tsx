@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, Platform, View, type ViewStyle } from 'react-native';
 import { PaneWidth } from '@/contexts/layout';
 import { makeStyles } from '@/contexts/theme';
 import { keyboardPart, takeFocus } from '@/device/keyboard';
@@ -17,6 +17,11 @@ export function Pane({ width, isList, isOnTop, children }: Props): ReactNode {
   const view = useRef<View>(null);
   const isCovered = !isList && !isOnTop;
 
+  // Or the keyboard would stay up, and type into a field that cannot be seen.
+  useLayoutEffect(() => {
+    if (!isOnTop && Platform.OS !== 'web') Keyboard.dismiss();
+  }, [isOnTop]);
+
   useEffect(() => {
     if (isOnTop) takeFocus(view.current);
   }, [isOnTop]);
@@ -27,7 +32,7 @@ export function Pane({ width, isList, isOnTop, children }: Props): ReactNode {
       {...keyboardPart('pane')}
       aria-hidden={isCovered}
       collapsable={false}
-      style={[isList ? [styles.list, { width }] : styles.fill, isCovered && styles.covered]}
+      style={isOnTop && !isList ? styles.top : [isList ? styles.list : styles.covered, { width }]}
     >
       <PaneWidth value={width}>{children}</PaneWidth>
     </View>
@@ -35,11 +40,12 @@ export function Pane({ width, isList, isOnTop, children }: Props): ReactNode {
 }
 
 const useStyles = makeStyles(colors => ({
-  fill: { flex: 1 },
+  top: { flex: 1, backgroundColor: colors.screen },
   list: { borderRightWidth: 1, borderRightColor: colors.hairline },
   covered: Platform.select<ViewStyle>({
     web: { display: 'none' },
-    // A native view that is not displayed is destroyed, and its scroll position with it.
-    default: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+    // It lies under the top one. A native view that is not displayed loses its scroll position,
+    // and glass stops drawing under an opacity.
+    default: { position: 'absolute', top: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   }),
 }));

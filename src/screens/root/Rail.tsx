@@ -15,15 +15,8 @@ import { INBOX_TEXTS } from '@/lang/inbox';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
 import { routes } from '@/routes';
 import { paneWidths, space, TOUCH_TARGET } from '@/theme';
-import { tabOf, type StackRoute } from './panes';
+import { sectionOf, type StackRoute } from './panes';
 import { RailItem } from './RailItem';
-
-/** By the folder of the first screen over the tabs. Any other belongs to the tab under it. */
-const SECTIONS: Partial<Record<string, string>> = {
-  template: 'template',
-  'bulk-send': 'template',
-  team: 'team',
-};
 
 /** In a wide window, it takes the place of the tab bar and stays beside every screen. */
 export function Rail({ stack }: { stack: StackRoute[] }): ReactNode {
@@ -34,8 +27,8 @@ export function Rail({ stack }: { stack: StackRoute[] }): ReactNode {
   const unread = useUnreadCount();
   const [firstTeam] = useTeams();
   const team = useCurrentTeam() ?? firstTeam;
-  const pushed = stack[1]?.name;
-  const section = SECTIONS[pushed?.split('/')[0] ?? ''] ?? tabOf(stack);
+  const pushed = stack.length > 1;
+  const section = sectionOf(stack);
   // Each is one step, so that a screen with unsaved work can hold it back.
   const go = (href: Href): void => (pushed ? router.dismissTo(href) : router.navigate(href));
   const startDraft = (): void => router[pushed ? 'replace' : 'navigate'](routes.newDraft);

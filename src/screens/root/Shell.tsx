@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { clamp } from '@viewer/layout';
 import { useSession } from '@/contexts/account';
 import { useLayout } from '@/contexts/layout';
-import { OpenBeside } from '@/contexts/open-beside';
+import { ListInView, OpenBeside } from '@/contexts/open-beside';
 import { useColors } from '@/contexts/theme';
 import { paneWidths } from '@/theme';
 import { NothingOpen } from './NothingOpen';
@@ -33,23 +33,25 @@ export function Shell({ stack, screens }: Props): ReactNode {
 
   return (
     <OpenBeside value={selection?.openId ?? null}>
-      <View style={[styles.shell, { backgroundColor }]}>
-        {layout === 'rail' && <Rail stack={stack} />}
-        {stack.map(({ key }, index) => {
-          const isList = selection !== null && index === 0;
-          return (
-            <Pane
-              key={key}
-              width={isList ? listWidth : room - listWidth}
-              isList={isList}
-              isOnTop={index === stack.length - 1}
-            >
-              {screens[key]?.render()}
-            </Pane>
-          );
-        })}
-        {selection?.openId === null && <NothingOpen />}
-      </View>
+      <ListInView value={selection?.tab ?? null}>
+        <View style={[styles.shell, { backgroundColor }]}>
+          {layout === 'rail' && <Rail stack={stack} />}
+          {stack.map(({ key }, index) => {
+            const isList = selection !== null && index === 0;
+            return (
+              <Pane
+                key={key}
+                width={isList ? listWidth : room - listWidth}
+                isList={isList}
+                isOnTop={index === stack.length - 1}
+              >
+                {screens[key]?.render()}
+              </Pane>
+            );
+          })}
+          {selection?.openId === null && <NothingOpen />}
+        </View>
+      </ListInView>
     </OpenBeside>
   );
 }

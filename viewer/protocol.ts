@@ -106,6 +106,8 @@ export const ViewerMessage = v.variant('type', [
   v.object({ type: v.literal('failed') }),
   /** Files are being dragged over the pages. */
   v.object({ type: v.literal('files-over') }),
+  /** The key was struck while the pages had the focus. */
+  v.object({ type: v.literal('escape') }),
   BoxEvent,
 ]);
 export type ViewerMessage = v.InferOutput<typeof ViewerMessage>;

@@ -1,3 +1,4 @@
+import { tellApp } from './bridge';
 import { clamp } from './layout';
 import { MIN_ZOOM } from './protocol';
 import type { Viewport } from './viewport';
@@ -7,6 +8,7 @@ const MAX_WHEEL_TURN = 25;
 
 function actionFor(event: KeyboardEvent, viewport: Viewport): (() => void) | undefined {
   if (event.altKey) return undefined;
+  if (event.key === 'Escape' && !event.repeat) return () => tellApp({ type: 'escape' });
   if (event.key === '+' || event.key === '=') return () => viewport.stepZoom('in');
   if (event.key === '-') return () => viewport.stepZoom('out');
   if (event.key === '0') return () => viewport.zoomTo(MIN_ZOOM);

@@ -18,3 +18,4 @@ export const takeFocus: (view: View | null) => void = () => undefined;
 export const returnFocus = (): void => undefined;
 export const obeyKeyboard = (): (() => void) => () => undefined;
 export const onEscape: (close: () => void) => () => void = () => () => undefined;
+export const pressEscape = (): void => undefined;

@@ -49,16 +49,18 @@ function rememberFocus({ target }: FocusEvent): void {
   lastFocusOnScreen = target;
 }
 
-/** Enter in a field, or anywhere in a dialog but on a control, presses the footer's main button. */
+/** Enter in a field presses the footer's main button. Elsewhere in a dialog it only goes there. */
 function submit(event: KeyboardEvent, target: HTMLElement): void {
-  const form =
-    target.closest(selectorOf('sheet')) ??
-    (target.matches('input') ? target.closest('main') : null);
+  const isField = target.matches('input');
+  const form = target.closest(selectorOf('sheet')) ?? (isField ? target.closest('main') : null);
   const main = form?.querySelector<HTMLElement>(
     `${selectorOf('footer')} ${selectorOf('main-button')}`,
   );
   // A field that has its own use for Enter says so only after this listener.
-  setTimeout(() => event.defaultPrevented || main?.click());
+  if (isField) return void setTimeout(() => event.defaultPrevented || main?.click());
+  // An Enter struck twice must not answer the question that it has just opened.
+  event.preventDefault();
+  main?.focus();
 }
 
 function obeyKey(event: KeyboardEvent): void {
@@ -70,7 +72,7 @@ function obeyKey(event: KeyboardEvent): void {
     if (!repeat) target.click();
   }
   if (key !== 'Enter' || target.matches('textarea')) return;
-  // A key that is held must not answer the question that it has just opened.
+  // A key that is held would press whatever takes the focus next.
   if (repeat) {
     event.preventDefault();
     event.stopPropagation();
@@ -94,4 +96,9 @@ export function onEscape(close: () => void): () => void {
   }
   document.addEventListener('keydown', listen, true);
   return () => document.removeEventListener('keydown', listen, true);
+}
+
+/** For an Escape struck in the viewer's frame, whose keys never reach this page. */
+export function pressEscape(): void {
+  document.dispatchEvent(new KeyboardEvent('keydown', { key: 'Escape' }));
 }

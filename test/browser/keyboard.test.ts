@@ -5,7 +5,7 @@ import { button, DESKTOP } from '@test/support/browser';
 import { startBrowserSuite } from '@test/support/browser-suite';
 import { fileOf, reviewer, sendEnvelope, signatory } from '@test/support/envelopes';
 import { signIn } from '@test/support/people';
-import { drawnPage } from '@test/support/viewer-screen';
+import { documentPath, drawnPage, viewerIn } from '@test/support/viewer-screen';
 import { readFileSync } from 'node:fs';
 
 const { sandbox, open } = await startBrowserSuite();
@@ -48,7 +48,7 @@ it('sends, signs and verifies by keyboard alone', async () => {
   await app.see(/^Valid$/);
 });
 
-it('approves with an autograph drawn by the arrows, and confirms it with Enter', async () => {
+it('approves with an autograph drawn by the arrows, which an Enter struck twice does not confirm', async () => {
   const participants = [signatory(fernando), reviewer(xochilt)];
   const { id } = await sendEnvelope(fernando, { participants });
   const page = await open({ as: xochilt, viewport: DESKTOP, path: `/envelope/${id}/approve` });
@@ -56,6 +56,10 @@ it('approves with an autograph drawn by the arrows, and confirms it with Enter',
   await app.drawAutograph();
   await app.press('Approve');
   await page.locator('[data-part=sheet]:focus').waitFor();
+  await page.keyboard.press('Enter');
+  expect(await hasFocus(button(page, 'Confirm'))).toBe(true);
+  expect((await xochilt.api('getEnvelope', { id })).signatures).toEqual([]);
+  expect(await button(page, 'Confirm').isEnabled()).toBe(true);
   await page.keyboard.press('Enter');
   await app.seeStep(`${xochilt.name} (you)`, 'Finished');
   const { signatures } = await xochilt.api('getEnvelope', { id });
@@ -84,4 +88,13 @@ it('keeps the focus in a dialog, and gives it back at each Escape', async () => 
   await page.keyboard.press('Escape');
   await page.waitForURL('/');
   await expect.poll(() => hasFocus(button(page, /Minutes/)), POLL).toBe(true);
+});
+
+it('leaves the viewer at an Escape struck on its pages', async () => {
+  const { id, documents } = await sendEnvelope(fernando, { participants: [signatory(fernando)] });
+  const page = await open({ as: fernando, viewport: DESKTOP, path: documentPath(documents[0]) });
+  await drawnPage(page, 1).waitFor();
+  await viewerIn(page).getByRole('document', { name: 'Contrato.pdf' }).focus();
+  await page.keyboard.press('Escape');
+  await page.waitForURL(`/envelope/${id}`);
 });

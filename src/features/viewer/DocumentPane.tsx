@@ -11,6 +11,7 @@ import { joinWithDots } from '@/lang/texts';
 import { routes } from '@/routes';
 import { DocumentPages } from './DocumentPages';
 import { PagesPane } from './PagesPane';
+import { StepTools } from './StepTools';
 import { Tool } from './Tool';
 import { useMarkBoxes } from './use-mark-boxes';
 import { useViewer } from './use-viewer';
@@ -27,7 +28,6 @@ export function DocumentPane({ envelope, document, onChoose }: Props): ReactNode
   const { documents } = envelope;
   const { fileName, signedStorageKey } = document;
   const index = documents.indexOf(document);
-  const [previous, next] = [documents[index - 1], documents[index + 1]];
   const hasOthers = documents.length > 1;
 
   return (
@@ -37,22 +37,11 @@ export function DocumentPane({ envelope, document, onChoose }: Props): ReactNode
       tools={
         <>
           {hasOthers && (
-            <>
-              <Tool
-                icon="chevron-back"
-                label={t.previousDocument}
-                repeatable
-                disabled={!previous}
-                onPress={() => previous && onChoose(previous.id)}
-              />
-              <Tool
-                icon="chevron-forward"
-                label={t.nextDocument}
-                repeatable
-                disabled={!next}
-                onPress={() => next && onChoose(next.id)}
-              />
-            </>
+            <StepTools
+              previous={{ label: t.previousDocument, to: documents[index - 1]?.id }}
+              next={{ label: t.nextDocument, to: documents[index + 1]?.id }}
+              onStep={onChoose}
+            />
           )}
           <Tool
             icon="expand-outline"

@@ -11,6 +11,7 @@ import { useSheets } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
 import { showDropTarget } from '@/device/file-drop';
+import { pressEscape } from '@/device/keyboard';
 import { ViewerFrame } from '@/device/viewer-frame';
 import type { ViewerEvent, ViewerFrameProps } from '@/device/viewer-frame-props';
 import { COMMON_TEXTS } from '@/lang/common';
@@ -63,6 +64,8 @@ export function PdfView(props: PdfViewProps): ReactNode {
         return showDropTarget(true);
       case 'incomplete':
         return setIsIncomplete(true);
+      case 'escape':
+        return pressEscape();
       case 'failed':
         setPosition(null);
         return setHasFailed(true);

@@ -19,7 +19,11 @@ export interface Viewer {
 }
 
 /** Opens at the page that a link asks for, or else where the reader left off. */
-export function useViewer(documentId: string, linkedPage: number | undefined): Viewer {
+export function useViewer(
+  documentId: string,
+  linkedPage: number | undefined,
+  isCovered = false,
+): Viewer {
   const dispatch = useAppDispatch();
   const lastPage = useAppSelector(state => state.readingPlaces[documentId]);
   const frameRef = useRef<ViewerFrameHandle>(null);
@@ -34,7 +38,7 @@ export function useViewer(documentId: string, linkedPage: number | undefined): V
   }
 
   // This is also what marks a document as opened, so the page must be drawn and in sight.
-  const seenPage = useIsSeen() ? position?.page : undefined;
+  const seenPage = useIsSeen() && !isCovered ? position?.page : undefined;
   useEffect(() => {
     if (seenPage !== undefined) dispatch(pageRead({ documentId, page: seenPage }));
   }, [dispatch, documentId, seenPage]);

@@ -41,10 +41,12 @@ export function Reader({ envelope, document, copy, linkedPage, exits }: Props): 
   const t = useTexts(DOCUMENT_TEXTS);
   const { comments } = useTexts(COMMENT_TEXTS);
   const findTexts = useTexts(FIND_TEXTS);
-  const viewer = useViewer(document.id, linkedPage);
   const sharing = useShareDocument(envelope, document);
   const hasDraft = useAppSelector(state => document.id in state.commentDrafts);
   const panel = useCommentsPanel(hasDraft || linkedPage !== undefined);
+  const side = panel.place?.side;
+  const showsPages = side !== 'over';
+  const viewer = useViewer(document.id, linkedPage, !showsPages);
   const [wantsFind, setWantsFind] = useState(false);
   const marks = useMarkBoxes(envelope, document.id, envelope.marks);
   // The signed copy has the signatures themselves.
@@ -54,8 +56,6 @@ export function Reader({ envelope, document, copy, linkedPage, exits }: Props): 
   const { position } = viewer;
   const { documents } = envelope;
   const { fileName, commentCount } = document;
-  const side = panel.place?.side;
-  const showsPages = side !== 'over';
   const showsBar = side === undefined || side === 'beside';
   const isFinding = wantsFind && showsBar && position !== null;
 

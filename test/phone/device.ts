@@ -9,6 +9,7 @@ export function newDevice() {
   for (const folder of ['document', 'cache']) mkdirSync(path.join(disk, folder));
   return {
     disk,
+    size: { width: 390, height: 844 },
     keychain: new Map<string, string>(),
     storage: new Map<string, string>(),
     /** Aborted in airplane mode. */

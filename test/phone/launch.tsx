@@ -35,7 +35,7 @@ function start(device: Device, path: string) {
   const stopTimers = ownTimers();
   globalThis.device = device;
   // Jest's own screen is a tablet's.
-  const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  const size = { ...device.size, scale: 3, fontScale: 1 };
   require('react-native').Dimensions.set({ window: size, screen: size });
   // Expo installs its native fetch as it loads. Node's takes that place.
   require('expo');
@@ -76,10 +76,10 @@ function start(device: Device, path: string) {
 export async function launchApp({
   as,
   path = '/',
-  incoming = [],
-}: { as?: Person; path?: string; incoming?: object[] } = {}) {
+  ...contents
+}: { as?: Person; path?: string } & Partial<Device> = {}) {
   process.env.EXPO_PUBLIC_SERVER_URL = (await backend()).sandbox.url;
-  const device = { ...newDevice(), incoming };
+  const device = { ...newDevice(), ...contents };
   disks.add(device.disk);
   if (as) {
     device.keychain.set('lacre.v1.token', as.token);

@@ -44,6 +44,8 @@ it('says who asks for what, and grants nothing', async () => {
     participantId: envelope.participants[0].id,
     senderName: 'Creator',
     senderEmail: creator.email,
+    teamName: null,
+    teamLogoUrl: null,
     title: 'Lease',
     role: 'signatory',
     method: 'efirma',

@@ -99,7 +99,7 @@ it('puts a late upload at the position that it asks for', async () => {
 
 describe('a field that a call does not have is refused by name', async () => {
   const { id } = await draft(creator);
-  const params = { id, participantId: id, token: 'abc' };
+  const params = { id, participantId: id, memberId: id, documentId: id, row: 2, token: 'abc' };
 
   async function expectRefused(name, input) {
     const response = await creator.request(name, { ...params, ...input });

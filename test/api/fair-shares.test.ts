@@ -1,6 +1,7 @@
 import { MAX_DOCUMENTS, MAX_PACKAGE_BYTES, MAX_PDF_BYTES } from '@core/limits';
 import { onCluster } from '@test/support/cluster-data';
 import { approve, observer, reviewer, signatory } from '@test/support/envelopes';
+import { intercept } from '@test/support/intercept';
 import { FILE_PART, openUpload } from '@test/support/open-upload';
 import { eventually } from '@test/support/platform';
 import { addReceiver } from '@test/support/receiver';
@@ -102,7 +103,9 @@ it('delivers other accounts’ webhooks while one account’s hang', async () =>
   });
   const waiting = await draft(bystander, [signatory(bystander)]);
   const [{ id }] = (await send(stuck, [signatory(stuck)])).documents;
-  await Promise.all(many(80, () => stuck.api('postComment', { id, body: { page: 1, body: '?' } })));
+  const comment = () => stuck.api('postComment', { id, body: { page: 1, body: '?' } });
+  // Only a few more than its share: all this must be over before the first delivery times out.
+  await Promise.all(many(16 * SERVERS + 4, comment));
   await eventually(() => expect(hanging.types.length).toBeGreaterThanOrEqual(16 * SERVERS));
 
   await Promise.all([working.nextDelivery(), bystander.api('sendEnvelope', waiting)]);
@@ -162,8 +165,8 @@ describe('uploads in flight', () => {
     const usedKey = { 'idempotency-key': 'used' };
     await stranger.api('updateMe', { body: { fullName: 'Stranger' } }, usedKey);
     const headers = { authorization: `Bearer ${stranger.token}`, ...usedKey };
-    const holdRoom = vi.spyOn(office.services.storage, 'holdRoom');
-    onTestFinished(() => holdRoom.mockRestore());
+    const holdRoom = vi.fn(proceed => proceed());
+    intercept(office, 'storage', 'holdRoom', holdRoom);
 
     await holdOpen(SERVERS, '/documents', MAX_PDF_BYTES, headers, '-').sent;
     const { answers } = holdOpen(SERVERS, '/documents', MAX_PDF_BYTES, headers, start);

@@ -1,10 +1,15 @@
-import { startServer } from '@server/start-server';
+import { startServer, type RunningServer } from '@server/start-server';
 import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream';
 import { onCluster, placeData } from './cluster-data';
+
+const members = new WeakMap<RunningServer, RunningServer[]>();
+
+/** Those that may take a call or a job: on the cluster, both. */
+export const serversBehind = (server: RunningServer) => members.get(server) ?? [server];
 
 /** Two servers that share only the database and the bucket, taking calls strictly in turn. */
 const startTwoServers: typeof startServer = async (given, options) => {
@@ -29,7 +34,7 @@ const startTwoServers: typeof startServer = async (given, options) => {
   const servers = await Promise.all(
     ['a', 'b'].map(name => startServer({ ...shared, dataDir: join(given.dataDir, name) }, options)),
   );
-  return {
+  const pair: RunningServer = {
     url: `http://127.0.0.1:${port}`,
     services: servers[0]!.services,
     runDueJobs: async () => void (await Promise.all(servers.map(server => server.runDueJobs()))),
@@ -38,6 +43,8 @@ const startTwoServers: typeof startServer = async (given, options) => {
       balancer.close().closeAllConnections();
     },
   };
+  members.set(pair, servers);
+  return pair;
 };
 
 export const startTestServer = onCluster ? startTwoServers : startServer;

@@ -11,6 +11,7 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, onTestFinished } from 'vitest';
+import { freePorts } from '../../scripts/cluster/daemon';
 
 export const XOCHILT = {
   taxId: 'CACX7605101P8',
@@ -69,12 +70,9 @@ export async function answering(
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
 
-/** A loopback address that was just given up, so that nothing listens there. */
+/** A loopback address where nothing listens. */
 export async function unusedUrl() {
-  const server = createServer();
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
+  const [port] = await freePorts(1);
   return `http://127.0.0.1:${port}`;
 }
 

@@ -118,6 +118,14 @@ export const BULK_SEND_TEXTS = {
     en: `This includes ${rows(count)} repeated or already sent.`,
     es: `Incluye ${plural(count, 'fila repetida o ya enviada', 'filas repetidas o ya enviadas')}.`,
   }),
+  templateChanged: {
+    en: 'The template has changed, and these rows would go without the change. To include it, choose the spreadsheet again.',
+    es: 'La plantilla cambió y estas filas saldrían sin el cambio. Para incluirlo, elige de nuevo la hoja de cálculo.',
+  },
+  templateGone: {
+    en: 'The template is no longer available. These rows would go as they were checked.',
+    es: 'La plantilla ya no está disponible. Estas filas saldrían tal como se revisaron.',
+  },
 
   sentOf: (sent: number, total: number) => ({
     en: `${formatNumber(sent)} of ${formatNumber(total)} sent`,

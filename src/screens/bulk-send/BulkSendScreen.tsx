@@ -9,7 +9,7 @@ import { SheetReview } from './SheetReview';
 import { StartSheet } from './StartSheet';
 
 type Question =
-  { kind: 'start'; batch: BulkSend; skipRepeated: boolean } | { kind: 'discard'; batch: BulkSend };
+  { kind: 'start'; batch: BulkSend; skipRepeated?: boolean } | { kind: 'discard'; batch: BulkSend };
 
 export function BulkSendScreen({ id }: { id: string }): ReactNode {
   const query = useBulkSend(id);
@@ -31,7 +31,12 @@ export function BulkSendScreen({ id }: { id: string }): ReactNode {
               onDiscard={onDiscard}
             />
           ) : (
-            <SendingProgress batch={batch} onRefresh={query.refetch} onDiscard={onDiscard} />
+            <SendingProgress
+              batch={batch}
+              onRefresh={query.refetch}
+              onResume={() => sheets.open({ kind: 'start', batch })}
+              onDiscard={onDiscard}
+            />
           );
         }}
       </QueryScreen>

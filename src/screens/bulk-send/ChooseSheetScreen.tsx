@@ -57,7 +57,7 @@ function ChooseSheet({ template }: { template: Template }): ReactNode {
         <SampleSheetRow {...{ templateId, templateName }} />
       </Card>
       <EmptyState icon="grid" title={t.oneRowEach} message={t.oneRowEachHelp} />
-      <DropTarget label={t.drop} active={!upload.isChecking} onFiles={upload.take} />
+      <DropTarget label={t.drop} active={online && !upload.isChecking} onFiles={upload.take} />
     </Screen>
   );
 }

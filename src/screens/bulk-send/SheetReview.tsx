@@ -23,6 +23,7 @@ import { TEMPLATE_TEXTS } from '@/lang/templates';
 import { joinWithDots } from '@/lang/texts';
 import { envelopesOf } from './envelope-count';
 import { Findings } from './Findings';
+import { OutdatedNotice } from './OutdatedNotice';
 import { RowChooser } from './RowChooser';
 import { SampleSheetRow } from './SampleSheetRow';
 import { TemplateRow } from './TemplateRow';
@@ -106,6 +107,7 @@ export function SheetReview({ batch, isAsking, onSend, onDiscard }: Props): Reac
         />
         {batch.rowCount === 0 && <SampleSheetRow {...batch} />}
       </Card>
+      <OutdatedNotice batch={batch} />
       <Findings
         tone="bad"
         title={t.rowsToFix(problemRowCount)}

@@ -18,11 +18,13 @@ import { EDITOR_TEXTS } from '@/lang/editor';
 import { TEMPLATE_TEXTS } from '@/lang/templates';
 import { joinWithDots } from '@/lang/texts';
 import { envelopesOf } from './envelope-count';
+import { OutdatedNotice } from './OutdatedNotice';
 
 interface Props {
   sheet: SheetControl;
   batch: BulkSend;
-  skipRepeated: boolean;
+  /** Missing for the rest of a batch, which goes on as it began. */
+  skipRepeated?: boolean;
 }
 
 export function StartSheet({ sheet, batch, skipRepeated }: Props): ReactNode {
@@ -54,6 +56,7 @@ export function StartSheet({ sheet, batch, skipRepeated }: Props): ReactNode {
       error={starting.error}
       onConfirm={starting.mutate}
     >
+      <OutdatedNotice batch={batch} />
       {!skipRepeated && repeatedCount > 0 && (
         <Notice tone="waiting" message={t.repeatsGoToo(repeatedCount)} />
       )}

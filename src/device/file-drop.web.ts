@@ -53,7 +53,7 @@ onFileDrag('drop', event => {
 });
 
 export function acceptDrops(target: FileDropTarget): () => void {
-  targets = target.yields ? [target, ...targets] : [...targets, target];
+  targets = [...targets, target];
   return () => {
     targets = targets.filter(other => other !== target);
     target.onHover(false);

@@ -4,6 +4,7 @@ export const FILE_TEXTS = {
   dropToSend: { en: 'Drop PDFs to start an envelope', es: 'Suelta los PDF para crear un sobre' },
   dropToAdd: { en: 'Drop PDFs to add them', es: 'Suelta los PDF para agregarlos' },
   showsHere: { en: 'Your documents will show here', es: 'Aquí verás tus documentos' },
+  browse: { en: 'Browse for PDFs', es: 'Elegir los PDF' },
   dropToVerify: { en: 'Drop a signed file to verify it', es: 'Suelta el archivo para verificarlo' },
   dropCredential: {
     en: 'Drop your e.firma’s files. They stay on this device',

@@ -5,21 +5,52 @@ import { startBrowserSuite } from '../support/browser-suite';
 import { dropFiles } from '../support/drop';
 import { download, fileOf, sendEnvelope, sign, signatory, whenSealed } from '../support/envelopes';
 import { signIn } from '../support/people';
+import { drawnPage } from '../support/viewer-screen';
 
 const { sandbox, open } = await startBrowserSuite();
 const viewport = { width: 1440, height: 900 };
 
-it('starts an envelope from PDFs dropped on the Inbox, and adds those dropped on it', async () => {
+it('starts an envelope from PDFs dropped on the Inbox, and adds those dropped on its pages', async () => {
   const sender = await signIn(sandbox);
   const page = await open({ as: sender, viewport });
   await button(page, 'Create envelope').waitFor();
   await dropFiles(page, 'to start an envelope', await fileOf('Pagaré.pdf'), await fileOf('B.pdf'));
   await page.getByRole('button', { name: 'B.pdf 2 pages' }).waitFor();
+  await drawnPage(page, 1).waitFor();
   await dropFiles(page, 'to add them', await fileOf('C.pdf'));
 
   const stored = async () => (await sender.api('listEnvelopes')).items;
   const documents = ['Pagaré.pdf', 'B.pdf', 'C.pdf'].map(fileName => ({ fileName }));
   await expect.poll(stored, { timeout: 45_000 }).toMatchObject([{ title: 'Pagaré', documents }]);
+});
+
+it('titles an envelope after whichever file is first, until a title is typed', async () => {
+  const sender = await signIn(sandbox);
+  const page = await open({ as: sender, path: '/draft/new' });
+  const stored = async () => (await sender.api('listEnvelopes')).items;
+  async function expectDraft(title, names) {
+    const documents = [...names].map(name => ({ fileName: `${name}.pdf` }));
+    await expect.poll(stored, { timeout: 45_000 }).toMatchObject([{ title, documents }]);
+    await text(page, 'Draft saved').waitFor();
+    expect(await field(page, 'Title').inputValue()).toBe(title);
+  }
+  async function change(name, action) {
+    await page.getByRole('button', { name: `${name}.pdf 2 pages` }).click();
+    await button(page, action).click();
+  }
+
+  const damaged = { name: 'Roto.pdf', bytes: Buffer.from('%PDF-1.7 and no more') };
+  const good = await Promise.all([...'ABC'].map(name => fileOf(`${name}.pdf`)));
+  await pickFiles(button(page, 'Add documents'), damaged, ...good);
+  await button(page, 'Got it').click();
+  await expectDraft('A', 'ABC');
+  await change('A', 'Remove');
+  await expectDraft('B', 'BC');
+  await change('C', 'Move up');
+  await expectDraft('C', 'CB');
+  await field(page, 'Title').fill('Mutuo');
+  await change('C', 'Remove');
+  await expectDraft('Mutuo', 'B');
 });
 
 it('saves an e.firma from its dropped folder', async () => {

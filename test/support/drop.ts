@@ -4,6 +4,7 @@ import type { Page } from 'playwright-core';
 import { text } from './browser';
 import type { TestFile } from './envelopes';
 import { folderForTest } from './platform';
+import { waitFor } from './wait-for';
 
 /** Drags real files over the page, and drops them once it says `promise`. A name can have a folder. */
 export async function dropFiles(page: Page, promise: string, ...files: TestFile[]) {
@@ -17,10 +18,10 @@ export async function dropFiles(page: Page, promise: string, ...files: TestFile[
   const session = await page.context().newCDPSession(page);
   const drag = (type, x, y) => session.send('Input.dispatchDragEvent', { type, x, y, data });
   const { width, height } = page.viewportSize();
-  await drag('dragEnter', 2, 2);
-  await text(page.getByRole('dialog'), promise).waitFor();
-  // In a wide window, this is over the document.
-  await drag('dragOver', width * 0.8, height / 2);
-  await drag('dragOver', width * 0.8, height / 2 + 1);
-  await drag('drop', width * 0.8, height / 2 + 1);
+  // In a wide window the files come in over the document, whose frame may still be loading.
+  await waitFor(`"${promise}"`, async () => {
+    for (const type of ['dragEnter', 'dragOver']) await drag(type, width * 0.8, height / 2);
+    return text(page.getByRole('dialog'), promise).isVisible();
+  });
+  for (const type of ['dragEnter', 'dragOver', 'drop']) await drag(type, 2, 2);
 }

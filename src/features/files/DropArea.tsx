@@ -13,17 +13,16 @@ export interface DropAreaProps {
   /** Each file is the receiver's, to pass to `discardFile`. */
   onFiles: (files: LocalFile[]) => void;
   active?: boolean;
-  yields?: boolean;
 }
 
 /** Covers the window while files are dragged over it. */
-export function DropArea({ label, onFiles, active = true, yields }: DropAreaProps): ReactNode {
+export function DropArea({ label, onFiles, active = true }: DropAreaProps): ReactNode {
   const styles = useStyles();
   const [isOver, setIsOver] = useState(false);
   const take = useEffectEvent(onFiles);
   useEffect(() => {
-    if (active) return acceptDrops({ onHover: setIsOver, onFiles: files => take(files), yields });
-  }, [active, yields]);
+    if (active) return acceptDrops({ onHover: setIsOver, onFiles: files => take(files) });
+  }, [active]);
 
   if (!isOver) return null;
   return (

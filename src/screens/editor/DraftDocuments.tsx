@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import { useOnline } from '@/api/use-online';
+import { Footnote } from '@/components/Footnote';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { useFormat, useTexts } from '@/contexts/language';
+import { orderAfterMove } from '@/features/envelope/reorder';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { joinWithDots } from '@/lang/texts';
-import { Footnote } from '@/components/Footnote';
-import { orderAfterMove } from '@/features/envelope/reorder';
 import { ReorderableRows } from './ReorderableRows';
 import { UploadRow } from './UploadRow';
 import type { Draft } from './use-draft';

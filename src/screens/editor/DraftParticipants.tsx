@@ -3,16 +3,16 @@ import { ORDERINGS } from '@core/schemas/envelope';
 import type { Participant } from '@core/schemas/participant';
 import { useOnline } from '@/api/use-online';
 import { Card } from '@/components/Card';
+import { Footnote } from '@/components/Footnote';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Segmented } from '@/components/Segmented';
 import { useAccount } from '@/contexts/account';
 import { useTexts } from '@/contexts/language';
+import { orderAfterMove } from '@/features/envelope/reorder';
 import { ParticipantRow } from '@/features/participants/ParticipantRow';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { PARTICIPANT_FORM_TEXTS } from '@/lang/participant-form';
-import { Footnote } from '@/components/Footnote';
-import { orderAfterMove } from '@/features/envelope/reorder';
 import { ReorderableRows } from './ReorderableRows';
 import type { Draft } from './use-draft';
 

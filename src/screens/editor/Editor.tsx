@@ -40,7 +40,7 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
   const { saveAs, saveAsHint } = useTexts(TEMPLATE_TEXTS);
   const draft = useDraft(savedId);
   const text = useDraftText(draft);
-  const uploads = useUploads(draft, text.suggestTitle);
+  const uploads = useUploads(draft);
   const sheets = useSheets<EditorSheet>();
   const hasTeams = useTeams().length > 0;
   const deletion = useDeleteDraft();
@@ -76,7 +76,7 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
     <Screen
       title={savedId ? t.editDraft : t.newEnvelope}
       leading="close"
-      aside={useDocumentPane(draft.saved) ?? <NoDocumentYet />}
+      aside={useDocumentPane(draft.saved) ?? <NoDocumentYet onPick={uploads.pick} />}
       actions={
         draft.exists && (
           <RoundButton

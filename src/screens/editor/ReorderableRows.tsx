@@ -7,8 +7,8 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { makeStyles } from '@/contexts/theme';
 import { haptics } from '@/device/haptics';
-import { TOUCH_TARGET } from '@/theme';
 import { indexAfterDrag } from '@/features/envelope/reorder';
+import { TOUCH_TARGET } from '@/theme';
 
 interface Props<Item> {
   items: readonly Item[];

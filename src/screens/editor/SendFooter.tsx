@@ -10,9 +10,9 @@ import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { useErrorText, useLocale, useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
+import { RefusedFiles } from '@/features/files/RefusedFiles';
 import { COMMON_TEXTS } from '@/lang/common';
 import { EDITOR_TEXTS } from '@/lang/editor';
-import { RefusedFiles } from './RefusedFiles';
 import type { Draft } from './use-draft';
 import type { DraftText } from './use-draft-text';
 import type { Uploads } from './use-uploads';
@@ -53,7 +53,7 @@ export function SendFooter({ draft, text, uploads, onReady }: Props): ReactNode 
   const hasNoWarning = !disabledReason && !problem && !draft.error && uploads.refusals.length === 0;
   return (
     <>
-      <RefusedFiles uploads={uploads} />
+      <RefusedFiles refusals={uploads.refusals} onDismiss={uploads.dismissRefusals} />
       <ErrorNotice error={draft.error} />
       {text.error ? (
         <Notice

@@ -2,17 +2,16 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
-import { MAX_TITLE_LENGTH } from '@core/limits';
 import { NewEnvelope } from '@core/schemas/envelope';
 import { toLine, toParagraphs } from '@core/text';
 import { useServerReachable } from '@/api/server-reachability';
 import { useOnline } from '@/api/use-online';
 import { useSchemaForm } from '@/components/use-schema-form';
 import { useTexts } from '@/contexts/language';
-import { withoutPdfExtension } from '@/device/file-name';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { useAppDispatch } from '@/store/hooks';
 import { TEXT_FIELDS, textSaved, textTyped, type TypedText } from '@/store/unsaved-drafts';
+import { shownTitle } from './draft-title';
 import type { Draft } from './use-draft';
 
 const SAVE_AFTER_MS = 600;
@@ -29,11 +28,6 @@ export interface DraftText {
   onTyped: (typed: TypedText) => void;
   /** Whether the server now has what was typed. */
   save: () => Promise<boolean>;
-  suggestTitle: (fileName: string) => void;
-}
-
-function typedTitle(stored: string): string {
-  return Object.values(EDITOR_TEXTS.untitled).includes(stored) ? '' : stored;
 }
 
 /**
@@ -46,7 +40,7 @@ export function useDraftText(draft: Draft): DraftText {
   const online = useOnline();
   const reachable = useServerReachable();
   const typed = draft.unsaved.text;
-  const { title = typedTitle(draft.contents.title), message = draft.contents.message ?? '' } =
+  const { title = shownTitle(draft.contents.title), message = draft.contents.message ?? '' } =
     typed;
   const form = useSchemaForm(TextFields, { title, message });
 
@@ -69,6 +63,7 @@ export function useDraftText(draft: Draft): DraftText {
       // Saving trims the text, which must not take a space from under the cursor.
       if (tidy(form.getValues(field) ?? '') !== tidy(latest[field])) {
         form.setValue(field, latest[field]);
+        form.clearErrors(field);
       }
     }
   }, [title, message, form]);
@@ -96,10 +91,5 @@ export function useDraftText(draft: Draft): DraftText {
             () => false,
           )
         : !unsaved,
-    suggestTitle(fileName) {
-      if (form.getValues('title').trim()) return;
-      onTyped({ title: [...withoutPdfExtension(fileName)].slice(0, MAX_TITLE_LENGTH).join('') });
-      form.clearErrors('title');
-    },
   };
 }

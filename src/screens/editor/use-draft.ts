@@ -11,6 +11,7 @@ import { EDITOR_TEXTS } from '@/lang/editor';
 import { NEW_DRAFT_ID } from '@/routes';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { draftCreated, NO_UNSAVED_WORK, type UnsavedWork } from '@/store/unsaved-drafts';
+import { retitling } from './draft-title';
 import { createDraftWriter, type DraftWriter } from './draft-writer';
 
 export type DraftContents = Pick<
@@ -88,15 +89,17 @@ export function useDraft(savedId: string | undefined): Draft {
   const sent = latest && latest.status !== 'draft' ? 'sent' : null;
 
   const arranging = useMutation({
-    mutationFn: (arrangement: Arrangement) => writer.update(arrangement),
+    mutationFn: (arrangement: Arrangement) =>
+      retitling(writer.currentId(), () => writer.update(arrangement)),
   });
+  const remove = ([list, itemId]: [DraftList, string]): Promise<void> =>
+    writer.change(async (draftId, write) => {
+      if (list === 'documents') await write('deleteDocument', { id: itemId });
+      else await write('removeParticipant', { id: draftId, participantId: itemId });
+      writer.showAccepted(draft => ({ [list]: draft[list].filter(item => item.id !== itemId) }));
+    });
   const removal = useMutation({
-    mutationFn: ([list, itemId]: [DraftList, string]) =>
-      writer.change(async (draftId, write) => {
-        if (list === 'documents') await write('deleteDocument', { id: itemId });
-        else await write('removeParticipant', { id: draftId, participantId: itemId });
-        writer.showAccepted(draft => ({ [list]: draft[list].filter(item => item.id !== itemId) }));
-      }),
+    mutationFn: (item: [DraftList, string]) => retitling(writer.currentId(), () => remove(item)),
   });
   // A removal that went unconfirmed is no failure once its item has left the draft.
   const [list, itemId] = removal.variables ?? [];

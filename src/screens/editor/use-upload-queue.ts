@@ -7,6 +7,7 @@ import { discardFile } from '@/device/files';
 import type { LocalFile } from '@/device/files-shared';
 import { useAppDispatch } from '@/store/hooks';
 import { uploadEnded, uploadPicked, type UnfinishedUpload } from '@/store/unsaved-drafts';
+import { retitling } from './draft-title';
 import { withItem } from './draft-writer';
 import { uploadDocument } from './upload-document';
 import type { Draft } from './use-draft';
@@ -23,16 +24,14 @@ export interface UploadQueue {
   cancel: (upload: UnfinishedUpload) => void;
 }
 
-interface Listeners {
-  onAdded: (fileName: string) => void;
-  onRefused: (fileName: string, error: unknown) => void;
-}
-
 function isWorthRetrying(error: unknown): boolean {
   return isTransient(error) || hasCode(error, 'rate_limited') || hasCode(error, 'unauthenticated');
 }
 
-export function useUploadQueue(draft: Draft, { onAdded, onRefused }: Listeners): UploadQueue {
+export function useUploadQueue(
+  draft: Draft,
+  onRefused: (fileName: string, error: unknown) => void,
+): UploadQueue {
   const dispatch = useAppDispatch();
   const [percents, setPercents] = useState<Partial<Record<string, number>>>({});
   const [running] = useState(() => new Map<string, AbortController>());
@@ -54,17 +53,19 @@ export function useUploadQueue(draft: Draft, { onAdded, onRefused }: Listeners):
   async function send(file: LocalFile, writeKey: string, signal: AbortSignal): Promise<void> {
     if (signal.aborted) return;
     try {
-      const document = await uploadDocument(file, {
-        envelopeId: await draft.change(id => id),
-        writeKey,
-        onProgress: fraction => show(writeKey, Math.floor(fraction * 100)),
-        signal,
+      const envelopeId = await draft.change(id => id);
+      await retitling(envelopeId, async () => {
+        const document = await uploadDocument(file, {
+          envelopeId,
+          writeKey,
+          onProgress: fraction => show(writeKey, Math.floor(fraction * 100)),
+          signal,
+        });
+        draft.showAccepted(({ documents }) => ({
+          documents: withItem(documents, document, document.position),
+        }));
+        end({ writeKey, file }, document.id);
       });
-      draft.showAccepted(({ documents }) => ({
-        documents: withItem(documents, document, document.position),
-      }));
-      onAdded(document.fileName);
-      end({ writeKey, file }, document.id);
     } catch (error) {
       if (signal.aborted || isWorthRetrying(error)) return;
       // The earlier try did arrive, and another file was chosen for this one.

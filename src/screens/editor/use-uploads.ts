@@ -4,13 +4,9 @@ import { addDocumentProblem } from '@core/rules/contents';
 import { discardFile, findPickedFile, pickFiles } from '@/device/files';
 import type { LocalFile } from '@/device/files-shared';
 import { pickedPdfProblem } from '@/features/envelope/check-picked-pdf';
+import type { Refusal } from '@/features/files/RefusedFiles';
 import type { Draft } from './use-draft';
 import { useUploadQueue, type Upload, type UploadQueue } from './use-upload-queue';
-
-interface Refusal {
-  fileName?: string;
-  error: unknown;
-}
 
 export interface Uploads extends Omit<UploadQueue, 'start'> {
   /** The files of the last pick that cannot be added. */
@@ -23,12 +19,12 @@ export interface Uploads extends Omit<UploadQueue, 'start'> {
 }
 
 /** Picks the files that a draft's documents are made from, and hands them to the upload queue. */
-export function useUploads(draft: Draft, onAdded: (fileName: string) => void): Uploads {
+export function useUploads(draft: Draft): Uploads {
   const [refusals, setRefusals] = useState<Refusal[]>([]);
   const picking = useRef(false);
   const onRefused = (fileName: string, error: unknown): void =>
     setRefusals(others => [...others, { fileName, error }]);
-  const { unfinished, start, cancel } = useUploadQueue(draft, { onAdded, onRefused });
+  const { unfinished, start, cancel } = useUploadQueue(draft, onRefused);
 
   async function add(files: LocalFile[], retried?: Upload): Promise<void> {
     if (files.length > 0) setRefusals([]);

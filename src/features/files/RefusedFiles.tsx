@@ -8,18 +8,27 @@ import { TextButton } from '@/components/TextButton';
 import { useErrorText, useTexts } from '@/contexts/language';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { space } from '@/theme';
-import type { Uploads } from './use-uploads';
+
+export interface Refusal {
+  fileName?: string;
+  error: unknown;
+}
+
+interface Props {
+  refusals: Refusal[];
+  onDismiss: () => void;
+}
 
 /** For the footer, which is always in view. It stays short however many files were refused. */
-export function RefusedFiles({ uploads }: { uploads: Uploads }): ReactNode {
+export function RefusedFiles({ refusals, onDismiss }: Props): ReactNode {
   const t = useTexts(EDITOR_TEXTS);
   const errorText = useErrorText();
   const [listing, setListing] = useState(false);
-  const [first, ...others] = uploads.refusals;
+  const [first, ...others] = refusals;
   if (!first) return null;
 
   const cause = [first.fileName, errorText(first.error)].filter(Boolean).join(': ');
-  const heading = t.notAdded(uploads.refusals.length);
+  const heading = t.notAdded(refusals.length);
   return (
     <>
       <Notice
@@ -28,13 +37,13 @@ export function RefusedFiles({ uploads }: { uploads: Uploads }): ReactNode {
         action={
           <View style={styles.actions}>
             {others.length > 0 && <TextButton label={t.seeAll} onPress={() => setListing(true)} />}
-            <TextButton label={t.dismiss} onPress={uploads.dismissRefusals} />
+            <TextButton label={t.dismiss} onPress={onDismiss} />
           </View>
         }
       />
       <Sheet visible={listing} title={heading} onClose={() => setListing(false)}>
         <Card inner>
-          {uploads.refusals.map(({ fileName = '', error }, index) => (
+          {refusals.map(({ fileName = '', error }, index) => (
             <Row
               key={index}
               icon="alert-circle-outline"

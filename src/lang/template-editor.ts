@@ -39,6 +39,10 @@ export const TEMPLATE_EDITOR_TEXTS = {
     en: 'Fields and signatures keep their places',
     es: 'Los campos y las firmas conservan su lugar',
   },
+  boxesLost: (count: number) => ({
+    en: `The new PDF has fewer pages. Place ${plural(count, 'box', 'boxes')} again.`,
+    es: `El nuevo PDF tiene menos páginas. Vuelve a colocar ${plural(count, 'recuadro', 'recuadros')}.`,
+  }),
 
   who: { en: 'Who', es: 'Quién' },
   slot: { en: 'Changes each time', es: 'Cambia cada vez' },
@@ -78,7 +82,7 @@ export const TEMPLATE_EDITOR_TEXTS = {
   placeField: { en: 'Place it', es: 'Colocar' },
   editField: { en: 'Edit field', es: 'Editar campo' },
   removeField: { en: 'Remove field', es: 'Quitar campo' },
-  inWording: { en: 'in the title or message', es: 'en el título o mensaje' },
+  showOnPage: { en: 'Show in the document', es: 'Ver en el documento' },
   boxCount: (count: number) => ({
     en: plural(count, 'box', 'boxes'),
     es: plural(count, 'recuadro', 'recuadros'),

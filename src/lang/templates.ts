@@ -12,6 +12,10 @@ export const TEMPLATE_TEXTS = {
     en: 'Prepare an envelope once and choose “Save as template”. Then send it to one person, or to a whole spreadsheet.',
     es: 'Prepara un sobre una vez y elige “Guardar como plantilla”. Después envíalo a una persona o a toda una hoja de cálculo.',
   },
+  howToAdd: {
+    en: 'To make another, prepare an envelope and choose “Save as template”.',
+    es: 'Para crear otra, prepara un sobre y elige “Guardar como plantilla”.',
+  },
   search: { en: 'Search templates', es: 'Buscar plantillas' },
   noMatch: { en: 'No template has that name.', es: 'Ninguna plantilla tiene ese nombre.' },
   startFrom: { en: 'Start from a template', es: 'Usar una plantilla' },
@@ -30,7 +34,15 @@ export const TEMPLATE_TEXTS = {
   use: { en: 'Use', es: 'Usar' },
   sendToMany: { en: 'Send to many', es: 'Envío masivo' },
   preview: { en: 'Preview', es: 'Vista previa' },
-  document: { en: 'Document', es: 'Documento' },
+  inWording: { en: 'In the title or message', es: 'En el título o mensaje' },
+  onPage: (page: number, file: string | undefined, more: number) => ({
+    en:
+      (file ? `Page ${page} of ${file}` : `Page ${page}`) +
+      (more > 0 ? `, and ${plural(more, 'more box', 'more boxes')}` : ''),
+    es:
+      (file ? `Página ${page} de ${file}` : `Página ${page}`) +
+      (more > 0 ? ` y ${plural(more, 'recuadro más', 'recuadros más')}` : ''),
+  }),
   inNameOf: (team: string) => ({ en: `In the name of ${team}`, es: `A nombre de ${team}` }),
 
   saveAs: { en: 'Save as template', es: 'Guardar como plantilla' },

@@ -1,8 +1,9 @@
-import { plural, type Texts } from './texts';
+import type { Texts } from './texts';
 
 export const USE_TEMPLATE_TEXTS = {
   values: { en: 'Details', es: 'Datos' },
   optional: (name: string) => ({ en: `${name} (optional)`, es: `${name} (opcional)` }),
+  blank: { en: 'Blank', es: 'En blanco' },
   dateExample: { en: 'day/month/year', es: 'día/mes/año' },
   clear: { en: 'Clear the form', es: 'Vaciar el formulario' },
   clearQuestion: { en: 'Clear the form?', es: '¿Vaciar el formulario?' },

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { TemplateEntry } from '@core/schemas/template';
 
-export interface TypedEntry extends TemplateEntry {
+interface TypedEntry extends TemplateEntry {
   /** From the first try at sending it, so that a try after a restart is the same write. */
   writeKey?: string;
 }
@@ -15,14 +15,9 @@ export const templateEntriesSlice = createSlice({
   name: 'templateEntries',
   initialState: {} as TemplateEntries,
   reducers: {
-    entryChanged(entries, action: PayloadAction<Partial<TypedEntry> & { templateId: string }>) {
-      const { templateId, people, values, writeKey } = action.payload;
-      const before = entries[templateId] ?? BLANK_ENTRY;
-      entries[templateId] = {
-        people: { ...before.people, ...people },
-        values: { ...before.values, ...values },
-        writeKey: writeKey ?? before.writeKey,
-      };
+    entryKept(entries, action: PayloadAction<Partial<TypedEntry> & { templateId: string }>) {
+      const { templateId, ...entry } = action.payload;
+      entries[templateId] = { ...BLANK_ENTRY, ...entries[templateId], ...entry };
     },
     entryDropped(entries, action: PayloadAction<{ templateId: string }>) {
       const { [action.payload.templateId]: dropped, ...others } = entries;
@@ -31,4 +26,4 @@ export const templateEntriesSlice = createSlice({
   },
 });
 
-export const { entryChanged, entryDropped } = templateEntriesSlice.actions;
+export const { entryKept, entryDropped } = templateEntriesSlice.actions;

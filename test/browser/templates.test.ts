@@ -2,9 +2,11 @@ import { expect, it } from 'vitest';
 import { button, field, pickFiles, text } from '../support/browser';
 import { startBrowserSuite } from '../support/browser-suite';
 import { loanPdf, saveLoanTemplate, textOfPdf } from '../support/bulk-sends';
-import { download, sendEnvelope, signatory } from '../support/envelopes';
+import { dropFiles } from '../support/drop';
+import { download, fileOf, sendEnvelope, signatory } from '../support/envelopes';
 import { loseReplies } from '../support/lost-replies';
 import { signIn } from '../support/people';
+import { addMember, foundTeam } from '../support/teams';
 import { dragByMouse, viewerIn } from '../support/viewer-screen';
 import { waitFor } from '../support/wait-for';
 
@@ -55,7 +57,7 @@ it('places one field in two boxes, and a signature, beside the PDF’s own', asy
       .count(),
   ).toBe(0);
   await button(page, 'Done').click();
-  await text(page, 'Date · 2 boxes').waitFor();
+  await text(page, 'Date · Page 1, and 1 more box').waitFor();
 
   const { fields, marks, documents } = await stored(template);
   expect(marks).toMatchObject([{ participantId: template.slots[0].participantId }]);
@@ -153,10 +155,120 @@ it('fills the document beside the form in a wide window', async () => {
   const { id } = await saveLoanTemplate(sender);
   const viewport = { width: 1440, height: 900 };
   const page = await open({ as: sender, path: `/template/${id}/use`, viewport });
+  await viewerIn(page).getByLabel('Folio, Blank').waitFor();
   for (const folio of ['F-0001', 'Peña 2']) {
     await field(page, 'Folio').fill(folio);
     await viewerIn(page).getByText(folio).waitFor({ state: 'attached' });
   }
-  expect(await viewerIn(page).getByText('F-0001').count()).toBe(0);
+  await viewerIn(page).getByLabel('Monto, Blank').waitFor();
+  expect(
+    await viewerIn(page)
+      .getByText(/F-0001|Folio/)
+      .count(),
+  ).toBe(0);
   expect(await field(page, 'Folio').and(page.locator(':focus')).count()).toBe(1);
+});
+
+it('sends what the form shows while another tab fills it in for someone else', async () => {
+  const { id } = await saveLoanTemplate(sender);
+  await sendEnvelope(sender, { participants: [signatory(borrower)] });
+  const page = await open({ as: sender, path: `/template/${id}/use` });
+  await field(page, 'E-mail').fill(borrower.email.split('@')[0]);
+  await button(page, new RegExp(borrower.email)).click();
+  await field(page, 'Folio').fill('F-1');
+  await field(page, 'Monto').fill('mine');
+
+  const tab = await page.context().newPage();
+  await tab.goto(`/template/${id}/use`);
+  await field(tab, 'E-mail').fill('other@example.com');
+  await field(tab, 'Monto').fill('theirs');
+  await page.waitForFunction('localStorage["lacre.v1.state"].includes("theirs")');
+
+  await page.bringToFront();
+  await button(page, 'Send').click();
+  await button(page, 'Send now').click();
+  await page.waitForURL('**/envelope/*');
+  const sent = await sender.api('getEnvelope', { id: page.url().split('/').at(-1) });
+  expect(sent.participants).toMatchObject([
+    { email: borrower.email, expectedTaxId: borrower.taxId },
+  ]);
+  expect(textOfPdf(await download(sender, sent.documents[0].id, 'original'))).toBe('F-1 mine');
+});
+
+it('holds a form back offline, and when its template changes under the question', async () => {
+  const { id } = await saveLoanTemplate(sender, { files: [loanPdf(['Folio'])] });
+  const page = await open({ as: sender, path: `/template/${id}/use` });
+  await field(page, 'E-mail').fill('Ana <ana@example.com>');
+  await page.context().setOffline(true);
+  await field(page, 'Tax ID (RFC)').fill(borrower.taxId);
+  await field(page, 'Folio').fill('F-7');
+  await page.getByRole('button', { name: 'Send', disabled: true }).waitFor();
+  await page.context().setOffline(false);
+
+  await button(page, 'Send').click();
+  await text(page, 'Préstamo F-7').waitFor();
+  await sender.api('updateTemplate', { id, body: { title: 'Mutuo {{Folio}}' } });
+  await button(page, 'Send now').click();
+  await text(page, 'The template has changed').waitFor();
+  await button(page, 'Cancel').click();
+  await button(page, 'Send').click();
+  await text(page, 'Mutuo F-7').waitFor();
+  await sender.api('deleteTemplate', { id });
+  await text(page, 'This does not exist').waitFor();
+  expect(await button(page, 'Send now').count()).toBe(0);
+});
+
+it('replaces a PDF, tells of boxes that lost their page, and takes dropped files', async () => {
+  const template = await saveLoanTemplate(sender, { files: [loanPdf(['Folio'], 2)] });
+  const { id, documents } = template;
+  const area = { documentId: documents[0].id, x: 0, y: 0, width: 3000, height: 200 };
+  const boxes = [1, 2].map(page => ({ page, ...area }));
+  await sender.api('updateTemplate', { id, body: { fields: [{ name: 'Vence', boxes }] } });
+  const page = await open({ as: sender, path: `/template/${id}` });
+  await button(page, /^Contrato\.pdf/).click();
+  await pickFiles(button(page, /^Replace the PDF/), { name: 'Corto.pdf', bytes: loanPdf() });
+  await text(page, 'Place 1 box again').waitFor();
+
+  const letter = { name: 'Carta.docx', bytes: Buffer.from('PK') };
+  await dropFiles(page, 'to add them', letter, await fileOf('Anexo.pdf'));
+  await text(page, 'Carta.docx: Only PDF files').waitFor();
+  await button(page, /^Anexo\.pdf/).waitFor();
+  const after = await stored(template);
+  expect(after.documents).toMatchObject([{ fileName: 'Corto.pdf' }, { fileName: 'Anexo.pdf' }]);
+  expect(after.fields[0]).toMatchObject({ name: 'Vence', boxes: [boxes[0]] });
+});
+
+it('saves a team’s envelope for the team, whose members see where a field lies', async () => {
+  const [admin, member] = [await signIn(sandbox, 'kemper'), await signIn(sandbox)];
+  const team = await foundTeam(admin);
+  await addMember(admin, team, member);
+  const { id } = await sendEnvelope(admin, {
+    teamId: team.id,
+    documents: [{ name: 'Forma.pdf', bytes: loanPdf(['Text1'], 3) }],
+    participants: [signatory(borrower)],
+  });
+  const page = await open({ as: admin, path: `/envelope/${id}` });
+  await button(page, 'Envelope options').click();
+  await button(page, /^Save as template/).click();
+  await page.getByRole('radio', { name: team.name, checked: true }).waitFor();
+  await button(page, 'Save template').click();
+  await page.waitForURL('**/template/*');
+  const [template] = (await member.api('listTemplates')).items;
+  const box = {
+    documentId: template.documents[0].id,
+    page: 2,
+    x: 0,
+    y: 0,
+    width: 900,
+    height: 200,
+  };
+  const body = { fields: [{ name: 'Plazo', boxes: [box] }] };
+  await admin.api('updateTemplate', { id: template.id, body });
+
+  const theirs = await open({ as: member, path: `/template/${template.id}` });
+  await button(theirs, 'Text1 Text · Page 1, and 2 more boxes').waitFor();
+  expect(await button(theirs, /^(Delete template|Add |Place fields|Name, title)/).count()).toBe(0);
+  await button(theirs, 'Plazo Text · Page 2').click();
+  await theirs.waitForURL('**/document/*?page=2');
+  await viewerIn(theirs).getByRole('note', { name: 'Plazo, Text' }).waitFor();
 });

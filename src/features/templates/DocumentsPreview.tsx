@@ -14,11 +14,18 @@ interface Props {
   documents: TemplateDocument[];
   sourceOf: (document: TemplateDocument) => PdfSource;
   caption?: string;
+  page?: number;
   boxesOn?: (documentId: string) => PageBox[];
 }
 
 /** A template's documents, blank or filled, one at a time. */
-export function DocumentsPreview({ documents, sourceOf, caption, boxesOn }: Props): ReactNode {
+export function DocumentsPreview({
+  documents,
+  sourceOf,
+  caption,
+  page,
+  boxesOn,
+}: Props): ReactNode {
   const t = useTexts(DOCUMENT_TEXTS);
   const [chosenId, choose] = useState<string>();
   const document = documents.find(({ id }) => id === chosenId) ?? documents[0];
@@ -45,6 +52,7 @@ export function DocumentsPreview({ documents, sourceOf, caption, boxesOn }: Prop
         key={hashKey(source.key)}
         document={document}
         source={source}
+        page={page}
         boxes={{ items: boxesOn?.(document.id) ?? [] }}
       />
     </PagesPane>

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { mayInTeam } from '@core/rules/team-roles';
-import { useTeams } from '@/api/teams';
 import { useTexts } from '@/contexts/language';
 import { TEMPLATE_TEXTS } from '@/lang/templates';
 import { ChoiceField } from './ChoiceField';
+import { useTemplateTeams } from './use-template-teams';
 
 interface Props {
   teamId: string | null;
@@ -13,7 +12,7 @@ interface Props {
 /** Shows nothing to someone who can edit no team's templates. */
 export function OwnerChoice({ teamId, onChange }: Props): ReactNode {
   const t = useTexts(TEMPLATE_TEXTS);
-  const teams = useTeams().filter(({ role }) => mayInTeam('oversee', role));
+  const teams = useTemplateTeams();
   if (teams.length === 0) return null;
 
   return (

@@ -13,11 +13,12 @@ interface Props {
   document: TemplateDocument;
   source: PdfSource;
   boxes: Boxes;
+  /** Without one, it opens where the last preview of this document was left. */
+  page?: number;
 }
 
-/** Opens at the page where the last preview of this document was left. */
-export function PreviewPages({ document, source, boxes }: Props): ReactNode {
-  const viewer = useViewer(document.id, undefined);
+export function PreviewPages({ document, source, boxes, page }: Props): ReactNode {
+  const viewer = useViewer(document.id, page);
   const [isJumping, setIsJumping] = useState(false);
   const { position } = viewer;
 

@@ -28,10 +28,11 @@ import { routes } from '@/routes';
 import { space } from '@/theme';
 import { defaultSlots } from './default-slots';
 import { OwnerChoice } from './OwnerChoice';
+import { useTemplateTeams } from './use-template-teams';
 
 const Choices = v.object({
   name: Name,
-  teamId: v.nullable(v.string()),
+  teamId: v.nullish(v.string()),
   people: v.array(
     v.variant('isSlot', [
       v.object({ isSlot: v.literal(true), slot: SlotName }),
@@ -53,17 +54,18 @@ export function SaveTemplateSheet({ sheet, envelope }: Props): ReactNode {
   const [participants] = useState(envelope.participants);
   const { control, formState, handleSubmit, setError, setValue } = useSchemaForm(Choices, {
     name: envelope.title,
-    teamId: null,
     people: defaultSlots(participants, useAccount().email, useLocale()),
   });
-  const [teamId, chosen] = useWatch({ control, name: ['teamId', 'people'] });
+  // Not among the form's defaults, since the teams may load after it opens.
+  const ownTeamId = useTemplateTeams().find(({ id }) => id === envelope.teamId)?.id ?? null;
+  const [teamId = ownTeamId, chosen] = useWatch({ control, name: ['teamId', 'people'] });
 
   const saving = useMutation({
-    mutationFn({ people, ...rest }: Choices) {
+    mutationFn({ name, people }: Choices) {
       const slots = participants.flatMap(({ id }, index) =>
         people[index]?.isSlot ? [[id, people[index].slot] as const] : [],
       );
-      const body = { ...rest, envelopeId: envelope.id, slots: Object.fromEntries(slots) };
+      const body = { name, teamId, envelopeId: envelope.id, slots: Object.fromEntries(slots) };
       return write('createTemplate', { body });
     },
     onSuccess(template) {

@@ -29,12 +29,13 @@ interface Props extends Pick<ComponentProps<typeof FormSheet>, 'sheet'> {
   others: NamedField[];
   mutation?: ComponentProps<typeof FormSheet>['mutation'];
   onSubmit: (field: NamedField) => void;
+  onShow?: () => void;
   /** A field that cannot be removed cannot be renamed either. */
   onRemove?: () => void;
 }
 
 export function FieldFormSheet(props: Props): ReactNode {
-  const { sheet, field, others, mutation = NOTHING_TO_SAVE, onSubmit, onRemove } = props;
+  const { sheet, field, others, mutation = NOTHING_TO_SAVE, onSubmit, onShow, onRemove } = props;
   const t = useTexts(TEMPLATE_EDITOR_TEXTS);
   const common = useTexts(COMMON_TEXTS);
   const isNameFixed = field !== undefined && !onRemove;
@@ -89,6 +90,15 @@ export function FieldFormSheet(props: Props): ReactNode {
             />
           }
         />
+        {onShow && (
+          <Row
+            icon="eye-outline"
+            title={t.showOnPage}
+            chevron
+            disabled={formState.isDirty}
+            onPress={() => sheet.close(onShow)}
+          />
+        )}
         {onRemove && (
           <Row icon="trash-outline" tone="bad" title={t.removeField} onPress={onRemove} />
         )}

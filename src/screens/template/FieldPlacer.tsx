@@ -23,13 +23,14 @@ import { useTemplateBoxes } from './use-template-boxes';
 interface Props {
   template: Template;
   document: TemplateDocument;
+  page?: number;
   onLeave: () => void;
 }
 
-export function FieldPlacer({ template, document, onLeave }: Props): ReactNode {
+export function FieldPlacer({ template, document, page, onLeave }: Props): ReactNode {
   const t = useTexts(TEMPLATE_EDITOR_TEXTS);
   const { id: documentId, fileName } = document;
-  const viewer = useViewer(documentId, undefined);
+  const viewer = useViewer(documentId, page);
   const saved = useTemplateBoxes(template);
   const { signers, labelOf, pdfBoxesOn } = useBoxLabels(template);
   const fixed = useMemo(() => pdfBoxesOn(documentId), [pdfBoxesOn, documentId]);

@@ -5,11 +5,13 @@ import { Card } from '@/components/Card';
 import { Footnote } from '@/components/Footnote';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
-import { useTexts } from '@/contexts/language';
+import { useLocale, useTexts } from '@/contexts/language';
+import { placeText } from '@/features/templates/field-places';
 import { TEMPLATE_EDITOR_TEXTS } from '@/lang/template-editor';
 import { joinWithDots } from '@/lang/texts';
 import { routes } from '@/routes';
 import { FIELD_ICONS } from './field-icons';
+import { wayToField } from './show-field';
 import type { TemplateSheet } from './TemplateSheets';
 
 interface Props {
@@ -17,7 +19,9 @@ interface Props {
   onOpen?: (sheet: TemplateSheet) => void;
 }
 
-export function FieldRows({ template: { id, fields, documents }, onOpen }: Props): ReactNode {
+export function FieldRows({ template, onOpen }: Props): ReactNode {
+  const { id, fields, documents } = template;
+  const locale = useLocale();
   const t = useTexts(TEMPLATE_EDITOR_TEXTS);
   const only = documents.length === 1 ? documents[0] : undefined;
   if (fields.length === 0 && !onOpen) return null;
@@ -26,7 +30,9 @@ export function FieldRows({ template: { id, fields, documents }, onOpen }: Props
     <Section icon="create-outline" title={t.fields}>
       <Card>
         {fields.map(field => {
-          const boxes = field.boxes.length + field.pdfBoxes.length;
+          const onPress = onOpen
+            ? (): void => onOpen({ kind: 'field', field })
+            : wayToField(field, template);
           return (
             <Row
               key={field.name}
@@ -35,11 +41,11 @@ export function FieldRows({ template: { id, fields, documents }, onOpen }: Props
               title={field.name}
               subtitle={joinWithDots(
                 t[field.kind],
-                boxes > 0 ? t.boxCount(boxes) : t.inWording,
                 !field.required && t.optional,
+                placeText(field, template, locale),
               )}
-              chevron={Boolean(onOpen)}
-              onPress={onOpen && (() => onOpen({ kind: 'field', field }))}
+              chevron={Boolean(onPress)}
+              onPress={onPress}
             />
           );
         })}

@@ -13,9 +13,10 @@ import { TemplatePages } from './TemplatePages';
 interface Props {
   templateId: string;
   documentId: string;
+  page?: number;
 }
 
-export function TemplateDocumentScreen({ templateId, documentId }: Props): ReactNode {
+export function TemplateDocumentScreen({ templateId, documentId, page }: Props): ReactNode {
   const t = useTexts(TEMPLATE_EDITOR_TEXTS);
   const onLeave = (): void => router.dismissTo(routes.template(templateId));
 
@@ -24,12 +25,12 @@ export function TemplateDocumentScreen({ templateId, documentId }: Props): React
       {template => {
         const document = template.documents.find(({ id }) => id === documentId);
         if (document && template.canEdit) {
-          return <FieldPlacer key={document.sha256} {...{ template, document, onLeave }} />;
+          return <FieldPlacer key={document.sha256} {...{ template, document, page, onLeave }} />;
         }
         return (
           <Screen title={template.name} scroll={false} wide onLeave={onLeave}>
             {document ? (
-              <TemplatePages template={template} documents={[document]} />
+              <TemplatePages template={template} documents={[document]} page={page} />
             ) : (
               <EmptyState icon="eye-off" tone="neutral" title={t.documentGone} />
             )}

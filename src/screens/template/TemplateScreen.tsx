@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { Template } from '@core/schemas/template';
 import { useTemplate } from '@/api/templates';
+import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
@@ -16,8 +17,11 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { useSheets } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
+import { DropTarget } from '@/features/files/DropTarget';
+import { RefusedFiles } from '@/features/files/RefusedFiles';
 import { BulkSendList } from '@/features/templates/BulkSendList';
 import { useWhyUnusable } from '@/features/templates/use-why-unusable';
+import { FILE_TEXTS } from '@/lang/files';
 import { SCHEDULE_TEXTS } from '@/lang/schedule';
 import { TEMPLATE_EDITOR_TEXTS } from '@/lang/template-editor';
 import { TEMPLATE_TEXTS } from '@/lang/templates';
@@ -42,9 +46,11 @@ function Overview({ template, onDelete }: Props): ReactNode {
   const t = useTexts(TEMPLATE_EDITOR_TEXTS);
   const { use: useLabel, sendToMany } = useTexts(TEMPLATE_TEXTS);
   const schedule = useTexts(SCHEDULE_TEXTS);
+  const { dropToAdd } = useTexts(FILE_TEXTS);
   const sheets = useSheets<TemplateSheet>();
   const edit = useTemplateEdit(id);
-  const upload = useDocumentUpload(id);
+  const upload = useDocumentUpload(template);
+  const takesFiles = useOnline() && canEdit && upload.sending === null;
   const whyUnusable = useWhyUnusable(template);
   const disabled = whyUnusable !== null || upload.sending !== null;
   const onOpen = canEdit ? sheets.open : undefined;
@@ -58,7 +64,10 @@ function Overview({ template, onDelete }: Props): ReactNode {
       footer={
         <>
           <ErrorNotice error={edit.error} />
-          <ErrorNotice error={upload.error} />
+          <RefusedFiles refusals={upload.refusals} onDismiss={upload.dismissRefusals} />
+          {upload.lostBoxCount > 0 && (
+            <Notice tone="waiting" message={t.boxesLost(upload.lostBoxCount)} />
+          )}
           {whyUnusable && <Notice tone="waiting" message={whyUnusable} />}
           <ButtonRow>
             <Button
@@ -108,6 +117,7 @@ function Overview({ template, onDelete }: Props): ReactNode {
         />
       </Card>
       <Footnote>{canEdit ? t.sentStays : t.readOnly}</Footnote>
+      <DropTarget label={dropToAdd} active={takesFiles} onFiles={upload.add} />
       <TemplateSheets key={sheets.key} {...{ sheets, template, edit, upload }} />
     </Screen>
   );

@@ -19,6 +19,7 @@ import { FieldFormSheet } from './FieldFormSheet';
 import { PersonSheet } from './PersonSheet';
 import { isOnlyPlaced, withField } from './placed-boxes';
 import { RemoveSheet, type Removal } from './RemoveSheet';
+import { wayToField } from './show-field';
 import type { DocumentUpload } from './use-document-upload';
 import { useTemplateEdit, type TemplateEdit } from './use-template-edit';
 import { WordingSheet } from './WordingSheet';
@@ -92,6 +93,7 @@ export function TemplateSheets({ sheets, template, edit, upload }: Props): React
           onSubmit={rules =>
             saving.mutate(latest => ({ fields: withField(latest, field.name, rules) }))
           }
+          onShow={wayToField(field, template)}
           onRemove={isOnlyPlaced(field, template) ? remove : undefined}
         />
       );

@@ -43,7 +43,6 @@ function TemplateList({ templates }: { templates: Template[] }): ReactNode {
           onChangeText={setSearch}
         />
       )}
-      {found.length === 0 && <Footnote>{t.noMatch}</Footnote>}
       <Card>
         {found.map(({ id, name, teamName, documents, fields }) => (
           <Row
@@ -61,6 +60,7 @@ function TemplateList({ templates }: { templates: Template[] }): ReactNode {
           />
         ))}
       </Card>
+      <Footnote>{found.length > 0 ? t.howToAdd : t.noMatch}</Footnote>
     </>
   );
 }

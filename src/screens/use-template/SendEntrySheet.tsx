@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import * as v from 'valibot';
 import type { Template, TemplateEntry } from '@core/schemas/template';
+import { readEntry } from '@core/templates/read-entry';
 import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Row } from '@/components/Row';
@@ -10,9 +10,7 @@ import type { SheetControl } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { haptics } from '@/device/haptics';
 import { ParticipantRow } from '@/features/participants/ParticipantRow';
-import { ShownFields } from '@/features/participants/use-participant-form';
 import { WarningNotices } from '@/features/participants/WarningNotices';
-import { asPerson } from '@/features/templates/people';
 import { useSendingTeam } from '@/features/templates/use-sending-team';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { TEMPLATE_TEXTS } from '@/lang/templates';
@@ -23,7 +21,6 @@ import { sendEntry } from './send-entry';
 export interface CheckedEntry {
   template: Template;
   entry: TemplateEntry;
-  title: string;
 }
 
 interface Props {
@@ -31,15 +28,11 @@ interface Props {
   checked: CheckedEntry;
 }
 
-export function SendEntrySheet({ sheet, checked: { template, entry, title } }: Props): ReactNode {
+export function SendEntrySheet({ sheet, checked: { template, entry } }: Props): ReactNode {
   const t = useTexts(EDITOR_TEXTS);
   const { inNameOf } = useTexts(TEMPLATE_TEXTS);
   const team = useSendingTeam(template);
-  const people = template.participants.map(place =>
-    place.slot === null
-      ? asPerson(place)
-      : v.parse(ShownFields, asPerson(place, entry.people[place.slot])),
-  );
+  const { title, participants: people } = readEntry(template, entry);
   const sending = useMutation({
     mutationFn: () => sendEntry(template, entry, team?.id ?? null),
     onSuccess({ id }) {

@@ -9,14 +9,12 @@ import { useParticipantForm } from '@/features/participants/use-participant-form
 import { asPerson, fixedPeople } from '@/features/templates/people';
 import { useSendingTeam } from '@/features/templates/use-sending-team';
 import { PARTICIPANT_FORM_TEXTS } from '@/lang/participant-form';
-import { useAppDispatch } from '@/store/hooks';
-import { entryChanged } from '@/store/template-entries';
-import { useEntry } from './use-entry';
+import type { EntryInput } from './use-entry';
 import { useShownProblems, type Problems } from './use-shown-problems';
 
 const INPUTS = ['email', 'name', 'expectedTaxId', 'representedName', 'representedTaxId'] as const;
 
-interface Props {
+interface Props extends EntryInput {
   template: Template;
   place: TemplateParticipant;
   slot: string;
@@ -24,17 +22,14 @@ interface Props {
 }
 
 /** Who takes one of a template's slots. */
-export function SlotFields({ template, place, slot, problems }: Props): ReactNode {
+export function SlotFields({ template, place, slot, problems, typed, onTyped }: Props): ReactNode {
   const t = useTexts(PARTICIPANT_FORM_TEXTS);
-  const dispatch = useAppDispatch();
-  const templateId = template.id;
   const teamId = useSendingTeam(template)?.id ?? null;
-  const typed = useEntry(templateId).people[slot];
   const others = fixedPeople(template.participants);
-  const form = useParticipantForm(asPerson(place, typed), others);
-  const { subscribe, setError } = form;
+  const form = useParticipantForm(asPerson(place, typed.people[slot]), others);
+  const { subscribe } = form;
 
-  useShownProblems(problems, setError, field =>
+  useShownProblems(problems, form, field =>
     INPUTS.find(input => field === `people.${slot}.${input}`),
   );
   useEffect(
@@ -42,10 +37,10 @@ export function SlotFields({ template, place, slot, problems }: Props): ReactNod
       subscribe({
         formState: { values: true },
         callback({ values: { role, character, method, ...person } }) {
-          dispatch(entryChanged({ templateId, people: { [slot]: person } }));
+          onTyped({ people: { [slot]: person } });
         },
       }),
-    [subscribe, dispatch, templateId, slot],
+    [subscribe, onTyped, slot],
   );
 
   return (

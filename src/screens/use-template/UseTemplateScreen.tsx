@@ -32,7 +32,7 @@ import { entryFor, isBlank } from './entry';
 import { EntryPreview } from './EntryPreview';
 import { SendEntrySheet, type CheckedEntry } from './SendEntrySheet';
 import { SlotFields } from './SlotFields';
-import { useEntry } from './use-entry';
+import { useEntryInput } from './use-entry';
 import type { Problems } from './use-shown-problems';
 import { ValueFields } from './ValueFields';
 
@@ -47,21 +47,28 @@ function EntryForm({ template, onClear }: { template: Template; onClear: () => v
   const online = useOnline();
   const whyUnusable = useWhyUnusable(template);
   const hasAside = useRoomForAside();
-  const typed = useEntry(id);
+  const { typed, onTyped } = useEntryInput(id);
   const sheets = useSheets<'clear' | CheckedEntry>();
 
   // Only the server can tell whether a value fits its boxes.
   const check = useMutation({
     mutationFn: (body: TemplateEntry) => callServer('checkTemplateEntry', { id, body }),
-    onSuccess({ title, problems }, entry) {
+    onSuccess({ problems }, entry) {
       if (problems.length > 0) return haptics.failure();
       Keyboard.dismiss();
-      sheets.open({ template, entry, title });
+      sheets.open({ template, entry });
     },
   });
   const problems = check.data?.problems ?? NO_PROBLEMS;
   const besideNoField = problems.filter(({ field }) => !/^(people|values)\./.test(field));
   const fixed = participants.filter(({ slot }) => slot === null);
+  const inputs = { template, problems, typed, onTyped };
+
+  function openPreview(): void {
+    // Its screen shows what the device keeps, which may be another tab's.
+    onTyped(typed);
+    router.push(routes.templatePreview(id));
+  }
 
   return (
     <Screen
@@ -72,7 +79,7 @@ function EntryForm({ template, onClear }: { template: Template; onClear: () => v
           <RoundButton icon="trash-outline" label={t.clear} onPress={() => sheets.open('clear')} />
         )
       }
-      aside={<EntryPreview template={template} caption={preview} />}
+      aside={<EntryPreview template={template} typed={typed.values} caption={preview} />}
       footer={
         <>
           <ErrorNotice error={check.error ?? besideNoField.map(one => one.message).join('\n')} />
@@ -92,12 +99,13 @@ function EntryForm({ template, onClear }: { template: Template; onClear: () => v
             <SlotFields
               key={[place.slot, place.role, place.character].join()}
               slot={place.slot}
-              {...{ template, place, problems }}
+              place={place}
+              {...inputs}
             />
           ),
       )}
       {fields.length > 0 && (
-        <ValueFields key={fields.map(({ name }) => name).join('\n')} {...{ template, problems }} />
+        <ValueFields key={fields.map(({ name }) => name).join('\n')} {...inputs} />
       )}
       {!hasAside && (
         <Card>
@@ -107,7 +115,7 @@ function EntryForm({ template, onClear }: { template: Template; onClear: () => v
             title={preview}
             subtitle={documentCount(documents.length)}
             chevron
-            onPress={() => router.push(routes.templatePreview(id))}
+            onPress={openPreview}
           />
         </Card>
       )}

@@ -2,37 +2,42 @@ import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { readValue, valueOf, valueSchema } from '@core/fields/value';
 import type { Template } from '@core/schemas/template';
+import type { TemplateField } from '@core/schemas/template-field';
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
 import { Section } from '@/components/Section';
 import { useSchemaForm } from '@/components/use-schema-form';
-import { useTexts } from '@/contexts/language';
+import { useLocale, useTexts } from '@/contexts/language';
+import { placeText } from '@/features/templates/field-places';
 import { USE_TEMPLATE_TEXTS } from '@/lang/use-template';
-import { useAppDispatch } from '@/store/hooks';
-import { entryChanged } from '@/store/template-entries';
-import { useEntry } from './use-entry';
+import type { EntryInput } from './use-entry';
 import { useShownProblems, type Problems } from './use-shown-problems';
 
-interface Props {
+interface Props extends EntryInput {
   template: Template;
   problems: Problems;
 }
 
-export function ValueFields({ template: { id: templateId, fields }, problems }: Props): ReactNode {
+export function ValueFields({ template, problems, typed: { values }, onTyped }: Props): ReactNode {
   const t = useTexts(USE_TEMPLATE_TEXTS);
-  const dispatch = useAppDispatch();
-  const { values } = useEntry(templateId);
+  const locale = useLocale();
   // The form would read the dots and brackets in a PDF's field names as paths.
-  const inputs = fields.map((field, index) => ({ ...field, input: `value${index}` }));
-  const { control, setError } = useSchemaForm(
+  const inputs = template.fields.map((field, index) => ({ ...field, input: `value${index}` }));
+  const form = useSchemaForm(
     v.object(Object.fromEntries(inputs.map(field => [field.input, valueSchema(field)]))),
     Object.fromEntries(inputs.map(({ input, name }) => [input, valueOf(values, name)])),
   );
   useShownProblems(
     problems,
-    setError,
+    form,
     path => inputs.find(({ name }) => path === `values.${name}`)?.input,
   );
+
+  /** A date or an amount as the document will show it, and otherwise where the value goes. */
+  function hintOf(field: TemplateField): string {
+    const written = field.kind !== 'text' && readValue(field, valueOf(values, field.name)).text;
+    return written || placeText(field, template, locale);
+  }
 
   const looks = {
     text: {},
@@ -43,20 +48,17 @@ export function ValueFields({ template: { id: templateId, fields }, problems }: 
   return (
     <Section icon="create-outline" title={t.values}>
       <Card padded>
-        {inputs.map(({ input, name, kind, required, multiline }) => (
+        {inputs.map(field => (
           <FormField
-            key={name}
-            {...looks[kind]}
-            control={control}
-            name={input}
-            label={required ? name : t.optional(name)}
-            // A date or an amount, as the document will show it.
-            hint={
-              kind === 'text' ? null : readValue({ kind, required }, valueOf(values, name)).text
-            }
-            multiline={multiline && kind === 'text'}
+            key={field.name}
+            {...looks[field.kind]}
+            control={form.control}
+            name={field.input}
+            label={field.required ? field.name : t.optional(field.name)}
+            hint={hintOf(field)}
+            multiline={field.multiline && field.kind === 'text'}
             autoComplete="off"
-            onChangeText={text => dispatch(entryChanged({ templateId, values: { [name]: text } }))}
+            onChangeText={text => onTyped({ values: { [field.name]: text } })}
           />
         ))}
       </Card>

@@ -5,7 +5,7 @@ import { newWriteKey, writeWithKey } from '@/api/writes';
 import { ExplainedError } from '@/lang/explained-error';
 import { USE_TEMPLATE_TEXTS } from '@/lang/use-template';
 import { store } from '@/store/store';
-import { entryChanged, entryDropped } from '@/store/template-entries';
+import { entryKept, entryDropped } from '@/store/template-entries';
 
 /** Sends the template as it was seen. However often it is tried, one form makes one envelope. */
 export async function sendEntry(
@@ -14,7 +14,7 @@ export async function sendEntry(
   teamId: string | null,
 ): Promise<Envelope> {
   const writeKey = store.getState().templateEntries[templateId]?.writeKey ?? newWriteKey();
-  store.dispatch(entryChanged({ templateId, writeKey }));
+  store.dispatch(entryKept({ templateId, ...entry, writeKey }));
   try {
     const body = { ...entry, teamId, revision, send: true };
     const envelope = await writeWithKey(writeKey, 'createFromTemplate', { id: templateId, body });
@@ -23,7 +23,7 @@ export async function sendEntry(
   } catch (error) {
     if (!hasCode(error, 'idempotency_conflict')) throw error;
     // A try whose reply was lost did go out, and the form has been changed since.
-    store.dispatch(entryChanged({ templateId, writeKey: newWriteKey() }));
+    store.dispatch(entryKept({ templateId, writeKey: newWriteKey() }));
     throw new ExplainedError(USE_TEMPLATE_TEXTS.sentBefore);
   }
 }

@@ -44,15 +44,21 @@ const scenes: Scenes = async ({ sandbox, people: { xochilt, kemper }, say, open,
   await button(page, say(TEMPLATE_TEXTS.use)).waitFor();
   await shoot(page, 'templates-one');
   const address = page.url();
+  await press(TEMPLATE_EDITOR_TEXTS.wording);
+  await shoot(page, 'templates-wording');
+  await pressOnly(COMMON_TEXTS.dismiss);
+  await pressOnly(PARTICIPANT_FORM_TEXTS.add);
+  await shoot(page, 'templates-slot');
+  await pressOnly(COMMON_TEXTS.dismiss);
 
   await pressOnly(TEMPLATE_TEXTS.use);
   await field(page, say(PARTICIPANT_FORM_TEXTS.email)).fill(`${xochilt.name} <${xochilt.email}>`);
   await field(page, 'Folio').fill('F-0142');
-  await field(page, 'Monto').fill('250000');
   await pressOnly(EDITOR_TEXTS.send);
-  await page.getByRole('alert').waitFor();
+  await page.getByRole('alert').first().waitFor();
   await shoot(page, 'templates-use');
-  await page.goto(`${address}/preview`);
+  await field(page, 'Monto').fill('250000');
+  await press(TEMPLATE_TEXTS.preview);
   await drawnPage(page, 1).waitFor();
   await viewerIn(page).getByText('$250,000.00').waitFor({ state: 'attached' });
   await shoot(page, 'templates-preview');
@@ -83,6 +89,9 @@ const scenes: Scenes = async ({ sandbox, people: { xochilt, kemper }, say, open,
   await pressOnly(EDITOR_TEXTS.sendNow);
   await text(page, say(BULK_SEND_TEXTS.sentOf(5, 80))).waitFor();
   await shoot(page, 'templates-progress');
+  await pressOnly(BULK_SEND_TEXTS.stop);
+  await button(page, say(BULK_SEND_TEXTS.resume)).waitFor();
+  await shoot(page, 'templates-stopped');
   await page.goto('/template');
   await text(page, say(BULK_SEND_TEXTS.bulkSends)).waitFor();
   await shoot(page, 'templates-list');

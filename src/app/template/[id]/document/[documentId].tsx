@@ -1,8 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { typedPageNumber } from '@/features/viewer/page-number';
 import { TemplateDocumentScreen } from '@/screens/template/TemplateDocumentScreen';
 
+type Params = { id: string; documentId: string; page?: string };
+
 export default function TemplateDocumentRoute(): ReactNode {
-  const { id, documentId } = useLocalSearchParams<{ id: string; documentId: string }>();
-  return <TemplateDocumentScreen templateId={id} documentId={documentId} />;
+  const { id, documentId, page = '' } = useLocalSearchParams<Params>();
+  return (
+    <TemplateDocumentScreen templateId={id} documentId={documentId} page={typedPageNumber(page)} />
+  );
 }

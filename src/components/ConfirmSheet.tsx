@@ -18,6 +18,8 @@ interface Props {
   destructive?: boolean;
   /** It cannot be confirmed offline. */
   needsConnection?: boolean;
+  /** What it would do is not on the sheet yet. */
+  disabled?: boolean;
   busy?: boolean;
   error?: unknown;
   onConfirm: () => void;
@@ -53,7 +55,7 @@ export function ConfirmSheet(props: Props): ReactNode {
               variant={destructive ? 'destructive' : 'primary'}
               label={confirmLabel}
               busy={busy}
-              disabled={blocked}
+              disabled={blocked || props.disabled}
               onPress={onConfirm}
             />
           </ButtonRow>

@@ -68,6 +68,13 @@ body {
   font-weight: bold;
 }
 
+.thumbnails button:not(:has(canvas))::before {
+  content: '';
+  width: 93px;
+  height: 120px;
+  background: rgb(128 128 128 / 18%);
+}
+
 .thumbnails canvas {
   position: static;
   box-shadow: 0 1px 4px rgb(0 0 0 / 20%);

@@ -27,6 +27,8 @@ interface Props {
   scroll?: boolean;
   /** Uses a wide window whole. */
   wide?: boolean;
+  /** A few lines, which a wide window holds together in its middle. */
+  compact?: boolean;
   /** A document, beside the content. It is mounted only while it can be seen. */
   aside?: ReactNode;
   onRefresh?: () => unknown;
@@ -41,9 +43,12 @@ export function Screen(props: Props): ReactNode {
   const focused = useIsFocused();
   const refreshControl = useRefreshControl(props.onRefresh);
   const aboveHomeBar = { paddingBottom: useSafeAreaInsets().bottom + space.lg };
-  const column = [layout.column, wide && styles.wide];
+  const column = [layout.column, wide && styles.wide, props.compact && styles.narrow];
   const floating = scroll && !title;
-  const hasAside = useRoomForAside() && Boolean(aside);
+  const isRoomy = useRoomForAside();
+  const hasAside = isRoomy && Boolean(aside);
+  // At the foot of a large window, the button would be far from what it is about.
+  const hugsContent = isRoomy && !hasAside && Boolean(footer || props.compact);
   const [heading, setHeading] = useState<string>();
   const [scrolled, setScrolled] = useState(false);
   useAndroidBack(props.onLeave);
@@ -57,7 +62,9 @@ export function Screen(props: Props): ReactNode {
   return (
     <Frame>
       <View style={styles.row}>
-        <View style={hasAside ? styles.besideAside : styles.fill}>
+        <View
+          style={[hasAside ? styles.besideAside : styles.fill, props.compact && styles.centred]}
+        >
           <ScreenBar
             title={title ?? heading}
             leading={leading}
@@ -77,7 +84,7 @@ export function Screen(props: Props): ReactNode {
                 onScroll={event => setScrolled(event.nativeEvent.contentOffset.y > space.xs)}
                 onLayout={event => setRoomHeight(event.nativeEvent.layout.height)}
                 onContentSizeChange={(_, height) => setContentHeight(height)}
-                style={styles.scroller}
+                style={[styles.scroller, hugsContent && styles.hugging]}
                 contentContainerStyle={[
                   column,
                   styles.content,
@@ -111,6 +118,9 @@ const useStyles = makeStyles(colors => ({
   row: { flex: 1, flexDirection: 'row' },
   besideAside: { width: '44%', minWidth: paneWidths.least, maxWidth: paneWidths.most },
   wide: { maxWidth: '100%' },
+  narrow: { maxWidth: paneWidths.most },
+  centred: { justifyContent: 'center' },
+  hugging: { flexGrow: 0 },
   unpadded: { paddingHorizontal: 0 },
   scroller: { outlineOffset: -2 },
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.lg },

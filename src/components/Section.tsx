@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/theme';
+import { space, TOUCH_TARGET } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -16,10 +16,12 @@ export function Section({ title, icon, action, children }: Props): ReactNode {
     <View style={styles.section}>
       <View style={styles.heading}>
         <Icon name={icon} size={20} />
-        <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
-          {title}
-        </Text>
-        {action ? <View style={styles.action}>{action}</View> : null}
+        <View style={styles.words}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          {action ? <View style={styles.action}>{action}</View> : null}
+        </View>
       </View>
       {children}
     </View>
@@ -35,7 +37,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: 2,
   },
-  title: { flex: 1 },
+  // The action goes below before it breaks a word of the title.
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   // Its target is taller than the heading, and should not push the card away.
-  action: { marginVertical: -space.md },
+  action: { minHeight: TOUCH_TARGET, justifyContent: 'center', marginVertical: -TOUCH_TARGET / 4 },
 });

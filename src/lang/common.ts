@@ -13,6 +13,7 @@ export const COMMON_TEXTS = {
   save: { en: 'Save', es: 'Guardar' },
   loading: { en: 'Loading', es: 'Cargando' },
   sending: { en: 'Sending…', es: 'Enviando…' },
+  orDrop: { en: 'Or drag and drop here', es: 'O arrastra y suelta aquí' },
   reveal: { en: 'Show what I type', es: 'Mostrar lo que escribo' },
   conceal: { en: 'Hide what I type', es: 'Ocultar lo que escribo' },
   couldNotLoad: { en: 'This could not be loaded', es: 'No se pudo cargar' },

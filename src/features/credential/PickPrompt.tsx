@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { CredentialError } from '@core/credential/credential-error';
 import { missingPart } from '@core/credential/picked-files';
 import { Button } from '@/components/Button';
+import { DropHint } from '@/components/DropHint';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
@@ -45,6 +46,7 @@ export function PickPrompt({ keyring, problem, label }: Props): ReactNode {
         </Text>
       )}
       <Button icon="key" busy={keyring.reading} {...nextStep()} />
+      <DropHint />
       <TextButton label={help.title} onPress={() => setHelping(true)} />
       <CredentialDrop keyring={keyring} />
       <HelpSheet visible={helping} onClose={() => setHelping(false)} />

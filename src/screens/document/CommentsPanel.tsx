@@ -65,13 +65,17 @@ export function CommentsPanel(props: Props): ReactNode {
         <View collapsable={false}>
           {side !== 'beside' && !isCramped && <View style={styles.handle} />}
           <View style={styles.header}>
-            <Text role="heading" aria-level={2} variant="label" style={styles.fill}>
-              {showsAll ? t.allTitle : t.onPage(page)}
-            </Text>
-            <TextButton
-              label={showsAll ? t.thisPage : t.all(comments.data?.length ?? document.commentCount)}
-              onPress={() => setShowsAll(!showsAll)}
-            />
+            <View style={styles.words}>
+              <Text role="heading" aria-level={2} variant="label">
+                {showsAll ? t.allTitle : t.onPage(page)}
+              </Text>
+              <TextButton
+                label={
+                  showsAll ? t.thisPage : t.all(comments.data?.length ?? document.commentCount)
+                }
+                onPress={() => setShowsAll(!showsAll)}
+              />
+            </View>
             {canResize && (
               <Tool
                 icon={isExpanded ? 'contract-outline' : 'expand-outline'}
@@ -125,6 +129,13 @@ const useStyles = makeStyles(colors => ({
     alignItems: 'center',
     paddingLeft: space.lg + space.xs,
     paddingRight: space.sm,
+  },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
   },
   footer: { padding: space.lg, paddingTop: space.md },
   lowFooter: { paddingTop: space.xs, paddingBottom: space.sm },

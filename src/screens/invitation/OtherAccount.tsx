@@ -33,6 +33,7 @@ export function OtherAccount({ invitation, readableId }: Props): ReactNode {
 
   return (
     <Screen
+      compact
       leading="none"
       footer={
         <>

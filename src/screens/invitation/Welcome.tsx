@@ -32,6 +32,7 @@ export function Welcome({ envelopeId, token, invitation, onSent }: Props): React
 
   return (
     <Screen
+      compact
       leading="none"
       footer={
         <>

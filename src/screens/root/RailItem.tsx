@@ -30,7 +30,7 @@ export function RailItem({ icon, label, current, unread = 0, onPress }: Props): 
       style={({ pressed }) => [styles.item, current && styles.current, pressed && styles.pressed]}
     >
       <Icon name={current ? icon : `${icon}-outline`} size={20} tone={tone} />
-      <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+      <Text variant="label" tone={tone} numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
         {label}
       </Text>
       {badge ? (

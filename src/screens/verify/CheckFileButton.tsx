@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
+import { DropHint } from '@/components/DropHint';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Text } from '@/components/Text';
 import { useTexts } from '@/contexts/language';
@@ -40,6 +41,7 @@ export function CheckFileButton({ check, label, help }: Props): ReactNode {
         disabledReason={online ? null : needsConnection}
         onPress={start}
       />
+      {help && online ? <DropHint /> : null}
     </>
   );
 }

@@ -3,6 +3,8 @@ import type { Texts } from './texts';
 export const ENVELOPE_MENU_TEXTS = {
   options: { en: 'Envelope options', es: 'Opciones del sobre' },
   remind: { en: 'Remind now', es: 'Enviar recordatorio' },
+  remindShort: { en: 'Remind', es: 'Recordar' },
+  linksShort: { en: 'Share link', es: 'Enlaces' },
   remindHint: { en: 'Mails whoever must act next', es: 'Envía un correo a quien tiene el turno' },
   remindAgainIn: (minutes: number) => ({
     en: `You can remind again in ${minutes} min`,

@@ -94,6 +94,41 @@ it('keeps an autograph through a resize, and calls opened only the document that
   await button(page, /Anexo.*· Opened/).waitFor();
 });
 
+it('reminds and shares a link without the menu', async () => {
+  const { id } = loans[5];
+  const page = await open({ as: kemper, viewport: TABLET, path: `/envelope/${id}` });
+  await button(page, 'Remind').click();
+  await text(page, 'You can remind again in').waitFor();
+  expect(await button(page, 'Remind').isDisabled()).toBe(true);
+  expect((await kemper.api('getEnvelope', { id })).lastRemindedAt).not.toBeNull();
+  await button(page, 'Share link').click();
+  await text(page.getByRole('dialog'), fernando.name).waitFor();
+});
+
+it('still shows which notifications are new once one of them is open', async () => {
+  const signer = await signIn(sandbox);
+  for (const title of ['Lease', 'Minutes'])
+    await sendEnvelope(fernando, { title, participants: [signatory(signer)] });
+  const page = await open({ as: signer, viewport: DESKTOP, path: '/notifications' });
+  const dots = page.getByTestId('event-list').getByRole('img', { name: 'Unread' });
+  await dots.nth(1).waitFor();
+  // Without its badge, so the server has them as read.
+  await button(page, 'Notifications').waitFor();
+  await button(page, /Minutes/).click();
+  await heading(page, 'Minutes').waitFor();
+  expect(await dots.count()).toBe(2);
+});
+
+it('does not call opened a document that its comments cover', async () => {
+  const { documents } = await sendEnvelope(xochilt, { participants: [signatory(xochilt)] });
+  const path = documentPath(documents[0], '?page=1');
+  const page = await open({ as: xochilt, viewport: { width: 320, height: 480 }, path });
+  await button(page, 'Find in the document').and(page.locator(':enabled')).waitFor();
+  await button(page, 'Back').click();
+  await button(page, 'Sign').click();
+  await button(page, /Contrato.*Not opened/).waitFor();
+});
+
 it('draws only the thumbnails in view of 2,000 pages, and follows them', async () => {
   const { documents } = await sendEnvelope(xochilt, {
     documents: [{ name: 'Largo.pdf', bytes: clausesPdf(2000) }],

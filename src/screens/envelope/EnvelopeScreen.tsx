@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { useGoBack } from '@/components/use-go-back';
 import { useSheets } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
+import { useLayout } from '@/contexts/layout';
 import { useOpenBeside } from '@/contexts/open-beside';
 import { useSystemBack } from '@/device/use-system-back';
 import { EnvelopeHero } from '@/features/envelope/EnvelopeHero';
@@ -21,6 +22,7 @@ import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { ENVELOPE_MENU_TEXTS } from '@/lang/envelope-menu';
 import { routes } from '@/routes';
 import { ActionFooter } from './ActionFooter';
+import { ChaseFooter } from './ChaseFooter';
 import { DocumentList } from './DocumentList';
 import { EnvelopeNotices } from './EnvelopeNotices';
 import { EnvelopeSheets, type EnvelopeSheet } from './EnvelopeSheets';
@@ -51,6 +53,7 @@ function SentEnvelope({ envelope }: { envelope: Envelope }): ReactNode {
   useRecordFirstView(envelope);
   const { id, message, myPermissions } = envelope;
   const action = envelope.status === 'completed' ? 'package' : envelope.myAction;
+  const offersChase = useLayout() !== 'column' && myPermissions.includes('manage');
   const hasMenu =
     myPermissions.includes('duplicate') || (myPermissions.includes('reject') && !action);
 
@@ -67,8 +70,12 @@ function SentEnvelope({ envelope }: { envelope: Envelope }): ReactNode {
         )
       }
       footer={
-        action && (
+        action ? (
           <ActionFooter id={id} action={action} onReject={() => sheets.open({ kind: 'reject' })} />
+        ) : (
+          offersChase && (
+            <ChaseFooter envelope={envelope} onShareLink={() => sheets.open({ kind: 'links' })} />
+          )
         )
       }
       onRefresh={() => refreshEnvelope(id)}

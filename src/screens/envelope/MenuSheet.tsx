@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { secondsUntilReminder } from '@core/rules/schedule';
+import type { ReactNode } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
 import { useTeams } from '@/api/teams';
 import { useOnline } from '@/api/use-online';
@@ -23,6 +22,7 @@ import { INVITATION_TEXTS } from '@/lang/invitation';
 import { MOVE_TEXTS } from '@/lang/team';
 import { TEMPLATE_TEXTS } from '@/lang/templates';
 import { routes } from '@/routes';
+import { useMinutesUntilReminder } from './use-minutes-until-reminder';
 
 /** The options that lead to a sheet of their own. */
 export type MenuOption = 'void' | 'reject' | 'schedule' | 'choose' | 'links' | 'template' | 'move';
@@ -43,7 +43,7 @@ export function MenuSheet({ sheet, envelope, onOpen }: Props): ReactNode {
   const { saveAs, saveAsHint } = useTexts(TEMPLATE_TEXTS);
   const write = useWriter();
   const online = useOnline();
-  const [openedAt] = useState(() => new Date());
+  const minutesToWait = useMinutesUntilReminder(envelope);
   const action = useMutation({
     mutationFn: (call: 'remindEnvelope' | 'duplicateEnvelope') => write(call, { id: envelope.id }),
     onSuccess(reply) {
@@ -53,10 +53,6 @@ export function MenuSheet({ sheet, envelope, onOpen }: Props): ReactNode {
   });
   const disabled = !online || action.isPending || action.isSuccess;
   const manages = envelope.myPermissions.includes('manage');
-  const minutesToWait =
-    action.isPending || action.isSuccess
-      ? 0
-      : Math.ceil(secondsUntilReminder(envelope, openedAt) / 60);
   const mayCopy = envelope.myPermissions.includes('duplicate');
   const copy = (): void => action.mutate('duplicateEnvelope');
   const hasLinks = envelope.participants.some(one => one.invitationUrl);

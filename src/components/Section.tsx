@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space, TOUCH_TARGET } from '@/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space, TOUCH_TARGET, typography } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+/** With less room than this for the title, the action goes below it. */
+const LONG_WORD_EMS = 7;
 
 interface Props {
   title: string;
@@ -12,12 +15,18 @@ interface Props {
 }
 
 export function Section({ title, icon, action, children }: Props): ReactNode {
+  const flexBasis = LONG_WORD_EMS * typography.heading.fontSize * useWindowDimensions().fontScale;
   return (
     <View style={styles.section}>
       <View style={styles.heading}>
         <Icon name={icon} size={20} />
         <View style={styles.words}>
-          <Text role="heading" aria-level={2} variant="heading">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="heading"
+            style={[styles.title, { flexBasis }]}
+          >
             {title}
           </Text>
           {action ? <View style={styles.action}>{action}</View> : null}
@@ -37,13 +46,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: 2,
   },
-  // The action goes below before it breaks a word of the title.
+  title: { flexGrow: 1 },
   words: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: space.sm,
   },
   // Its target is taller than the heading, and should not push the card away.

@@ -10,7 +10,7 @@ let lastFocusOnScreen: HTMLElement | undefined;
 let usesKeys = false;
 
 const selectorOf = (part: KeyboardPart): string => `[data-part=${part}]`;
-const hasDialog = (): boolean => document.querySelector(selectorOf('sheet')) !== null;
+export const hasDialog = (): boolean => document.querySelector(selectorOf('sheet')) !== null;
 
 /** Props that tell the keyboard what a view is. */
 export function keyboardPart(part: KeyboardPart): object {

@@ -1,4 +1,5 @@
 import type { Locale } from '@core/locale';
+import { COMMON_TEXTS } from '@/lang/common';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import type { Browser, Page } from 'playwright-core';
@@ -30,8 +31,10 @@ const laidOut = (page: Page) =>
   page.evaluate('new Promise(done => requestAnimationFrame(() => requestAnimationFrame(done)))');
 
 /** A document beside a screen opens only once the window is wide enough. Some scenes hold it up. */
-async function pagesDrawn(page: Page) {
+async function pagesDrawn(page: Page, locale: Locale) {
   await page.waitForTimeout(DRAWING_MS);
+  const loading = page.getByRole('progressbar', { name: COMMON_TEXTS.loading[locale] }).first();
+  await loading.waitFor({ state: 'hidden', timeout: PAGES_MS }).catch(() => undefined);
   if ((await page.locator('iframe:visible').count()) === 0) return;
   const drawn = page.frameLocator('iframe:visible').locator('canvas.whole').first();
   await drawn.waitFor({ timeout: PAGES_MS }).catch(() => undefined);
@@ -73,7 +76,7 @@ export async function walk(name: string, options: WalkOptions) {
 
   async function draw(page: Page, form: string) {
     const style = options.largeText ? await page.addStyleTag({ content: LARGE_TEXT }) : undefined;
-    await pagesDrawn(page);
+    await pagesDrawn(page, locale);
     const suffix = `${options.tablet ? '.tablet' : ''}${style ? '.large' : ''}`;
     await page.screenshot({ path: `${folder}/${form}${suffix}.png` });
     await style?.evaluate(element => element.remove());

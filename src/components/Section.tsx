@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space, TOUCH_TARGET, typography } from '@/theme';
+import { StyleSheet, View } from 'react-native';
+import { space, TOUCH_TARGET } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-
-/** With less room than this for the title, the action goes below it. */
-const LONG_WORD_EMS = 7;
+import { useWordRoom } from './use-word-room';
 
 interface Props {
   title: string;
@@ -15,18 +13,13 @@ interface Props {
 }
 
 export function Section({ title, icon, action, children }: Props): ReactNode {
-  const flexBasis = LONG_WORD_EMS * typography.heading.fontSize * useWindowDimensions().fontScale;
+  const titleRoom = useWordRoom('heading');
   return (
     <View style={styles.section}>
       <View style={styles.heading}>
         <Icon name={icon} size={20} />
         <View style={styles.words}>
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="heading"
-            style={[styles.title, { flexBasis }]}
-          >
+          <Text role="heading" aria-level={2} variant="heading" style={titleRoom}>
             {title}
           </Text>
           {action ? <View style={styles.action}>{action}</View> : null}
@@ -46,7 +39,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: 2,
   },
-  title: { flexGrow: 1 },
   words: {
     flex: 1,
     flexDirection: 'row',

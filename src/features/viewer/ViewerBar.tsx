@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { layout } from '@/components/Frame';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useWordRoom } from '@/components/use-word-room';
 import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
 import { DOCUMENT_TEXTS } from '@/lang/document';
@@ -10,6 +11,8 @@ import { COLUMN_WIDTH, CONTROL_HEIGHT, radius, space } from '@/theme';
 import { JumpSheet } from './JumpSheet';
 import { PageTools } from './PageTools';
 import type { Viewer } from './use-viewer';
+
+const BUTTON_EMS = 8.75;
 
 interface Props {
   viewer: Viewer;
@@ -24,6 +27,7 @@ export function ViewerBar({ viewer, aside, children }: Props): ReactNode {
   const { position } = viewer;
   const t = useTexts(DOCUMENT_TEXTS);
   const styles = useStyles();
+  const buttonRoom = useWordRoom('strong', BUTTON_EMS);
   const [isWide, setIsWide] = useState(false);
   const [wantsTools, setWantsTools] = useState<boolean>();
   // Not the tools' own, since they mount afresh when the phone is turned.
@@ -61,7 +65,7 @@ export function ViewerBar({ viewer, aside, children }: Props): ReactNode {
         )}
         {isWide && tools}
         <View style={styles.round}>{aside}</View>
-        <View style={styles.main}>{children}</View>
+        <View style={buttonRoom}>{children}</View>
       </View>
       <JumpSheet
         visible={isJumping}
@@ -88,5 +92,4 @@ const useStyles = makeStyles(colors => ({
   pressed: { backgroundColor: colors.pressed },
   digits: { fontVariant: ['tabular-nums'] },
   round: { height: CONTROL_HEIGHT, justifyContent: 'center' },
-  main: { flexGrow: 1, flexBasis: 140 },
 }));

@@ -70,7 +70,7 @@ export function BatchFooter({ keyring, included, onSkip, onSign }: Props): React
 
   const signButton = {
     icon: 'create',
-    label: t.sign(included.length),
+    label: included.length > 0 ? t.sign(included.length) : t.title,
     disabledReason: disabledReason(),
   } as const;
 

@@ -73,11 +73,13 @@ export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
 
   const header = (
     <View style={styles.header}>
-      <Section icon="layers-outline" title={t.totals(included.length, documents.length)}>
-        <Text variant="detail" tone="neutral" style={styles.lead}>
-          {t.onePassword}
-        </Text>
-      </Section>
+      {included.length > 0 && (
+        <Section icon="layers-outline" title={t.totals(included.length, documents.length)}>
+          <Text variant="detail" tone="neutral" style={styles.lead}>
+            {t.onePassword}
+          </Text>
+        </Section>
+      )}
       <ExpiryWarning />
       {leftOut.length > 0 && (
         <Notice

@@ -7,6 +7,7 @@ import type { Envelope } from '@core/schemas/envelope';
 import { useComments } from '@/api/comments';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
+import { useWordRoom } from '@/components/use-word-room';
 import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
 import { Tool } from '@/features/viewer/Tool';
@@ -34,6 +35,7 @@ export function CommentsPanel(props: Props): ReactNode {
   const { isExpanded, canResize, isCramped } = panel;
   const t = useTexts(COMMENT_TEXTS);
   const styles = useStyles();
+  const titleRoom = useWordRoom('label');
   const comments = useComments(document.id);
   const mayComment = envelope.myPermissions.includes('comment');
   const [showsAll, setShowsAll] = useState(false);
@@ -66,7 +68,7 @@ export function CommentsPanel(props: Props): ReactNode {
           {side !== 'beside' && !isCramped && <View style={styles.handle} />}
           <View style={styles.header}>
             <View style={styles.words}>
-              <Text role="heading" aria-level={2} variant="label">
+              <Text role="heading" aria-level={2} variant="label" style={titleRoom}>
                 {showsAll ? t.allTitle : t.onPage(page)}
               </Text>
               <TextButton
@@ -135,7 +137,6 @@ const useStyles = makeStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
   },
   footer: { padding: space.lg, paddingTop: space.md },
   lowFooter: { paddingTop: space.xs, paddingBottom: space.sm },

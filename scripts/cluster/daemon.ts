@@ -1,17 +1,28 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { connect, createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const READY_TIMEOUT_MS = 120_000;
 const KEPT_OUTPUT = 4000;
 
-export async function freePorts(count: number): Promise<number[]> {
-  const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(servers.map(server => once(server, 'listening')));
-  const ports = servers.map(server => (server.address() as AddressInfo).port);
-  await Promise.all(servers.map(server => once(server.close(), 'close')));
-  return ports;
+/**
+ * A port that is merely given up may go to another process before its program starts. While a
+ * connection stays open on it, the system offers it to nobody, and yet a server can ask for it.
+ */
+async function reservePort(): Promise<number> {
+  const server = createServer(accepted => accepted.unref());
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const { port } = server.address() as AddressInfo;
+  connect(port, '127.0.0.1').unref();
+  await once(server, 'connection');
+  server.close();
+  return port;
+}
+
+/** Loopback ports where nothing listens, kept for as long as this process lives. */
+export function freePorts(count: number): Promise<number[]> {
+  return Promise.all(Array.from({ length: count }, reservePort));
 }
 
 /** Starts a program, waits until `probe` passes, and returns what stops it. */

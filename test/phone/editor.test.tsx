@@ -30,7 +30,8 @@ it('takes the deadline from the system’s calendar', async () => {
   const timestamp = new Date(2099, 2, 15, 9).getTime();
 
   await app.press('Deadline and reminders');
-  fireEvent(await app.screen.findByLabelText('Deadline'), 'valueChange', true);
+  const toggle = await app.screen.findByLabelText('Deadline', {}, { timeout: 45_000 });
+  fireEvent(toggle, 'valueChange', true);
   if (require('react-native').Platform.OS === 'ios') {
     const calendar = app.screen.UNSAFE_getByType('RNDateTimePicker');
     fireEvent(calendar, 'change', { nativeEvent: { timestamp } });

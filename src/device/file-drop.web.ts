@@ -2,11 +2,16 @@ import { fromEvent } from 'file-selector';
 import type { FileDropTarget } from './file-drop-target';
 import type { LocalFile } from './files-shared';
 import { holdFile } from './files.web';
+import { hasDialog } from './keyboard.web';
 
-/** The last one gets the files, wherever in the window they are dropped. */
 let targets: FileDropTarget[] = [];
 /** How many nested elements the files are over. */
 let depth = 0;
+
+/** The last one takes the whole window. Under a dialog, a drop would change what it asks about. */
+function currentTarget(): FileDropTarget | undefined {
+  return hasDialog() ? undefined : targets.at(-1);
+}
 
 function localFileOf(blob: File): LocalFile {
   return holdFile({ name: blob.name, size: blob.size, uri: URL.createObjectURL(blob), blob });
@@ -14,7 +19,7 @@ function localFileOf(blob: File): LocalFile {
 
 /** A frame keeps a drag's events to itself, until the target has been shown over it. */
 export function showDropTarget(isOver: boolean): void {
-  for (const target of targets) target.onHover(isOver && target === targets.at(-1));
+  for (const target of targets) target.onHover(isOver && target === currentTarget());
 }
 
 function setDepth(next: number): void {
@@ -39,10 +44,10 @@ window.addEventListener('pointermove', () => setDepth(0));
 onFileDrag('dragenter', () => setDepth(depth + 1));
 onFileDrag('dragleave', () => setDepth(depth - 1));
 onFileDrag('dragover', (_, transfer) => {
-  transfer.dropEffect = targets.length > 0 ? 'copy' : 'none';
+  transfer.dropEffect = currentTarget() ? 'copy' : 'none';
 });
 onFileDrag('drop', event => {
-  const target = targets.at(-1);
+  const target = currentTarget();
   setDepth(0);
   if (!target) return;
   // A folder gives the files inside it.

@@ -16,7 +16,12 @@ it('starts an envelope from PDFs dropped on the Inbox, and adds those dropped on
   await button(page, 'Create envelope').waitFor();
   await dropFiles(page, 'to start an envelope', await fileOf('Pagaré.pdf'), await fileOf('B.pdf'));
   await page.getByRole('button', { name: 'B.pdf 2 pages' }).waitFor();
+  await button(page, 'Delete draft').click();
+  await button(page, 'Cancel').waitFor();
+  await dropFiles(page, null, await fileOf('Under a dialog.pdf'));
+  await button(page, 'Cancel').click();
   await drawnPage(page, 1).waitFor();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await dropFiles(page, 'to add them', await fileOf('C.pdf'));
 
   const stored = async () => (await sender.api('listEnvelopes')).items;

@@ -6,8 +6,8 @@ import type { TestFile } from './envelopes';
 import { folderForTest } from './platform';
 import { waitFor } from './wait-for';
 
-/** Drags real files over the page, and drops them once it says `promise`. A name can have a folder. */
-export async function dropFiles(page: Page, promise: string, ...files: TestFile[]) {
+/** Drags real files in, and drops them once the page says any `promise`. A name can have a folder. */
+export async function dropFiles(page: Page, promise: string | null, ...files: TestFile[]) {
   const root = folderForTest();
   for (const { name, bytes } of files) {
     mkdirSync(path.join(root, path.dirname(name)), { recursive: true });
@@ -21,7 +21,7 @@ export async function dropFiles(page: Page, promise: string, ...files: TestFile[
   // In a wide window the files come in over the document, whose frame may still be loading.
   await waitFor(`"${promise}"`, async () => {
     for (const type of ['dragEnter', 'dragOver']) await drag(type, width * 0.8, height / 2);
-    return text(page.getByRole('dialog'), promise).isVisible();
+    return promise === null || text(page.getByRole('dialog'), promise).isVisible();
   });
   for (const type of ['dragEnter', 'dragOver', 'drop']) await drag(type, 2, 2);
 }

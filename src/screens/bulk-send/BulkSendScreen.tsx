@@ -26,7 +26,6 @@ export function BulkSendScreen({ id }: { id: string }): ReactNode {
             <SheetReview
               key={batch.id}
               batch={batch}
-              isAsking={current !== null}
               onSend={skipRepeated => sheets.open({ kind: 'start', batch, skipRepeated })}
               onDiscard={onDiscard}
             />

@@ -31,14 +31,12 @@ import { useSheetUpload } from './use-sheet-upload';
 
 interface Props {
   batch: BulkSend;
-  /** A question covers the screen, and its batch must stay the one that it asks about. */
-  isAsking: boolean;
   onSend: (skipRepeated: boolean) => void;
   onDiscard: () => void;
 }
 
 /** A sheet that has been checked, and of which nothing has gone. */
-export function SheetReview({ batch, isAsking, onSend, onDiscard }: Props): ReactNode {
+export function SheetReview({ batch, onSend, onDiscard }: Props): ReactNode {
   const { id, isMine, lastRow, problemCount, problemRowCount, repeatedCount } = batch;
   const t = useTexts(BULK_SEND_TEXTS);
   const { sendToMany } = useTexts(TEMPLATE_TEXTS);
@@ -138,7 +136,7 @@ export function SheetReview({ batch, isAsking, onSend, onDiscard }: Props): Reac
       {row !== null && lastRow !== null && (
         <RowChooser {...{ id, row, lastRow }} onChoose={setRow} />
       )}
-      <DropTarget label={t.drop} active={canAct && !isAsking} onFiles={upload.take} />
+      <DropTarget label={t.drop} active={canAct} onFiles={upload.take} />
     </Screen>
   );
 }

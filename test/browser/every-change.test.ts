@@ -5,6 +5,7 @@ import type { Page } from 'playwright-core';
 import { expect, it, onTestFinished } from 'vitest';
 import { button, field, text } from '../support/browser';
 import { startBrowserSuite } from '../support/browser-suite';
+import { checkLoans, loansOf, saveLoanTemplate } from '../support/bulk-sends';
 import {
   approve,
   createDraft,
@@ -17,6 +18,7 @@ import {
 } from '../support/envelopes';
 import { clientOf } from '../support/client';
 import { signIn, type Person } from '../support/people';
+import { addMember, foundTeam } from '../support/teams';
 
 const { sandbox, open } = await startBrowserSuite({
   env: { LACRE_ALLOW_PRIVATE_WEBHOOKS: 'true' },
@@ -96,6 +98,15 @@ const CREATORS_CHANGES = {
     'envelope',
     'Mail to a@example.invalid could not be delivered',
   ],
+  account_closed: [
+    async ({ id, participants: [, { id: participantId }] }) => {
+      const leaver = await signIn(sandbox);
+      await creator.api('updateParticipant', { id, participantId, body: { email: leaver.email } });
+      await leaver.api('closeAccount');
+    },
+    'envelope',
+    'so they can no longer open this envelope',
+  ],
   duplicated: [({ id }) => creator.api('duplicateEnvelope', { id }), 'inbox', /^Draft$/],
 };
 
@@ -147,6 +158,45 @@ const SUBJECTS: Record<ChangeSubject, (me: Person) => Promise<void>> = {
     await text(page, 'Nothing sent yet').waitFor();
     await sendEnvelope(me, { participants: [signatory(first)] });
     await text(page, /Delivery failed .+ · It answered with HTTP status 410/).waitFor();
+  },
+  async teams(me) {
+    const page = await watch(me, '/team', 'Work as a team');
+    const admin = await signIn(sandbox, 'fernando');
+    const { id } = await foundTeam(admin, { name: 'Jurídico' });
+    await admin.api('inviteMember', { id, body: { email: me.email, role: 'member' } });
+    await button(page, /^Jurídico .+ invites you/).click();
+    await me.api('joinTeam', { id });
+    await button(page, 'Leave the team').waitFor();
+    await admin.api('updateTeam', { id, body: { name: 'Cobranza' } });
+    await text(page, 'Cobranza').waitFor();
+  },
+  async access(me) {
+    const admin = await signIn(sandbox, 'fernando');
+    const { id } = await foundTeam(admin);
+    const { id: memberId } = await addMember(admin, { id }, me);
+    const envelope = await sendEnvelope(admin, { teamId: id, participants: [signatory(first)] });
+    const page = await watch(me, `/envelope/${envelope.id}`, 'Not available');
+    await admin.api('updateMember', { id, memberId, body: { role: 'manager' } });
+    await text(page, '0 of 1 signed').waitFor();
+    await admin.api('updateMember', { id, memberId, body: { role: 'member' } });
+    await text(page, 'Not available').waitFor();
+  },
+  async templates(me) {
+    const page = await watch(me, '/template', 'No templates yet');
+    const { id } = await saveLoanTemplate(me);
+    await button(page, /^Préstamo/).click();
+    await me.api('updateTemplate', { id, body: { name: 'Crédito simple' } });
+    await text(page, 'Crédito simple').waitFor();
+    await me.api('deleteTemplate', { id });
+    await text(page, 'Not available').waitFor();
+  },
+  async bulk_sends(me) {
+    const template = await saveLoanTemplate(me);
+    const page = await watch(me, '/template', 'Préstamo');
+    const { id } = await checkLoans(me, template, loansOf('elsewhere', 2));
+    await text(page, 'Not sent yet').waitFor();
+    await me.api('startBulkSend', { id });
+    await text(page, 'Finished · 2 of 2 sent').waitFor();
   },
 };
 

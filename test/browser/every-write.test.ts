@@ -4,12 +4,15 @@ import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { button, field, pickFiles, text } from '../support/browser';
 import { startBrowserSuite } from '../support/browser-suite';
-import { createDraft, fileOf, reviewer, sendEnvelope, signatory } from '../support/envelopes';
-import { goWithoutSignals, loseReplies } from '../support/lost-replies';
+import { fileOf, reviewer, sendEnvelope, signatory } from '../support/envelopes';
 import { clientOf } from '../support/client';
 import { codeFrom, signIn, type Person } from '../support/people';
 import { signerOn } from '../support/signing-pages';
 import { waitFor } from '../support/wait-for';
+import { ACCOUNT_WRITES } from './writes/accounts';
+import { stageFor, type Writes } from './writes/stage';
+import { TEAM_WRITES } from './writes/teams';
+import { TEMPLATE_WRITES } from './writes/templates';
 
 const { sandbox, open } = await startBrowserSuite({
   env: { LACRE_ALLOW_PRIVATE_WEBHOOKS: 'true' },
@@ -18,67 +21,16 @@ const fernando = await signIn(sandbox, 'fernando');
 // The accounts that have it send no envelope, so it is never called.
 const HOOK = 'https://localhost/hook';
 
-/** A screen on which the first reply to `call` is lost, and no change signal makes up for it. */
-async function openScreen(call: CallName, path: string, as?: Person) {
-  const page = await open({ as, path: '/health' });
-  const replies = await loseReplies(page, call, 1);
-  await goWithoutSignals(page, path);
-  return {
-    page,
-    replies,
-    async press(...names: (string | RegExp)[]) {
-      for (const name of names) await button(page, name).last().click();
-    },
-    confirm: (name: string) => button(page.getByRole('dialog'), name).click(),
-    see: (words: string | RegExp) => text(page, words).waitFor(),
-    seeNo: (words: string) => text(page, words).waitFor({ state: 'hidden' }),
-    seeNoSheet: () => page.getByRole('dialog').waitFor({ state: 'detached' }),
-  };
-}
-
-function stageFor(call: CallName, me: Person) {
-  const screens: Awaited<ReturnType<typeof openScreen>>[] = [];
-  const show = async (path: string, as?: Person) =>
-    screens[screens.push(await openScreen(call, path, as)) - 1];
-  const showEnvelope = async (path: string, id: string) => ({
-    ...(await show(path, me)),
-    stored: () => me.api('getEnvelope', { id }),
-  });
-  return {
-    me,
-    screens,
-    signedIn: (path: string) => show(path, me),
-    signedOut: (path: string) => show(path),
-    envelopes: async () => (await me.api('listEnvelopes')).items,
-    eventsOf: async (type: string) =>
-      (await me.api('listEvents')).items.filter(event => event.type === type),
-    async draft() {
-      const { id } = await createDraft(me, { participants: [signatory(fernando)] });
-      return showEnvelope(`/draft/${id}`, id);
-    },
-    async sent(participants = [signatory(fernando)], screen = '') {
-      const { id } = await sendEnvelope(me, { participants });
-      return showEnvelope(`/envelope/${id}${screen}`, id);
-    },
-    async comments(...bodies: string[]) {
-      const envelope = await sendEnvelope(me, { participants: [signatory(fernando)] });
-      const [{ id }] = envelope.documents;
-      for (const body of bodies) await me.api('postComment', { id, body: { page: 1, body } });
-      return showEnvelope(`/envelope/${envelope.id}/document/${id}?page=1`, envelope.id);
-    },
-  };
-}
-
-type Stage = ReturnType<typeof stageFor>;
-
 /** Signed out there is no key to repeat a call under, so the person asks for another code. */
 async function signInWithNewCode(page: Page, { email }: Person, ask: string) {
   await text(page, 'Could not reach the server').waitFor();
   await field(page, 'Code').fill(await codeFrom(sandbox, email, () => button(page, ask).click()));
 }
 
-/** What a person does to make each write, and what the screen and the server must then hold. */
-const WRITES: Partial<Record<CallName, (stage: Stage) => Promise<void>>> = {
+const WRITES: Writes = {
+  ...TEAM_WRITES,
+  ...ACCOUNT_WRITES,
+  ...TEMPLATE_WRITES,
   async createEnvelope({ signedIn, envelopes }) {
     const { page, see } = await signedIn('/draft/new');
     await field(page, 'Title').fill('Convenio');
@@ -326,16 +278,18 @@ const WRITES: Partial<Record<CallName, (stage: Stage) => Promise<void>>> = {
   },
 };
 
-/** The app signs out with `endSession`, and verifying a file stores nothing. */
-const NOT_WRITTEN_BY_THE_APP: CallName[] = ['signOut', 'verifyFile'];
+/** The app signs out with `endSession`, and makes an envelope in steps. */
+const NOT_CALLED_BY_THE_APP: CallName[] = ['signOut', 'createAndSend'];
+const STORING_NOTHING: CallName[] = ['verifyFile', 'checkTemplateEntry', 'previewTemplateDocument'];
 
 it('has a row for every call that writes', () => {
   const writes = Object.keys(CALLS).filter(call => routeOf(call as CallName).method !== 'GET');
-  expect([...Object.keys(WRITES), ...NOT_WRITTEN_BY_THE_APP].sort()).toEqual(writes.sort());
+  const rows = [...Object.keys(WRITES), ...NOT_CALLED_BY_THE_APP, ...STORING_NOTHING];
+  expect(rows.sort()).toEqual(writes.sort());
 });
 
 it.each(Object.keys(WRITES) as CallName[])('%s survives a lost reply', async call => {
-  const stage = stageFor(call, await signIn(sandbox));
+  const stage = stageFor({ sandbox, open, fernando }, call, await signIn(sandbox));
   await WRITES[call](stage);
   const [{ page, replies }] = stage.screens;
   await waitFor('the reply to be lost', () => replies.lost === 1);

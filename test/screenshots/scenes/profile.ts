@@ -23,7 +23,11 @@ export default async function profile({ people: { xochilt }, open, say, shoot }:
     [T.appearance, 'profile-appearance'],
     [T.signOut, 'profile-sign-out'],
   ] as const) {
-    await press(row);
+    // Signing out everywhere begins with the same words.
+    await page
+      .getByRole('button', { name: say(row) })
+      .first()
+      .click();
     await shoot(page, scene);
     await press(COMMON_TEXTS.dismiss);
   }

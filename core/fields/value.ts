@@ -36,7 +36,7 @@ export function valueSchema(field: FieldRules): v.GenericSchema<string, string> 
   );
 }
 
-/** Blank where none is given, also for a field named "constructor". */
+/** Blank where none is given, also for a field named "toString". */
 export function valueOf(values: FieldValues, name: string): string {
   return Object.hasOwn(values, name) ? (values[name] ?? '') : '';
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { PAGE_PARTS } from '../format-2/mark';
+import { usableName } from '../templates/names';
 import { line } from './fields';
 import { Mark } from './mark';
 
@@ -12,7 +13,7 @@ export const FIELD_KINDS = ['text', 'date', 'amount'] as const;
 export const FieldKind = v.picklist(FIELD_KINDS);
 export type FieldKind = v.InferOutput<typeof FieldKind>;
 
-export const FieldName = line(MAX_FIELD_NAME_LENGTH);
+export const FieldName = v.pipe(line(MAX_FIELD_NAME_LENGTH), v.transform(usableName));
 
 const Side = v.pipe(
   Mark.entries.width,

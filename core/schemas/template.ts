@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { MAX_DOCUMENTS, MAX_FIELDS, MAX_PARTICIPANTS } from '../limits';
+import { usableName } from '../templates/names';
 import { EnvelopeDocument } from './document';
 import { NewEnvelope, ORDERINGS } from './envelope';
 import { Count, Id, line, Name, Time } from './fields';
@@ -10,11 +11,7 @@ import { FieldSettings, TemplateField } from './template-field';
 export const MAX_SLOT_NAME_LENGTH = 60;
 export const MAX_DEADLINE_DAYS = 3650;
 
-export const SlotName = v.pipe(
-  line(MAX_SLOT_NAME_LENGTH),
-  // It is also Spanish for a builder, and validation drops a key of this name from a request.
-  v.transform(name => (name === 'constructor' ? 'Constructor' : name)),
-);
+export const SlotName = v.pipe(line(MAX_SLOT_NAME_LENGTH), v.transform(usableName));
 
 const Revision = v.optional(
   v.pipe(Count, v.description('Goes ahead only if the template is still at it.')),

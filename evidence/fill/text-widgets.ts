@@ -1,4 +1,5 @@
 import { MAX_FIELD_NAME_LENGTH } from '@core/schemas/template-field';
+import { usableName } from '@core/templates/names';
 import { toLine, toParagraphs } from '@core/text';
 import {
   frameOf,
@@ -45,7 +46,7 @@ function nameOf(file: PdfFile, widget: Dict): string {
   const parts = [...lineageOf(file, widget)].map(field => textOf(file.resolve(field.get('T'))));
   const name = parts.filter(Boolean).reverse().join('.');
   // Acrobat names a field after all the text beside it, and tells twins apart at the end.
-  return toLine([...toLine(name)].slice(-MAX_FIELD_NAME_LENGTH).join(''));
+  return usableName(toLine([...toLine(name)].slice(-MAX_FIELD_NAME_LENGTH).join('')));
 }
 
 function fixedTextOf(file: PdfFile, widget: Dict, name: string, flags: number): string | null {

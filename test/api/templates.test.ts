@@ -129,6 +129,18 @@ describe('using a template', () => {
     expect(await countEnvelopes()).toBe(before);
   });
 
+  it('takes fields and slots whose names mean something to JavaScript', async () => {
+    const files = [loanPdf(['constructor', '__proto__', 'toString'])];
+    const saved = await saveLoanTemplate(author, { files, title: '{{prototype}}' });
+    const body = { participants: [{ ...saved.participants[0], slot: 'prototype' }] };
+    const template = await author.api('updateTemplate', { id: saved.id, body });
+    const people = { [template.slots[0].name]: ENTRY.people.Deudor };
+    const values = Object.fromEntries(template.fields.map(({ name }, at) => [name, `v${at}`]));
+    const made = await author.api('createFromTemplate', useOf(template, { people, values }));
+    expect(textOfPdf(await download(author, made.documents[0].id, 'original'))).toBe('v0 v1 v2');
+    expect(made.title).toBe('v3');
+  });
+
   it('lists all of a form’s problems in its language', async () => {
     const input = useOf(await saveLoanTemplate(author), { values: { Monto: 'W'.repeat(300) } });
     const check = await author.api('checkTemplateEntry', input, { 'accept-language': 'es' });

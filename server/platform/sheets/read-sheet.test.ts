@@ -140,6 +140,19 @@ describe('a CSV file', () => {
     expect(valuesOf(sheet)).toEqual([['Calle 1\nCentro', '007', '0123']]);
   });
 
+  test('passes over a row of totals, but not a person’s row that says “Total”', async () => {
+    const text = stringify([
+      HEADER,
+      ROW,
+      ['Ana', '', '', 'Total', ROW[4], '1'],
+      ['TOTAL:', '', '', '', '', '9'],
+    ]);
+    expect(await readSheet(Buffer.from(text), LAYOUT)).toMatchObject({
+      problems: [],
+      rows: [{ row: 2 }, { row: 3 }],
+    });
+  });
+
   test('names each missing or repeated column, and lets an optional one be missing', async () => {
     const sheet = await read(
       'Título\nMonto,x,MONTO\n1,2,3',
@@ -213,6 +226,8 @@ describe('a workbook', () => {
   test.each([
     ['text', [0.125, 10], '12.50%'],
     ['text', [525512345678], '525512345678'],
+    ['text', [1234567890.25], '1234567890.25'],
+    ['text', [123456789.25, 49], '123456789.25'],
     ['text', ['0.30000000000000004'], '0.3'],
     ['text', [250000.5, '"$"#,##0.00'], '$250,000.50'],
     ['text', [46419, 14], '01/02/2027'],
@@ -271,6 +286,19 @@ describe('a workbook', () => {
     const rows = { 1: ['a'], 2: ['x'], 3: [{ xml: '<f>A2</f>' }] };
     const sheet = await read(await workbook([{ rows }]), field('a'));
     expect(problemsOf(sheet)).toEqual([problem(3, 'a', 'no saved result')]);
+  });
+
+  test('passes over rows that were numbered or given formulas ahead, but not one out of place', async () => {
+    const blank = { type: 'str', xml: '<f>IF(C3="","",C3)</f><v></v>' };
+    const rows = {
+      1: ['No.', 'a'],
+      2: [[1], 'x'],
+      3: [[2], blank],
+      4: [[3]],
+      5: ['i@example.com'],
+    };
+    const sheet = await read(await workbook([{ rows, hiddenRow: 4 }]), field('a'));
+    expect(problemsOf(sheet)).toEqual([problem(5, 'a', 'required')]);
   });
 
   test('does not choose between two sheets that have the columns', async () => {

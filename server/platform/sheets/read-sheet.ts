@@ -8,6 +8,7 @@ import {
 import type { Translated } from '@core/locale';
 import { toLine } from '@core/text';
 import { colToLetter } from 'hucre/xlsx';
+import { bodyOf } from './body';
 import { columnsOf, gather, type Column } from './columns';
 import { refusedSheet, SHEET_FAULTS } from './faults';
 import type { Grid, GridRow } from './grid';
@@ -82,7 +83,7 @@ export async function readSheet(bytes: Buffer, layout: SheetLayout): Promise<She
     .filter(({ rows }) => rows.length > 0)
     .map(({ name, rows }): Table => {
       const header = findHeader(rows, columns);
-      return { name, header, body: rows.filter(({ row }) => row > header.row) };
+      return { name, header, body: bodyOf(rows, header) };
     })
     .sort((a, b) => b.header.places.size - a.header.places.size);
   const complete = tables.filter(

@@ -15,7 +15,8 @@ function numberCell(value: number, pattern: string): Cell {
   if (Math.abs(value) >= 10 ** EXACT_DIGITS)
     return { text: figure, fault: SHEET_FAULTS.longNumber };
   const shown = format(pattern, value, IN_MEXICO).trim();
-  const text = isScientific(shown) ? figure : shown;
+  // With no format of its own, a number is rounded only to fit its column.
+  const text = /^(?:general|@)$/i.test(pattern) || isScientific(shown) ? figure : shown;
   // A percentage or another currency is no amount in pesos, whatever number lies under it.
   if (readAmount(text.replace(/[\d.,]+/, '1')).fault && /[\d#]/.test(text)) return { text };
 

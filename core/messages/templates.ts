@@ -28,6 +28,10 @@ export const BATCH_MESSAGES = {
     en: `It is the same as row ${row}`,
     es: `Es igual a la fila ${row}`,
   }),
+  refusedRow: (row: number): Translated => ({
+    en: `The envelope of row ${row} could not be made. You can still send any other rows`,
+    es: `No se pudo preparar el sobre de la fila ${row}. Si quedan otras filas, puedes enviarlas`,
+  }),
   alreadySent: {
     en: 'This template has already been sent with these people and values',
     es: 'Esta plantilla ya se envió con estas personas y estos datos',

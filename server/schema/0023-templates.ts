@@ -10,6 +10,7 @@ async function createBulkSendTables(database: Kysely<unknown>): Promise<void> {
     .$call(required('text', 'contentJson', 'createdAt', 'updatedAt'))
     .$call(required('integer', 'rowCount', 'sentCount', 'skippedCount', 'step'))
     .$call(required('integer', 'skipRepeated', 'sendMail'))
+    .$call(optional('integer', 'refusedRow'))
     .$call(optional('text', 'teamId', 'findingsJson', 'haltReason', 'resumesAt', 'startedAt'))
     .execute();
   await createIndex(database, 'bulkSends', 'ownerId', 'createdAt');

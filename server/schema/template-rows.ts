@@ -75,6 +75,8 @@ export interface BatchRow {
   /** Only the job that was queued for this step may send. */
   step: number;
   haltReason: Problem | null;
+  /** The last row that passed the check, and yet could not be made into an envelope. */
+  refusedRow: number | null;
   resumesAt: string | null;
   createdAt: string;
   startedAt: string | null;

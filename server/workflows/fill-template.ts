@@ -62,22 +62,20 @@ export async function checkEntries<const Entries extends readonly TemplateEntry[
   return entries as { [Index in keyof Entries]: Entries[Index] & ReadEntry };
 }
 
-/** Gives each entry its own stored documents, under the ids that they have in the template. */
-export async function fillDocuments<Entry extends { values: FieldValues }>(
+/** Stores one envelope's own documents, under the ids that they have in the template. */
+export async function fillDocuments(
   { services, caller }: Filling,
   content: TemplateContent,
-  entries: Entry[],
-): Promise<(Entry & { documents: UploadedDocument[] })[]> {
-  const filled = entries.map(entry => ({ ...entry, documents: new Array<UploadedDocument>() }));
-  const rows = entries.map(({ values }) => values);
+  values: FieldValues,
+): Promise<UploadedDocument[]> {
+  const documents: UploadedDocument[] = [];
   for (const [position, document] of content.documents.entries()) {
-    const { id, fileName } = document;
-    const files = await services.filler.fill(withBoxes(content, document), rows, caller.id);
-    for (const [index, { key, ...file }] of files.entries()) {
-      filled[index]?.documents.push({ ...file, id, fileName, position, storageKey: key });
-    }
+    const blank = withBoxes(content, document);
+    const hasFields = blank.boxes.length + document.pdfFields.length > 0;
+    const filled = hasFields ? await services.filler.fill(blank, values, caller.id) : undefined;
+    documents.push({ ...document, ...filled, position, storageKey: (filled ?? blank).key });
   }
-  return filled;
+  return documents;
 }
 
 /** Answers with a filled document, and stores nothing. */

@@ -188,6 +188,22 @@ describe('a batch that has halted', () => {
     expect(await addressesOf(person, batch)).toEqual(batch.emails);
   });
 
+  it('names a row that cannot be made after all, and sends the others past it', async () => {
+    const loans = loansOf('refused', 4);
+    const batch = await checkLoans(sender, template, loans);
+    // As if a release that checks less had stored it.
+    const { entryJson } = (await unsentRowsOf(batch)).find(({ rowNumber }) => rowNumber === 3);
+    await services.database
+      .updateTable('unsentRows')
+      .set({ entryJson: entryJson.replace('2.50', '🦄') })
+      .where('entryJson', '=', entryJson)
+      .execute();
+    const halted = { status: 'halted', haltMessage: expect.stringContaining('row 3 could not') };
+    expect(await sendAll(sender, batch)).toMatchObject({ ...halted, sentCount: 1 });
+    expect(await sendAll(sender, batch)).toMatchObject({ ...halted, sentCount: 3 });
+    expect(await addressesOf(sender, batch)).toEqual([0, 2, 3].map(at => loans[at].email));
+  });
+
   it('stays still once stopped, and goes on from there when asked', async () => {
     const person = await office.signIn('Careful');
     const batch = await haltedBatch(person);

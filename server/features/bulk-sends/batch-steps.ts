@@ -54,7 +54,12 @@ export async function endStep(write: Write, batch: BatchRow): Promise<void> {
 }
 
 /** A refusal that says when to try again, as the hourly limit does, is waited out. */
-export async function haltStep(services: Services, step: Step, error: unknown): Promise<void> {
+export async function haltStep(
+  services: Services,
+  step: Step,
+  error: unknown,
+  refusedRow?: number,
+): Promise<void> {
   const { problem, details } =
     error instanceof LacreError ? error : new LacreError('internal_error');
   const wait = details.retryAfterSeconds;
@@ -63,6 +68,7 @@ export async function haltStep(services: Services, step: Step, error: unknown): 
       status: 'halted',
       // To someone who has left it, a team is not found.
       haltReason: problem === 'not_found' ? 'forbidden' : problem,
+      refusedRow: refusedRow ?? batch.refusedRow,
       resumesAt: wait === undefined ? null : later(services.clock(), wait * 1000),
     });
     if (halted.resumesAt) await queueStep(write, halted);

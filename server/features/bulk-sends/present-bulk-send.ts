@@ -1,6 +1,6 @@
 import type { SheetProblem } from '@core/fields/sheet';
 import { MAX_BULK_RECIPIENTS_AN_HOUR } from '@core/limits';
-import type { Locale } from '@core/locale';
+import type { Locale, Translated } from '@core/locale';
 import { ERROR_MESSAGES } from '@core/messages/errors';
 import { BATCH_MESSAGES, HALT_MESSAGES } from '@core/messages/templates';
 import { recordsOf } from '@core/rules/cost';
@@ -37,11 +37,19 @@ const NOTHING_FOUND = {
 };
 type Review = Pick<BulkSend, keyof typeof NOTHING_FOUND | 'status'>;
 
+function haltMessageOf({
+  haltReason,
+  refusedRow,
+}: Pick<BatchRow, 'haltReason' | 'refusedRow'>): Translated | null {
+  if (haltReason === 'sheet_has_problems' && refusedRow)
+    return BATCH_MESSAGES.refusedRow(refusedRow);
+  return haltReason && (HALT_MESSAGES[haltReason] ?? ERROR_MESSAGES[haltReason]);
+}
+
 export function presentSummary(
   batch: Omit<BatchRow, 'contentJson' | 'findingsJson' | 'step' | 'skipRepeated' | 'sendMail'>,
   { caller, locale }: Reader,
 ): BulkSendSummary {
-  const { haltReason } = batch;
   return {
     id: batch.id,
     templateId: batch.templateId,
@@ -53,8 +61,8 @@ export function presentSummary(
     rowCount: batch.rowCount,
     sentCount: batch.sentCount,
     skippedCount: batch.skippedCount,
-    haltReason,
-    haltMessage: haltReason && (HALT_MESSAGES[haltReason] ?? ERROR_MESSAGES[haltReason])[locale],
+    haltReason: batch.haltReason,
+    haltMessage: haltMessageOf(batch)?.[locale] ?? null,
     resumesAt: batch.resumesAt,
     createdAt: batch.createdAt,
     startedAt: batch.startedAt,

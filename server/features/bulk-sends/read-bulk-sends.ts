@@ -23,7 +23,7 @@ export const listBulkSends: Handler<'listBulkSends'> = async call => {
   let batches = services.database
     .selectFrom('bulkSends')
     .select(['id', 'ownerId', 'teamId', 'templateId', 'templateName', 'fileName', 'status'])
-    .select(['rowCount', 'sentCount', 'skippedCount', 'haltReason', 'resumesAt'])
+    .select(['rowCount', 'sentCount', 'skippedCount', 'haltReason', 'refusedRow', 'resumesAt'])
     .select(['createdAt', 'startedAt', 'updatedAt'])
     .where(row =>
       row.or([

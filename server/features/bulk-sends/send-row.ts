@@ -35,8 +35,6 @@ export async function sendRow(
     await saveBatch(transaction, batch, { skippedCount: batch.skippedCount + 1 });
     return;
   }
-  // A later release may hold a stored row to rules that it was not checked by.
-  if (row.problems.length > 0) throw new LacreError('sheet_has_problems');
 
   const caller = await transaction
     .selectFrom('users')

@@ -1,51 +1,40 @@
 import { ERROR_STATUS, LacreError } from '@core/errors';
-import { MAX_PDF_BYTES } from '@core/limits';
 import type { TemplateEntry } from '@core/schemas/template';
 import { readEntry } from '@core/templates/read-entry';
 import type { Job } from '@server/platform/jobs/job';
-import { hasBacklog } from '@server/platform/jobs/job-table';
 import type { Services } from '@server/platform/services';
-import type { BatchRow } from '@server/schema/template-rows';
+import type { BatchRow, TemplateContent, UnsentRow } from '@server/schema/template-rows';
 import { contentOf, findBatch } from '@server/store/templates/stored-batch';
 import { fillDocuments } from '@server/workflows/fill-template';
 import { setTimeout as sleep } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import { endStep, haltStep, inStep, resumeStep, type Step } from './batch-steps';
+import { nextRows } from './next-rows';
 import { sendRow, type FilledRow } from './send-row';
 
-/** A step is short, so that accounts take turns and a stop wastes little. */
-const ROWS_PER_STEP = 25;
-const BYTES_PER_STEP = MAX_PDF_BYTES;
+/** One row is drawn while those before it are synced to storage. */
+const ROWS_FILLED_AT_ONCE = 3;
 
-const MAX_WAITING_MAILS = 25;
-const MAIL_POLL_MS = 50;
-const MAIL_POLLS = 40;
-
-/** A batch keeps pace with its mail, or its sender's next envelope would queue behind thousands. */
-async function waitForMail({ database, clock }: Services, accountId: string): Promise<boolean> {
-  for (let poll = 0; poll < MAIL_POLLS; poll++) {
-    const mail = { kind: 'send-envelope-mail', now: clock() };
-    if (!(await hasBacklog(database, mail, accountId, MAX_WAITING_MAILS))) return true;
-    await sleep(MAIL_POLL_MS);
-  }
-  return false;
+function isRefusal(error: unknown): error is LacreError {
+  return error instanceof LacreError && ERROR_STATUS[error.code] < 500;
 }
 
-async function fillNextRows(services: Services, batch: BatchRow): Promise<FilledRow[]> {
-  const content = contentOf(batch);
-  const bytesPerRow = content.documents.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-  const fullStep = Math.min(Math.ceil(BYTES_PER_STEP / bytesPerRow), ROWS_PER_STEP);
-  const rows = await services.database
-    .selectFrom('unsentRows')
-    .select(['rowNumber', 'entryJson', 'entrySha256'])
-    .where('bulkSendId', '=', batch.id)
-    .orderBy('rowNumber')
-    .limit((await waitForMail(services, batch.ownerId)) ? fullStep : 1)
-    .execute();
-  const entries = rows.map(({ entryJson, ...row }) => ({
-    ...row,
-    ...readEntry(content, JSON.parse(entryJson) as TemplateEntry),
-  }));
-  return fillDocuments({ services, caller: { id: batch.ownerId } }, content, entries);
+/** Null if the row is refused after all: its file may be too large, or a later release stricter. */
+async function fillRow(
+  services: Services,
+  batch: BatchRow,
+  content: TemplateContent,
+  { entryJson, ...row }: UnsentRow,
+): Promise<FilledRow | null> {
+  const entry = readEntry(content, JSON.parse(entryJson) as TemplateEntry);
+  if (entry.problems.length > 0) return null;
+  try {
+    const call = { services, caller: { id: batch.ownerId } };
+    return { ...row, ...entry, documents: await fillDocuments(call, content, entry.values) };
+  } catch (error) {
+    if (isRefusal(error) && error.code !== 'hash_mismatch') return null;
+    throw error;
+  }
 }
 
 async function runStep(services: Services, step: Step): Promise<void> {
@@ -54,14 +43,28 @@ async function runStep(services: Services, step: Step): Promise<void> {
   if (batch.resumesAt) await inStep(services, step, resumeStep);
 
   const content = contentOf(batch);
-  for (const row of await fillNextRows(services, batch)) {
-    const start = performance.now();
-    const isInStep = await inStep(services, step, (write, locked) =>
-      sendRow(write, locked, content, row),
-    );
-    if (!isInStep) return;
-    // Rests as long as it worked, which leaves the database to those who are waiting for a reply.
-    await sleep(performance.now() - start);
+  const rows = await nextRows(services, batch);
+  const limit = pLimit({ concurrency: ROWS_FILLED_AT_ONCE, rejectOnClear: true });
+  // Later rows are filled while earlier ones are sent.
+  const filling = rows.map(row => limit(() => fillRow(services, batch, content, row)));
+  const settled = Promise.allSettled(filling);
+  try {
+    for (const [index, { rowNumber }] of rows.entries()) {
+      const row = await filling[index];
+      if (!row) {
+        return await haltStep(services, step, new LacreError('sheet_has_problems'), rowNumber);
+      }
+      const start = performance.now();
+      const isInStep = await inStep(services, step, (write, locked) =>
+        sendRow(write, locked, content, row),
+      );
+      if (!isInStep) return;
+      // Rests as long as it worked, which leaves the database to those who are waiting for a reply.
+      await sleep(performance.now() - start);
+    }
+  } finally {
+    limit.clearQueue();
+    await settled;
   }
   await inStep(services, step, endStep);
 }
@@ -75,8 +78,7 @@ export const sendRows: Job<'send-rows'> = {
 
   run: (services, step) =>
     runStep(services, step).catch((error: unknown) => {
-      const isRefusal = error instanceof LacreError && ERROR_STATUS[error.code] < 500;
-      if (!isRefusal) throw error;
+      if (!isRefusal(error)) throw error;
       return haltStep(services, step, error);
     }),
 

@@ -71,8 +71,7 @@ export const createFromTemplate: Handler<'createFromTemplate'> = call =>
     if (send) refuseIf(sendProblem({ ...template, deadlineAt: null }, services.clock()));
     const entry = await checkEntry(call, template);
     refuseFirst(entry.problems, locale);
-    const filled = await fillDocuments(call, template, [entry]);
-    const documents = filled.flatMap(each => each.documents);
+    const documents = await fillDocuments(call, template, entry.values);
 
     return commit(async transaction => {
       const write = { ...call, transaction };

@@ -2,7 +2,6 @@ import type { FieldValues } from '@core/schemas/template-field';
 import type { PdfField } from '@evidence/fill/find-fields';
 import type { Misfit, PlacedBox } from '@evidence/fill/prepare-template';
 import type { PdfFacts } from '@evidence/pdf/inspect-pdf';
-import pLimit from 'p-limit';
 import type { Settings } from '../settings/settings';
 import { withScratchPath } from '../storage/scratch';
 import type { ScratchFile, Storage, StoredFile } from '../storage/storage';
@@ -15,8 +14,6 @@ import type { Caps } from './watchdog';
 /** The first row reads, copies and twice inspects a file that may have only just been let in. */
 const CAPS: Caps = { computeMs: 20_000, memoryMb: 1024 + LOADER_MB };
 const ROWS_A_CHECK = 250;
-/** One row is drawn while those before it are synced to storage. */
-const ROWS_UNDER_WAY = 4;
 
 /** A stored PDF, and the boxes that were placed on it. */
 export interface FillDocument extends StoredOriginal {
@@ -37,12 +34,12 @@ export interface Filler {
     rows: readonly FieldValues[],
     accountId: string,
   ): Promise<RowMisfit[]>;
-  /** Stores a file for each row, in their order. A document with no field keeps its own key. */
+  /** Stores the filled file. A document with no field keeps its own key. */
   fill(
     document: FillDocument,
-    rows: readonly FieldValues[],
+    values: FieldValues,
     accountId: string,
-  ): Promise<(StoredFile & PdfFacts)[]>;
+  ): Promise<StoredFile & PdfFacts>;
   /** The very file that `fill` would store. It lasts until `use` has finished. */
   preview<Result>(
     document: FillDocument,
@@ -73,19 +70,18 @@ export function createFiller({
   }
 
   function withFilled<Result>(
-    template: TemplateFile,
+    document: FillDocument,
     values: FieldValues,
     accountId: string,
     use: (file: ScratchFile & PdfFacts) => Promise<Result>,
   ): Promise<Result> {
-    return withScratchPath(settings, path =>
-      lane
-        .run(
-          template.sizeBytes,
-          () => pool.run('fill', { template, values, path }, CAPS),
-          accountId,
-        )
-        .then(use),
+    return withTemplate(document, template =>
+      withScratchPath(settings, async path => {
+        const task = { template, values, path };
+        return use(
+          await lane.run(template.sizeBytes, () => pool.run('fill', task, CAPS), accountId),
+        );
+      }),
     );
   }
 
@@ -109,22 +105,14 @@ export function createFiller({
         return checked.flatMap((misfits, index) => misfits.map(misfit => ({ ...misfit, index })));
       }),
 
-    fill(document, rows, accountId) {
-      async function keep(file: ScratchFile & PdfFacts): Promise<StoredFile & PdfFacts> {
+    fill: (document, values, accountId) =>
+      withFilled(document, values, accountId, async file => {
         const { path, ...facts } = file;
         const { key } = file.sha256 === document.sha256 ? document : await storage.keep(file);
         return { ...facts, key };
-      }
-      const limit = pLimit(ROWS_UNDER_WAY);
-      return withTemplate(document, template =>
-        limit
-          .map(rows, values => withFilled(template, values, accountId, keep))
-          .finally(limit.clearQueue),
-      );
-    },
+      }),
 
-    preview: (document, values, accountId, use) =>
-      withTemplate(document, template => withFilled(template, values, accountId, use)),
+    preview: withFilled,
 
     close: pool.close,
   };

@@ -262,3 +262,22 @@ it('lets the operator stop a team from sending, and let it go on', async () => {
   expect(await office.mailAbout(sent, signer)).toHaveLength(2);
   expect(await admin.outcome('sendEnvelope', unsent)).toBe('200');
 });
+
+it('lets colleagues send and correct at once, under one budget', async () => {
+  const { admin, team } = await newTeam({ monthlyRecordLimit: 1000 });
+  const [sender, corrector] = await signInAll(office, 'Sender', 'Corrector');
+  for (const person of [sender, corrector]) await addMember(admin, team, person);
+  const body = { name: 'Another', reason: 'Wrong name' };
+
+  const outcomes = [];
+  for (let round = 0; round < 4; round++) {
+    const unsent = await draft(sender, [signatory(signer)], { teamId: team.id });
+    const { id, participants } = await sendFor(corrector, team);
+    const correction = { id, participantId: participants[0].id, body };
+    const correcting = corrector.outcome('correctAndResend', correction);
+    // Later in each round, so that the two meet at different points.
+    for (let call = 0; call < round; call++) await sender.api('getMe');
+    outcomes.push(await sender.outcome('sendEnvelope', unsent), await correcting);
+  }
+  expect(outcomes).toEqual(Array(8).fill('200'));
+});

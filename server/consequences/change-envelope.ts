@@ -3,6 +3,7 @@ import { refusalOf } from '@core/rules/permissions';
 import { participantOf, type Caller } from '@core/rules/state';
 import type { Permission } from '@core/schemas/envelope';
 import type { Database } from '@server/platform/database/database';
+import { runTransaction } from '@server/platform/database/run-transaction';
 import type { Services } from '@server/platform/services';
 import { signalChange } from '@server/store/change-signals';
 import { lockEnvelope } from '@server/store/envelopes/access';
@@ -15,6 +16,7 @@ import {
 import { loadEnvelope, type StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { writeAuditTrail } from './audit-trail';
 import { toldByBatch } from './batches';
+import { updateContacts } from './contacts';
 import { updateFeeds } from './feeds';
 import { updateInboxes } from './inbox-entries';
 import { queueMail } from './mail';
@@ -49,9 +51,10 @@ async function applyConsequences(outcome: Outcome): Promise<void> {
   const events = await writeAuditTrail(outcome);
   await queueWebhooks(outcome, events);
   const spared = await toldByBatch(outcome);
-  // Last, as these two hold each reader's feed until the commit.
+  // Last, as these lock rows that other envelopes share: each reader's feed, then contacts.
   await signalReaders(outcome, spared);
   await updateFeeds(outcome, events, spared);
+  await updateContacts(outcome);
 }
 
 async function queueSealing(outcome: Outcome): Promise<void> {
@@ -131,7 +134,7 @@ export function changeEnvelopeAsService(
   id: string,
   operation: Operation,
 ): Promise<void> {
-  return services.database.transaction().execute(async transaction => {
+  return runTransaction(services.database, async transaction => {
     await runOperation({ services, transaction }, await lockEnvelope(transaction, id), operation);
   });
 }

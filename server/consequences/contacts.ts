@@ -1,13 +1,13 @@
-import type { Database } from '@server/platform/database/database';
 import { contactBookOf, contactSearchText, type ContactRow } from '@server/schema/contact-rows';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { sql, type RawBuilder } from 'kysely';
 import { isDeepStrictEqual } from 'node:util';
+import type { Outcome } from './outcome';
 
 export function contactsOf(envelope: StoredEnvelope): ContactRow[] {
-  const { teamId, ownerId, sentAt, participants } = envelope;
+  const { teamId, assigneeId, sentAt, participants } = envelope;
   if (!sentAt) return [];
-  const senderIds = teamId ? [null, ownerId] : [ownerId];
+  const senderIds = teamId ? [null, assigneeId] : [assigneeId];
   // Envelopes that are sent at once lock the contacts that they share in the same order.
   const people = participants.toSorted((a, b) => (a.email < b.email ? -1 : 1));
   return senderIds.flatMap(senderId =>
@@ -24,15 +24,12 @@ export function contactsOf(envelope: StoredEnvelope): ContactRow[] {
 function hasTaxId(contact: 'contacts' | 'excluded'): RawBuilder<boolean> {
   const row = sql.id(contact);
   return sql`exists (select 1 from participants
-    where id = ${row}.participant_id and email = ${row}.email and expected_tax_id is not null)`;
+    where id = ${row}.participant_id and email = ${row}.email
+      and expected_tax_id is not null and account_closed = 0)`;
 }
 
 /** The latest envelope speaks for an address, unless only an earlier one has its tax ID. */
-export async function updateContacts(
-  transaction: Database,
-  before: StoredEnvelope,
-  after: StoredEnvelope,
-): Promise<void> {
+export async function updateContacts({ transaction, before, after }: Outcome): Promise<void> {
   const contacts = contactsOf(after);
   if (contacts.length === 0 || isDeepStrictEqual(contacts, contactsOf(before))) return;
   await transaction

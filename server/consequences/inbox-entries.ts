@@ -6,7 +6,6 @@ import { saveEnvelope } from '@server/store/envelopes/save-envelope';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { teamInbox } from '@server/store/teams/team-access';
 import { isDeepStrictEqual } from 'node:util';
-import { updateContacts } from './contacts';
 import type { Outcome } from './outcome';
 
 export function inboxEntriesOf(envelope: StoredEnvelope): InboxEntryRow[] {
@@ -37,7 +36,6 @@ export async function updateInboxes({ transaction, before, after }: Outcome): Pr
     after.searchText = searchText;
     await saveEnvelope(transaction, after.id, { searchText });
   }
-  await updateContacts(transaction, before, after);
   const entries = inboxEntriesOf(after);
   if (isDeepStrictEqual(entries, inboxEntriesOf(before))) return;
   await transaction.deleteFrom('inboxEntries').where('envelopeId', '=', after.id).execute();

@@ -7,6 +7,7 @@ import { zipAccount } from '@server/features/accounts/export-account';
 import { signOutEverywhere } from '@server/features/accounts/sign-out-everywhere';
 import { closeServices, openServices } from '@server/open-services';
 import type { Database } from '@server/platform/database/database';
+import { runTransaction } from '@server/platform/database/run-transaction';
 import { createLog } from '@server/platform/log';
 import type { Services } from '@server/platform/services';
 import type { Settings } from '@server/platform/settings/settings';
@@ -73,7 +74,7 @@ function writeAs(
   { services, caller, hasAccount }: Holder,
   write: (call: CallersWrite & { caller: UserRow }) => Promise<void>,
 ): Promise<void> {
-  return services.database.transaction().execute(async transaction => {
+  return runTransaction(services.database, async transaction => {
     await lockAccount(transaction, caller.id);
     if (!hasAccount) await transaction.insertInto('users').values(caller).execute();
     await transaction

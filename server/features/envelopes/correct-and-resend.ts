@@ -16,8 +16,9 @@ import {
   type LockedEnvelope,
 } from '@server/store/envelopes/save-envelope';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
-import { sendDraft } from '@server/workflows/send-draft';
+import { lockBudget } from '@server/store/teams/budget';
 import { copyEnvelope } from '@server/workflows/copy-envelope';
+import { sendDraft } from '@server/workflows/send-draft';
 
 /** A mistyped address must not keep the voided envelope, unless it has signed or approved it. */
 async function withdrawOldAddress(
@@ -49,6 +50,7 @@ export const correctAndResend: Handler<'correctAndResend'> = inTransaction(async
     if (changedFields(change.stored, change.wanted).length === 0) {
       throw new LacreError('invalid_request', { field: 'body' });
     }
+    await lockBudget(locked.transaction, locked.envelope.teamId);
     const withdrawal = await withdrawOldAddress(locked, change);
     await saveAsVoided(locked, 'creator', reason, nameIn(locked.envelope, call.caller));
     return [...withdrawal, { type: 'voided', details: { reason } }];

@@ -1,6 +1,7 @@
 import { LacreError, refuseIf } from '@core/errors';
 import { refusalOf } from '@core/rules/permissions';
 import type { CallersWrite } from '@server/consequences/change-envelope';
+import { updateContacts } from '@server/consequences/contacts';
 import { updateInboxes } from '@server/consequences/inbox-entries';
 import type { Outcome } from '@server/consequences/outcome';
 import { updateUsage } from '@server/consequences/usage';
@@ -9,14 +10,10 @@ import { inTransaction } from '@server/http/idempotency';
 import { signalChange } from '@server/store/change-signals';
 import { lockEnvelope } from '@server/store/envelopes/access';
 import { senderSideOf } from '@server/store/envelopes/people';
-import {
-  findById,
-  loadEnvelopes,
-  type StoredEnvelope,
-} from '@server/store/envelopes/stored-envelope';
+import { findById, loadEnvelopes } from '@server/store/envelopes/stored-envelope';
 import type { EnvelopeIds } from '@server/store/teams/hand-over';
 import { lockTeam } from '@server/store/teams/team-access';
-import { recordTeamAct } from '@server/store/teams/team-log';
+import { recordTeamAct, type TeamWrite } from '@server/store/teams/team-log';
 
 /** Keeps each transaction short. The caller asks again while any remain. */
 const MAX_MOVED_AT_ONCE = 200;
@@ -44,7 +41,7 @@ async function lockOne(write: CallersWrite, id: string, teamId: string): Promise
 }
 
 /** Only their owner changes: they keep the name and logo that they were sent under. */
-async function move(write: CallersWrite, ids: string[], teamId: string): Promise<StoredEnvelope[]> {
+async function move(write: CallersWrite & TeamWrite, ids: string[], teamId: string): Promise<void> {
   const { services, transaction } = write;
   const earlier = await loadEnvelopes(transaction, ids);
   await transaction
@@ -53,14 +50,22 @@ async function move(write: CallersWrite, ids: string[], teamId: string): Promise
     .where('id', 'in', ids)
     .execute();
   const moved = await loadEnvelopes(transaction, ids);
+  const details = { envelopes: String(ids.length) };
+  await recordTeamAct(write, teamId, 'envelopes_moved', details, moved.flatMap(senderSideOf));
+
   const now = services.clock().toISOString();
   for (const after of moved) {
     const before = findById(earlier, after.id);
     const outcome: Outcome = { ...write, now, before, after, happenings: [{ type: 'edited' }] };
     await updateInboxes(outcome);
     await updateUsage(outcome);
+    await updateContacts(outcome);
+    await signalChange(write, senderSideOf(after), {
+      subject: 'envelope',
+      envelopeId: after.id,
+      revisionFor: () => after.revision,
+    });
   }
-  return moved;
 }
 
 export const moveEnvelopes: Handler<'moveEnvelopes'> = inTransaction(async call => {
@@ -74,17 +79,7 @@ export const moveEnvelopes: Handler<'moveEnvelopes'> = inTransaction(async call 
   if (team.suspendedAt) throw new LacreError('team_suspended');
 
   const ids = envelopeId ? await lockOne(call, envelopeId, team.id) : await lockNext(call);
-  if (ids.length > 0) {
-    const moved = await move(call, ids, team.id);
-    await recordTeamAct(call, team.id, 'envelopes_moved', { envelopes: String(ids.length) });
-    for (const envelope of moved) {
-      await signalChange(call, senderSideOf(envelope), {
-        subject: 'envelope',
-        envelopeId: envelope.id,
-        revisionFor: () => envelope.revision,
-      });
-    }
-  }
+  if (ids.length > 0) await move(call, ids, team.id);
   const { remaining } = await personalEnvelopes(call)
     .clearSelect()
     .select(({ fn }) => fn.countAll<number>().as('remaining'))

@@ -79,6 +79,14 @@ it('sends an inherited draft in the heir’s name', async () => {
   });
 });
 
+it('tells a team’s token that many envelopes have changed hands', async () => {
+  const { admin, team, place } = await newFirm('member');
+  const program = await teamClient(office, admin, team);
+  await admin.api('removeMember', place);
+  const { changes } = await program.api('listEvents', { query: { changesSince: '0' } });
+  expect(changes.map(({ subject }) => subject)).toEqual(['access']);
+});
+
 it('lets no envelope but a team’s draft change its owner, even by SQL', async () => {
   const { admin, leaver, sendBy } = await newFirm('member');
   for (const { id } of [await sendBy(leaver), await draft(leaver)]) {

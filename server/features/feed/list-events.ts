@@ -1,5 +1,5 @@
 import type { Caller } from '@core/rules/state';
-import type { ChangeSignal } from '@core/schemas/event';
+import type { ChangeSignal, ChangeSubject } from '@core/schemas/event';
 import type { Context, Handler } from '@server/http/handler';
 import type { Database } from '@server/platform/database/database';
 import { authenticate } from '@server/store/accounts/authenticate';
@@ -34,6 +34,9 @@ async function waitForNews(
   return news;
 }
 
+/** These stand for the signals of many envelopes. */
+const MANY_ENVELOPES: ChangeSubject[] = ['access', 'bulk_sends'];
+
 /** A team's token hears only of that team's envelopes. */
 async function reachedChanges(
   database: Database,
@@ -42,14 +45,12 @@ async function reachedChanges(
 ): Promise<ChangeSignal[]> {
   if (!onlyTeamId) return changes;
   const ids = changes.flatMap(({ envelopeId }) => envelopeId ?? []);
-  if (ids.length === 0) return [];
-  const reached = await database
-    .selectFrom('envelopes')
-    .select('id')
-    .where('id', 'in', ids)
-    .where('teamId', '=', onlyTeamId)
-    .execute();
-  return changes.filter(({ envelopeId }) => reached.some(({ id }) => id === envelopeId));
+  const inTeam = database.selectFrom('envelopes').select('id').where('teamId', '=', onlyTeamId);
+  const reached = ids.length > 0 ? await inTeam.where('id', 'in', ids).execute() : [];
+  return changes.filter(
+    ({ subject, envelopeId }) =>
+      MANY_ENVELOPES.includes(subject) || reached.some(({ id }) => id === envelopeId),
+  );
 }
 
 export const listEvents: Handler<'listEvents'> = async call => {

@@ -19,5 +19,4 @@ export const CALLS = {
   ...EXPORT_CALLS,
   ...TEMPLATE_CALLS,
   ...LOGO_CALLS,
-  ...EXPORT_CALLS,
 };

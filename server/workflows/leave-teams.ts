@@ -5,7 +5,6 @@ import { signalChange } from '@server/store/change-signals';
 import { followedUpBy, handOver } from '@server/store/teams/hand-over';
 import { releaseLogo } from '@server/store/teams/logos';
 import {
-  findMember,
   hasJoined,
   loadMembers,
   thoseWhoMay,
@@ -45,15 +44,14 @@ export async function endMembership(
 ): Promise<void> {
   const { transaction, caller } = write;
   const { name, email, userId } = leaver;
-  const envelopes = followedUpBy(transaction, teamId, userId);
   // In the order of someone who is sending: their envelope, then their place in the team. Once that
   // place is gone they can start no other, so the hand-over misses none.
-  await envelopes.orderBy('id').forUpdate().execute();
+  await followedUpBy(transaction, teamId, userId).orderBy('id').forUpdate().execute();
   await transaction.deleteFrom('members').where('id', '=', leaver.id).execute();
   const inheritance = heir && {
     heirName: heir.name,
     heirEmail: heir.email,
-    envelopes: String(await handOver(transaction, teamId, envelopes, heir)),
+    envelopes: String(await handOver(transaction, teamId, leaver, heir)),
   };
   const { uninvited, counts } = await endAdminsGrants(transaction, teamId, leaver);
 
@@ -74,20 +72,25 @@ async function dropLogo({ services, transaction }: TeamWrite, teamId: string): P
   await releaseLogo(services, transaction, logoId);
 }
 
-/** For an account that is closing. A team whose only member it was is left with nobody. */
-export async function leaveAllTeams(write: TeamWrite): Promise<void> {
-  const { transaction, caller } = write;
-  const places = transaction
+/** Locks each team that has or invites the caller, and returns their ids. */
+export async function lockAllTeams({ transaction, caller }: TeamWrite): Promise<string[]> {
+  const places = await transaction
     .selectFrom('members')
-    .select(['id', 'teamId'])
+    .select('teamId')
     .where('email', '=', caller.email)
-    .orderBy('teamId');
-  for (const { teamId } of await places.execute()) await lockMembers(transaction, teamId);
+    .orderBy('teamId')
+    .execute();
+  for (const { teamId } of places) await lockMembers(transaction, teamId);
+  return places.map(({ teamId }) => teamId);
+}
 
-  // Read again, as an admin may have been removing them.
-  for (const { id, teamId } of await places.execute()) {
-    const members = await loadMembers(transaction, teamId);
-    const own = findMember(members, id);
+/** For an account that is closing. A team whose only member it was is left with nobody. */
+export async function leaveTeams(write: TeamWrite, lockedTeamIds: string[]): Promise<void> {
+  for (const teamId of lockedTeamIds) {
+    const members = await loadMembers(write.transaction, teamId);
+    const own = members.find(({ email }) => email === write.caller.email);
+    // An admin was removing them while they waited for the lock.
+    if (!own) continue;
     if (hasJoined(own)) {
       const isAlone = members.filter(hasJoined).length === 1;
       await endMembership(write, teamId, own, isAlone ? null : ensureOtherAdmin(members, own));

@@ -2,8 +2,8 @@ import { EVENT_TYPES } from '@core/schemas/event';
 import { withdrawEvents } from '@server/consequences/feeds';
 import { isSendersOwn } from '@server/consequences/outcome';
 import type { Database } from '@server/platform/database/database';
-import type { EnvelopeIds } from '@server/store/teams/hand-over';
 import type { JoinedMember } from '@server/store/teams/members';
+import { sql, type RawBuilder } from 'kysely';
 import { randomBytes } from 'node:crypto';
 
 const SENDERS_OWN_EVENTS = EVENT_TYPES.filter(type => isSendersOwn({ type }));
@@ -60,34 +60,24 @@ export async function withdrawTeamsWork(
   teamId: string,
   { userId, email }: JoinedMember,
 ): Promise<void> {
-  const others: EnvelopeIds = transaction
-    .selectFrom('envelopes')
-    .select('id')
-    .where('teamId', '=', teamId)
-    .where('assigneeId', '<>', userId);
-  const lost = others.where(row => {
-    const place = row
-      .selectFrom('participants')
-      .select('participants.id')
-      .whereRef('participants.envelopeId', '=', 'envelopes.id')
-      .where('participants.email', '=', email)
-      .where('accountClosed', '=', 0);
-    return row.or([row('status', '=', 'draft'), row.not(row.exists(place))]);
-  });
+  // Asked of each of their own rows, so that the work does not grow with the team's envelopes.
+  const isOthersAnd = (table: string, condition: RawBuilder<boolean>): RawBuilder<boolean> =>
+    sql`(select team_id = ${teamId} and assignee_id <> ${userId} and (${condition})
+      from envelopes where envelopes.id = ${sql.ref(`${table}.envelopeId`)})`;
+  const hasNoPlace = sql<boolean>`status = 'draft' or not exists (select 1 from participants
+    where envelope_id = envelopes.id and email = ${email} and account_closed = 0)`;
 
   for (const table of ['inboxEntries', 'changeSignals'] as const) {
-    await transaction
-      .deleteFrom(table)
-      .where('email', '=', email)
-      .where('envelopeId', 'in', lost)
-      .execute();
+    const own = transaction.deleteFrom(table).where('email', '=', email);
+    await own.where(isOthersAnd(table, hasNoPlace)).execute();
   }
-  const events = transaction.selectFrom('events').select('sequence');
-  await withdrawEvents(transaction, email, events.where('envelopeId', 'in', lost));
-  await withdrawEvents(
-    transaction,
-    email,
-    events.where('envelopeId', 'in', others).where('type', 'in', SENDERS_OWN_EVENTS),
-  );
+  const isUntold = sql<boolean>`events.type in (${sql.join(SENDERS_OWN_EVENTS)}) or ${hasNoPlace}`;
+  const inFeed = transaction.selectFrom('feedEntries').where('email', '=', email);
+  const events = transaction
+    .selectFrom('events')
+    .select('sequence')
+    .where('sequence', 'in', inFeed.select('eventSequence'))
+    .where(isOthersAnd('events', isUntold));
+  await withdrawEvents(transaction, email, events);
   await spoilStoredReplies(transaction, userId);
 }

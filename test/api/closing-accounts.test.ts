@@ -1,4 +1,7 @@
 import { accountCommand } from '@server/commands/account';
+import { loadAuditTrail } from '@server/features/sealing/load-audit-trail';
+import { reinstateAccount, suspendAccount } from '@server/store/accounts/suspension';
+import { loadEnvelope } from '@server/store/envelopes/stored-envelope';
 import { clientOf } from '@test/support/client';
 import { download, observer, sha256, sign, signatory, whenSealed } from '@test/support/envelopes';
 import { folderForTest } from '@test/support/platform';
@@ -157,6 +160,38 @@ describe('closing an account', () => {
     expect((await sign(back, envelope)).status).toBe('completed');
   });
 
+  it('is never named for what the address’s next holder does as a manager', async () => {
+    const [leaver, admin, other] = await signInAll(office, 'Leaver', 'Admin', 'Other');
+    const team = await admin.api('createTeam', { body: { name: 'Legal' } });
+    const envelope = await send(admin, [signatory(leaver), signatory(other)], { teamId: team.id });
+    await sign(leaver, envelope);
+    await leaver.api('closeAccount');
+    const manager = await nextHolderOf(leaver);
+    await addMember(admin, team, manager, 'manager');
+    await manager.api('remindEnvelope', envelope);
+    expect((await feedOf(other, envelope)).at(-1).actorName).toBe('Next Holder');
+
+    await whenSealed(admin, await sign(other, envelope));
+    const trail = await loadAuditTrail(database, await loadEnvelope(database, envelope.id));
+    expect(trail.slice(1, 3)).toMatchObject([
+      { type: 'signed', actor: { name: 'LEAVER' } },
+      { type: 'reminded', actor: { name: 'Next Holder' } },
+    ]);
+  });
+
+  it('loses its contacts, and gives way to the next holder in others’', async () => {
+    const [leaver, sender] = await signInAll(office, 'Leaver', 'Sender');
+    await send(leaver, [signatory(sender)]);
+    await send(sender, [signatory(leaver)]);
+    await leaver.api('closeAccount');
+    expect(await tablesHolding(leaver.id)).not.toContain('contacts');
+
+    const next = { name: 'Next Holder', email: leaver.email };
+    await send(sender, [signatory(sender), observer(next)]);
+    const { items } = await sender.api('listContacts', { query: { q: next.email } });
+    expect(items).toEqual([{ ...next, taxId: null }]);
+  });
+
   it('keeps its place closed in a corrected copy', async () => {
     const [leaver, sender, other] = await signInAll(office, 'Leaver', 'Sender', 'Other');
     const { id, participants } = await send(sender, [signatory(leaver), signatory(other)]);
@@ -309,6 +344,16 @@ describe('lacre account', () => {
     await expect(lacre('close', person.email, '--yes')).rejects.toThrow(
       'No account, envelope or team',
     );
+  });
+
+  it('leaves a suspended address suspended, until it is reinstated', async () => {
+    const person = await office.signIn('Ana');
+    await suspendAccount(office.services, person.email);
+    await lacre('close', person.email, '--yes');
+    const held = database.selectFrom('users').selectAll().where('email', '=', person.email);
+    expect(await held.execute()).toMatchObject([{ fullName: '', suspendedAt: expect.any(String) }]);
+    await reinstateAccount(office.services, person.email);
+    expect((await nextHolderOf(person)).id).not.toBe(person.id);
   });
 
   it('answers for someone who was named in an envelope and never signed in', async () => {

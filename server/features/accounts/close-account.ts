@@ -1,22 +1,15 @@
 import type { CallersWrite } from '@server/consequences/change-envelope';
 import { resumeHeldJobs } from '@server/platform/jobs/job-table';
 import type { UserRow } from '@server/schema/account-rows';
+import { contactBookOf } from '@server/schema/contact-rows';
 import { endSessions } from '@server/store/accounts/end-sessions';
 import { topicOfFeed } from '@server/store/change-signals';
-import { lockMembers } from '@server/store/teams/team-access';
-import { leaveAllTeams } from '@server/workflows/leave-teams';
+import { leaveTeams, lockAllTeams } from '@server/workflows/leave-teams';
 import { removeTemplatesOf } from '@server/workflows/remove-templates';
+import { randomUUID } from 'node:crypto';
 import { leaveEnvelopes } from './leave-envelopes';
 
-/** All before anything is changed, and in the order that other writes take: teams, then envelopes. */
-async function lockTeamsAndEnvelopes({ transaction, caller }: CallersWrite): Promise<void> {
-  const places = transaction
-    .selectFrom('members')
-    .select('teamId')
-    .where('email', '=', caller.email);
-  for (const { teamId } of await places.orderBy('teamId').execute()) {
-    await lockMembers(transaction, teamId);
-  }
+async function lockEnvelopes({ transaction, caller }: CallersWrite): Promise<void> {
   const ids = transaction
     .selectFrom('participants')
     .select('envelopeId as id')
@@ -57,11 +50,27 @@ async function eraseProfile({ services, transaction, caller }: CallersWrite): Pr
     .execute();
 }
 
+/** Closing is no way out of a suspension: a blank account holds it, until the operator lifts it. */
+async function keepSuspension(
+  { services, transaction }: CallersWrite,
+  { email, suspendedAt }: UserRow,
+): Promise<void> {
+  const now = services.clock();
+  const blank = { fullName: '', locale: 'es', createdAt: now.toISOString() } as const;
+  await transaction
+    .insertInto('users')
+    .values({ ...blank, id: randomUUID(), email, suspendedAt })
+    .execute();
+  await resumeHeldJobs(transaction, now);
+}
+
 /** All of it or none. The transaction must hold the account's lock. */
 export async function closeAccount(call: CallersWrite & { caller: UserRow }): Promise<void> {
-  const { services, transaction, caller } = call;
+  const { transaction, caller } = call;
+  // In the order that other writes lock them: teams, bulk sends, envelopes.
+  const teamIds = await lockAllTeams(call);
   await removeTemplatesOf(call, caller.id);
-  await lockTeamsAndEnvelopes(call);
+  await lockEnvelopes(call);
   await endSessions(call, caller, 'account_closed');
   // Those that it made for a team end as it leaves, which that team's log records.
   for (const table of ['accessTokens', 'webhooks'] as const) {
@@ -70,9 +79,11 @@ export async function closeAccount(call: CallersWrite & { caller: UserRow }): Pr
   }
   await transaction.deleteFrom('idempotentReplies').where('userId', '=', caller.id).execute();
   await leaveEnvelopes(call);
+  const ownBook = contactBookOf(null, caller.id);
+  await transaction.deleteFrom('contacts').where('book', '=', ownBook).execute();
   // Without their name, which the log of a team that only invited them has never had.
-  await leaveAllTeams({ ...call, caller: { ...caller, fullName: '' } });
+  await leaveTeams({ ...call, caller: { ...caller, fullName: '' } }, teamIds);
   await eraseProfile(call);
   await forgetAddress(call);
-  if (caller.suspendedAt) await resumeHeldJobs(transaction, services.clock());
+  if (caller.suspendedAt) await keepSuspension(call, caller);
 }

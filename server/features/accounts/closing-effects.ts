@@ -2,6 +2,7 @@ import type { Caller } from '@core/rules/state';
 import type { TeamRole } from '@core/rules/team-roles';
 import type { ClosingEffects } from '@core/schemas/account';
 import type { Database } from '@server/platform/database/database';
+import { teamsOf } from '@server/store/teams/team-access';
 
 type TeamEffect = ClosingEffects['teams'][number];
 
@@ -21,20 +22,12 @@ function outcomeOf(role: TeamRole, colleagues: { role: TeamRole }[]): TeamEffect
   return isLastAdmin ? 'needs_admin' : 'leaves';
 }
 
-async function teamEffectsOf(database: Database, { id, email }: Caller): Promise<TeamEffect[]> {
-  const teams = await database
-    .selectFrom('members')
-    .innerJoin('teams', 'teams.id', 'members.teamId')
-    .select(['teams.id', 'teams.name', 'role'])
-    .where('email', '=', email)
-    .where('userId', '=', id)
-    .orderBy('teams.id')
-    .execute();
+async function teamEffectsOf(database: Database, caller: Caller): Promise<TeamEffect[]> {
   const effects: TeamEffect[] = [];
-  for (const { role, ...team } of teams) {
-    const members = database.selectFrom('members').select('role').where('teamId', '=', team.id);
-    const colleagues = await members.where('userId', '!=', id).execute();
-    effects.push({ ...team, outcome: outcomeOf(role, colleagues) });
+  for (const { id, name, role } of await teamsOf(database, caller).orderBy('teams.id').execute()) {
+    const members = database.selectFrom('members').select('role').where('teamId', '=', id);
+    const colleagues = await members.where('userId', '!=', caller.id).execute();
+    effects.push({ id, name, outcome: outcomeOf(role, colleagues) });
   }
   return effects;
 }

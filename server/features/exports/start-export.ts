@@ -7,6 +7,7 @@ import type { Context } from '@server/http/handler';
 import { ensureStillSignedIn } from '@server/store/accounts/authenticate';
 import { findEnvelopeIds, readablePages } from '@server/store/envelopes/find-envelopes';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
+import { teamsOf } from '@server/store/teams/team-access';
 import { finished } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
@@ -37,13 +38,8 @@ function holdSlot({ caller, reply }: ExportCall): void {
 }
 
 async function ranksByTeam({ services, caller }: ExportCall): Promise<Map<string, number>> {
-  const memberships = await services.database
-    .selectFrom('members')
-    .select(['teamId', 'role'])
-    .where('email', '=', caller.email)
-    .where('userId', '=', caller.id)
-    .execute();
-  return new Map(memberships.map(({ teamId, role }) => [teamId, TEAM_ROLES.indexOf(role)]));
+  const teams = await teamsOf(services.database, caller).execute();
+  return new Map(teams.map(({ id, role }) => [id, TEAM_ROLES.indexOf(role)]));
 }
 
 /** Finds what the call's query selects. An export can last an hour, so access is checked as it goes. */

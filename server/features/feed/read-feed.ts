@@ -57,7 +57,8 @@ async function readEntries(
       const participant = row
         .selectFrom('participants')
         .whereRef('participants.envelopeId', '=', 'events.envelopeId')
-        .whereRef('participants.email', '=', 'events.actorEmail');
+        .whereRef('participants.email', '=', 'events.actorEmail')
+        .where(sql<boolean>`coalesce(participants.user_id, events.actor_id) = events.actor_id`);
       return [
         envelope.select('title').$asScalar().$notNull().as('envelopeTitle'),
         envelope.whereRef('ownerId', '=', 'events.actorId').select('senderName').as('senderName'),

@@ -8,9 +8,9 @@ import { sql } from 'kysely';
 const MAX_CONTACTS = 5;
 
 /**
- * People in the envelopes that the caller sent, alone or for this team, and in all of the team's
- * for one who oversees it. A contact only points at a participant: what is shown of them, and
- * whether the caller may still see it, is read from the envelope as it is now.
+ * People in the envelopes that the caller follows up, alone or for this team, and in all of the
+ * team's for one who oversees it. A contact only points at a participant: what is shown of them,
+ * and whether the caller may still see it, is read from the envelope as it is now.
  */
 export const listContacts: Handler<'listContacts'> = async ({ services, caller, query }) => {
   const { database } = services;

@@ -1,3 +1,4 @@
+import { participantOf } from '@core/rules/state';
 import type { EventType } from '@core/schemas/event';
 import { CORRECTABLE_FIELDS, SIGNING_METHODS } from '@core/schemas/participant';
 import type { AuditEvent } from '@evidence/package/manifest';
@@ -58,7 +59,7 @@ const SEALED_EVENTS: Partial<Record<EventType, DetailsRule>> = {
 function actorOf(event: EventRow, envelope: StoredEnvelope): AuditEvent['actor'] {
   const { actorId: id, actorEmail: email, actorName, bySenderSide } = event;
   if (!id || !email) return null;
-  const participant = envelope.participants.find(each => each.email === email);
+  const participant = participantOf(envelope, { id, email });
   const signature = envelope.signatures.find(each => each.participantId === participant?.id);
   const asColleague = bySenderSide && actorName ? actorName : undefined;
   return {

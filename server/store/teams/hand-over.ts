@@ -1,6 +1,7 @@
 import type { Database } from '@server/platform/database/database';
 import type { Tables } from '@server/platform/database/platform-tables';
 import type { InboxEntryRow } from '@server/schema/activity-rows';
+import { contactBookOf } from '@server/schema/contact-rows';
 import type { SelectQueryBuilder } from 'kysely';
 import type { JoinedMember } from './members';
 import { teamInbox } from './team-access';
@@ -30,13 +31,12 @@ export function followedUpBy(database: Database, teamId: string, userId: string)
     .where('teamId', '=', teamId);
 }
 
-/** Makes these envelopes the heir's, in a few statements however many. Returns their number. */
-export async function handOver(
+async function copyInboxEntries(
   transaction: Database,
   teamId: string,
   envelopes: EnvelopeIds,
   heir: JoinedMember,
-): Promise<number> {
+): Promise<void> {
   // A draft has one Inbox row. Of a sent envelope's, the team's is as its sender would see it.
   const entries = transaction
     .selectFrom('inboxEntries')
@@ -49,6 +49,39 @@ export async function handOver(
     .expression(entries)
     .onConflict(conflict => conflict.doNothing())
     .execute();
+}
+
+async function moveContacts(
+  transaction: Database,
+  fromBook: string,
+  toBook: string,
+): Promise<void> {
+  const columns = ['email', 'participantId', 'sentAt', 'searchText'] as const;
+  const contacts = transaction
+    .selectFrom('contacts')
+    .select(row => [row.val(toBook).as('toBook'), ...columns])
+    .where('book', '=', fromBook);
+  await transaction
+    .insertInto('contacts')
+    .columns(['book', ...columns])
+    .expression(contacts)
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  await transaction.deleteFrom('contacts').where('book', '=', fromBook).execute();
+}
+
+/** Gives the heir a leaver's envelopes, in a few statements however many. Returns their number. */
+export async function handOver(
+  transaction: Database,
+  teamId: string,
+  leaver: JoinedMember,
+  heir: JoinedMember,
+): Promise<number> {
+  const envelopes = followedUpBy(transaction, teamId, leaver.userId);
+  await copyInboxEntries(transaction, teamId, envelopes, heir);
+  const bookOf = ({ userId }: JoinedMember): string => contactBookOf(teamId, userId);
+  await moveContacts(transaction, bookOf(leaver), bookOf(heir));
+
   // A draft will go out in the name of whoever sends it, not of someone who has left.
   const drafts = envelopes.where('status', '=', 'draft');
   await transaction

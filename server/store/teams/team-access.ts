@@ -3,9 +3,25 @@ import { reaches, type Caller } from '@core/rules/state';
 import { teamRefusalOf, type TeamPermission, type TeamRole } from '@core/rules/team-roles';
 import type { Database } from '@server/platform/database/database';
 import { lockName } from '@server/platform/database/lock-name';
+import type { Tables } from '@server/platform/database/platform-tables';
 import type { TeamRow } from '@server/schema/team-rows';
+import type { SelectQueryBuilder } from 'kysely';
 
 export type CallersTeam = TeamRow & { role: TeamRole };
+
+/** The teams that someone has joined, each with their role in it. */
+export function teamsOf(
+  database: Database,
+  { id, email }: Caller,
+): SelectQueryBuilder<Tables, 'teams' | 'members', CallersTeam> {
+  return database
+    .selectFrom('teams')
+    .innerJoin('members', 'members.teamId', 'teams.id')
+    .selectAll('teams')
+    .select('role')
+    .where('members.email', '=', email)
+    .where('members.userId', '=', id);
+}
 
 /** Loads a team for a caller who has this permission in it, and refuses any other. */
 export async function readTeam(
@@ -15,14 +31,8 @@ export async function readTeam(
   permission: TeamPermission,
 ): Promise<CallersTeam> {
   if (!reaches(caller, teamId)) throw notFound();
-  const team = await database
-    .selectFrom('teams')
-    .innerJoin('members', 'members.teamId', 'teams.id')
-    .selectAll('teams')
-    .select('role')
+  const team = await teamsOf(database, caller)
     .where('teams.id', '=', teamId)
-    .where('members.email', '=', caller.email)
-    .where('members.userId', '=', caller.id)
     .executeTakeFirstOrThrow(notFound);
   refuseIf(teamRefusalOf(permission, team.role));
   return team;

@@ -4,12 +4,13 @@ import { reinstateAccount, suspendAccount } from '@server/store/accounts/suspens
 import { loadEnvelope } from '@server/store/envelopes/stored-envelope';
 import { clientOf } from '@test/support/client';
 import { download, observer, sha256, sign, signatory, whenSealed } from '@test/support/envelopes';
+import { intercept } from '@test/support/intercept';
 import { folderForTest } from '@test/support/platform';
 import { runCommand } from '@test/support/run-command';
 import { addMember } from '@test/support/teams';
 import JSZip from 'jszip';
 import { readFileSync } from 'node:fs';
-import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 import {
   draft,
   feedOf,
@@ -212,13 +213,10 @@ describe('closing an account', () => {
     const [leaver, sender] = await signInAll(office, 'Leaver', 'Sender');
     const envelope = await send(sender, [signatory(leaver)]);
     await office.runDueJobs();
-    const { authorities } = office.services;
-    const { conserve } = authorities;
-    const spy = vi.spyOn(authorities, 'conserve').mockImplementationOnce(async (...input) => {
+    intercept(office, 'authorities', 'conserve', async conserve => {
       await leaver.api('closeAccount');
-      return conserve(...input);
+      return conserve();
     });
-    onTestFinished(() => spy.mockRestore());
     expect(await leaver.outcome('signEnvelope', await signingOf(leaver, envelope))).toBe(
       '401 unauthenticated',
     );

@@ -2,7 +2,7 @@ import { verifyCommand } from '@server/commands/verify';
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
-import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import {
   createDraft,
   download,
@@ -11,6 +11,7 @@ import {
   signatory,
   whenSealed,
 } from '../support/envelopes';
+import { intercept } from '../support/intercept';
 import { signIn } from '../support/people';
 import { scratchFolder } from '../support/pki';
 import { flipped, rezipped } from '../support/reports';
@@ -21,7 +22,6 @@ import { waitFor } from '../support/wait-for';
 
 const sandbox = await startTestSandbox();
 afterAll(() => sandbox.close());
-afterEach(() => vi.restoreAllMocks());
 const scratch = scratchFolder();
 const [admin, signer] = [await signIn(sandbox, 'fernando'), await signIn(sandbox)];
 const team = await foundTeam(admin);
@@ -54,11 +54,9 @@ async function problemsIn(bytes: Uint8Array) {
 
 /** Has the server's storage call `before` ahead of opening each file. */
 function onOpen(before: (key: string) => unknown) {
-  const { storage } = sandbox.server.services;
-  const { open } = storage;
-  return vi.spyOn(storage, 'open').mockImplementation(async key => {
+  intercept(sandbox, 'storage', 'open', async (open, key) => {
     await before(key);
-    return open(key);
+    return open();
   });
 }
 
@@ -175,7 +173,8 @@ test('an account has two exports at a time, and hanging up ends one', async () =
   let release;
   const held = new Promise(resolve => (release = resolve));
   const key = sealed.documents[0].signedStorageKey;
-  const opening = onOpen(() => held);
+  const opening = vi.fn(() => held);
+  onOpen(opening);
   const hangUp = new AbortController();
   const calls = [1, 2].map(() => signer.send('/exports/envelopes.zip', { signal: hangUp.signal }));
   await waitFor('both', () => opening.mock.calls.filter(([each]) => each === key).length === 2);

@@ -1,13 +1,14 @@
 import { DAY_MS } from '@server/platform/time';
 import { formOf } from '@test/support/client';
 import { download, sign, signatory, whenSealed } from '@test/support/envelopes';
+import { intercept } from '@test/support/intercept';
 import { BLUE, GREEN, logoPng, RED } from '@test/support/logos';
 import { pageTextsOf, runTool, saveIn } from '@test/support/pdf-tools';
 import { folderForTest } from '@test/support/platform';
 import JSZip from 'jszip';
 import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
-import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
+import { afterAll, expect, it } from 'vitest';
 import { openOffice, PDF, send, signInAll, withReason } from './office';
 
 const OPERATOR = { operatorName: 'Firmas del Bajío', privacyUrl: 'https://example.com/aviso' };
@@ -59,17 +60,14 @@ it('seals the team and its logo as the sender’s word, in the same bytes at a r
   const team = await newTeam();
   const logo = await bytesAt(await setLogo(team, RED));
   const envelope = await send(admin, [signatory(signer)], { teamId: team.id });
-  const { sealer } = office.services;
-  const { seal } = sealer;
   const hashes = [];
-  const spy = vi.spyOn(sealer, 'seal').mockImplementation(async (...input) => {
-    const files = await seal(...input);
+  intercept(office, 'sealer', 'seal', async seal => {
+    const files = await seal();
     if (hashes.push(files.signed.sha256) > 1) return files;
     await admin.api('updateTeam', { id: team.id, body: { name: 'Renamed' } });
     await admin.api('removeLogo', team);
     throw new Error('The first attempt is lost');
   });
-  onTestFinished(() => spy.mockRestore());
   const [{ id }] = (await whenSealed(admin, await sign(signer, envelope))).documents;
   expect(hashes).toEqual([hashes[0], hashes[0]]);
 

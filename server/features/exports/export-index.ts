@@ -21,6 +21,7 @@ export const exportIndex: Handler<'exportIndex'> = async call => {
       'content-length': sizeBytes,
       'content-disposition': exportAttachment(call, '.csv'),
     });
-    return file.createReadStream();
+    // So that the reply ends, and frees its slot, by the time the caller has the last byte.
+    return file.createReadStream({ end: sizeBytes - 1 });
   });
 };

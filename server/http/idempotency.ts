@@ -4,6 +4,7 @@ import { LacreError } from '@core/errors';
 import { MAX_IDEMPOTENCY_KEY_LENGTH } from '@core/limits';
 import { sha256Hex } from '@evidence/pki/digest';
 import type { Database } from '@server/platform/database/database';
+import { runTransaction } from '@server/platform/database/run-transaction';
 import {
   bearerToken,
   ensureStillSignedIn,
@@ -47,7 +48,7 @@ function transact<Reply>(
 ): Promise<Reply> {
   const { database, limiter } = call.services;
   return limiter.oneAtATime(call.caller.id, () =>
-    database.transaction().execute(async transaction => {
+    runTransaction(database, async transaction => {
       // The token was checked before the body was read, which can take minutes.
       await ensureStillSignedIn(transaction, call);
       return write(transaction);

@@ -3,6 +3,7 @@ import type { SelectQueryBuilder, Updateable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../database/database';
 import type { Tables } from '../database/platform-tables';
+import { withoutSync } from '../database/without-sync';
 import { DAY_MS, later } from '../time';
 import type { Wakeups } from '../wakeups/wakeups';
 import type { Jobs } from './job-queue';
@@ -97,16 +98,18 @@ export function leaseNext(
     .limit(1)
     .forUpdate()
     .skipLocked();
-  return database
-    .updateTable('jobs')
-    .set(job => ({
-      leaseId: randomUUID(),
-      leasedUntil: leaseEnd(),
-      attempts: job('attempts', '+', 1),
-    }))
-    .where('id', '=', next)
-    .returning(['id', 'leaseId', 'accountId', 'payload', 'attempts'])
-    .executeTakeFirst();
+  return withoutSync(database, connection =>
+    connection
+      .updateTable('jobs')
+      .set(job => ({
+        leaseId: randomUUID(),
+        leasedUntil: leaseEnd(),
+        attempts: job('attempts', '+', 1),
+      }))
+      .where('id', '=', next)
+      .returning(['id', 'leaseId', 'accountId', 'payload', 'attempts'])
+      .executeTakeFirst(),
+  );
 }
 
 /** Whether more than this many of an account's jobs are waiting for a slot. */
@@ -154,8 +157,11 @@ export async function resumeHeldJobs(database: Database, now: Date): Promise<voi
     .execute();
 }
 
+/** If a power cut undoes this, the job runs again, as it would had the cut come just before. */
 export async function removeJob(database: Database, { id }: Lease): Promise<void> {
-  await database.deleteFrom('jobs').where('id', '=', id).execute();
+  await withoutSync(database, connection =>
+    connection.deleteFrom('jobs').where('id', '=', id).execute(),
+  );
 }
 
 export async function releaseAllLeases(database: Database): Promise<void> {

@@ -1,4 +1,5 @@
 import { LacreError } from '@core/errors';
+import { runTransaction } from '@server/platform/database/run-transaction';
 import type { JobPayloads } from '@server/platform/jobs/job-queue';
 import type { Services } from '@server/platform/services';
 import { later } from '@server/platform/time';
@@ -32,7 +33,7 @@ export function inStep(
   { bulkSendId, step }: Step,
   work: (write: Write, batch: BatchRow) => Promise<unknown>,
 ): Promise<boolean> {
-  return services.database.transaction().execute(async transaction => {
+  return runTransaction(services.database, async transaction => {
     const batch = await lockBatch(transaction, bulkSendId);
     if (batch?.step !== step) return false;
     await work({ services, transaction }, batch);

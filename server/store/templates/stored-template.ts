@@ -3,6 +3,7 @@ import type { Caller } from '@core/rules/state';
 import { mayInTeam } from '@core/rules/team-roles';
 import type { Database } from '@server/platform/database/database';
 import type { TemplateContent, TemplateRow } from '@server/schema/template-rows';
+import { teamsOf } from '../teams/team-access';
 
 /** A template as one caller has it. */
 export interface StoredTemplate extends TemplateRow, TemplateContent {
@@ -16,13 +17,7 @@ export async function listTemplatesOf(
   caller: Caller,
   onlyId?: string,
 ): Promise<StoredTemplate[]> {
-  const teams = await database
-    .selectFrom('members')
-    .innerJoin('teams', 'teams.id', 'members.teamId')
-    .select(['teams.id', 'teams.name', 'role'])
-    .where('members.email', '=', caller.email)
-    .where('members.userId', '=', caller.id)
-    .execute();
+  const teams = await teamsOf(database, caller).execute();
   let query = database
     .selectFrom('templates')
     .selectAll()

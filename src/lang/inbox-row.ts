@@ -11,6 +11,7 @@ export const STANDING_TEXTS = {
     en: `${name} and ${count} more`,
     es: `${name} y ${count} más`,
   }),
+  with: (names: string) => ({ en: `with ${names}`, es: `con ${names}` }),
   nobodyYet: { en: 'No participants yet', es: 'Aún sin participantes' },
   nobodyElse: { en: 'No one else takes part', es: 'Nadie más participa' },
   waitingFor: (names: string) => ({ en: `waiting for ${names}`, es: `en espera de ${names}` }),

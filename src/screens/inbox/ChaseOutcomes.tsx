@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
+import { useAccount } from '@/contexts/account';
 import { useErrorText, useTexts } from '@/contexts/language';
 import { CHASE_TEXTS } from '@/lang/inbox-selection';
 import { joinWithDots } from '@/lang/texts';
+import { otherSideOf } from './standing';
 import type { ChaseAction, ChaseItem } from './use-chase';
 
 const MAX_NAMED = 20;
@@ -13,11 +15,6 @@ const LOOKS = {
   unconfirmed: { icon: 'help-circle', iconTone: 'waiting' },
   leftOut: { icon: 'remove-circle', iconTone: 'neutral' },
 } as const;
-
-/** Envelopes from one template share a title. */
-function nameOf({ title, participants, ownerEmail }: Envelope): string {
-  return joinWithDots(title, participants.find(({ email }) => email !== ownerEmail)?.name);
-}
 
 interface Props {
   action: ChaseAction;
@@ -28,6 +25,15 @@ interface Props {
 export function ChaseOutcomes({ action, items }: Props): ReactNode {
   const t = useTexts(CHASE_TEXTS);
   const errorText = useErrorText();
+  const account = useAccount();
+  // Envelopes from one template share a title.
+  const nameOf = (envelope: Envelope): string =>
+    joinWithDots(
+      envelope.title,
+      ...otherSideOf(envelope, account)
+        .slice(0, 2)
+        .map(({ name }) => name),
+    );
   const those = (outcome: ChaseItem['outcome']): ChaseItem[] =>
     items.filter(item => item.outcome === outcome);
   const [done, notTried] = [those('done').length, those('notTried').length];

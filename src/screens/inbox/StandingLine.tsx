@@ -4,11 +4,12 @@ import type { Envelope } from '@core/schemas/envelope';
 import { Text } from '@/components/Text';
 import { useAccount } from '@/contexts/account';
 import { useLocale } from '@/contexts/language';
+import { joinWithDots } from '@/lang/texts';
 import { standingOf } from './standing';
 
 /** Two texts, so that a long name is shortened and what holds the envelope up never is. */
 export function StandingLine({ envelope }: { envelope: Envelope }): ReactNode {
-  const { who, state, isStuck } = standingOf(envelope, useAccount(), useLocale());
+  const { who, state, others, isStuck } = standingOf(envelope, useAccount(), useLocale());
   return (
     <View style={styles.line}>
       <Text variant="caption" numberOfLines={2}>
@@ -18,9 +19,9 @@ export function StandingLine({ envelope }: { envelope: Envelope }): ReactNode {
         <Text
           variant={isStuck ? 'tag' : 'caption'}
           tone={isStuck ? 'bad' : 'neutral'}
-          numberOfLines={2}
+          numberOfLines={others ? 1 : 2}
         >
-          {state}
+          {joinWithDots(state, others)}
         </Text>
       ) : null}
     </View>

@@ -9,7 +9,7 @@ const viewedOn = (day, hour) => ({ viewedAt: new Date(2027, 0, day, hour).toISOS
 
 function lineOf(people, fields = {}) {
   const participants = people.map((person, orderIndex) => ({
-    name: ['Ana', 'Luis'][orderIndex],
+    name: ['Ana', 'Luis', 'Rosa'][orderIndex],
     email: `${orderIndex}@example.com`,
     role: 'signatory',
     status: 'notified',
@@ -27,11 +27,15 @@ const AT_ONCE = { ordering: 'parallel' };
 const RECEIVED = { myPermissions: [] };
 
 it.each([
-  ['Ana · not opened', [{}, {}]],
-  ['Luis · viewed 3 days ago', [{ status: 'done' }, viewedOn(5, 12)]],
+  ['Ana · not opened · with Luis', [{}, {}]],
+  ['Ana · not opened · with Luis', [{ role: 'reviewer' }, {}, { role: 'observer' }]],
+  ['Ana, Luis and 1 more', [{}, {}, {}], { status: 'completed' }],
+  ['Luis', [ME, { email: 'eva@example.com' }], { myAction: 'sign' }],
+  ['Ana · viewed yesterday', [{ mailUndelivered: true, ...viewedOn(7, 12) }]],
+  ['Luis · viewed 3 days ago · with Ana', [{ status: 'done' }, viewedOn(5, 12)]],
   ['Ana · viewed yesterday', [viewedOn(7, 23)]],
   ['Ana · viewed today', [viewedOn(9, 1)]],
-  ['Ana and 1 more · not opened by 1', [viewedOn(5, 12), {}], AT_ONCE],
+  ['Ana, Luis · not opened by 1', [viewedOn(5, 12), {}], AT_ONCE],
   ['Luis · mail not delivered · true', [{}, { mailUndelivered: true }], AT_ONCE],
   ['Ana · not opened', [{}, { role: 'observer', mailUndelivered: true }]],
   ['Luis · account closed · true', [{}, { warnings: ['account_closed'] }]],

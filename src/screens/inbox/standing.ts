@@ -11,6 +11,8 @@ import { textsIn, type InOneLanguage } from '@/lang/texts';
 export interface Standing {
   who: string;
   state?: string;
+  /** The rest of the other side, where `who` is only whoever holds it up. */
+  others?: string;
   /** It will not move until the sender does something. */
   isStuck?: boolean;
 }
@@ -24,25 +26,30 @@ function calendarDaysSince(time: string, now: Date): number {
   return Math.max(0, Math.round((startOf(now) - startOf(time)) / DAY_MS));
 }
 
-function namesOf([first, ...rest]: Participant[], t: Words): string {
+/** Two are named in full, since a template's first signatory is often the same in every envelope. */
+function namesOf(people: Participant[], t: Words): string {
+  const [first, second, ...rest] = people.map(({ name }) => name);
   if (!first) return t.nobodyElse;
-  return rest.length > 0 ? t.andMore(first.name, rest.length) : first.name;
+  if (!second) return first;
+  return rest.length > 0 ? t.andMore(`${first}, ${second}`, rest.length) : `${first}, ${second}`;
 }
 
-/** Those who sign, or failing that anyone else who takes part. */
-function otherSideOf({ participants, ownerEmail }: Envelope, me: Caller): Participant[] {
-  const others = participants.filter(({ email }) => email !== me.email && email !== ownerEmail);
-  const signatories = others.filter(({ role }) => role === 'signatory');
-  return signatories.length > 0 ? signatories : others;
+/** Those who sign, or failing that anyone else who takes part: the sender last of all. */
+export function otherSideOf({ participants, ownerEmail }: Envelope, me: Caller): Participant[] {
+  const others = participants.filter(({ email }) => email !== me.email);
+  const invited = others.filter(({ email }) => email !== ownerEmail);
+  const signatories = invited.filter(({ role }) => role === 'signatory');
+  return [signatories, invited].find(people => people.length > 0) ?? others;
 }
 
 function obstacleIn(envelope: Envelope, me: Caller, t: Words): Standing | undefined {
   const yetToAct = actingOrder(envelope.participants).filter(
     ({ status, userId }) => status !== 'done' && userId !== me.id,
   );
-  for (const { name: who, warnings, mailUndelivered } of yetToAct) {
+  for (const { name: who, warnings, mailUndelivered, viewedAt } of yetToAct) {
     if (warnings.includes('account_closed')) return { who, state: t.accountClosed, isStuck: true };
-    if (mailUndelivered) return { who, state: t.undelivered, isStuck: true };
+    // Someone who was given their link by hand needs no mail.
+    if (mailUndelivered && !viewedAt) return { who, state: t.undelivered, isStuck: true };
   }
   return undefined;
 }
@@ -67,7 +74,9 @@ export function standingOf(envelope: Envelope, me: Caller, locale: Locale): Stan
   const obstacle = envelope.status === 'in_progress' && obstacleIn(envelope, me, t);
   if (obstacle) return obstacle;
   if (awaited.length > 0) {
-    return { who: namesOf(awaited, t), state: openingOf(awaited, t, new Date()) };
+    const holdUp = { who: namesOf(awaited, t), state: openingOf(awaited, t, new Date()) };
+    const others = otherSideOf(envelope, me).filter(person => !awaited.includes(person));
+    return others.length > 0 ? { ...holdUp, others: t.with(namesOf(others, t)) } : holdUp;
   }
   const rejecter = envelope.participants.find(({ status }) => status === 'rejected');
   if (rejecter) return { who: rejecter.name, state: t.rejected };

@@ -1,7 +1,11 @@
 import { formatNumber, plural, type Texts } from './texts';
 
 export const EXPORT_TEXTS = {
-  title: { en: 'Export', es: 'Exportar' },
+  exportList: { en: 'Export this list', es: 'Exportar esta lista' },
+  exportChosen: (count: number) => ({
+    en: `Export ${plural(count, 'envelope', 'envelopes')}`,
+    es: `Exportar ${plural(count, 'sobre', 'sobres')}`,
+  }),
   csv: { en: 'List for Excel (CSV)', es: 'Lista para Excel (CSV)' },
   csvHint: {
     en: 'A row for each document, with its status, signatories and dates',

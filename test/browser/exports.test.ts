@@ -55,6 +55,24 @@ it('downloads all of an envelope, and saves nothing that was cut or cancelled', 
   expect(consoleFaultsOf(page).splice(0)).toEqual([expect.stringContaining('net::ERR_')]);
 });
 
+it('exports the chosen envelopes as a ZIP, and says when a list has nothing signed', async () => {
+  const page = await open({ as: admin });
+  async function exportZip(title: string, ...presses: string[]) {
+    for (const name of presses) await button(page, name).click();
+    await text(page, title).waitFor();
+    const [file] = await Promise.all([page.waitForEvent('download'), button(page, /ZIP/).click()]);
+    return Object.keys((await JSZip.loadAsync(await readFile(await file.path()))).files);
+  }
+  const choosing = ['Inbox options', 'Select envelopes', 'Select all', 'Download'];
+  expect(await exportZip('Export 1 envelope', ...choosing)).toHaveLength(5);
+  await button(page, 'Done').click();
+  await button(page, 'Cancel').click();
+
+  await page.getByRole('radio', { name: 'Voided' }).click();
+  expect(await exportZip('Export this list', 'Inbox options', 'Export')).toHaveLength(1);
+  await text(page, 'the ZIP holds only the list').waitFor();
+});
+
 it('shows a team’s usage, also to a screen reader, and sets its budget', async () => {
   const page = await open({ as: admin, path: `/account/usage?teamId=${team.id}` });
   await page.getByRole('img', { name: /records by month.*: 0\. \w+ \d{4}: 4$/ }).waitFor();
@@ -71,4 +89,5 @@ it('shows a team’s usage, also to a screen reader, and sets its budget', async
 
   await button(page, 'Earlier month').click();
   await text(page, 'Nothing was sent or signed').waitFor();
+  expect(await page.getByText(/left this month|Records to come/).count()).toBe(0);
 });

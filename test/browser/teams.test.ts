@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { button, field, text } from '../support/browser';
 import { startBrowserSuite } from '../support/browser-suite';
 import { sendEnvelope, signatory, upload } from '../support/envelopes';
+import { goWithoutSignals, loseReplies } from '../support/lost-replies';
 import { signIn } from '../support/people';
 import { addMember, foundTeam } from '../support/teams';
 import { waitFor } from '../support/wait-for';
@@ -87,4 +88,58 @@ it('shows a manager an envelope once it is moved in, and no longer once demoted'
   await desk.getByRole('heading', { name: 'Inbox' }).waitFor();
   await button(desk, /^Switch team/).waitFor({ state: 'hidden' });
   expect((await manager.api('listTeams')).items).toEqual([]);
+});
+
+it('takes a colleague’s envelopes from a demoted manager’s filter, selection and sheet', async () => {
+  const [boss, manager] = [await signIn(sandbox, 'fernando'), await signIn(sandbox, 'xochilt')];
+  const { id: teamId } = await foundTeam(boss, { name: 'Jurídico' });
+  const { id: memberId } = await addMember(boss, { id: teamId }, manager, 'manager');
+  const participants = [signatory(signer)];
+  const { id } = await sendEnvelope(boss, { title: 'Lease', teamId, participants });
+  await boss.api('remindEnvelope', { id });
+  const desk = await open({ as: manager });
+  const press = async (...names) => {
+    for (const name of names) await button(desk, name).click();
+  };
+  await press('Switch team: Mine');
+  await choose(desk, /^Jurídico/);
+  await text(desk, 'Lease').waitFor();
+  await press('Inbox options', 'Filter envelopes');
+  await choose(desk, boss.email);
+  await press('Show envelopes', 'Inbox options', 'Select envelopes', 'Select all', 'Remind');
+  await text(desk, '• Lease').waitFor();
+
+  await boss.api('updateMember', { id: teamId, memberId, body: { role: 'member' } });
+  await sheetGone(desk);
+  await text(desk, '0 selected').waitFor();
+  await text(desk, 'No envelopes for this team yet').waitFor();
+  expect(await button(desk, /^Clear filter/).count()).toBe(0);
+});
+
+it('lets an admin step down and then leave, though both replies are lost', async () => {
+  const [boss, partner] = [await signIn(sandbox, 'fernando'), await signIn(sandbox, 'xochilt')];
+  const { id } = await foundTeam(boss);
+  await addMember(boss, { id }, partner, 'admin');
+  await sendEnvelope(partner, { teamId: id, participants: [signatory(signer)] });
+  const desk = await open({ as: partner, path: '/health' });
+  const replies = [await loseReplies(desk, 'updateMember', 1)];
+  await goWithoutSignals(desk, `/team/${id}`);
+  await button(desk, new RegExp(`^${partner.name}`)).click();
+  await choose(desk, /^Member/);
+  await button(desk, 'Save').click();
+  await sheetGone(desk);
+  await button(desk, 'Invite someone').waitFor({ state: 'hidden' });
+
+  replies.push(await loseReplies(desk, 'removeMember', 1));
+  let answerHoldings;
+  const held = new Promise(resolve => (answerHoldings = resolve));
+  await desk.route('**/holdings', route => held.then(() => route.continue()));
+  await button(desk, 'Leave the team').click();
+  expect(await button(desk, 'Leave').isDisabled()).toBe(true);
+  answerHoldings();
+  await text(desk, 'Who takes over 1 envelope?').waitFor();
+  await button(desk, 'Leave').click();
+  await text(desk, 'No envelopes yet').waitFor();
+  await button(desk, /^Switch team/).waitFor({ state: 'hidden' });
+  expect(replies.map(({ lost }) => lost)).toEqual([1, 1]);
 });

@@ -9,17 +9,19 @@ import { useDownload } from './use-download';
 
 interface Props extends SheetProps {
   query: EnvelopeQueryInput;
+  /** Of the envelopes that were chosen. Without it, the query is a list's. */
+  count?: number;
 }
 
 /** Exports every envelope that the query selects, as a CSV or a ZIP. */
-export function ExportSheet({ query, ...sheet }: Props): ReactNode {
+export function ExportSheet({ query, count, ...sheet }: Props): ReactNode {
   const t = useTexts(EXPORT_TEXTS);
   const download = useDownload();
   const [today] = useState(() => dayOf(new Date()));
   return (
     <DownloadSheet
       {...sheet}
-      title={t.title}
+      title={count ? t.exportChosen(count) : t.exportList}
       download={download}
       choices={[
         {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { MAX_CHOSEN_ENVELOPES, type EnvelopeQueryInput } from '@core/schemas/inbox';
 import type { InboxView } from '@/api/inbox-view';
 import { Card } from '@/components/Card';
@@ -17,7 +17,8 @@ import type { Tool } from './use-inbox-tools';
 import type { Selection } from './use-selection';
 
 export type InboxSheet =
-  { kind: 'menu' | 'filter' | ChaseAction } | { kind: 'export'; query: EnvelopeQueryInput };
+  | { kind: 'menu' | 'filter' | ChaseAction }
+  | { kind: 'export'; query: EnvelopeQueryInput; count?: number };
 
 export function sheetFor(
   action: SelectionAction,
@@ -25,9 +26,10 @@ export function sheetFor(
   view: InboxView,
 ): InboxSheet {
   if (action !== 'download') return { kind: action };
+  const count = chosen.length;
+  const byId = { teamId: view.teamId, ids: chosen.map(({ id }) => id).join() };
   // More than can be named are offered for download only when they are the whole list.
-  if (chosen.length > MAX_CHOSEN_ENVELOPES) return { kind: 'export', query: view };
-  return { kind: 'export', query: { teamId: view.teamId, ids: chosen.map(({ id }) => id).join() } };
+  return { kind: 'export', count, query: count > MAX_CHOSEN_ENVELOPES ? view : byId };
 }
 
 interface Props {
@@ -41,6 +43,10 @@ export function InboxSheets({ sheets, filters, selection, menu }: Props): ReactN
   const t = useTexts(INBOX_TEXTS);
   const [reason, setReason] = useState('');
   const { current, key } = sheets;
+
+  // An open sheet may name envelopes and people that the account can no longer see.
+  const close = useEffectEvent(() => sheets.close());
+  useEffect(() => close(), [filters.access]);
 
   switch (current?.kind) {
     case undefined:
@@ -65,7 +71,9 @@ export function InboxSheets({ sheets, filters, selection, menu }: Props): ReactN
     case 'filter':
       return <FilterSheet key={key} sheet={sheets} filters={filters} />;
     case 'export':
-      return <ExportSheet key={key} {...sheets.props} query={current.query} />;
+      return (
+        <ExportSheet key={key} {...sheets.props} query={current.query} count={current.count} />
+      );
     case 'remind':
     case 'void':
       return (

@@ -14,6 +14,8 @@ export interface Narrowing {
 
 export interface InboxFilters {
   view: InboxView;
+  /** Changes with the team that is shown, and with the account's role in it. */
+  access: string;
   tab: InboxTab;
   setTab: (tab: InboxTab) => void;
   /** Null while the search field is closed. */
@@ -29,12 +31,20 @@ type BulkSendParams = Partial<Record<'bulkSendId' | 'bulkTeamId', string>>;
 export function useInboxFilters(): InboxFilters {
   const { bulkSendId, bulkTeamId } = useLocalSearchParams<BulkSendParams>();
   const navigation = useNavigation<{ setParams: (params: BulkSendParams) => void }>();
-  const teamId = useCurrentTeam()?.id;
+  const { id: teamId, role } = useCurrentTeam() ?? {};
   const chooseTeam = useEffectEvent(useChooseTeam());
   const [tab, setTab] = useState<InboxTab>('all');
   const [typed, setTyped] = useState<string | null>(null);
   const [narrowing, narrow] = useState<Narrowing>({});
   const q = useSettledSearch(typed);
+
+  // One team's senders are not another's. The new view also starts any selection over.
+  const access = `${teamId}:${role}`;
+  const [shownAccess, setShownAccess] = useState(access);
+  if (access !== shownAccess) {
+    setShownAccess(access);
+    narrow({ period: narrowing.period });
+  }
 
   // A link to a bulk send shows all of it, whatever was being looked at before.
   const [shownBulkSendId, setShownBulkSendId] = useState(bulkSendId);
@@ -64,5 +74,5 @@ export function useInboxFilters(): InboxFilters {
   );
   const leaveBulkSend = (): void =>
     navigation.setParams({ bulkSendId: undefined, bulkTeamId: undefined });
-  return { view, tab, setTab, typed, setTyped, narrowing, narrow, leaveBulkSend };
+  return { view, access, tab, setTab, typed, setTyped, narrowing, narrow, leaveBulkSend };
 }

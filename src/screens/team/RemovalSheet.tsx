@@ -48,6 +48,7 @@ export function RemovalSheet({ sheet, teamId: id, member }: Props): ReactNode {
       confirmLabel={isSelf ? t.confirmLeaving : t.confirmRemoval}
       destructive
       needsConnection
+      disabled={!holdings.data}
       busy={removal.isPending || removal.isSuccess}
       error={removal.error}
       onConfirm={removal.mutate}

@@ -3,10 +3,10 @@ import * as v from 'valibot';
 import { mayInTeam } from '@core/rules/team-roles';
 import type { Team } from '@core/schemas/team';
 import type { Usage } from '@core/schemas/usage';
-import { useWriter } from '@/api/writes';
 import { FieldSheet } from '@/components/FieldSheet';
 import { Row } from '@/components/Row';
 import { useTexts } from '@/contexts/language';
+import { useTeamWrite } from '@/features/teams/use-team-write';
 import { COMMON_TEXTS } from '@/lang/common';
 import { USAGE_TEXTS } from '@/lang/usage';
 
@@ -23,13 +23,14 @@ function typedLimit(message: string): v.GenericSchema<string | null, number | nu
 interface Props {
   team: Team;
   usage: Usage;
-  onSaved: () => Promise<unknown>;
 }
 
-export function BudgetRow({ team, usage, onSaved }: Props): ReactNode {
+export function BudgetRow({ team, usage }: Props): ReactNode {
   const t = useTexts(USAGE_TEXTS);
   const common = useTexts(COMMON_TEXTS);
-  const write = useWriter();
+  const saving = useTeamWrite((write, monthlyRecordLimit: number | null) =>
+    write('updateTeam', { id: team.id, body: { monthlyRecordLimit } }),
+  );
   const [editing, setEditing] = useState(false);
   const { monthlyRecordLimit: limit, recordsLeft } = usage;
   const mayEdit = mayInTeam('administer', team.role);
@@ -51,9 +52,7 @@ export function BudgetRow({ team, usage, onSaved }: Props): ReactNode {
         schema={typedLimit(t.notACount)}
         value={limit?.toString()}
         submitLabel={common.save}
-        onSubmit={monthlyRecordLimit =>
-          write('updateTeam', { id: team.id, body: { monthlyRecordLimit } }).then(onSaved)
-        }
+        onSubmit={typed => saving.mutateAsync(typed)}
         onClose={() => setEditing(false)}
       />
     </>

@@ -54,6 +54,9 @@ export default async function chasing(stage: Stage) {
   await press(SELECTION_TEXTS.selectAll);
   await page.getByRole('checkbox', { checked: true }).nth(2).click();
   await shoot(page, 'inbox-selection');
+  await press(SELECTION_TEXTS.download);
+  await shoot(page, 'inbox-export');
+  await press(COMMON_TEXTS.dismiss);
   await press(SELECTION_TEXTS.void);
   await shoot(page, 'inbox-void');
   await press(COMMON_TEXTS.dismiss);

@@ -137,7 +137,10 @@ it('shows a team’s work by batch, sender and dates, and never hides what waits
   await press(page, /^Clear filter: Fernando/, 'Clear filter: 1 Jan 2021 – 31 Mar 2021');
   await expectTitles(page, ['Loan 1', 'Batch']);
 
-  await page.getByRole('radio', { name: 'To act 1' }).click();
+  const toAct = page.getByRole('radio', { name: 'To act 1' });
+  const { x, width } = (await toAct.boundingBox())!;
+  expect(x + width, 'in view on the narrowest phone').toBeLessThan(320);
+  await toAct.click();
   await expectTitles(page, ['Private']);
   await page.context().setOffline(true);
   await text(page, 'You are offline').waitFor();

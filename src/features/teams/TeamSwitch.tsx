@@ -14,10 +14,8 @@ import { opacity, radius, ROW_HEIGHT, space, TOUCH_TARGET } from '@/theme';
 import { TeamChoices } from './TeamChoices';
 import { useChooseTeam, useCurrentTeam } from './use-current-team';
 
-const MAX_CHIP_WIDTH = 164;
-
 /** Chooses whose envelopes the Inbox shows. Someone with no team sees nothing. */
-export function TeamSwitch({ look = 'chip' }: { look?: 'chip' | 'card' }): ReactNode {
+export function TeamSwitch({ look = 'line' }: { look?: 'line' | 'card' }): ReactNode {
   const t = useTexts(TEAM_SWITCH_TEXTS);
   const styles = useStyles();
   const hasTeams = useTeams().length > 0;
@@ -34,7 +32,11 @@ export function TeamSwitch({ look = 'chip' }: { look?: 'chip' | 'card' }): React
         role="button"
         aria-label={t.label(shown)}
         onPress={() => sheet.open('choices')}
-        style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+        style={({ pressed }) => [
+          styles.target,
+          !isCard && styles.underTitle,
+          pressed && styles.pressed,
+        ]}
       >
         <View style={[styles.face, styles[look]]}>
           <Icon
@@ -43,7 +45,11 @@ export function TeamSwitch({ look = 'chip' }: { look?: 'chip' | 'card' }): React
             tone="primary"
           />
           <View style={styles.words}>
-            <Text variant="label" numberOfLines={1}>
+            <Text
+              variant="label"
+              tone={isCard ? undefined : 'primary'}
+              numberOfLines={isCard ? 2 : 1}
+            >
               {shown}
             </Text>
             {isCard && team && (
@@ -52,7 +58,7 @@ export function TeamSwitch({ look = 'chip' }: { look?: 'chip' | 'card' }): React
               </Text>
             )}
           </View>
-          <Icon name="chevron-down" size={16} tone="neutral" />
+          <Icon name="chevron-down" size={16} tone={isCard ? 'neutral' : 'primary'} />
         </View>
       </Touchable>
       <Sheet {...sheet.props} title={t.title}>
@@ -70,20 +76,20 @@ export function TeamSwitch({ look = 'chip' }: { look?: 'chip' | 'card' }): React
 
 const useStyles = makeStyles(colors => ({
   target: { minHeight: TOUCH_TARGET, paddingVertical: space.xs - 1, borderRadius: radius.card },
-  face: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', backgroundColor: colors.card },
-  chip: {
-    maxWidth: MAX_CHIP_WIDTH,
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    borderRadius: radius.full,
-    borderWidth: 1,
-    borderColor: colors.hairline,
+  underTitle: {
+    alignSelf: 'flex-start',
+    maxWidth: '90%',
+    marginTop: -space.sm,
+    marginLeft: space.md,
   },
+  face: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  line: { paddingHorizontal: space.xs },
   card: {
     minHeight: ROW_HEIGHT,
-    gap: space.md,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     borderRadius: radius.card,
+    backgroundColor: colors.card,
   },
   words: { flexGrow: 1, flexShrink: 1 },
   pressed: { opacity: opacity.pressed },

@@ -20,15 +20,16 @@ export function DenseSummary({ envelope }: { envelope: Envelope }): ReactNode {
   const { done, required } = signingProgress(envelope);
   const isNarrow = usePaneWidth() < TWO_LINE_PANE_WIDTH;
   const isDraft = envelope.status === 'draft';
+  const besideButton = isDraft && styles.beforeDeleteButton;
   return (
-    <View style={[styles.summary, isDraft && styles.beforeDeleteButton]}>
+    <View style={[styles.summary, !isNarrow && besideButton]}>
       <View style={[styles.line, styles.first]}>
         <Text variant="label" numberOfLines={2} style={styles.main}>
           {envelope.title}
         </Text>
         <EnvelopeStatusPill envelope={envelope} />
       </View>
-      <View style={!isNarrow && styles.line}>
+      <View style={isNarrow ? besideButton : styles.line}>
         <View style={!isNarrow && styles.main}>
           <StandingLine envelope={envelope} />
         </View>

@@ -6,7 +6,7 @@ import { Chips } from '@/components/Chips';
 import { layout } from '@/components/Frame';
 import { useTexts } from '@/contexts/language';
 import { useLayout } from '@/contexts/layout';
-import { TeamSwitch } from '@/features/teams/TeamSwitch';
+import { FORM_FACTOR } from '@/device/form-factor';
 import { INBOX_TAB_TEXTS, INBOX_TEXTS } from '@/lang/inbox';
 import { formatNumber } from '@/lang/texts';
 import { space } from '@/theme';
@@ -22,7 +22,8 @@ interface Props {
 export function FilterBar({ tab, toActCount, onChange }: Props): ReactNode {
   const t = useTexts(INBOX_TEXTS);
   const names = useTexts(INBOX_TAB_TEXTS);
-  const windowLayout = useLayout();
+  const hasRail = useLayout() === 'rail';
+  const hasMouse = FORM_FACTOR === 'desk';
 
   // The last count stays while another filter loads, or the chips would jump.
   const [count, setCount] = useState(0);
@@ -35,24 +36,16 @@ export function FilterBar({ tab, toActCount, onChange }: Props): ReactNode {
   }));
   const chips = <Chips label={t.filter} options={options} value={tab} onChange={onChange} />;
 
-  // A mouse cannot drag a row sideways, so in a wide window the chips wrap.
-  if (windowLayout !== 'column') {
-    return (
-      <View style={[layout.column, styles.chips]}>
-        {windowLayout === 'split' && <TeamSwitch />}
-        {chips}
-      </View>
-    );
-  }
+  // A mouse cannot drag a row sideways, so the chips wrap or, in a narrow pane, have a scroll bar.
+  if (hasMouse && hasRail) return <View style={[layout.column, styles.chips]}>{chips}</View>;
   return (
     <View>
       <ScrollView
         horizontal
-        showsHorizontalScrollIndicator={false}
+        showsHorizontalScrollIndicator={hasMouse}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
-        <TeamSwitch />
         {chips}
       </ScrollView>
     </View>
@@ -60,5 +53,5 @@ export function FilterBar({ tab, toActCount, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { paddingHorizontal: space.lg, paddingBottom: space.xs, columnGap: space.sm },
+  chips: { paddingHorizontal: space.lg, paddingBottom: space.xs },
 });

@@ -5,8 +5,10 @@ import { TabScreen } from '@/components/TabScreen';
 import { useSheets } from '@/components/use-sheets';
 import { useAccount } from '@/contexts/account';
 import { useTexts } from '@/contexts/language';
+import { useLayout } from '@/contexts/layout';
 import { useSystemBack } from '@/device/use-system-back';
 import { DropToSend } from '@/features/files/DropToSend';
+import { TeamSwitch } from '@/features/teams/TeamSwitch';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
 import { ActiveFilters } from './ActiveFilters';
 import { EmptyInbox } from './EmptyInbox';
@@ -33,6 +35,7 @@ export function InboxScreen(): ReactNode {
     select: () => selection.start('chase'),
     export: () => sheets.open({ kind: 'export', query: view }),
   });
+  const hasRail = useLayout() === 'rail';
   const isChoosing = selection.purpose !== null;
   const isSearching = typed !== null;
   const openMenu = (): void => sheets.open({ kind: 'menu' });
@@ -46,6 +49,7 @@ export function InboxScreen(): ReactNode {
 
   return (
     <TabScreen title={titles.inbox} hideTitle={isChoosing || isSearching} actions={header()}>
+      {!hasRail && !isChoosing && <TeamSwitch />}
       <FilterBar tab={tab} toActCount={inbox.toActCount} onChange={filters.setTab} />
       <ActiveFilters filters={filters} showsSearch={isChoosing} />
       <QueryState query={{ ...inbox.pages, data: inbox.envelopes }}>

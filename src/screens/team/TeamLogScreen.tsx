@@ -61,9 +61,9 @@ function TeamLog({ id }: { id: string }): ReactNode {
                   icon={ICONS[entry.type]}
                   title={actText(entry, locale)}
                   subtitle={[
-                    ...resultTexts(entry, locale),
                     joinWithDots(entry.actorName, format.dateTime(entry.createdAt)),
                     displayEmail(entry.actorEmail),
+                    ...resultTexts(entry, locale).map(result => `• ${result}`),
                   ].join('\n')}
                 />
               ))}

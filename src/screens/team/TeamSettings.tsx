@@ -36,7 +36,7 @@ export function TeamSettings({ team }: { team: Team }): ReactNode {
 
   return (
     <Screen onRefresh={refreshTeams}>
-      <Hero icon="business" tone="primary" title={team.name}>
+      <Hero icon="business" tone="primary" title={team.name} logoUrl={team.logoUrl}>
         <Pill raised tone="primary" icon={ROLE_ICONS[role]} label={TEAM_ROLE_NAMES[role][locale]} />
       </Hero>
       {team.suspended && <Notice tone="bad" message={ERROR_MESSAGES.team_suspended[locale]} />}

@@ -18,7 +18,7 @@ export function useBulkSend(id: string): UseQueryResult<BulkSend> {
 /** The row before stays on screen until this one has come. */
 export function useBulkSendRow(id: string, row: number): UseQueryResult<BulkSendRow> {
   return useQuery({
-    queryKey: ['bulk-send-row', id, row],
+    queryKey: queryKeys.bulkSendRow(id, row),
     queryFn: () => api('getBulkSendRow', { id, row: String(row) }),
     placeholderData: keepPreviousData,
     staleTime: Infinity,

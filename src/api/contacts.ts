@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { Contact } from '@core/schemas/inbox';
 import { searchableText, searchWords } from '@core/search';
 import { api } from './client';
+import { queryKeys } from './query-keys';
 import { useSettledSearch } from './use-settled-search';
 
 const MIN_TYPED_LENGTH = 2;
@@ -10,7 +11,7 @@ const MIN_TYPED_LENGTH = 2;
 export function useContacts(typed: string, teamId: string | null): Contact[] {
   const q = useSettledSearch(typed.trim().length >= MIN_TYPED_LENGTH ? typed : null);
   const { data } = useQuery({
-    queryKey: ['contacts', teamId, q],
+    queryKey: queryKeys.contacts(teamId, q),
     queryFn: () => api('listContacts', { query: { q, teamId: teamId ?? undefined } }),
     enabled: q !== '',
     placeholderData: keepPreviousData,

@@ -14,6 +14,7 @@ import { storeReadEnvelope, useHeldEnvelopes } from './envelopes';
 import { firstPages, idsIn, type InboxList, type ListedPage } from './inbox-list';
 import { isUnderFilter, keyOf, latestFirst, selectedBy, type InboxView } from './inbox-view';
 import { queryClient } from './query-client';
+import { queryKeys } from './query-keys';
 import { useServerReachable } from './server-reachability';
 
 export interface Inbox {
@@ -90,7 +91,9 @@ export function trimAndRefreshInbox(view: InboxView): void {
 
 export function useSenders(teamId: string | undefined): UseQueryResult<Sender[]> {
   return useQuery({
-    queryKey: ['senders', teamId],
+    queryKey: queryKeys.senders(teamId),
     queryFn: async () => (await api('listSenders', { query: { teamId } })).items,
+    // An earlier answer may be from before a change of role.
+    gcTime: 0,
   });
 }

@@ -2,14 +2,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { TEAM_ROLE_NAMES } from '@core/messages/team';
 import type { TeamList } from '@core/schemas/team';
-import { useTeamList } from '@/api/teams';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { useTexts } from '@/contexts/language';
 import { TEAM_TEXTS } from '@/lang/team';
 import { routes } from '@/routes';
 
-export function isEmpty({ items, invitations }: TeamList): boolean {
+export function hasNoTeams({ items, invitations }: TeamList): boolean {
   return items.length + invitations.length === 0;
 }
 
@@ -43,21 +42,5 @@ export function TeamRows({ list, children }: { list?: TeamList; children?: React
       ))}
       {children}
     </Card>
-  );
-}
-
-/** For Profile. Someone with no team sees one row. */
-export function TeamsCard(): ReactNode {
-  const t = useTexts(TEAM_TEXTS);
-  const { data: list } = useTeamList();
-  const open = (): void => router.navigate(routes.teams);
-  return (
-    <TeamRows list={list}>
-      {!list || isEmpty(list) ? (
-        <Row icon="people-outline" title={t.team} subtitle={t.noneHint} chevron onPress={open} />
-      ) : (
-        list.mayFound && <Row icon="add" title={t.found} chevron onPress={open} />
-      )}
-    </TeamRows>
   );
 }

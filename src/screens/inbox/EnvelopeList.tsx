@@ -42,7 +42,7 @@ export function EnvelopeList({
   const dense = useLayout() !== 'column';
   const column = useColumnAboveTabBar();
   const refreshControl = useRefreshControl(query.refetch);
-  const [doomed, setDoomed] = useState<Envelope | null>(null);
+  const [draftToDelete, setDraftToDelete] = useState<Envelope | null>(null);
   const canSignSeveral =
     offersSigning &&
     !selection.purpose &&
@@ -65,7 +65,7 @@ export function EnvelopeList({
     if (selection.purpose) {
       return <EnvelopeRow {...row} checked={selection.has(item.id)} onToggle={selection.toggle} />;
     }
-    if (item.status === 'draft') return <DraftRow {...row} onDelete={setDoomed} />;
+    if (item.status === 'draft') return <DraftRow {...row} onDelete={setDraftToDelete} />;
     return <EnvelopeRow {...row} />;
   }
 
@@ -112,7 +112,9 @@ export function EnvelopeList({
           />
         }
       />
-      {doomed && <DeleteDraftSheet draft={doomed} onClosed={() => setDoomed(null)} />}
+      {draftToDelete && (
+        <DeleteDraftSheet draft={draftToDelete} onClosed={() => setDraftToDelete(null)} />
+      )}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { ClosingEffects } from '@core/schemas/account';
 import { api } from '@/api/client';
+import { queryKeys } from '@/api/query-keys';
 import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -24,7 +25,7 @@ const REFRESH_MS = 10_000;
 
 export function CloseAccountScreen(): ReactNode {
   const query = useQuery({
-    queryKey: ['closing-effects'],
+    queryKey: queryKeys.closingEffects,
     queryFn: () => api('getClosingEffects'),
     enabled: useIsFocused(),
     refetchInterval: REFRESH_MS,

@@ -5,7 +5,6 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { TabScreen, useColumnAboveTabBar } from '@/components/TabScreen';
 import { useTexts } from '@/contexts/language';
-import { TeamsCard } from '@/features/teams/TeamRows';
 import { CLOSING_TEXTS } from '@/lang/account-data';
 import { API_TOKEN_TEXTS, WEBHOOK_TEXTS } from '@/lang/integrations';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
@@ -22,6 +21,7 @@ import { LanguageRow } from './LanguageRow';
 import { NoticesRow } from './NoticesRow';
 import { SignOutEverywhereRow } from './SignOutEverywhereRow';
 import { SignOutRow } from './SignOutRow';
+import { TeamsCard } from './TeamsCard';
 
 export function ProfileScreen(): ReactNode {
   const t = useTexts(PROFILE_TEXTS);

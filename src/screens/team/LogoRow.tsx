@@ -1,13 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LacreError } from '@core/errors';
 import { MAX_LOGO_BYTES } from '@core/limits';
 import type { Team } from '@core/schemas/team';
-import { refreshTeams } from '@/api/teams';
 import { uploadFile } from '@/api/uploads';
 import { useOnline } from '@/api/use-online';
-import { newWriteKey, untilAnswered, useWriter, writeHeaders } from '@/api/writes';
+import { newWriteKey, untilAnswered, writeHeaders } from '@/api/writes';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Row } from '@/components/Row';
@@ -18,6 +16,7 @@ import { TextButton } from '@/components/TextButton';
 import { useSheets } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { discardFile, pickFiles } from '@/device/files';
+import { useTeamWrite } from '@/features/teams/use-team-write';
 import { COMMON_TEXTS } from '@/lang/common';
 import { LOGO_TEXTS } from '@/lang/logo';
 import { space } from '@/theme';
@@ -40,13 +39,10 @@ export function LogoRow({ team }: { team: Pick<Team, 'id' | 'logoUrl'> }): React
   const { needsConnection } = useTexts(COMMON_TEXTS);
   const { id, logoUrl } = team;
   const online = useOnline();
-  const write = useWriter();
   const sheet = useSheets<'logo'>();
-  const change = useMutation({
-    mutationFn: (kind: 'upload' | 'remove') =>
-      kind === 'upload' ? pickAndUpload(id) : write('removeLogo', { id }),
-    onSettled: () => void refreshTeams(),
-  });
+  const change = useTeamWrite(async (write, kind: 'upload' | 'remove') =>
+    kind === 'upload' ? pickAndUpload(id) : write('removeLogo', { id }),
+  );
 
   function open(): void {
     if (change.isError) change.reset();

@@ -14,7 +14,7 @@ import { Text } from '@/components/Text';
 import { useSheets } from '@/components/use-sheets';
 import { useAccount } from '@/contexts/account';
 import { useTexts } from '@/contexts/language';
-import { isEmpty, TeamRows } from '@/features/teams/TeamRows';
+import { hasNoTeams, TeamRows } from '@/features/teams/TeamRows';
 import { useChooseTeam } from '@/features/teams/use-current-team';
 import { useTeamWrite } from '@/features/teams/use-team-write';
 import { COMMON_TEXTS } from '@/lang/common';
@@ -54,7 +54,7 @@ export function TeamsScreen(): ReactNode {
     >
       <QueryState query={query}>
         {list =>
-          isEmpty(list) ? (
+          hasNoTeams(list) ? (
             <EmptyState icon="people" title={t.pitchTitle} message={t.pitch}>
               <Text variant="caption" tone="neutral" center>
                 {toJoin}

@@ -5,7 +5,7 @@ import { queryKeys } from '@/api/query-keys';
 
 export function useHoldings(teamId: string, memberId: string): UseQueryResult<Holdings> {
   return useQuery({
-    queryKey: [...queryKeys.members(teamId), memberId],
+    queryKey: queryKeys.holdings(teamId, memberId),
     queryFn: () => api('getHoldings', { id: teamId, memberId }),
     // A sheet reads them anew each time that it opens, and keeps them while it slides away.
     staleTime: 'static',

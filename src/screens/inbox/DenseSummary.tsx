@@ -24,7 +24,7 @@ export function DenseSummary({ envelope }: { envelope: Envelope }): ReactNode {
   return (
     <View style={[styles.summary, !isNarrow && besideButton]}>
       <View style={[styles.line, styles.first]}>
-        <Text variant="label" numberOfLines={2} style={styles.main}>
+        <Text variant="label" numberOfLines={2} style={styles.title}>
           {envelope.title}
         </Text>
         <EnvelopeStatusPill envelope={envelope} />
@@ -52,7 +52,9 @@ const styles = StyleSheet.create({
   summary: { flex: 1, gap: 2 },
   beforeDeleteButton: { marginRight: TOUCH_TARGET - space.sm },
   line: { flexDirection: 'row', gap: space.sm },
-  first: { alignItems: 'center' },
+  first: { flexWrap: 'wrap', alignItems: 'center', rowGap: 2 },
+  // In large text the pill goes under the title, which it would otherwise break mid-word.
+  title: { flexGrow: 1, flexBasis: '48%' },
   main: { flex: 1 },
   aside: { maxWidth: '42%' },
   part: { flexDirection: 'row', alignItems: 'flex-start', gap: 3 },

@@ -45,6 +45,8 @@ export async function startTestSandbox({
     clock,
     /** Moves the clock of server and authorities alike, and runs the jobs that fall due. */
     async advance(milliseconds: number) {
+      // A job that failed across the jump would count its wait from the new time, and not be due.
+      await sandbox.server.runDueJobs();
       offset += milliseconds;
       await sandbox.server.runDueJobs();
     },

@@ -71,6 +71,7 @@ ul.card {
 }
 ul.card > li {
   display: flex;
+  flex-wrap: wrap;
   gap: 8px;
   align-items: center;
   padding: 12px 0;
@@ -79,7 +80,7 @@ ul.card > li + li {
   border-top: 1px solid light-dark(#e5e7eb, #3a3a3c);
 }
 ul.card > li > :first-child {
-  flex: 1;
+  flex: 1 160px;
 }
 .pill,
 .button {
@@ -93,6 +94,7 @@ ul.card > li > :first-child {
 .button {
   border: 0;
   font-family: inherit;
+  font-weight: 600;
   cursor: pointer;
   padding-inline: 24px;
   background: light-dark(#0069b4, #2563eb);

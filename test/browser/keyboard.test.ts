@@ -40,7 +40,10 @@ it('sends, signs and verifies by keyboard alone', async () => {
   await app.see('Witness · Signed');
 
   await app.press('Signed documents');
-  const [download] = await Promise.all([page.waitForEvent('download'), app.press(/evidence file/)]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    app.press(/^Download evidence file/),
+  ]);
   await app.press('Inbox');
   await app.press('Verify a document');
   const bytes = readFileSync(await download.path());
@@ -90,10 +93,11 @@ it('keeps the focus in a dialog, and gives it back at each Escape', async () => 
   await expect.poll(() => hasFocus(button(page, /Minutes/)), POLL).toBe(true);
 });
 
-it('leaves the viewer at an Escape struck on its pages', async () => {
+it('lets Tab through the viewer’s pages, and leaves at an Escape struck on them', async () => {
   const { id, documents } = await sendEnvelope(fernando, { participants: [signatory(fernando)] });
   const page = await open({ as: fernando, viewport: DESKTOP, path: documentPath(documents[0]) });
   await drawnPage(page, 1).waitFor();
+  await tabTo(button(page, 'Sign'));
   await viewerIn(page).getByRole('document', { name: 'Contrato.pdf' }).focus();
   await page.keyboard.press('Escape');
   await page.waitForURL(`/envelope/${id}`);

@@ -129,6 +129,15 @@ it('does not call opened a document that its comments cover', async () => {
   await button(page, /Contrato.*Not opened/).waitFor();
 });
 
+it('pins the main button to the foot of a phone, and keeps it by its content at a desk', async () => {
+  const page = await open({ path: '/verify' });
+  const top = async () => (await button(page, 'Choose a file').boundingBox()).y;
+  expect(await top()).toBeGreaterThan(PHONE.height * 0.75);
+  await page.setViewportSize(DESKTOP);
+  await text(page, 'Or drag and drop here').waitFor();
+  expect(await top()).toBeLessThan(DESKTOP.height * 0.6);
+});
+
 it('draws only the thumbnails in view of 2,000 pages, and follows them', async () => {
   const { documents } = await sendEnvelope(xochilt, {
     documents: [{ name: 'Largo.pdf', bytes: clausesPdf(2000) }],

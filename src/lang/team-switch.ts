@@ -8,7 +8,6 @@ export const TEAM_SWITCH_TEXTS = {
     en: 'All that you send or are sent',
     es: 'Todo lo que envías o te envían',
   },
-  team: { en: 'Team', es: 'Equipo' },
   allOfTeam: { en: 'All that the team has sent', es: 'Todo lo que envía el equipo' },
   ownInTeam: { en: 'Your envelopes in this team', es: 'Tus sobres en este equipo' },
   sendAs: { en: 'Send as', es: 'Enviar como' },

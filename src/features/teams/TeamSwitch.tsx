@@ -52,11 +52,6 @@ export function TeamSwitch({ look = 'line' }: { look?: 'line' | 'card' }): React
             >
               {shown}
             </Text>
-            {isCard && team && (
-              <Text variant="caption" tone="neutral">
-                {t.team}
-              </Text>
-            )}
           </View>
           <Icon name="chevron-down" size={16} tone={isCard ? 'neutral' : 'primary'} />
         </View>

@@ -9,8 +9,8 @@ import { button, field, text } from '../../support/browser';
 import { codeFrom } from '../../support/people';
 import type { Stage } from '../scene';
 
-export default async function signIn({ sandbox, locale, open, say, shoot }: Stage) {
-  const email = `xochilt.${locale}@example.com`;
+export default async function signIn({ sandbox, people, open, say, shoot }: Stage) {
+  const email = `x.${people.xochilt.email}`;
   const page = await open();
   await field(page, say(T.email)).waitFor();
   await shoot(page, 'sign-in');

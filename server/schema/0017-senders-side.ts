@@ -36,6 +36,7 @@ export async function addSendersSide(database: Kysely<unknown>): Promise<void> {
     when: `old.status <> 'draft' and (new.sender_email is distinct from old.sender_email
       or new.sender_team_name is distinct from old.sender_team_name
       or new.sender_logo_id is distinct from old.sender_logo_id
+      or (old.status <> 'in_progress' and new.voided_by_name is distinct from old.voided_by_name)
       or (old.team_id is not null and new.team_id is distinct from old.team_id))`,
   });
 }

@@ -1,3 +1,4 @@
+import { refuse } from '@server/platform/database/dialect';
 import type { Kysely } from 'kysely';
 import { createIndex, idColumn, optional, reference, required } from './columns';
 
@@ -51,4 +52,13 @@ export async function createTemplateTables(database: Kysely<unknown>): Promise<v
     await schema.alterTable('envelopes').addColumn(name, 'text').execute();
   }
   await createIndex(database, 'envelopes', 'entrySha256');
+  await refuse(database, {
+    name: 'envelopes_guard_origin',
+    table: 'envelopes',
+    on: 'update',
+    when: `old.status <> 'draft'
+      and (new.external_id, new.bulk_send_id, new.send_mail, new.template_id, new.entry_sha256)
+        is distinct from
+        (old.external_id, old.bulk_send_id, old.send_mail, old.template_id, old.entry_sha256)`,
+  });
 }

@@ -2,6 +2,7 @@ import { onCluster } from '@test/support/cluster-data';
 import { createDraft, sendEnvelope, sign, signatory, whenSealed } from '@test/support/envelopes';
 import { signIn } from '@test/support/people';
 import { startTestSandbox } from '@test/support/sandbox';
+import { foundTeam } from '@test/support/teams';
 import Sqlite from 'better-sqlite3';
 import pg from 'pg';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -13,6 +14,7 @@ const FREE_COLUMNS = {
   envelopes: [
     'updated_at',
     'revision',
+    'assignee_id',
     'sealing_failed_at',
     'search_text',
     'last_reminded_at',
@@ -20,7 +22,7 @@ const FREE_COLUMNS = {
     'reminder_every_days',
   ],
   documents: ['comment_count'],
-  participants: ['mail_undelivered', 'mail_occasion', 'mail_status', 'viewed_at'],
+  participants: ['mail_undelivered', 'mail_occasion', 'mail_status', 'viewed_at', 'account_closed'],
   acts: [],
   signatures: [],
   events: [],
@@ -31,7 +33,9 @@ const sandbox = await startTestSandbox();
 afterAll(sandbox.close);
 const { database, settings } = sandbox.server.services;
 const signer = await signIn(sandbox);
-const envelope = await sendEnvelope(signer, { participants: [signatory(signer)] });
+// A person's own envelope may still move into a team.
+const { id: teamId } = await foundTeam(signer);
+const envelope = await sendEnvelope(signer, { teamId, participants: [signatory(signer)] });
 await signer.api('postComment', { id: envelope.documents[0]!.id, body: { page: 1, body: 'Bien' } });
 await whenSealed(signer, await sign(signer, envelope));
 await sandbox.server.runDueJobs();

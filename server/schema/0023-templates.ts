@@ -57,8 +57,8 @@ export async function createTemplateTables(database: Kysely<unknown>): Promise<v
     table: 'envelopes',
     on: 'update',
     when: `old.status <> 'draft'
-      and (new.external_id, new.bulk_send_id, new.send_mail, new.template_id, new.entry_sha256)
+      and (new.external_id, new.send_mail, new.template_id, new.entry_sha256)
         is distinct from
-        (old.external_id, old.bulk_send_id, old.send_mail, old.template_id, old.entry_sha256)`,
+        (old.external_id, old.send_mail, old.template_id, old.entry_sha256)`,
   });
 }

@@ -15,6 +15,7 @@ const FREE_COLUMNS = {
     'updated_at',
     'revision',
     'assignee_id',
+    'bulk_send_id',
     'sealing_failed_at',
     'search_text',
     'last_reminded_at',

@@ -11,7 +11,7 @@ async function importRulesBrokenBy(filePath, imported) {
 it.each([
   ['server/platform/log.ts', '@server/schema/envelope-rows'],
   ['server/consequences/mail.ts', '@server/features/mail/envelope-words'],
-  ['server/features/comments/post-comment.ts', '../documents/file-names'],
+  ['server/features/comments/post-comment.ts', '../documents/upload-document'],
   ['src/screens/help/HelpScreen.tsx', '../inbox/InboxScreen'],
   ['src/device/haptics.ts', '@/api/query-keys'],
   ['evidence/verify/verify-file.ts', '@core/rules/turn'],

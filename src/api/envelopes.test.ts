@@ -3,6 +3,8 @@ import { afterEach, expect, it, vi } from 'vitest';
 import { forgetEnvelope, heldEnvelope, readEnvelope, storeEnvelope } from './envelopes';
 import { queryClient } from './query-client';
 
+vi.mock('./document-files', () => ({ discardDocumentFiles: vi.fn() }));
+
 vi.stubEnv('EXPO_PUBLIC_SERVER_URL', 'https://firma.example.com');
 vi.useFakeTimers({ toFake: ['Date'] });
 afterEach(() => queryClient.clear());

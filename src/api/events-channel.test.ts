@@ -5,6 +5,7 @@ import { pollingChannel } from '@dev/app/polling-channel';
 import { feedEvent } from '@test/support/scripted-channel';
 import { liveChannel } from './live-channel';
 
+vi.mock('./document-files', () => ({ discardDocumentFiles: vi.fn() }));
 vi.mock('expo-crypto', () => import('node:crypto'));
 vi.mock('@/device/notices', () => ({ notices: {} }));
 

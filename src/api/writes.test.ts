@@ -3,6 +3,7 @@ import { updateRequestContext } from './client';
 import { UnconfirmedError } from './unreachable-error';
 import { createWriter } from './writes';
 
+vi.mock('./document-files', () => ({ discardDocumentFiles: vi.fn() }));
 vi.mock('expo-crypto', () => import('node:crypto'));
 vi.stubEnv('EXPO_PUBLIC_SERVER_URL', 'https://firma.example.com');
 vi.useFakeTimers({ toFake: ['setTimeout'] });

@@ -9,7 +9,7 @@ import { mentions } from '../search';
 import { readInboxScope, type Entries, type InboxScope } from './inbox-scope';
 import { loadEnvelopes, type StoredEnvelope } from './stored-envelope';
 
-const LOADED_AT_ONCE = 100;
+const LOADED_AT_ONCE = 25;
 
 const SEARCH_TEXT = sql`coalesce(short_search_text,
   (select search_text from envelopes where id = envelope_id))`;

@@ -3,9 +3,9 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
-const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|wasm)$/;
-// The last two levels take many times as long, for a few percent.
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico|wasm|pack)$/;
+/** What people wait for on a first visit. The best level saves a tenth, and is 20 times slower. */
+const WAITED_FOR = /\.(js|html)$/;
 
 /** Writes the .br and .gz twins that the server sends, so that it compresses nothing itself. */
 export async function compressWeb(folder: string): Promise<void> {
@@ -16,7 +16,8 @@ export async function compressWeb(folder: string): Promise<void> {
     names.map(async name => {
       const file = path.join(folder, name);
       const bytes = await readFile(file);
-      await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, BROTLI));
+      const params = { [constants.BROTLI_PARAM_QUALITY]: WAITED_FOR.test(name) ? 11 : 9 };
+      await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
       await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
     }),
   );

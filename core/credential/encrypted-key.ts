@@ -6,7 +6,6 @@ import {
   CipherParams,
   EvpKDF,
   NoPadding,
-  PBKDF2,
   SHA1Algo,
   SHA256Algo,
   TripleDES,
@@ -25,13 +24,14 @@ import type { EncodedBlock } from '../encoding/pem';
 import { CredentialError, readOr } from './credential-error';
 import { findInFile } from './credential-file';
 import { MAX_KEY_ROUNDS } from './limits';
+import { pbkdf2, type Hash } from './pbkdf2';
 
 const PBES2 = '1.2.840.113549.1.5.13';
 const PBKDF2_OID = '1.2.840.113549.1.5.12';
 const HMAC_SHA1 = '1.2.840.113549.2.7';
 const HMAC_SHA256 = '1.2.840.113549.2.9';
 
-const HASHERS = new Map([
+const HASHES = new Map<string, Hash>([
   [HMAC_SHA1, SHA1Algo],
   [HMAC_SHA256, SHA256Algo],
 ]);
@@ -68,21 +68,21 @@ function parametersOf(node: Element | undefined, expectedOid: string): Element[]
 function readPkcs8(der: Uint8Array): EncryptedKey {
   const [scheme, ciphertext] = childrenOf(readElement(der));
   const [derivation, encryption] = parametersOf(scheme, PBES2);
-  const [saltNode, rounds, ...optional] = parametersOf(derivation, PBKDF2_OID);
+  const [saltNode, count, ...optional] = parametersOf(derivation, PBKDF2_OID);
   const { oid, parameters: iv } = algorithmOf(encryption);
 
   const { engine, keySize } = CIPHERS.find(cipher => cipher.oid === oid) ?? unsupported();
   const prf = optional.find(({ tag }) => tag === TAG.sequence);
-  const hasher = HASHERS.get(prf ? algorithmOf(prf).oid : HMAC_SHA1) ?? unsupported();
+  const hash = HASHES.get(prf ? algorithmOf(prf).oid : HMAC_SHA1) ?? unsupported();
   const salt = new WordArray(octetsOf(saltNode));
-  const iterations = Number(unsignedIntegerOf(rounds));
-  if (iterations > MAX_KEY_ROUNDS) unsupported();
+  const rounds = Number(unsignedIntegerOf(count));
+  if (rounds > MAX_KEY_ROUNDS) unsupported();
 
   return {
     engine,
     iv: octetsOf(iv),
     ciphertext: octetsOf(ciphertext),
-    deriveKey: password => PBKDF2(password, salt, { keySize, hasher, iterations }),
+    deriveKey: password => pbkdf2(password, { hash, salt, rounds, keySize }),
   };
 }
 

@@ -47,14 +47,14 @@ async function applyConsequences(outcome: Outcome): Promise<void> {
   await setTimers(outcome);
   await queueSealing(outcome);
   await updateInboxes(outcome);
-  await updateUsage(outcome);
   const events = await writeAuditTrail(outcome);
   await queueWebhooks(outcome, events);
   const spared = await toldByBatch(outcome);
-  // Last, as these lock rows that other envelopes share: each reader's feed, then contacts.
+  // Last, as these lock rows that other envelopes share: each reader's feed, contacts, usage.
   await signalReaders(outcome, spared);
   await updateFeeds(outcome, events, spared);
   await updateContacts(outcome);
+  await updateUsage(outcome);
 }
 
 async function queueSealing(outcome: Outcome): Promise<void> {
@@ -80,7 +80,8 @@ function signalReaders(outcome: Outcome, spared: string[]): Promise<void> {
   });
 }
 
-async function runOperation(
+/** For an envelope whose lock the transaction holds, and a caller who needs no permission. */
+export async function runOperation(
   { services, transaction, caller }: Writer,
   before: StoredEnvelope,
   operation: Operation,

@@ -22,6 +22,7 @@ import { prepareClosingAccounts } from './0020-closing-accounts';
 import { addInboxFilters } from './0021-inbox-filters';
 import { createUsageEntries } from './0022-usage';
 import { createTemplateTables } from './0023-templates';
+import { addEvidenceRecipes } from './0024-evidence-recipes';
 
 export const MIGRATIONS: Migrations = {
   '0001-platform': createPlatformTables,
@@ -47,4 +48,5 @@ export const MIGRATIONS: Migrations = {
   '0021-inbox-filters': addInboxFilters,
   '0022-usage': createUsageEntries,
   '0023-templates': createTemplateTables,
+  '0024-evidence-recipes': addEvidenceRecipes,
 };

@@ -3,6 +3,11 @@ declare module '*.html' {
   export default asset;
 }
 
+declare module '*.pack' {
+  const asset: number;
+  export default asset;
+}
+
 declare module '*.wasm' {
   const asset: number;
   export default asset;

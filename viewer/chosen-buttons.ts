@@ -27,7 +27,7 @@ async function groupOf(
 
 async function readChosen(pdf: PDFDocumentProxy, ids: string[]): Promise<string[]> {
   if (ids.length === 0) return [];
-  const { chosenAmong } = (await importScript('button-states')) as typeof ButtonStates;
+  const { chosenAmong } = (await importScript('button-states.js')) as typeof ButtonStates;
   return chosenAmong(await pdf.getData(), ids);
 }
 

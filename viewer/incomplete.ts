@@ -1,12 +1,20 @@
 import { tellApp } from './bridge';
+import type { Pack } from './packs';
 
-let hasTold = false;
+let lacks: Pack | undefined;
+let told: { lacks: Pack | undefined } | undefined;
+
+/** From here on a loss may be for want of this pack. */
+export function noteLack(pack: Pack): void {
+  lacks ??= pack;
+}
 
 /**
  * Said of the whole document. Pages share fonts and pictures, and pdf.js complains of each only
  * once, so no list of pages could be trusted.
  */
 export function reportIncomplete(): void {
-  if (!hasTold) tellApp({ type: 'incomplete' });
-  hasTold = true;
+  if (told && told.lacks === lacks) return;
+  told = { lacks };
+  tellApp({ type: 'incomplete', lacks });
 }

@@ -8,7 +8,7 @@ import { readRange } from './file-parts';
 import { reportIncomplete } from './incomplete';
 import { listenForLosses } from './losses';
 import { PART_BYTES } from './protocol';
-import { EMBEDDED_RESOURCES, lockdownSettings } from './resources';
+import { PACKED_RESOURCES, lockdownSettings } from './resources';
 import { startWorker } from './start-worker';
 
 // Up to here, one pass over the file is quicker than many round trips for its pieces.
@@ -31,7 +31,7 @@ export async function openPdf(size: number): Promise<PDFDocumentProxy> {
   const [source] = await Promise.all([sourceOf(size), startWorker()]);
   return getDocument({
     ...source,
-    ...EMBEDDED_RESOURCES,
+    ...PACKED_RESOURCES,
     ...(typeof WebAssembly === 'undefined' && (await lockdownSettings())),
     isEvalSupported: false,
     // Every signer sees the same letters, whatever fonts their device has.

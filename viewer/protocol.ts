@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Box, Point } from './layout';
+import { PACKS } from './packs';
 
 /** The most that one message carries: a phone's bridge stalls on more. */
 export const PART_BYTES = 768 * 1024;
@@ -50,8 +51,8 @@ export type AppMessage =
   | BoxMessage
   | { type: 'appearance'; appearance: Appearance }
   | { type: 'open'; size: number; page: number }
-  /** Answers `read`. The bytes are base64 where the bridge carries only text. */
-  | { type: 'part'; id: number; bytes: Uint8Array | string }
+  /** Answers `read`: in base64 where the bridge carries only text, and null without the pack. */
+  | { type: 'part'; id: number; bytes: Uint8Array | string | null }
   | { type: 'go-to'; page: number }
   | { type: 'zoom'; direction: 'in' | 'out' }
   /** A quarter turn of the current page, clockwise. */
@@ -76,9 +77,11 @@ export type BoxEvent = v.InferOutput<typeof BoxEvent>;
 /** The page draws a stranger's file, so the app checks whatever it says. */
 export const ViewerMessage = v.variant('type', [
   v.object({ type: v.literal('ready') }),
+  /** Asks for bytes of a pack, or else of the document. */
   v.object({
     type: v.literal('read'),
     id: Whole,
+    pack: v.optional(v.picklist(PACKS)),
     offset: Whole,
     length: v.pipe(Whole, v.maxValue(PART_BYTES)),
   }),
@@ -101,8 +104,8 @@ export const ViewerMessage = v.variant('type', [
   }),
   /** A link that leads out of the document was tapped. The address is empty if it leads nowhere. */
   v.object({ type: v.literal('link'), address: v.string() }),
-  /** Something in the document could not be drawn. */
-  v.object({ type: v.literal('incomplete') }),
+  /** Something in the document could not be drawn. With the pack that it `lacks`, it may be. */
+  v.object({ type: v.literal('incomplete'), lacks: v.optional(v.picklist(PACKS)) }),
   v.object({ type: v.literal('failed') }),
   /** Files are being dragged over the pages. */
   v.object({ type: v.literal('files-over') }),

@@ -1,7 +1,6 @@
-import { base64 } from '@scure/base';
-
-// Resources follow the script in the page, so that a file starts to open while they are parsed.
-const pageParsed = new Promise(resolve => document.addEventListener('DOMContentLoaded', resolve));
+import { readRange } from './file-parts';
+import { noteLack, reportIncomplete } from './incomplete';
+import type { PackIndex } from './packs';
 
 function embeddedText(id: string): string {
   const text = document.getElementById(id)?.textContent;
@@ -9,49 +8,67 @@ function embeddedText(id: string): string {
   return text;
 }
 
-async function embeddedFile(path: string): Promise<Uint8Array> {
-  await pageParsed;
-  return base64.decode(embeddedText(path));
+function addressOf(script: BlobPart): string {
+  return URL.createObjectURL(new Blob([script], { type: 'text/javascript' }));
 }
 
-const addresses: Record<string, string> = {};
-
-export function scriptAddress(id: string): string {
-  const type = 'text/javascript';
-  return (addresses[id] ??= URL.createObjectURL(new Blob([embeddedText(id)], { type })));
+export function workerAddress(): string {
+  return addressOf(embeddedText('worker'));
 }
 
-export async function importScript(id: string): Promise<unknown> {
-  await pageParsed;
-  return import(scriptAddress(id));
+const INDEX = JSON.parse(embeddedText('packs')) as PackIndex;
+
+async function packedFile(path: string): Promise<Uint8Array<ArrayBuffer>> {
+  const place = INDEX[path];
+  if (!place) throw new Error(`The viewer was built without ${path}`);
+  const [pack, begin, end] = place;
+  return readRange(begin, end, pack).catch((error: unknown) => {
+    noteLack(pack);
+    throw error;
+  });
+}
+
+/** Without it pdf.js draws on, with another font or with none, so the reader is told here. */
+function neededFile(path: string): Promise<Uint8Array<ArrayBuffer>> {
+  return packedFile(path).catch((error: unknown) => {
+    reportIncomplete();
+    throw error;
+  });
+}
+
+const scripts: Record<string, Promise<unknown>> = {};
+
+export function importScript(path: string): Promise<unknown> {
+  return (scripts[path] ??= neededFile(path).then(script => import(addressOf(script))));
 }
 
 /** Settings for iOS Lockdown Mode, which takes away WebAssembly and a document's own fonts. */
 export async function lockdownSettings(): Promise<object> {
-  await pageParsed;
+  // pdf.js wants this address beforehand. A picture that then finds no decoder is logged as a loss.
+  const decoder = await packedFile('wasm/openjpeg_nowasm_fallback.js').catch(() => '');
   return {
     useWasm: false,
     // pdf.js appends its JPEG 2000 script's name to this. After a "#" that changes nothing.
-    wasmUrl: `${scriptAddress('wasm/openjpeg_nowasm_fallback.js')}#/`,
+    wasmUrl: `${addressOf(decoder)}#/`,
     disableFontFace: true,
   };
 }
 
-/** pdf.js would fetch these from a server; here they are part of the page. */
-export const EMBEDDED_RESOURCES = {
+/** pdf.js would fetch these from a server; here the app hands them over. */
+export const PACKED_RESOURCES = {
   CMapReaderFactory: class {
     async fetch({ name }: { name: string }): Promise<object> {
-      return { cMapData: await embeddedFile(`cmaps/${name}.bcmap`), isCompressed: true };
+      return { cMapData: await neededFile(`cmaps/${name}.bcmap`), isCompressed: true };
     }
   },
   StandardFontDataFactory: class {
     fetch({ filename }: { filename: string }): Promise<Uint8Array> {
-      return embeddedFile(`standard_fonts/${filename}`);
+      return neededFile(`standard_fonts/${filename}`);
     }
   },
   WasmFactory: class {
     fetch({ filename }: { filename: string }): Promise<Uint8Array> {
-      return embeddedFile(`wasm/${filename}`);
+      return neededFile(`wasm/${filename}`);
     }
   },
 };

@@ -1,7 +1,7 @@
 import { GlobalWorkerOptions } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { tellApp } from './bridge';
 import { reportIncomplete } from './incomplete';
-import { scriptAddress } from './resources';
+import { workerAddress } from './resources';
 import { HEARTBEAT_MS, LOSS } from './worker-signals';
 
 const MAX_START_MS = 10_000;
@@ -37,7 +37,7 @@ function watch(worker: Worker, onLost: (hadStarted: boolean) => void): void {
 
 /** Gives pdf.js a thread to parse on: a worker, or this one where no worker starts. */
 export async function startWorker(): Promise<void> {
-  const script = scriptAddress('worker');
+  const script = workerAddress();
   try {
     GlobalWorkerOptions.workerPort = await new Promise<Worker>((resolve, reject) => {
       const worker = new Worker(script);

@@ -1,2 +1,6 @@
 /** On a phone the viewer is part of the app. */
 export function keepViewerForOffline(): void {}
+
+export function putOffKeeping(): () => void {
+  return () => undefined;
+}

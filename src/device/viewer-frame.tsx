@@ -10,6 +10,7 @@ import * as v from 'valibot';
 import viewerPage from '../../assets/viewer.html';
 import type { ViewerFrameProps } from './viewer-frame-props';
 import { useSilenceWatch } from './viewer-frame-silence';
+import { loadPack } from './viewer-packs';
 
 const OWN_ADDRESS = 'about:blank';
 
@@ -38,8 +39,9 @@ export function ViewerFrame({ ref, file, onEvent }: ViewerFrameProps): ReactNode
     const message = v.parse(ViewerMessage, JSON.parse(text));
     responded();
     if (message.type !== 'read') return onEvent(message);
-    const { id, offset: position, length } = message;
-    const bytes = await readAsStringAsync(file.uri, { encoding: 'base64', position, length });
+    const { id, pack, offset: position, length } = message;
+    const uri = pack ? await loadPack(pack).catch(() => null) : file.uri;
+    const bytes = uri && (await readAsStringAsync(uri, { encoding: 'base64', position, length }));
     send({ type: 'part', id, bytes });
   }
 

@@ -3,9 +3,10 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode 
 import * as v from 'valibot';
 import { ViewerMessage, type AppMessage } from '@viewer/protocol';
 import viewerPage from '../../assets/viewer.html';
-import { readBytes } from './files';
+import { blobOf } from './files-shared';
 import type { ViewerFrameProps } from './viewer-frame-props';
 import { useSilenceWatch } from './viewer-frame-silence';
+import { loadPack } from './viewer-packs.web';
 
 export function ViewerFrame({ ref, file, title, onEvent }: ViewerFrameProps): ReactNode {
   const frame = useRef<HTMLIFrameElement>(null);
@@ -21,8 +22,10 @@ export function ViewerFrame({ ref, file, title, onEvent }: ViewerFrameProps): Re
     const message = v.parse(ViewerMessage, data);
     responded();
     if (message.type !== 'read') return onEvent(message);
-    const { id, offset, length } = message;
-    const bytes = await readBytes(file, { start: offset, end: offset + length });
+    const { id, pack, offset, length } = message;
+    const blob = pack ? await loadPack(pack).catch(() => null) : blobOf(file);
+    if (!blob) return send({ type: 'part', id, bytes: null });
+    const bytes = new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
     send({ type: 'part', id, bytes }, [bytes.buffer]);
   }
   const receive = useEffectEvent((data: unknown) => void answer(data).catch(fail));

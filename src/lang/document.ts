@@ -67,6 +67,10 @@ export const DOCUMENT_TEXTS = {
     en: 'Part of this document could not be shown. Read it in another app, or ask for another copy.',
     es: 'Parte de este documento no se pudo mostrar. Léelo en otra app o pide otra copia.',
   },
+  incompleteForNow: {
+    en: 'Part of this document needs a download to show correctly. Check your connection, or read it in another app.',
+    es: 'Parte de este documento necesita una descarga para verse bien. Revisa tu conexión o léelo en otra app.',
+  },
   notShown: { en: 'The document could not be shown', es: 'No se pudo mostrar el documento' },
   notShownHelp: {
     en: 'Read it in another app, or ask for another copy.',

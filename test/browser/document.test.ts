@@ -138,17 +138,3 @@ test('the signed copy ends in its evidence pages', async () => {
   await text(page, 'Comments are closed: the envelope is completed').waitFor();
   expect(await text(page, 'Comments on page 3').count()).toBe(1);
 });
-
-test('a document that was never opened reads offline, once its envelope has been', async () => {
-  const { envelopeId } = await sentDocument();
-  const page = await open({ as: fernando });
-  await Promise.all([
-    page.waitForEvent('requestfinished', request => request.url().endsWith('/original')),
-    page.waitForEvent('framedetached'),
-    page.goto(`/envelope/${envelopeId}`),
-  ]);
-  await page.context().setOffline(true);
-  await text(page, 'Lease.pdf').click();
-  await viewerIn(page).getByText('Clause 1', { exact: true }).waitFor();
-  expect(await text(page, 'You are offline').isVisible()).toBe(true);
-});

@@ -38,6 +38,29 @@ it('confines the WebView, and returns to the page after its process dies or misb
   }
 });
 
+it('hands the viewer a pack with no network, and opens anew once it has one that failed', async () => {
+  const { app } = await phoneReading();
+  const { instance: viewer } = webViewIn(app);
+  async function read(id) {
+    await act(async () => viewer.tell({ type: 'read', id, pack: 'cmaps', offset: 15, length: 5 }));
+    return waitFor('the part', () => viewer.heard.find(message => message.id === id));
+  }
+  await app.setAirplaneMode(true);
+  expect((await read(7)).bytes).toBe(btoa('cmaps'));
+  await app.setAirplaneMode(false);
+
+  const fullDisk = jest
+    .spyOn(require('expo-asset').Asset, 'fromModule')
+    .mockReturnValue({ downloadAsync: () => Promise.reject(new Error('No space left')) });
+  expect((await read(8)).bytes).toBeNull();
+  await act(async () => viewer.tell({ type: 'incomplete', lacks: 'cmaps' }));
+  await app.see('needs a download');
+  fullDisk.mockRestore();
+  await waitFor('the warning to go', () => !app.screen.queryByText(/needs a download/));
+  await app.see('2 / 2');
+  expect(webViewIn(app).instance).not.toBe(viewer);
+});
+
 it('keeps a comment typed offline over a restart, and posts it only when asked', async () => {
   const { app: earlier, reader, document } = await phoneReading();
   const posted = async () => (await reader.api('listComments', { id: document.id })).items;

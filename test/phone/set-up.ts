@@ -14,7 +14,12 @@ jest.mock('expo-font', () => ({
   renderToImageAsync: async () => ({ uri: 'file:///icon.png', width: 24, height: 24 }),
 }));
 jest.mock('expo-asset', () => ({
-  Asset: { fromModule: () => require('./viewer-webview').viewerAsset },
+  Asset: { fromModule: module => require('./viewer-webview').viewerAsset(module) },
+}));
+jest.mock('../../src/device/viewer-pack-assets', () => ({
+  PACK_ASSETS: Object.fromEntries(
+    require('@viewer/packs').PACKS.map(pack => [pack, `${pack}.pack`]),
+  ),
 }));
 jest.mock('expo-file-system/legacy', () => require('./viewer-webview'));
 jest.mock('react-native-webview', () => require('./viewer-webview'));

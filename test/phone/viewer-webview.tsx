@@ -9,15 +9,20 @@ import { Component } from 'react';
 import { Text, View } from 'react-native';
 
 const PAGE_PIXELS = 400;
-const VIEWER_URI = 'file:///bundle/viewer.html';
+const BUNDLE = 'file:///bundle/';
 
-/** Stands in for `Asset.fromModule(viewer.html)` of expo-asset. */
-export const viewerAsset = { downloadAsync: async () => ({ localUri: VIEWER_URI }) };
+/** Stands in for `Asset.fromModule` of expo-asset. A pack's module is its file's name. */
+export const viewerAsset = module => ({
+  downloadAsync: async () => ({
+    localUri: BUNDLE + (typeof module === 'string' ? module : 'viewer.html'),
+  }),
+});
 
 /** Stands in for expo-file-system/legacy, over real files. */
 export async function readAsStringAsync(uri, { encoding, position, length } = {}) {
-  if (uri === VIEWER_URI) return '<!doctype html>';
-  return readFileSync(fileURLToPath(uri)).toString(encoding, position, position + length);
+  if (uri === `${BUNDLE}viewer.html`) return '<!doctype html>';
+  const bytes = uri.startsWith(BUNDLE) ? Buffer.from(uri) : readFileSync(fileURLToPath(uri));
+  return bytes.toString(encoding, position, position + length);
 }
 
 /**
@@ -47,6 +52,8 @@ export class WebView extends Component {
     if (message.type === 'move-box') this.moveBox(message);
     if (message.type === 'reveal-box') this.move({ page: this.box(message.id).page });
     if (message.type === 'open') this.opened = message;
+    // Only a test asks for a pack, and only once the file is read.
+    if (message.type === 'part' && this.state.pages.length > 0) return;
     if (message.type === 'part') {
       this.received = Buffer.concat([this.received, base64.decode(message.bytes)]);
     }

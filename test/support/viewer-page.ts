@@ -1,23 +1,27 @@
+import type { Pack } from '@viewer/packs';
 import type { AppMessage, ViewerMessage } from '@viewer/protocol';
 import type { Browser, Page } from 'playwright-core';
 import { afterAll, expect, onTestFinished } from 'vitest';
-import { viewerPage } from '../../scripts/build-viewer';
+import { makeViewer } from '../../scripts/build-viewer';
 import { launchBrowser } from './browser';
 
 interface Options {
   firstPage?: number;
+  /** A pack that the app cannot get. */
+  without?: Pack;
   /** Runs before the viewer's own script. */
   prepare?: (page: Page) => Promise<unknown>;
 }
 
-let html: Promise<string> | undefined;
+let built: ReturnType<typeof makeViewer> | undefined;
 
 /** The viewer page alone, hosted as Android's WebView hosts it: given as text, with a text bridge. */
 async function openInWebView(
   browser: Browser,
   pdf: Buffer,
-  { firstPage = 1, prepare }: Options = {},
+  { firstPage = 1, without, prepare }: Options = {},
 ) {
+  const { page: html, packs } = await (built ??= makeViewer());
   const page = await browser.newPage({
     viewport: { width: 390, height: 700 },
     deviceScaleFactor: 2,
@@ -39,12 +43,13 @@ async function openInWebView(
     const message: ViewerMessage = JSON.parse(text);
     said.push(message);
     if (message.type !== 'read') return;
-    const { id, offset, length } = message;
-    await send({ type: 'part', id, bytes: pdf.toString('base64', offset, offset + length) });
+    const { id, pack, offset, length } = message;
+    const bytes = (pack ? packs.get(pack) : pdf).toString('base64', offset, offset + length);
+    await send({ type: 'part', id, bytes: pack && pack === without ? null : bytes });
   });
   await page.evaluate('window.ReactNativeWebView = { postMessage: tellApp }');
   await prepare?.(page);
-  await page.setContent(await (html ??= viewerPage()));
+  await page.setContent(html);
   await send({
     type: 'appearance',
     appearance: {
@@ -63,6 +68,7 @@ async function openInWebView(
     said,
     complaints,
     last: (type: ViewerMessage['type']) => said.findLast(message => message.type === type),
+    packsRead: () => [...new Set(said.flatMap(each => (each.type === 'read' && each.pack) || []))],
     position: () => said.findLast(message => message.type === 'position'),
     canvas: (number: number, layer = 'whole') => page.locator(`[data-page="${number}"] .${layer}`),
   };

@@ -88,3 +88,35 @@ export function linkedPdf(addresses: string[]) {
   );
   return pdfOf([{ ...clausePage(1), annotations: links.join('') }, clausePage(2), clausePage(3)]);
 }
+
+const textIn = (font: string) =>
+  onePagePdf({
+    resources: `/Font<</F<</Type/Font/Subtype/Type1/BaseFont/${font}>>>>`,
+    content: 'BT/F 60 Tf 20 100 Td(Rent)Tj ET',
+  });
+
+/** Two radio buttons with no stored appearance, of which the second is chosen. */
+function radioGroupPdf() {
+  const button = (bottom: number, state: string) =>
+    `<</Type/Annot/Subtype/Widget/F 4/Rect[40 ${bottom} 100 ${bottom + 60}]/Parent 7 0 R/AS/${state}>>`;
+  return onePagePdf({
+    catalog: '/AcroForm<</Fields[7 0 R]>>',
+    page: '/Annots[5 0 R 6 0 R]',
+    content: '',
+    more: [
+      button(120, 'Off'),
+      button(20, 'Yes'),
+      '<</FT/Btn/T(agrees)/Ff 32768/V/Yes/Kids[5 0 R 6 0 R]>>',
+    ],
+  });
+}
+
+/** For each kind of pack, a page that is blank or wrong without it. */
+export const pdfsByPack = () => ({
+  'LiberationSans-Bold': textIn('Helvetica-Bold'),
+  FoxitSerif: textIn('Times-Roman'),
+  FoxitDingbats: textIn('ZapfDingbats'),
+  cmaps: pdfOf([{ content: 'BT/Japanese 60 Tf 72 600 Td<8C5F96F18F914E4F4D>Tj ET' }]),
+  openjpeg: greyJpeg2000Pdf(),
+  'button-states': radioGroupPdf(),
+});

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Pack } from '@viewer/packs';
 import type { Boxes, BoxEvent } from '@viewer/protocol';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -18,6 +19,7 @@ import { COMMON_TEXTS } from '@/lang/common';
 import { DOCUMENT_TEXTS } from '@/lang/document';
 import { space } from '@/theme';
 import { LinkSheet } from './LinkSheet';
+import { usePackArrival } from './use-pack-arrival';
 import type { Viewer } from './use-viewer';
 import { useViewerAppearance } from './use-viewer-appearance';
 
@@ -38,7 +40,15 @@ export function PdfView(props: PdfViewProps): ReactNode {
   const appearance = useViewerAppearance(title);
   const link = useSheets<string>();
   const [hasFailed, setHasFailed] = useState(false);
-  const [isIncomplete, setIsIncomplete] = useState(false);
+  const [loss, setLoss] = useState<{ lacks?: Pack } | null>(null);
+  const [openings, setOpenings] = useState(0);
+
+  // pdf.js never asks twice for what it lacked, so the document opens anew, at the same page.
+  usePackArrival(loss?.lacks, () => {
+    setLoss(null);
+    setPosition(null);
+    setOpenings(openings + 1);
+  });
 
   useEffect(() => {
     frameRef.current?.send({ type: 'appearance', appearance });
@@ -63,7 +73,7 @@ export function PdfView(props: PdfViewProps): ReactNode {
       case 'files-over':
         return showDropTarget(true);
       case 'incomplete':
-        return setIsIncomplete(true);
+        return setLoss(event);
       case 'escape':
         return pressEscape();
       case 'failed':
@@ -86,16 +96,16 @@ export function PdfView(props: PdfViewProps): ReactNode {
   }
   return (
     <>
-      {isIncomplete && (
+      {loss && (
         <View style={[layout.column, styles.warning]}>
           <Notice
             tone="bad"
-            message={t.incomplete}
+            message={loss.lacks ? t.incompleteForNow : t.incomplete}
             action={<TextButton label={t.shareFile} onPress={onShare} />}
           />
         </View>
       )}
-      <ViewerFrame ref={frameRef} file={file} title={title} onEvent={follow} />
+      <ViewerFrame key={openings} ref={frameRef} file={file} title={title} onEvent={follow} />
       {!position && (
         <View style={styles.cover}>
           <LoadingState />

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { AppMessage, Findings, Position } from '@viewer/protocol';
+import { putOffKeeping } from '@/device/viewer-frame-offline';
 import type { ViewerFrameHandle } from '@/device/viewer-frame-props';
 import { useIsSeen } from '@/features/envelope/use-is-seen';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -36,6 +37,9 @@ export function useViewer(
     setPosition(reached);
     if (reached) setPage(reached.page);
   }
+
+  const isOpening = position === null;
+  useEffect(() => (isOpening ? putOffKeeping() : undefined), [isOpening]);
 
   // This is also what marks a document as opened, so the page must be drawn and in sight.
   const seenPage = useIsSeen() && !isCovered ? position?.page : undefined;

@@ -1,0 +1,35 @@
+/** Each is a file of its own, since a document seldom needs more than two or three. */
+export const FONT_PACKS = [
+  'LiberationSans-Regular',
+  'LiberationSans-Bold',
+  'LiberationSans-Italic',
+  'LiberationSans-BoldItalic',
+  'FoxitSerif',
+  'FoxitSerifBold',
+  'FoxitSerifItalic',
+  'FoxitSerifBoldItalic',
+  'FoxitFixed',
+  'FoxitFixedBold',
+  'FoxitFixedItalic',
+  'FoxitFixedBoldItalic',
+  'FoxitDingbats',
+  'FoxitSymbol',
+] as const;
+
+/**
+ * What only some documents need lies outside the viewer's page, in packs that the app holds.
+ * The list runs from the most needed to the least, and a browser keeps them in that order.
+ */
+export const PACKS = [
+  ...FONT_PACKS,
+  'jbig2',
+  'openjpeg',
+  'button-states',
+  'openjpeg-script',
+  'cmaps',
+] as const;
+
+export type Pack = (typeof PACKS)[number];
+
+/** Where each file lies, by its path. The page carries this. */
+export type PackIndex = Record<string, [pack: Pack, begin: number, end: number]>;

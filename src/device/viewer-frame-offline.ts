@@ -4,3 +4,7 @@ export function keepViewerForOffline(): void {}
 export function putOffKeeping(): () => void {
   return () => undefined;
 }
+
+export function isDocumentOpening(): boolean {
+  return false;
+}

@@ -58,3 +58,7 @@ export function putOffKeeping(): () => void {
     keepPacksWhenIdle();
   };
 }
+
+export function isDocumentOpening(): boolean {
+  return documentsOpening > 0;
+}

@@ -56,6 +56,10 @@ export function searchableText(texts: (string | null)[]): string {
   return distinctWords([...plainTexts.map(joined), marks].join(' ')).join(' ');
 }
 
+export function hasEveryWord(searchable: string, words: string[]): boolean {
+  return words.every(word => searchable.includes(word));
+}
+
 interface Searchable extends Pick<Envelope, 'title' | 'ownerName' | 'ownerEmail' | 'teamName'> {
   documents: Pick<EnvelopeDocument, 'fileName'>[];
   participants: Pick<

@@ -50,6 +50,8 @@ export function sortedBy({ from, to }: Pick<EnvelopeQuery, 'from' | 'to'>): 'sen
   return from || to ? 'sentAt' : 'updatedAt';
 }
 
+export const INBOX_PAGE_SIZE = 25;
+
 export const InboxPage = v.object({
   items: v.array(Envelope),
   nextCursor: v.nullable(v.string()),

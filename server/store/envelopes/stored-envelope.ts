@@ -7,7 +7,7 @@ import type {
   ParticipantRow,
   SignatureRow,
 } from '@server/schema/envelope-rows';
-import { loadColleagues, teamSideOf, type Account } from './sender-side';
+import { loadColleagues, senderOf, type Sender } from './sender-side';
 
 export type SignatureFacts = Omit<
   SignatureRow,
@@ -15,16 +15,7 @@ export type SignatureFacts = Omit<
 >;
 
 /** An envelope's rows, less the bytes of its evidence. It fits the rules in core. */
-export interface StoredEnvelope extends Omit<EnvelopeRow, 'marksJson'> {
-  /** These four are what it was sent under or, for a draft, would be. */
-  ownerName: string;
-  ownerEmail: string;
-  teamName: string | null;
-  logoId: string | null;
-  /** The accounts that act for its sender now. */
-  senderSide: Account[];
-  /** The one of them who follows it up. */
-  assignee: Account | null;
+export interface StoredEnvelope extends Omit<EnvelopeRow, 'marksJson'>, Sender {
   documents: DocumentRow[];
   participants: ParticipantRow[];
   signatures: SignatureFacts[];
@@ -69,21 +60,14 @@ export async function loadEnvelopes(database: Database, ids: string[]): Promise<
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
     .map(({ fullName, email, closedAt, teamName, logoId, marksJson, ...envelope }) => {
       const isOwn = (row: { envelopeId: string }): boolean => row.envelopeId === envelope.id;
-      const isDraft = envelope.status === 'draft';
       const people = participants.filter(isOwn);
-      const creator = { id: envelope.ownerId, email, name: fullName || email };
-      // A creator who takes part goes by the name that they listed, so that they have only one.
-      const listedName = people.find(person => person.email === email)?.name;
-      const ownSide = closedAt ? [] : [creator];
-      const senderSide = envelope.teamId ? teamSideOf(envelope, colleagues) : ownSide;
       return {
         ...envelope,
-        ownerName: envelope.senderName ?? listedName ?? creator.name,
-        ownerEmail: envelope.senderEmail ?? email,
-        teamName: isDraft ? teamName : envelope.senderTeamName,
-        logoId: isDraft ? logoId : envelope.senderLogoId,
-        senderSide,
-        assignee: senderSide.find(({ id }) => id === envelope.assigneeId) ?? null,
+        ...senderOf(
+          { ...envelope, fullName, email, closedAt, teamName, logoId },
+          people,
+          colleagues,
+        ),
         participants: people,
         documents: documents.filter(isOwn),
         signatures: signatures.filter(isOwn),

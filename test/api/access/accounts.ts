@@ -25,6 +25,8 @@ export const ACCOUNTS: Area = {
     updateMe: 'u+f+',
     getOwnUsage: 'u+n+',
     listEnvelopes: 'u+++',
+    listSummaries: 'u+++',
+    getSummaries: 'u+++',
     listSenders: 'u+++',
     listContacts: 'u+++',
     listTemplates: 'u+++',

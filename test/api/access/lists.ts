@@ -17,12 +17,14 @@ const TEAM = ['member', 'otherMember', ...OVERSEERS];
 
 /** Each way to list an envelope, with and without naming the team. */
 function listingsOf(what, { id, guest }, alone, withTeam) {
-  return ['listEnvelopes', 'exportIndex', 'exportArchive'].flatMap(call =>
+  const lists = ['listEnvelopes', 'listSummaries', 'exportIndex', 'exportArchive'].flatMap(call =>
     [{ ids: id }, { q: guest.email }].flatMap(query => [
       [call, what, { query }, id, alone],
       [call, `${what}, in the team`, { query: { ...query, teamId } }, id, withTeam],
     ]),
   );
+  const readers = [...new Set([...alone, ...withTeam])];
+  return [...lists, ['getSummaries', what, { query: { ids: id } }, id, readers]];
 }
 
 function contactOf(what, { guest: { email } }, shownTo, query = {}) {

@@ -15,6 +15,7 @@ const ROWS = {
   'updateEnvelope into it': 'unn+++',
   'moveEnvelopes into it': 'unn+++',
   'listEnvelopes of it': 'unn+++',
+  'listSummaries of it': 'unn+++',
   'listSenders of it': 'unn+++',
   'listContacts of it': 'unn+++',
   'listTemplates of it': 'unn+++',

@@ -1,11 +1,11 @@
 import { memo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Envelope } from '@core/schemas/envelope';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useTexts } from '@/contexts/language';
 import { makeStyles, useColors } from '@/contexts/theme';
+import { Swipeable, type SwipeableMethods } from '@/device/swipeable';
 import { INBOX_TEXTS } from '@/lang/inbox';
 import { radius, space, TOUCH_TARGET } from '@/theme';
 import { EnvelopeRow, type EnvelopeRowProps } from './EnvelopeRow';

@@ -5,6 +5,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { PACKS, type Pack, type PackIndex } from '../viewer/packs';
 import { ROOT } from './run';
+import { unhinted } from './unhint-font';
 
 const PDFJS = path.dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 
@@ -37,6 +38,12 @@ function pdfjsFiles(folder: string, pattern: RegExp): Files {
   return names.map(name => [`${folder}/${name}`, readFileSync(path.join(PDFJS, folder, name))]);
 }
 
+function fontFiles(name: string): Files {
+  const licence = name.startsWith('Foxit') ? 'LICENSE_FOXIT' : 'LICENSE_LIBERATION';
+  const files = pdfjsFiles('standard_fonts', new RegExp(`^${name}\\.|${licence}`));
+  return files.map(([file, bytes]) => [file, file.endsWith('.ttf') ? unhinted(bytes) : bytes]);
+}
+
 /** Each goes with its licence. pdf.js's colour profiles are left out: it would need a network. */
 async function filesOf(pack: Pack): Promise<Files> {
   switch (pack) {
@@ -50,10 +57,8 @@ async function filesOf(pack: Pack): Promise<Files> {
       return pdfjsFiles('wasm', /OPENJPEG|openjpeg\.wasm/);
     case 'openjpeg-script':
       return pdfjsFiles('wasm', /OPENJPEG|openjpeg.*\.js/);
-    default: {
-      const licence = pack.startsWith('Foxit') ? 'LICENSE_FOXIT' : 'LICENSE_LIBERATION';
-      return pdfjsFiles('standard_fonts', new RegExp(`^${pack}\\.|${licence}`));
-    }
+    default:
+      return fontFiles(pack);
   }
 }
 

@@ -34,9 +34,10 @@ function listsOf({ own, overseen }: InboxScope, caller: Caller, query: EnvelopeQ
   }
   const folder = overseen.where('folder', '=', filter);
   if (filter !== 'waiting' || caller.onlyTeamId) return [folder];
-  // The team's list does not know whose turn it is.
-  const callersTurn = own.where('folder', '=', 'to_act').select('envelopeId');
-  return [folder.where('envelopeId', 'not in', callersTurn)];
+  // The team's list does not know whose turn it is. Each row asks, as the caller's may be many.
+  const ownFolder = sql`(select own.folder from inbox_entries as own
+    where own.envelope_id = inbox_entries.envelope_id and own.email = ${caller.email})`;
+  return [folder.where(ownFolder, 'is distinct from', 'to_act')];
 }
 
 function isOnSenderSide({ id, email }: Caller): RawBuilder<boolean> {

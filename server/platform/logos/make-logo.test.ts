@@ -13,6 +13,7 @@ import fc from 'fast-check';
 import { PNG } from 'pngjs';
 import { expect, it } from 'vitest';
 import { makeLogo } from './make-logo';
+import { readPicture } from './read-picture';
 
 const logoOf = file => PNG.sync.read(Buffer.from(makeLogo(file)));
 
@@ -75,6 +76,31 @@ it('reads a PNG with bytes after its end as the clean one', () => {
   expect(makeLogo(Buffer.concat([logoPng(), Buffer.from('\r\n')]))).toEqual(makeLogo(logoPng()));
 });
 
+it('reads a JPEG that stores red, green and blue themselves', () => {
+  // Grey is stored as 64, 128, 128, which Adobe's segment then calls a colour.
+  const jpeg = turnedJpeg(
+    picture(16, 16, () => [64, 64, 64, 255]),
+    1,
+    'MM',
+  );
+  const adobe = Buffer.from('ffee000e41646f626500640000000000', 'hex');
+  const logo = logoOf(Buffer.concat([jpeg.subarray(0, 2), adobe, jpeg.subarray(2)]));
+  expect(colorAt(logo, 0.5, 0.5)).toEqual([64, 128, 128, 255]);
+});
+
+it('samples a photograph down, and finds the mark in it', () => {
+  const isMark = (x, y) => x >= 0.25 && x < 0.75 && y >= 0.5 && y < 0.75;
+  const photo = turnedJpeg(
+    picture(2560, 2560, (x, y) => (isMark(x, y) ? BLACK : WHITE)),
+    1,
+    'MM',
+  );
+  expect(readPicture(photo).width).toBe(2450);
+  const logo = logoOf(photo);
+  expect(Math.abs(logo.width - (288 + 48))).toBeLessThan(2);
+  expect([colorAt(logo, 0, 0), colorAt(logo, 0.5, 0.5)]).toEqual([WHITE, BLACK]);
+});
+
 it('makes any shape of picture a small opaque one of its own colour', () => {
   const side = fc.oneof(fc.integer({ min: 1, max: 8 }), fc.integer({ min: 1, max: 700 }));
   fc.assert(
@@ -102,6 +128,7 @@ it('names what is wrong with any other file', () => {
     ['logo_not_picture', Buffer.alloc(0)],
     ['logo_damaged', logoPng().subarray(0, 200)],
     ['logo_damaged', jpeg.subarray(0, 100)],
+    ['logo_damaged', jpeg.subarray(0, -8)],
     ['logo_blank', PNG.sync.write(picture(9, 9, () => CLEAR))],
     ['logo_too_large', huge],
     ['logo_too_large', hugeJpeg],

@@ -1,6 +1,10 @@
 import { LacreError } from '@core/errors';
 import { MAX_LOGO_MEGAPIXELS } from '@core/limits';
-import { decode } from 'jpeg-js';
+import {
+  JpegImage,
+  setVerbosityLevel,
+  VerbosityLevel,
+} from 'pdfjs-dist/image_decoders/pdf.image_decoders.mjs';
 import { PNG } from 'pngjs';
 
 export interface Picture {
@@ -15,9 +19,16 @@ export interface Picture {
 const PNG_START = Buffer.from('89504e47', 'hex');
 const PNG_END = Buffer.from('49454e44ae426082', 'hex');
 const JPEG_START = Buffer.from('ffd8ff', 'hex');
+const JPEG_END = Buffer.from('ffd9', 'hex');
+const EXIF_START = Buffer.from('Exif\0\0');
+const MARKERS = { padding: 0xff, frames: [0xc0, 0xc1, 0xc2], exif: 0xe1, scan: 0xda };
+/** A photograph is sampled down to this, which is still many times a logo's size. */
+const MAX_SAMPLED_PIXELS = 6e6;
 const UPRIGHT = 1;
 const ORIENTATION_TAG = 0x112;
 const TAG_BYTES = 12;
+
+setVerbosityLevel(VerbosityLevel.ERRORS);
 
 function orientationIn(tiff: Uint8Array): number {
   const view = new DataView(tiff.buffer, tiff.byteOffset, tiff.length);
@@ -35,18 +46,51 @@ function orientationIn(tiff: Uint8Array): number {
   return UPRIGHT;
 }
 
+function ensureSmallEnough(width: number, height: number): void {
+  if (width * height > MAX_LOGO_MEGAPIXELS * 1e6) throw new LacreError('logo_too_large');
+}
+
+/** Reads what comes before the pixels, as the decoder neither limits a size nor minds a cut file. */
+function readJpegHeaders(file: Buffer): Pick<Picture, 'orientation'> {
+  let orientation: number | undefined;
+  for (let at = 2; ;) {
+    // Some cameras leave stray bytes between segments.
+    at = file.indexOf(MARKERS.padding, at);
+    const marker = file[at + 1];
+    if (at < 0 || marker === undefined) throw new LacreError('logo_damaged');
+    if (marker === MARKERS.padding || marker === 0) {
+      at++;
+      continue;
+    }
+    const end = at + 2 + file.readUInt16BE(at + 2);
+    const body = file.subarray(at + 4, end);
+    if (MARKERS.frames.includes(marker))
+      ensureSmallEnough(body.readUInt16BE(3), body.readUInt16BE(1));
+    if (marker === MARKERS.exif && body.indexOf(EXIF_START) === 0) {
+      orientation ??= orientationIn(body.subarray(EXIF_START.length));
+    }
+    at = end;
+    if (marker !== MARKERS.scan) continue;
+    if (!file.includes(JPEG_END, at)) throw new LacreError('logo_damaged');
+    return { orientation: orientation ?? UPRIGHT };
+  }
+}
+
 function readJpeg(file: Buffer): Picture {
-  // The worker's own cap bounds the memory.
-  const limits = { maxResolutionInMP: MAX_LOGO_MEGAPIXELS, maxMemoryUsageInMB: Infinity };
-  const jpeg: Omit<Picture, 'orientation'> & { exifBuffer?: Uint8Array } = decode(file, limits);
-  // The decoder leaves the last byte of EXIF's own header in.
-  const tiff = jpeg.exifBuffer?.subarray(1);
-  return { ...jpeg, orientation: tiff ? orientationIn(tiff) : UPRIGHT };
+  const headers = readJpegHeaders(file);
+  const jpeg = new JpegImage();
+  jpeg.parse(file);
+  const scale = Math.min(Math.sqrt(MAX_SAMPLED_PIXELS / (jpeg.width * jpeg.height)), 1);
+  const size = { width: Math.ceil(jpeg.width * scale), height: Math.ceil(jpeg.height * scale) };
+  // Asked for opacity too, it leaves that out of a JPEG that stores red, green and blue.
+  const colors = jpeg.getData({ ...size, forceRGB: true });
+  const data = Buffer.alloc(4 * size.width * size.height, 255);
+  for (let at = 0; at < colors.length; at++) data[at + Math.floor(at / 3)] = colors[at] ?? 0;
+  return { ...headers, ...size, data };
 }
 
 function readPng(file: Buffer): Picture {
-  const megapixels = (file.readUInt32BE(16) * file.readUInt32BE(20)) / 1e6;
-  if (megapixels > MAX_LOGO_MEGAPIXELS) throw new LacreError('logo_too_large');
+  ensureSmallEnough(file.readUInt32BE(16), file.readUInt32BE(20));
   // Some editors leave bytes after the end, which the decoder would refuse.
   const whole = file.subarray(0, file.indexOf(PNG_END) + PNG_END.length);
   const { width, height, data } = PNG.sync.read(whole);
@@ -61,8 +105,7 @@ export function readPicture(file: Buffer): Picture {
     if (startsWith(JPEG_START)) return readJpeg(file);
   } catch (cause) {
     if (cause instanceof LacreError) throw cause;
-    const isTooLarge = String(cause).includes('maxResolutionInMP');
-    throw new LacreError(isTooLarge ? 'logo_too_large' : 'logo_damaged', { cause });
+    throw new LacreError('logo_damaged', { cause });
   }
   throw new LacreError('logo_not_picture');
 }

@@ -1,3 +1,4 @@
+import { leaveRemainingEnvelopes } from './features/accounts/leave-envelopes';
 import { sendRows } from './features/bulk-sends/send-rows';
 import { sweepBulkSends } from './features/bulk-sends/sweep-bulk-sends';
 import { sendEnvelopeMail } from './features/mail/send-envelope-mail';
@@ -29,4 +30,5 @@ export const JOB_HANDLERS: AnyJob[] = [
   sendTeamInvitation,
   sendRows,
   sweepBulkSends,
+  leaveRemainingEnvelopes,
 ];

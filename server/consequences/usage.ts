@@ -1,10 +1,9 @@
 import { monthOf } from '@core/mexico-city';
 import { COST_OF_A_SEAL, costOfPerson } from '@core/rules/cost';
 import type { UsageCounts } from '@core/schemas/usage';
-import { PENDING, type UsageRow } from '@server/schema/usage-rows';
+import { NO_TEAM, PENDING, type UsageRow } from '@server/schema/usage-rows';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { sumOf } from '@server/store/usage';
-import { isDeepStrictEqual } from 'node:util';
 import type { Outcome } from './outcome';
 
 function usageOf(envelope: StoredEnvelope): UsageRow[] {
@@ -23,14 +22,42 @@ function usageOf(envelope: StoredEnvelope): UsageRow[] {
   }
   for (const { signedSha256 } of documents) count(signedSha256 && completedAt, COST_OF_A_SEAL);
 
-  const owner = { envelopeId: id, teamId, senderId: ownerId };
+  const owner = { anEnvelopeId: id, teamId: teamId ?? NO_TEAM, senderId: ownerId };
   return Array.from(byMonth, ([month, counts]) => ({ ...owner, month, ...counts }));
 }
 
-/** Keeps what an envelope has taken, and has yet to take, under its team and its sender. */
+/** In the order of their keys, so that transactions lock the totals that they share alike. */
+function differences(earlier: UsageRow[], later: UsageRow[]): UsageRow[] {
+  const negated = earlier.map(row => ({
+    ...row,
+    envelopes: -row.envelopes,
+    timestamps: -row.timestamps,
+    records: -row.records,
+  }));
+  const byKey = new Map<string, UsageRow>();
+  for (const row of [...negated, ...later]) {
+    const key = `${row.teamId} ${row.month} ${row.senderId}`;
+    byKey.set(key, { ...row, ...sumOf([byKey.get(key) ?? {}, row]) });
+  }
+  return [...byKey]
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .map(([, row]) => row)
+    .filter(({ envelopes, timestamps, records }) => envelopes || timestamps || records);
+}
+
+/** Adds what an envelope has taken, and has yet to take, to the totals of its team and sender. */
 export async function updateUsage({ transaction, before, after }: Outcome): Promise<void> {
-  const rows = usageOf(after);
-  if (isDeepStrictEqual(rows, usageOf(before))) return;
-  await transaction.deleteFrom('usageEntries').where('envelopeId', '=', after.id).execute();
-  await transaction.insertInto('usageEntries').values(rows).execute();
+  const rows = differences(usageOf(before), usageOf(after));
+  if (rows.length === 0) return;
+  await transaction
+    .insertInto('usageTotals')
+    .values(rows)
+    .onConflict(conflict =>
+      conflict.columns(['teamId', 'month', 'senderId']).doUpdateSet(row => ({
+        envelopes: row('usageTotals.envelopes', '+', row.ref('excluded.envelopes')),
+        timestamps: row('usageTotals.timestamps', '+', row.ref('excluded.timestamps')),
+        records: row('usageTotals.records', '+', row.ref('excluded.records')),
+      })),
+    )
+    .execute();
 }

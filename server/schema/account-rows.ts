@@ -79,6 +79,15 @@ export interface IdempotentReplyRow {
   expiresAt: string;
 }
 
+/** An envelope that has yet to be told of an account's closing. */
+export interface ClosingStepRow {
+  accountId: string;
+  envelopeId: string;
+  /** Nobody is left on its sender's side. */
+  isAbandoned: Flag;
+  isFinished: Flag;
+}
+
 declare module '@server/platform/database/platform-tables' {
   interface Tables {
     users: UserRow;
@@ -87,6 +96,7 @@ declare module '@server/platform/database/platform-tables' {
     endedSessions: EndedSessionRow;
     accessTokens: AccessTokenRow;
     webhooks: WebhookRow;
+    closingSteps: ClosingStepRow;
     idempotentReplies: IdempotentReplyRow;
   }
 }

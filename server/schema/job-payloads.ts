@@ -11,6 +11,7 @@ declare module '@server/platform/jobs/job-queue' {
     'discard-file': { key: string };
     'discard-logo': { logoId: string };
     'send-rows': { bulkSendId: string; step: number };
+    'leave-envelopes': { accountId: string; email: string; reason: string };
     'sweep-bulk-sends': null;
     'sweep-sign-ins': null;
     'sweep-idempotent-replies': null;

@@ -23,6 +23,7 @@ import { addInboxFilters } from './0021-inbox-filters';
 import { createUsageEntries } from './0022-usage';
 import { createTemplateTables } from './0023-templates';
 import { addEvidenceRecipes } from './0024-evidence-recipes';
+import { addTotalsAndClosings } from './0025-totals-and-closings';
 
 export const MIGRATIONS: Migrations = {
   '0001-platform': createPlatformTables,
@@ -49,4 +50,5 @@ export const MIGRATIONS: Migrations = {
   '0022-usage': createUsageEntries,
   '0023-templates': createTemplateTables,
   '0024-evidence-recipes': addEvidenceRecipes,
+  '0025-totals-and-closings': addTotalsAndClosings,
 };

@@ -1,18 +1,21 @@
 import type { UsageCounts } from '@core/schemas/usage';
 
-/** Stands for the month in the row of what an envelope has yet to buy. */
+/** Stands for the month in the row of what envelopes have yet to buy. */
 export const PENDING = 'pending';
+/** Stands for the team in the rows of a person's own envelopes. */
+export const NO_TEAM = '';
 
-/** What one envelope took in one month. No row is shared, so no signer waits for another's. */
+/** What one sender's envelopes took in one month, for one team or for none. */
 export interface UsageRow extends UsageCounts {
-  envelopeId: string;
+  teamId: string;
   month: string;
-  teamId: string | null;
   senderId: string;
+  /** One that they sent, which still names them once their account is closed. */
+  anEnvelopeId: string;
 }
 
 declare module '@server/platform/database/platform-tables' {
   interface Tables {
-    usageEntries: UsageRow;
+    usageTotals: UsageRow;
   }
 }

@@ -1,5 +1,6 @@
 import type { UsageCounts } from '@core/schemas/usage';
 import type { Database } from '@server/platform/database/database';
+import { NO_TEAM } from '@server/schema/usage-rows';
 
 /** What one sender's envelopes took in one month, for one team or for none. */
 export interface UsageLine extends UsageCounts {
@@ -31,29 +32,20 @@ export function sumOf(lines: Partial<UsageCounts>[]): UsageCounts {
 /** By month, and within it those who took the most records first. */
 export async function loadUsage(database: Database, scope: UsageScope): Promise<UsageLine[]> {
   const { teamId, senderId, months } = scope;
-  let sums = database
-    .selectFrom('usageEntries')
-    .select(({ fn }) => [
-      'month',
-      'teamId',
-      'senderId',
-      fn.sum<number>('envelopes').as('envelopes'),
-      fn.sum<number>('timestamps').as('timestamps'),
-      fn.sum<number>('records').as('records'),
-      fn.min<string>('envelopeId').as('anEnvelopeId'),
-    ])
-    .groupBy(['month', 'teamId', 'senderId']);
-  if (teamId !== undefined) sums = sums.where('teamId', teamId ? '=' : 'is', teamId);
-  if (senderId) sums = sums.where('senderId', '=', senderId);
-  if (months) sums = sums.where('month', 'in', months);
+  let totals = database
+    .selectFrom('usageTotals as totals')
+    // What was voided, or moved to a team, can leave a line of nothing.
+    .where(row => row('envelopes', '>', 0).or('timestamps', '>', 0).or('records', '>', 0));
+  if (teamId !== undefined) totals = totals.where('totals.teamId', '=', teamId ?? NO_TEAM);
+  if (senderId) totals = totals.where('senderId', '=', senderId);
+  if (months) totals = totals.where('month', 'in', months);
 
-  const rows = await database
-    .selectFrom(sums.as('sums'))
-    .innerJoin('users', 'users.id', 'sums.senderId')
-    .innerJoin('envelopes as sent', 'sent.id', 'sums.anEnvelopeId')
-    .leftJoin('teams', 'teams.id', 'sums.teamId')
-    .select(['month', 'sums.teamId', 'teams.name as teamName', 'sums.senderId'])
-    .select(['sums.envelopes', 'timestamps', 'records'])
+  const rows = await totals
+    .innerJoin('users', 'users.id', 'totals.senderId')
+    .innerJoin('envelopes as sent', 'sent.id', 'totals.anEnvelopeId')
+    .leftJoin('teams', 'teams.id', 'totals.teamId')
+    .select(['month', 'teams.id as teamId', 'teams.name as teamName', 'totals.senderId'])
+    .select(['totals.envelopes', 'timestamps', 'records'])
     .select(['fullName', 'users.email', 'users.closedAt', 'senderName', 'senderEmail'])
     .orderBy('month')
     .orderBy('records', 'desc')

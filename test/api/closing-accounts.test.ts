@@ -1,4 +1,5 @@
 import { accountCommand } from '@server/commands/account';
+import { ENVELOPES_LEFT_AT_ONCE } from '@server/features/accounts/leave-envelopes';
 import { loadAuditTrail } from '@server/features/sealing/load-audit-trail';
 import { reinstateAccount, suspendAccount } from '@server/store/accounts/suspension';
 import { loadEnvelope } from '@server/store/envelopes/stored-envelope';
@@ -159,6 +160,86 @@ describe('closing an account', () => {
     expect(await office.mailAbout(envelope, back)).toHaveLength(2);
     expect(await feedOf(back, envelope)).toMatchObject([{ type: 'corrected', yourTurn: true }]);
     expect((await sign(back, envelope)).status).toBe('completed');
+  });
+
+  it('signals each finished envelope whose link has died, under a new revision', async () => {
+    const [leaver, sender, watcher] = await signInAll(office, 'Leaver', 'Sender', 'Watcher');
+    const people = [signatory(leaver), observer(watcher)];
+    const signed = await whenSealed(sender, await sign(leaver, await send(sender, people)));
+    const voided = await sender.api('voidEnvelope', withReason(await send(sender, people)));
+    await office.runDueJobs();
+    const saved = await Promise.all([signed, voided].map(each => sender.api('getEnvelope', each)));
+    const readers = [sender, watcher];
+    const feeds = await Promise.all(readers.map(reader => reader.api('listEvents')));
+
+    await leaver.api('closeAccount');
+    for (const [at, reader] of readers.entries()) {
+      const query = { since: feeds[at].cursor, changesSince: feeds[at].changeCursor };
+      const { items, changes } = await reader.api('listEvents', { query });
+      expect([items, changes.length]).toEqual([[], 2]);
+      for (const { id, revision } of saved)
+        expect(changes).toContainEqual({
+          subject: 'envelope',
+          envelopeId: id,
+          revision: revision + 1,
+        });
+    }
+    for (const { id, revision, updatedAt } of saved) {
+      expect(await sender.api('getEnvelope', { id })).toMatchObject({
+        revision: revision + 1,
+        updatedAt,
+        participants: [{ invitationUrl: null }, {}],
+      });
+    }
+  });
+
+  it('shuts all its places at once, and ends each of many envelopes once', async () => {
+    const [leaver, other] = await signInAll(office, 'Leaver', 'Other');
+    async function copies(sender, signer) {
+      const model = await draft(sender, [signatory(signer)]);
+      const sent = [];
+      while (sent.length < ENVELOPES_LEFT_AT_ONCE + 1)
+        sent.push(await sender.api('sendEnvelope', await sender.api('duplicateEnvelope', model)));
+      return sent;
+    }
+    const [own, awaiting] = [await copies(leaver, other), await copies(other, leaver)];
+    await office.runDueJobs();
+
+    await leaver.api('closeAccount');
+    const openPlaces = database
+      .selectFrom('participants')
+      .select('envelopeId')
+      .where('email', '=', leaver.email)
+      .where('accountClosed', '=', 0);
+    // All but the one in the other's draft.
+    expect(await openPlaces.execute()).toHaveLength(1);
+    await office.runDueJobs();
+    for (const envelope of own) {
+      expect(await other.api('getEnvelope', envelope)).toMatchObject({
+        status: 'voided',
+        voidedByName: 'Leaver',
+      });
+      const mail = await office.mailAbout(envelope, other);
+      expect(mail.filter(({ subject }) => subject.endsWith('was voided'))).toHaveLength(1);
+    }
+    const notices = await database
+      .selectFrom('events')
+      .select(['envelopeId', 'actorName'])
+      .where('actorId', '=', leaver.id)
+      .where('type', '=', 'account_closed')
+      .execute();
+    expect(notices.map(({ envelopeId }) => envelopeId).sort()).toEqual(
+      awaiting.map(({ id }) => id).sort(),
+    );
+    expect(notices.every(({ actorName }) => actorName === 'Leaver')).toBe(true);
+    const drafts = database
+      .selectFrom('envelopes')
+      .select('id')
+      .where('ownerId', '=', leaver.id)
+      .where('status', '=', 'draft');
+    expect(await drafts.execute()).toEqual([]);
+    expect(await tablesHolding(leaver.id)).not.toContain('closing_steps');
+    expect((await (await nextHolderOf(leaver)).api('listEnvelopes')).items).toEqual([]);
   });
 
   it('is never named for what the address’s next holder does as a manager', async () => {

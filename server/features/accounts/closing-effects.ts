@@ -2,18 +2,17 @@ import type { Caller } from '@core/rules/state';
 import type { TeamRole } from '@core/rules/team-roles';
 import type { ClosingEffects } from '@core/schemas/account';
 import type { Database } from '@server/platform/database/database';
+import type { Tables } from '@server/platform/database/platform-tables';
+import type { EnvelopeIds } from '@server/store/teams/hand-over';
 import { teamsOf } from '@server/store/teams/team-access';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 
 type TeamEffect = ClosingEffects['teams'][number];
 
-/** The ids of an account's unfinished envelopes, by what closing does to them. */
 export interface OpenWork {
   teams: TeamEffect[];
-  drafts: string[];
-  /** Nobody would be left on their sender's side. */
-  abandoned: string[];
-  /** They go on, and this person has a place in them. */
-  joined: { envelopeId: string; isAwaited: boolean }[];
+  /** Its drafts and open envelopes that would have nobody left on their sender's side. */
+  abandoned: EnvelopeIds;
 }
 
 function outcomeOf(role: TeamRole, colleagues: { role: TeamRole }[]): TeamEffect['outcome'] {
@@ -35,45 +34,47 @@ async function teamEffectsOf(database: Database, caller: Caller): Promise<TeamEf
 export async function findOpenWork(database: Database, caller: Caller): Promise<OpenWork> {
   const teams = await teamEffectsOf(database, caller);
   const ending = teams.filter(({ outcome }) => outcome === 'ends').map(({ id }) => id);
-  const followed = await database
+  const abandoned = database
     .selectFrom('envelopes')
-    .select(['id', 'status', 'teamId'])
+    .select('id')
     .where('assigneeId', '=', caller.id)
     .where('status', 'in', ['draft', 'in_progress'])
-    .execute();
-  const own = followed.filter(({ teamId }) => !teamId || ending.includes(teamId));
-  const abandoned = own.filter(({ status }) => status !== 'draft').map(({ id }) => id);
-  const places = await database
+    .where(row => row.or([row('teamId', 'is', null), ...ending.map(id => row('teamId', '=', id))]));
+  return { teams, abandoned };
+}
+
+/** The sent envelopes in which this person has a place. */
+export function placesOf(
+  database: Database,
+  { email }: Caller,
+): SelectQueryBuilder<Tables, 'participants' | 'envelopes', { envelopeId: string }> {
+  return database
     .selectFrom('participants')
     .innerJoin('envelopes', 'envelopes.id', 'participants.envelopeId')
-    .select(['envelopeId', 'role', 'actedAt'])
-    .where('email', '=', caller.email)
+    .select('envelopeId')
+    .where('email', '=', email)
     .where('accountClosed', '=', 0)
-    .where('envelopes.status', '=', 'in_progress')
-    .execute();
-
-  return {
-    teams,
-    drafts: own.filter(({ status }) => status === 'draft').map(({ id }) => id),
-    abandoned,
-    joined: places
-      .filter(({ envelopeId }) => !abandoned.includes(envelopeId))
-      .map(({ envelopeId, role, actedAt }) => ({
-        envelopeId,
-        isAwaited: role !== 'observer' && !actedAt,
-      })),
-  };
+    .where('envelopes.status', '<>', 'draft');
 }
 
 export async function closingEffectsOf(
   database: Database,
   caller: Caller,
 ): Promise<ClosingEffects> {
-  const { teams, drafts, abandoned, joined } = await findOpenWork(database, caller);
+  const { teams, abandoned } = await findOpenWork(database, caller);
+  async function countOf(rows: Expression<unknown>): Promise<number> {
+    const counted = sql<{ count: number }>`select count(*) as count from ${rows} as found`;
+    return (await counted.execute(database)).rows[0]?.count ?? 0;
+  }
+  const awaited = placesOf(database, caller)
+    .where('envelopes.status', '=', 'in_progress')
+    .where('role', '<>', 'observer')
+    .where('actedAt', 'is', null)
+    .except(abandoned.clearSelect().select('id as envelopeId'));
   return {
-    draftCount: drafts.length,
-    voidedCount: abandoned.length,
-    awaitedCount: joined.filter(({ isAwaited }) => isAwaited).length,
+    draftCount: await countOf(abandoned.where('status', '=', 'draft')),
+    voidedCount: await countOf(abandoned.where('status', '=', 'in_progress')),
+    awaitedCount: await countOf(awaited),
     teams,
   };
 }

@@ -58,13 +58,13 @@ async function move(write: CallersWrite & TeamWrite, ids: string[], teamId: stri
     const before = findById(earlier, after.id);
     const outcome: Outcome = { ...write, now, before, after, happenings: [{ type: 'edited' }] };
     await updateInboxes(outcome);
-    await updateUsage(outcome);
-    await updateContacts(outcome);
     await signalChange(write, senderSideOf(after), {
       subject: 'envelope',
       envelopeId: after.id,
       revisionFor: () => after.revision,
     });
+    await updateContacts(outcome);
+    await updateUsage(outcome);
   }
 }
 

@@ -23,9 +23,9 @@ export async function recordsLeft(
   now: Date | string,
 ): Promise<number | null> {
   const limit = await limitOf(database, teamId);
-  if (limit === null) return null;
+  if (!teamId || limit === null) return null;
   const { taken } = await database
-    .selectFrom('usageEntries')
+    .selectFrom('usageTotals')
     .select(({ fn }) => fn.sum<number | null>('records').as('taken'))
     .where('teamId', '=', teamId)
     .where('month', 'in', [monthOf(now), PENDING])

@@ -25,7 +25,7 @@ export default async function exports({ sandbox, people, open, say, shoot }: Sta
   );
   // Moving the clock back through a year would end everyone's session.
   const earlier = EARLIER_MONTHS.map((records, back) => ({
-    envelopeId: envelope.id,
+    anEnvelopeId: envelope.id,
     teamId: team.id,
     senderId: fernando.user.id,
     month: addMonths(monthOf(envelope.sentAt), -1 - back),
@@ -33,7 +33,7 @@ export default async function exports({ sandbox, people, open, say, shoot }: Sta
     timestamps: records,
     records,
   }));
-  await database.insertInto('usageEntries').values(earlier).execute();
+  await database.insertInto('usageTotals').values(earlier).execute();
 
   const page = await open({ as: xochilt, path: `/account/usage?teamId=${team.id}` });
   await text(page, say(USAGE_TEXTS.budget)).waitFor();

@@ -29,15 +29,12 @@ async function servicesOver(
   { clock, log }: Surroundings,
 ): Promise<Services> {
   await migrate(database, MIGRATIONS);
-  const seals = await openSeals(database, settings, clock, log);
+  const trustFolder = followTrustFolder(settings, log);
+  const seals = await openSeals(database, settings, clock, log, trustFolder);
   const storage = await openStorage(settings, key => releaseFile({ jobs, clock }, database, key));
   const wakeups = await openWakeups(settings.database, log);
   const jobs = createJobs(wakeups, clock);
-  const authorities = createAuthorities(
-    settings.authorities,
-    followTrustFolder(settings, log),
-    clock,
-  );
+  const authorities = createAuthorities(settings.authorities, trustFolder, clock);
   return {
     settings,
     clock,
@@ -70,8 +67,8 @@ export async function openServices(settings: Settings, given: Surroundings): Pro
 }
 
 export async function closeServices(services: Services): Promise<void> {
-  const { pdfWork, filler, sheets, sealer, wakeups, database } = services;
-  for (const workers of [pdfWork, filler, sheets, sealer]) workers.close();
+  const { pdfWork, filler, sheets, sealer, mailer, wakeups, database } = services;
+  for (const pool of [pdfWork, filler, sheets, sealer, mailer]) pool.close();
   await wakeups.close();
   await database.destroy();
 }

@@ -49,7 +49,9 @@ async function tryMail(settings: Settings, to?: string): Promise<Findings> {
   if (!to)
     return { note: 'accepts the connection; add --mail-to ADDRESS to see that it also relays' };
   const text = 'lacre doctor sent this to check the mail server.';
-  const answer = await mailer.send({ to, subject: 'Lacre test message', text });
+  const answer = await mailer
+    .send({ to, subject: 'Lacre test message', text })
+    .finally(mailer.close);
   ensure(answer === 'sent', 'The mail server refuses this address');
   return { note: `took a message for ${to}` };
 }

@@ -10,6 +10,7 @@ vi.mock('../loopback', { spy: true });
 /** A mail server without TLS, which gives every recipient this refusal, if any. */
 async function mailerOfPlainServer(refusal = '') {
   const onData = vi.fn((stream, _session, done) => stream.on('end', done).resume());
+  const onConnect = vi.fn((_session, done) => done());
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
@@ -18,19 +19,35 @@ async function mailerOfPlainServer(refusal = '') {
       const responseCode = parseInt(refusal);
       done(responseCode ? Object.assign(new Error(refusal.slice(4)), { responseCode }) : null);
     },
+    onConnect,
     onData,
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => smtp.close());
   const url = `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}?ignoreTLS=true`;
   const mailer = createMailer({ url, from: 'firma@example.com', timeoutMs: 60_000 });
-  return { onData, sendTo: (to: string) => mailer.send({ to, subject: 'Hola', text: 'Hola' }) };
+  onTestFinished(mailer.close);
+  return {
+    smtp,
+    onConnect,
+    onData,
+    sendTo: (to: string) => mailer.send({ to, subject: 'Hola', text: 'Hola' }),
+  };
 }
 
 describe('the mailer', () => {
   it('says when a mail was taken', async () => {
     const { sendTo } = await mailerOfPlainServer();
     expect(await sendTo('signer@example.com')).toBe('sent');
+  });
+
+  it('sends a burst over few connections, and goes on when the server drops them', async () => {
+    const { smtp, sendTo, onConnect, onData } = await mailerOfPlainServer();
+    for (let count = 0; count < 6; count++) await sendTo('signer@example.com');
+    expect(onConnect.mock.calls.length).toBeLessThanOrEqual(2);
+    for (const connection of smtp.connections) connection.close();
+    expect(await sendTo('signer@example.com')).toBe('sent');
+    expect(onData).toHaveBeenCalledTimes(7);
   });
 
   it.each([

@@ -4,6 +4,9 @@ import { isLoopback } from '../loopback';
 import type { MailSettings } from '../settings/settings';
 import { blamesRecipient } from './blames-recipient';
 
+/** A burst of mail shares its connections, each of which costs a handshake and a login. */
+const KEEP_IDLE_MS = 5000;
+
 export interface Mail {
   to: string;
   subject: string;
@@ -21,6 +24,8 @@ export interface Mailer {
   send(mail: Mail): Promise<'sent' | 'undeliverable'>;
   /** Connects and signs in, sending nothing. */
   check(): Promise<void>;
+  /** Ends its idle connections, and each other one once its mail has gone. */
+  close(): void;
 }
 
 export function createMailer({ url, from, timeoutMs }: MailSettings): Mailer {
@@ -29,6 +34,12 @@ export function createMailer({ url, from, timeoutMs }: MailSettings): Mailer {
   const local = isLoopback(hostname);
   // The URL itself is not handed over: its query could switch TLS off.
   const transport = createTransport({
+    pool: true,
+    // Jobs bound what is sent at once, and a sign-in code must not queue behind them.
+    maxConnections: Infinity,
+    // For a connection that the other side has just dropped. Any further try is the caller's.
+    maxRequeues: 1,
+    idleTimeout: KEEP_IDLE_MS,
     host: hostname.replace(/^\[|\]$/g, ''),
     port: Number(port || (secure ? 465 : 587)),
     secure,
@@ -62,5 +73,6 @@ export function createMailer({ url, from, timeoutMs }: MailSettings): Mailer {
     async check() {
       await transport.verify();
     },
+    close: () => transport.close(),
   };
 }

@@ -3,7 +3,7 @@ import { toPem } from '@evidence/pki/certificate';
 import { sameBytes } from '@evidence/pki/digest';
 import type { SealKey } from '@evidence/pki/seal-key';
 import { addTrustNotes } from '@evidence/trust/trust-notes';
-import { isRevoked, type TrustStore } from '@evidence/trust/trust-store';
+import { isRevoked, type TrustSource, type TrustStore } from '@evidence/trust/trust-store';
 import type { Database } from '../database/database';
 import type { Log } from '../log';
 import type { Settings } from '../settings/settings';
@@ -32,8 +32,8 @@ export async function openSeals(
   settings: Settings,
   clock: Clock,
   log: Log,
+  readFolder: TrustSource = followTrustFolder(settings, log),
 ): Promise<Seals> {
-  const readFolder = followTrustFolder(settings, log);
   const trust = async (): Promise<TrustStore> =>
     withStoredSeals(await readFolder(), await listSeals(database));
   const context = { database, trust, clock, log };

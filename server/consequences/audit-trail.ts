@@ -2,9 +2,10 @@ import { LacreError } from '@core/errors';
 import { MAX_FOLLOW_UPS } from '@core/limits';
 import { isOnSenderSide } from '@core/rules/state';
 import { EVENT_TYPES, type EventType } from '@core/schemas/event';
+import { compiledOnce } from '@server/platform/database/compiled-once';
 import type { Tables } from '@server/platform/database/platform-tables';
 import { nameIn } from '@server/store/envelopes/people';
-import type { Selectable } from 'kysely';
+import type { Insertable, Selectable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { AuditedHappening, Happening, Outcome } from './outcome';
 
@@ -29,6 +30,10 @@ async function limitRepeatableEvents({ transaction, after }: Outcome): Promise<v
   if (count >= MAX_FOLLOW_UPS) throw new LacreError('too_many_follow_ups');
 }
 
+const insertEvent = compiledOnce((database, event: Insertable<Tables['events']>) =>
+  database.insertInto('events').values(event).returningAll(),
+);
+
 export async function writeAuditTrail(outcome: Outcome): Promise<RecordedEvent[]> {
   const { transaction, caller, after, happenings, now } = outcome;
   // A draft can be deleted and events cannot, so the audit trail starts at sending.
@@ -39,22 +44,18 @@ export async function writeAuditTrail(outcome: Outcome): Promise<RecordedEvent[]
     // Completion follows from the last signature, and is not the signer's doing.
     const actor = type === 'completed' ? undefined : caller;
     if (actor && REPEATABLE.includes(type)) await limitRepeatableEvents(outcome);
-    const event = await transaction
-      .insertInto('events')
-      .values({
-        id: randomUUID(),
-        envelopeId: after.id,
-        type,
-        actorId: actor?.id,
-        actorName: actor && nameIn(after, actor),
-        actorEmail: actor?.email,
-        bySenderSide: actor && Number(isOnSenderSide(after, actor)),
-        details: JSON.stringify(details),
-        createdAt: now,
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    events.push(event);
+    const inserted = await insertEvent(transaction, {
+      id: randomUUID(),
+      envelopeId: after.id,
+      type,
+      actorId: actor?.id,
+      actorName: actor && nameIn(after, actor),
+      actorEmail: actor?.email,
+      bySenderSide: actor && Number(isOnSenderSide(after, actor)),
+      details: JSON.stringify(details),
+      createdAt: now,
+    });
+    events.push(...inserted);
   }
   return events;
 }

@@ -1,15 +1,20 @@
+import { compiledOnce } from '@server/platform/database/compiled-once';
 import type { Database } from '@server/platform/database/database';
 import { senderSideOf } from '@server/store/envelopes/people';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { hasHappened, type Outcome } from './outcome';
+
+const selectStatus = compiledOnce((database, id: string) =>
+  database.selectFrom('bulkSends').select('status').where('id', '=', id),
+);
 
 async function isBatchSending(
   database: Database,
   { bulkSendId }: StoredEnvelope,
 ): Promise<boolean> {
   if (!bulkSendId) return false;
-  const batch = database.selectFrom('bulkSends').select('status').where('id', '=', bulkSendId);
-  return (await batch.executeTakeFirst())?.status === 'sending';
+  const [batch] = await selectStatus(database, bulkSendId);
+  return batch?.status === 'sending';
 }
 
 /**

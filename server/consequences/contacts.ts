@@ -1,3 +1,4 @@
+import { compiledOnce } from '@server/platform/database/compiled-once';
 import { contactBookOf, contactSearchText, type ContactRow } from '@server/schema/contact-rows';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { sql, type RawBuilder } from 'kysely';
@@ -28,11 +29,8 @@ function hasTaxId(contact: 'contacts' | 'excluded'): RawBuilder<boolean> {
       and expected_tax_id is not null and account_closed = 0)`;
 }
 
-/** The latest envelope speaks for an address, unless only an earlier one has its tax ID. */
-export async function updateContacts({ transaction, before, after }: Outcome): Promise<void> {
-  const contacts = contactsOf(after);
-  if (contacts.length === 0 || isDeepStrictEqual(contacts, contactsOf(before))) return;
-  await transaction
+const saveContacts = compiledOnce((database, contacts: ContactRow[]) =>
+  database
     .insertInto('contacts')
     .values(contacts)
     .onConflict(conflict =>
@@ -45,6 +43,12 @@ export async function updateContacts({ transaction, before, after }: Outcome): P
         }))
         .whereRef('excluded.sentAt', '>=', 'contacts.sentAt')
         .where(row => row.or([hasTaxId('excluded'), row.not(hasTaxId('contacts'))])),
-    )
-    .execute();
+    ),
+);
+
+/** The latest envelope speaks for an address, unless only an earlier one has its tax ID. */
+export async function updateContacts({ transaction, before, after }: Outcome): Promise<void> {
+  const contacts = contactsOf(after);
+  if (contacts.length === 0 || isDeepStrictEqual(contacts, contactsOf(before))) return;
+  await saveContacts(transaction, contacts);
 }

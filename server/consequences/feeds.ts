@@ -1,4 +1,5 @@
 import { participantsInTurn } from '@core/rules/turn';
+import { compiledInsert, compiledOnce } from '@server/platform/database/compiled-once';
 import type { Database } from '@server/platform/database/database';
 import type { Tables } from '@server/platform/database/platform-tables';
 import { addressesOf, readersOf } from '@server/store/envelopes/people';
@@ -26,6 +27,24 @@ function audienceOf(event: RecordedEvent, outcome: Outcome): string[] {
   }
 }
 
+const advanceFeeds = compiledOnce((database, audience: string[], alreadyKnow: string[]) =>
+  database
+    .updateTable('feeds')
+    .set(row => ({
+      lastPosition: row('lastPosition', '+', 1),
+      unreadCount: row
+        .case()
+        .when(row.or(alreadyKnow.map(email => row('email', '=', email))))
+        .then(row.ref('unreadCount'))
+        .else(row('unreadCount', '+', 1))
+        .end(),
+    }))
+    .where('email', 'in', audience)
+    .returning(['email', 'lastPosition as position']),
+);
+
+const insertEntries = compiledInsert('feedEntries');
+
 async function appendEvent(
   event: RecordedEvent,
   outcome: Outcome,
@@ -38,32 +57,17 @@ async function appendEvent(
   // It is no news to whoever caused it. Nor is sealing, which comes right after completion.
   const alreadyKnow = audience.filter(email => event.type === 'sealed' || email === caller?.email);
 
-  const feeds = await transaction
-    .updateTable('feeds')
-    .set(row => ({
-      lastPosition: row('lastPosition', '+', 1),
-      unreadCount: row
-        .case()
-        .when(row.or(alreadyKnow.map(email => row('email', '=', email))))
-        .then(row.ref('unreadCount'))
-        .else(row('unreadCount', '+', 1))
-        .end(),
-    }))
-    .where('email', 'in', audience)
-    .returning(['email', 'lastPosition as position'])
-    .execute();
-  await transaction
-    .insertInto('feedEntries')
-    .values(
-      feeds.map(({ email, position }) => ({
-        email,
-        position,
-        eventSequence: event.sequence,
-        yourTurn: Number(called.includes(email)),
-        unread: Number(!alreadyKnow.includes(email)),
-      })),
-    )
-    .execute();
+  const feeds = await advanceFeeds(transaction, audience, alreadyKnow);
+  await insertEntries(
+    transaction,
+    feeds.map(({ email, position }) => ({
+      email,
+      position,
+      eventSequence: event.sequence,
+      yourTurn: Number(called.includes(email)),
+      unread: Number(!alreadyKnow.includes(email)),
+    })),
+  );
 }
 
 /** Takes events out of a feed, which the transaction must hold. */
@@ -95,10 +99,9 @@ export async function updateFeeds(
   const readers = readersOf(outcome.after);
   const gone = readersOf(outcome.before).filter(email => !readers.includes(email));
   const { transaction, after } = outcome;
-  const own = transaction
-    .selectFrom('events')
-    .select('sequence')
-    .where('envelopeId', '=', after.id);
-  for (const email of gone) await withdrawEvents(transaction, email, own);
+  for (const email of gone) {
+    const own = transaction.selectFrom('events').select('sequence');
+    await withdrawEvents(transaction, email, own.where('envelopeId', '=', after.id));
+  }
   for (const event of events) await appendEvent(event, outcome, spared);
 }

@@ -1,5 +1,6 @@
 import { inboxFilterFor } from '@core/rules/turn';
 import { searchTextOf } from '@core/search';
+import { compiledInsert, compiledOnce } from '@server/platform/database/compiled-once';
 import { shortSearchTextOf, type InboxEntryRow } from '@server/schema/activity-rows';
 import { addressesOf } from '@server/store/envelopes/people';
 import { saveEnvelope } from '@server/store/envelopes/save-envelope';
@@ -30,6 +31,11 @@ export function inboxEntriesOf(envelope: StoredEnvelope): InboxEntryRow[] {
   });
 }
 
+const deleteEntries = compiledOnce((database, envelopeId: string) =>
+  database.deleteFrom('inboxEntries').where('envelopeId', '=', envelopeId),
+);
+const insertEntries = compiledInsert('inboxEntries');
+
 export async function updateInboxes({ transaction, before, after }: Outcome): Promise<void> {
   const searchText = searchTextOf(after);
   if (searchText !== after.searchText) {
@@ -38,6 +44,6 @@ export async function updateInboxes({ transaction, before, after }: Outcome): Pr
   }
   const entries = inboxEntriesOf(after);
   if (isDeepStrictEqual(entries, inboxEntriesOf(before))) return;
-  await transaction.deleteFrom('inboxEntries').where('envelopeId', '=', after.id).execute();
-  if (entries.length > 0) await transaction.insertInto('inboxEntries').values(entries).execute();
+  await deleteEntries(transaction, after.id);
+  if (entries.length > 0) await insertEntries(transaction, entries);
 }

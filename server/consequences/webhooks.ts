@@ -1,20 +1,24 @@
+import { compiledOnce } from '@server/platform/database/compiled-once';
 import type { RecordedEvent } from './audit-trail';
 import { queueJob, type Outcome } from './outcome';
 
-/** A team's webhooks hear of its envelopes, and an account's of those that it follows up. */
-export async function queueWebhooks(outcome: Outcome, events: RecordedEvent[]): Promise<void> {
-  if (events.length === 0) return;
-  const { id: envelopeId, teamId, assignee, externalId, title, status } = outcome.after;
-  const webhooks = await outcome.transaction
+const selectWebhooks = compiledOnce((database, teamId: string | null, userId?: string) =>
+  database
     .selectFrom('webhooks')
     .select('id')
     .where(row =>
       row.or([
         ...(teamId ? [row('teamId', '=', teamId)] : []),
-        ...(assignee ? [row('userId', '=', assignee.id).and('teamId', 'is', null)] : []),
+        ...(userId ? [row('userId', '=', userId).and('teamId', 'is', null)] : []),
       ]),
-    )
-    .execute();
+    ),
+);
+
+/** A team's webhooks hear of its envelopes, and an account's of those that it follows up. */
+export async function queueWebhooks(outcome: Outcome, events: RecordedEvent[]): Promise<void> {
+  if (events.length === 0) return;
+  const { id: envelopeId, teamId, assignee, externalId, title, status } = outcome.after;
+  const webhooks = await selectWebhooks(outcome.transaction, teamId, assignee?.id);
 
   for (const { id: eventId, type, createdAt, actorName, actorEmail, ...event } of events) {
     const details: unknown = JSON.parse(event.details);

@@ -1,8 +1,11 @@
 import type { Clock } from '@core/clock';
 import { LacreError } from '@core/errors';
+import assert from 'node:assert';
 import { createHash } from 'node:crypto';
+import { compiledOnce } from './database/compiled-once';
 import type { Database } from './database/database';
 import { createOneAtATime, type OneAtATime } from './one-at-a-time';
+import { later } from './time';
 
 export interface Limit {
   max: number;
@@ -37,27 +40,36 @@ export interface Limiter {
 /** Keys hold e-mails and network addresses, which the table has no need to know. */
 const hashKey = (key: string): string => createHash('sha256').update(key).digest('base64url');
 
-export function createLimiter(database: Database, clock: Clock): Limiter {
-  const count: Limiter['count'] = (key, windowMs, { uses = 1, transaction = database } = {}) => {
-    const now = clock();
-    const nextReset = new Date(now.getTime() + windowMs).toISOString();
-    return transaction
+const addUses = compiledOnce(
+  (database, key: string, uses: number, now: string, nextReset: string) =>
+    database
       .insertInto('rateLimits')
-      .values({ key: hashKey(key), hits: uses, resetsAt: nextReset })
+      .values({ key, hits: uses, resetsAt: nextReset })
       .onConflict(conflict =>
         conflict.column('key').doUpdateSet(row => {
-          const lapsed = row.case().when('rateLimits.resetsAt', '<=', now.toISOString());
+          const lapsed = row.case().when('rateLimits.resetsAt', '<=', now);
           return {
             hits: lapsed
-              .then(uses)
+              .then(row.ref('excluded.hits'))
               .else(row('rateLimits.hits', '+', uses))
               .end(),
             resetsAt: lapsed.then(nextReset).else(row.ref('rateLimits.resetsAt')).end(),
           };
         }),
       )
-      .returning(['hits', 'resetsAt'])
-      .executeTakeFirstOrThrow();
+      .returning(['hits', 'resetsAt']),
+);
+
+export function createLimiter(database: Database, clock: Clock): Limiter {
+  const count: Limiter['count'] = async (
+    key,
+    windowMs,
+    { uses = 1, transaction = database } = {},
+  ) => {
+    const now = clock().toISOString();
+    const [counted] = await addUses(transaction, hashKey(key), uses, now, later(now, windowMs));
+    assert(counted);
+    return counted;
   };
 
   return {

@@ -1,5 +1,7 @@
 import type { ChangeSubject, FeedPage } from '@core/schemas/event';
+import { compiledOnce } from '@server/platform/database/compiled-once';
 import type { Database } from '@server/platform/database/database';
+import type { Tables } from '@server/platform/database/platform-tables';
 import type { Services } from '@server/platform/services';
 import type { FeedRow } from '@server/schema/activity-rows';
 
@@ -14,6 +16,31 @@ interface Signal {
   revisionFor?: (email: string) => number | null;
 }
 
+const countChange = compiledOnce((database, emails: string[]) => {
+  const counters = { lastPosition: 0, readPosition: 0, unreadCount: 0, lastChange: 1 };
+  return database
+    .insertInto('feeds')
+    .values(emails.map(email => ({ email, ...counters })))
+    .onConflict(conflict =>
+      conflict
+        .column('email')
+        .doUpdateSet(row => ({ lastChange: row('feeds.lastChange', '+', 1) })),
+    )
+    .returning(['email', 'lastChange as position']);
+});
+
+const saveSignals = compiledOnce((database, signals: Tables['changeSignals'][]) =>
+  database
+    .insertInto('changeSignals')
+    .values(signals)
+    .onConflict(conflict =>
+      conflict.columns(['email', 'subject', 'envelopeId']).doUpdateSet(row => ({
+        position: row.ref('excluded.position'),
+        revision: row.ref('excluded.revision'),
+      })),
+    ),
+);
+
 /**
  * Tells these people's open screens that something they can see has changed. It is neither a
  * notice nor a record: each person keeps only the last signal about each thing.
@@ -27,29 +54,11 @@ export async function signalChange(
   { subject, envelopeId = '', revisionFor = () => null }: Signal,
 ): Promise<void> {
   if (emails.length === 0) return;
-  const counters = { lastPosition: 0, readPosition: 0, unreadCount: 0, lastChange: 1 };
-  const feeds = await transaction
-    .insertInto('feeds')
-    .values([...new Set(emails)].sort().map(email => ({ email, ...counters })))
-    .onConflict(conflict =>
-      conflict
-        .column('email')
-        .doUpdateSet(row => ({ lastChange: row('feeds.lastChange', '+', 1) })),
-    )
-    .returning(['email', 'lastChange as position'])
-    .execute();
-  await transaction
-    .insertInto('changeSignals')
-    .values(
-      feeds.map(feed => ({ ...feed, subject, envelopeId, revision: revisionFor(feed.email) })),
-    )
-    .onConflict(conflict =>
-      conflict.columns(['email', 'subject', 'envelopeId']).doUpdateSet(row => ({
-        position: row.ref('excluded.position'),
-        revision: row.ref('excluded.revision'),
-      })),
-    )
-    .execute();
+  const feeds = await countChange(transaction, [...new Set(emails)].sort());
+  await saveSignals(
+    transaction,
+    feeds.map(feed => ({ ...feed, subject, envelopeId, revision: revisionFor(feed.email) })),
+  );
   await services.wakeups.publish(
     transaction,
     feeds.map(({ email }) => topicOfFeed(email)),

@@ -1,7 +1,9 @@
 import { LacreError } from '@core/errors';
 import { sha256 } from '@evidence/pki/digest';
+import { compiledOnce } from '@server/platform/database/compiled-once';
 import type { Database } from '@server/platform/database/database';
 import { lockName } from '@server/platform/database/lock-name';
+import type { Tables } from '@server/platform/database/platform-tables';
 import type { Job } from '@server/platform/jobs/job';
 import { DAY_MS, later, MINUTE_MS } from '@server/platform/time';
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
@@ -54,19 +56,32 @@ export function lockReply(transaction: Database, key: ReplyKey): Promise<void> {
   return lockName(transaction, `reply:${idOf(key)}`);
 }
 
+const selectReply = compiledOnce((database, id: string, now: string) =>
+  database
+    .selectFrom('idempotentReplies')
+    .select('ciphertext')
+    .where('id', '=', id)
+    .where('expiresAt', '>', now),
+);
+
 export async function findReply(
   database: Database,
   key: ReplyKey,
   now: Date,
 ): Promise<StoredReply | null> {
-  const row = await database
-    .selectFrom('idempotentReplies')
-    .select('ciphertext')
-    .where('id', '=', idOf(key))
-    .where('expiresAt', '>', now.toISOString())
-    .executeTakeFirst();
+  const [row] = await selectReply(database, idOf(key), now.toISOString());
   return row ? decrypt(row.ciphertext, key) : null;
 }
+
+const upsertReply = compiledOnce((database, row: Tables['idempotentReplies']) =>
+  database
+    .insertInto('idempotentReplies')
+    .values(row)
+    // One that has expired may not have been swept yet.
+    .onConflict(conflict =>
+      conflict.column('id').doUpdateSet({ ciphertext: row.ciphertext, expiresAt: row.expiresAt }),
+    ),
+);
 
 export async function saveReply(
   transaction: Database,
@@ -75,12 +90,7 @@ export async function saveReply(
   now: Date,
 ): Promise<void> {
   const fields = { ciphertext: encrypt(stored, key), expiresAt: later(now, DAY_MS) };
-  await transaction
-    .insertInto('idempotentReplies')
-    .values({ id: idOf(key), userId: key.userId, ...fields })
-    // One that has expired may not have been swept yet.
-    .onConflict(conflict => conflict.column('id').doUpdateSet(fields))
-    .execute();
+  await upsertReply(transaction, { id: idOf(key), userId: key.userId, ...fields });
 }
 
 export const sweepIdempotentReplies: Job<'sweep-idempotent-replies'> = {

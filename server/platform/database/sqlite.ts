@@ -5,8 +5,10 @@ import {
   SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
+  ValueNode,
   type DatabaseConnection,
   type Dialect,
+  type LimitNode,
   type SelectModifierNode,
   type SqliteDatabase,
 } from 'kysely';
@@ -22,8 +24,15 @@ class WriteLockingDriver extends SqliteDriver {
   }
 }
 
-/** A transaction holds the whole database, so row locks have nothing to add. */
-class RowLockDroppingCompiler extends SqliteQueryCompiler {
+class Compiler extends SqliteQueryCompiler {
+  /** SQLite plans by the limit, so it would prepare the statement again each time one is bound. */
+  protected override visitLimit(node: LimitNode): void {
+    const { limit } = node;
+    const isNumber = ValueNode.is(limit) && Number.isSafeInteger(limit.value);
+    super.visitLimit(isNumber ? { ...node, limit: ValueNode.createImmediate(limit.value) } : node);
+  }
+
+  /** A transaction holds the whole database, so row locks have nothing to add. */
   protected override visitSelectModifier(node: SelectModifierNode): void {
     if (!node.modifier || node.modifier === 'Distinct') super.visitSelectModifier(node);
   }
@@ -54,7 +63,7 @@ export function sqliteDialect(file: string): Dialect {
   database.pragma('recursive_triggers = ON');
   return {
     createDriver: () => new WriteLockingDriver({ database: keepingStatements(database) }),
-    createQueryCompiler: () => new RowLockDroppingCompiler(),
+    createQueryCompiler: () => new Compiler(),
     createAdapter: () => new SqliteAdapter(),
     createIntrospector: kysely => new SqliteIntrospector(kysely),
   };

@@ -1,6 +1,9 @@
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import type { Database } from './database';
 import { isPostgres } from './dialect';
+
+const SYNC_LATER = CompiledQuery.raw('pragma synchronous = normal');
+const SYNC_AT_COMMIT = CompiledQuery.raw('pragma synchronous = full');
 
 /**
  * For a write that a power cut may undo with no harm. SQLite stops the whole server while it waits
@@ -13,11 +16,11 @@ export function withoutSync<Result>(
   if (isPostgres(database)) return write(database);
   // Holding the only connection keeps every other write from running meanwhile.
   return database.connection().execute(async connection => {
-    await sql`pragma synchronous = normal`.execute(connection);
+    await connection.executeQuery(SYNC_LATER);
     try {
       return await write(connection);
     } finally {
-      await sql`pragma synchronous = full`.execute(connection);
+      await connection.executeQuery(SYNC_AT_COMMIT);
     }
   });
 }

@@ -1,6 +1,7 @@
 import { systemClock, type Clock } from '@core/clock';
-import type { SelectQueryBuilder, Updateable } from 'kysely';
+import type { Insertable, SelectQueryBuilder, Updateable } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { compiledOnce } from '../database/compiled-once';
 import type { Database } from '../database/database';
 import type { Tables } from '../database/platform-tables';
 import { withoutSync } from '../database/without-sync';
@@ -30,38 +31,56 @@ export const topicOfJob = (kind: string): string => `job:${kind}`;
 /** A lease says that a process is alive, so it runs on real time whatever the calendar says. */
 const leaseEnd = (): string => new Date(systemClock().getTime() + LEASE_MS).toISOString();
 
+const insertJob = compiledOnce((database, job: Insertable<Tables['jobs']>) =>
+  database
+    .insertInto('jobs')
+    .values(job)
+    .onConflict(conflict => conflict.column('uniqueKey').doNothing()),
+);
+
 export function createJobs(wakeups: Pick<Wakeups, 'publish'>, clock: Clock): Jobs {
   return {
     async enqueue(transaction, kind, payload, { runAt = clock(), uniqueKey, accountId = '' } = {}) {
-      await transaction
-        .insertInto('jobs')
-        .values({
-          kind,
-          accountId,
-          payload: JSON.stringify(payload ?? null),
-          uniqueKey: uniqueKey === undefined ? null : `${kind}:${uniqueKey}`,
-          runAt: runAt.toISOString(),
-          attempts: 0,
-        })
-        .onConflict(conflict => conflict.column('uniqueKey').doNothing())
-        .execute();
+      await insertJob(transaction, {
+        kind,
+        accountId,
+        payload: JSON.stringify(payload ?? null),
+        uniqueKey: uniqueKey === undefined ? null : `${kind}:${uniqueKey}`,
+        runAt: runAt.toISOString(),
+        attempts: 0,
+      });
       if (runAt <= clock()) await wakeups.publish(transaction, [topicOfJob(kind)]);
     },
   };
 }
 
-function freeJobs(
-  database: Database,
-  { kind, now }: Due,
-): SelectQueryBuilder<Tables, 'jobs', object> {
+interface Free {
+  kind: string;
+  dueBy: string;
+  leasedBefore: string;
+}
+
+function freeOf({ kind, now }: Due): Free {
+  return { kind, dueBy: now.toISOString(), leasedBefore: systemClock().toISOString() };
+}
+
+function freeJobs(database: Database, free: Free): SelectQueryBuilder<Tables, 'jobs', object> {
   return database
     .selectFrom('jobs')
-    .where('kind', '=', kind)
-    .where('runAt', '<=', now.toISOString())
-    .where(job =>
-      job('leasedUntil', 'is', null).or('leasedUntil', '<', systemClock().toISOString()),
-    );
+    .where('kind', '=', free.kind)
+    .where('runAt', '<=', free.dueBy)
+    .where(job => job('leasedUntil', 'is', null).or('leasedUntil', '<', free.leasedBefore));
 }
+
+const selectAnyFree = compiledOnce((database, free: Free) =>
+  freeJobs(database, free).select('id').orderBy('runAt').limit(1),
+);
+
+const selectAccount = compiledOnce((database, free: Free, after?: string, upTo?: string) => {
+  let accounts = freeJobs(database, free).select('accountId').orderBy('accountId').limit(1);
+  if (after !== undefined) accounts = accounts.where('accountId', '>', after);
+  return upTo === undefined ? accounts : accounts.where('accountId', '<=', upTo);
+});
 
 /**
  * Each account that has a job due, going once round from the one after `last`. Every step is a
@@ -73,43 +92,47 @@ export async function* accountsInTurn(
   last: string,
 ): AsyncGenerator<string> {
   // Spares an idle server a walk past every account's future timers.
-  if (!(await hasDueJobs(database, [due.kind], due.now))) return;
-  const accounts = freeJobs(database, due).select('accountId').orderBy('accountId').limit(1);
-  for (const side of ['>', '<='] as const) {
-    const onSide = accounts.where('accountId', side, last);
-    let next = await onSide.executeTakeFirst();
+  const free = freeOf(due);
+  if ((await selectAnyFree(database, free)).length === 0) return;
+  for (const [after, upTo] of [
+    [last, undefined],
+    [undefined, last],
+  ]) {
+    let [next] = await selectAccount(database, free, after, upTo);
     while (next) {
       yield next.accountId;
-      next = await onSide.where('accountId', '>', next.accountId).executeTakeFirst();
+      [next] = await selectAccount(database, free, next.accountId, upTo);
     }
   }
 }
 
-export function leaseNext(
+const leaseOldest = compiledOnce(
+  (database, free: Free, accountId: string, leaseId: string, leasedUntil: string) => {
+    const oldest = freeJobs(database, free)
+      .select('id')
+      .where('accountId', '=', accountId)
+      .orderBy('runAt')
+      .orderBy('id')
+      .limit(1)
+      .forUpdate()
+      .skipLocked();
+    return database
+      .updateTable('jobs')
+      .set(job => ({ leaseId, leasedUntil, attempts: job('attempts', '+', 1) }))
+      .where('id', '=', oldest)
+      .returning(['id', 'leaseId', 'accountId', 'payload', 'attempts']);
+  },
+);
+
+export async function leaseNext(
   database: Database,
   due: Due,
   accountId: string,
 ): Promise<Lease | undefined> {
-  const next = freeJobs(database, due)
-    .select('id')
-    .where('accountId', '=', accountId)
-    .orderBy('runAt')
-    .orderBy('id')
-    .limit(1)
-    .forUpdate()
-    .skipLocked();
-  return withoutSync(database, connection =>
-    connection
-      .updateTable('jobs')
-      .set(job => ({
-        leaseId: randomUUID(),
-        leasedUntil: leaseEnd(),
-        attempts: job('attempts', '+', 1),
-      }))
-      .where('id', '=', next)
-      .returning(['id', 'leaseId', 'accountId', 'payload', 'attempts'])
-      .executeTakeFirst(),
+  const [lease] = await withoutSync(database, connection =>
+    leaseOldest(connection, freeOf(due), accountId, randomUUID(), leaseEnd()),
   );
+  return lease;
 }
 
 /** Whether more than this many of an account's jobs are waiting for a slot. */
@@ -119,7 +142,7 @@ export async function hasBacklog(
   accountId: string,
   count: number,
 ): Promise<boolean> {
-  const waiting = freeJobs(database, due).select('id').where('accountId', '=', accountId);
+  const waiting = freeJobs(database, freeOf(due)).select('id').where('accountId', '=', accountId);
   return (await waiting.limit(1).offset(count).executeTakeFirst()) !== undefined;
 }
 
@@ -157,11 +180,13 @@ export async function resumeHeldJobs(database: Database, now: Date): Promise<voi
     .execute();
 }
 
+const deleteJob = compiledOnce((database, id: number) =>
+  database.deleteFrom('jobs').where('id', '=', id),
+);
+
 /** If a power cut undoes this, the job runs again, as it would had the cut come just before. */
 export async function removeJob(database: Database, { id }: Lease): Promise<void> {
-  await withoutSync(database, connection =>
-    connection.deleteFrom('jobs').where('id', '=', id).execute(),
-  );
+  await withoutSync(database, connection => deleteJob(connection, id));
 }
 
 export async function releaseAllLeases(database: Database): Promise<void> {

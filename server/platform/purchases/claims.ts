@@ -1,6 +1,7 @@
 import { systemClock } from '@core/clock';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { compiledOnce } from '../database/compiled-once';
 import type { Database } from '../database/database';
 import { isPostgres } from '../database/dialect';
 import type { Log } from '../log';
@@ -22,24 +23,28 @@ type Work<Result> = () => Promise<Result>;
 /** Runs work once no other is running for its subject, on any server. */
 export type Claim = <Result>(subjectId: string, work: Work<Result>) => Promise<Result>;
 
+const upsertLease = compiledOnce(
+  (database, subjectId: string, leaseId: string, now: string, leasedUntil: string) =>
+    database
+      .insertInto('claims')
+      .values({ subjectId, leaseId, leasedUntil })
+      .onConflict(conflict =>
+        conflict
+          .column('subjectId')
+          .doUpdateSet({ leaseId, leasedUntil })
+          .where(row => row('claims.leaseId', '=', leaseId).or('claims.leasedUntil', '<', now)),
+      )
+      .returning('leaseId'),
+);
+
+const deleteLease = compiledOnce((database, subjectId: string, leaseId: string) =>
+  database.deleteFrom('claims').where('subjectId', '=', subjectId).where('leaseId', '=', leaseId),
+);
+
 /** Takes a lease that is free or has run out, or renews its own. */
 async function takeLease(database: Database, subjectId: string, leaseId: string): Promise<boolean> {
-  const now = systemClock();
-  const lease = { leaseId, leasedUntil: later(now, CLAIM_MS) };
-  const taken = await database
-    .insertInto('claims')
-    .values({ subjectId, ...lease })
-    .onConflict(conflict =>
-      conflict
-        .column('subjectId')
-        .doUpdateSet(lease)
-        .where(row =>
-          row('claims.leaseId', '=', leaseId).or('claims.leasedUntil', '<', now.toISOString()),
-        ),
-    )
-    .returning('leaseId')
-    .executeTakeFirst();
-  return taken !== undefined;
+  const now = systemClock().toISOString();
+  return (await upsertLease(database, subjectId, leaseId, now, later(now, CLAIM_MS))).length > 0;
 }
 
 function claimAmongServers(database: Database, log: Log): Claim {
@@ -56,11 +61,7 @@ function claimAmongServers(database: Database, log: Log): Claim {
     } finally {
       clearInterval(heartbeat);
       await renewal;
-      await database
-        .deleteFrom('claims')
-        .where(row => row.and({ subjectId, leaseId }))
-        .execute()
-        .catch(warn);
+      await deleteLease(database, subjectId, leaseId).catch(warn);
     }
   };
 }

@@ -5,6 +5,7 @@ import type { Ledger } from '@evidence/proofs/ledger';
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import pLimit from 'p-limit';
+import { compiledOnce } from '../database/compiled-once';
 import type { Database } from '../database/database';
 import type { Log } from '../log';
 import { HOUR_MS, MINUTE_MS } from '../time';
@@ -35,6 +36,24 @@ export interface Purchases {
   forget(transaction: Database, subjectId: string): Promise<void>;
 }
 
+const upsertPurchases = compiledOnce((database, rows: PurchaseRow[]) =>
+  database
+    .insertInto('purchases')
+    .values(rows)
+    .onConflict(conflict =>
+      conflict.columns(['subjectId', 'name']).doUpdateSet(row => ({
+        content: row.ref('excluded.content'),
+        boughtAt: row.ref('excluded.boughtAt'),
+      })),
+    ),
+);
+const selectPurchases = compiledOnce((database, subjectId: string) =>
+  database.selectFrom('purchases').selectAll().where('subjectId', '=', subjectId),
+);
+const deletePurchases = compiledOnce((database, subjectId: string) =>
+  database.deleteFrom('purchases').where('subjectId', '=', subjectId),
+);
+
 /** Rows that the database refuses stay in memory, and every later save tries them again. */
 function createSaver(database: Database): (rows: PurchaseRow[]) => Promise<void> {
   const unsaved = new Map<string, PurchaseRow>();
@@ -45,16 +64,7 @@ function createSaver(database: Database): (rows: PurchaseRow[]) => Promise<void>
     // Answers that arrive together share one commit.
     await nextTurn();
     const saving = new Map(unsaved);
-    await database
-      .insertInto('purchases')
-      .values([...saving.values()])
-      .onConflict(conflict =>
-        conflict.columns(['subjectId', 'name']).doUpdateSet(row => ({
-          content: row.ref('excluded.content'),
-          boughtAt: row.ref('excluded.boughtAt'),
-        })),
-      )
-      .execute();
+    await upsertPurchases(database, [...saving.values()]);
     for (const key of saving.keys()) unsaved.delete(key);
   }
 
@@ -82,11 +92,7 @@ export function createPurchases(database: Database, clock: Clock, log: Log): Pur
   ): Promise<Result> {
     // Nothing more is bought while something that was bought cannot be stored.
     await save([]);
-    const rows = await database
-      .selectFrom('purchases')
-      .selectAll()
-      .where('subjectId', '=', subjectId)
-      .execute();
+    const rows = await selectPurchases(database, subjectId);
     const losses = rows.filter(({ name }) => name.startsWith(`${LOSS} `));
     refuseWhileWaiting(
       losses.map(({ boughtAt }) => Date.parse(boughtAt)),
@@ -125,7 +131,7 @@ export function createPurchases(database: Database, clock: Clock, log: Log): Pur
   return {
     claim: (subjectId, attempt) => claim(subjectId, () => withLedger(subjectId, attempt)),
     async forget(transaction, subjectId) {
-      await transaction.deleteFrom('purchases').where('subjectId', '=', subjectId).execute();
+      await deletePurchases(transaction, subjectId);
     },
   };
 }

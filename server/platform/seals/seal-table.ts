@@ -1,5 +1,6 @@
 import { sha256Hex } from '@evidence/pki/digest';
 import { isRevoked, type TrustStore } from '@evidence/trust/trust-store';
+import { compiledOnce } from '../database/compiled-once';
 import type { Database } from '../database/database';
 
 declare module '../database/platform-tables' {
@@ -19,15 +20,14 @@ export interface StoredSeal {
 }
 
 /** Oldest first. */
-export function listSeals(database: Database): Promise<StoredSeal[]> {
-  return database
+export const listSeals: (database: Database) => Promise<StoredSeal[]> = compiledOnce(database =>
+  database
     .selectFrom('seals')
     .leftJoin('revokedSeals', 'revokedSeals.fingerprint', 'seals.fingerprint')
     .selectAll('seals')
     .select('revokedAt')
-    .orderBy('createdAt')
-    .execute();
-}
+    .orderBy('createdAt'),
+);
 
 export async function recordSeal(
   database: Database,

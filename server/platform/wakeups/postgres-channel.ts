@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Database } from '../database/database';
@@ -6,6 +6,7 @@ import { connectionOptions } from '../database/postgres';
 import type { Log } from '../log';
 
 const CHANNEL = 'lacre_wakeups';
+const NOTIFY = `select pg_notify('${CHANNEL}', topic) from unnest($1::text[]) as topic`;
 const RECONNECT_DELAY_MS = 1000;
 
 interface Listener {
@@ -17,9 +18,7 @@ interface Listener {
 
 export async function notifyPostgres(transaction: Database, topics: string[]): Promise<void> {
   if (topics.length === 0) return;
-  await sql`select pg_notify(${CHANNEL}, topic) from unnest(${topics}::text[]) as topic`.execute(
-    transaction,
-  );
+  await transaction.executeQuery(CompiledQuery.raw(NOTIFY, [topics]));
 }
 
 /** Listens on a connection of its own until the returned function is called. */

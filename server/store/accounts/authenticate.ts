@@ -1,5 +1,6 @@
 import { LacreError } from '@core/errors';
 import type { Caller } from '@core/rules/state';
+import { compiledOnce } from '@server/platform/database/compiled-once';
 import type { Database } from '@server/platform/database/database';
 import { lockName } from '@server/platform/database/lock-name';
 import type { Services } from '@server/platform/services';
@@ -29,13 +30,8 @@ function isUseWorthNoting(kind: TokenKind, lastUsedAt: string | null, now: strin
   return lastUsedAt === null || period(lastUsedAt) < period(now);
 }
 
-export async function authenticate(
-  services: Services,
-  authorization: string | undefined,
-  requiredKind?: TokenKind,
-): Promise<Identity> {
-  const { database, clock } = services;
-  const row = await database
+const selectHolder = compiledOnce((database, tokenHash: string) =>
+  database
     .selectFrom('accessTokens as token')
     .innerJoin('users', 'users.id', 'token.userId')
     .selectAll('users')
@@ -47,10 +43,19 @@ export async function authenticate(
       'lastUsedAt',
       'expiresAt',
     ])
-    .where('tokenHash', '=', hashSecret(bearerToken(authorization)))
+    .where('tokenHash', '=', tokenHash)
     // A sign-in that raced with the suspension may have left a token.
-    .where('suspendedAt', 'is', null)
-    .executeTakeFirstOrThrow(() => new LacreError('unauthenticated'));
+    .where('suspendedAt', 'is', null),
+);
+
+export async function authenticate(
+  services: Services,
+  authorization: string | undefined,
+  requiredKind?: TokenKind,
+): Promise<Identity> {
+  const { database, clock } = services;
+  const [row] = await selectHolder(database, hashSecret(bearerToken(authorization)));
+  if (!row) throw new LacreError('unauthenticated');
 
   const { tokenId, issuedAt, kind, lastUsedAt, expiresAt, ...caller } = row;
   const now = clock().toISOString();
@@ -77,15 +82,16 @@ export function lockAccount(transaction: Database, userId: string): Promise<void
   return lockName(transaction, `account:${userId}`);
 }
 
+const selectToken = compiledOnce((database, id: string) =>
+  database.selectFrom('accessTokens').select('id').where('id', '=', id),
+);
+
 /** A token can be revoked while its call's body is still arriving, which can take minutes. */
 export async function ensureStillSignedIn(
   transaction: Database,
   { caller, tokenId }: Identity,
 ): Promise<void> {
   await lockAccount(transaction, caller.id);
-  await transaction
-    .selectFrom('accessTokens')
-    .select('id')
-    .where('id', '=', tokenId)
-    .executeTakeFirstOrThrow(() => new LacreError('unauthenticated'));
+  const [token] = await selectToken(transaction, tokenId);
+  if (!token) throw new LacreError('unauthenticated');
 }

@@ -1,3 +1,4 @@
+import { compiledOnce } from '@server/platform/database/compiled-once';
 import type { Database } from '@server/platform/database/database';
 import { resumeHeldJobs } from '@server/platform/jobs/job-table';
 import type { Services } from '@server/platform/services';
@@ -62,17 +63,20 @@ export async function setTeamSuspended(
   });
 }
 
+const selectSuspensions = compiledOnce((database, envelopeId: string) =>
+  database
+    .selectFrom('envelopes')
+    .innerJoin('users', 'users.id', 'envelopes.assigneeId')
+    .leftJoin('teams', 'teams.id', 'envelopes.teamId')
+    .select(['users.suspendedAt', 'teams.suspendedAt as teamSuspendedAt'])
+    .where('envelopes.id', '=', envelopeId),
+);
+
 /** For a job's `isHeld`. What a leaver sent is their heir's, whatever becomes of their account. */
 export async function isCreatorSuspended(
   { database }: Pick<Services, 'database'>,
   { envelopeId }: { envelopeId: string },
 ): Promise<boolean> {
-  const sender = await database
-    .selectFrom('envelopes')
-    .innerJoin('users', 'users.id', 'envelopes.assigneeId')
-    .leftJoin('teams', 'teams.id', 'envelopes.teamId')
-    .select(['users.suspendedAt', 'teams.suspendedAt as teamSuspendedAt'])
-    .where('envelopes.id', '=', envelopeId)
-    .executeTakeFirst();
+  const [sender] = await selectSuspensions(database, envelopeId);
   return Boolean(sender?.suspendedAt ?? sender?.teamSuspendedAt);
 }

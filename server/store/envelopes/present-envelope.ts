@@ -10,8 +10,9 @@ import type { Signature } from '@core/schemas/signature';
 import type { Services } from '@server/platform/services';
 import type { DocumentRow, ParticipantRow } from '@server/schema/envelope-rows';
 import { logoUrlOf } from '../teams/logo-url';
+import type { SignatureFacts } from './envelope-columns';
 import { invitationUrlOf } from './invitations';
-import type { SignatureFacts, StoredEnvelope } from './stored-envelope';
+import type { StoredEnvelope } from './stored-envelope';
 
 // Every field of a reply is named here, so a new column is shown to nobody until someone adds it.
 

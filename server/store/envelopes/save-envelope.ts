@@ -1,6 +1,7 @@
 import { DEFAULT_REMINDER_DAYS } from '@core/limits';
 import type { NewEnvelope, VoidCause } from '@core/schemas/envelope';
 import type { NewParticipant } from '@core/schemas/participant';
+import { compiledInsert, compiledOnce } from '@server/platform/database/compiled-once';
 import type { Database } from '@server/platform/database/database';
 import type { Services } from '@server/platform/services';
 import type { DocumentRow, EnvelopeRow, ParticipantRow } from '@server/schema/envelope-rows';
@@ -17,15 +18,25 @@ export interface LockedEnvelope {
   now: string;
 }
 
+const addEnvelope = compiledInsert('envelopes');
+const addParticipant = compiledInsert('participants');
+const addDocument = compiledInsert('documents');
+
+const setEnvelope = compiledOnce((database, id: string, fields: Partial<EnvelopeRow>) =>
+  database.updateTable('envelopes').set(fields).where('id', '=', id),
+);
+const setParticipant = compiledOnce((database, id: string, fields: Partial<ParticipantRow>) =>
+  database.updateTable('participants').set(fields).where('id', '=', id),
+);
+
 /** Returns the new draft's id. */
 export async function insertDraft(
   transaction: Database,
   { sendMail = true, ...fields }: NewEnvelope & Pick<EnvelopeRow, 'ownerId' | 'createdAt'>,
 ): Promise<string> {
   const id = randomUUID();
-  await transaction
-    .insertInto('envelopes')
-    .values({
+  await addEnvelope(transaction, [
+    {
       reminderEveryDays: DEFAULT_REMINDER_DAYS,
       ...fields,
       id,
@@ -36,8 +47,8 @@ export async function insertDraft(
       marksJson: '[]',
       searchText: '',
       updatedAt: fields.createdAt,
-    })
-    .execute();
+    },
+  ]);
   return id;
 }
 
@@ -46,7 +57,7 @@ export async function saveEnvelope(
   id: string,
   fields: Partial<EnvelopeRow>,
 ): Promise<void> {
-  await transaction.updateTable('envelopes').set(fields).where('id', '=', id).execute();
+  await setEnvelope(transaction, id, fields);
 }
 
 export function saveAsVoided(
@@ -67,9 +78,8 @@ export async function insertParticipant(
   const { character, expectedTaxId, method, representedTaxId, representedName } = participant;
   const person = { id, email, name, role, orderIndex };
   const signing = { character, expectedTaxId, method, representedTaxId, representedName };
-  await transaction
-    .insertInto('participants')
-    .values({
+  await addParticipant(transaction, [
+    {
       ...person,
       ...signing,
       envelopeId: envelope.id,
@@ -77,8 +87,8 @@ export async function insertParticipant(
       mailUndelivered: 0,
       accountClosed: 0,
       invitationToken: newInvitationToken(),
-    })
-    .execute();
+    },
+  ]);
 }
 
 export async function saveParticipant(
@@ -86,7 +96,7 @@ export async function saveParticipant(
   id: string,
   fields: Partial<ParticipantRow>,
 ): Promise<void> {
-  await transaction.updateTable('participants').set(fields).where('id', '=', id).execute();
+  await setParticipant(transaction, id, fields);
 }
 
 export async function orderParticipants(transaction: Database, ids: string[]): Promise<void> {
@@ -114,10 +124,9 @@ export async function insertDocument(
 ): Promise<void> {
   const { id, position, fileName, storageKey, sha256, sizeBytes, pageCount, base } = document;
   const original = { id, position, fileName, storageKey, sha256, sizeBytes, pageCount, base };
-  await transaction
-    .insertInto('documents')
-    .values({ ...original, earlierSignatureCount, envelopeId: envelope.id, commentCount: 0 })
-    .execute();
+  await addDocument(transaction, [
+    { ...original, earlierSignatureCount, envelopeId: envelope.id, commentCount: 0 },
+  ]);
 }
 
 export async function saveDocument(

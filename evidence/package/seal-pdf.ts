@@ -1,9 +1,8 @@
 import { LacreError } from '@core/errors';
 import { stampMarks } from '../marks/stamp-marks';
 import { evidencePages } from '../pages/evidence-pages';
-import { appendEvidence, openBase, type UnsealedPdf } from '../pdf/append-evidence';
+import { appendEvidence, openBase, type PdfParts } from '../pdf/append-evidence';
 import { digestForSeal, type SealDigests } from '../pdf/seal-digests';
-import type { FilePlace } from '../pdf/seal-syntax';
 import { participantProofsOf } from './participant-proofs';
 import { evidenceFiles } from './evidence-files';
 import type { EvidenceFiles } from './layout';
@@ -12,11 +11,17 @@ import { signLayout, type SealTerms, type SealTools } from './sign-layout';
 
 export type { SealTools };
 
-export interface SignedPdf {
-  bytes: Uint8Array;
-  sha256: Buffer;
+/** A signed PDF, and the files that it holds. */
+export interface PdfContents {
+  parts: PdfParts;
+  original: Uint8Array;
   attachments: EvidenceFiles;
-  places: readonly FilePlace[];
+}
+
+export type LaidOutPdf = PdfContents & SealDigests;
+
+export interface SignedPdf extends PdfContents {
+  sha256: Buffer;
   testEvidence: boolean;
 }
 
@@ -27,7 +32,7 @@ export interface SignedPdf {
 export async function layOutPdf(
   input: SealInput,
   { date, testEvidence, certificate, capacity }: SealTerms,
-): Promise<UnsealedPdf & SealDigests & { attachments: EvidenceFiles }> {
+): Promise<LaidOutPdf> {
   const { original, document } = input;
   const proofs = participantProofsOf(input);
   const sealing = { sealedAt: date.toISOString(), testEvidence };
@@ -47,12 +52,11 @@ export async function layOutPdf(
 
   const digests = digestForSeal(unsealed);
   if (digests.originalSha256 !== document.sha256) throw new LacreError('hash_mismatch');
-  return { ...unsealed, ...digests, attachments };
+  return { ...digests, parts: unsealed.parts, original, attachments };
 }
 
 export async function sealPdf(input: SealInput, tools: SealTools): Promise<SignedPdf> {
   const { terms, layout, cms } = await signLayout(input, terms => layOutPdf(input, terms), tools);
-  const { bytes, attachments, seal, finish } = layout;
-  const { testEvidence } = terms;
-  return { bytes, sha256: finish(cms), attachments, places: seal.places, testEvidence };
+  const { parts, original, attachments, finish } = layout;
+  return { parts, original, attachments, sha256: finish(cms), testEvidence: terms.testEvidence };
 }

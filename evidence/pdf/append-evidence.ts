@@ -37,9 +37,12 @@ export interface EvidenceUpdate {
   pages: readonly Dict[];
 }
 
+/** A file's bytes, in order. Joining them would copy a large original for nothing. */
+export type PdfParts = readonly [base: Buffer, update: Buffer];
+
 /** A whole signed PDF, but for the seal's value. */
 export interface UnsealedPdf {
-  bytes: Buffer;
+  parts: PdfParts;
   seal: SealDictionary;
 }
 
@@ -109,7 +112,7 @@ export function appendEvidence(
   const id = hexString(sha256(Buffer.from(label)).subarray(0, 16));
   if (!trailer.has('ID')) trailer.set('ID', [id, id]);
 
-  const writer = new PdfWriter(baseBytes);
+  const writer = new PdfWriter(new Uint8Array(), baseBytes.length);
   const places: FilePlace[] = [];
   if (isPrefix) places.push({ path: ORIGINAL_PDF, offset: 0, length: original.length });
   for (const [ref, value] of pdf.objects) {
@@ -118,13 +121,13 @@ export function appendEvidence(
     if (file) places.push({ ...file, offset });
   }
   // Coming last, the seal knows every file's place, and no text of the uploader's follows it.
-  const seal = new SealDictionary(places, date, capacity);
+  const seal = new SealDictionary(places, date, capacity, baseBytes.length);
   writer.frameObject(sealRef, () => {
     seal.writeTo(writer);
   });
 
   const form = new Parser(baseBytes, table.start).takes('xref') ? 'text' : 'stream';
-  const bytes = writer.finish(trailer, form);
-  seal.fillByteRange(bytes);
-  return { bytes, seal };
+  const update = writer.finish(trailer, form);
+  seal.fillByteRange(update);
+  return { parts: [baseBytes, update], seal };
 }

@@ -31,7 +31,7 @@ export async function inspectPdf(bytes: Uint8Array): Promise<PdfFacts> {
     attachments: new Map(),
     pages: [dict({ Type: 'Page' })],
   });
-  checkPagesKept(surveyed, PdfFile.open(trial.bytes));
+  checkPagesKept(surveyed, PdfFile.open(Buffer.concat(trial.parts)));
   const { pages, earlierSignatureCount } = surveyed;
   return { pageCount: pages.length, base: base.kind, earlierSignatureCount };
 }

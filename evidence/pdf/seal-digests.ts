@@ -11,19 +11,21 @@ export interface SealDigests {
 }
 
 /** The three hashes share their start, so one pass over a large original serves them all. */
-export function digestForSeal({ bytes, seal }: UnsealedPdf): SealDigests {
+export function digestForSeal({ parts: [base, update], seal }: UnsealedPdf): SealDigests {
   const { offset = 0, length = 0 } = seal.places[0] ?? {};
-  const ofOriginal = createHash('sha256').update(bytes.subarray(offset, offset + length));
-  const upToValue =
+  const ofBase = createHash('sha256').update(base);
+  const start = offset - base.length;
+  const ofOriginal =
     offset === 0
-      ? ofOriginal.copy().update(bytes.subarray(length, seal.valueStart))
-      : createHash('sha256').update(bytes.subarray(0, seal.valueStart));
+      ? ofBase.copy()
+      : createHash('sha256').update(update.subarray(start, start + length));
+  const upToValue = ofBase.update(update.subarray(0, seal.valueStart));
   return {
     originalSha256: ofOriginal.digest('hex'),
-    digest: upToValue.copy().update(bytes.subarray(seal.valueEnd)).digest(),
+    digest: upToValue.copy().update(update.subarray(seal.valueEnd)).digest(),
     finish(cms) {
-      seal.fillValue(bytes, cms);
-      return upToValue.update(bytes.subarray(seal.valueStart)).digest();
+      seal.fillValue(update, cms);
+      return upToValue.update(update.subarray(seal.valueStart)).digest();
     },
   };
 }

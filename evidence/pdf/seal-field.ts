@@ -6,7 +6,7 @@ import type { PdfWriter } from './writer';
 
 const PRINT_AND_LOCKED = 4 | 128;
 
-/** The seal's signature dictionary. It is saved with blanks, and notes where they are. */
+/** The seal's signature dictionary. It is saved with blanks, and notes where they are in the update. */
 export class SealDictionary {
   private entriesStart = 0;
   valueStart = 0;
@@ -17,28 +17,30 @@ export class SealDictionary {
     readonly places: readonly FilePlace[],
     private readonly date: Date,
     private readonly capacity: number,
+    private readonly baseLength: number,
   ) {}
 
   writeTo(writer: PdfWriter): void {
     writer.write('<<\n/Type /Sig\n/Filter /Adobe.PPKLite\n/SubFilter /ETSI.CAdES.detached\n');
     writer.write(`/Reason (Sello del operador)\n/M ${pdfDate(this.date).text}\n`);
-    this.entriesStart = writer.position;
+    this.entriesStart = writer.position - this.baseLength;
     writer.write(sealEntries(this.places, []));
-    this.valueStart = writer.position;
+    this.valueStart = writer.position - this.baseLength;
     writer.write(`<${'00'.repeat(this.capacity)}>`);
-    this.valueEnd = writer.position;
+    this.valueEnd = writer.position - this.baseLength;
     writer.write('\n>>');
   }
 
-  fillByteRange(saved: Buffer): void {
-    const byteRange = [0, this.valueStart, this.valueEnd, saved.length - this.valueEnd];
-    saved.write(sealEntries(this.places, byteRange), this.entriesStart, 'latin1');
+  fillByteRange(update: Buffer): void {
+    const gap = [this.valueStart, this.valueEnd].map(at => this.baseLength + at);
+    const byteRange = [0, ...gap, update.length - this.valueEnd];
+    update.write(sealEntries(this.places, byteRange), this.entriesStart, 'latin1');
   }
 
-  fillValue(saved: Buffer, cms: Uint8Array): void {
+  fillValue(update: Buffer, cms: Uint8Array): void {
     if (cms.length > this.capacity)
       throw new Error(`The seal takes ${cms.length} bytes, and ${this.capacity} fit`);
-    saved.write(Buffer.from(cms).toString('hex'), this.valueStart + 1, 'latin1');
+    update.write(Buffer.from(cms).toString('hex'), this.valueStart + 1, 'latin1');
   }
 }
 

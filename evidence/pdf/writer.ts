@@ -20,9 +20,10 @@ export class PdfWriter {
   private rows: Row[] = [];
   private text = '';
 
-  constructor(start: Uint8Array) {
+  /** `origin` is the length of a file that all of this will follow. */
+  constructor(start: Uint8Array, origin = 0) {
     this.chunks = [start];
-    this.position = start.length;
+    this.position = origin + start.length;
     this.write('\n');
   }
 

@@ -10,8 +10,10 @@ import { describeError } from '@server/platform/describe-error';
 import type { Services } from '@server/platform/services';
 import { HOUR_MS } from '@server/platform/time';
 import type { DocumentRow } from '@server/schema/envelope-rows';
+import { readDocumentFile } from '@server/store/envelopes/document-files';
 import { loadProofs } from '@server/store/envelopes/load-proofs';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
+import { buffer } from 'node:stream/consumers';
 
 export type AuditTools = Pick<Services, 'database' | 'storage' | 'clock'> & { trust: TrustStore };
 
@@ -79,13 +81,15 @@ async function auditProofs(
 }
 
 async function auditSealedFile(
-  { storage, trust }: AuditTools,
-  { signedSha256 }: DocumentRow,
+  tools: AuditTools,
+  document: DocumentRow,
   name: string,
-  key: string | null,
+  copy: 'signed' | 'evidence',
 ): Promise<string[]> {
-  if (!key) return [];
-  const { report } = await verifyFile(await storage.read(key), trust);
+  const { signedStorageKey, signedSha256 } = document;
+  if (!signedStorageKey) return [];
+  const file = await buffer(await readDocumentFile(tools, document, copy));
+  const { report } = await verifyFile(file, tools.trust);
   if (report.verdict !== 'valid') {
     return [`its ${name} is ${report.verdict}`, ...failuresIn(report.checks, name)];
   }
@@ -102,9 +106,9 @@ export async function auditEnvelope(
     const audits = [
       auditFiles(tools, document),
       auditProofs(tools, envelope, document),
-      auditSealedFile(tools, document, 'signed PDF', document.signedStorageKey),
+      auditSealedFile(tools, document, 'signed PDF', 'signed'),
       // The conservation record over the signed PDF is kept here alone.
-      auditSealedFile(tools, document, 'evidence file', document.evidenceStorageKey),
+      auditSealedFile(tools, document, 'evidence file', 'evidence'),
     ].map(audit => audit.catch((error: unknown) => [`not verified: ${describeError(error)}`]));
     const found = (await Promise.all(audits)).flat();
     problems.push(...found.map(problem => `document ${document.id}: ${problem}`));

@@ -97,8 +97,10 @@ export interface DocumentRow {
   commentCount: number;
   signedStorageKey: string | null;
   signedSha256: string | null;
+  /** These two are of what is stored of the evidence file: all of it, unless there is a recipe. */
   evidenceStorageKey: string | null;
   evidenceSha256: string | null;
+  evidenceRecipeJson: string | null;
   verificationToken: string | null;
   testEvidence: Flag | null;
 }

@@ -172,7 +172,8 @@ test('a file that cannot be read cuts the connection, or is an error if it is th
 test('an account has two exports at a time, and hanging up ends one', async () => {
   let release;
   const held = new Promise(resolve => (release = resolve));
-  const key = sealed.documents[0].signedStorageKey;
+  // An export that has failed may still be reading ahead, but never its first original.
+  const key = sealed.documents[0].storageKey;
   const opening = vi.fn(() => held);
   onOpen(opening);
   const hangUp = new AbortController();

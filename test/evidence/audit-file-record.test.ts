@@ -20,12 +20,16 @@ const [{ document, evidence }, other] = [
   await signedDocument([signer]),
 ];
 
-/** The audit's findings once the evidence file is replaced, and its row's hash made to match. */
+/** The audit's findings once the evidence file is replaced by a whole one, and its row made to match. */
 async function problemsWith(zip: Uint8Array) {
   const database = new Sqlite(settings.database.file);
   database.exec('drop trigger if exists documents_guard_update');
+  database.exec('drop trigger if exists documents_guard_evidence_recipe');
   const key = database
-    .prepare('update documents set evidence_sha256 = ? where id = ? returning evidence_storage_key')
+    .prepare(
+      `update documents set evidence_sha256 = ?, evidence_recipe_json = null
+      where id = ? returning evidence_storage_key`,
+    )
     .pluck()
     .get(sha256Hex(zip), document.id);
   database.close();

@@ -25,7 +25,7 @@ const PART_THREE = ['pdfaid:part="3"', 'pdfaid:conformance="B"'];
 
 async function sealed(original: Buffer) {
   const facts = await inspectPdf(original);
-  return (await sealPdf(withOriginal(input, original, facts), sealing.tools)).bytes;
+  return Buffer.concat((await sealPdf(withOriginal(input, original, facts), sealing.tools)).parts);
 }
 const claimsOf = pdf => xmpOf(pdf).match(/\w+:(part|conformance|amd|rev|GTS_\w+)(="\w+")?/g) ?? [];
 

@@ -40,7 +40,7 @@ async function inputWith(original, places) {
 }
 
 const sealWith = async (original, places) =>
-  (await sealPdf(await inputWith(original, places), sealing.tools)).bytes;
+  Buffer.concat((await sealPdf(await inputWith(original, places), sealing.tools)).parts);
 
 function inPixels({ x, y, width, height }, picture) {
   const [across, down] = [picture.width / 10_000, picture.height / 10_000];
@@ -189,7 +189,8 @@ it('the same marks are laid out as the same bytes', async () => {
   const marks = [BY_EFIRMA, BY_AUTOGRAPH].map(participantId => ({ participantId, ...PLACE }));
   const { certificate } = sealing.tools.sealKey;
   const terms = { date: new Date(0), testEvidence: true, certificate, capacity: 8 };
-  const layOut = async () => (await layOutPdf(await inputWith(onePagePdf(), marks), terms)).bytes;
+  const layOut = async () =>
+    Buffer.concat((await layOutPdf(await inputWith(onePagePdf(), marks), terms)).parts);
   expect((await layOut()).equals(await layOut())).toBe(true);
 });
 

@@ -25,7 +25,8 @@ it('an odd file is refused, or looks the same once sealed', { timeout: FILES * 2
     else faults.push(`${facts}: ${JSON.stringify(recipe)}`);
     if (!facts.base) continue;
 
-    const { bytes } = await sealPdf(withOriginal(input, original, facts), sealing.tools);
+    const { parts } = await sealPdf(withOriginal(input, original, facts), sealing.tools);
+    const bytes = Buffer.concat(parts);
     const viewers = await viewersThatDiffer(original, bytes, facts.pageCount);
     if (viewers.length > 0) faults.push(`Differs in ${viewers}: ${JSON.stringify(recipe)}`);
   }

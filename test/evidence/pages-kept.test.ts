@@ -89,7 +89,8 @@ it.each([
     foretold = signed.length;
     const original = withShortcuts(foretold, `${mark} /Attempt ${attempt}`);
     const facts = await inspectPdf(original);
-    signed = (await sealPdf(withOriginal(input, original, facts), sealing.tools)).bytes;
+    const { parts } = await sealPdf(withOriginal(input, original, facts), sealing.tools);
+    signed = Buffer.concat(parts);
   }
   expect(await viewersThatDiffer(thousand, signed, 1)).toEqual([]);
 });

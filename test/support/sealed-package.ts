@@ -199,7 +199,7 @@ export async function startSealing({
     );
     const { digest, finish } = digestForSeal(unsealed);
     finish((await signSeal(digest, withKey, authorities)).cms);
-    return unsealed.bytes;
+    return Buffer.concat(unsealed.parts);
   }
 
   /** The strongest forger: one who holds the operator's own seal, and mends the manifest's hashes. */

@@ -5,6 +5,7 @@ import { changeEnvelopeAsService, type Operation } from '@server/consequences/ch
 import type { Job } from '@server/platform/jobs/job';
 import type { Services } from '@server/platform/services';
 import type { DocumentRow } from '@server/schema/envelope-rows';
+import { writeRecipe } from '@server/store/envelopes/evidence-recipe';
 import { loadProofs } from '@server/store/envelopes/load-proofs';
 import { saveDocument, saveEnvelope } from '@server/store/envelopes/save-envelope';
 import {
@@ -74,8 +75,8 @@ async function seal(
   if (document.signedStorageKey) return;
 
   const verificationToken = verificationTokenIn(ledger);
-  const { signed, evidence, testEvidence } = await services.sealer.seal(
-    { key: document.storageKey, sha256: document.sha256 },
+  const sealed = await services.sealer.seal(
+    document.storageKey,
     {
       ...(await loadProofs(services, documentId)),
       document,
@@ -87,12 +88,13 @@ async function seal(
     ledger,
   );
   const files = {
-    signedStorageKey: signed.key,
-    signedSha256: signed.sha256,
-    evidenceStorageKey: evidence.key,
-    evidenceSha256: evidence.sha256,
+    signedStorageKey: sealed.signed.key,
+    signedSha256: sealed.signed.sha256,
+    evidenceStorageKey: sealed.tail.key,
+    evidenceSha256: sealed.tail.sha256,
+    evidenceRecipeJson: writeRecipe(document.sizeBytes, sealed),
     verificationToken,
-    testEvidence: Number(testEvidence),
+    testEvidence: Number(sealed.testEvidence),
   };
   await changeEnvelopeAsService(
     services,

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createProcessPool } from './process-pool';
 
@@ -43,6 +44,25 @@ describe('worker processes', () => {
     const names = await fresh.run('listVariables', null, ROOMY).finally(vi.unstubAllEnvs);
     expect(names).toContain('PATH');
     expect(names).not.toContain('PGPASSWORD');
+  });
+
+  it('keeps one process for a caller’s tasks, and then has it forget them', async () => {
+    await pool.hold(async run => {
+      const own = await run('identify', null, ROOMY);
+      expect(await pool.run('identify', null, ROOMY)).not.toBe(own);
+      expect([await run('count', null, ROOMY), await run('count', null, ROOMY)]).toEqual([1, 2]);
+    });
+    expect(await pool.run('count', null, ROOMY)).toBe(1);
+  });
+
+  it('fails the next task of a held process that died, and uses it no more', async () => {
+    const holding = pool.hold(async run => {
+      process.kill(await run('identify', null, ROOMY), 'SIGKILL');
+      await sleep(300);
+      return run('count', null, ROOMY);
+    });
+    await expect(holding).rejects.toThrow();
+    expect(await pool.run('count', null, ROOMY)).toBe(1);
   });
 
   it('passes a refusal on, and keeps the process', async () => {

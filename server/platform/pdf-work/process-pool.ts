@@ -2,7 +2,7 @@ import { LacreError } from '@core/errors';
 import { fork, type ChildProcess } from 'node:child_process';
 import { getPriority, setPriority } from 'node:os';
 import { dirname, extname, join } from 'node:path';
-import type { TaskReply, TaskRequest, TaskTable } from './serve-tasks';
+import type { Dismissal, TaskReply, TaskRequest, TaskTable } from './serve-tasks';
 import type { Caps } from './watchdog';
 
 const IDLE_MS = 5 * 60 * 1000;
@@ -23,13 +23,17 @@ export function workerEntry(name: string, folder?: string): string {
   return join(import.meta.dirname, name + extname(import.meta.filename));
 }
 
+export type RunTask<Tasks extends TaskTable> = <Name extends keyof Tasks & string>(
+  name: Name,
+  input: Parameters<Tasks[Name]>[0],
+  caps: Caps,
+) => Promise<Awaited<ReturnType<Tasks[Name]>>>;
+
 export interface ProcessPool<Tasks extends TaskTable> {
   /** Takes an idle process or starts one: the caller bounds how many run at once. */
-  run<Name extends keyof Tasks & string>(
-    name: Name,
-    input: Parameters<Tasks[Name]>[0],
-    caps: Caps,
-  ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
+  run: RunTask<Tasks>;
+  /** Keeps one process for all of `work`, whose tasks can then leave things there for each other. */
+  hold<Result>(work: (run: RunTask<Tasks>) => Promise<Result>): Promise<Result>;
   close(): void;
 }
 
@@ -92,21 +96,30 @@ export function createProcessPool<Tasks extends TaskTable>(
     return child.on('exit', () => retire(child)).on('error', () => retire(child));
   }
 
+  async function hold<Result>(work: (run: RunTask<Tasks>) => Promise<Result>): Promise<Result> {
+    const child = take();
+    let isReusable = true;
+    try {
+      return await work(async (name, input, caps): Promise<never> => {
+        isReusable = false;
+        const reply = await ask(child, { name, input, caps });
+        isReusable = !reply.isBloated;
+        if ('problem' in reply) {
+          throw new LacreError(reply.problem, { field: reply.field, cause: reply.reason });
+        }
+        return reply.result as never;
+      });
+    } finally {
+      if (isReusable && alive.has(child)) {
+        child.send('dismissed' satisfies Dismissal);
+        idle.set(child, setTimeout(() => retire(child), IDLE_MS).unref());
+      } else retire(child);
+    }
+  }
+
   return {
-    async run<Name extends keyof Tasks & string>(
-      name: Name,
-      input: unknown,
-      caps: Caps,
-    ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
-      const child = take();
-      const reply = await ask(child, { name, input, caps });
-      if (reply.isBloated) retire(child);
-      else idle.set(child, setTimeout(() => retire(child), IDLE_MS).unref());
-      if ('problem' in reply) {
-        throw new LacreError(reply.problem, { field: reply.field, cause: reply.reason });
-      }
-      return reply.result as Awaited<ReturnType<Tasks[Name]>>;
-    },
+    hold,
+    run: (name, input, caps) => hold(run => run(name, input, caps)),
     close() {
       closed = true;
       alive.forEach(retire);

@@ -1,104 +1,65 @@
-import { zipEvidence } from '@evidence/package/seal-document';
+import { frameEvidence, type ZipFrame } from '@evidence/package/evidence-zip';
 import type { SealInput } from '@evidence/package/seal-input';
-import { layOutPdf } from '@evidence/package/seal-pdf';
+import { layOutPdf, type LaidOutPdf } from '@evidence/package/seal-pdf';
 import type { SealTerms } from '@evidence/package/sign-layout';
-import type { FilePlace } from '@evidence/pdf/seal-syntax';
-import { ensure } from '@evidence/pki/ensure';
-import { createHash } from 'node:crypto';
-import {
-  closeSync,
-  createWriteStream,
-  openSync,
-  readFileSync,
-  readSync,
-  writeFileSync,
-  writeSync,
-} from 'node:fs';
-import { pipeline } from 'node:stream/promises';
+import { sha256Hex } from '@evidence/pki/digest';
+import { appendFileSync, readFileSync } from 'node:fs';
 import type { ScratchFile } from '../storage/storage';
 import { serveTasks } from './serve-tasks';
 
-const PRIVATE = { mode: 0o600 };
-const CHUNK_BYTES = 256 * 1024;
-
-export type SealPaths = Record<'original' | 'signed' | 'evidence', string>;
-
-/** What the later steps need to know of the PDF at `paths.signed`. */
-export interface Layout {
-  /** What the seal signs. */
-  digest: Uint8Array;
-  /** Where the zeros that await the seal's value start, and how many there are. */
-  blank: { start: number; length: number };
-  places: readonly FilePlace[];
-}
-
 interface LayoutTask {
-  paths: SealPaths;
+  /** The original's. */
+  path: string;
   input: Omit<SealInput, 'original'>;
   terms: SealTerms;
 }
 
-interface InsertTask {
-  paths: SealPaths;
-  layout: Layout;
-  cms: Uint8Array;
-}
-
-interface ZipTask {
-  paths: SealPaths;
-  layout: Layout;
+interface SaveTask {
+  paths: Record<'signed' | 'tail', string>;
   record: Uint8Array;
   date: Date;
 }
 
-function measured(path: string, chunks: Iterable<Uint8Array>): ScratchFile {
-  const hash = createHash('sha256');
-  let sizeBytes = 0;
-  for (const chunk of chunks) {
-    hash.update(chunk);
-    sizeBytes += chunk.length;
-  }
-  return { path, sizeBytes, sha256: hash.digest('hex') };
+export interface SavedFiles extends Omit<ZipFrame, 'tail'> {
+  signedSizeBytes: number;
+  tail: ScratchFile;
 }
 
-/** One buffer serves every chunk: collecting a large file's garbage takes longer than its hash. */
-function* chunksOf(descriptor: number): Generator<Uint8Array> {
-  const buffer = Buffer.alloc(CHUNK_BYTES);
-  for (let size; (size = readSync(descriptor, buffer)) > 0;) yield buffer.subarray(0, size);
+/** The document in hand. It stays in memory between the steps, so it is read and hashed once. */
+let held: LaidOutPdf | undefined;
+
+function inHand(): LaidOutPdf {
+  if (!held) throw new Error('No document has been laid out');
+  return held;
+}
+
+function save(path: string, parts: readonly Uint8Array[]): number {
+  for (const part of parts) appendFileSync(path, part, { mode: 0o600 });
+  return parts.reduce((sum, { length }) => sum + length, 0);
 }
 
 // Files cross by path, so that the server never holds one in memory. Between these steps the
 // server signs and buys, as no key or credential may enter a process that parses an upload.
 const tasks = {
-  async layOut({ paths, input, terms }: LayoutTask): Promise<Layout> {
-    const original = readFileSync(paths.original);
-    const { bytes, digest, seal } = await layOutPdf({ ...input, original }, terms);
-    writeFileSync(paths.signed, bytes, PRIVATE);
-    const blank = { start: seal.valueStart + 1, length: seal.valueEnd - seal.valueStart - 2 };
-    return { digest, blank, places: seal.places };
+  /** Gives what the seal signs. */
+  async layOut({ path, input, terms }: LayoutTask): Promise<{ digest: Uint8Array }> {
+    held = await layOutPdf({ ...input, original: readFileSync(path) }, terms);
+    return { digest: held.digest };
   },
 
-  async insertSeal({ paths, layout, cms }: InsertTask): Promise<ScratchFile> {
-    const { start, length } = layout.blank;
-    const value = Buffer.from(cms).toString('hex');
-    ensure(value.length <= length, 'The seal does not fit in the room left for it');
-    const descriptor = openSync(paths.signed, 'r+');
-    try {
-      ensure(writeSync(descriptor, value, start) === value.length, 'The seal was written in part');
-      return measured(paths.signed, chunksOf(descriptor));
-    } finally {
-      closeSync(descriptor);
-    }
-  },
+  /** Gives the signed PDF's SHA-256. */
+  insertSeal: async (cms: Uint8Array): Promise<Uint8Array> => inHand().finish(cms),
 
-  async zip({ paths, layout, record, date }: ZipTask): Promise<ScratchFile> {
-    const signed = { bytes: readFileSync(paths.signed), places: layout.places };
-    const chunks = await zipEvidence(signed, record, date);
-    await pipeline(chunks, createWriteStream(paths.evidence, PRIVATE));
-    return measured(paths.evidence, chunks);
+  async save({ paths, record, date }: SaveTask): Promise<SavedFiles> {
+    const { tail, ...headers } = await frameEvidence(inHand(), record, date);
+    return {
+      ...headers,
+      signedSizeBytes: save(paths.signed, inHand().parts),
+      tail: { path: paths.tail, sizeBytes: save(paths.tail, [tail]), sha256: sha256Hex(tail) },
+    };
   },
 };
 
 export type SealTasks = typeof tasks;
 
-serveTasks(tasks);
+serveTasks(tasks, () => (held = undefined));

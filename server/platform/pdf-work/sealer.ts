@@ -1,5 +1,6 @@
 import type { Clock } from '@core/clock';
 import type { Authorities } from '@evidence/authorities/authorities';
+import type { ZipFrame } from '@evidence/package/evidence-zip';
 import type { SealInput } from '@evidence/package/seal-input';
 import { signLayoutOnce } from '@evidence/package/seal-once';
 import type { SealTerms } from '@evidence/package/sign-layout';
@@ -11,18 +12,17 @@ import type { Seals } from '../seals/seals';
 import type { Settings } from '../settings/settings';
 import { withScratchPath } from '../storage/scratch';
 import type { ScratchFile, Storage, StoredFile } from '../storage/storage';
-import { withCheckedCopy, type StoredOriginal } from './checked-copy';
 import { createLane } from './lane';
-import { createProcessPool, LOADER_MB, workerEntry } from './process-pool';
-import type { Layout, SealPaths, SealTasks } from './seal-worker';
+import { createProcessPool, LOADER_MB, workerEntry, type RunTask } from './process-pool';
+import type { SealTasks } from './seal-worker';
 import type { Caps } from './watchdog';
 
 /** Far more room than inspecting has, so that whatever was let in can be sealed. */
 const CAPS: Caps = { computeMs: 120_000, memoryMb: 1536 + LOADER_MB };
 
-interface SealedFiles<File> {
+export interface SealedFiles<File = StoredFile> extends Omit<ZipFrame, 'tail'> {
   signed: File;
-  evidence: File;
+  tail: File;
   testEvidence: boolean;
 }
 
@@ -31,12 +31,12 @@ interface SealedFiles<File> {
  * This process signs and buys, and sees only digests.
  */
 export interface Sealer {
-  /** Checks the stored original's hash, seals it and stores both results. */
+  /** Seals the original, if it still has its hash. Stores the signed PDF and the ZIP's tail. */
   seal(
-    original: StoredOriginal,
+    originalKey: string,
     input: Omit<SealInput, 'original'>,
     ledger: Ledger,
-  ): Promise<SealedFiles<StoredFile>>;
+  ): Promise<SealedFiles>;
   close(): void;
 }
 
@@ -59,41 +59,45 @@ export function createSealer({
   const sealing = createLane(settings.pdfWorkers);
 
   async function makeFiles(
-    paths: SealPaths,
+    run: RunTask<SealTasks>,
+    paths: Record<'original' | 'signed' | 'tail', string>,
     input: Omit<SealInput, 'original'>,
     ledger: Ledger,
   ): Promise<SealedFiles<ScratchFile>> {
     const [sealKey, trust] = [await seals.key(), await seals.trust()];
     const tools = { sealKey, authorities, trust, clock, ledger };
-    const layOut = (terms: SealTerms): Promise<Layout> =>
-      pool.run('layOut', { paths, input, terms }, CAPS);
-    const { terms, layout, cms } = await signLayoutOnce(input, layOut, tools);
-    const signed = await pool.run('insertSeal', { paths, layout, cms }, CAPS);
-    const record = await buyOnce(authorities, trust, ledger).conserve(
-      Buffer.from(signed.sha256, 'hex'),
-    );
-    const contents = { paths, layout, record: record.response, date: clock() };
-    const evidence = await pool.run('zip', contents, CAPS);
+    const layOut = (terms: SealTerms): Promise<{ digest: Uint8Array }> =>
+      run('layOut', { path: paths.original, input, terms }, CAPS);
+    const { terms, cms } = await signLayoutOnce(input, layOut, tools);
+    const digest = Buffer.from(await run('insertSeal', cms, CAPS));
+    const record = await buyOnce(authorities, trust, ledger).conserve(digest);
+    const contents = { paths, record: record.response, date: clock() };
+    const { signedSizeBytes, ...frame } = await run('save', contents, CAPS);
     // A document is sealed once, so never with a key that was revoked meanwhile.
     ensure(!isRevoked(sealKey.certificate, await seals.trust()), 'The seal was revoked');
-    return { signed, evidence, testEvidence: terms.testEvidence || record.testEvidence };
+    return {
+      ...frame,
+      signed: { path: paths.signed, sizeBytes: signedSizeBytes, sha256: digest.toString('hex') },
+      testEvidence: terms.testEvidence || record.testEvidence,
+    };
   }
 
-  async function store(made: SealedFiles<ScratchFile>): Promise<SealedFiles<StoredFile>> {
+  async function store(made: SealedFiles<ScratchFile>): Promise<SealedFiles> {
     return {
       ...made,
       signed: await storage.keep(made.signed),
-      evidence: await storage.keep(made.evidence),
+      tail: await storage.keep(made.tail),
     };
   }
 
   return {
-    seal: (original, input, ledger) =>
-      withCheckedCopy(storage, original, copy =>
+    seal: (originalKey, input, ledger) =>
+      storage.withLocalFile(originalKey, original =>
         withScratchPath(settings, signed =>
-          withScratchPath(settings, evidence => {
-            const paths = { original: copy.path, signed, evidence };
-            return sealing.run(copy.sizeBytes, () => makeFiles(paths, input, ledger)).then(store);
+          withScratchPath(settings, tail => {
+            const make = (): Promise<SealedFiles<ScratchFile>> =>
+              pool.hold(run => makeFiles(run, { original, signed, tail }, input, ledger));
+            return sealing.run(input.document.sizeBytes, make).then(store);
           }),
         ),
       ),

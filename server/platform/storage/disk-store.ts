@@ -29,6 +29,7 @@ export function createDiskStore(folder: string): FileStore {
       const stream = handle.createReadStream({ highWaterMark: CHUNK_BYTES, end });
       return { stream, sizeBytes: size };
     },
+    sizeOf: async key => (await stat(pathOfKey(folder, key))).size,
     remove: key => rm(pathOfKey(folder, key), { force: true }),
   };
 }

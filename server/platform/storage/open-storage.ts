@@ -7,7 +7,7 @@ import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import type { DataSettings } from '../settings/settings';
 import { digestOf } from './digest-of';
-import { createDiskStore } from './disk-store';
+import { createDiskStore, pathOfKey } from './disk-store';
 import { createS3Store } from './s3-store';
 import { scratchFolder, withScratchPath } from './scratch';
 import type { ScratchFile, Storage } from './storage';
@@ -77,6 +77,16 @@ export async function openStorage(
       return { key, sizeBytes: content.sizeBytes, sha256: content.sha256 };
     },
     open: key => store.open(key).catch(unavailable),
+    sizeOf: key => store.sizeOf(key).catch(unavailable),
+    async withLocalFile(key, use) {
+      if (settings.storage.kind === 'disk') {
+        // A missing file is the storage's failure, and not its reader's.
+        await storage.sizeOf(key);
+        return use(pathOfKey(settings.storage.folder, key));
+      }
+      const { stream } = await storage.open(key);
+      return storage.receive(stream, ({ path }) => use(path)).finally(() => stream.destroy());
+    },
     read: key => consume(key, buffer),
     hash: key => consume(key, async stream => (await digestOf('sha256', stream)).toString('hex')),
     remove: key => store.remove(key).catch(unavailable),

@@ -51,18 +51,21 @@ export function createS3Store({ url, timeoutMs, ...account }: S3Settings): FileS
     });
   }
 
-  const sizeOf = ({ headers }: IncomingMessage): number => Number(headers['content-length']);
+  const lengthOf = ({ headers }: IncomingMessage): number => Number(headers['content-length']);
+  const sizeOf = async (key: string): Promise<number> =>
+    lengthOf((await send('HEAD', key)).resume());
 
   return {
     async put(key, file) {
       (await send('PUT', key, file)).resume();
-      const stored = (await send('HEAD', key)).resume();
-      if (sizeOf(stored) !== file.sizeBytes) throw new Error('The store did not keep the file');
+      if ((await sizeOf(key)) !== file.sizeBytes)
+        throw new Error('The store did not keep the file');
     },
     async open(key) {
       const stream = await send('GET', key);
-      return { stream, sizeBytes: sizeOf(stream) };
+      return { stream, sizeBytes: lengthOf(stream) };
     },
+    sizeOf,
     async remove(key) {
       (await send('DELETE', key)).resume();
     },

@@ -33,6 +33,9 @@ export interface Storage {
   /** Resolves once the file is durable. If no row names its key a day later, it is removed. */
   keep(content: ScratchFile | Uint8Array): Promise<StoredFile>;
   open(key: string): Promise<OpenedFile>;
+  sizeOf(key: string): Promise<number>;
+  /** Gives a path at which this server's workers can read the file, until `use` has finished. */
+  withLocalFile<Result>(key: string, use: (path: string) => Promise<Result>): Promise<Result>;
   /** For small files. */
   read(key: string): Promise<Buffer>;
   /** The hex SHA-256 of the bytes as they are stored now. */

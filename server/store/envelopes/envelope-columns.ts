@@ -88,6 +88,7 @@ export const DOCUMENT_COLUMNS: ColumnsOf<DocumentRow> = {
   signedSha256: true,
   evidenceStorageKey: true,
   evidenceSha256: true,
+  evidenceRecipeJson: true,
   verificationToken: true,
   testEvidence: true,
 };

@@ -3,7 +3,7 @@ import { readSettings } from '@server/platform/settings/read-settings';
 import { HOUR_MS } from '@server/platform/time';
 import { startServer } from '@server/start-server';
 import { onCluster, placeData } from '@test/support/cluster-data';
-import { download, sign, whenSealed } from '@test/support/envelopes';
+import { download, sha256, sign, whenSealed } from '@test/support/envelopes';
 import { clientOf } from '@test/support/client';
 import { signIn } from '@test/support/people';
 import { folderForTest } from '@test/support/platform';
@@ -15,14 +15,14 @@ import pg from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
 import { verifyOnline } from '../support/verify-online';
 
-/** A sandbox's data folder as release 1.0.0 left it, with what that release last answered. */
-async function openReleasedInstall() {
+/** A sandbox's data folder as a release left it, with what that release last answered. */
+async function openReleasedInstall(version: string, onPostgres = false) {
   const dataDir = folderForTest();
-  const archive = `release-1.0.0/${onCluster ? 'postgres' : 'sqlite'}.tar.gz`;
+  const archive = `release-${version}/${onPostgres ? 'postgres' : 'sqlite'}.tar.gz`;
   execFileSync('tar', ['-xzf', path.join(import.meta.dirname, archive), '-C', dataDir]);
   const read = name => readFileSync(path.join(dataDir, name), 'utf8');
   const env = {};
-  if (onCluster) {
+  if (onPostgres) {
     env.LACRE_DATABASE_URL = (await placeData({ dataDir })).database.url;
     const client = new pg.Client(env.LACRE_DATABASE_URL);
     await client.connect();
@@ -36,7 +36,7 @@ async function openReleasedInstall() {
 }
 
 it('opens what release 1.0.0 stored, and finishes its half-signed envelope', async () => {
-  const { sandbox, released } = await openReleasedInstall();
+  const { sandbox, released } = await openReleasedInstall('1.0.0', onCluster);
   const creator = clientOf(sandbox, released.apiToken);
 
   const { items } = await creator.api('listEnvelopes');
@@ -85,4 +85,22 @@ it('opens what release 1.0.0 stored, and finishes its half-signed envelope', asy
   const problems = [];
   for await (const audited of audit(readSettings(sandbox.env))) problems.push(audited.problems);
   expect(problems).toEqual([[], [], []]);
+});
+
+it('serves the ZIP that release 2.0.0 stored as it is, and finishes the seal that it began', async () => {
+  const { sandbox, released } = await openReleasedInstall('2.0.0');
+  const creator = clientOf(sandbox, released.apiToken);
+  const stored = await download(creator, released.sealed.documents[0].id, 'evidence');
+  expect(sha256(stored)).toBe(released.evidenceSha256);
+  expect((await creator.api('exportArchive')).includes(stored)).toBe(true);
+
+  // Its seal had been bought when the record's provider went down.
+  await sandbox.advance(HOUR_MS);
+  const [{ id }] = (await whenSealed(creator, released.heldUp)).documents;
+  const made = await download(creator, id, 'evidence');
+  expect((await verifyOnline(sandbox, made)).verdict).toBe('valid');
+
+  const problems = [];
+  for await (const audited of audit(readSettings(sandbox.env))) problems.push(audited.problems);
+  expect(problems).toEqual([[], []]);
 });

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 /** What one sheet needs from the screen that shows it. */
 export interface SheetControl {
@@ -20,19 +20,22 @@ export function useSheets<Which>(): Sheets<Which> {
   const onScreen = useRef(false);
   const next = useRef<(() => void) | undefined>(undefined);
 
-  function close(after?: () => void): void {
+  const close = useCallback((after?: () => void): void => {
     if (!onScreen.current) return after?.();
     // A stray tap while the sheet slides away must not undo the choice that closed it.
     next.current = after ?? next.current;
     setState(shown => ({ ...shown, visible: false }));
-  }
+  }, []);
 
-  function open(current: Which): void {
-    close(() => {
-      onScreen.current = true;
-      setState(({ key }) => ({ current, visible: true, key: key + 1 }));
-    });
-  }
+  const open = useCallback(
+    (current: Which): void => {
+      close(() => {
+        onScreen.current = true;
+        setState(({ key }) => ({ current, visible: true, key: key + 1 }));
+      });
+    },
+    [close],
+  );
 
   function onClosed(): void {
     const after = next.current;

@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ORDERINGS } from '@core/schemas/envelope';
-import type { Participant } from '@core/schemas/participant';
 import { useOnline } from '@/api/use-online';
 import { Card } from '@/components/Card';
 import { Footnote } from '@/components/Footnote';
@@ -13,8 +12,9 @@ import { orderAfterMove } from '@/features/envelope/reorder';
 import { ParticipantRow } from '@/features/participants/ParticipantRow';
 import { EDITOR_TEXTS } from '@/lang/editor';
 import { PARTICIPANT_FORM_TEXTS } from '@/lang/participant-form';
+import type { EditorSheet } from './EditorSheets';
 import { ReorderableRows } from './ReorderableRows';
-import type { Draft } from './use-draft';
+import type { Draft, DraftContents } from './use-draft';
 
 /** In the order in which they act, so a person moves only within their own group. */
 const GROUPS = [
@@ -23,18 +23,18 @@ const GROUPS = [
   { role: 'observer', icon: 'eye-outline' },
 ] as const;
 
-interface Props {
-  draft: Draft;
-  onAdd: (person: Partial<Participant>) => void;
-  onOpen: (participant: Participant) => void;
+interface Props extends Pick<DraftContents, 'participants' | 'ordering'> {
+  onArrange: Draft['arrange'];
+  onOpen: (sheet: EditorSheet) => void;
 }
 
-export function DraftParticipants({ draft, onAdd, onOpen }: Props): ReactNode {
+/** Memoised, or each letter typed in the title would draw up to 100 rows again. */
+export const DraftParticipants = memo(function DraftParticipants(props: Props): ReactNode {
+  const { participants, ordering, onArrange, onOpen } = props;
   const t = useTexts(EDITOR_TEXTS);
   const { add } = useTexts(PARTICIPANT_FORM_TEXTS);
   const { email, fullName, taxId } = useAccount();
   const offline = !useOnline();
-  const { participants, ordering } = draft.contents;
   const groups = GROUPS.map(group => ({
     ...group,
     members: participants.filter(({ role }) => role === group.role),
@@ -47,21 +47,21 @@ export function DraftParticipants({ draft, onAdd, onOpen }: Props): ReactNode {
         options={ORDERINGS.map(value => ({ value, label: t[value] }))}
         value={ordering}
         disabled={offline}
-        onChange={value => draft.arrange({ ordering: value })}
+        onChange={value => onArrange({ ordering: value })}
       />
       {groups.map(({ role, icon, members }) => (
         <ReorderableRows
           key={role}
           items={members}
           onMove={(...move) =>
-            draft.arrange({ participantOrder: orderAfterMove(participants, ...move) })
+            onArrange({ participantOrder: orderAfterMove(participants, ...move) })
           }
           renderRow={(member, handle) => (
             <ParticipantRow
               participant={member}
               icon={icon}
               trailing={handle}
-              onPress={() => onOpen(member)}
+              onPress={() => onOpen({ kind: 'participant', participant: member })}
             />
           )}
         />
@@ -72,7 +72,7 @@ export function DraftParticipants({ draft, onAdd, onOpen }: Props): ReactNode {
           tone="primary"
           title={add}
           disabled={offline}
-          onPress={() => onAdd({})}
+          onPress={() => onOpen({ kind: 'person', person: {} })}
         />
         {!participants.some(participant => participant.email === email) && (
           <Row
@@ -80,7 +80,9 @@ export function DraftParticipants({ draft, onAdd, onOpen }: Props): ReactNode {
             tone="primary"
             title={t.addMe}
             disabled={offline}
-            onPress={() => onAdd({ email, name: fullName, expectedTaxId: taxId })}
+            onPress={() =>
+              onOpen({ kind: 'person', person: { email, name: fullName, expectedTaxId: taxId } })
+            }
           />
         )}
       </Card>
@@ -88,4 +90,4 @@ export function DraftParticipants({ draft, onAdd, onOpen }: Props): ReactNode {
       {groups[0]?.role === 'reviewer' && <Footnote>{t.reviewersFirst}</Footnote>}
     </Section>
   );
-}
+});

@@ -120,9 +120,10 @@ export function Editor({ savedId }: { savedId?: string }): ReactNode {
         onOpen={document => sheets.open({ kind: 'document', document })}
       />
       <DraftParticipants
-        draft={draft}
-        onAdd={person => sheets.open({ kind: 'person', person })}
-        onOpen={participant => sheets.open({ kind: 'participant', participant })}
+        participants={draft.contents.participants}
+        ordering={draft.contents.ordering}
+        onArrange={draft.arrange}
+        onOpen={sheets.open}
       />
       <Card>
         {hasTeams && (

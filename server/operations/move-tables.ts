@@ -1,7 +1,7 @@
 import type { Database } from '@server/platform/database/database';
 import { SetupError } from '@server/platform/setup-error';
 import Sqlite from 'better-sqlite3';
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 
 /** Keeps a statement under PostgreSQL's 65,535 parameters for any table of up to 300 columns. */
 const ROWS_PER_INSERT = 200;
@@ -70,14 +70,20 @@ async function copyRows(
 ): Promise<number> {
   const everyRow = sqlite.prepare<[], unknown[]>(`select * from "${table}"`).raw();
   const columns = sql.join(everyRow.columns().map(({ name }) => sql.id(name)));
-  let count = 0;
-  for (const rows of inBatches(everyRow.iterate(), ROWS_PER_INSERT)) {
+  function insertFor(rows: unknown[][]): string {
     const values = sql.join(rows.map(row => sql`(${sql.join(row)})`));
-    await sql`insert into ${sql.id(table)} (${columns}) overriding system value values ${values}`
-      .execute(postgres)
-      .catch((cause: unknown) => {
-        throw new Error(`Could not copy the table ${table}`, { cause });
-      });
+    return sql`insert into ${sql.id(table)} (${columns}) overriding system value
+      values ${values}`.compile(postgres).sql;
+  }
+
+  let count = 0;
+  // Building a statement takes longer than running it, and all full batches share one.
+  let full: string | undefined;
+  for (const rows of inBatches(everyRow.iterate(), ROWS_PER_INSERT)) {
+    const insert = rows.length === ROWS_PER_INSERT ? (full ??= insertFor(rows)) : insertFor(rows);
+    await postgres.executeQuery(CompiledQuery.raw(insert, rows.flat())).catch((cause: unknown) => {
+      throw new Error(`Could not copy the table ${table}`, { cause });
+    });
     count += rows.length;
   }
   return count;

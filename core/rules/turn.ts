@@ -56,8 +56,12 @@ export function progressOf(envelope: EnvelopeState): Progress {
   return { done: actors.filter(({ status }) => status === 'done').length, required: actors.length };
 }
 
+export function folderOf({ status, myAction }: Pick<Envelope, 'status' | 'myAction'>): InboxFilter {
+  if (status === 'draft') return 'drafts';
+  if (status !== 'in_progress') return status;
+  return myAction ? 'to_act' : 'waiting';
+}
+
 export function inboxFilterFor(envelope: EnvelopeState, caller: Caller): InboxFilter {
-  if (envelope.status === 'draft') return 'drafts';
-  if (envelope.status !== 'in_progress') return envelope.status;
-  return actionFor(envelope, caller) ? 'to_act' : 'waiting';
+  return folderOf({ status: envelope.status, myAction: actionFor(envelope, caller) });
 }

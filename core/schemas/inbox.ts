@@ -50,6 +50,11 @@ export function sortedBy({ from, to }: Pick<EnvelopeQuery, 'from' | 'to'>): 'sen
   return from || to ? 'sentAt' : 'updatedAt';
 }
 
+/** Asks for those that follow this envelope. Cursors compare as text, the latest greatest. */
+export function cursorOf(time: string | null, id: string): string {
+  return `${time}_${id}`;
+}
+
 export const INBOX_PAGE_SIZE = 25;
 
 export const InboxPage = v.object({

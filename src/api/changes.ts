@@ -1,46 +1,28 @@
 import type { QueryKey } from '@tanstack/react-query';
-import pLimit from 'p-limit';
 import type { ChangeSignal, ChangeSubject, FeedPage } from '@core/schemas/event';
-import { commentsChanged, keepComments } from './comments';
-import {
-  forgetEnvelope,
-  heldEnvelope,
-  heldEnvelopes,
-  readEnvelope,
-  refreshEnvelope,
-  refreshInbox,
-} from './envelopes';
+import { commentsChanged } from './comments';
+import { forgetEnvelope, heldEnvelope, heldEnvelopes } from './envelopes';
 import { forgetEventsOf, refreshReadMarks, reloadFeed } from './feed';
+import {
+  refreshAfterBulkSend,
+  refreshInbox,
+  refreshSummaries,
+  settleDoubts,
+} from './inbox-updates';
+import { keepEnvelopes } from './kept-envelopes';
 import { queryClient, readAgain } from './query-client';
 import { queryKeys } from './query-keys';
 
-// Leaves most of a browser's six connections to what is on screen.
-const inBackground = pLimit(2);
-
-/** Keeps a copy that no screen has open true too, for its Inbox row and for reading offline. */
-function catchUp(id: string, signalledRevision = 0): void {
-  inBackground(async () => {
-    const query = queryClient.getQueryCache().find({ queryKey: queryKeys.envelope(id) });
-    const held = heldEnvelope(id);
-    if (!query || !held) return;
-    const isBehind = query.state.isInvalidated || held.revision < signalledRevision;
-    const latest = isBehind && query.state.fetchStatus === 'idle' ? await readEnvelope(id) : held;
-    if (query.meta?.opened) await keepComments(latest);
-    // A copy that could not be read stays invalidated, and the next delivery tries again.
-  }).catch(() => undefined);
-}
-
+/** Reads it again whole only if it is on screen. */
 async function envelopeChanged({ envelopeId: id, revision }: ChangeSignal): Promise<void> {
   if (!id) return;
-  void refreshInbox();
   if (revision === null) {
     forgetEventsOf(id);
     return forgetEnvelope(id);
   }
   const held = heldEnvelope(id);
   if (held) commentsChanged(held);
-  if (held?.revision !== revision) await refreshEnvelope(id);
-  catchUp(id, revision);
+  if (held?.revision !== revision) await readAgain(queryKeys.envelope(id));
 }
 
 async function readAllAgain(...keys: QueryKey[]): Promise<void> {
@@ -59,7 +41,7 @@ async function bulkSendsChanged(): Promise<void> {
       bulkSendId && participants.some(({ lastMail }) => lastMail?.status === 'waiting'),
   );
   const envelopes = awaitingMail.map(({ id }) => queryKeys.envelope(id));
-  await Promise.all([readAllAgain(queryKeys.bulkSends, ...envelopes), refreshInbox()]);
+  await Promise.all([readAllAgain(queryKeys.bulkSends, ...envelopes), refreshAfterBulkSend()]);
 }
 
 function teamsChanged(): Promise<void> {
@@ -79,15 +61,12 @@ const WHEN_CHANGED: Record<ChangeSubject, (signal: ChangeSignal) => Promise<void
   bulk_sends: bulkSendsChanged,
 };
 
-function isInvalidated(queryKey: QueryKey): boolean {
-  return queryClient.getQueryState(queryKey)?.isInvalidated ?? false;
-}
-
-function catchUpAll(): void {
-  for (const { id, documents } of heldEnvelopes().values()) {
-    const comments = documents.map(document => queryKeys.comments(document.id));
-    if ([queryKeys.envelope(id), ...comments].some(isInvalidated)) catchUp(id);
-  }
+function revisionsIn(changes: ChangeSignal[]): Map<string, number> {
+  return new Map(
+    changes.flatMap(({ envelopeId, revision }) =>
+      envelopeId && revision !== null ? [[envelopeId, revision]] : [],
+    ),
+  );
 }
 
 /** How far the saved reads have followed the server's changes. It is saved together with them. */
@@ -100,6 +79,8 @@ export async function applyChanges(page: FeedPage): Promise<void> {
   const before = changeCursor();
   // A server newer than this app may name subjects that it does not know.
   const reads = page.changes.map(signal => WHEN_CHANGED[signal.subject]?.(signal));
+  const revisions = revisionsIn(page.changes);
+  reads.push(refreshSummaries(revisions));
   // With no cursor, or after the server was restored from a backup, anything may have changed.
   if (before === undefined || Number(before) > Number(page.changeCursor)) {
     const { envelopes, allComments, account } = queryKeys;
@@ -109,5 +90,5 @@ export async function applyChanges(page: FeedPage): Promise<void> {
     queryClient.setQueryData(queryKeys.changeCursor, page.changeCursor);
   }
   await Promise.allSettled(reads);
-  if (inBackground.activeCount === 0) catchUpAll();
+  await Promise.all([settleDoubts(), keepEnvelopes(revisions)]);
 }

@@ -4,6 +4,7 @@ import { forgetEnvelope, heldEnvelope, readEnvelope, storeEnvelope } from './env
 import { queryClient } from './query-client';
 
 vi.mock('./document-files', () => ({ discardDocumentFiles: vi.fn() }));
+vi.mock('./inbox-updates', () => ({ refreshSummary: vi.fn() }));
 
 vi.stubEnv('EXPO_PUBLIC_SERVER_URL', 'https://firma.example.com');
 vi.useFakeTimers({ toFake: ['Date'] });

@@ -9,11 +9,13 @@ import { notFound } from '@core/errors';
 import type { Envelope } from '@core/schemas/envelope';
 import { api } from './client';
 import { discardDocumentFiles } from './document-files';
+import { refreshSummary } from './inbox-updates';
 import { queryClient, readAgain } from './query-client';
 import { queryKeys } from './query-keys';
+import { dropSummaries } from './summaries';
 import { hasCode } from './unreachable-error';
 
-// The app holds one copy of each envelope. The Inbox's lists hold only ids.
+// The app holds one whole copy of each envelope that it has opened or written to.
 
 const cache = queryClient.getQueryCache();
 
@@ -37,28 +39,22 @@ export function storeReadEnvelope(envelope: Envelope, askedAt: number): void {
   queryClient.setQueryData(queryKeys.envelope(envelope.id), envelope);
 }
 
-/** Many changes at once share two reads: the one under way, and one that begins after them all. */
-export async function refreshInbox(): Promise<void> {
-  const lists = { queryKey: queryKeys.inbox };
-  const sharingReads = { cancelRefetch: false };
-  await queryClient.refetchQueries({ ...lists, fetchStatus: 'fetching' }, sharingReads);
-  await queryClient.invalidateQueries(lists, sharingReads);
-}
-
 /** Shows the envelope that a write has returned on every screen, unless a later one is held. */
 export function storeEnvelope(envelope: Envelope): void {
   // A repeated write gets its first reply, however old.
   storeReadEnvelope(envelope, 0);
-  void refreshInbox();
+  refreshSummary(envelope.id, envelope.revision);
 }
 
 export function refreshEnvelope(id: string): Promise<void> {
-  void refreshInbox();
+  refreshSummary(id);
   return readAgain(queryKeys.envelope(id));
 }
 
 /** For one that was deleted, or that this account can no longer open. */
 export function forgetEnvelope(id: string): void {
+  dropSummaries([id]);
+  refreshSummary(id);
   for (const document of heldEnvelope(id)?.documents ?? []) {
     queryClient.removeQueries({ queryKey: queryKeys.comments(document.id) });
     discardDocumentFiles(document.id);

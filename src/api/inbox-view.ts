@@ -1,8 +1,8 @@
-import type { Caller } from '@core/rules/state';
-import { inboxFilterFor } from '@core/rules/turn';
 import type { Envelope, InboxFilter } from '@core/schemas/envelope';
-import { sortedBy, type EnvelopeQueryInput } from '@core/schemas/inbox';
-import { searchTextOf, searchWords } from '@core/search';
+import { cursorOf, sortedBy, type EnvelopeQueryInput } from '@core/schemas/inbox';
+import type { EnvelopeSummary } from '@core/schemas/summary';
+import { folderOf } from '@core/rules/turn';
+import { searchableText, searchTextOf } from '@core/search';
 import { queryKeys } from './query-keys';
 
 export type InboxTab = InboxFilter | 'all';
@@ -17,33 +17,41 @@ export function keyOf({ filter, teamId, ...narrowing }: InboxView): readonly unk
   return teamId ? [...key, teamId] : key;
 }
 
-export function isUnderFilter(envelope: Envelope, { filter }: InboxView, me: Caller): boolean {
-  return !filter || inboxFilterFor(envelope, me) === filter;
+export function viewOfSaved(queryKey: readonly unknown[]): InboxView {
+  const [, tab, , teamId] = queryKey as [string, InboxTab, '', string?];
+  return { filter: tab === 'all' ? undefined : tab, teamId };
 }
 
-function isMine({ assignee, participants }: Envelope, me: Caller): boolean {
-  return assignee?.id === me.id || participants.some(({ email }) => email === me.email);
+/** Whether the server would list it, but for a search: a summary lacks most of that text. */
+export function belongsIn(view: InboxView, summary: EnvelopeSummary): boolean {
+  const { filter, teamId, from, to, senderId, bulkSendId } = view;
+  const { sentAt } = summary;
+  return (
+    (teamId ? summary.teamId === teamId : summary.isMine) &&
+    (!filter || folderOf(summary) === filter) &&
+    (!from || (sentAt !== null && sentAt >= from)) &&
+    (!to || (sentAt !== null && sentAt <= to)) &&
+    (!senderId || summary.ownerId === senderId) &&
+    (!bulkSendId || summary.bulkSendId === bulkSendId)
+  );
 }
 
-/** Those that the server would list, for when it cannot be asked. */
-export function selectedBy(view: InboxView, envelopes: Envelope[], me: Caller): Envelope[] {
-  const { teamId, from, to, senderId, bulkSendId } = view;
-  const words = searchWords(view.q ?? '');
-  return envelopes
-    .filter(envelope => (teamId ? envelope.teamId === teamId : isMine(envelope, me)))
-    .filter(envelope => isUnderFilter(envelope, view, me))
-    .filter(({ sentAt }) => !from || (sentAt !== null && sentAt >= from))
-    .filter(({ sentAt }) => !to || (sentAt !== null && sentAt <= to))
-    .filter(({ ownerId }) => !senderId || ownerId === senderId)
-    .filter(envelope => !bulkSendId || envelope.bulkSendId === bulkSendId)
-    .filter(envelope => {
-      const text = words.length > 0 ? searchTextOf(envelope) : '';
-      return words.every(word => text.includes(word));
-    });
+/** What can be searched without the server. */
+export function savedTextOf(summary: EnvelopeSummary, whole: Envelope | undefined): string {
+  if (whole) return searchTextOf(whole);
+  const { title, ownerName, ownerEmail, teamName, otherSide, awaited, keywords } = summary;
+  const people = [ownerName, ownerEmail, teamName, ...otherSide.names, ...awaited.names];
+  return searchableText([title, ...people, ...keywords]);
 }
 
-/** The server's order. */
-export function latestFirst(view: InboxView): (a: Envelope, b: Envelope) => number {
-  const time = sortedBy(view);
-  return (a, b) => (`${a[time]}${a.id}` < `${b[time]}${b.id}` ? 1 : -1);
+/** Its place in the server's order, as the cursor of those that follow it. */
+export function placeIn(view: InboxView, summary: EnvelopeSummary): string {
+  return cursorOf(summary[sortedBy(view)], summary.id);
+}
+
+export function latestFirst(view: InboxView, summaries: EnvelopeSummary[]): EnvelopeSummary[] {
+  return summaries
+    .map(summary => ({ summary, place: placeIn(view, summary) }))
+    .sort((a, b) => (a.place < b.place ? 1 : -1))
+    .map(({ summary }) => summary);
 }

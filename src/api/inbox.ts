@@ -1,83 +1,110 @@
 import {
   useInfiniteQuery,
   useQuery,
-  type InfiniteData,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { User } from '@core/schemas/account';
+import type { Caller } from '@core/rules/state';
+import { summarize } from '@core/rules/summary';
 import type { Envelope } from '@core/schemas/envelope';
 import type { Sender } from '@core/schemas/inbox';
+import type { EnvelopeSummary } from '@core/schemas/summary';
+import { hasEveryWord, searchWords } from '@core/search';
 import { api } from './client';
-import { storeReadEnvelope, useHeldEnvelopes } from './envelopes';
-import { firstPages, idsIn, type InboxList, type ListedPage } from './inbox-list';
-import { isUnderFilter, keyOf, latestFirst, selectedBy, type InboxView } from './inbox-view';
+import { useHeldEnvelopes } from './envelopes';
+import { listedIn, type HeldSummaries, type InboxList, type ListedPage } from './inbox-list';
+import { isOutdated, isScrolledFar, readSummaries } from './inbox-updates';
+import { belongsIn, keyOf, latestFirst, savedTextOf, type InboxView } from './inbox-view';
 import { queryClient } from './query-client';
 import { queryKeys } from './query-keys';
 import { useServerReachable } from './server-reachability';
+import { useHeldSummaries } from './summaries';
 
 export interface Inbox {
   /** Missing until there is something to show. */
-  envelopes: Envelope[] | undefined;
+  envelopes: EnvelopeSummary[] | undefined;
   toActCount: number | undefined;
   /** The server cannot be asked, so it may hold more than these. */
   savedOnly: boolean;
-  pages: UseInfiniteQueryResult<InfiniteData<ListedPage>>;
+  pages: UseInfiniteQueryResult<InboxList>;
 }
 
-const MAX_LIVE_PAGES = 4;
+const PAGES_KEPT_AT_TOP = 2;
 
-/** A refresh reads every loaded page again, so a list scrolled this far refreshes only its top. */
-function isScrolledFar(list: InboxList | undefined): list is InboxList {
-  return (list?.pages.length ?? 0) > MAX_LIVE_PAGES;
+type ListOptions = UseInfiniteQueryOptions<
+  ListedPage,
+  Error,
+  InboxList,
+  readonly unknown[],
+  string | undefined
+>;
+
+export function listQuery(view: InboxView): ListOptions {
+  const { q } = view;
+  return {
+    queryKey: keyOf(view),
+    async queryFn({ pageParam: cursor }) {
+      const { items, nextCursor, askedAt } = await readSummaries(view, cursor);
+      return { askedAt, nextCursor, ...(q && { search: { q, ids: items.map(({ id }) => id) } }) };
+    },
+    initialPageParam: undefined,
+    getNextPageParam: page => page.nextCursor,
+    enabled: query => !isScrolledFar(query.state.data),
+    staleTime: query => (isOutdated(query.state.data) ? 0 : Infinity),
+    gcTime: q ? 0 : Infinity,
+    meta: { q, searchedIn: JSON.stringify({ ...view, q: undefined }) },
+  };
 }
 
-async function readPage(view: InboxView, cursor?: string): Promise<ListedPage> {
-  const askedAt = Date.now();
-  const { items, ...page } = await api('listEnvelopes', { query: { ...view, cursor } });
-  for (const envelope of items) storeReadEnvelope(envelope, askedAt);
-  return { ...page, ids: items.map(({ id }) => id) };
+/** A whole envelope, such as a write returns, stands in for a summary that has yet to follow it. */
+function withWholeCopies(
+  held: HeldSummaries,
+  whole: ReadonlyMap<string, Envelope>,
+  me: Caller,
+  reachable: boolean,
+): HeldSummaries {
+  const byId = { ...held.byId };
+  for (const id of reachable ? Object.keys(held.doubts) : whole.keys()) {
+    const [summary, envelope] = [byId[id], whole.get(id)];
+    if (!envelope || (summary && summary.revision >= envelope.revision)) continue;
+    byId[id] = { ...summarize(envelope, me), teamId: envelope.teamId ?? summary?.teamId ?? null };
+  }
+  return { ...held, byId };
 }
 
 /** `view` must keep its identity for as long as it holds the same. */
-export function useInbox(account: User, view: InboxView): Inbox {
-  const held = useHeldEnvelopes();
+export function useInbox(account: Caller, view: InboxView): Inbox {
+  const summaries = useHeldSummaries();
+  const whole = useHeldEnvelopes();
   const reachable = useServerReachable();
-  const searchedIn = JSON.stringify({ ...view, q: undefined });
+  const options = listQuery(view);
   const pages = useInfiniteQuery({
-    queryKey: keyOf(view),
-    queryFn: ({ pageParam: cursor }) => readPage(view, cursor),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    enabled: query => !isScrolledFar(query.state.data),
-    meta: { searchedIn },
+    ...options,
     // The rows stay while a search is typed, but never stand in for another filter's.
     placeholderData: (previous, previousQuery) =>
-      reachable && previousQuery?.meta?.searchedIn === searchedIn ? previous : undefined,
+      reachable && previousQuery?.meta?.searchedIn === options.meta?.searchedIn
+        ? previous
+        : undefined,
   });
   const list = pages.data;
-  const top = useQuery({
-    queryKey: [...keyOf(view), 'top'],
-    queryFn: () => readPage(view),
-    enabled: isScrolledFar(list),
-  });
 
   const envelopes = useMemo(() => {
-    if (!list && (reachable || held.size === 0)) return undefined;
-    const order = latestFirst(view);
-    const listed = idsIn(list).flatMap(id => held.get(id) ?? []);
-    const oldest = listed.sort(order).at(-1);
-    // Where the list itself is not read again, what belongs in it is worked out here.
-    const unlisted = [...held.values()].filter(
-      envelope => !reachable || (isScrolledFar(list) && (!oldest || order(envelope, oldest) < 0)),
+    const held = withWholeCopies(summaries, whole, account, reachable);
+    const listed = list && listedIn(view, list, held);
+    const saved = reachable ? [] : Object.values(held.byId);
+    if (saved.length === 0) return listed;
+    const words = searchWords(view.q ?? '');
+    const selected = saved.filter(
+      one =>
+        belongsIn(view, one) &&
+        (words.length === 0 || hasEveryWord(savedTextOf(one, whole.get(one.id)), words)),
     );
-    const stillListed = listed.filter(envelope => isUnderFilter(envelope, view, account));
-    return [...new Set([...stillListed, ...selectedBy(view, unlisted, account)])].sort(order);
-  }, [list, held, reachable, view, account]);
+    return latestFirst(view, [...new Set([...(listed ?? []), ...selected])]);
+  }, [list, summaries, whole, reachable, view, account]);
 
-  const latestPage = top.dataUpdatedAt > pages.dataUpdatedAt ? top.data : list?.pages.at(-1);
-  return { envelopes, toActCount: latestPage?.toActCount, savedOnly: !reachable, pages };
+  return { envelopes, toActCount: summaries.toActCount, savedOnly: !reachable, pages };
 }
 
 /** For a person back at the top of a long list: drops its far pages and brings it up to date. */
@@ -85,8 +112,11 @@ export function trimAndRefreshInbox(view: InboxView): void {
   const queryKey = keyOf(view);
   const list = queryClient.getQueryData<InboxList>(queryKey);
   if (!isScrolledFar(list)) return;
-  queryClient.setQueryData(queryKey, firstPages(list), { updatedAt: 0 });
-  void queryClient.invalidateQueries({ queryKey });
+  queryClient.setQueryData(queryKey, {
+    pages: list.pages.slice(0, PAGES_KEPT_AT_TOP),
+    pageParams: list.pageParams.slice(0, PAGES_KEPT_AT_TOP),
+  });
+  if (isOutdated(list)) void queryClient.invalidateQueries({ queryKey, exact: true });
 }
 
 export function useSenders(teamId: string | undefined): UseQueryResult<Sender[]> {

@@ -39,7 +39,7 @@ export function restoreReads(owner: User): Promise<void> {
 /** Saves reads as they change, until the returned function is called. */
 export function keepReadsSaved(): () => void {
   let isDue = false;
-  // The library's own subscription copies the whole cache for each envelope of a page.
+  // The library's own subscription copies the whole cache for each of many changes at once.
   return queryClient.getQueryCache().subscribe(({ type }) => {
     if (isDue || type.startsWith('observer')) return;
     isDue = true;

@@ -1,6 +1,14 @@
 import type { Query } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
-import { firstPages, idsIn, type InboxList } from './inbox-list';
+import type { EnvelopeSummary } from '@core/schemas/summary';
+import {
+  listedIn,
+  NO_SUMMARIES,
+  savedList,
+  type HeldSummaries,
+  type InboxList,
+} from './inbox-list';
+import { placeIn, viewOfSaved } from './inbox-view';
 
 export type SavedQuery = PersistedClient['clientState']['queries'][number];
 
@@ -9,72 +17,91 @@ export interface SavedReads extends PersistedClient {
   format?: number;
 }
 
-export const SAVED_READS_FORMAT = 2;
+export const SAVED_READS_FORMAT = 3;
 
+const SAVED_FIRST = ['change-cursor', 'teams'];
+const SAVED_LATEST_FIRST = ['envelope', 'comments', 'feed', 'capabilities'];
 export const KEPT_OFFLINE: unknown[] = [
-  'capabilities',
-  'change-cursor',
+  'summaries',
   'inbox',
-  'envelope',
-  'comments',
-  'feed',
-  'teams',
+  ...SAVED_FIRST,
+  ...SAVED_LATEST_FIRST,
 ];
 
 // Android cannot read back a stored value of more than 2 MB.
 export const MAX_SAVED_BYTES = 1_900_000;
+const MAX_SUMMARY_BYTES = MAX_SAVED_BYTES / 2;
+const SAVED_ROWS_A_LIST = 50;
 
 export function isKeptOffline({ queryKey, state }: Pick<Query, 'queryKey' | 'state'>): boolean {
   const [kind, id, narrowing] = queryKey;
   // Of teams, only the list that the Inbox's switch needs.
   if (kind === 'teams' && id) return false;
-  const isWhole = !narrowing && queryKey.at(-1) !== 'top';
-  return state.data !== undefined && KEPT_OFFLINE.includes(kind) && isWhole;
+  return state.data !== undefined && KEPT_OFFLINE.includes(kind) && !narrowing;
 }
 
-function isInboxList({ queryKey }: SavedQuery): boolean {
-  return queryKey[0] === 'inbox';
-}
+const bytesOf = (value: unknown): number => new TextEncoder().encode(JSON.stringify(value)).length;
 
 /** A read whose last refresh failed is saved as it last succeeded. */
-function lastGoodRead(query: SavedQuery): SavedQuery {
-  const { state } = query;
-  const data = isInboxList(query) ? firstPages(state.data as InboxList) : state.data;
+function lastGoodRead(query: SavedQuery, data = query.state.data): SavedQuery {
   return {
     ...query,
-    state: { ...state, data, status: 'success', error: null, fetchFailureReason: null },
+    state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
   };
 }
 
-/**
- * First the top of the Inbox, then what was opened, latest first, then the rows under other
- * filters. Rows that were only scrolled past are left out.
- */
+const latestFirst = (a: SavedQuery, b: SavedQuery): number =>
+  b.state.dataUpdatedAt - a.state.dataUpdatedAt;
+
+/** The top of each list that fits, the whole Inbox first. A list is never saved without its rows. */
+function topsOf(lists: SavedQuery[], held: HeldSummaries): [SavedQuery[], HeldSummaries] {
+  const byId: Record<string, EnvelopeSummary> = {};
+  let room = MAX_SUMMARY_BYTES;
+  const isUnfiltered = ({ queryKey }: SavedQuery): number => Number(queryKey[1] === 'all');
+  const tops = lists
+    .sort((a, b) => isUnfiltered(b) - isUnfiltered(a) || latestFirst(a, b))
+    .flatMap(query => {
+      const [view, list] = [viewOfSaved(query.queryKey), query.state.data as InboxList];
+      const listed = listedIn(view, list, held);
+      const top = listed.slice(0, SAVED_ROWS_A_LIST);
+      const bytes = bytesOf(top.filter(({ id }) => !byId[id]));
+      if (bytes > room) return [];
+      room -= bytes;
+      for (const summary of top) byId[summary.id] = summary;
+      const last = listed.length > top.length && top.at(-1);
+      const end = last ? placeIn(view, last) : (list.pages.at(-1)?.nextCursor ?? null);
+      return lastGoodRead(query, savedList(end));
+    });
+  // The cursor that is saved has passed the signals that raised these.
+  const doubts = Object.keys(held.doubts).flatMap(id =>
+    byId[id] ? [[id, { since: 0 }] as const] : [],
+  );
+  return [tops, { byId, doubts: Object.fromEntries(doubts), toActCount: held.toActCount }];
+}
+
+/** First the Inbox, then what was opened, latest first, then any other whole copy of a saved row. */
 function worthSaving(queries: SavedQuery[]): SavedQuery[] {
-  const idsOf = (lists: SavedQuery[]): Set<unknown> =>
-    new Set(lists.flatMap(list => idsIn(list.state.data as InboxList)));
-  const lists = queries.filter(isInboxList);
-  const inWholeInbox = idsOf(lists.filter(list => list.queryKey[1] === 'all'));
-  const inAnyList = idsOf(lists);
-
-  function rankOf({ queryKey: [kind, id], meta }: SavedQuery): number {
-    if (kind === 'inbox' || kind === 'change-cursor' || kind === 'teams') return 4;
-    if (inWholeInbox.has(id)) return 3;
-    if (kind !== 'envelope' || meta?.opened) return 2;
-    return inAnyList.has(id) ? 1 : 0;
-  }
-
-  return queries
-    .filter(query => rankOf(query) > 0)
-    .sort((a, b) => rankOf(b) - rankOf(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const ofKind = (...kinds: unknown[]): SavedQuery[] =>
+    queries.filter(({ queryKey }) => kinds.includes(queryKey[0])).sort(latestFirst);
+  const [summaries] = ofKind('summaries');
+  const held = (summaries?.state.data ?? NO_SUMMARIES) as HeldSummaries;
+  const [lists, rows] = topsOf(ofKind('inbox'), held);
+  const isUnopened = ({ queryKey, meta }: SavedQuery): boolean =>
+    queryKey[0] === 'envelope' && !meta?.opened;
+  const others = [
+    ...ofKind(...SAVED_FIRST),
+    ...ofKind(...SAVED_LATEST_FIRST).filter(query => !isUnopened(query)),
+    ...queries.filter(query => isUnopened(query) && rows.byId[query.queryKey[1] as string]),
+  ];
+  const inbox = summaries ? [lastGoodRead(summaries, rows), ...lists] : [];
+  return [...inbox, ...others.map(query => lastGoodRead(query))];
 }
 
 /** Keeps as many reads as fit. */
 export function serializeReads(client: PersistedClient): string {
-  const encoder = new TextEncoder();
   let room = MAX_SAVED_BYTES;
-  const queries = worthSaving(client.clientState.queries.map(lastGoodRead)).filter(query => {
-    const bytes = encoder.encode(JSON.stringify(query)).length;
+  const queries = worthSaving(client.clientState.queries).filter(query => {
+    const bytes = bytesOf(query);
     if (bytes > room) return false;
     room -= bytes;
     return true;

@@ -7,6 +7,8 @@ export const queryKeys = {
   /** Every list of the Inbox. */
   inbox: ['inbox'] as const,
   inboxList: (filter: InboxFilter | 'all', search: string) => ['inbox', filter, search] as const,
+  summaries: ['summaries'] as const,
+  summaryCheck: ['summary-check'] as const,
   senders: (teamId?: string) => ['senders', teamId] as const,
   contacts: (teamId: string | null, search: string) => ['contacts', teamId, search] as const,
   envelopes: ['envelope'] as const,

@@ -9,6 +9,10 @@ export const ENVELOPE_TEXTS = {
     en: `${done} of ${required} signed`,
     es: `${done} de ${plural(required, 'firma', 'firmas')}`,
   }),
+  onlyListed: {
+    en: 'Its documents and participants are not saved on this device. They will load as soon as you are connected.',
+    es: 'Sus documentos y participantes no están guardados en este dispositivo. Se cargarán en cuanto tengas conexión.',
+  },
   message: { en: 'Message', es: 'Mensaje' },
   documents: { en: 'Documents', es: 'Documentos' },
   pages: (count: number) => ({

@@ -60,8 +60,8 @@ export const EMPTY_INBOX_HELP = {
     es: 'Prueba con otro título, archivo, persona o RFC, o con otro filtro.',
   },
   not_saved: {
-    en: 'Your other envelopes will be searched as soon as you are connected.',
-    es: 'Se buscará en tus demás sobres en cuanto tengas conexión.',
+    en: 'Only what is saved was searched. The rest will be as soon as you are connected.',
+    es: 'Solo se buscó en lo guardado. Se buscará en lo demás en cuanto tengas conexión.',
   },
 } satisfies Texts;
 

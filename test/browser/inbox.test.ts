@@ -1,5 +1,6 @@
-import type { Page } from 'playwright-core';
+import type { Page, Route } from 'playwright-core';
 import { expect, it } from 'vitest';
+import { bytesOf, watchTraffic } from '../support/api-traffic';
 import { button, text } from '../support/browser';
 import { startBrowserSuite } from '../support/browser-suite';
 import { createDraft, reviewer, sendEnvelope, sign, signatory } from '../support/envelopes';
@@ -110,6 +111,68 @@ it('offline, finds a saved row, which opens as the Inbox shows it and with its c
   await button(page, /^Contrato.pdf/).click();
   await button(page, 'Comments: 1').click();
   await text(page, 'Old rent').waitFor();
+});
+
+it('offline, finds a row that was never opened, and says that the rest of it is not saved', async () => {
+  const page = await open({ as: xochilt });
+  await text(page, 'Poder').waitFor();
+  await page.context().setOffline(true);
+  await button(page, 'Search').click();
+  await page.getByRole('searchbox').fill('acta canf770131');
+  await expectTitles(page, ['Acta']);
+  await button(page, /^Acta/).click();
+  await text(page, 'In progress · 0 of 1 signed').waitFor();
+  await text(page, 'Its documents and participants are not saved on this device').waitFor();
+  await page.context().setOffline(false);
+  await button(page, /^Contrato.pdf/).waitFor();
+});
+
+it('opens a row before the server has answered, and offers a retry if it fails', async () => {
+  const page = await open({ as: xochilt });
+  const envelope = `**/envelopes/${signable[0].id}`;
+  const held = new Promise<Route>(hold => page.route(envelope, hold, { times: 1 }));
+  await button(page, /^Pagaré/).click();
+  await page.getByRole('heading', { name: 'Pagaré' }).waitFor();
+  await text(page, 'Your turn · 0 of 1 signed').waitFor();
+  await page.route(envelope, route => route.abort());
+  await (await held).abort();
+  await text(page, 'Could not reach the server').waitFor();
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await button(page, /^Contrato.pdf/).waitFor();
+});
+
+it('fetches one row after an event, and nothing to go back to a filter', async () => {
+  const signer = await signIn(sandbox);
+  const { id } = await sendEnvelope(fernando, { title: 'Acta', participants: [signatory(signer)] });
+  const page = await open({ as: signer });
+  const fetched = watchTraffic(page);
+  await expectTitles(page, ['Acta']);
+  await filter(page, 'Voided');
+  await fetched();
+
+  await fernando.api('voidEnvelope', { id, body: { reason: 'Wrong year' } });
+  await expectTitles(page, ['Acta']);
+  await text(page, /^To act$/).waitFor();
+  await filter(page, 'All');
+  await button(page, /^Acta .+ Voided/).waitFor();
+  const replies = await fetched();
+  expect(replies.map(({ path }) => path)).toEqual(['/events', '/envelopes/summaries/by-id']);
+  expect(bytesOf(replies)).toBeLessThan(2000);
+});
+
+it('says that its rows may be behind while a change cannot be read', async () => {
+  const creator = await signIn(sandbox);
+  const page = await open({ as: creator });
+  await text(page, 'No envelopes yet').waitFor();
+  await watchTraffic(page)();
+  await page.route(/by-id/, route => route.abort());
+  await createDraft(creator, { title: 'Poder', documents: [] });
+  await text(page, 'Could not reach the server').waitFor();
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expectTitles(page, ['Poder']);
+  await text(page, 'Could not reach the server').waitFor({ state: 'hidden' });
 });
 
 it('has a banner while only the server is down, and catches up when it is back', async () => {

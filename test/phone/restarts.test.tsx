@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { exhaustPasswordAttempts, saveCredential } from '../acceptance/driver';
 import { waitFor } from '../support/wait-for';
 import type { Device } from './device';
@@ -52,10 +52,13 @@ it('opens a PDF offline that version 1.0.0 kept', async () => {
   const { signer, envelope } = await envelopeToSign();
   const [{ id }] = envelope.documents;
   const earlier = await launchApp({ as: signer });
-  await waitFor('the Inbox to be saved', () => storedOn(earlier.device).includes(envelope.title));
+  await earlier.press(/Arrendamiento 2027/);
+  await waitFor('the PDF to be kept', () => filesOn(earlier.device).length > 0);
+  await waitFor('the envelope to be saved', () => storedOn(earlier.device).includes('["envelope"'));
   await earlier.setAirplaneMode(true);
+  rmSync(`${earlier.device.disk}/document`, { recursive: true });
   const folder = `${earlier.device.disk}/document/documents-v1`;
-  mkdirSync(folder);
+  mkdirSync(folder, { recursive: true });
   writeFileSync(`${folder}/${id}.original.pdf`, await download(signer, id, 'original'));
 
   await earlier.restart(`/envelope/${envelope.id}/document/${id}`).seeInDocument('Contrato');

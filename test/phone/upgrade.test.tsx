@@ -1,15 +1,16 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { backend, launchApp } from './launch';
 import saved from './storage-1.0.0.json';
+import savedByVersion2 from './storage-2.0.0.json';
 
-/** An offline phone that holds what version 1.0.0 of the app left in its storage. */
-async function upgradedPhone() {
+/** An offline phone that holds what an earlier version of the app left in its storage. */
+async function upgradedPhone(stored: object = saved) {
   const earlier = await launchApp();
   await earlier.see('Send me a code');
   await earlier.setAirplaneMode(true);
   const { keychain, storage } = earlier.device;
   keychain.set('lacre.v1.token', 'never-sent');
-  for (const [key, value] of Object.entries(saved)) storage.set(key, JSON.stringify(value));
+  for (const [key, value] of Object.entries(stored)) storage.set(key, JSON.stringify(value));
   return earlier;
 }
 
@@ -40,4 +41,13 @@ it('opens the saved notifications, comments and unsent comment', async () => {
   const reader = app.restart(`/envelope/${lease.id}/document/${id}?page=1`);
   await reader.see('Check clause 4');
   expect(reader.screen.getByDisplayValue('A private draft')).toBeTruthy();
+});
+
+it('opens the Inbox that version 2.0.0 saved, and an envelope that it had only listed', async () => {
+  const app = (await upgradedPhone(savedByVersion2)).restart();
+  await app.see('Poder');
+  await app.press(/^Acta/);
+  await app.see(/Contrato\.pdf/);
+  await app.press('Envelope options');
+  await app.see('Correct a participant');
 });

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { isCreator } from '@core/rules/state';
+import { signingProgress } from '@core/rules/summary';
 import type { Envelope } from '@core/schemas/envelope';
+import type { EnvelopeSummary } from '@core/schemas/summary';
 import { EnvelopeStatusPill } from '@/components/EnvelopeStatusPill';
 import { Hero } from '@/components/Hero';
 import { TestEvidencePill } from '@/components/TestEvidencePill';
@@ -8,7 +10,6 @@ import { useAccount } from '@/contexts/account';
 import { useFormat, useTexts } from '@/contexts/language';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { SENDER_TEXTS } from '@/lang/sender';
-import { signingProgress } from './signing-progress';
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -19,14 +20,16 @@ const DISCS = {
   voided: { icon: 'ban', tone: 'bad' },
 } as const;
 
-export function EnvelopeHero({ envelope }: { envelope: Envelope }): ReactNode {
+export function EnvelopeHero({ envelope }: { envelope: Envelope | EnvelopeSummary }): ReactNode {
   const t = useTexts(ENVELOPE_TEXTS);
   const { sender, you } = useTexts(SENDER_TEXTS);
   const date = useFormat()
-    .date(envelope.sentAt ?? envelope.createdAt)
+    .date(envelope.sentAt ?? envelope.updatedAt)
     .replaceAll(' ', NO_BREAK_SPACE);
   const mine = isCreator(envelope, useAccount());
-  const { done, required } = signingProgress(envelope);
+  const isWhole = 'signatures' in envelope;
+  const { done, required } = isWhole ? signingProgress(envelope) : envelope.signed;
+  const isTest = isWhole && envelope.signatures.some(signature => signature.testEvidence);
   return (
     <Hero
       {...DISCS[envelope.status]}
@@ -35,7 +38,7 @@ export function EnvelopeHero({ envelope }: { envelope: Envelope }): ReactNode {
       subtitle={t.sentBy(mine ? you(envelope) : sender(envelope), date)}
     >
       <EnvelopeStatusPill envelope={envelope} raised detail={t.signedCount(done, required)} />
-      {envelope.signatures.some(signature => signature.testEvidence) && <TestEvidencePill />}
+      {isTest && <TestEvidencePill />}
     </Hero>
   );
 }

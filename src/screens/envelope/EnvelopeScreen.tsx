@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
 import { refreshEnvelope } from '@/api/envelopes';
+import { useHeldSummaries } from '@/api/summaries';
 import { Card } from '@/components/Card';
 import { QueryScreen } from '@/components/QueryScreen';
 import { RoundButton } from '@/components/RoundButton';
@@ -26,11 +27,15 @@ import { ChaseFooter } from './ChaseFooter';
 import { DocumentList } from './DocumentList';
 import { EnvelopeNotices } from './EnvelopeNotices';
 import { EnvelopeSheets, type EnvelopeSheet } from './EnvelopeSheets';
+import { ListedEnvelope } from './ListedEnvelope';
 import { ParticipantProgress } from './ParticipantProgress';
 
 export function EnvelopeScreen({ id }: { id: string }): ReactNode {
+  const query = useOpenEnvelope(id);
+  const summary = useHeldSummaries().byId[id];
+  if (!query.data && summary?.sentAt) return <ListedEnvelope summary={summary} query={query} />;
   return (
-    <QueryScreen query={useOpenEnvelope(id)}>
+    <QueryScreen query={query}>
       {envelope =>
         envelope.status === 'draft' ? (
           <Redirect href={routes.draft(id)} />

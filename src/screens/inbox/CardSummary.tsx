@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Envelope } from '@core/schemas/envelope';
+import type { EnvelopeSummary } from '@core/schemas/summary';
 import { EnvelopeStatusPill } from '@/components/EnvelopeStatusPill';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/contexts/language';
-import { signingProgress } from '@/features/envelope/signing-progress';
 import { joinWithDots } from '@/lang/texts';
 import { space } from '@/theme';
 import { ProgressMarks } from './ProgressMarks';
@@ -12,7 +11,7 @@ import { StandingLine } from './StandingLine';
 import { useMyPart } from './use-my-part';
 
 /** What a row says in a single column. */
-export function CardSummary({ envelope }: { envelope: Envelope }): ReactNode {
+export function CardSummary({ envelope }: { envelope: EnvelopeSummary }): ReactNode {
   const format = useFormat();
   const myPart = useMyPart(envelope, true);
   return (
@@ -26,7 +25,7 @@ export function CardSummary({ envelope }: { envelope: Envelope }): ReactNode {
       <StandingLine envelope={envelope} />
       <View style={styles.state}>
         <EnvelopeStatusPill envelope={envelope} />
-        {envelope.status !== 'draft' && <ProgressMarks {...signingProgress(envelope)} />}
+        {envelope.status !== 'draft' && <ProgressMarks {...envelope.signed} />}
       </View>
     </View>
   );

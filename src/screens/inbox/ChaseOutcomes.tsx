@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import type { Envelope } from '@core/schemas/envelope';
+import type { EnvelopeSummary } from '@core/schemas/summary';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
-import { useAccount } from '@/contexts/account';
 import { useErrorText, useTexts } from '@/contexts/language';
 import { CHASE_TEXTS } from '@/lang/inbox-selection';
 import { joinWithDots } from '@/lang/texts';
-import { otherSideOf } from './standing';
 import type { ChaseAction, ChaseItem } from './use-chase';
 
 const MAX_NAMED = 20;
@@ -25,15 +23,9 @@ interface Props {
 export function ChaseOutcomes({ action, items }: Props): ReactNode {
   const t = useTexts(CHASE_TEXTS);
   const errorText = useErrorText();
-  const account = useAccount();
   // Envelopes from one template share a title.
-  const nameOf = (envelope: Envelope): string =>
-    joinWithDots(
-      envelope.title,
-      ...otherSideOf(envelope, account)
-        .slice(0, 2)
-        .map(({ name }) => name),
-    );
+  const nameOf = (envelope: EnvelopeSummary): string =>
+    joinWithDots(envelope.title, ...envelope.otherSide.names);
   const those = (outcome: ChaseItem['outcome']): ChaseItem[] =>
     items.filter(item => item.outcome === outcome);
   const [done, notTried] = [those('done').length, those('notTried').length];

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ReasonRequest, type Envelope } from '@core/schemas/envelope';
+import { ReasonRequest } from '@core/schemas/envelope';
+import type { EnvelopeSummary } from '@core/schemas/summary';
 import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
@@ -19,7 +20,7 @@ import { useChase, type ChaseAction } from './use-chase';
 interface Props {
   sheet: SheetControl;
   action: ChaseAction;
-  envelopes: Envelope[];
+  envelopes: EnvelopeSummary[];
   /** Kept by the screen, so that closing the sheet to change the choice does not lose it. */
   typedReason: string;
   onTypeReason: (reason: string) => void;

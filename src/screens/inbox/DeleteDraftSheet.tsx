@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { Envelope } from '@core/schemas/envelope';
+import type { EnvelopeSummary } from '@core/schemas/summary';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useTexts } from '@/contexts/language';
 import { useDeleteDraft } from '@/features/envelope/use-delete-draft';
@@ -10,7 +10,7 @@ export function DeleteDraftSheet({
   draft,
   onClosed,
 }: {
-  draft: Envelope;
+  draft: EnvelopeSummary;
   onClosed: () => void;
 }): ReactNode {
   const t = useTexts(INBOX_TEXTS);

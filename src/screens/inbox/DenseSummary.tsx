@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Envelope } from '@core/schemas/envelope';
+import type { EnvelopeSummary } from '@core/schemas/summary';
 import { EnvelopeStatusPill } from '@/components/EnvelopeStatusPill';
 import { Text } from '@/components/Text';
 import { useTexts } from '@/contexts/language';
 import { usePaneWidth } from '@/contexts/layout';
-import { signingProgress } from '@/features/envelope/signing-progress';
 import { ROW_TEXTS } from '@/lang/inbox-row';
 import { space, TOUCH_TARGET } from '@/theme';
 import { StandingLine } from './StandingLine';
@@ -14,10 +13,10 @@ import { useMyPart } from './use-my-part';
 const TWO_LINE_PANE_WIDTH = 400;
 
 /** What a row says beside the open envelope: two lines, unless the pane is too narrow. */
-export function DenseSummary({ envelope }: { envelope: Envelope }): ReactNode {
+export function DenseSummary({ envelope }: { envelope: EnvelopeSummary }): ReactNode {
   const t = useTexts(ROW_TEXTS);
   const myPart = useMyPart(envelope, false);
-  const { done, required } = signingProgress(envelope);
+  const { done, required } = envelope.signed;
   const isNarrow = usePaneWidth() < TWO_LINE_PANE_WIDTH;
   const isDraft = envelope.status === 'draft';
   const besideButton = isDraft && styles.beforeDeleteButton;

@@ -1,6 +1,6 @@
 import { memo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Envelope } from '@core/schemas/envelope';
+import type { EnvelopeSummary } from '@core/schemas/summary';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useTexts } from '@/contexts/language';
@@ -11,7 +11,7 @@ import { radius, space, TOUCH_TARGET } from '@/theme';
 import { EnvelopeRow, type EnvelopeRowProps } from './EnvelopeRow';
 
 interface Props extends EnvelopeRowProps {
-  onDelete: (draft: Envelope) => void;
+  onDelete: (draft: EnvelopeSummary) => void;
 }
 
 /** Only a draft can be deleted: by a swipe, or by its button. */

@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { Envelope } from '@core/schemas/envelope';
+import type { EnvelopeSummary } from '@core/schemas/summary';
 import type { Inbox } from '@/api/inbox';
+import { settleDoubts, useSettlingError } from '@/api/inbox-updates';
 import { ListEnd } from '@/components/ListEnd';
 import { useColumnAboveTabBar } from '@/components/TabScreen';
 import { TextButton } from '@/components/TextButton';
@@ -19,7 +20,7 @@ import type { Selection } from './use-selection';
 
 interface Props {
   inbox: Inbox;
-  envelopes: Envelope[];
+  envelopes: EnvelopeSummary[];
   selection: Selection;
   offersSigning: boolean;
   empty: ReactElement;
@@ -42,7 +43,9 @@ export function EnvelopeList({
   const dense = useLayout() !== 'column';
   const column = useColumnAboveTabBar();
   const refreshControl = useRefreshControl(query.refetch);
-  const [draftToDelete, setDraftToDelete] = useState<Envelope | null>(null);
+  const settlingError = useSettlingError();
+  const refreshError = query.isRefetchError ? query.error : settlingError;
+  const [draftToDelete, setDraftToDelete] = useState<EnvelopeSummary | null>(null);
   const canSignSeveral =
     offersSigning &&
     !selection.purpose &&
@@ -55,7 +58,7 @@ export function EnvelopeList({
     await query.fetchNextPage({ cancelRefetch: false });
   }
 
-  function renderRow({ item, index }: { item: Envelope; index: number }): ReactElement {
+  function renderRow({ item, index }: { item: EnvelopeSummary; index: number }): ReactElement {
     const row = {
       envelope: item,
       dense,
@@ -88,8 +91,11 @@ export function EnvelopeList({
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
-            {query.isRefetchError && !savedOnly && (
-              <ListEnd error={query.error} onRetry={query.refetch} />
+            {refreshError && !savedOnly && (
+              <ListEnd
+                error={refreshError}
+                onRetry={query.isRefetchError ? query.refetch : settleDoubts}
+              />
             )}
             <ExpiryWarning />
             {/* Earns the gap below a notice, and takes no room while it is empty. */}

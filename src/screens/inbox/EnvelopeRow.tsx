@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Envelope } from '@core/schemas/envelope';
+import type { EnvelopeSummary } from '@core/schemas/summary';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useOpenBeside } from '@/contexts/open-beside';
@@ -13,14 +13,14 @@ import { DenseSummary } from './DenseSummary';
 export const ROW_TEST_ID = 'inbox-row';
 
 export interface EnvelopeRowProps {
-  envelope: Envelope;
+  envelope: EnvelopeSummary;
   /** One of the rows of a single card, rather than a card of its own. */
   dense: boolean;
   isFirst: boolean;
   isLast: boolean;
   /** Given while envelopes are being chosen: a tap then toggles the row instead of opening it. */
   checked?: boolean;
-  onToggle?: (envelope: Envelope) => void;
+  onToggle?: (envelope: EnvelopeSummary) => void;
   disabled?: boolean;
 }
 

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Envelope } from '@core/schemas/envelope';
+import type { EnvelopeSummary } from '@core/schemas/summary';
 import { Text } from '@/components/Text';
-import { useAccount } from '@/contexts/account';
 import { useLocale } from '@/contexts/language';
 import { joinWithDots } from '@/lang/texts';
 import { standingOf } from './standing';
 
 /** Two texts, so that a long name is shortened and what holds the envelope up never is. */
-export function StandingLine({ envelope }: { envelope: Envelope }): ReactNode {
-  const { who, state, others, isStuck } = standingOf(envelope, useAccount(), useLocale());
+export function StandingLine({ envelope }: { envelope: EnvelopeSummary }): ReactNode {
+  const { who, state, others, isStuck } = standingOf(envelope, useLocale());
   return (
     <View style={styles.line}>
       <Text variant="caption" numberOfLines={2}>

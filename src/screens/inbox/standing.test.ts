@@ -1,4 +1,5 @@
 import { afterAll, expect, it, vi } from 'vitest';
+import { summarize } from '@core/rules/summary';
 import { standingOf } from './standing';
 
 vi.useFakeTimers({ now: new Date(2027, 0, 8, 0, 30) });
@@ -19,8 +20,8 @@ function lineOf(people, fields = {}) {
   }));
   const envelope = { status: 'in_progress', ordering: 'sequential', myPermissions: ['track'] };
   const sender = { ownerName: 'Eva', ownerEmail: 'eva@example.com', teamName: 'Kemper' };
-  const standing = standingOf({ ...envelope, ...sender, participants, ...fields }, ME, 'en');
-  return Object.values(standing).join(' · ');
+  const summary = summarize({ ...envelope, ...sender, participants, ...fields }, ME);
+  return Object.values(standingOf(summary, 'en')).join(' · ');
 }
 
 const AT_ONCE = { ordering: 'parallel' };
@@ -30,7 +31,7 @@ it.each([
   ['Ana · not opened · with Luis', [{}, {}]],
   ['Ana · not opened · with Luis', [{ role: 'reviewer' }, {}, { role: 'observer' }]],
   ['Ana, Luis and 1 more', [{}, {}, {}], { status: 'completed' }],
-  ['Luis', [ME, { email: 'eva@example.com' }], { myAction: 'sign' }],
+  ['Luis', [ME, { email: 'eva@example.com' }]],
   ['Ana · viewed yesterday', [{ mailUndelivered: true, ...viewedOn(7, 12) }]],
   ['Luis · viewed 3 days ago · with Ana', [{ status: 'done' }, viewedOn(5, 12)]],
   ['Ana · viewed yesterday', [viewedOn(7, 23)]],
@@ -40,8 +41,8 @@ it.each([
   ['Ana · not opened', [{}, { role: 'observer', mailUndelivered: true }]],
   ['Luis · account closed · true', [{}, { warnings: ['account_closed'] }]],
   ['Luis · rejected it', [{ mailUndelivered: true }, { status: 'rejected' }], { status: 'voided' }],
-  ['Luis', [ME, {}], { myAction: 'sign' }],
-  ['From Eva for Kemper', [ME], { ...RECEIVED, myAction: 'sign' }],
+  ['Luis', [ME, {}]],
+  ['From Eva for Kemper', [ME], RECEIVED],
   ['From Eva for Kemper · waiting for Ana', [{}, ME], RECEIVED],
 ])('says “%s”', (line, people, fields?) => {
   expect(lineOf(people, fields)).toBe(line);

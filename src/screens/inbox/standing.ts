@@ -1,8 +1,5 @@
 import type { Locale } from '@core/locale';
-import type { Caller } from '@core/rules/state';
-import { actingOrder, participantsInTurn } from '@core/rules/turn';
-import type { Envelope } from '@core/schemas/envelope';
-import type { Participant } from '@core/schemas/participant';
+import type { EnvelopeSummary, People } from '@core/schemas/summary';
 import { STANDING_TEXTS } from '@/lang/inbox-row';
 import { SENDER_TEXTS } from '@/lang/sender';
 import { textsIn, type InOneLanguage } from '@/lang/texts';
@@ -26,60 +23,36 @@ function calendarDaysSince(time: string, now: Date): number {
   return Math.max(0, Math.round((startOf(now) - startOf(time)) / DAY_MS));
 }
 
-/** Two are named in full, since a template's first signatory is often the same in every envelope. */
-function namesOf(people: Participant[], t: Words): string {
-  const [first, second, ...rest] = people.map(({ name }) => name);
-  if (!first) return t.nobodyElse;
-  if (!second) return first;
-  return rest.length > 0 ? t.andMore(`${first}, ${second}`, rest.length) : `${first}, ${second}`;
+function namesOf({ names, count }: People, t: Words): string {
+  if (count === 0) return t.nobodyElse;
+  const named = names.join(', ');
+  return count > names.length ? t.andMore(named, count - names.length) : named;
 }
 
-/** Those who sign, or failing that anyone else who takes part: the sender last of all. */
-export function otherSideOf({ participants, ownerEmail }: Envelope, me: Caller): Participant[] {
-  const others = participants.filter(({ email }) => email !== me.email);
-  const invited = others.filter(({ email }) => email !== ownerEmail);
-  const signatories = invited.filter(({ role }) => role === 'signatory');
-  return [signatories, invited].find(people => people.length > 0) ?? others;
+function openingOf(awaited: EnvelopeSummary['awaited'], t: Words, now: Date): string {
+  if (!awaited.lastViewedAt) return t.notOpened;
+  if (awaited.notViewedCount > 0) return t.notOpenedBy(awaited.notViewedCount);
+  return t.viewed(calendarDaysSince(awaited.lastViewedAt, now));
 }
 
-function obstacleIn(envelope: Envelope, me: Caller, t: Words): Standing | undefined {
-  const yetToAct = actingOrder(envelope.participants).filter(
-    ({ status, userId }) => status !== 'done' && userId !== me.id,
-  );
-  for (const { name: who, warnings, mailUndelivered, viewedAt } of yetToAct) {
-    if (warnings.includes('account_closed')) return { who, state: t.accountClosed, isStuck: true };
-    // Someone who was given their link by hand needs no mail.
-    if (mailUndelivered && !viewedAt) return { who, state: t.undelivered, isStuck: true };
-  }
-  return undefined;
-}
-
-function openingOf(people: Participant[], t: Words, now: Date): string {
-  const views = people.flatMap(({ viewedAt }) => viewedAt ?? []).sort();
-  const latest = views.at(-1);
-  if (!latest) return t.notOpened;
-  if (views.length < people.length) return t.notOpenedBy(people.length - views.length);
-  return t.viewed(calendarDaysSince(latest, now));
-}
-
-export function standingOf(envelope: Envelope, me: Caller, locale: Locale): Standing {
+export function standingOf(envelope: EnvelopeSummary, locale: Locale): Standing {
   const t = textsIn(locale, STANDING_TEXTS);
-  const awaited = envelope.myAction ? [] : participantsInTurn(envelope);
-  if (!envelope.myPermissions.includes('track')) {
+  const { awaited, notAwaited, obstacle } = envelope;
+  if (!envelope.isTracked) {
     const who = t.from(SENDER_TEXTS.sender(envelope)[locale]);
-    return awaited.length > 0 ? { who, state: t.waitingFor(namesOf(awaited, t)) } : { who };
+    return awaited.count > 0 ? { who, state: t.waitingFor(namesOf(awaited, t)) } : { who };
   }
 
-  if (envelope.participants.length === 0) return { who: t.nobodyYet };
-  const obstacle = envelope.status === 'in_progress' && obstacleIn(envelope, me, t);
-  if (obstacle) return obstacle;
-  if (awaited.length > 0) {
-    const holdUp = { who: namesOf(awaited, t), state: openingOf(awaited, t, new Date()) };
-    const others = otherSideOf(envelope, me).filter(person => !awaited.includes(person));
-    return others.length > 0 ? { ...holdUp, others: t.with(namesOf(others, t)) } : holdUp;
+  if (envelope.participantCount === 0) return { who: t.nobodyYet };
+  if (obstacle?.cause === 'rejected') return { who: obstacle.name, state: t.rejected };
+  if (obstacle) {
+    const state = obstacle.cause === 'account_closed' ? t.accountClosed : t.undelivered;
+    return { who: obstacle.name, state, isStuck: true };
   }
-  const rejecter = envelope.participants.find(({ status }) => status === 'rejected');
-  if (rejecter) return { who: rejecter.name, state: t.rejected };
-  const who = namesOf(otherSideOf(envelope, me), t);
+  if (awaited.count > 0) {
+    const holdUp = { who: namesOf(awaited, t), state: openingOf(awaited, t, new Date()) };
+    return notAwaited.count > 0 ? { ...holdUp, others: t.with(namesOf(notAwaited, t)) } : holdUp;
+  }
+  const who = namesOf(envelope.otherSide, t);
   return envelope.voidCause === 'deadline' ? { who, state: t.expired } : { who };
 }

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { useEffect, useRef, useState } from 'react';
 import { LacreError, type Problem } from '@core/errors';
 import { secondsUntilReminder } from '@core/rules/schedule';
-import type { Envelope } from '@core/schemas/envelope';
+import type { EnvelopeSummary } from '@core/schemas/summary';
 import { isTransient } from '@/api/query-client';
 import { newWriteKey, writeWithKey } from '@/api/writes';
 
@@ -13,7 +13,7 @@ export type ChaseAction = 'remind' | 'void';
 const WRITES_AT_ONCE = 2;
 
 export interface ChaseItem {
-  envelope: Envelope;
+  envelope: EnvelopeSummary;
   /** Kept for every try, so that one whose reply was lost is not done twice. */
   key: string;
   outcome: 'notTried' | 'done' | 'leftOut' | 'unconfirmed';
@@ -31,15 +31,15 @@ export interface Chase {
 }
 
 /** The refusals that can be told before asking. The server has the last word on the rest. */
-function obstacleTo(action: ChaseAction, envelope: Envelope): Problem | null {
+function obstacleTo(action: ChaseAction, envelope: EnvelopeSummary): Problem | null {
   if (envelope.status !== 'in_progress') return 'not_in_progress';
-  if (!envelope.myPermissions.includes('manage')) return 'forbidden';
+  if (!envelope.isTracked) return 'forbidden';
   if (action === 'void') return null;
   if (!envelope.sendMail) return 'mail_turned_off';
   return secondsUntilReminder(envelope, new Date()) > 0 ? 'reminded_recently' : null;
 }
 
-function itemOf(action: ChaseAction, envelope: Envelope): ChaseItem {
+function itemOf(action: ChaseAction, envelope: EnvelopeSummary): ChaseItem {
   const obstacle = obstacleTo(action, envelope);
   const item = { envelope, key: newWriteKey() };
   if (obstacle) return { ...item, outcome: 'leftOut', error: new LacreError(obstacle) };
@@ -60,7 +60,7 @@ async function attempt(action: ChaseAction, item: ChaseItem, reason: string): Pr
 }
 
 /** Reminds or voids the envelopes that were chosen when it was first called, one write each. */
-export function useChase(action: ChaseAction, envelopes: Envelope[]): Chase {
+export function useChase(action: ChaseAction, envelopes: EnvelopeSummary[]): Chase {
   const [items, setItems] = useState(() => envelopes.map(envelope => itemOf(action, envelope)));
   const open = items.filter(({ outcome }) => outcome === 'notTried' || outcome === 'unconfirmed');
   const stopped = useRef(false);

@@ -1,15 +1,17 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import type { Envelope } from '@core/schemas/envelope';
+import type { EnvelopeSummary } from '@core/schemas/summary';
 import { MAX_CHOSEN_ENVELOPES } from '@core/schemas/inbox';
-import { api } from '@/api/client';
-import { heldEnvelope, useHeldEnvelopes } from '@/api/envelopes';
-import { isUnderFilter, latestFirst, type InboxView } from '@/api/inbox-view';
-import { useAccount } from '@/contexts/account';
+import { readSummaries } from '@/api/inbox-updates';
+import { belongsIn, latestFirst, type InboxView } from '@/api/inbox-view';
+import { useHeldSummaries } from '@/api/summaries';
 import { haptics } from '@/device/haptics';
 
 const PURPOSES = {
   // An approval needs its own autograph.
-  sign: { limit: MAX_CHOSEN_ENVELOPES, takes: ({ myAction }: Envelope) => myAction === 'sign' },
+  sign: {
+    limit: MAX_CHOSEN_ENVELOPES,
+    takes: ({ myAction }: EnvelopeSummary) => myAction === 'sign',
+  },
   // The largest bulk send can be chased whole.
   chase: { limit: 5000, takes: () => true },
 };
@@ -22,8 +24,7 @@ interface Choice {
   view: InboxView;
   purpose: Purpose;
   reach: Reach;
-  /** By id, with a copy of those that lie beyond the loaded rows. */
-  chosen: ReadonlyMap<string, Envelope | null>;
+  chosen: ReadonlySet<string>;
 }
 
 export interface Selection {
@@ -31,42 +32,41 @@ export interface Selection {
   purpose: Purpose | null;
   reach: Reach;
   limit: number;
-  takes: (envelope: Envelope) => boolean;
+  takes: (envelope: EnvelopeSummary) => boolean;
   /** In the list's order, without those that have left it since. */
-  chosen: Envelope[];
+  chosen: EnvelopeSummary[];
   has: (id: string) => boolean;
-  toggle: (envelope: Envelope) => void;
+  toggle: (envelope: EnvelopeSummary) => void;
   /** Starts choosing, or starts over. */
   start: (purpose: Purpose) => void;
   chooseAll: () => void;
   end: () => void;
 }
 
-function withChosen(choice: Choice, envelopes: Envelope[], reach: Reach): Choice {
+function withChosen(choice: Choice, envelopes: EnvelopeSummary[], reach: Reach): Choice {
   const { limit, takes } = PURPOSES[choice.purpose];
-  const chosen = new Map(choice.chosen);
+  const chosen = new Set(choice.chosen);
   for (const envelope of envelopes.filter(takes)) {
     if (chosen.has(envelope.id)) continue;
     if (chosen.size === limit) return { ...choice, chosen, reach: 'limited' };
-    chosen.set(envelope.id, heldEnvelope(envelope.id) ? null : envelope);
+    chosen.add(envelope.id);
   }
   return { ...choice, chosen, reach };
 }
 
-function toggled(choice: Choice, envelope: Envelope): Choice {
+function toggled(choice: Choice, envelope: EnvelopeSummary): Choice {
   if (choice.reach === 'loading') return choice;
-  const chosen = new Map(choice.chosen);
+  const chosen = new Set(choice.chosen);
   if (chosen.delete(envelope.id)) return { ...choice, chosen, reach: 'some' };
   return withChosen(choice, [envelope], 'some');
 }
 
 /** The envelopes chosen in one list. Changing any filter starts the choice over. */
 export function useSelection(view: InboxView): Selection {
-  const account = useAccount();
-  const held = useHeldEnvelopes();
+  const { byId } = useHeldSummaries();
   const [choice, setChoice] = useState<Choice | null>(null);
   const start = (purpose: Purpose, reach: Reach = 'some'): void =>
-    setChoice({ view, purpose, reach, chosen: new Map() });
+    setChoice({ view, purpose, reach, chosen: new Set() });
   if (choice && choice.view !== view) {
     if (choice.purpose === 'sign') setChoice(null);
     else start(choice.purpose);
@@ -76,11 +76,11 @@ export function useSelection(view: InboxView): Selection {
   useEffect(() => {
     if (!isLoading) return undefined;
     let isWanted = true;
-    const add = (envelopes: Envelope[], reach: Reach): void => {
+    const add = (envelopes: EnvelopeSummary[], reach: Reach): void => {
       if (isWanted) setChoice(now => now && withChosen(now, envelopes, reach));
     };
     async function addFrom(cursor?: string): Promise<void> {
-      const { items, nextCursor } = await api('listEnvelopes', { query: { ...view, cursor } });
+      const { items, nextCursor } = await readSummaries(view, cursor);
       add(items, nextCursor ? 'loading' : 'whole');
       if (nextCursor && isWanted) await addFrom(nextCursor);
     }
@@ -90,20 +90,19 @@ export function useSelection(view: InboxView): Selection {
     };
   }, [isLoading, view]);
 
-  const toggle = useCallback((envelope: Envelope) => {
+  const toggle = useCallback((envelope: EnvelopeSummary) => {
     haptics.selection();
     setChoice(now => now && toggled(now, envelope));
   }, []);
 
   const { limit, takes } = PURPOSES[choice?.purpose ?? 'chase'];
-  const chosen = useMemo(
-    () =>
-      [...(choice?.chosen ?? [])]
-        .flatMap(([id, copy]) => held.get(id) ?? copy ?? [])
-        .filter(envelope => takes(envelope) && isUnderFilter(envelope, view, account))
-        .sort(latestFirst(view)),
-    [choice, held, takes, view, account],
-  );
+  const chosen = useMemo(() => {
+    const held = [...(choice?.chosen ?? [])].flatMap(id => byId[id] ?? []);
+    return latestFirst(
+      view,
+      held.filter(envelope => takes(envelope) && belongsIn(view, envelope)),
+    );
+  }, [choice, byId, takes, view]);
 
   return {
     purpose: choice?.purpose ?? null,

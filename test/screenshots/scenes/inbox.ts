@@ -1,4 +1,5 @@
 import { COMMON_TEXTS } from '@/lang/common';
+import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { INBOX_TAB_TEXTS, INBOX_TEXTS as T } from '@/lang/inbox';
 import { SELECTION_TEXTS } from '@/lang/inbox-selection';
 import { NAVIGATION_TEXTS } from '@/lang/navigation';
@@ -84,7 +85,18 @@ export default async function inbox(stage: Stage) {
   await page.context().setOffline(true);
   await text(page, say(COMMON_TEXTS.offlineBanner)).waitFor();
   await shoot(page, 'inbox-offline');
+  await button(page, say(COMMON_TEXTS.cancel)).click();
+  await page.getByTestId('inbox-row').first().click();
+  await text(page, say(ENVELOPE_TEXTS.onlyListed)).waitFor();
+  await shoot(page, 'inbox-offline-unopened');
   await page.context().setOffline(false);
+
+  await page.route(/\/envelopes\/[\da-f-]{36}$/, () => undefined);
+  await page.goto('/');
+  await page.getByTestId('inbox-row').nth(1).click();
+  await page.getByRole('progressbar', { name: say(COMMON_TEXTS.loading) }).waitFor();
+  await shoot(page, 'inbox-opening');
+  await page.goto('/');
 
   await page.getByRole('tab', { name: say(NAVIGATION_TEXTS.notifications) }).click();
   await shoot(page, 'notifications');

@@ -1,6 +1,7 @@
-import { HMAC, WordArray, type SHA1Algo, type SHA256Algo } from 'crypto-es';
+import { HMAC, WordArray, type SHA1Algo } from 'crypto-es';
 
-export type Hash = typeof SHA1Algo | typeof SHA256Algo;
+/** SHA-1 or SHA-256, which have the same shape and block size. */
+export type Hash = new () => SHA1Algo;
 
 export interface Derivation {
   hash: Hash;

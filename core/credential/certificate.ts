@@ -1,7 +1,8 @@
 import { AsnParser } from '@peculiar/asn1-schema';
 import { Certificate, type TBSCertificate } from '@peculiar/asn1-x509';
 import { childrenOf, readElement, unsignedIntegerOf } from '../encoding/der';
-import { holderOf, type Holder } from '../format-1/signer';
+import { holderOf } from '../format-1/holder';
+import type { Holder } from '../format-1/signer';
 import { toLine } from '../text';
 import { CredentialError, readOr } from './credential-error';
 import { findInFile } from './credential-file';

@@ -1,4 +1,5 @@
-import { holderOf, signedWithCompanyCredential, type SignerProblem } from '@core/format-1/signer';
+import { holderOf } from '@core/format-1/holder';
+import { signedWithCompanyCredential, type SignerProblem } from '@core/format-1/signer';
 import type { ReportedSignatory, ReportedSigner } from '@core/schemas/report';
 import { toLine } from '@core/text';
 import { signaturePath, type SignatureFile } from '../package/layout';

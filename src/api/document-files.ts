@@ -1,10 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { pathOf } from '@core/api/call';
-import { throwIfRefused } from '@core/api/client';
 import { discardFile, findKeptFile, keepFile, wipeFiles } from '@/device/files';
-import type { LocalFile } from '@/device/files-shared';
-import { authorizedFetch, type RawRequest } from './client';
-import { isCutShort } from './download';
+import type { FileToKeep, LocalFile } from '@/device/files-shared';
+import { KEEPING_TEXTS } from '@/lang/keeping';
+import type { RawRequest } from './client';
+import { createDownloadQueue, type Claim } from './download-queue';
+import { promisedBytes, receiveFile } from './receive-file';
 import { UnreachableError } from './unreachable-error';
 
 const DOCUMENT_COPIES = {
@@ -15,7 +16,25 @@ const DOCUMENT_COPIES = {
 
 export type DocumentCopy = keyof typeof DOCUMENT_COPIES;
 
-const runningDownloads = new Map<string, Promise<LocalFile>>();
+export type FileStatus = 'kept' | 'absent' | 'waiting' | 'downloading' | 'failed';
+
+export interface FileProgress {
+  bytes: number;
+  totalBytes: number;
+}
+
+// Long enough for the full viewer to take over from the pane beside an envelope.
+const HANDOVER_MS = 1000;
+const PROGRESS_STEPS = 50;
+
+export const statusListeners = new Set<() => void>();
+export const progressListeners = new Set<() => void>();
+
+const tell = (listeners: Set<() => void>): void => listeners.forEach(listener => listener());
+const queue = createDownloadQueue<LocalFile>(() => tell(statusListeners));
+const progress = new Map<string, FileProgress>();
+const failures = new Map<string, unknown>();
+const askedFor = new Map<string, AbortController>();
 let untilWiped = new AbortController();
 
 /** Earlier releases kept their files under this name too. */
@@ -23,46 +42,126 @@ function keptName(documentId: string, copy: DocumentCopy): string {
   return `${encodeURIComponent(documentId)}.${copy}.${DOCUMENT_COPIES[copy].extension}`;
 }
 
+function showProgress(name: string, bytes: number, totalBytes: number): void {
+  const shown = progress.get(name);
+  if (totalBytes === 0 || (shown && bytes - shown.bytes < totalBytes / PROGRESS_STEPS)) return;
+  progress.set(name, { bytes, totalBytes });
+  tell(progressListeners);
+}
+
 async function download(
   path: string,
-  name: string,
-  mediaType: string,
-  request?: RawRequest,
+  { name, mediaType }: Omit<FileToKeep, 'next'>,
+  request: RawRequest,
 ): Promise<LocalFile> {
-  const { signal } = untilWiped;
-  const response = await authorizedFetch(path, { signal, ...request });
-  await throwIfRefused(response);
-  const content = await response.arrayBuffer().catch((cause: unknown) => {
-    throw new UnreachableError(cause);
-  });
-  if (signal.aborted || isCutShort(response, content.byteLength)) throw new UnreachableError();
-  return keepFile({ name, mediaType, content });
+  const { signal: wiped } = untilWiped;
+  let bytes = 0;
+  const file = await receiveFile(path, request, {
+    cutShort: cause => new UnreachableError(cause),
+    notStored: KEEPING_TEXTS.notStored,
+    store: (read, response) =>
+      keepFile({
+        name,
+        mediaType,
+        async next() {
+          const chunk = await read();
+          if (chunk) showProgress(name, (bytes += chunk.length), promisedBytes(response));
+          return chunk;
+        },
+      }),
+  }).finally(() => progress.delete(name));
+  if (!wiped.aborted && !request.signal?.aborted) return file;
+  discardFile(file);
+  throw new UnreachableError();
 }
 
 /** For a PDF that may differ each time. The file is the caller's, to pass to `discardFile`. */
 export function fetchPdf(path: string, request: RawRequest): Promise<LocalFile> {
-  return download(path, `${randomUUID()}.pdf`, 'application/pdf', request);
+  return download(path, { name: `${randomUUID()}.pdf`, mediaType: 'application/pdf' }, request);
 }
 
 /** A stored file never changes, so it is downloaded once and then read offline too. */
-export async function loadDocumentFile(documentId: string, copy: DocumentCopy): Promise<LocalFile> {
+export async function loadDocumentFile(
+  documentId: string,
+  copy: DocumentCopy,
+  claim: Claim = { need: 'now' },
+): Promise<LocalFile> {
   const name = keptName(documentId, copy);
-  const known = findKeptFile(name) ?? runningDownloads.get(name);
-  if (known) return known;
+  const kept = findKeptFile(name);
+  if (kept) return kept;
   const { call, mediaType } = DOCUMENT_COPIES[copy];
-  const path = pathOf(call, { id: documentId });
-  const downloading = download(path, name, mediaType).finally(() => runningDownloads.delete(name));
-  runningDownloads.set(name, downloading);
-  return downloading;
+  failures.delete(name);
+  const fetch = (signal: AbortSignal): Promise<LocalFile> =>
+    download(pathOf(call, { id: documentId }), { name, mediaType }, { signal }).catch(
+      (error: unknown) => {
+        if (!signal.aborted) failures.set(name, error);
+        throw error;
+      },
+    );
+  return queue.request(name, fetch, claim);
 }
 
-/** For a document that this account can no longer open. */
+/** For a document on screen. Its download stops soon after the reader has `left`. */
+export function loadToRead(
+  documentId: string,
+  copy: DocumentCopy,
+  left: AbortSignal,
+): Promise<LocalFile> {
+  left.addEventListener('abort', () => {
+    if (statusOf(documentId, copy) !== 'downloading') return;
+    const signal = AbortSignal.timeout(HANDOVER_MS);
+    loadDocumentFile(documentId, copy, { need: 'spare', signal }).catch(() => undefined);
+  });
+  return loadDocumentFile(documentId, copy, { need: 'now', signal: left });
+}
+
+/** Downloads a file whatever screen is open. Its status tells how that went. */
+export function askToKeep(documentId: string, copy: DocumentCopy): void {
+  const name = keptName(documentId, copy);
+  if (askedFor.has(name)) return;
+  const asking = new AbortController();
+  askedFor.set(name, asking);
+  void loadDocumentFile(documentId, copy, { need: 'asked', signal: asking.signal })
+    .catch(() => undefined)
+    .then(() => {
+      askedFor.delete(name);
+      tell(statusListeners);
+    });
+}
+
+export function stopKeeping(documentId: string, copy: DocumentCopy): void {
+  askedFor.get(keptName(documentId, copy))?.abort();
+}
+
+/** Leaves the network to a document that is opening, until the returned function is called. */
+export const holdSpareDownloads: () => () => void = queue.holdSpare;
+
+export function statusOf(documentId: string, copy: DocumentCopy): FileStatus {
+  const name = keptName(documentId, copy);
+  return (
+    queue.stateOf(name) ?? (findKeptFile(name) ? 'kept' : failures.has(name) ? 'failed' : 'absent')
+  );
+}
+
+export function progressOf(documentId: string, copy: DocumentCopy): FileProgress | undefined {
+  return progress.get(keptName(documentId, copy));
+}
+
+export function failureOf(documentId: string, copy: DocumentCopy): unknown {
+  return failures.get(keptName(documentId, copy));
+}
+
+export function isAskedFor(documentId: string, copy: DocumentCopy): boolean {
+  return askedFor.has(keptName(documentId, copy));
+}
+
+/** For a document that this account can no longer open, or whose copy here is wrong. */
 export function discardDocumentFiles(documentId: string): void {
   for (const copy of Object.keys(DOCUMENT_COPIES) as DocumentCopy[]) {
     const name = keptName(documentId, copy);
     const kept = findKeptFile(name);
     if (kept) discardFile(kept);
-    runningDownloads.get(name)?.then(discardFile, () => undefined);
+    queue.cancel(name);
   }
 }
 
@@ -70,5 +169,7 @@ export function discardDocumentFiles(documentId: string): void {
 export async function wipeDocumentFiles(): Promise<void> {
   untilWiped.abort();
   untilWiped = new AbortController();
+  queue.cancel();
+  failures.clear();
   wipeFiles();
 }

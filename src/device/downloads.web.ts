@@ -1,24 +1,10 @@
-import type { LocalFile } from './files-shared';
+import type { LocalFile, NextChunk } from './files-shared';
+import { gatherChunks } from './files.web';
 import { shareFile } from './share';
 
-/** The browser gathers the blob outside the page's memory, and moves a large one to disk. */
-export async function receiveDownload(
-  name: string,
-  next: () => Promise<Uint8Array | null>,
-): Promise<LocalFile> {
-  let failure: unknown;
-  const stream = new ReadableStream<Uint8Array>({
-    async pull(controller) {
-      // Reading a failed stream as a blob would lose the cause.
-      const chunk = await next().catch((error: unknown) => void (failure = error));
-      if (chunk) controller.enqueue(chunk);
-      else controller.close();
-    },
-  });
+export async function receiveDownload(name: string, next: NextChunk): Promise<LocalFile> {
   // With no type, some browsers guess one and add its ending to the name.
-  const headers = { 'content-type': 'application/octet-stream' };
-  const blob = await new Response(stream, { headers }).blob();
-  if (failure) throw failure;
+  const blob = await gatherChunks(next, 'application/octet-stream');
   return { name, size: blob.size, uri: URL.createObjectURL(blob) };
 }
 

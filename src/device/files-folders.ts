@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { safeFileName } from './file-name';
+import type { NextChunk } from './files-shared';
 
 /**
  * Outside the cache, which the system may empty while the phone is offline. app.config.ts keeps it
@@ -19,6 +20,17 @@ export function scratchFile(name: string): File {
   const folder = new Directory(scratchFolder(), randomUUID());
   folder.create({ intermediates: true });
   return new File(folder, safeFileName(name));
+}
+
+/** Writes a new file as it arrives, so that it is never whole in memory. */
+export async function writeChunks(file: File, next: NextChunk): Promise<void> {
+  file.create();
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    for (let chunk = await next(); chunk; chunk = await next()) handle.writeBytes(chunk);
+  } finally {
+    handle.close();
+  }
 }
 
 export function removeIfPresent(entry: File | Directory): void {

@@ -21,10 +21,13 @@ export interface PickOptions {
   multiple?: boolean;
 }
 
+/** A file's next bytes, or null at its end. */
+export type NextChunk = () => Promise<Uint8Array | null>;
+
 export interface FileToKeep {
   name: string;
   mediaType: string;
-  content: ArrayBuffer;
+  next: NextChunk;
 }
 
 export async function openPicker({ types, multiple }: PickOptions): Promise<DocumentPickerAsset[]> {

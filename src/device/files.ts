@@ -1,5 +1,11 @@
 import { File, FileMode } from 'expo-file-system';
-import { keptFolder, removeIfPresent, scratchFile, scratchFolder } from './files-folders';
+import {
+  keptFolder,
+  removeIfPresent,
+  scratchFile,
+  scratchFolder,
+  writeChunks,
+} from './files-folders';
 import {
   openPicker,
   type ByteRange,
@@ -7,6 +13,8 @@ import {
   type LocalFile,
   type PickOptions,
 } from './files-shared';
+
+export const keptFilesOutlastRestart: boolean = true;
 
 function describe({ name, size, uri }: File): LocalFile {
   return { name, size, uri };
@@ -54,16 +62,16 @@ export function findKeptFile(name: string): LocalFile | undefined {
 }
 
 /** The file gets its name only once it is whole, so a write that was cut is never taken for it. */
-export function keepFile({ name, content }: FileToKeep): LocalFile {
+export async function keepFile({ name, next }: FileToKeep): Promise<LocalFile> {
   const kept = new File(keptFolder(), name);
   const partial = scratchFile(name);
   const folder = partial.parentDirectory;
   try {
-    partial.write(new Uint8Array(content));
+    await writeChunks(partial, next);
     keptFolder().create({ idempotent: true });
     partial.moveSync(kept);
   } finally {
-    folder.delete();
+    removeIfPresent(folder);
   }
   return describe(kept);
 }

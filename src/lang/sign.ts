@@ -73,7 +73,11 @@ export const SIGN_TEXTS = {
   },
   hashing: { en: 'Computing its hash…', es: 'Calculando su huella…' },
   notHashed: { en: 'Hash not computed', es: 'Huella sin calcular' },
-  waitForHashes: { en: 'Downloading the documents…', es: 'Descargando los documentos…' },
+  waitForHashes: { en: 'Computing the hashes…', es: 'Calculando las huellas…' },
+  waitForDownloads: (ready: number, total: number) => ({
+    en: `Downloading the documents: ${ready} of ${total} ready`,
+    es: `Descargando los documentos: ${ready} de ${total} listos`,
+  }),
   copyDiffers: (name: string) => ({
     en: `The downloaded copy of ${name} is not the one in the envelope, so it cannot be signed`,
     es: `La copia descargada de ${name} no es la del sobre, así que no se puede firmar`,

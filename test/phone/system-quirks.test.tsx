@@ -14,8 +14,9 @@ it('keeps no download that was cut short, which Android reports as a success', a
   const wholeFetch = globalThis.fetch;
   globalThis.fetch = async (...request) => {
     const response = await wholeFetch(...request);
-    const readAll = response.arrayBuffer.bind(response);
-    return Object.assign(response, { arrayBuffer: async () => (await readAll()).slice(0, 100) });
+    const parts = [{ value: new Uint8Array(await response.arrayBuffer()).slice(0, 100) }];
+    const reader = { read: async () => parts.pop() ?? { done: true }, cancel: async () => {} };
+    return Object.defineProperty(response, 'body', { value: { getReader: () => reader } });
   };
   await expect(loadDocumentFile(document.id, 'original')).rejects.toThrow('Could not reach');
 

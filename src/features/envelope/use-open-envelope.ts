@@ -6,14 +6,20 @@ import { loadDocumentFile } from '@/api/document-files';
 import { useEnvelope } from '@/api/envelopes';
 import { useServerReachable } from '@/api/server-reachability';
 import { keepViewerForOffline } from '@/device/viewer-frame-offline';
+import { keptUnasked } from '@/features/keeping/kept-unasked';
+import { copyToRead } from './open-document';
 
 async function keepPdfs(documents: Envelope['documents'], signal: AbortSignal): Promise<void> {
-  for (const { id, signedStorageKey } of documents) {
-    if (!signal.aborted) await loadDocumentFile(id, signedStorageKey ? 'signed' : 'original');
+  for (const document of keptUnasked(documents)) {
+    if (signal.aborted) return;
+    // Its row shows a failure, and offers to try again.
+    await loadDocumentFile(document.id, copyToRead(document), { need: 'spare' }).catch(
+      () => undefined,
+    );
   }
 }
 
-/** An open envelope, whose PDFs and comments are kept for reading offline. */
+/** An open envelope, whose small PDFs and comments are kept for reading offline. */
 export function useOpenEnvelope(id: string): UseQueryResult<Envelope> {
   const query = useEnvelope(id);
   const reachable = useServerReachable();
@@ -24,8 +30,7 @@ export function useOpenEnvelope(id: string): UseQueryResult<Envelope> {
     keepViewerForOffline();
     void keepComments({ documents });
     const left = new AbortController();
-    // The viewer tries again, and shows the failure, if the document is opened.
-    keepPdfs(documents, left.signal).catch(() => undefined);
+    void keepPdfs(documents, left.signal);
     return () => left.abort();
   }, [documents, reachable]);
 

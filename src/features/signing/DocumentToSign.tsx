@@ -5,12 +5,14 @@ import { markedPages } from '@core/rules/marks';
 import { participantOf } from '@core/rules/state';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import type { Envelope } from '@core/schemas/envelope';
+import { useFileState } from '@/api/use-document-files';
 import { Hash } from '@/components/Hash';
 import { ICON_SIZE } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useAccount } from '@/contexts/account';
 import { useTexts } from '@/contexts/language';
+import { useKeepingWords } from '@/features/keeping/use-keeping-words';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { MARK_TEXTS } from '@/lang/marks';
 import { SIGN_TEXTS } from '@/lang/sign';
@@ -18,6 +20,7 @@ import { joinWithDots } from '@/lang/texts';
 import { routes } from '@/routes';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme';
+import { useOriginalsToCome } from './document-hashes';
 
 interface Props {
   envelope: Envelope;
@@ -65,13 +68,25 @@ export function DocumentToSign({ envelope, document, hash }: Props): ReactNode {
             <Hash label="SHA-256" value={hash.value} />
           ) : (
             <Text variant="caption" tone="neutral">
-              {hash.computing ? t.hashing : t.notHashed}
+              {hash.computing ? (
+                <HashProgress envelope={envelope} document={document} />
+              ) : (
+                t.notHashed
+              )}
             </Text>
           )}
         </View>
       )}
     </View>
   );
+}
+
+/** The hashes show together, once the envelope's last document has arrived. */
+function HashProgress({ envelope, document }: Omit<Props, 'hash'>): ReactNode {
+  const t = useTexts(SIGN_TEXTS);
+  const { whereabouts } = useKeepingWords();
+  const state = useFileState(document.id, 'original');
+  return useOriginalsToCome(envelope) > 0 ? whereabouts(document, state) : t.hashing;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { EnvelopeDocument } from '@core/schemas/document';
-import { loadDocumentFile, type DocumentCopy } from '@/api/document-files';
+import { holdSpareDownloads, loadToRead, type DocumentCopy } from '@/api/document-files';
 import { useOnline } from '@/api/use-online';
-import { QueryState } from '@/components/QueryState';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { useTexts } from '@/contexts/language';
+import { ArrivingDocument } from '@/features/keeping/ArrivingDocument';
+import { KEEPING_TEXTS } from '@/lang/keeping';
 import { PdfView, type PdfViewProps } from './PdfView';
 
 export type Copy = Exclude<DocumentCopy, 'evidence'>;
@@ -14,10 +19,11 @@ interface Props extends Omit<PdfViewProps, 'file' | 'title'> {
 }
 
 export function DocumentPages({ document, copy, ...pdfView }: Props): ReactNode {
+  const t = useTexts(KEEPING_TEXTS);
   const online = useOnline();
-  const { data, error, fetchStatus, refetch } = useQuery({
+  const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['document-file', document.id, copy],
-    queryFn: () => loadDocumentFile(document.id, copy),
+    queryFn: ({ signal }) => loadToRead(document.id, copy, signal),
     // A kept file needs no network; a missing one is tried again when the network returns.
     networkMode: 'always',
     refetchOnReconnect: true,
@@ -25,13 +31,20 @@ export function DocumentPages({ document, copy, ...pdfView }: Props): ReactNode 
     staleTime: Infinity,
     gcTime: 0,
   });
-  const awaitsNetwork = error !== null && !online;
+  // In a browser the viewer itself is still to come over the network.
+  const isOpening = !error && pdfView.viewer.position === null;
+  useEffect(() => (isOpening ? holdSpareDownloads() : undefined), [isOpening]);
 
-  return (
-    <QueryState
-      query={{ data, error, refetch, fetchStatus: awaitsNetwork ? 'paused' : fetchStatus }}
-    >
-      {file => <PdfView file={file} title={document.fileName} {...pdfView} />}
-    </QueryState>
-  );
+  if (data) return <PdfView file={data} title={document.fileName} {...pdfView} />;
+
+  function absence(): ReactNode {
+    if (!error || isFetching) return <ArrivingDocument documentId={document.id} copy={copy} />;
+    if (online) return <ErrorState error={error} onRetry={() => refetch()} />;
+    return (
+      <EmptyState icon="cloud-offline" tone="neutral" title={t.absent} message={t.offlineHelp} />
+    );
+  }
+  return <ScrollView contentContainerStyle={styles.absence}>{absence()}</ScrollView>;
 }
+
+const styles = StyleSheet.create({ absence: { flexGrow: 1 } });

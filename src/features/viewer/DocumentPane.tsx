@@ -5,6 +5,7 @@ import type { Envelope } from '@core/schemas/envelope';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { useTexts } from '@/contexts/language';
 import { withoutPdfExtension } from '@/device/file-name';
+import { copyToRead } from '@/features/envelope/open-document';
 import { useShareDocument } from '@/features/envelope/use-share-document';
 import { DOCUMENT_TEXTS } from '@/lang/document';
 import { joinWithDots } from '@/lang/texts';
@@ -46,24 +47,24 @@ export function DocumentPane({ envelope, document, onChoose }: Props): ReactNode
           <Tool
             icon="expand-outline"
             label={t.openViewer}
-            onPress={() => router.navigate(routes.document(document, copyOf(document)))}
+            onPress={() => router.navigate(routes.document(document, copyToRead(document)))}
           />
         </>
       }
     >
-      <Pages key={`${document.id}/${copyOf(document)}`} envelope={envelope} document={document} />
+      <Pages
+        key={`${document.id}/${copyToRead(document)}`}
+        envelope={envelope}
+        document={document}
+      />
     </PagesPane>
   );
-}
-
-function copyOf(document: EnvelopeDocument): 'signed' | 'original' {
-  return document.signedStorageKey ? 'signed' : 'original';
 }
 
 function Pages({ envelope, document }: Omit<Props, 'onChoose'>): ReactNode {
   const viewer = useViewer(document.id, undefined);
   const sharing = useShareDocument(envelope, document);
-  const copy = copyOf(document);
+  const copy = copyToRead(document);
   const marks = useMarkBoxes(envelope, document.id, envelope.marks);
   const boxes = useMemo(() => ({ items: copy === 'signed' ? [] : marks }), [copy, marks]);
   return (

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
 import { Card } from '@/components/Card';
-import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useTexts } from '@/contexts/language';
-import { openDocument } from '@/features/envelope/open-document';
+import { DocumentRow } from '@/features/keeping/DocumentRow';
+import { KeepAll } from '@/features/keeping/KeepAll';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { joinWithDots } from '@/lang/texts';
 
@@ -20,20 +20,20 @@ export function DocumentList({ envelope }: { envelope: Envelope }): ReactNode {
     <Section icon="documents-outline" title={t.documents} action={commentCount}>
       <Card>
         {envelope.documents.map(document => (
-          <Row
+          <DocumentRow
             key={document.id}
+            envelope={envelope}
+            document={document}
             icon="document-text-outline"
-            iconTone="primary"
             title={document.fileName}
             subtitle={joinWithDots(
               t.pages(document.pageCount),
               document.commentCount > 0 && t.comments(document.commentCount),
             )}
-            chevron
-            onPress={() => openDocument(document)}
           />
         ))}
       </Card>
+      <KeepAll documents={envelope.documents} />
     </Section>
   );
 }

@@ -7,8 +7,8 @@ import { ErrorNotice } from '@/components/ErrorNotice';
 import { Row } from '@/components/Row';
 import { useTexts } from '@/contexts/language';
 import { useColors } from '@/contexts/theme';
-import { openDocument } from '@/features/envelope/open-document';
 import { useShareDocument } from '@/features/envelope/use-share-document';
+import { DocumentRow } from '@/features/keeping/DocumentRow';
 import { ENVELOPE_TEXTS } from '@/lang/envelope';
 import { PACKAGE_TEXTS } from '@/lang/package';
 
@@ -39,13 +39,12 @@ export function DocumentFiles({ envelope, document }: Props): ReactNode {
   return (
     <>
       <Card>
-        <Row
+        <DocumentRow
+          envelope={envelope}
+          document={document}
           icon="eye-outline"
-          iconTone="primary"
           title={t.view}
           subtitle={t.viewHint}
-          chevron
-          onPress={() => openDocument(document)}
         />
         <Row
           icon="share-outline"

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { missingPart } from '@core/credential/picked-files';
+import type { Envelope } from '@core/schemas/envelope';
 import { useOnline } from '@/api/use-online';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
@@ -10,7 +11,7 @@ import type { UnlockedCredential } from '@/features/credential/credential-crypto
 import { PickPrompt } from '@/features/credential/PickPrompt';
 import { UnlockForm } from '@/features/credential/UnlockForm';
 import { toUnlock, type Keyring } from '@/features/credential/use-keyring';
-import type { DocumentHashes } from '@/features/signing/document-hashes';
+import { useOriginalsToCome, type DocumentHashes } from '@/features/signing/document-hashes';
 import { COMMON_TEXTS } from '@/lang/common';
 import { CREDENTIAL_TEXTS } from '@/lang/credential';
 import { SIGN_TEXTS } from '@/lang/sign';
@@ -18,10 +19,10 @@ import { EarlyCheckFooter } from './EarlyCheckFooter';
 import type { SignerCredential } from './use-signer-credential';
 
 interface Props {
+  envelope: Envelope;
   keyring: Keyring;
   signer: SignerCredential;
   hashes: UseQueryResult<DocumentHashes>;
-  documentCount: number;
   /** Their turn has not come. */
   early: boolean;
   onLeave: () => void;
@@ -31,12 +32,16 @@ interface Props {
 
 /** The one thing to do next on the way to a signature. Every refusal shows here, in view. */
 export function SignFooter(props: Props): ReactNode {
-  const { keyring, signer, hashes, documentCount, early, onLeave, onChoose, onUnlocked } = props;
+  const { envelope, keyring, signer, hashes, early, onLeave, onChoose, onUnlocked } = props;
   const t = useTexts(SIGN_TEXTS);
   const common = useTexts(COMMON_TEXTS);
   const { choose } = useTexts(CREDENTIAL_TEXTS);
   const offlineReason = useOnline() ? null : common.needsConnection;
   const locked = toUnlock(keyring, signer.candidate);
+  const documentCount = envelope.documents.length;
+  const toCome = useOriginalsToCome(envelope);
+  const wait =
+    toCome > 0 ? t.waitForDownloads(documentCount - toCome, documentCount) : t.waitForHashes;
 
   if (hashes.isError) {
     return (
@@ -71,7 +76,7 @@ export function SignFooter(props: Props): ReactNode {
       locked={locked}
       icon="create"
       label={t.sign(documentCount)}
-      disabledReason={offlineReason ?? (hashes.data ? null : t.waitForHashes)}
+      disabledReason={offlineReason ?? (hashes.data ? null : wait)}
       onUnlocked={credential => hashes.data && onUnlocked(credential, hashes.data)}
     />
   );

@@ -67,10 +67,10 @@ export function SignForm({ envelope, participant, keyring, lastJob, onSign }: Pr
       onLeave={leave}
       footer={
         <SignFooter
+          envelope={envelope}
           keyring={keyring}
           signer={signer}
           hashes={hashes}
-          documentCount={envelope.documents.length}
           early={early}
           onLeave={leave}
           onChoose={() => setChoosing(true)}

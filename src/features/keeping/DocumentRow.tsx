@@ -1,0 +1,62 @@
+import type { ComponentProps, ReactNode } from 'react';
+import type { EnvelopeDocument } from '@core/schemas/document';
+import type { Envelope } from '@core/schemas/envelope';
+import { askToKeep, stopKeeping } from '@/api/document-files';
+import { useServerReachable } from '@/api/server-reachability';
+import { useFileState } from '@/api/use-document-files';
+import { RoundButton } from '@/components/RoundButton';
+import { Row } from '@/components/Row';
+import { useTexts } from '@/contexts/language';
+import { copyToRead, openDocument } from '@/features/envelope/open-document';
+import { KEEPING_TEXTS } from '@/lang/keeping';
+import { keptUnasked } from './kept-unasked';
+import { useKeepingWords } from './use-keeping-words';
+
+interface Props extends Pick<ComponentProps<typeof Row>, 'icon' | 'title'> {
+  envelope: Envelope;
+  document: EnvelopeDocument;
+  subtitle: string;
+}
+
+/** Opens a document of an open envelope, says whether it is on this device, and offers to keep it. */
+export function DocumentRow({ envelope, document, subtitle, ...row }: Props): ReactNode {
+  const t = useTexts(KEEPING_TEXTS);
+  const { whereabouts } = useKeepingWords();
+  const reachable = useServerReachable();
+  const { id, fileName } = document;
+  const copy = copyToRead(document);
+  const state = useFileState(id, copy);
+  const isOnItsWay =
+    state.status === 'absent' && keptUnasked(envelope.documents).includes(document);
+  const status = isOnItsWay ? 'waiting' : state.status;
+
+  function control(): ReactNode {
+    if (status === 'kept' || !reachable) return null;
+    if (state.isAsked) {
+      return (
+        <RoundButton icon="stop" label={t.stop(fileName)} onPress={() => stopKeeping(id, copy)} />
+      );
+    }
+    if (status !== 'absent' && status !== 'failed') return null;
+    return (
+      <RoundButton
+        icon="download-outline"
+        label={t.keep(fileName)}
+        onPress={() => askToKeep(id, copy)}
+      />
+    );
+  }
+
+  const trailing = control();
+  return (
+    <Row
+      {...row}
+      iconTone={reachable || status === 'kept' ? 'primary' : 'neutral'}
+      subtitle={`${subtitle}\n${whereabouts(document, { ...state, status })}`}
+      subtitleTone={reachable && status === 'failed' ? 'bad' : 'neutral'}
+      chevron={!trailing}
+      trailing={trailing}
+      onPress={() => openDocument(document)}
+    />
+  );
+}

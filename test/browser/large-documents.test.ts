@@ -1,0 +1,112 @@
+import { button, DESKTOP, text } from '@test/support/browser';
+import { startBrowserSuite } from '@test/support/browser-suite';
+import { sendEnvelope, sha256, signatory } from '@test/support/envelopes';
+import { signIn } from '@test/support/people';
+import { grouped, signerOn } from '@test/support/signing-pages';
+import { slowNetwork } from '@test/support/slow-network';
+import { clausesPdf, scannedPdf } from '@test/support/viewer-pdfs';
+import { drawnPage } from '@test/support/viewer-screen';
+import { expect, test } from 'vitest';
+
+const { sandbox, open } = await startBrowserSuite();
+const reader = await signIn(sandbox);
+const files = [
+  { name: 'Plans.pdf', bytes: scannedPdf(6) },
+  { name: 'Photos.pdf', bytes: scannedPdf(7) },
+  { name: 'Lease.pdf', bytes: clausesPdf(2) },
+];
+const { id, documents } = await sendEnvelope(reader, {
+  documents: files,
+  participants: [signatory(reader)],
+});
+const SLOW = 200_000;
+
+const nameIn = request =>
+  documents.find(each => request.url().includes(`${each.id}/original`))?.fileName;
+const row = (page, name, words) => button(page, new RegExp(`^${name}.* ${words}`));
+const dropped = (page, name) => page.waitForEvent('requestfailed', each => nameIn(each) === name);
+
+async function openEnvelope(options = {}) {
+  const page = await open({ as: reader, path: '/health', ...options });
+  const asked = [];
+  page.on('request', request => nameIn(request) && asked.push(nameIn(request)));
+  await page.goto(`/envelope/${id}`);
+  await row(page, 'Lease.pdf', 'On this device').waitFor();
+  return { page, asked };
+}
+
+test('keeps the small one, a large one on request, and says offline what is missing', async () => {
+  const { page, asked } = await openEnvelope();
+  await row(page, 'Plans.pdf', 'Not on this device · 6 MB').waitFor();
+  await text(page, /up to 5 MB .* up to 20 MB an envelope.* this tab/).waitFor();
+  await button(page, 'Keep Plans.pdf on this device').dblclick();
+  await row(page, 'Plans.pdf', 'On this device').click();
+  await drawnPage(page, 1).waitFor();
+  await button(page, 'Back').click();
+  expect(asked).toEqual(['Lease.pdf', 'Plans.pdf']);
+
+  await page.context().setOffline(true);
+  await row(page, 'Photos.pdf', 'Not on this device · Connect to read it').waitFor();
+  expect(await button(page, /^Keep/).count()).toBe(0);
+  await row(page, 'Plans.pdf', 'On this device').click();
+  await drawnPage(page, 1).waitFor();
+  await button(page, 'Next document').click();
+  await text(page, 'Connect to the internet and it will download').waitFor();
+  await page.context().setOffline(false);
+  await text(page, '1 / 7').waitFor();
+});
+
+test('leaving a large document stops its download, unless it was told to go on', async () => {
+  const { page } = await openEnvelope();
+  const speedUp = await slowNetwork(page, SLOW);
+  await row(page, 'Plans.pdf', 'Not on this device').click();
+  await page.getByRole('progressbar', { name: 'Downloading' }).waitFor();
+  await text(page, /^\d+ KB of 6 MB$/).waitFor();
+  await Promise.all([dropped(page, 'Plans.pdf'), button(page, 'Back').click()]);
+
+  await row(page, 'Plans.pdf', 'Not on this device').click();
+  await button(page, 'Go on if I leave').click();
+  await text(page, 'You can leave').waitFor();
+  await button(page, 'Back').click();
+  await row(page, 'Plans.pdf', 'Downloading · .* of 6 MB').waitFor();
+  await speedUp();
+  await row(page, 'Plans.pdf', 'On this device').waitFor();
+});
+
+test('keeps all one at a time, and each can be stopped or tried again', async () => {
+  const { page, asked } = await openEnvelope();
+  const speedUp = await slowNetwork(page, SLOW);
+  await button(page, /^Keep all on this device 2 documents to download · 12.9 MB/).click();
+  await row(page, 'Plans.pdf', 'Downloading').waitFor();
+  await row(page, 'Photos.pdf', 'Waiting to download').waitFor();
+  expect(asked).toEqual(['Lease.pdf', 'Plans.pdf']);
+
+  await page.route('**/original', route => route.abort(), { times: 1 });
+  await button(page, 'Stop downloading Plans.pdf').click();
+  await row(page, 'Plans.pdf', 'Not on this device · 6 MB').waitFor();
+  await row(page, 'Photos.pdf', 'Not on this device · Could not reach the server').waitFor();
+  await speedUp();
+  await button(page, 'Keep Photos.pdf on this device').click();
+  await row(page, 'Photos.pdf', 'On this device').waitFor();
+});
+
+test('beside the envelope, the document on show comes first and no other large one', async () => {
+  const { page, asked } = await openEnvelope({ viewport: DESKTOP });
+  expect(await drawnPage(page, 1).count()).toBe(1);
+  await row(page, 'Plans.pdf', 'On this device').waitFor();
+  expect(asked).toEqual(['Plans.pdf', 'Lease.pdf']);
+});
+
+test('signing downloads and hashes the large ones too, and shows how far it is', async () => {
+  const { page } = await openEnvelope();
+  const speedUp = await slowNetwork(page, SLOW);
+  await button(page, 'Sign').click();
+  await signerOn(page).addCredential(await reader.credential());
+  await text(page, 'Downloading the documents: 1 of 3 ready').waitFor();
+  await text(page, /^Downloading · .* of 6.9 MB$/).waitFor();
+  expect(await button(page, 'Sign 3 documents').isDisabled()).toBe(true);
+
+  await speedUp();
+  for (const { bytes } of files) await text(page, grouped(sha256(bytes))).waitFor();
+  await button(page, 'Sign 3 documents').click({ trial: true });
+});

@@ -1,0 +1,34 @@
+import { readdirSync } from 'node:fs';
+import { waitFor } from '../support/wait-for';
+import { backend, launchApp } from './launch';
+
+it('keeps a large PDF only on request, and knows which it has after a restart offline', async () => {
+  const { sandbox, signIn, sendEnvelope, signatory, scannedPdf } = await backend();
+  const reader = await signIn(sandbox);
+  const large = ['Plans.pdf', 'Photos.pdf'].map(name => ({ name, bytes: scannedPdf(6) }));
+  const { id, documents } = await sendEnvelope(reader, {
+    documents: [...large, 'Contrato.pdf'],
+    participants: [signatory(reader)],
+  });
+  const app = await launchApp({ as: reader, path: `/envelope/${id}` });
+  const onDisk = () =>
+    documents
+      .filter(each => readdirSync(app.device.disk, { recursive: true }).join().includes(each.id))
+      .map(each => each.fileName);
+  await app.see(/2 pages\s+On this device/);
+  expect(onDisk()).toEqual(['Contrato.pdf']);
+
+  await app.press('Keep Plans.pdf on this device');
+  await app.see(/6 pages\s+On this device/);
+  expect(onDisk()).toEqual(['Plans.pdf', 'Contrato.pdf']);
+
+  await waitFor('the saved envelope', () =>
+    app.device.storage.get('lacre.v1.reads')?.includes('Photos.pdf'),
+  );
+  await app.setAirplaneMode(true);
+  const again = app.restart(`/envelope/${id}`);
+  await again.see(/6 pages\s+On this device/);
+  await again.see(/Not on this device · Connect to read it/);
+  await again.press(/^Photos\.pdf/);
+  await again.see(/Connect to the internet and it will download/);
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { companyOf } from '@core/messages/company';
 import { CHARACTER_NAMES } from '@core/messages/terms';
+import { useHeldSummaries } from '@/api/summaries';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
@@ -46,17 +47,19 @@ export function BatchCard({ entry, namesCredential, onAction }: Props): ReactNod
   const character = participant?.character && CHARACTER_NAMES[participant.character][locale];
   const company = participant && companyOf(participant);
   const remedy = obstacle?.remedy;
+  const summaries = useHeldSummaries();
+  const named = envelope ?? summaries.byId[entry.id];
 
   return (
     <Card>
       <View style={styles.heading}>
         <View>
           <Text role="heading" aria-level={2} variant="strong">
-            {envelope?.title ?? (obstacle ? t.unknownEnvelope : common.loading)}
+            {named?.title ?? (obstacle ? t.unknownEnvelope : common.loading)}
           </Text>
-          {envelope && (
+          {named && (
             <Text variant="caption" tone="neutral">
-              {sentBy(sender(envelope))}
+              {sentBy(sender(named))}
             </Text>
           )}
         </View>

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { buildIcons } from './build-icons';
 import { buildViewer } from './build-viewer';
 import { compressWeb } from './compress-web';
 import { ROOT, run } from './run';
@@ -15,6 +16,8 @@ const APP_SOURCES = [
   'metro.config.js',
 ];
 
+const ICON_SOURCES = ['src', 'scripts/build-icons.ts', 'scripts/spelled-names.ts'];
+
 const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
 
 async function exportApp(
@@ -23,6 +26,7 @@ async function exportApp(
   finish?: (folder: string) => Promise<void>,
 ): Promise<void> {
   await whenChanged('assets/viewer.html', ['viewer', 'scripts/build-viewer.ts'], buildViewer);
+  await whenChanged('assets/icons', ICON_SOURCES, buildIcons);
   await whenChanged(output, APP_SOURCES, async () => {
     await run('expo', ['export', '--output-dir', output, ...options], EXPO_ENV);
     await finish?.(path.join(ROOT, output));

@@ -1,7 +1,7 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import type { ColorValue } from 'react-native';
 import { useColors } from '@/contexts/theme';
+import { Ionicons } from '@/device/icon-set';
 import type { Tone } from '@/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;

@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import type { User } from '@core/schemas/account';
@@ -9,6 +8,7 @@ import { keepEndingSessions } from '@/api/sessions-to-end';
 import { storedChoices, type Choices } from '@/contexts/preferences';
 import { restoreSession, storedOwner } from '@/contexts/saved-session';
 import * as textFonts from '@/device/font-files';
+import { Ionicons } from '@/device/icon-set';
 import { keepStoreSaved, restoreStore } from '@/store/store';
 
 const FONT_FILES = { ...textFonts, ...Ionicons.font };

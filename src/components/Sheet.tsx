@@ -8,10 +8,10 @@ import {
 } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/contexts/layout';
 import { makeStyles, useColors } from '@/contexts/theme';
+import { DraggedView, useDragOffset } from '@/device/drag-offset';
 import { keyboardPart, returnFocus, takeFocus } from '@/device/keyboard';
 import { COLUMN_WIDTH, opacity, paneWidths, radius, space } from '@/theme';
 import { ScreenHeading } from './screen-heading';
@@ -50,16 +50,15 @@ function OpenedSheet(props: Props): ReactNode {
   const body = useRef<View>(null);
   const dismiss = (): void => (dismissible ? onClose() : undefined);
 
-  const dragged = useSharedValue(0);
-  const following = useAnimatedStyle(() => ({ transform: [{ translateY: dragged.get() }] }));
+  const dragged = useDragOffset();
   const drag = Gesture.Pan()
     .enabled(dismissible && !isDialog)
     .runOnJS(true)
-    .onUpdate(({ translationY }) => dragged.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => dragged.moveTo(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
       if (translationY > DISMISSING_DRAG) onClose();
       // Its owner may keep it open, to ask about unsaved text.
-      dragged.set(withTiming(0));
+      dragged.glideBack();
     });
 
   function closed(): void {
@@ -95,7 +94,7 @@ function OpenedSheet(props: Props): ReactNode {
         style={[styles.room, isDialog && styles.dialogRoom, { marginTop: insets.top + space.lg }]}
       >
         <GestureHandlerRootView style={[styles.column, isDialog && styles.dialogColumn]}>
-          <Animated.View style={[styles.shrinking, following]}>
+          <DraggedView style={[styles.shrinking, dragged.style]}>
             <View
               ref={body}
               {...keyboardPart('sheet')}
@@ -128,7 +127,7 @@ function OpenedSheet(props: Props): ReactNode {
                 </View>
               ) : null}
             </View>
-          </Animated.View>
+          </DraggedView>
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
     </Modal>

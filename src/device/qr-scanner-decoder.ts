@@ -1,2 +1,2 @@
-// A phone's camera decodes QR codes itself; only the browser's twin has anything to set up.
-export {};
+/** A phone's camera decodes by itself. */
+export async function prepareQrDecoder(): Promise<void> {}

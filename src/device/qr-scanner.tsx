@@ -1,7 +1,6 @@
 import { CameraView } from 'expo-camera';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import './qr-scanner-decoder';
 
 export { useCameraPermissions } from 'expo-camera';
 

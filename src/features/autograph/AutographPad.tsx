@@ -1,19 +1,16 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from '@/components/Text';
 import { useTexts } from '@/contexts/language';
 import { onKeys } from '@/device/keyboard';
+import { callFromGesture, LivePath, useLiveValue } from '@/device/live-path';
 import { AUTOGRAPH_TEXTS } from '@/lang/autograph';
 import { radius, space } from '@/theme';
 import { Ink, PAPER, PEN } from './Ink';
 import { extendStroke, pathOfStroke, type Stroke } from './strokes';
 import { useKeyboardPen } from './use-keyboard-pen';
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface Props {
   strokes: readonly Stroke[];
@@ -23,12 +20,11 @@ interface Props {
 /** The stroke under the finger is drawn on the UI thread, and handed to React when it ends. */
 export function AutographPad({ strokes, onStroke }: Props): ReactNode {
   const t = useTexts(AUTOGRAPH_TEXTS);
-  const size = useSharedValue({ width: Infinity, height: Infinity });
+  const size = useLiveValue({ width: Infinity, height: Infinity });
   const keyboardPen = useKeyboardPen(onStroke);
   const [hasKeys, setHasKeys] = useState(false);
-  const penDown = useSharedValue(false);
-  const currentStroke = useSharedValue<Stroke>([]);
-  const currentPath = useAnimatedProps(() => ({ d: pathOfStroke(currentStroke.get()) || 'M0 0' }));
+  const penDown = useLiveValue(false);
+  const currentStroke = useLiveValue<Stroke>([]);
 
   // It stays until React has drawn it, or it would blink.
   useEffect(() => {
@@ -47,7 +43,7 @@ export function AutographPad({ strokes, onStroke }: Props): ReactNode {
       currentStroke.set(extendStroke(currentStroke.get(), point, size.get()));
     })
     .onFinalize(() => {
-      if (penDown.get()) scheduleOnRN(onStroke, currentStroke.get());
+      if (penDown.get()) callFromGesture(onStroke, currentStroke.get());
       penDown.set(false);
     });
 
@@ -85,7 +81,7 @@ export function AutographPad({ strokes, onStroke }: Props): ReactNode {
                 <Circle cx={keyboardPen.tip.x} cy={keyboardPen.tip.y} r={5} fill={PAPER.primary} />
               </>
             )}
-            <AnimatedPath {...PEN} animatedProps={currentPath} />
+            <LivePath {...PEN} value={currentStroke} pathOf={pathOfStroke} />
           </Svg>
         </View>
       </View>

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useOnline } from '@/api/use-online';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { makeStyles } from '@/contexts/theme';
+import { DraggedView, useDragOffset } from '@/device/drag-offset';
 import { haptics } from '@/device/haptics';
 import { indexAfterDrag } from '@/features/envelope/reorder';
 import { TOUCH_TARGET } from '@/theme';
@@ -70,23 +70,22 @@ interface RowProps {
 
 function DraggableRow({ lifted, shift, onHeight, onDrag, onDrop, children }: RowProps): ReactNode {
   const styles = useStyles();
-  const dragged = useSharedValue(0);
-  const position = useAnimatedStyle(() => ({ transform: [{ translateY: dragged.get() + shift }] }));
+  const dragged = useDragOffset(shift);
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
     .onUpdate(({ translationY }) => {
-      dragged.set(translationY);
+      dragged.moveTo(translationY);
       onDrag(translationY);
     })
     .onEnd(({ translationY }, completed) => {
-      dragged.set(0);
+      dragged.moveTo(0);
       onDrop(completed ? translationY : 0);
     });
 
   return (
-    <Animated.View
-      style={[position, lifted && styles.lifted]}
+    <DraggedView
+      style={[dragged.style, lifted && styles.lifted]}
       onLayout={event => onHeight(event.nativeEvent.layout.height)}
     >
       {children(
@@ -96,7 +95,7 @@ function DraggableRow({ lifted, shift, onHeight, onDrag, onDrop, children }: Row
           </View>
         </GestureDetector>,
       )}
-    </Animated.View>
+    </DraggedView>
   );
 }
 

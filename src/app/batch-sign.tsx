@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { BatchSignScreen } from '@/screens/batch-sign/BatchSignScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+const BatchSignScreen = laterScreen('BatchSignScreen');
 
 export default function BatchSignRoute(): ReactNode {
   const { ids = '' } = useLocalSearchParams<{ ids?: string }>();

@@ -1,1 +1,3 @@
-export { CredentialScreen as default } from '@/screens/credential/CredentialScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+export default laterScreen('CredentialScreen');

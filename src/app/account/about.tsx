@@ -1,1 +1,3 @@
-export { AboutScreen as default } from '@/screens/help/AboutScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+export default laterScreen('AboutScreen');

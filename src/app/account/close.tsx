@@ -1,1 +1,3 @@
-export { CloseAccountScreen as default } from '@/screens/profile/CloseAccountScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+export default laterScreen('CloseAccountScreen');

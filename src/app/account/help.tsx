@@ -1,1 +1,3 @@
-export { HelpScreen as default } from '@/screens/help/HelpScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+export default laterScreen('HelpScreen');

@@ -1,1 +1,3 @@
-export { ApiTokensScreen as default } from '@/screens/integrations/ApiTokensScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+export default laterScreen('ApiTokensScreen');

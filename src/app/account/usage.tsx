@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { UsageScreen } from '@/screens/usage/UsageScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+const UsageScreen = laterScreen('UsageScreen');
 
 export default function UsageRoute(): ReactNode {
   const { teamId } = useLocalSearchParams<{ teamId?: string }>();

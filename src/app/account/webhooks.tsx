@@ -1,1 +1,3 @@
-export { WebhooksScreen as default } from '@/screens/integrations/WebhooksScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+export default laterScreen('WebhooksScreen');

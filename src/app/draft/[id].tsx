@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { EditorScreen } from '@/screens/editor/EditorScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+const EditorScreen = laterScreen('EditorScreen');
 
 export default function EditorRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { SharedFilesScreen } from '@/screens/shared-files/SharedFilesScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+const SharedFilesScreen = laterScreen('SharedFilesScreen');
 
 export default function SharedFilesRoute(): ReactNode {
   const { arrival } = useLocalSearchParams<{ arrival: string }>();

@@ -1,1 +1,3 @@
-export { TeamsScreen as default } from '@/screens/team/TeamsScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+export default laterScreen('TeamsScreen');

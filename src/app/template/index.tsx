@@ -1,1 +1,3 @@
-export { TemplatesScreen as default } from '@/screens/templates/TemplatesScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+export default laterScreen('TemplatesScreen');

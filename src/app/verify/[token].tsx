@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { RecordScreen } from '@/screens/verify/RecordScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+const RecordScreen = laterScreen('RecordScreen');
 
 export default function RecordRoute(): ReactNode {
   const { token } = useLocalSearchParams<{ token: string }>();

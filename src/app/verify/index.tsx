@@ -1,1 +1,3 @@
-export { VerifyScreen as default } from '@/screens/verify/VerifyScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+export default laterScreen('VerifyScreen');

@@ -1,1 +1,3 @@
-export { ScanScreen as default } from '@/screens/verify/ScanScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+export default laterScreen('ScanScreen');

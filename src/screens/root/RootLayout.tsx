@@ -12,7 +12,8 @@ import { useStartUp } from './use-start-up';
 
 void SplashScreen.preventAutoHideAsync();
 
-export function RootLayout(): ReactNode {
+/** The `children` wait until the app has started, and draw nothing. */
+export function RootLayout({ children }: { children: ReactNode }): ReactNode {
   const restored = useStartUp();
 
   useEffect(() => {
@@ -27,6 +28,7 @@ export function RootLayout(): ReactNode {
           <PreferencesProvider restored={restored.choices}>
             <AccountProvider restored={restored.user}>
               <RootStack />
+              {children}
             </AccountProvider>
           </PreferencesProvider>
         </QueryClientProvider>

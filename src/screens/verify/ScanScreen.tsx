@@ -1,22 +1,22 @@
-import { lazy, Suspense, type ReactNode } from 'react';
-import { LoadingState } from '@/components/LoadingState';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { codeQuery } from '@/api/fetch-code';
+import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { useTexts } from '@/contexts/language';
 import { prepareQrDecoder } from '@/device/qr-scanner-decoder';
 import { VERIFY_TEXTS } from '@/lang/verify';
 
-const CameraAccess = lazy(async () => {
+const CAMERA = codeQuery('camera', async () => {
   const [camera] = await Promise.all([import('./CameraAccess'), prepareQrDecoder()]);
-  return { default: camera.CameraAccess };
+  return camera;
 });
 
 export function ScanScreen(): ReactNode {
   const t = useTexts(VERIFY_TEXTS);
   return (
     <Screen title={t.scan} leading="close" scroll={false}>
-      <Suspense fallback={<LoadingState />}>
-        <CameraAccess />
-      </Suspense>
+      <QueryState query={useQuery(CAMERA)}>{camera => <camera.CameraAccess />}</QueryState>
     </Screen>
   );
 }

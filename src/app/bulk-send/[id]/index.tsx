@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { BulkSendScreen } from '@/screens/bulk-send/BulkSendScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+const BulkSendScreen = laterScreen('BulkSendScreen');
 
 export default function BulkSendRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ApproveScreen } from '@/screens/approve/ApproveScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+const ApproveScreen = laterScreen('ApproveScreen');
 
 export default function ApproveRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

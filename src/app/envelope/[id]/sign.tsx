@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { SignScreen } from '@/screens/sign/SignScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+const SignScreen = laterScreen('SignScreen');
 
 export default function SignRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

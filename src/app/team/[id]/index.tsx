@@ -1,1 +1,3 @@
-export { TeamScreen as default } from '@/screens/team/TeamScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+export default laterScreen('TeamScreen');

@@ -1,1 +1,3 @@
-export { TeamLogScreen as default } from '@/screens/team/TeamLogScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+export default laterScreen('TeamLogScreen');

@@ -1,1 +1,3 @@
-export { TeamApiTokensScreen as default } from '@/screens/integrations/TeamIntegrationScreens';
+import { laterScreen } from '@/later-screens/later-screen';
+
+export default laterScreen('TeamApiTokensScreen');

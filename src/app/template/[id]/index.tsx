@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { TemplateScreen } from '@/screens/template/TemplateScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+const TemplateScreen = laterScreen('TemplateScreen');
 
 export default function TemplateRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

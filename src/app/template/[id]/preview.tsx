@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { EntryPreviewScreen } from '@/screens/use-template/EntryPreviewScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+const EntryPreviewScreen = laterScreen('EntryPreviewScreen');
 
 export default function EntryPreviewRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

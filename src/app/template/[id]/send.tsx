@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ChooseSheetScreen } from '@/screens/bulk-send/ChooseSheetScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+const ChooseSheetScreen = laterScreen('ChooseSheetScreen');
 
 export default function ChooseSheetRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

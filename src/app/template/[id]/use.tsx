@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { UseTemplateScreen } from '@/screens/use-template/UseTemplateScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+const UseTemplateScreen = laterScreen('UseTemplateScreen');
 
 export default function UseTemplateRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

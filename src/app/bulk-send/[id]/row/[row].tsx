@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { RowPreviewScreen } from '@/screens/bulk-send/RowPreviewScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+const RowPreviewScreen = laterScreen('RowPreviewScreen');
 
 export default function RowPreviewRoute(): ReactNode {
   const { id, row } = useLocalSearchParams<{ id: string; row: string }>();

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { typedPageNumber } from '@/features/viewer/page-number';
-import { TemplateDocumentScreen } from '@/screens/template/TemplateDocumentScreen';
+import { laterScreen } from '@/later-screens/later-screen';
+
+const TemplateDocumentScreen = laterScreen('TemplateDocumentScreen');
 
 type Params = { id: string; documentId: string; page?: string };
 

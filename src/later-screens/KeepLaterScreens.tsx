@@ -1,0 +1,4 @@
+/** A phone has nothing to fetch. */
+export function KeepLaterScreens(): null {
+  return null;
+}

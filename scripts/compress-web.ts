@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico|wasm|pack)$/;
-/** What people wait for on a first visit. The best level saves a tenth, and is 20 times slower. */
+/** What people wait for on a first visit. The best level saves 8%, and takes many times as long. */
 const WAITED_FOR = /\.(js|html)$/;
 
 /** Writes the .br and .gz twins that the server sends, so that it compresses nothing itself. */

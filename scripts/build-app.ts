@@ -14,8 +14,10 @@ const APP_SOURCES = [
   'app.config.ts',
   'babel.config.js',
   'metro.config.js',
+  'scripts/compress-web.ts',
 ];
 
+const VIEWER_SOURCES = ['viewer', 'scripts/build-viewer.ts', 'scripts/unhint-font.ts'];
 const ICON_SOURCES = ['src', 'scripts/build-icons.ts', 'scripts/spelled-names.ts'];
 
 const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
@@ -25,7 +27,7 @@ async function exportApp(
   options: string[],
   finish?: (folder: string) => Promise<void>,
 ): Promise<void> {
-  await whenChanged('assets/viewer.html', ['viewer', 'scripts/build-viewer.ts'], buildViewer);
+  await whenChanged('assets/viewer.html', VIEWER_SOURCES, buildViewer);
   await whenChanged('assets/icons', ICON_SOURCES, buildIcons);
   await whenChanged(output, APP_SOURCES, async () => {
     await run('expo', ['export', '--output-dir', output, ...options], EXPO_ENV);

@@ -11,7 +11,7 @@ const LOOK_EVERY_MS = 100;
 export function KeepLaterScreens(): null {
   const [isIdle, setIdle] = useState(false);
   // An invitation leads only to its document, which comes first.
-  const isInvited = useSegments<string[]>().includes('invitation');
+  const isInvited = useSegments().some(segment => segment === 'invitation');
   useQuery({ ...LATER_SCREENS, enabled: isIdle });
 
   useEffect(() => {

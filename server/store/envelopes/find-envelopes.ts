@@ -2,7 +2,7 @@ import { LacreError } from '@core/errors';
 import { may } from '@core/rules/permissions';
 import type { Caller } from '@core/rules/state';
 import { rolesThatMay } from '@core/rules/team-roles';
-import { sortedBy, type EnvelopeQuery, type InboxQuery } from '@core/schemas/inbox';
+import { cursorOf, sortedBy, type EnvelopeQuery, type InboxQuery } from '@core/schemas/inbox';
 import type { Database } from '@server/platform/database/database';
 import { sql, type RawBuilder } from 'kysely';
 import { mentions } from '../search';
@@ -111,7 +111,7 @@ export async function findEnvelopes(
   for (const list of listsOf(scope, caller, query)) {
     const matching = list.where(row => row.and(conditions));
     const rows = await readEntries(database, matching, query, limit);
-    for (const { id, time } of rows) cursors.set(id, `${time}_${id}`);
+    for (const { id, time } of rows) cursors.set(id, cursorOf(time, id));
   }
   return Array.from(cursors, ([id, cursor]) => ({ id, cursor }))
     .sort((a, b) => (a.cursor < b.cursor ? 1 : -1))

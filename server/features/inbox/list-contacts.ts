@@ -21,26 +21,31 @@ export const listContacts: Handler<'listContacts'> = async ({ services, caller, 
 
   const found: (Contact & { sentAt: string })[] = [];
   for (const book of books) {
-    const rows = await database
+    // Asked row by row, so that the reading stops at the last match that is wanted.
+    const latest = database
       .selectFrom('contacts')
-      .innerJoin('participants', 'participants.id', 'contacts.participantId')
-      .select(['participants.email', 'name', 'expectedTaxId as taxId', 'contacts.sentAt'])
+      .select(['participantId', 'sentAt'])
       .where('book', '=', contactBookOf(book.teamId, book.senderId))
       .where(row => row.and(mentions(row.ref('contacts.searchText'), query.q)))
-      .whereRef('participants.email', '=', 'contacts.email')
-      .where('accountClosed', '=', 0)
       .where(row =>
         row
-          .selectFrom('envelopes')
+          .selectFrom('participants')
+          .innerJoin('envelopes', 'envelopes.id', 'participants.envelopeId')
           .select(sql<boolean>`true`.as('isOpenToCaller'))
-          .whereRef('envelopes.id', '=', 'participants.envelopeId')
+          .whereRef('participants.id', '=', 'contacts.participantId')
+          .whereRef('participants.email', '=', 'contacts.email')
+          .where('accountClosed', '=', 0)
           .where('replacedById', 'is', null)
           .where('teamId', book.teamId ? '=' : 'is', book.teamId)
           .$if(book.senderId !== null, own => own.where('assigneeId', '=', caller.id))
           .$asScalar(),
       )
-      .orderBy('contacts.sentAt', 'desc')
-      .limit(MAX_CONTACTS)
+      .orderBy('sentAt', 'desc')
+      .limit(MAX_CONTACTS);
+    const rows = await database
+      .selectFrom(latest.as('latest'))
+      .innerJoin('participants', 'participants.id', 'latest.participantId')
+      .select(['email', 'name', 'expectedTaxId as taxId', 'sentAt'])
       .execute();
     found.push(...rows);
   }

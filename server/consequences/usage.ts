@@ -1,6 +1,7 @@
 import { monthOf } from '@core/mexico-city';
 import { COST_OF_A_SEAL, costOfPerson } from '@core/rules/cost';
 import type { UsageCounts } from '@core/schemas/usage';
+import { compiledOnce } from '@server/platform/database/compiled-once';
 import { NO_TEAM, PENDING, type UsageRow } from '@server/schema/usage-rows';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { sumOf } from '@server/store/usage';
@@ -45,11 +46,8 @@ function differences(earlier: UsageRow[], later: UsageRow[]): UsageRow[] {
     .filter(({ envelopes, timestamps, records }) => envelopes || timestamps || records);
 }
 
-/** Adds what an envelope has taken, and has yet to take, to the totals of its team and sender. */
-export async function updateUsage({ transaction, before, after }: Outcome): Promise<void> {
-  const rows = differences(usageOf(before), usageOf(after));
-  if (rows.length === 0) return;
-  await transaction
+const addToTotals = compiledOnce((database, rows: UsageRow[]) =>
+  database
     .insertInto('usageTotals')
     .values(rows)
     .onConflict(conflict =>
@@ -58,6 +56,11 @@ export async function updateUsage({ transaction, before, after }: Outcome): Prom
         timestamps: row('usageTotals.timestamps', '+', row.ref('excluded.timestamps')),
         records: row('usageTotals.records', '+', row.ref('excluded.records')),
       })),
-    )
-    .execute();
+    ),
+);
+
+/** Adds what an envelope has taken, and has yet to take, to the totals of its team and sender. */
+export async function updateUsage({ transaction, before, after }: Outcome): Promise<void> {
+  const rows = differences(usageOf(before), usageOf(after));
+  if (rows.length > 0) await addToTotals(transaction, rows);
 }

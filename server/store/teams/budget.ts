@@ -1,18 +1,27 @@
 import { LacreError } from '@core/errors';
 import { monthOf } from '@core/mexico-city';
 import { recordsOf } from '@core/rules/cost';
+import { compiledOnce } from '@server/platform/database/compiled-once';
 import type { Database } from '@server/platform/database/database';
 import { lockName } from '@server/platform/database/lock-name';
 import { PENDING } from '@server/schema/usage-rows';
 import type { StoredEnvelope } from '../envelopes/stored-envelope';
 
+const selectLimit = compiledOnce((database, teamId: string) =>
+  database.selectFrom('teams').select('monthlyRecordLimit').where('id', '=', teamId),
+);
+
+const sumRecords = compiledOnce((database, teamId: string, months: string[]) =>
+  database
+    .selectFrom('usageTotals')
+    .select(({ fn }) => fn.sum<number | null>('records').as('taken'))
+    .where('teamId', '=', teamId)
+    .where('month', 'in', months),
+);
+
 async function limitOf(database: Database, teamId: string | null): Promise<number | null> {
   if (!teamId) return null;
-  const team = await database
-    .selectFrom('teams')
-    .select('monthlyRecordLimit')
-    .where('id', '=', teamId)
-    .executeTakeFirst();
+  const [team] = await selectLimit(database, teamId);
   return team?.monthlyRecordLimit ?? null;
 }
 
@@ -24,13 +33,8 @@ export async function recordsLeft(
 ): Promise<number | null> {
   const limit = await limitOf(database, teamId);
   if (!teamId || limit === null) return null;
-  const { taken } = await database
-    .selectFrom('usageTotals')
-    .select(({ fn }) => fn.sum<number | null>('records').as('taken'))
-    .where('teamId', '=', teamId)
-    .where('month', 'in', [monthOf(now), PENDING])
-    .executeTakeFirstOrThrow();
-  return Math.max(0, limit - (taken ?? 0));
+  const [sum] = await sumRecords(database, teamId, [monthOf(now), PENDING]);
+  return Math.max(0, limit - (sum?.taken ?? 0));
 }
 
 /**

@@ -1,4 +1,5 @@
 import { deflateSync } from 'node:zlib';
+import { NameMap } from './name-map';
 
 export class Ref {
   constructor(
@@ -20,7 +21,7 @@ export class Token {
   }
 }
 
-export class Dict extends Map<string, Value> {}
+export class Dict extends NameMap<Value> {}
 
 export class Stream {
   constructor(
@@ -53,6 +54,6 @@ export function syntaxOf(value: Value): string {
   if (!(value instanceof Dict)) return String(value);
 
   let entries = '';
-  for (const [key, entry] of value) entries += `/${key} ${syntaxOf(entry)}`;
+  value.forEach((entry, key) => (entries += `/${key} ${syntaxOf(entry)}`));
   return `<<${entries}>>`;
 }

@@ -30,6 +30,21 @@ it('tells names apart by their bytes, however they are spelled', () => {
   expect(['/A#F3o', '/A#C3#B1o'].map(parse)).toEqual(['A#f3o', 'A#c3#b1o']);
 });
 
+it('takes no name for one that it read before', () => {
+  const spelling = fc.stringMatching(/^[AB#14é]{0,4}$/);
+  fc.assert(
+    fc.property(fc.array(spelling, { minLength: 200 }), spellings => {
+      const whole = spellings.filter(each => !/#(?![AB14]{2})/.test(each));
+      const bytesIn = (name: string) =>
+        name.replace(/#(..)/g, (_, hex) => String.fromCharCode(Number.parseInt(hex, 16)));
+      const read = whole.map(each => parse(`/${each}`));
+      expect(read.map(bytesIn)).toEqual(whole.map(bytesIn));
+    }),
+  );
+  // These two have the same hash.
+  expect(['/Aa', '/BB', '/Aa'].map(parse)).toEqual(['Aa', 'BB', 'Aa']);
+});
+
 it.each([
   ['(a\\r\\051\\\n(b))', 'a\r)(b)'],
   ['<4 1 5>', 'AP'],

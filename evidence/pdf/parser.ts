@@ -6,6 +6,7 @@ const KINDS = new Uint8Array(256);
 for (const byte of Buffer.from('\0\t\n\f\r ')) KINDS[byte] = BLANK;
 for (const byte of Buffer.from('()<>[]{}/%')) KINDS[byte] = DELIMITER;
 
+const PERCENT = 0x25;
 const MAX_DEPTH = 256;
 const MAX_EXACT_DIGITS = 15;
 const MAX_INT32 = 2 ** 31 - 1;
@@ -29,6 +30,10 @@ function canonicalName(written: string): string {
   });
 }
 
+/** The names last seen, by a hash of their bytes. A document repeats a few, thousands of times. */
+const recentNames = new Array<string>(1024).fill('');
+const MAX_RECENT_LENGTH = 32;
+
 /** Reads PDF syntax without loss, and refuses what viewers would each mend in their own way. */
 export class Parser {
   constructor(
@@ -38,14 +43,8 @@ export class Parser {
 
   /** Passes over blanks and comments, and gives the next character; none at the end. */
   peek(): string {
-    for (;;) {
-      const byte = this.bytes[this.position];
-      if (byte === undefined) return '';
-      const character = String.fromCharCode(byte);
-      if (character === '%') this.skipLine();
-      else if (KINDS[byte] === BLANK) this.position++;
-      else return character;
-    }
+    const byte = this.nextByte();
+    return byte === undefined ? '' : String.fromCharCode(byte);
   }
 
   skipLine(): void {
@@ -57,17 +56,19 @@ export class Parser {
 
   /** Passes over the keyword, if it comes next. */
   takes(keyword: string): boolean {
-    if (this.peek() !== keyword.charAt(0)) return false;
-    const start = this.position;
-    if (this.word() === keyword) return true;
-    this.position = start;
-    return false;
+    this.nextByte();
+    const end = this.position + keyword.length;
+    if (!this.spells(keyword, this.position) || KINDS[this.bytes[end] ?? 0] === REGULAR)
+      return false;
+    this.position = end;
+    return true;
   }
 
   /** Reads plain digits, if they come next. */
   integer(): number | undefined {
-    this.peek();
-    let [end, value] = [this.position, 0];
+    this.nextByte();
+    let end = this.position;
+    let value = 0;
     for (; ; end++) {
       const digit = (this.bytes[end] ?? 0) - 0x30;
       if (digit < 0 || digit > 9) break;
@@ -76,7 +77,7 @@ export class Parser {
     if (end === this.position || end - this.position > MAX_EXACT_DIGITS) return undefined;
     // Some producers write `56endobj`.
     const goesOn = KINDS[this.bytes[end] ?? 0] === REGULAR;
-    if (goesOn && this.bytes.toString('latin1', end, end + 6) !== 'endobj') return undefined;
+    if (goesOn && !this.spells('endobj', end)) return undefined;
     this.position = end;
     return value;
   }
@@ -123,10 +124,26 @@ export class Parser {
   /** pdf.js reads two tokens past an object, and loses the object if it cannot. */
   checkEnd(): void {
     for (let token = 0; token < 2; token++) {
+      if (this.takes('endobj')) continue;
       if (this.peek() === ']') this.position++;
       else if (this.peek() && !this.takesPair('>') && !/^\w{1,99}$/.test(this.word()))
         throw ambiguous(`An object is followed by junk at byte ${this.position}`);
     }
+  }
+
+  private nextByte(): number | undefined {
+    for (;;) {
+      const byte = this.bytes[this.position];
+      if (byte === PERCENT) this.skipLine();
+      else if (byte !== undefined && KINDS[byte] === BLANK) this.position++;
+      else return byte;
+    }
+  }
+
+  private spells(text: string, start: number): boolean {
+    for (let at = 0; at < text.length; at++)
+      if (this.bytes[start + at] !== text.charCodeAt(at)) return false;
+    return true;
   }
 
   private textUpTo(end: number): string {
@@ -137,7 +154,8 @@ export class Parser {
 
   private takesPair(bracket: '<' | '>'): boolean {
     const isPair =
-      this.peek() === bracket && this.bytes[this.position + 1] === this.bytes[this.position];
+      this.nextByte() === bracket.charCodeAt(0) &&
+      this.bytes[this.position + 1] === this.bytes[this.position];
     if (isPair) this.position += 2;
     return isPair;
   }
@@ -152,8 +170,16 @@ export class Parser {
   }
 
   private name(): string {
-    this.position++;
-    return canonicalName(this.word());
+    const start = ++this.position;
+    let hash = 0;
+    for (let byte; KINDS[(byte = this.bytes[this.position] ?? 0)] === REGULAR; this.position++)
+      hash = (hash * 31 + byte) & (recentNames.length - 1);
+    const recent = recentNames[hash] ?? '';
+    if (recent.length === this.position - start && this.spells(recent, start)) return recent;
+
+    const name = canonicalName(this.bytes.toString('latin1', start, this.position));
+    if (name.length <= MAX_RECENT_LENGTH && !name.includes('#')) recentNames[hash] = name;
+    return name;
   }
 
   private plainWord(): Token | null {
@@ -189,7 +215,8 @@ export class Parser {
 
   private dictionary(depth: number): Dict {
     const entries = new Dict();
-    let [count, hasRivalKeys] = [0, false];
+    let count = 0;
+    let hasRivalKeys = false;
     while (!this.takesPair('>')) {
       // Viewers pass over a word where a key should be, as in `/FontName /Times New Roman`.
       if (this.peek() !== '/') {
@@ -201,7 +228,8 @@ export class Parser {
       const earlier = entries.get(key);
       if (earlier !== undefined) {
         hasRivalKeys ||= syntaxOf(earlier) !== syntaxOf(value);
-        entries.delete(key);
+        // The last one stands. In a large dictionary it is the same, or else all is refused.
+        if (count < SORTED_FROM) entries.delete(key);
       }
       entries.set(key, value);
       count++;

@@ -29,6 +29,10 @@ export class Reach {
     check?: EntryCheck,
   ): void {
     const pending = [...roots];
+    function addEntry(value: Value, key: string): void {
+      if (value instanceof Ref) check?.(key, value);
+      if (typeof value === 'object') pending.push(value);
+    }
     for (let next = pending.pop(); next !== undefined; next = pending.pop()) {
       if (next instanceof Ref) {
         const value = read(next);
@@ -37,12 +41,8 @@ export class Reach {
           this.objects.set(next.number, { ref: next, value });
           pending.push(value);
         }
-      } else if (next instanceof Dict) {
-        for (const [key, value] of next) {
-          if (value instanceof Ref) check?.(key, value);
-          if (typeof value === 'object') pending.push(value);
-        }
-      } else if (next instanceof Stream) pending.push(next.dict);
+      } else if (next instanceof Dict) next.forEach(addEntry);
+      else if (next instanceof Stream) pending.push(next.dict);
       else if (Array.isArray(next)) for (const item of next) pending.push(item);
     }
   }

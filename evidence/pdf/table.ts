@@ -91,7 +91,8 @@ function readTextSection(parser: Parser, places: Places): Section | undefined {
     const count = plainInteger(parser);
     if (first === undefined || count === undefined) return undefined;
     for (let row = 0; row < count; row++) {
-      const [offset, generation] = [plainInteger(parser), plainInteger(parser)];
+      const offset = plainInteger(parser);
+      const generation = plainInteger(parser);
       const isFree = parser.takes('f');
       if (offset === undefined || generation === undefined || !(isFree || parser.takes('n')))
         return undefined;

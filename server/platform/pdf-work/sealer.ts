@@ -83,11 +83,8 @@ export function createSealer({
   }
 
   async function store(made: SealedFiles<ScratchFile>): Promise<SealedFiles> {
-    return {
-      ...made,
-      signed: await storage.keep(made.signed),
-      tail: await storage.keep(made.tail),
-    };
+    const [signed, tail] = await Promise.all([storage.keep(made.signed), storage.keep(made.tail)]);
+    return { ...made, signed, tail };
   }
 
   return {

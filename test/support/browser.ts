@@ -63,9 +63,9 @@ export async function openApp(
       message.text().startsWith('Failed to load resource') &&
       !/\.\w+$/.test(new URL(message.location().url).pathname);
     // It also asks for the tab's icon again whenever the address changes, even offline, and
-    // the network may go while the viewer's packs are being kept.
+    // the network may go while the viewer's packs or the later screens are being kept.
     const entry = message.text() + message.location().url;
-    if (/ERR_INTERNET_DISCONNECTED.*(favicon\.ico|\.pack)$/.test(entry)) return;
+    if (/ERR_INTERNET_DISCONNECTED.*(favicon\.ico|\.pack|\/all-\w+\.js)$/.test(entry)) return;
     if (['error', 'warning'].includes(message.type()) && !isRefusedCall)
       faults.push(`${message.text()} (${message.location().url})`);
   });

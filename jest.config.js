@@ -16,10 +16,7 @@ const NATIVE_BINDINGS = {
 };
 
 function project(platform) {
-  const babel = {
-    caller: { name: 'metro', bundler: 'jest', platform },
-    plugins: ['@babel/plugin-transform-dynamic-import'],
-  };
+  const babel = ['<rootDir>/test/phone/transformer.cjs', { platform }];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -27,8 +24,10 @@ function project(platform) {
     testMatch: ['**/*.test.tsx'],
     testEnvironment: '<rootDir>/test/phone/environment.cjs',
     setupFilesAfterEnv: ['<rootDir>/test/phone/set-up.ts'],
-    transform: { '\\.[jt]sx?$': ['babel-jest', babel], '\\.mjs$': ['babel-jest', babel] },
+    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/)`, '/environment\\.cjs$'],
+    // Reading a global is slow inside Jest's sandbox.
+    sandboxInjectedGlobals: ['Math', 'Object', 'Array'],
     moduleNameMapper: {
       ...Object.fromEntries(
         Object.entries(NATIVE_BINDINGS).map(([binding, file]) => [
@@ -51,5 +50,5 @@ export default {
   projects: ['ios', 'android'].map(project),
   testTimeout: 600_000,
   // Each launch loads the whole app afresh, and a worker keeps some of every one.
-  workerIdleMemoryLimit: '1GB',
+  workerIdleMemoryLimit: '1.5GB',
 };

@@ -24,6 +24,7 @@ export function browserDriver(page: Page): Driver {
       return (await button(page, name).isEnabled()) ? 'enabled' : 'disabled';
     },
     setAirplaneMode: on => page.context().setOffline(on),
+    stopClock: () => page.clock.setFixedTime(Date.now()),
     skipAhead: milliseconds => page.clock.setSystemTime(Date.now() + milliseconds),
   };
 }

@@ -100,8 +100,9 @@ export function acceptanceChecks({ it, expect, backend, open }: Runner) {
       const credential = await a.credential();
       await app.press('Sign');
       await addCredential(app, credential);
+      await app.stopClock();
       await exhaustPasswordAttempts(app);
-      await app.see(/Try again in (60|5\d) s/);
+      await app.see('Try again in 60 s');
       expect(await app.button('Sign 1 document')).toBe('disabled');
 
       await app.skipAhead(60_000);

@@ -17,7 +17,9 @@ export interface Driver {
   /** As it is now, without waiting. */
   button(name: Words): Promise<'absent' | 'disabled' | 'enabled'>;
   setAirplaneMode(on: boolean): Promise<void>;
-  /** Moves the device's clock. */
+  /** Holds the device's clock, so that a slow machine uses up no countdown. */
+  stopClock(): Promise<void>;
+  /** Moves the device's clock, which then runs on. */
   skipAhead(milliseconds: number): Promise<void>;
 }
 

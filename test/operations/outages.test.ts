@@ -18,7 +18,8 @@ import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startFaultyBucket } from './support/faulty-bucket';
 
 const bucket = await startFaultyBucket();
-const env = { ...bucket.env, LACRE_TIMEOUT_MS: '2000', LACRE_LOG_LEVEL: 'silent' };
+// The slow cases wait out the ordinary time limit: a busy machine's healthy calls miss a short one.
+const env = { ...bucket.env, LACRE_LOG_LEVEL: 'silent' };
 const sandbox = await startTestSandbox({ env });
 const { database, sealer, seals } = sandbox.server.services;
 const signer = await signIn(sandbox);

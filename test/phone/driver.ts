@@ -6,6 +6,13 @@ afterEach(() => {
   globalThis.Date = RealDate;
 });
 
+function setClock(now: () => number) {
+  globalThis.Date = new Proxy(RealDate, {
+    construct: (_, given) => new RealDate(...(given.length > 0 ? given : [now()])),
+    get: (_, name) => (name === 'now' ? now : RealDate[name]),
+  });
+}
+
 function inherited(node, prop: string) {
   return node && (node.props[prop] ?? inherited(node.parent, prop));
 }
@@ -93,13 +100,13 @@ export function phoneDriver(screen, device: Device): Driver {
       else device.radio = new AbortController();
       act(() => device.networkListeners.forEach(tell => tell()));
     },
+    async stopClock() {
+      const stoppedAt = Date.now();
+      setClock(() => stoppedAt);
+    },
     async skipAhead(milliseconds) {
-      const earlier = Date.now;
-      const now = () => earlier() + milliseconds;
-      globalThis.Date = new Proxy(RealDate, {
-        construct: (_, given) => new RealDate(...(given.length > 0 ? given : [now()])),
-        get: (_, name) => (name === 'now' ? now : RealDate[name]),
-      });
+      const offset = Date.now() + milliseconds - RealDate.now();
+      setClock(() => RealDate.now() + offset);
     },
   };
 }

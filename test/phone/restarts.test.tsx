@@ -69,6 +69,7 @@ it('stays locked out after a restart', async () => {
   const first = await launchApp({ as: signer, path: '/credential' });
   await saveCredential(first, await signer.credential());
   const earlier = first.restart(signPath);
+  await earlier.stopClock();
   await exhaustPasswordAttempts(earlier);
 
   const app = earlier.restart(signPath);

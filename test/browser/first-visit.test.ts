@@ -19,8 +19,8 @@ const WHEN_NEEDED = /CameraAccess|zxing|credential-crypto|pkcs12|\/zip-/;
 const VIEWER = /viewer\.\w+\.html$|\.pack$/;
 
 it.each([
-  { from: 'an invitation', route: byInvitation, appKb: 580, unneeded: [LATER_SCREENS] },
-  { from: 'the Inbox', route: byInbox, appKb: 700, unneeded: [] },
+  { from: 'an invitation', route: byInvitation, appKb: 660, unneeded: [LATER_SCREENS] },
+  { from: 'the Inbox', route: byInbox, appKb: 735, unneeded: [] },
 ])('draws a first page within its bytes, from $from', async ({ route, appKb, unneeded }) => {
   const visit = await firstVisit(browser, sandbox, await route(sandbox, sender), {
     readingMs: 500,

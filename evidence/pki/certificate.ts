@@ -2,7 +2,7 @@ import { encodedBlocks } from '@core/encoding/pem';
 import { AsnConvert } from '@peculiar/asn1-schema';
 import * as x509 from '@peculiar/asn1-x509';
 import { isUtf8 } from 'node:buffer';
-import { createPublicKey, X509Certificate, type KeyObject } from 'node:crypto';
+import { createPublicKey, type KeyObject } from 'node:crypto';
 import { bitString, childrenOf, readElement, sequence, TAG, withTag, type Element } from './der';
 import { sha256Hex } from './digest';
 import { ensure } from './ensure';
@@ -109,8 +109,15 @@ export function parseCertificate(bytes: Uint8Array): Certificate {
   return certificate;
 }
 
+function pemOf(der: Uint8Array): string {
+  const lines = readElement(der)
+    .der.toString('base64')
+    .replace(/.{1,64}/g, '$&\n');
+  return `-----BEGIN CERTIFICATE-----\n${lines}-----END CERTIFICATE-----\n`;
+}
+
 export function toPem(certificates: readonly Uint8Array[]): string {
-  return certificates.map(der => new X509Certificate(der).toString()).join('');
+  return certificates.map(pemOf).join('');
 }
 
 /** The certificates of a DER or PEM file, as DER. Throws where it holds anything else. */

@@ -92,12 +92,18 @@ export async function runOperation(
 
   const movesOn =
     before.status === 'draft' || happenings.some(({ type }) => MOVES_IT_ON.includes(type));
-  await saveEnvelope(transaction, before.id, {
-    revision: before.revision + 1,
-    updatedAt: movesOn ? now : before.updatedAt,
-  });
+  const stamp = { revision: before.revision + 1, updatedAt: movesOn ? now : before.updatedAt };
+  await saveEnvelope(transaction, before.id, stamp);
+  const change = { services, transaction, caller, now, before, happenings };
+
+  // The commonest change of all. It moves no list, turn or count, and nobody reads its result.
+  if (happenings.every(({ type }) => type === 'mail_settled')) {
+    const outcome = { ...change, after: { ...before, ...stamp } };
+    await signalReaders(outcome, await toldByBatch(outcome));
+    return outcome.after;
+  }
   const after = await loadEnvelope(transaction, before.id);
-  await applyConsequences({ services, transaction, caller, now, before, after, happenings });
+  await applyConsequences({ ...change, after });
   return after;
 }
 

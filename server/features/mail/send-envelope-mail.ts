@@ -67,6 +67,7 @@ export const sendEnvelopeMail: Job<'send-envelope-mail'> = {
 
     const logo = await findLogo(database, envelope.logoId);
     const answer = await mailer.send({ to, ...renderLetter({ ...letter, logo }, locale) });
+    if (!envelope.participants.some(({ email }) => email === to)) return;
     await noteResult(services, mail, answer === 'sent' ? 'sent' : 'failed');
   },
 

@@ -6,8 +6,13 @@ import {
   type Kysely,
 } from 'kysely';
 
+// Kysely makes an introspector, and a copy of itself, each time that it is asked for one.
+const answers = new WeakMap<object, boolean>();
+
 export function isPostgres<Tables>(database: Kysely<Tables>): boolean {
-  return database.introspection instanceof PostgresIntrospector;
+  const answer = answers.get(database) ?? database.introspection instanceof PostgresIntrospector;
+  answers.set(database, answer);
+  return answer;
 }
 
 export function bytesType(database: Kysely<unknown>): ColumnDataType {

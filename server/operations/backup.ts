@@ -3,11 +3,14 @@ import { SetupError } from '@server/platform/setup-error';
 import { scratchFolder } from '@server/platform/storage/scratch';
 import { syncToDisk } from '@server/platform/sync-to-disk';
 import Sqlite from 'better-sqlite3';
-import { existsSync } from 'node:fs';
+import { existsSync, type Dirent } from 'node:fs';
 import { chmod, cp, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
+import { Readable } from 'node:stream';
 import * as v from 'valibot';
 
+/** Of each folder's entries. A copy spends most of its time waiting for the disk to sync. */
+const COPIES_AT_ONCE = 4;
 const LABEL_FILE = 'backup.json';
 const Label = v.pipe(
   v.string(),
@@ -56,12 +59,13 @@ async function copyFile(from: string, to: string): Promise<void> {
 
 async function copyFolder(from: string, to: string, except?: string): Promise<void> {
   await mkdir(to, { recursive: true, mode: 0o700 });
-  for (const entry of await readdir(from, { withFileTypes: true })) {
+  async function copyEntry(entry: Dirent): Promise<void> {
     const [source, copy] = [join(from, entry.name), join(to, entry.name)];
-    if (source === except) continue;
-    if (entry.isDirectory()) await copyFolder(source, copy);
-    else await copyFile(source, copy);
+    if (source === except) return;
+    await (entry.isDirectory() ? copyFolder : copyFile)(source, copy);
   }
+  const entries = await readdir(from, { withFileTypes: true });
+  await Readable.from(entries).forEach(copyEntry, { concurrency: COPIES_AT_ONCE });
   await syncToDisk(to);
 }
 

@@ -77,7 +77,7 @@ async function copyRows(
   }
 
   let count = 0;
-  // Building a statement takes longer than running it, and all full batches share one.
+  // All full batches share one statement, which is costly to build.
   let full: string | undefined;
   for (const rows of inBatches(everyRow.iterate(), ROWS_PER_INSERT)) {
     const insert = rows.length === ROWS_PER_INSERT ? (full ??= insertFor(rows)) : insertFor(rows);

@@ -13,11 +13,10 @@ afterAll(() => sealing.close());
 
 const FONT = '/Font << /F1 << /Type /Font /Subtype /Type1 /BaseFont /Helvetica >> >>';
 const owing = (amount: string) => `BT /F1 12 Tf 20 100 Td (I owe ${amount} pesos) Tj ET`;
+// Where two letters touch, poppler rounds differently on white paint than on bare paper.
+const onWhite = (amount: string) => `1 g 0 0 200 200 re f 0 g ${owing(amount)}`;
 const cover = (amount: string) =>
-  rawStream(
-    `1 g 0 0 200 200 re f 0 g ${owing(amount)}`,
-    `/Subtype /Form /BBox [0 0 200 200] /Resources << ${FONT} >>`,
-  );
+  rawStream(onWhite(amount), `/Subtype /Form /BBox [0 0 200 200] /Resources << ${FONT} >>`);
 
 /** Reads "1,000" for as long as `name` leads to object 5, which covers "900,000". */
 function promise({ catalog = '', pictures = '<< /X 5 0 R >>', name = '/X', shared = 'null' }) {
@@ -36,7 +35,7 @@ const throughEntry = (owner: string, name: string) =>
 const copiedWithName = (name: string) =>
   promise({ catalog: '/ByteRange 0', pictures: `<< ${name} 5 0 R >>`, name });
 
-const thousand = onePagePdf({ resources: FONT, content: owing('1,000') });
+const thousand = onePagePdf({ resources: FONT, content: onWhite('1,000') });
 const seal = async (original: Buffer) =>
   (await sealing.seal({ original, signers: [PARTY] })).signedPdf;
 
@@ -70,7 +69,7 @@ function withShortcuts(length: number, catalog: string) {
     `<< /Linearized 1 /L ${String(length).padEnd(9)} /H [1 1] /O 6 /E 1 /N 1 /T 1 >>`,
     '<< /Type /Pages /Kids [3 0 R] /Count 1 /MediaBox [0 0 200 200] >>',
     page(4),
-    rawStream(owing('1,000')),
+    rawStream(onWhite('1,000')),
     `<< /Type /Catalog /Pages 2 0 R /Spare 6 0 R ${catalog} >>`,
     page(7),
     rawStream(owing('900,000')),

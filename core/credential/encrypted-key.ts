@@ -44,11 +44,14 @@ const CIPHERS = [
   { name: 'AES-256-CBC', oid: '2.16.840.1.101.3.4.1.42', engine: AES, keySize: 8 },
 ];
 
-export interface EncryptedKey {
+export interface KeyScheme {
   engine: typeof AES;
   iv: Uint8Array;
-  ciphertext: Uint8Array;
   deriveKey: (password: WordArray) => WordArray;
+}
+
+export interface EncryptedKey extends KeyScheme {
+  ciphertext: Uint8Array;
 }
 
 function unsupported(): never {
@@ -65,8 +68,7 @@ function parametersOf(node: Element | undefined, expectedOid: string): Element[]
   return oid === expectedOid ? childrenOf(parameters) : unsupported();
 }
 
-function readPkcs8(der: Uint8Array): EncryptedKey {
-  const [scheme, ciphertext] = childrenOf(readElement(der));
+export function readScheme(scheme: Element | undefined): KeyScheme {
   const [derivation, encryption] = parametersOf(scheme, PBES2);
   const [saltNode, count, ...optional] = parametersOf(derivation, PBKDF2_OID);
   const { oid, parameters: iv } = algorithmOf(encryption);
@@ -81,9 +83,13 @@ function readPkcs8(der: Uint8Array): EncryptedKey {
   return {
     engine,
     iv: octetsOf(iv),
-    ciphertext: octetsOf(ciphertext),
     deriveKey: password => pbkdf2(password, { hash, salt, rounds, keySize }),
   };
+}
+
+function readPkcs8(der: Uint8Array): EncryptedKey {
+  const [scheme, ciphertext] = childrenOf(readElement(der));
+  return { ...readScheme(scheme), ciphertext: octetsOf(ciphertext) };
 }
 
 function readTraditional({ der, encryption }: Required<EncodedBlock>): EncryptedKey {

@@ -7,6 +7,7 @@ import { randomBytes, sha256 } from '@/device/crypto';
 import type { Candidate } from './candidates';
 import { letScreenDraw } from './let-screen-draw';
 
+export { pbes2Cipher } from '@core/credential/pbes2';
 export { sortFiles } from '@core/credential/sort-files';
 
 export interface UnlockedCredential extends LocalCredential {

@@ -4,6 +4,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { readCertificate } from '@core/credential/certificate';
 import { CredentialError } from '@core/credential/credential-error';
 import { MAX_CREDENTIAL_ZIP_BYTES, MAX_KEY_ROUNDS } from '@core/credential/limits';
+import { pbes2Cipher } from '@core/credential/pbes2';
 import { openBundle } from '@core/credential/pkcs12';
 import { unlockAnyKey } from '@core/credential/unlock-key';
 import { newRsaKey } from '@dev/authorities/identity';
@@ -107,6 +108,7 @@ describe('a .pfx', () => {
     'RC2 and triple DES, as OpenSSL 1 made it': '-legacy',
     'triple DES alone': '-legacy -descert',
     'old and new ciphers together': '-legacy -keypbe AES-128-CBC',
+    'single DES under PBKDF2, which no .key file uses': '-legacy -keypbe DES-CBC',
     'its certificate in the clear, and no MAC': '-certpbe NONE -nomac',
   };
 
@@ -123,7 +125,7 @@ describe('a .pfx', () => {
     // A few decrypt to noise that passes for padded data.
     const { bytes } = pfxOf(efirma, 'right', `-iter 1 ${options}`);
     for (let attempt = 0; attempt < 400; attempt++) {
-      const open = () => openBundle(bytes, `wrong ${attempt}`, randomBytes);
+      const open = () => openBundle(bytes, `wrong ${attempt}`, { pbes2Cipher, randomBytes });
       expect(open).toThrow('Incorrect key password');
     }
   });

@@ -37,10 +37,16 @@ export async function openBundles(
   bundles: readonly NamedFile[],
   password: string,
 ): Promise<FoundFiles> {
-  const { openBundle } = await loadPkcs12();
+  const [{ openBundle }, { pbes2Cipher }] = await Promise.all([
+    loadPkcs12(),
+    loadCredentialCrypto(),
+  ]);
   const { found, error } = await sortUnpacked(bundles, async ({ name, bytes }) => {
     await letScreenDraw();
-    return openBundle(bytes, password, randomBytes).map(part => ({ name, bytes: part }));
+    return openBundle(bytes, password, { pbes2Cipher, randomBytes }).map(part => ({
+      name,
+      bytes: part,
+    }));
   });
   if (!hasPair(found)) throw error ?? new CredentialError('bundle_incomplete');
   return found;

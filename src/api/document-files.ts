@@ -25,7 +25,7 @@ export interface FileProgress {
 
 // Long enough for the full viewer to take over from the pane beside an envelope.
 const HANDOVER_MS = 1000;
-const PROGRESS_STEPS = 50;
+const PROGRESS_STEPS = 100;
 
 export const statusListeners = new Set<() => void>();
 export const progressListeners = new Set<() => void>();

@@ -12,5 +12,6 @@ export async function slowNetwork(page: Page, bytesPerSecond: number) {
       uploadThroughput: -1,
     });
   await limitTo(bytesPerSecond);
-  return () => limitTo(-1);
+  // While it is attached, it also overrides the context's offline switch.
+  return () => limitTo(-1).then(() => session.detach());
 }

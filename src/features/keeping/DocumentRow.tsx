@@ -34,7 +34,11 @@ export function DocumentRow({ envelope, document, subtitle, ...row }: Props): Re
     if (status === 'kept' || !reachable) return null;
     if (state.isAsked) {
       return (
-        <RoundButton icon="stop" label={t.stop(fileName)} onPress={() => stopKeeping(id, copy)} />
+        <RoundButton
+          icon="stop-circle-outline"
+          label={t.stop(fileName)}
+          onPress={() => stopKeeping(id, copy)}
+        />
       );
     }
     if (status !== 'absent' && status !== 'failed') return null;

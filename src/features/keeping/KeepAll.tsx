@@ -32,7 +32,7 @@ export function KeepAll({ documents }: { documents: readonly EnvelopeDocument[] 
       {reachable && missing.length > 1 && (
         <Card>
           <Row
-            icon={isUnderWay ? 'stop' : 'download-outline'}
+            icon={isUnderWay ? 'stop-circle-outline' : 'download-outline'}
             tone="primary"
             title={isUnderWay ? t.stopAll : t.keepAll}
             subtitle={t.toDownload(missing.length, size(missing))}

@@ -10,7 +10,7 @@ import type { Scenes } from '../scene';
 const scenes: Scenes = async ({ people: { xochilt, fernando }, say, open, shoot }) => {
   const large = ['Planos del local.pdf', 'Inventario fotográfico.pdf', 'Escritura.pdf'];
   const { id } = await sendEnvelope(xochilt, {
-    documents: ['Contrato.pdf', ...large.map(name => ({ name, bytes: scannedPdf(8) }))],
+    documents: ['Contrato.pdf', ...large.map(name => ({ name, bytes: scannedPdf(9) }))],
     participants: [signatory(fernando)],
   });
   const page = await open({ as: fernando, path: `/envelope/${id}` });
@@ -18,7 +18,7 @@ const scenes: Scenes = async ({ people: { xochilt, fernando }, say, open, shoot 
   await button(page, new RegExp(say(KEEPING_TEXTS.kept))).waitFor();
   await shoot(page, 'keeping');
 
-  await slowNetwork(page, 100_000);
+  const speedUp = await slowNetwork(page, 60_000);
   await text(page, large[0]).click();
   await button(page, say(KEEPING_TEXTS.goOn)).waitFor();
   await shoot(page, 'keeping-opening');
@@ -32,6 +32,7 @@ const scenes: Scenes = async ({ people: { xochilt, fernando }, say, open, shoot 
   await press(COMMON_TEXTS.close);
 
   await text(page, say(KEEPING_TEXTS.stopAll)).click();
+  await speedUp();
   await page.context().setOffline(true);
   await text(page, say(KEEPING_TEXTS.connectToRead)).waitFor();
   await shoot(page, 'keeping-offline');

@@ -1,4 +1,5 @@
 import type { Driver, Words } from '../acceptance/driver';
+import { waitFor } from '../support/wait-for';
 import type { Device } from './device';
 
 const RealDate = Date;
@@ -24,15 +25,15 @@ function isInFront(node) {
 }
 
 export function phoneDriver(screen, device: Device): Driver {
-  const { act, fireEvent, waitFor, within } = require('@testing-library/react-native');
+  const { act, fireEvent, within } = require('@testing-library/react-native');
   const gestures = require('react-native-gesture-handler/jest-utils');
 
-  function withShownTexts(error: Error) {
-    const shown = screen.queryAllByText(/\w/).map(({ props }) => props.children);
-    return new Error(`${error.message.split('\n\n')[0]}\nOn screen: ${shown.join(' | ')}`);
-  }
-  const until = check =>
-    waitFor(check, { timeout: 45_000 }).catch(error => Promise.reject(withShownTexts(error)));
+  // Looks use queryBy: each getBy that finds nothing prints the whole tree, which starves the app.
+  const until = (what: string, look) =>
+    waitFor(what, look, 45_000).catch(error => {
+      const shown = screen.queryAllByText(/\w/).map(({ props }) => props.children);
+      throw new Error(`${error.message}\nOn screen: ${shown.join(' | ')}`);
+    });
 
   /** An open sheet covers the screen behind it. */
   function reachable() {
@@ -42,39 +43,40 @@ export function phoneDriver(screen, device: Device): Driver {
 
   async function press(name: Words, role = 'button') {
     const control = () => {
-      const found = reachable().getAllByRole(role, { name, disabled: false }).filter(isInFront);
-      expect(found.length).toBe(1);
-      return found[0];
+      const found = reachable().queryAllByRole(role, { name, disabled: false }).filter(isInFront);
+      return found.length === 1 && found[0];
     };
-    fireEvent.press(await until(control));
+    fireEvent.press(await until(`exactly one enabled ${role} named ${name}`, control));
   }
 
-  async function seeIn(scope: () => typeof screen, words: Words) {
-    await until(() =>
-      expect(scope().getAllByText(words, { exact: false }).some(isInFront)).toBe(true),
+  async function seeIn(scope: () => typeof screen | null, words: Words) {
+    await until(`the words ${words}`, () =>
+      scope()?.queryAllByText(words, { exact: false }).some(isInFront),
     );
+  }
+
+  function viewer() {
+    const found = screen.queryAllByTestId('viewer');
+    return found.length === 1 ? within(found[0]) : null;
   }
 
   return {
     press,
     choose: name => press(name, 'radio'),
     async type(label, text) {
-      const input = () => {
-        const found = reachable()
-          .getAllByLabelText(label)
+      const input = () =>
+        reachable()
+          .queryAllByLabelText(label)
           .find(({ type, props }) => type === 'TextInput' && props.editable !== false);
-        if (!found) throw new Error(`No field is labelled ${label}`);
-        return found;
-      };
-      fireEvent.changeText(await until(input), text);
+      fireEvent.changeText(await until(`a field labelled ${label}`, input), text);
     },
     async pickFiles(opener, ...files) {
       device.nextPick.push(...files);
       await press(opener);
-      await until(() => expect(device.nextPick).toHaveLength(0));
+      await until('the picker to open', () => device.nextPick.length === 0);
     },
     async drawAutograph() {
-      const pad = await until(() => screen.getByLabelText('Autograph pad'));
+      const pad = await until('the pad', () => screen.queryByLabelText('Autograph pad'));
       fireEvent(pad, 'layout', { nativeEvent: { layout: { width: 358, height: 220 } } });
       const stroke = Array.from({ length: 40 }, (_, step) => ({
         x: 40 + step * 6,
@@ -83,13 +85,13 @@ export function phoneDriver(screen, device: Device): Driver {
       act(() => gestures.fireGestureHandler(gestures.getByGestureTestId('autograph'), stroke));
     },
     see: words => seeIn(() => screen, words),
-    seeInDocument: words => seeIn(() => within(screen.getByTestId('viewer')), words),
+    seeInDocument: words => seeIn(viewer, words),
     async seeStep(title, state) {
       const isStep = node =>
         node.props.role === 'listitem' &&
         within(node).queryByText(title) &&
         within(node).queryByLabelText(state);
-      await until(() => expect(screen.UNSAFE_root.findAll(isStep).length).toBeGreaterThan(0));
+      await until(`${title} to be ${state}`, () => screen.UNSAFE_root.findAll(isStep).length > 0);
     },
     async button(name) {
       if (!screen.queryByRole('button', { name })) return 'absent';

@@ -63,7 +63,7 @@ describe('repeating a write under its key', () => {
     });
     expect(replies).toEqual(Array(4).fill(replies[0]));
     // These keep one row for each subject or address, so only the first change of a kind adds one.
-    const ignored = { change_signals: 0, feeds: 0, contacts: 0 };
+    const ignored = { change_signals: 0, feeds: 0, contacts: 0, usage_totals: 0 };
     expect({ ...addedByFour, ...ignored }).toEqual({ ...addedByOne, ...ignored });
   });
 

@@ -1,10 +1,11 @@
 import { distinctName } from '@core/distinct-name';
 import { attachmentHeader } from '@server/http/file-names';
 import type { Handler } from '@server/http/handler';
+import { sendLent } from '@server/http/send-lent';
 import { readEnvelope } from '@server/store/envelopes/access';
 import {
   COPY_ENDINGS,
-  openDocumentFile,
+  lendDocumentFile,
   type DocumentCopy,
 } from '@server/store/envelopes/document-files';
 import { envelopeIdOfDocument, findById } from '@server/store/envelopes/stored-envelope';
@@ -16,13 +17,13 @@ function download(copy: DocumentCopy): Handler<'downloadOriginal'> {
       await envelopeIdOfDocument(call.services.database, call.params.id),
     );
     const document = findById(envelope.documents, call.params.id);
-    const { stream, sizeBytes } = await openDocumentFile(call.services, document, copy);
+    const { chunks, sizeBytes } = await lendDocumentFile(call.services, document, copy);
     const name = distinctName(document, envelope.documents);
     call.reply.headers({
       'content-length': sizeBytes,
       'content-disposition': attachmentHeader(name, COPY_ENDINGS[copy][call.locale]),
     });
-    return stream;
+    return sendLent(call.reply, chunks);
   };
 }
 

@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
-import type { Readable } from 'node:stream';
 
-export async function digestOf(algorithm: 'sha256' | 'md5', stream: Readable): Promise<Buffer> {
+export async function digestOf(
+  algorithm: 'sha256' | 'md5',
+  chunks: AsyncIterable<Uint8Array>,
+): Promise<Buffer> {
   const hash = createHash(algorithm);
-  for await (const chunk of stream) hash.update(chunk as Uint8Array);
+  for await (const chunk of chunks) hash.update(chunk);
   return hash.digest();
 }

@@ -29,6 +29,21 @@ export function createDiskStore(folder: string): FileStore {
       const stream = handle.createReadStream({ highWaterMark: CHUNK_BYTES, end });
       return { stream, sizeBytes: size };
     },
+    async *lend(key) {
+      const handle = await open(pathOfKey(folder, key));
+      try {
+        let left = (await handle.stat()).size;
+        const buffer = Buffer.allocUnsafeSlow(Math.min(left, CHUNK_BYTES));
+        while (left > 0) {
+          const { bytesRead } = await handle.read(buffer);
+          if (bytesRead === 0) throw new Error('The file was cut while it was being read');
+          left -= bytesRead;
+          yield buffer.subarray(0, bytesRead);
+        }
+      } finally {
+        await handle.close();
+      }
+    },
     sizeOf: async key => (await stat(pathOfKey(folder, key))).size,
     remove: key => rm(pathOfKey(folder, key), { force: true }),
   };

@@ -52,15 +52,6 @@ export async function openStorage(
       ? createDiskStore(settings.storage.folder)
       : createS3Store(settings.storage);
 
-  const consume = <Result>(
-    key: string,
-    consumer: (stream: Readable) => Promise<Result>,
-  ): Promise<Result> =>
-    store
-      .open(key)
-      .then(({ stream }) => consumer(stream))
-      .catch(unavailable);
-
   const storage: Storage = {
     holdRoom: createUploadRoom(),
     receive: (source, use, beforeEachChunk) =>
@@ -77,6 +68,13 @@ export async function openStorage(
       return { key, sizeBytes: content.sizeBytes, sha256: content.sha256 };
     },
     open: key => store.open(key).catch(unavailable),
+    async *lend(key) {
+      try {
+        yield* store.lend(key);
+      } catch (cause) {
+        unavailable(cause);
+      }
+    },
     sizeOf: key => store.sizeOf(key).catch(unavailable),
     async withLocalFile(key, use) {
       if (settings.storage.kind === 'disk') {
@@ -87,8 +85,12 @@ export async function openStorage(
       const { stream } = await storage.open(key);
       return storage.receive(stream, ({ path }) => use(path)).finally(() => stream.destroy());
     },
-    read: key => consume(key, buffer),
-    hash: key => consume(key, async stream => (await digestOf('sha256', stream)).toString('hex')),
+    read: key =>
+      store
+        .open(key)
+        .then(({ stream }) => buffer(stream))
+        .catch(unavailable),
+    hash: async key => (await digestOf('sha256', storage.lend(key))).toString('hex'),
     remove: key => store.remove(key).catch(unavailable),
   };
   return storage;

@@ -65,6 +65,9 @@ export function createS3Store({ url, timeoutMs, ...account }: S3Settings): FileS
       const stream = await send('GET', key);
       return { stream, sizeBytes: lengthOf(stream) };
     },
+    async *lend(key) {
+      yield* await send('GET', key);
+    },
     sizeOf,
     async remove(key) {
       (await send('DELETE', key)).resume();

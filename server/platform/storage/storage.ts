@@ -33,6 +33,11 @@ export interface Storage {
   /** Resolves once the file is durable. If no row names its key a day later, it is removed. */
   keep(content: ScratchFile | Uint8Array): Promise<StoredFile>;
   open(key: string): Promise<OpenedFile>;
+  /**
+   * A chunk's memory may be used again once the next is asked for. A new buffer for each would have
+   * the whole heap collected every 16 MB, while all other calls wait.
+   */
+  lend(key: string): AsyncIterable<Uint8Array>;
   sizeOf(key: string): Promise<number>;
   /** Gives a path at which this server's workers can read the file, until `use` has finished. */
   withLocalFile<Result>(key: string, use: (path: string) => Promise<Result>): Promise<Result>;

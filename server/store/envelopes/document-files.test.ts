@@ -2,7 +2,7 @@ import { openStorage } from '@server/platform/storage/open-storage';
 import { newInstall } from '@test/support/platform';
 import { text } from 'node:stream/consumers';
 import { expect, it } from 'vitest';
-import { openDocumentFile, readDocumentFile } from './document-files';
+import { lendDocumentFile, readDocumentFile } from './document-files';
 
 /** Rows hold recipes as this one is written, so every release must read it. */
 const RECIPE =
@@ -28,8 +28,8 @@ it.each([
 ])('gives the %s copy whose recipe is %s', async (copy, evidenceRecipeJson, expected) => {
   const { services, document } = await stored();
   const row = { ...document, evidenceRecipeJson };
-  const { stream, sizeBytes } = await openDocumentFile(services, row, copy);
-  expect([await text(stream), sizeBytes]).toEqual([expected, expected.length]);
+  const { chunks, sizeBytes } = await lendDocumentFile(services, row, copy);
+  expect([await text(chunks), sizeBytes]).toEqual([expected, expected.length]);
   expect(await text(await readDocumentFile(services, row, copy))).toBe(expected);
 });
 
@@ -40,7 +40,7 @@ it.each(['storageKey', 'signedStorageKey', 'evidenceStorageKey'])(
     const unavailable = { code: 'storage_unavailable' };
     for (const key of ['missing', await keep('cut')]) {
       const row = { ...document, [column]: key };
-      await expect(openDocumentFile(services, row, 'evidence')).rejects.toMatchObject(unavailable);
+      await expect(lendDocumentFile(services, row, 'evidence')).rejects.toMatchObject(unavailable);
       const reading = readDocumentFile(services, row, 'evidence').then(text);
       await expect(reading).rejects.toMatchObject(unavailable);
     }

@@ -1,9 +1,7 @@
 import { LacreError } from '@core/errors';
 import type { Translated } from '@core/locale';
 import type { Services } from '@server/platform/services';
-import type { OpenedFile } from '@server/platform/storage/storage';
 import type { DocumentRow } from '@server/schema/envelope-rows';
-import { Readable } from 'node:stream';
 import { readRecipe, type Recipe } from './evidence-recipe';
 
 const KEY_COLUMNS = {
@@ -21,6 +19,7 @@ export const COPY_ENDINGS: Record<DocumentCopy, Translated> = {
   evidence: { en: ' (evidence).zip', es: ' (evidencia).zip' },
 };
 
+type Chunks = AsyncIterable<Uint8Array>;
 type Files = Pick<Services, 'storage'>;
 
 function keyOf(document: DocumentRow, copy: DocumentCopy): string {
@@ -40,22 +39,22 @@ function wrongSize(key: string): LacreError {
 
 /** Each file is opened in its turn, since a bucket hangs up on one that waits for a slow reader. */
 async function* join(
-  { storage }: Files,
   document: DocumentRow,
   recipe: Recipe,
-): AsyncGenerator<Uint8Array> {
+  read: (key: string) => Chunks | Promise<Chunks>,
+): Chunks {
   for (const piece of recipe) {
     if ('base64' in piece) {
       yield Buffer.from(piece.base64, 'base64');
       continue;
     }
     const key = keyOf(document, piece.file);
-    const { stream, sizeBytes } = await storage.open(key);
-    if (sizeBytes !== piece.sizeBytes) {
-      stream.destroy();
-      throw wrongSize(key);
+    let sizeBytes = 0;
+    for await (const chunk of await read(key)) {
+      sizeBytes += chunk.length;
+      yield chunk;
     }
-    yield* stream;
+    if (sizeBytes !== piece.sizeBytes) throw wrongSize(key);
   }
 }
 
@@ -72,26 +71,33 @@ async function measure(
 
 /** A copy's bytes, for exports and audits. A file that is missing may fail it midway. */
 export async function readDocumentFile(
-  services: Files,
+  { storage }: Files,
   document: DocumentRow,
   copy: DocumentCopy,
-): Promise<AsyncIterable<Uint8Array>> {
+): Promise<Chunks> {
+  const read = async (key: string): Promise<Chunks> => (await storage.open(key)).stream;
   const recipe = recipeOf(document, copy);
-  if (recipe) return join(services, document, recipe);
-  return (await services.storage.open(keyOf(document, copy))).stream;
+  return recipe ? join(document, recipe, read) : read(keyOf(document, copy));
 }
 
-/** For downloads: a file that is missing fails it now, while the caller can still be told why. */
-export async function openDocumentFile(
+/**
+ * For downloads, in chunks as `Storage.lend` gives them. A file that is missing fails it now, while
+ * the caller can still be told why.
+ */
+export async function lendDocumentFile(
   services: Files,
   document: DocumentRow,
   copy: DocumentCopy,
-): Promise<OpenedFile> {
+): Promise<{ chunks: Chunks; sizeBytes: number }> {
+  const { storage } = services;
   const recipe = recipeOf(document, copy);
-  if (!recipe) return services.storage.open(keyOf(document, copy));
+  if (!recipe) {
+    const key = keyOf(document, copy);
+    return { sizeBytes: await storage.sizeOf(key), chunks: storage.lend(key) };
+  }
   const sizes = await Promise.all(recipe.map(piece => measure(services, document, piece)));
   return {
-    stream: Readable.from(join(services, document, recipe), { objectMode: false }),
     sizeBytes: sizes.reduce((sum, size) => sum + size),
+    chunks: join(document, recipe, storage.lend),
   };
 }

@@ -1,27 +1,31 @@
 import type { Envelope } from '../schemas/envelope';
-import type { Participant } from '../schemas/participant';
+import type { MailStatus, Participant } from '../schemas/participant';
 import { MAX_NAMED, type EnvelopeSummary, type People } from '../schemas/summary';
 import { participantOf, type Caller, type EnvelopeState, type ParticipantState } from './state';
 import { actingOrder, actionFor, participantsInTurn, progressOf, type Progress } from './turn';
 
+/** As a reply or a row has it. */
+type Flag = boolean | 0 | 1;
+
 export interface SummedPerson
   extends ParticipantState, Pick<Participant, 'name' | 'character' | 'expectedTaxId' | 'viewedAt'> {
-  accountClosed: boolean;
-  mailUndelivered: boolean;
-  mailWaiting: boolean;
+  accountClosed: Flag;
+  mailUndelivered: Flag;
+  mailStatus: MailStatus | null;
 }
 
-type Copied = Exclude<Extract<keyof EnvelopeSummary, keyof Envelope>, 'myAction'>;
+type Copied = Exclude<Extract<keyof EnvelopeSummary, keyof Envelope>, 'myAction' | 'sendMail'>;
 
 /** As little of an envelope as a summary is made from, so that the server loads no more. */
 export interface Summed extends EnvelopeState<SummedPerson>, Pick<Envelope, Copied | 'assignee'> {
+  sendMail: Flag;
   isTracked: boolean;
 }
 
 /** Counts signatories alone: a reviewer's approval is not one of the signatures. */
 export function signingProgress(envelope: EnvelopeState): Progress {
   const signatories = envelope.participants.filter(({ role }) => role === 'signatory');
-  return progressOf({ ...envelope, participants: signatories });
+  return progressOf({ participants: signatories });
 }
 
 /** Two are named in full, since a template's first signatory is often the same in every envelope. */
@@ -74,7 +78,7 @@ export function summaryOf(envelope: Summed, me: Caller): EnvelopeSummary {
     teamName: envelope.teamName,
     teamLogoUrl: envelope.teamLogoUrl,
     bulkSendId: isTracked ? envelope.bulkSendId : null,
-    sendMail: envelope.sendMail,
+    sendMail: Boolean(envelope.sendMail),
     lastRemindedAt: envelope.lastRemindedAt,
     updatedAt: envelope.updatedAt,
     sentAt: envelope.sentAt,
@@ -86,7 +90,8 @@ export function summaryOf(envelope: Summed, me: Caller): EnvelopeSummary {
     participantCount: participants.length,
     signed: signingProgress(envelope),
     awaited: {
-      ...peopleOf(awaited),
+      names: peopleOf(awaited).names,
+      count: awaited.length,
       notViewedCount: awaited.length - views.length,
       lastViewedAt: views.at(-1) ?? null,
     },
@@ -96,7 +101,7 @@ export function summaryOf(envelope: Summed, me: Caller): EnvelopeSummary {
       .slice(0, MAX_NAMED)
       .flatMap(({ email, expectedTaxId }) => (expectedTaxId ? [email, expectedTaxId] : [email])),
     obstacle: isTracked ? obstacleIn(envelope, me) : null,
-    awaitsMail: isTracked && participants.some(({ mailWaiting }) => mailWaiting),
+    awaitsMail: isTracked && participants.some(({ mailStatus }) => mailStatus === 'waiting'),
   };
 }
 
@@ -105,7 +110,7 @@ export function summarize(envelope: Envelope, me: Caller): EnvelopeSummary {
   const participants = envelope.participants.map(person => ({
     ...person,
     accountClosed: person.warnings.includes('account_closed'),
-    mailWaiting: person.lastMail?.status === 'waiting',
+    mailStatus: person.lastMail?.status ?? null,
   }));
   const isTracked = envelope.myPermissions.includes('track');
   return summaryOf({ ...envelope, participants, isTracked }, me);

@@ -51,7 +51,7 @@ export interface Progress {
   required: number;
 }
 
-export function progressOf(envelope: EnvelopeState): Progress {
+export function progressOf(envelope: Pick<EnvelopeState, 'participants'>): Progress {
   const actors = actingOrder(envelope.participants);
   return { done: actors.filter(({ status }) => status === 'done').length, required: actors.length };
 }

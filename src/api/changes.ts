@@ -22,7 +22,14 @@ async function envelopeChanged({ envelopeId: id, revision }: ChangeSignal): Prom
   }
   const held = heldEnvelope(id);
   if (held) commentsChanged(held);
-  if (held?.revision !== revision) await readAgain(queryKeys.envelope(id));
+  if (held?.revision === revision) return;
+  const queryKey = queryKeys.envelope(id);
+  // A read that is under way, such as the one that follows a write, may bring this very revision.
+  if (queryClient.isFetching({ queryKey })) {
+    await queryClient.invalidateQueries({ queryKey, refetchType: 'all' }, { cancelRefetch: false });
+    if (heldEnvelope(id)?.revision === revision) return;
+  }
+  await readAgain(queryKey);
 }
 
 async function readAllAgain(...keys: QueryKey[]): Promise<void> {

@@ -7,6 +7,7 @@ import type { ApiClient } from '@core/api/client';
 import { Envelope } from '@core/schemas/envelope';
 import { callServer, currentToken, ensureSessionIs } from './client';
 import { refreshEnvelope, storeEnvelope } from './envelopes';
+import { refreshInbox } from './inbox-updates';
 import { hasCode, UnconfirmedError, UnreachableError } from './unreachable-error';
 
 const PAUSES_BEFORE_REPEAT_MS = [300, 1500];
@@ -42,6 +43,12 @@ export function writeHeaders(key: string): Record<string, string> {
   return { 'idempotency-key': key };
 }
 
+/** A change of membership, or a move of all one's envelopes, can alter any row of the Inbox. */
+function reachesManyEnvelopes(name: CallName, input: unknown): boolean {
+  if (name === 'moveEnvelopes') return Boolean((input as CallInput<typeof name>).body.all);
+  return name === 'joinTeam' || name === 'updateMember' || name === 'removeMember';
+}
+
 /**
  * The server does a write once for each key. Deleting what is already gone succeeds. Whatever comes
  * of a write to an envelope, every screen then shows that envelope as the server has it.
@@ -64,6 +71,8 @@ export async function writeWithKey<Name extends CallName>(
     refresh();
     if (!route.startsWith('DELETE') || !hasCode(error, 'not_found')) throw error;
     return undefined as Parsed<Name, 'reply'>;
+  } finally {
+    if (reachesManyEnvelopes(name, input)) void refreshInbox();
   }
 }
 

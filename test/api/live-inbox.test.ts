@@ -7,6 +7,7 @@ import { onCluster } from '@test/support/cluster-data';
 import { approve, observer, reviewer, signatory } from '@test/support/envelopes';
 import { folderForTest } from '@test/support/platform';
 import { addMember, foundTeam } from '@test/support/teams';
+import { waitFor } from '@test/support/wait-for';
 import fc from 'fast-check';
 import { cpSync } from 'node:fs';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -58,7 +59,9 @@ async function expectFresh(app, me) {
     });
     fresh.push(...page.items.filter(row => `${row[time]}_${row.id}` >= end));
   } while (page.nextCursor && page.nextCursor > end);
-  expect(app.rows()).toEqual(fresh);
+  // A change that only the sender's side sees raises the revision, and is signalled to nobody else.
+  const shownOf = rows => rows.map(row => ({ ...row, revision: undefined }));
+  expect(shownOf(app.rows())).toEqual(shownOf(fresh));
   expect(app.toActCount()).toBe(page.toActCount);
 }
 
@@ -121,6 +124,12 @@ it('shows what a fresh read would, whatever happens and in whatever order replie
     wait: () => new Promise(resolve => setTimeout(resolve, 110)),
     lose: (n, app) => app.deliver(n, true),
     restart: (_, app) => app.restart(),
+    async look(_, app) {
+      await office.runDueJobs();
+      await app.rest();
+      // A list whose read failed says so, and offers to try again.
+      if (!app.list().isError) await expectFresh(app, me);
+    },
   };
   const NETWORK = { hear: (_, app) => app.hear(), deliver: (n, app) => app.deliver(n) };
   const STEPS = { ...ACTS, ...BURSTS, ...USES, ...NETWORK };
@@ -139,10 +148,7 @@ it('shows what a fresh read would, whatever happens and in whatever order replie
           await STEPS[name](n, app);
           shown.add(app.view());
         }
-        await office.runDueJobs();
-        await app.rest();
-        // A list whose read failed says so, and offers to try again.
-        if (!app.list().isError) await expectFresh(app, me);
+        await USES.look(0, app);
         for (const earlier of shown) {
           app.show(earlier);
           await app.rest();
@@ -153,8 +159,55 @@ it('shows what a fresh read would, whatever happens and in whatever order replie
       }
     }),
     // The runs share one account, so a shorter run would not meet the same envelopes.
-    { numRuns: Number(process.env.RUNS ?? 8), endOnFailure: true },
+    { numRuns: Number(process.env.LACRE_INBOX_RUNS ?? 10), endOnFailure: true },
   );
+});
+
+describe('a reply that was overtaken', () => {
+  /** The Drafts filter's first page has left the server, and has yet to arrive. */
+  async function pageOnItsWay() {
+    const me = await office.signIn('Me');
+    const { id } = await blankDraft(me);
+    const app = await startApp(office, me);
+    app.show({ filter: 'drafts' });
+    await app.deliver(0);
+    async function overtake() {
+      await app.hear();
+      await waitFor('the row to be asked for', () => app.takeRequests().includes(BY_ID));
+      await app.deliver(1);
+      await app.deliver(1);
+      await app.rest();
+    }
+    return { me, id, app, overtake };
+  }
+
+  it('brings back no earlier title', async () => {
+    const { me, id, app, overtake } = await pageOnItsWay();
+    await me.api('updateEnvelope', { id, body: { title: 'Loan' } });
+    await overtake();
+    expect(app.rows()).toMatchObject([{ title: 'Loan' }]);
+  });
+
+  it('brings back no deleted draft', async () => {
+    const { me, id, app, overtake } = await pageOnItsWay();
+    await me.api('deleteEnvelope', { id });
+    await overtake();
+    expect(app.rows()).toEqual([]);
+  });
+});
+
+it('keeps a search true as envelopes come to match it and cease to', async () => {
+  const me = await office.signIn('Me');
+  const [lease, loan] = [await blankDraft(me), await blankDraft(me, { title: 'Loan' })];
+  const app = await startApp(office, me);
+  app.show({ q: 'loan' });
+  await app.rest();
+  app.takeRequests();
+  await me.api('updateEnvelope', { id: lease.id, body: { title: 'Loan' } });
+  await me.api('updateEnvelope', { id: loan.id, body: { title: 'Lease' } });
+  await app.rest();
+  expect(app.rows()).toMatchObject([{ id: lease.id }]);
+  expect(app.takeRequests()).toEqual([BY_ID]);
 });
 
 describe('what the app asks for', () => {

@@ -16,14 +16,7 @@ async function loadPeople(database: Database, ids: string[]): Promise<Map<string
     .orderBy('orderIndex')
     .execute();
   const people = new Map(ids.map(id => [id, [] as SummedPerson[]]));
-  for (const row of rows) {
-    people.get(row.envelopeId)?.push({
-      ...row,
-      accountClosed: Boolean(row.accountClosed),
-      mailUndelivered: Boolean(row.mailUndelivered),
-      mailWaiting: row.mailStatus === 'waiting',
-    });
-  }
+  for (const row of rows) people.get(row.envelopeId)?.push(row);
   return people;
 }
 
@@ -63,15 +56,16 @@ export async function loadSummaries(
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
     .flatMap(row => {
       const participants = people.get(row.id) ?? [];
-      const envelope = { ...row, ...senderOf(row, participants, colleagues), participants };
+      // Copying each row instead would be a large part of this call's time.
+      const envelope = Object.assign(row, senderOf(row, participants, colleagues), {
+        participants,
+      });
       if (!may('read', envelope, caller)) return [];
-      const shown = {
-        ...envelope,
+      const shown = Object.assign(envelope, {
+        isTracked: isOnSenderSide(envelope, caller),
         teamId: myTeams.includes(row.teamId) ? row.teamId : null,
         teamLogoUrl: logoUrlOf(envelope.logoId, settings),
-        sendMail: Boolean(row.sendMail),
-        isTracked: isOnSenderSide(envelope, caller),
-      };
+      });
       return { summary: summaryOf(shown, caller), searchText: row.searchText };
     });
 }

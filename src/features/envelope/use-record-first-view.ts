@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { participantOf } from '@core/rules/state';
 import type { Envelope } from '@core/schemas/envelope';
-import { refreshEnvelope } from '@/api/envelopes';
 import { useOnline } from '@/api/use-online';
 import { useWriter } from '@/api/writes';
 import { useAccount } from '@/contexts/account';
@@ -18,7 +17,6 @@ export function useRecordFirstView(envelope: Envelope): void {
   const write = useWriter();
   const { mutate: record } = useMutation({
     mutationFn: () => write('viewEnvelope', { id }),
-    onSuccess: () => refreshEnvelope(id),
   });
 
   useEffect(() => {

@@ -14,10 +14,20 @@ export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 820, height: 1180 };
 export const DESKTOP = { width: 1440, height: 900 };
 
+const DISABLED_FEATURES = [
+  // Chromium would load these pages of its own for every profile, at a second's work each time.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+  // Playwright's own list, which this one replaces.
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades,LensOverlay',
+  'HttpsFirstBalancedModeAutoEnable,MediaRouter,PaintHolding,SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning,AvoidCorsURLLoaderRestartOnRedirect,TcpPortRandomizationWin',
+  'OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch',
+].join(',');
+
 export function launchBrowser(args: string[] = []) {
   return chromium.launch({
     executablePath: findTool(BROWSER),
-    args: ['--disable-gpu', '--disable-quic', ...args],
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES}`, ...args],
   });
 }
 

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Driver, Words } from '../acceptance/driver';
 import { waitFor } from '../support/wait-for';
 import type { Device } from './device';
@@ -29,11 +30,15 @@ export function phoneDriver(screen, device: Device): Driver {
   const gestures = require('react-native-gesture-handler/jest-utils');
 
   // Looks use queryBy: each getBy that finds nothing prints the whole tree, which starves the app.
-  const until = (what: string, look) =>
-    waitFor(what, look, 45_000).catch(error => {
+  async function until(what: string, look) {
+    const found = await waitFor(what, look, 45_000).catch(error => {
       const shown = screen.queryAllByText(/\w/).map(({ props }) => props.children);
       throw new Error(`${error.message}\nOn screen: ${shown.join(' | ')}`);
     });
+    // React runs a render's effects in the next turn.
+    await setImmediate();
+    return found;
+  }
 
   /** An open sheet covers the screen behind it. */
   function reachable() {

@@ -38,14 +38,14 @@ async function fiveReadyToSign() {
 
 async function holdSignatures(page) {
   const held = [];
-  await page.route('**/envelopes/*/sign', route => held.push(route), { times: 3 });
+  await page.route('**/envelopes/*/sign', route => held.push(route), { times: 4 });
   return async () => {
-    await waitFor('three signatures', () => held.length === 3);
+    await waitFor('four signatures', () => held.length === 4);
     await Promise.all(held.map(route => route.continue()));
   };
 }
 
-const THREE_OF_FIVE = ['completed', 'completed', 'completed', 'in_progress', 'in_progress'];
+const FOUR_OF_FIVE = ['completed', 'completed', 'completed', 'completed', 'in_progress'];
 
 it('counts what it left out, retries without the password, and goes on to the rest', async () => {
   const xochilt = await signIn(sandbox);
@@ -144,8 +144,8 @@ it('shows that Stop was pressed, and Retry takes all that remain', async () => {
   await button(page, 'Stop').click();
   await button(page, 'Stopping…').waitFor();
   await release();
-  await text(page, '2 envelopes were not signed').waitFor();
-  expect(await statusesOf(envelopes)).toEqual(THREE_OF_FIVE);
+  await text(page, '1 envelope was not signed').waitFor();
+  expect(await statusesOf(envelopes)).toEqual(FOUR_OF_FIVE);
 
   await button(page, 'Retry').click();
   await text(page, 'All signed').waitFor();
@@ -163,8 +163,8 @@ it('asks before closing while it signs', async () => {
   await button(page, 'Stop and close').click();
   await page.waitForURL('/');
   await release();
-  await page.getByRole('radio', { name: 'To act 2' }).waitFor();
-  expect(await statusesOf(envelopes)).toEqual(THREE_OF_FIVE);
+  await page.getByRole('radio', { name: 'To act 1' }).waitFor();
+  expect(await statusesOf(envelopes)).toEqual(FOUR_OF_FIVE);
 });
 
 it('calls no envelope unsigned that may be signed when the network goes', async () => {
@@ -172,9 +172,9 @@ it('calls no envelope unsigned that may be signed when the network goes', async 
   await page.route(/\/(envelopes|events)/, route => route.abort());
   await page.route('**/envelopes/*/sign', route => route.fetch().then(() => route.abort()));
   await sign.click();
-  await text(page, '3 envelopes are not confirmed').waitFor();
-  expect(await page.getByText('Not signed', { exact: true }).count()).toBe(2);
-  expect(await statusesOf(envelopes)).toEqual(THREE_OF_FIVE);
+  await text(page, '4 envelopes are not confirmed').waitFor();
+  expect(await page.getByText('Not signed', { exact: true }).count()).toBe(1);
+  expect(await statusesOf(envelopes)).toEqual(FOUR_OF_FIVE);
 
   await page.unrouteAll();
   await button(page, 'Retry').click();

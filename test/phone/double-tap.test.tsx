@@ -50,11 +50,11 @@ it('keeps a failure in view after a double tap on Sign', async () => {
   }
 });
 
-it('does not take a double tap on "Sign 4 envelopes" for Stop', async () => {
+it('does not take a double tap on "Sign 5 envelopes" for Stop', async () => {
   const { sandbox, signIn, sendEnvelope, signatory } = await backend();
   const signer = await signIn(sandbox);
   const envelopes = await Promise.all(
-    [...'ABCD'].map(title => sendEnvelope(signer, { title, participants: [signatory(signer)] })),
+    [...'ABCDE'].map(title => sendEnvelope(signer, { title, participants: [signatory(signer)] })),
   );
   const credential = await signer.credential();
   const app = await launchApp({
@@ -64,7 +64,7 @@ it('does not take a double tap on "Sign 4 envelopes" for Stop', async () => {
   await app.pickFiles('Add your e.firma', ...filesOf(credential));
   await app.type('Key password', credential.password);
 
-  await tap(app, 'Sign 4 envelopes', 0);
+  await tap(app, 'Sign 5 envelopes', 0);
   await tap(app, 'Stop', 400);
-  await app.see('4 of 4 signed');
+  await app.see('5 of 5 signed');
 });

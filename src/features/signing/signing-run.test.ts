@@ -53,7 +53,7 @@ it('sends nothing more once the server cannot be reached', async () => {
     true,
     true,
     true,
-    'queued',
+    true,
     'queued',
   ]);
   expect(ended.every(canRetry)).toBe(true);
@@ -71,8 +71,8 @@ it('once stopped, finishes what has begun and signs nothing more', async () => {
     },
   });
 
-  expect(ended.map(job => job.stage)).toEqual(['done', 'done', 'done', 'queued', 'queued']);
-  expect(makeRequest).toHaveBeenCalledTimes(3);
+  expect(ended.map(job => job.stage)).toEqual(['done', 'done', 'done', 'done', 'queued']);
+  expect(makeRequest).toHaveBeenCalledTimes(4);
 });
 
 it('retries with the signatures that it made, and not with the key', async () => {

@@ -33,8 +33,8 @@ export interface RunOptions {
   signal: AbortSignal;
 }
 
-// A browser has six connections to a server, and the app needs some for its reads.
-const ENVELOPES_AT_A_TIME = 3;
+// Of a browser's six connections to a server, one waits for events and one is left for reads.
+const ENVELOPES_AT_A_TIME = 4;
 
 /** Whether it was never sent, or failed for a reason that may pass. */
 export function canRetry({ stage, error }: SigningJob): boolean {

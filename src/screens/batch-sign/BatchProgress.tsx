@@ -93,6 +93,8 @@ export function BatchProgress({ signing, leftOut, saveFailed, onReview }: Props)
             <LeftOutRow {...item} />
           )
         }
+        // Each stage of each envelope draws the list again.
+        windowSize={3}
         ListHeaderComponent={header}
         contentContainerStyle={styles.list}
       />

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { fittingCredentials, isUsable } from '@core/credential/choose-credential';
 import { Notice } from '@/components/Notice';
@@ -29,7 +29,16 @@ interface Props {
   onSign: (orders: SigningOrder[], leftOut: BatchEntry[]) => void;
 }
 
-export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
+export function BatchReview({ ids, ...props }: Props): ReactNode {
+  // Drawing the cards for each envelope and hash that arrives would hold up the next ones.
+  return <Review {...props} loaded={useDeferredValue(useBatch(ids))} />;
+}
+
+const Review = memo(function Review({
+  loaded,
+  keyring,
+  onSign,
+}: Omit<Props, 'ids'> & { loaded: BatchEntry[] }): ReactNode {
   const t = useTexts(BATCH_SIGN_TEXTS);
   const { addAnother } = useTexts(CREDENTIAL_TEXTS);
   const router = useRouter();
@@ -39,9 +48,7 @@ export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
 
   const { candidates, latest } = keyring;
   const now = new Date();
-  const entries = useBatch(ids).map(each =>
-    assignCredential(each, candidates, { chosen, skipped }, now),
-  );
+  const entries = loaded.map(each => assignCredential(each, candidates, { chosen, skipped }, now));
   const leftOut = entries.filter(entry => entry.obstacle);
   const included = entries.filter(entry => !entry.obstacle);
   const undecided = leftOut.filter(entry => entry.obstacle?.remedy === 'chooseCredential');
@@ -124,6 +131,7 @@ export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
             onAction={action => actions[action](item)}
           />
         )}
+        windowSize={3}
         ListHeaderComponent={header}
         ListFooterComponent={
           candidates.length > 0 ? (
@@ -145,7 +153,7 @@ export function BatchReview({ ids, keyring, onSign }: Props): ReactNode {
       {confirmation.sheet}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { gap: space.md, padding: space.lg, paddingTop: space.xs },

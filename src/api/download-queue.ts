@@ -52,7 +52,7 @@ function needOf<Result>({ waiters }: Download<Result>): Need | undefined {
  */
 export function createDownloadQueue<Result>(onChange: () => void): DownloadQueue<Result> {
   const downloads = new Map<string, Download<Result>>();
-  let holds = 0;
+  const holds = new Set<object>();
   let isDue = false;
 
   async function run(download: Download<Result>): Promise<void> {
@@ -73,7 +73,7 @@ export function createDownloadQueue<Result>(onChange: () => void): DownloadQueue
     isDue = false;
     const needs = new Map([...downloads.values()].map(each => [each, needOf(each)]));
     const wanted = new Set(needs.values());
-    const first = NEEDS.find(need => wanted.has(need) && !(need === 'spare' && holds > 0));
+    const first = NEEDS.find(need => wanted.has(need) && !(need === 'spare' && holds.size > 0));
     const running = [...needs].filter(([{ attempt }, need]) => attempt && need === first);
     let room = first ? AT_A_TIME[first] - running.length : 0;
 
@@ -125,10 +125,11 @@ export function createDownloadQueue<Result>(onChange: () => void): DownloadQueue
       reviewSoon();
     },
     holdSpare() {
-      holds++;
+      const hold = {};
+      holds.add(hold);
       reviewSoon();
       return () => {
-        holds--;
+        holds.delete(hold);
         reviewSoon();
       };
     },

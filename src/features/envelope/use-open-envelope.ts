@@ -6,7 +6,7 @@ import { loadDocumentFile } from '@/api/document-files';
 import { useEnvelope } from '@/api/envelopes';
 import { useServerReachable } from '@/api/server-reachability';
 import { keepViewerForOffline } from '@/device/viewer-frame-offline';
-import { keptUnasked } from '@/features/keeping/kept-unasked';
+import { keptUnasked } from './kept-unasked';
 import { copyToRead } from './open-document';
 
 async function keepPdfs(documents: Envelope['documents'], signal: AbortSignal): Promise<void> {

@@ -7,9 +7,9 @@ import { useFileState } from '@/api/use-document-files';
 import { RoundButton } from '@/components/RoundButton';
 import { Row } from '@/components/Row';
 import { useTexts } from '@/contexts/language';
+import { keptUnasked } from '@/features/envelope/kept-unasked';
 import { copyToRead, openDocument } from '@/features/envelope/open-document';
 import { KEEPING_TEXTS } from '@/lang/keeping';
-import { keptUnasked } from './kept-unasked';
 import { useKeepingWords } from './use-keeping-words';
 
 interface Props extends Pick<ComponentProps<typeof Row>, 'icon' | 'title'> {

@@ -8,9 +8,13 @@ import { Footnote } from '@/components/Footnote';
 import { Row } from '@/components/Row';
 import { useTexts } from '@/contexts/language';
 import { keptFilesOutlastRestart } from '@/device/files';
+import {
+  ENVELOPE_LIMIT_MEGABYTES,
+  FILE_LIMIT_MEGABYTES,
+  keptUnasked,
+} from '@/features/envelope/kept-unasked';
 import { copyToRead } from '@/features/envelope/open-document';
 import { KEEPING_TEXTS } from '@/lang/keeping';
-import { ENVELOPE_LIMIT_MEGABYTES, FILE_LIMIT_MEGABYTES, keptUnasked } from './kept-unasked';
 import { useKeepingWords } from './use-keeping-words';
 
 /** For an envelope that is too large to be kept unasked: the limits, and a way past them. */

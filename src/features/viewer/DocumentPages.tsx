@@ -13,6 +13,9 @@ import { PdfView, type PdfViewProps } from './PdfView';
 
 export type Copy = Exclude<DocumentCopy, 'evidence'>;
 
+// A document that cannot be drawn must not keep the others from being saved.
+const MAX_HOLD_MS = 15_000;
+
 interface Props extends Omit<PdfViewProps, 'file' | 'title'> {
   document: EnvelopeDocument;
   copy: Copy;
@@ -33,7 +36,15 @@ export function DocumentPages({ document, copy, ...pdfView }: Props): ReactNode 
   });
   // In a browser the viewer itself is still to come over the network.
   const isOpening = !error && pdfView.viewer.position === null;
-  useEffect(() => (isOpening ? holdSpareDownloads() : undefined), [isOpening]);
+  useEffect(() => {
+    if (!isOpening) return;
+    const release = holdSpareDownloads();
+    const timer = data && setTimeout(release, MAX_HOLD_MS);
+    return () => {
+      clearTimeout(timer);
+      release();
+    };
+  }, [isOpening, data]);
 
   if (data) return <PdfView file={data} title={document.fileName} {...pdfView} />;
 

@@ -45,7 +45,7 @@ export function writeHeaders(key: string): Record<string, string> {
 
 /** A change of membership, or a move of all one's envelopes, can alter any row of the Inbox. */
 function reachesManyEnvelopes(name: CallName, input: unknown): boolean {
-  if (name === 'moveEnvelopes') return Boolean((input as CallInput<typeof name>).body.all);
+  if (name === 'moveEnvelopes') return Boolean((input as CallInput<typeof name>).body?.all);
   return name === 'joinTeam' || name === 'updateMember' || name === 'removeMember';
 }
 

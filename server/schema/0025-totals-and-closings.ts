@@ -1,5 +1,5 @@
 import { sql, type Kysely } from 'kysely';
-import { reference, required } from './columns';
+import { createIndex, reference, required } from './columns';
 
 export async function totalUsageEntries(database: Kysely<unknown>): Promise<void> {
   await database.schema
@@ -18,6 +18,9 @@ export async function totalUsageEntries(database: Kysely<unknown>): Promise<void
 
 export async function addTotalsAndClosings(database: Kysely<unknown>): Promise<void> {
   await totalUsageEntries(database);
+  // With every column, or PostgreSQL fetches each row that a search passes over.
+  await database.schema.dropIndex('contacts_by_book_sentAt').execute();
+  await createIndex(database, 'contacts', 'book', 'sentAt', 'searchText', 'email', 'participantId');
   await database.schema
     .createTable('closingSteps')
     .$call(reference('accountId', 'users.id'))

@@ -1,5 +1,6 @@
 import {
   getDocument,
+  GlobalWorkerOptions,
   PDFDataRangeTransport,
   VerbosityLevel,
   type PDFDocumentProxy,
@@ -9,7 +10,6 @@ import { reportIncomplete } from './incomplete';
 import { listenForLosses } from './losses';
 import { PART_BYTES } from './protocol';
 import { PACKED_RESOURCES, lockdownSettings } from './resources';
-import { startWorker } from './start-worker';
 
 // Up to here, one pass over the file is quicker than many round trips for its pieces.
 const READ_WHOLE_BYTES = 3 * PART_BYTES;
@@ -26,9 +26,13 @@ async function sourceOf(size: number): Promise<object> {
     : { range: new RangesOnRequest(size, null), disableAutoFetch: true, disableStream: true };
 }
 
-export async function openPdf(size: number): Promise<PDFDocumentProxy> {
+export async function openPdf(
+  size: number,
+  worker: Promise<Worker | null>,
+): Promise<PDFDocumentProxy> {
   listenForLosses(reportIncomplete);
-  const [source] = await Promise.all([sourceOf(size), startWorker()]);
+  const [source, port] = await Promise.all([sourceOf(size), worker]);
+  GlobalWorkerOptions.workerPort = port;
   return getDocument({
     ...source,
     ...PACKED_RESOURCES,

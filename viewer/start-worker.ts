@@ -1,4 +1,3 @@
-import { GlobalWorkerOptions } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { tellApp } from './bridge';
 import { reportIncomplete } from './incomplete';
 import { workerAddress } from './resources';
@@ -35,11 +34,11 @@ function watch(worker: Worker, onLost: (hadStarted: boolean) => void): void {
   });
 }
 
-/** Gives pdf.js a thread to parse on: a worker, or this one where no worker starts. */
-export async function startWorker(): Promise<void> {
+/** A thread for pdf.js to parse on. Where no worker starts it is this one, and the result null. */
+export async function startWorker(): Promise<Worker | null> {
   const script = workerAddress();
   try {
-    GlobalWorkerOptions.workerPort = await new Promise<Worker>((resolve, reject) => {
+    return await new Promise<Worker>((resolve, reject) => {
       const worker = new Worker(script);
       worker.addEventListener('message', () => resolve(worker), { once: true });
       watch(worker, hadStarted =>
@@ -48,5 +47,6 @@ export async function startWorker(): Promise<void> {
     });
   } catch {
     await import(script);
+    return null;
   }
 }

@@ -1,10 +1,13 @@
 import { tellApp } from './bridge';
-import { findMatches, patternFor } from './matches';
-import { readText, type TextRun } from './page-text';
+import { countMatches, findMatches, foldedText, patternFor } from './matches';
+import { readText } from './page-text';
 import { spotOn, type Pages } from './pages';
 import type { Marking } from './text-view';
 
-const PAGES_BETWEEN_REPORTS = 20;
+// The app draws its screen anew for each report.
+const MS_BETWEEN_REPORTS = 100;
+// Enough that the worker never waits for this thread, and few enough that drawing gets its turn.
+const PAGES_READ_AHEAD = 6;
 
 interface Search {
   query: string;
@@ -25,7 +28,7 @@ export class Finder {
   onChange?: () => void;
   private search?: Search;
   /** Kept from one letter of a query to the next. */
-  private readonly runsByPage = new Map<number, Promise<TextRun[]>>();
+  private readonly textByPage = new Map<number, Promise<string>>();
 
   constructor(private readonly pages: Pages) {}
 
@@ -41,7 +44,7 @@ export class Finder {
       : undefined;
     this.onChange?.();
     if (this.search) void this.scan(this.search);
-    else this.runsByPage.clear();
+    else this.textByPage.clear();
   }
 
   step(by: 1 | -1): void {
@@ -56,19 +59,26 @@ export class Finder {
   private async scan(search: Search): Promise<void> {
     const { numPages } = this.pages.pdf;
     const first = this.pages.viewport.page;
+    const pageAfter = (done: number): number => ((first - 1 + done) % numPages) + 1;
     let fromFirst = 0;
+    let reportedAt = performance.now();
     for (let done = 0; done < numPages; done++) {
-      const page = ((first - 1 + done) % numPages) + 1;
-      const runs = await this.runsOn(page);
+      const page = pageAfter(done);
+      const reading = this.textOn(page);
+      for (let ahead = 1; ahead <= PAGES_READ_AHEAD; ahead++)
+        void this.textOn(pageAfter(done + ahead));
+      const text = await reading;
       if (this.search !== search) return;
-      if (!runs.some(({ str }) => str.trim())) search.pagesWithoutText++;
+      if (!/\S/.test(text)) search.pagesWithoutText++;
 
-      const found = findMatches(runs, search.pattern).map(() => page);
+      const found = new Array<number>(countMatches(text, search.pattern)).fill(page);
       const { length } = search.matchPages;
       search.matchPages.splice(page < first ? length - fromFirst : length, 0, ...found);
       if (page >= first) fromFirst += found.length;
       if (found.length > 0 && !search.current) this.select(search, page, 0);
-      else if (done % PAGES_BETWEEN_REPORTS === 0) this.report(search);
+      if (performance.now() - reportedAt < MS_BETWEEN_REPORTS) continue;
+      this.report(search);
+      reportedAt = performance.now();
     }
     search.isComplete = true;
     this.report(search);
@@ -82,10 +92,8 @@ export class Finder {
   }
 
   private async reveal(search: Search, current: NonNullable<Search['current']>): Promise<void> {
-    const [runs, loaded] = await Promise.all([
-      this.runsOn(current.page),
-      this.pages.load(current.page),
-    ]);
+    const loaded = await this.pages.load(current.page);
+    const { items: runs } = await readText(loaded.source);
     const stretch = findMatches(runs, search.pattern)[current.index]?.[0];
     const run = stretch && runs[stretch.run];
     if (!run || this.search?.current !== current) return;
@@ -98,16 +106,16 @@ export class Finder {
   }
 
   /** A page that cannot be read counts as one without text. */
-  private runsOn(page: number): Promise<TextRun[]> {
-    const runs =
-      this.runsByPage.get(page) ??
+  private textOn(page: number): Promise<string> {
+    const text =
+      this.textByPage.get(page) ??
       this.pages.pdf
         .getPage(page)
         .then(readText)
-        .then(({ items }) => items)
-        .catch(() => []);
-    this.runsByPage.set(page, runs);
-    return runs;
+        .then(({ items }) => foldedText(items))
+        .catch(() => '');
+    this.textByPage.set(page, text);
+    return text;
   }
 
   private report(search: Search): void {

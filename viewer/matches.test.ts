@@ -1,13 +1,15 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { findMatches, patternFor } from './matches';
+import { countMatches, findMatches, foldedText, patternFor } from './matches';
 
 /** In `text`, "|" ends a run and a new line ends a line too. */
 function found(text: string, query: string) {
   const runs = text
     .split(/(?<=[|\n])/)
     .map(piece => ({ str: piece.replace(/[|\n]/, ''), hasEOL: piece.endsWith('\n') }));
-  return findMatches(runs, patternFor(query)).map(match =>
+  const matches = findMatches(runs, patternFor(query));
+  expect(countMatches(foldedText(runs), patternFor(query))).toBe(matches.length);
+  return matches.map(match =>
     match.map(({ run, start, end }) => runs[run].str.slice(start, end)).join(''),
   );
 }
@@ -23,6 +25,7 @@ test.each([
   ['el “Inmueble”', '"inmueble"', ['“Inmueble”']],
   ['$1,000.00 (mil) y $1,000x00', '$1,000.00 (', ['$1,000.00 (']],
   ['😀 renta', 'renta', ['renta']],
+  ['ΝΟΜΟΣ', 'νομοσ', ['ΝΟΜΟΣ']],
   ['modelar', 'de la', []],
 ])('in %j, %j finds %j', (text, query, expected) => {
   expect(found(text, query)).toEqual(expected);

@@ -30,6 +30,16 @@ function fold(letter: string): string {
   );
 }
 
+/** A page's text as patterns see it: all that counting its matches needs. */
+export function foldedText(runs: Run[]): string {
+  const text = runs.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join('');
+  return text.replace(/\P{ASCII}/gu, fold).toLowerCase();
+}
+
+export function countMatches(folded: string, pattern: RegExp): number {
+  return folded.match(pattern)?.length ?? 0;
+}
+
 /** The words may run over the end of a line, with or without a hyphen. Null if there are none. */
 export function patternFor(query: string): RegExp | null {
   const words = [...query].map(fold).join('').split(/\s+/).filter(Boolean);

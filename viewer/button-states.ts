@@ -1,12 +1,14 @@
 // A script of its own, run only for the few forms that need it: pdf.js does not pass on /AS.
 import { PDF, PdfDict, PdfRef } from '@libpdf/core';
 
-/** Of a group's buttons, by pdf.js's ids, those whose state is the group's value. */
-export async function chosenAmong(file: Uint8Array, ids: string[]): Promise<string[]> {
+/** Whether a button, by pdf.js's id, has its group's value as its state. */
+export type IsChosen = (id: string) => boolean;
+
+export async function readButtons(file: Uint8Array): Promise<IsChosen> {
   const pdf = await PDF.load(file);
   const resolve = pdf.getObject.bind(pdf);
 
-  return ids.filter(id => {
+  return id => {
     const [number = 0, generation] = id.split('R').map(Number);
     const button = resolve(PdfRef.of(number, generation));
     if (!(button instanceof PdfDict)) return false;
@@ -14,5 +16,5 @@ export async function chosenAmong(file: Uint8Array, ids: string[]): Promise<stri
     const state = button.getName('AS', resolve)?.value;
     const value = group?.getName('V', resolve)?.value ?? group?.getString('V', resolve)?.asString();
     return state !== undefined && state === value;
-  });
+  };
 }

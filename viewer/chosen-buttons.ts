@@ -25,10 +25,16 @@ async function groupOf(
   return [...new Set(buttons.map(({ id }) => id))];
 }
 
+async function readFile(pdf: PDFDocumentProxy): Promise<ButtonStates.IsChosen> {
+  const [script, file] = await Promise.all([importScript('button-states.js'), pdf.getData()]);
+  return (script as typeof ButtonStates).readButtons(file);
+}
+
+// The viewer shows one document in its life, and reads the whole of it once at most.
+let isChosen: Promise<ButtonStates.IsChosen> | undefined;
+
 async function readChosen(pdf: PDFDocumentProxy, ids: string[]): Promise<string[]> {
-  if (ids.length === 0) return [];
-  const { chosenAmong } = (await importScript('button-states.js')) as typeof ButtonStates;
-  return chosenAmong(await pdf.getData(), ids);
+  return ids.length === 0 ? [] : ids.filter(await (isChosen ??= readFile(pdf)));
 }
 
 /** A page's ticked boxes and chosen radio buttons that have no stored appearance. */

@@ -22,11 +22,19 @@ export function sizeOf({ rect, rotation = 0 }: Annotation): { width: number; hei
   return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
 }
 
+let ruler: Pen | undefined;
+
+function widthOf(text: string): number {
+  if (!ruler) {
+    ruler = document.createElement('canvas').getContext('2d') as Pen;
+    ruler.font = FONT;
+  }
+  return ruler.measureText(text).width;
+}
+
 export function wrapLines(text: string, field: Annotation, fontSize: number): string[] {
-  const ruler = document.createElement('canvas').getContext('2d') as Pen;
-  ruler.font = FONT;
   const room = ((sizeOf(field).width - 2 * PADDING) * EM) / fontSize;
-  const fits = (line: string): boolean => ruler.measureText(line.trimEnd()).width <= room;
+  const fits = (line: string): boolean => widthOf(line.trimEnd()) <= room;
 
   return text
     .trimEnd()

@@ -19,27 +19,24 @@ function wouldBeClipped(field: Annotation, text: string): boolean {
   return room < 1 || wrapLines(text, field, fontSize).length > Math.round(room);
 }
 
-/** An appearance that shows anything but the field's value is what gets signed, and must stay. */
-async function mayRedraw(page: PDFPageProxy, field: Annotation, text: string): Promise<boolean> {
-  if (!field.hasAppearance) return true;
+/** The text that each annotation's appearance shows, by its id. */
+async function shownTexts(page: PDFPageProxy): Promise<Map<string, string>> {
   const list = await page.getOperatorList({ annotationMode: AnnotationMode.ENABLE });
-  const steps = list.fnArray.map((op, at) => ({
-    op,
-    operand: (list.argsArray[at] as unknown[] | null)?.[0],
-  }));
-  const own = steps.slice(
-    steps.findIndex(({ op, operand }) => op === OPS.beginAnnotation && operand === field.id),
-  );
-  const shown = own
-    .slice(
-      0,
-      own.findIndex(({ op }) => op === OPS.endAnnotation),
-    )
-    .flatMap(({ op, operand }) => (op === OPS.showText ? (operand as { unicode?: string }[]) : []))
-    .map(glyph => glyph.unicode)
-    .join('');
-  const lettersOf = (words: string): string => words.normalize().replace(/\s/g, '');
-  return lettersOf(shown) === lettersOf(text);
+  const texts = new Map<string, string>();
+  let id: string | undefined;
+  list.fnArray.forEach((op, at) => {
+    const operand = (list.argsArray[at] as unknown[] | null)?.[0];
+    if (op === OPS.beginAnnotation) id = operand as string;
+    if (op === OPS.endAnnotation) id = undefined;
+    if (op !== OPS.showText || id === undefined) return;
+    const letters = (operand as { unicode?: string }[]).map(glyph => glyph.unicode).join('');
+    texts.set(id, (texts.get(id) ?? '') + letters);
+  });
+  return texts;
+}
+
+function lettersOf(words = ''): string {
+  return words.normalize().replace(/\s/g, '');
 }
 
 /**
@@ -53,10 +50,19 @@ export async function revealFormValues(
 ): Promise<FieldDrawing[]> {
   const buttons = await chosenButtons(pdf, annotations);
   const drawings: FieldDrawing[] = buttons.map(field => ({ field }));
+  let shown: Map<string, string> | undefined;
+
+  /** An appearance that shows anything but the field's value is what gets signed, and must stay. */
+  async function mayRedraw({ id, hasAppearance }: Annotation, text: string): Promise<boolean> {
+    if (!hasAppearance) return true;
+    shown ??= await shownTexts(page);
+    return lettersOf(shown.get(id)) === lettersOf(text);
+  }
+
   for (const field of annotations) {
     const values = valuesOf(field);
     const [text] = values;
-    if (text && wouldBeClipped(field, text) && (await mayRedraw(page, field, text))) {
+    if (text && wouldBeClipped(field, text) && (await mayRedraw(field, text))) {
       // With a blank value, pdf.js still draws the field's ground and border.
       pdf.annotationStorage.setValue(field.id, { value: ' ' });
       drawings.push({ field, text });

@@ -36,10 +36,8 @@ function neededFile(path: string): Promise<Uint8Array<ArrayBuffer>> {
   });
 }
 
-const scripts: Record<string, Promise<unknown>> = {};
-
-export function importScript(path: string): Promise<unknown> {
-  return (scripts[path] ??= neededFile(path).then(script => import(addressOf(script))));
+export async function importScript(path: string): Promise<unknown> {
+  return import(addressOf(await neededFile(path)));
 }
 
 /** Settings for iOS Lockdown Mode, which takes away WebAssembly and a document's own fonts. */

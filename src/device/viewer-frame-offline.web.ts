@@ -18,7 +18,11 @@ function keepPage(): void {
   frame.hidden = true;
   frame.sandbox.add('allow-scripts');
   frame.src = Asset.fromModule(viewerPage).uri;
-  frame.onload = () => frame.remove();
+  frame.onload = () => {
+    // A frame also loads when the network has gone meanwhile.
+    hasPage = navigator.onLine;
+    frame.remove();
+  };
   document.body.append(frame);
 }
 

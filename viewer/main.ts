@@ -4,7 +4,9 @@ import { receivePart } from './file-parts';
 import type { Command } from './show-pdf';
 import { startWorker } from './start-worker';
 
-const worker = startWorker();
+let wake: () => void;
+const awake = new Promise<void>(resolve => (wake = resolve));
+const worker = startWorker(() => wake());
 
 const scroller = document.body.appendChild(document.createElement('div'));
 scroller.className = 'scroller';
@@ -15,6 +17,7 @@ let obey: ((command: Command) => void) | undefined;
 
 async function show(size: number, firstPage: number): Promise<void> {
   // pdf.js takes long to start in each thread. Run from here, it does so in both at once.
+  await Promise.race([awake, worker]);
   const [{ openPdf }, { showPdf }] = await Promise.all([
     import('./open-pdf'),
     import('./show-pdf'),

@@ -1,7 +1,7 @@
 import { tellApp } from './bridge';
 import { reportIncomplete } from './incomplete';
 import { workerAddress } from './resources';
-import { HEARTBEAT_MS, LOSS } from './worker-signals';
+import { AWAKE, HEARTBEAT_MS, LOSS } from './worker-signals';
 
 const MAX_START_MS = 10_000;
 // A large picture can keep a slow phone's worker from answering for a long time.
@@ -24,7 +24,7 @@ function watch(worker: Worker, onLost: (hadStarted: boolean) => void): void {
   }
 
   worker.addEventListener('message', ({ data }) => {
-    hasStarted = true;
+    hasStarted ||= data !== AWAKE;
     silentMs = 0;
     if (data === LOSS) reportIncomplete();
   });
@@ -34,13 +34,18 @@ function watch(worker: Worker, onLost: (hadStarted: boolean) => void): void {
   });
 }
 
-/** A thread for pdf.js to parse on. Where no worker starts it is this one, and the result null. */
-export async function startWorker(): Promise<Worker | null> {
+/**
+ * A thread for pdf.js to parse on. Where no worker starts it is this one, and the result null.
+ * A worker needs this thread free until it is awake, and then starts by itself.
+ */
+export async function startWorker(onAwake: () => void): Promise<Worker | null> {
   const script = workerAddress();
   try {
     return await new Promise<Worker>((resolve, reject) => {
       const worker = new Worker(script);
-      worker.addEventListener('message', () => resolve(worker), { once: true });
+      worker.addEventListener('message', ({ data }) =>
+        data === AWAKE ? onAwake() : resolve(worker),
+      );
       watch(worker, hadStarted =>
         hadStarted ? tellApp({ type: 'failed' }) : reject(new Error('The worker did not start')),
       );

@@ -1,4 +1,5 @@
 /** What the worker says to the page, besides pdf.js's own messages. */
+export const AWAKE = 'awake';
 export const LOSS = 'loss';
 export const HEARTBEAT = 'heartbeat';
 

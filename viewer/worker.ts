@@ -1,3 +1,4 @@
+import './worker-awake';
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import { listenForLosses } from './losses';
 import { HEARTBEAT, HEARTBEAT_MS, LOSS } from './worker-signals';

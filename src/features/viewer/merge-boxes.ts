@@ -50,6 +50,8 @@ export function mergeBoxes<Item>(
 /** The selection is a place in the list, and the server may return the boxes in another order. */
 export function inOrderOf<Item>(shown: Item[], stored: Item[], keyOf: KeyOf<Item>): Item[] {
   const places = new Map(shown.map((item, place) => [keyOf(item), place]));
-  const placeOf = (item: Item): number => places.get(keyOf(item)) ?? shown.length;
-  return [...stored].sort((a, b) => placeOf(a) - placeOf(b));
+  return stored
+    .map(item => ({ item, place: places.get(keyOf(item)) ?? shown.length }))
+    .sort((a, b) => a.place - b.place)
+    .map(({ item }) => item);
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useOnline } from '@/api/use-online';
 import {
   awaitingAnswer,
@@ -67,13 +67,18 @@ export function useSavedBoxes<Item>({ id, held, keyOf, read }: Source<Item>): Sa
     return () => clearTimeout(timer);
   }, [wanted, online, mutate]);
 
-  const stored = inOrderOf(lastShown, held(), keyOf);
+  // A new list would send every box to the viewer again, as at each page that is scrolled past.
+  const stored = held();
+  const items = useMemo(
+    () => wanted ?? inOrderOf(lastShown, stored, keyOf),
+    [wanted, lastShown, stored, keyOf],
+  );
   return {
-    items: wanted ?? stored,
+    items,
     isUnsaved: wanted !== undefined,
     error,
     change(update) {
-      const before = edits.current ?? { base: stored, unconfirmed: [], wanted: stored };
+      const before = edits.current ?? { base: items, unconfirmed: [], wanted: items };
       hold({ ...before, wanted: update(before.wanted) });
     },
     save: () =>

@@ -3,8 +3,9 @@ import type { SealInput } from '@evidence/package/seal-input';
 import { layOutPdf, type LaidOutPdf } from '@evidence/package/seal-pdf';
 import type { SealTerms } from '@evidence/package/sign-layout';
 import { sha256Hex } from '@evidence/pki/digest';
-import { appendFileSync, readFileSync } from 'node:fs';
+import { appendFileSync } from 'node:fs';
 import type { ScratchFile } from '../storage/storage';
+import { createPdfReader } from './pdf-reader';
 import { serveTasks } from './serve-tasks';
 
 interface LayoutTask {
@@ -25,6 +26,7 @@ export interface SavedFiles extends Omit<ZipFrame, 'tail'> {
   tail: ScratchFile;
 }
 
+const readPdf = createPdfReader();
 /** The document in hand. It stays in memory between the steps, so it is read and hashed once. */
 let held: LaidOutPdf | undefined;
 
@@ -43,7 +45,9 @@ function save(path: string, parts: readonly Uint8Array[]): number {
 const tasks = {
   /** Gives what the seal signs. */
   async layOut({ path, input, terms }: LayoutTask): Promise<{ digest: Uint8Array }> {
-    held = await layOutPdf({ ...input, original: readFileSync(path) }, terms);
+    // Its bytes are about to be overwritten.
+    held = undefined;
+    held = await layOutPdf({ ...input, original: readPdf(path) }, terms);
     return { digest: held.digest };
   },
 

@@ -29,6 +29,7 @@ export function serveTasks(tasks: TaskTable, forget?: () => void): void {
   const guard = startWatchdog();
   // Run from source, a process is that large before its first task, and so would its successor be.
   const bloatedAt = Math.max(BLOATED_BYTES, process.memoryUsage.rss() + ORDINARY_GROWTH_BYTES);
+  const collectAt = process.memoryUsage().arrayBuffers + LARGE_BUFFERS_BYTES;
 
   async function answer({ name, input, caps }: TaskRequest): Promise<Outcome> {
     try {
@@ -47,7 +48,7 @@ export function serveTasks(tasks: TaskTable, forget?: () => void): void {
   function rest(): void {
     forget?.();
     // An idle process collects no garbage, and would sit on its last file's buffers.
-    if (process.memoryUsage().arrayBuffers > LARGE_BUFFERS_BYTES) globalThis.gc?.();
+    if (process.memoryUsage().arrayBuffers > collectAt) globalThis.gc?.();
   }
 
   process.on('message', async (request: TaskRequest | Dismissal) => {

@@ -24,6 +24,9 @@ function printable(text: string, { weight }: TextStyle): string {
 
 /** Breaks any text into printable lines no wider than `width`, within words where it must. */
 export function wrap(text: string, style: TextStyle, width: number): string[] {
+  const printed = printable(text, style);
+  if (widthOf(printed, style) <= width) return [printed];
+
   const lines: string[] = [];
   let [line, taken] = ['', 0];
 
@@ -37,7 +40,7 @@ export function wrap(text: string, style: TextStyle, width: number): string[] {
     [line, taken] = [piece, widthOf(piece, style)];
   }
 
-  for (const word of printable(text, style).split(' ')) {
+  for (const word of printed.split(' ')) {
     const pieces = widthOf(word, style) <= width ? [word] : [...lettersOf(word)];
     pieces.forEach((piece, index) => add(index === 0 ? ' ' : '', piece));
   }

@@ -37,12 +37,12 @@ export interface ProcessPool<Tasks extends TaskTable> {
   close(): void;
 }
 
-function startProcess(entry: string, niceness: number): ChildProcess {
+function startProcess(entry: string, niceness: number, flags: string[]): ChildProcess {
   const loader = entry.endsWith('.ts') ? ['--import', 'tsx'] : [];
   const child = fork(entry, {
     cwd: dirname(entry),
     env: Object.fromEntries(INHERITED_VARIABLES.map(name => [name, process.env[name]])),
-    execArgv: [...loader, '--expose-gc'],
+    execArgv: [...loader, '--expose-gc', ...flags],
     serialization: 'advanced',
     // A parser's warnings may quote the document.
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
@@ -72,6 +72,7 @@ function ask(child: ChildProcess, request: TaskRequest): Promise<TaskReply> {
 export function createProcessPool<Tasks extends TaskTable>(
   entry: string,
   niceness = 0,
+  flags: string[] = [],
 ): ProcessPool<Tasks> {
   const alive = new Set<ChildProcess>();
   const idle = new Map<ChildProcess, NodeJS.Timeout>();
@@ -91,7 +92,7 @@ export function createProcessPool<Tasks extends TaskTable>(
       idle.delete(warmest);
       return warmest;
     }
-    const child = startProcess(entry, niceness);
+    const child = startProcess(entry, niceness, flags);
     alive.add(child);
     return child.on('exit', () => retire(child)).on('error', () => retire(child));
   }

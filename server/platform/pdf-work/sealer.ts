@@ -19,6 +19,8 @@ import type { Caps } from './watchdog';
 
 /** Far more room than inspecting has, so that whatever was let in can be sealed. */
 const CAPS: Caps = { computeMs: 120_000, memoryMb: 1536 + LOADER_MB };
+/** V8 would grow the space for new objects to 48 MB, which makes sealing no faster. */
+const SMALL_NURSERY = ['--max-semi-space-size=4'];
 
 export interface SealedFiles<File = StoredFile> extends Omit<ZipFrame, 'tail'> {
   signed: File;
@@ -55,7 +57,11 @@ export function createSealer({
   seals,
   clock,
 }: SealerNeeds): Sealer {
-  const pool = createProcessPool<SealTasks>(workerEntry('seal-worker', settings.workerFolder));
+  const pool = createProcessPool<SealTasks>(
+    workerEntry('seal-worker', settings.workerFolder),
+    0,
+    SMALL_NURSERY,
+  );
   const sealing = createLane(settings.pdfWorkers);
 
   async function makeFiles(

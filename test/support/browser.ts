@@ -42,6 +42,10 @@ const consoleFaults = new WeakMap<Page, string[]>();
 /** The errors and warnings that the page has logged. */
 export const consoleFaultsOf = (page: Page) => consoleFaults.get(page)!;
 
+function fillStorage(entries: { name: string; value: string }[]) {
+  if (window === top) for (const { name, value } of entries) localStorage.setItem(name, value);
+}
+
 /** The app in a new profile, at a phone's size and in English unless told otherwise. */
 export async function openApp(
   browser: Browser,
@@ -54,12 +58,14 @@ export async function openApp(
         { name: 'lacre.v1.account', value: JSON.stringify(as.user) },
       ]
     : [];
+  // Playwright opens a second page to fill the storage, which only a blank start has need of.
+  const isBlank = path === 'about:blank';
   const context = await browser.newContext({
     baseURL: place.url,
     viewport: PHONE,
     locale: 'en-US',
     timezoneId: 'America/Mexico_City',
-    storageState: { cookies: [], origins: [{ origin: place.url, localStorage }] },
+    storageState: { cookies: [], origins: isBlank ? [{ origin: place.url, localStorage }] : [] },
     ...options,
   });
   context.setDefaultTimeout(45_000);
@@ -79,7 +85,9 @@ export async function openApp(
     if (['error', 'warning'].includes(message.type()) && !isRefusedCall)
       faults.push(`${message.text()} (${message.location().url})`);
   });
+  const filling = await page.addInitScript(fillStorage, isBlank ? [] : localStorage);
   await page.goto(path);
+  await filling.dispose();
   return page;
 }
 

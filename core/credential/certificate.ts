@@ -28,20 +28,24 @@ function publicKeyOf({ subjectPublicKeyInfo }: TBSCertificate): RsaPublicKey {
   return { modulus: unsignedIntegerOf(modulus), exponent: unsignedIntegerOf(exponent) };
 }
 
+/** For a caller that has parsed the certificate already. */
+export function signerOf(der: Uint8Array, body: TBSCertificate): SignerCertificate {
+  const holder = holderOf(body);
+  if (!holder) throw new CredentialError('not_taxpayer_certificate');
+  return {
+    ...holder,
+    holderName: toLine(holder.holderName),
+    notBefore: body.validity.notBefore.getTime(),
+    notAfter: body.validity.notAfter.getTime(),
+    der: Uint8Array.from(der),
+    publicKey: publicKeyOf(body),
+  };
+}
+
 /** Reads a taxpayer's certificate, DER or PEM. Whether to trust it is not decided here. */
 export function readCertificate(file: Uint8Array): SignerCertificate {
-  const der = Uint8Array.from(findInFile(file, 'certificate').der);
-  return readOr('not_certificate', () => {
-    const body = AsnParser.parse(der, Certificate).tbsCertificate;
-    const holder = holderOf(body);
-    if (!holder) throw new CredentialError('not_taxpayer_certificate');
-    return {
-      ...holder,
-      holderName: toLine(holder.holderName),
-      notBefore: body.validity.notBefore.getTime(),
-      notAfter: body.validity.notAfter.getTime(),
-      der,
-      publicKey: publicKeyOf(body),
-    };
-  });
+  const { der } = findInFile(file, 'certificate');
+  return readOr('not_certificate', () =>
+    signerOf(der, AsnParser.parse(der, Certificate).tbsCertificate),
+  );
 }

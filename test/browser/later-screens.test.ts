@@ -41,7 +41,8 @@ it('opens a screen that was never visited offline, with no spinner before it', a
     page.waitForEvent('requestfinished', request => LATER_SCREENS.test(request.url())),
     page.goto('/profile'),
   ]);
-  await page.waitForFunction(`!document.head.querySelector('script')`);
+  // The loader removes its tag once the code has run.
+  await page.locator('head script').waitFor({ state: 'detached' });
   await page.context().setOffline(true);
   await text(page, 'You are offline').waitFor();
   await page.evaluate(`new MutationObserver(changes => {

@@ -68,6 +68,7 @@ const FLOORS = {
     'schedule',
     'credential',
     'viewer',
+    'keeping',
     'teams',
     'exports',
     'envelope',

@@ -61,6 +61,7 @@ it('sends only start-up parameters that PgBouncer knows', async () => {
 
 it.runIf(onCluster)('has PostgreSQL end a transaction that its server has abandoned', async () => {
   const { database } = await connectTo(await newInstall());
+  expect((await sql`show jit`.execute(database)).rows).toEqual([{ jit: 'off' }]);
   const { rows } = await sql`show idle_in_transaction_session_timeout`.execute(database);
   expect(rows).toEqual([{ idleInTransactionSessionTimeout: '1min' }]);
 });

@@ -32,7 +32,10 @@ export function postgresDialect(url: string): Dialect {
     // A server that vanishes in a transaction must not keep its row locks. PgBouncer refuses this
     // as a start-up parameter.
     onConnect: client =>
-      client.query(`set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`),
+      client.query(
+        // Compiling a search of a large list takes longer than running it.
+        `set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}; set jit = off`,
+      ),
   });
   // A lost connection fails its own query and is replaced. Unheard, it would end the process.
   const ignore = (): void => undefined;

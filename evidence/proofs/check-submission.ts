@@ -1,4 +1,5 @@
-import { readCertificate, type SignerCertificate } from '@core/credential/certificate';
+import { signerOf, type SignerCertificate } from '@core/credential/certificate';
+import { findInFile } from '@core/credential/credential-file';
 import { signerProblem, validityProblem } from '@core/credential/signer-checks';
 import { LacreError } from '@core/errors';
 import type { EnvelopeDocument } from '@core/schemas/document';
@@ -27,8 +28,9 @@ export interface CheckedSubmission {
 
 function readSigner(base64: string): Pick<CheckedSubmission, 'signer' | 'certificate'> {
   try {
-    const signer = readCertificate(Buffer.from(base64, 'base64'));
-    return { signer, certificate: parseCertificate(signer.der) };
+    const { der } = findInFile(Buffer.from(base64, 'base64'), 'certificate');
+    const certificate = parseCertificate(der);
+    return { signer: signerOf(der, certificate.body), certificate };
   } catch (cause) {
     throw new LacreError('invalid_request', { field: 'certificate', cause });
   }

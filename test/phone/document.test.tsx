@@ -80,7 +80,8 @@ it('keeps a comment typed offline over a restart, and posts it only when asked',
   expect(await posted()).toHaveLength(0);
   await app.press('Post comment');
   await app.see('Comments on page 2');
-  expect((await posted())[0]).toMatchObject({ page: 2, body: 'Written on the plane' });
+  const comment = await waitFor('the comment to arrive', async () => (await posted())[0]);
+  expect(comment).toMatchObject({ page: 2, body: 'Written on the plane' });
 });
 
 it('leads from a link through the documents to Sign, and counts that as viewing', async () => {

@@ -2,6 +2,7 @@ import type { EnvelopeStatus, Permission } from '@core/schemas/envelope';
 import type { Role } from '@core/schemas/participant';
 import type { ErrorCode } from '../errors';
 import {
+  effectiveStatusOf,
   isOnSenderSide,
   participantOf,
   type Caller,
@@ -51,7 +52,7 @@ export function refusalOf(
   if (!isSender && (!participant || envelope.status === 'draft')) return 'not_found';
   if (!by.some(who => (who === 'sender' ? isSender : who === participant?.role)))
     return 'forbidden';
-  if (during && !during.includes(envelope.status)) {
+  if (during && !during.includes(effectiveStatusOf(envelope))) {
     return during.includes('in_progress') ? 'not_in_progress' : 'not_draft';
   }
   return turnAllows && !turnAllows(envelope, caller) ? 'not_your_turn' : null;

@@ -26,6 +26,11 @@ export interface Caller {
   onlyTeamId?: string | null;
 }
 
+/** One whose sender has closed their account counts as voided while it waits its turn to be. */
+export function effectiveStatusOf({ status, senderSide }: OwnedEnvelope): Envelope['status'] {
+  return status === 'in_progress' && senderSide.length === 0 ? 'voided' : status;
+}
+
 /** Whether the caller's token reaches what this team owns or, for null, what a person does. */
 export function reaches({ onlyTeamId }: Caller, teamId: string | null): boolean {
   return !onlyTeamId || onlyTeamId === teamId;

@@ -47,8 +47,10 @@ export function accountCommand(): Command {
       withHolder(email, async (accounts, holder) => {
         console.log(describeEffects(await accounts.effectsOfClosing(holder)));
         if (!yes) throw new SetupError('Nothing was changed. To close it for good, add --yes.');
-        await accounts.close(holder);
+        const left = await accounts.close(holder);
         console.log(`Closed ${email}. Sent envelopes that name them are kept as evidence.`);
+        if (left > 0)
+          console.log(`Envelopes left for the server to delete, void or update: ${left}`);
       }),
     );
 

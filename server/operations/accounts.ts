@@ -91,7 +91,16 @@ export function effectsOfClosing({ services, caller }: Holder): Promise<ClosingE
   return closingEffectsOf(services.database, caller);
 }
 
-export const close = (holder: Holder): Promise<void> => writeAs(holder, closeAccount);
+/** Returns how many envelopes are left for a server's job. */
+export async function close(holder: Holder): Promise<number> {
+  await writeAs(holder, closeAccount);
+  const { left } = await holder.services.database
+    .selectFrom('closingSteps')
+    .select(({ fn }) => fn.countAll<number>().as('left'))
+    .where('accountId', '=', holder.caller.id)
+    .executeTakeFirstOrThrow();
+  return left;
+}
 
 export async function signOut(holder: Holder): Promise<void> {
   if (!holder.hasAccount)

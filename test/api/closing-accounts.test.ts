@@ -1,6 +1,10 @@
 import { accountCommand } from '@server/commands/account';
-import { ENVELOPES_LEFT_AT_ONCE } from '@server/features/accounts/leave-envelopes';
+import {
+  ENVELOPES_LEFT_AT_ONCE,
+  leaveRemainingEnvelopes,
+} from '@server/features/accounts/leave-envelopes';
 import { loadAuditTrail } from '@server/features/sealing/load-audit-trail';
+import { MINUTE_MS } from '@server/platform/time';
 import { reinstateAccount, suspendAccount } from '@server/store/accounts/suspension';
 import { loadEnvelope } from '@server/store/envelopes/stored-envelope';
 import { clientOf } from '@test/support/client';
@@ -11,7 +15,7 @@ import { runCommand } from '@test/support/run-command';
 import { addMember } from '@test/support/teams';
 import JSZip from 'jszip';
 import { readFileSync } from 'node:fs';
-import { afterAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   draft,
   feedOf,
@@ -41,6 +45,15 @@ async function tablesHolding(text) {
     if (JSON.stringify(rows).includes(text)) holding.push(name);
   }
   return holding.sort();
+}
+
+/** One more than closing takes at once, and their draft. */
+async function copies(sender, signer) {
+  const model = await draft(sender, [signatory(signer)]);
+  const sent = [];
+  while (sent.length < ENVELOPES_LEFT_AT_ONCE + 1)
+    sent.push(await sender.api('sendEnvelope', await sender.api('duplicateEnvelope', model)));
+  return sent;
 }
 
 async function filesIn(zip) {
@@ -195,13 +208,6 @@ describe('closing an account', () => {
 
   it('shuts all its places at once, and ends each of many envelopes once', async () => {
     const [leaver, other] = await signInAll(office, 'Leaver', 'Other');
-    async function copies(sender, signer) {
-      const model = await draft(sender, [signatory(signer)]);
-      const sent = [];
-      while (sent.length < ENVELOPES_LEFT_AT_ONCE + 1)
-        sent.push(await sender.api('sendEnvelope', await sender.api('duplicateEnvelope', model)));
-      return sent;
-    }
     const [own, awaiting] = [await copies(leaver, other), await copies(other, leaver)];
     await office.runDueJobs();
 
@@ -240,6 +246,40 @@ describe('closing an account', () => {
     expect(await drafts.execute()).toEqual([]);
     expect(await tablesHolding(leaver.id)).not.toContain('closing_steps');
     expect((await (await nextHolderOf(leaver)).api('listEnvelopes')).items).toEqual([]);
+  });
+
+  it('lets nobody sign, and sends no held mail, between its steps', async () => {
+    const [leaver, other] = await signInAll(office, 'Leaver', 'Other');
+    await office.runDueJobs();
+    let isPuttingOff = true;
+    intercept(office, 'jobs', 'enqueue', (proceed, transaction, kind, payload, options) =>
+      isPuttingOff && !options?.runAt
+        ? office.services.jobs.enqueue(transaction, kind, payload, {
+            ...options,
+            runAt: new Date(office.inMs(kind === 'leave-envelopes' ? 2 * MINUTE_MS : MINUTE_MS)),
+          })
+        : proceed(),
+    );
+    const sent = await copies(leaver, other);
+    await leaver.api('closeAccount');
+    isPuttingOff = false;
+    const heir = await nextHolderOf(leaver);
+    await office.advance(MINUTE_MS);
+
+    const now = await Promise.all(sent.map(each => other.api('getEnvelope', each)));
+    const waiting = now.find(({ status }) => status === 'in_progress');
+    expect(waiting.myPermissions).toEqual(['read']);
+    await expect(sign(other, waiting)).rejects.toMatchObject({ code: 'not_in_progress' });
+    expect(await office.mailAbout(waiting, other)).toEqual([]);
+    expect(await heir.outcome('getEnvelope', waiting)).toBe('404 not_found');
+
+    await office.advance(MINUTE_MS);
+    expect(await office.mailAbout(waiting, other)).toMatchObject([
+      { subject: '“Lease” was voided' },
+    ]);
+    for (const list of ['listEnvelopes', 'listEvents'])
+      expect((await heir.api(list)).items).toEqual([]);
+    expect(await office.mailAbout(waiting, heir)).toEqual([]);
   });
 
   it('is never named for what the address’s next holder does as a manager', async () => {
@@ -423,6 +463,18 @@ describe('lacre account', () => {
     await expect(lacre('close', person.email, '--yes')).rejects.toThrow(
       'No account, envelope or team',
     );
+  });
+
+  it('says what it leaves for the server to do', async () => {
+    const person = await office.signIn('Ana');
+    await copies(person, person);
+    await office.runDueJobs();
+    // A server that is running may take the steps before the command has counted them.
+    const job = vi.spyOn(leaveRemainingEnvelopes, 'run');
+    onTestFinished(() => job.mockRestore());
+    job.mockRejectedValue(new Error('No server is running'));
+    const { out } = await lacre('close', person.email, '--yes');
+    expect(out).toContain('left for the server to delete, void or update: 2');
   });
 
   it('leaves a suspended address suspended, until it is reinstated', async () => {

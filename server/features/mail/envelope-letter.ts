@@ -2,6 +2,7 @@ import type { Locale } from '@core/locale';
 import { companyOf } from '@core/messages/company';
 import { senderText } from '@core/messages/sender';
 import { CHARACTER_NAMES } from '@core/messages/terms';
+import { effectiveStatusOf } from '@core/rules/state';
 import { participantsInTurn } from '@core/rules/turn';
 import type { MailOccasion } from '@core/schemas/participant';
 import type { Letter } from '@server/platform/mail/render-letter';
@@ -73,7 +74,8 @@ export function envelopeLetter(
     return { subject, opening, quote, action: { label, url }, notes: [note, words.sentBy] };
   }
 
-  if (!reader || reader.status === 'done' || envelope.status !== 'in_progress') return null;
+  if (effectiveStatusOf(envelope) !== 'in_progress') return null;
+  if (!reader || reader.status === 'done') return null;
   if (occasion === 'deadline' && !envelope.deadlineAt) return null;
   const { label, note, ...invitation } = words.invitation[reader.role];
   const { subject, opening } =

@@ -1,5 +1,6 @@
 import { LacreError } from '@core/errors';
 import { isPastDeadline, secondsUntilReminder } from '@core/rules/schedule';
+import { effectiveStatusOf } from '@core/rules/state';
 import { participantsInTurn } from '@core/rules/turn';
 import { changeEnvelope, changeEnvelopeAsService } from '@server/consequences/change-envelope';
 import type { Happening } from '@server/consequences/outcome';
@@ -37,8 +38,9 @@ export const remindEnvelope: Handler<'remindEnvelope'> = inTransaction(async cal
 });
 
 function isDue({ envelope, now }: LockedEnvelope): boolean {
-  const { status, nextReminderAt, sentAt, participants } = envelope;
-  if (status !== 'in_progress' || nextReminderAt === null || nextReminderAt > now) return false;
+  const { nextReminderAt, sentAt, participants } = envelope;
+  if (effectiveStatusOf(envelope) !== 'in_progress') return false;
+  if (nextReminderAt === null || nextReminderAt > now) return false;
   if (namesToRemind(envelope).length === 0) return false;
   const steps = [sentAt, ...participants.map(({ actedAt }) => actedAt)];
   const isAlive = steps.some(time => time && later(time, ABANDONED_AFTER_MS) > now);

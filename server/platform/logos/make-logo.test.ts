@@ -9,6 +9,8 @@ import {
   turnedJpeg,
   WHITE,
 } from '@test/support/logos';
+import { runTool } from '@test/support/pdf-tools';
+import { onePagePdf } from '@test/support/pdfs';
 import fc from 'fast-check';
 import { PNG } from 'pngjs';
 import { expect, it } from 'vitest';
@@ -88,6 +90,18 @@ it('reads a JPEG that stores red, green and blue themselves', () => {
   expect(colorAt(logo, 0.5, 0.5)).toEqual([64, 128, 128, 255]);
 });
 
+it.each([
+  ['progressive', ['-jpeg', '-jpegopt', 'progressive=y'], [0, 0, 255]],
+  ['grey', ['-jpeg', '-gray'], [28, 28, 28]],
+  ['CMYK', ['-jpegcmyk'], [46, 49, 146]],
+])('reads a %s JPEG that poppler wrote', (_, options, blue) => {
+  const input = onePagePdf({ content: '0 0 1 rg 20 50 160 100 re f' });
+  const logo = logoOf(runTool('pdftoppm', ['-r', '144', ...options, '-'], { input }).stdout);
+  expect(colorAt(logo, 0, 0)).toEqual(WHITE);
+  const shown = colorAt(logo, 0.5, 0.5);
+  for (const [at, value] of blue.entries()) expect(Math.abs(shown[at] - value)).toBeLessThan(20);
+});
+
 it('samples a photograph down, and finds the mark in it', () => {
   const isMark = (x, y) => x >= 0.25 && x < 0.75 && y >= 0.5 && y < 0.75;
   const photo = turnedJpeg(
@@ -121,6 +135,8 @@ it('names what is wrong with any other file', () => {
     1,
     'MM',
   );
+  const long = turnedJpeg(PNG.sync.read(logoPng()), 1, 'MM');
+  const withHole = Buffer.concat([long.subarray(0, -1500), long.subarray(-500)]);
   const hugeJpeg = Buffer.from(jpeg);
   hugeJpeg.writeUInt32BE(0x20002000, jpeg.indexOf('ffc00011', 'hex') + 5);
   const files = [
@@ -129,6 +145,7 @@ it('names what is wrong with any other file', () => {
     ['logo_damaged', logoPng().subarray(0, 200)],
     ['logo_damaged', jpeg.subarray(0, 100)],
     ['logo_damaged', jpeg.subarray(0, -8)],
+    ['logo_damaged', withHole],
     ['logo_blank', PNG.sync.write(picture(9, 9, () => CLEAR))],
     ['logo_too_large', huge],
     ['logo_too_large', hugeJpeg],

@@ -20,6 +20,8 @@ const PNG_START = Buffer.from('89504e47', 'hex');
 const PNG_END = Buffer.from('49454e44ae426082', 'hex');
 const JPEG_START = Buffer.from('ffd8ff', 'hex');
 const JPEG_END = Buffer.from('ffd9', 'hex');
+/** An empty comment, and the end. */
+const GUARDED_END = Buffer.from('fffe0002ffd9', 'hex');
 const EXIF_START = Buffer.from('Exif\0\0');
 const MARKERS = { padding: 0xff, frames: [0xc0, 0xc1, 0xc2], exif: 0xe1, scan: 0xda };
 /** A photograph is sampled down to this, which is still many times a logo's size. */
@@ -50,8 +52,8 @@ function ensureSmallEnough(width: number, height: number): void {
   if (width * height > MAX_LOGO_MEGAPIXELS * 1e6) throw new LacreError('logo_too_large');
 }
 
-/** Reads what comes before the pixels, as the decoder neither limits a size nor minds a cut file. */
-function readJpegHeaders(file: Buffer): Pick<Picture, 'orientation'> {
+/** Reads what comes before the pixels, as the decoder neither limits a size nor reads EXIF. */
+function readJpegHeaders(file: Buffer): { orientation: number; pixelsAt: number } {
   let orientation: number | undefined;
   for (let at = 2; ;) {
     // Some cameras leave stray bytes between segments.
@@ -70,23 +72,24 @@ function readJpegHeaders(file: Buffer): Pick<Picture, 'orientation'> {
       orientation ??= orientationIn(body.subarray(EXIF_START.length));
     }
     at = end;
-    if (marker !== MARKERS.scan) continue;
-    if (!file.includes(JPEG_END, at)) throw new LacreError('logo_damaged');
-    return { orientation: orientation ?? UPRIGHT };
+    if (marker === MARKERS.scan) return { orientation: orientation ?? UPRIGHT, pixelsAt: at };
   }
 }
 
 function readJpeg(file: Buffer): Picture {
-  const headers = readJpegHeaders(file);
+  const { orientation, pixelsAt } = readJpegHeaders(file);
+  const end = file.indexOf(JPEG_END, pixelsAt);
+  if (end < 0) throw new LacreError('logo_damaged');
   const jpeg = new JpegImage();
-  jpeg.parse(file);
+  // Pixels that run into the end are filled with grey, while any other marker is an error.
+  jpeg.parse(Buffer.concat([file.subarray(0, end), GUARDED_END]));
   const scale = Math.min(Math.sqrt(MAX_SAMPLED_PIXELS / (jpeg.width * jpeg.height)), 1);
   const size = { width: Math.ceil(jpeg.width * scale), height: Math.ceil(jpeg.height * scale) };
   // Asked for opacity too, it leaves that out of a JPEG that stores red, green and blue.
   const colors = jpeg.getData({ ...size, forceRGB: true });
   const data = Buffer.alloc(4 * size.width * size.height, 255);
   for (let at = 0; at < colors.length; at++) data[at + Math.floor(at / 3)] = colors[at] ?? 0;
-  return { ...headers, ...size, data };
+  return { ...size, data, orientation };
 }
 
 function readPng(file: Buffer): Picture {

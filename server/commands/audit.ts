@@ -19,9 +19,12 @@ async function runAudit(): Promise<void> {
     console.error(`Audited ${seen.envelopes} of ${total} envelopes`);
   }
   const { auditTemplates } = await import('@server/operations/audit-templates');
-  for await (const problem of auditTemplates(settings)) {
-    console.log(problem);
-    seen.problems += 1;
+  const { auditUsage } = await import('@server/operations/audit-usage');
+  for (const auditRest of [auditTemplates, auditUsage]) {
+    for await (const problem of auditRest(settings)) {
+      console.log(problem);
+      seen.problems += 1;
+    }
   }
   const totals = Object.entries(seen).map(([name, count]) => `${name}: ${count}`);
   console.log(totals.join(', '));

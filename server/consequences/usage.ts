@@ -7,7 +7,7 @@ import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { sumOf } from '@server/store/usage';
 import type { Outcome } from './outcome';
 
-function usageOf(envelope: StoredEnvelope): UsageRow[] {
+export function usageOf(envelope: StoredEnvelope): UsageRow[] {
   const { id, teamId, ownerId, status, sentAt, completedAt, documents, participants } = envelope;
   if (!sentAt) return [];
   const byMonth = new Map<string, UsageCounts>();
@@ -28,7 +28,7 @@ function usageOf(envelope: StoredEnvelope): UsageRow[] {
 }
 
 /** In the order of their keys, so that transactions lock the totals that they share alike. */
-function differences(earlier: UsageRow[], later: UsageRow[]): UsageRow[] {
+export function differences(earlier: UsageRow[], later: UsageRow[]): UsageRow[] {
   const negated = earlier.map(row => ({
     ...row,
     envelopes: -row.envelopes,

@@ -17,11 +17,11 @@ export interface AuditedEnvelope {
   problems: string[];
 }
 
-async function* envelopeIds(database: Database): AsyncGenerator<string> {
+export async function* pagesOfEnvelopeIds(database: Database): AsyncGenerator<string[]> {
   const inOrder = database.selectFrom('envelopes').select('id').orderBy('id').limit(PAGE_SIZE);
   for (let last: string | undefined = ''; last !== undefined;) {
     const page: { id: string }[] = await inOrder.where('id', '>', last).execute();
-    yield* page.map(({ id }) => id);
+    yield page.map(({ id }) => id);
     last = page.at(-1)?.id;
   }
 }
@@ -48,10 +48,12 @@ export async function* audit(
       .selectFrom('envelopes')
       .select(({ fn }) => fn.countAll<number>().as('total'))
       .executeTakeFirstOrThrow();
-    for await (const id of envelopeIds(database)) {
-      const first = await auditById(tools, id);
-      // Someone may have signed between two of its reads: a real problem shows twice.
-      yield { ...(first.problems.length > 0 ? await auditById(tools, id) : first), total };
+    for await (const ids of pagesOfEnvelopeIds(database)) {
+      for (const id of ids) {
+        const first = await auditById(tools, id);
+        // Someone may have signed between two of its reads: a real problem shows twice.
+        yield { ...(first.problems.length > 0 ? await auditById(tools, id) : first), total };
+      }
     }
   } finally {
     await database.destroy();

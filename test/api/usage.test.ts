@@ -1,9 +1,11 @@
 import { addMonths, monthOf } from '@core/mexico-city';
 import { recordsOf } from '@core/rules/cost';
 import { usageCommand } from '@server/commands/usage';
+import { auditUsage } from '@server/operations/audit-usage';
 import { createUsageEntries } from '@server/schema/0022-usage';
 import { totalUsageEntries } from '@server/schema/0025-totals-and-closings';
 import { loadUsage } from '@server/store/usage';
+import { Readable } from 'node:stream';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import {
   approve,
@@ -108,6 +110,43 @@ test('a person’s own usage is theirs alone, and follows an envelope into a tea
   expect(await (await teamClient(sandbox, admin, team)).outcome('getOwnUsage')).toBe(
     '404 not_found',
   );
+});
+
+test('an audit finds the totals right after every kind of change, and names one that is not', async () => {
+  const leaver = await signIn(sandbox, 'fernando');
+  await addMember(admin, team, leaver);
+  await admin.api('updateTeam', { id: team.id, body: { monthlyRecordLimit: null } });
+  const [corrected, rejected] = await Promise.all(
+    [team.id, undefined, team.id, undefined].map(teamId =>
+      sendEnvelope(leaver, { teamId, participants: [signatory(signer), signatory(member)] }),
+    ),
+  );
+  await sign(signer, corrected);
+  const resend = { id: corrected.id, participantId: corrected.participants[1].id };
+  const body = { method: 'autograph', reason: 'No e.firma' };
+  const correct = () =>
+    leaver.api('correctAndResend', { ...resend, body }, { 'idempotency-key': 'a' });
+  await Promise.all([
+    correct().then(correct),
+    signer.api('rejectEnvelope', { id: rejected.id, body: { reason: 'Wrong rent' } }),
+  ]);
+  await leaver.api('closeAccount');
+  await sandbox.server.runDueJobs();
+
+  const { settings, database } = sandbox.server.services;
+  const problems = () => Readable.from(auditUsage(settings)).toArray();
+  expect(await problems()).toEqual([]);
+  const addRecords = (count: number) =>
+    database
+      .updateTable('usageTotals')
+      .set(row => ({ records: row('records', '+', count) }))
+      .where(row => row.and({ teamId: team.id, month: FIRST, senderId: member.user.id }))
+      .execute();
+  await addRecords(3);
+  expect(await problems()).toEqual([
+    `usage of account ${member.user.id} in team ${team.id}, ${FIRST}: off by 0 envelopes, 0 time stamps and 3 records`,
+  ]);
+  await addRecords(-3);
 });
 
 test('an upgrade counts stored envelopes as they were counted on the way', async () => {

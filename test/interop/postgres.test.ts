@@ -72,6 +72,7 @@ describe('PgBouncer in session mode', () => {
       expect(rows).toEqual([{ locktype: 'advisory' }]);
     });
     const { rows } = await sql`show idle_in_transaction_session_timeout`.execute(first);
+    expect((await sql`show jit`.execute(first)).rows).toEqual([{ jit: 'off' }]);
     await first.commit().execute();
     await second;
     expect(rows).toEqual([{ idleInTransactionSessionTimeout: '1min' }]);

@@ -11,7 +11,10 @@ import {
 } from '@test/support/logos';
 import { runTool } from '@test/support/pdf-tools';
 import { onePagePdf } from '@test/support/pdfs';
+import { folderForTest } from '@test/support/platform';
 import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { PNG } from 'pngjs';
 import { expect, it } from 'vitest';
 import { makeLogo } from './make-logo';
@@ -96,7 +99,9 @@ it.each([
   ['CMYK', ['-jpegcmyk'], [46, 49, 146]],
 ])('reads a %s JPEG that poppler wrote', (_, options, blue) => {
   const input = onePagePdf({ content: '0 0 1 rg 20 50 160 100 re f' });
-  const logo = logoOf(runTool('pdftoppm', ['-r', '144', ...options, '-'], { input }).stdout);
+  const stem = path.join(folderForTest(), 'logo');
+  runTool('pdftoppm', ['-r', '144', '-singlefile', ...options, '-', stem], { input });
+  const logo = logoOf(readFileSync(`${stem}.jpg`));
   expect(colorAt(logo, 0, 0)).toEqual(WHITE);
   const shown = colorAt(logo, 0.5, 0.5);
   for (const [at, value] of blue.entries()) expect(Math.abs(shown[at] - value)).toBeLessThan(20);

@@ -9,9 +9,14 @@ import type { Handler } from '@server/http/handler';
 import { inTransaction } from '@server/http/idempotency';
 import { signalChange } from '@server/store/change-signals';
 import { lockEnvelope } from '@server/store/envelopes/access';
-import { senderSideOf } from '@server/store/envelopes/people';
-import { findById, loadEnvelopes } from '@server/store/envelopes/stored-envelope';
+import { readersOf } from '@server/store/envelopes/people';
+import {
+  findById,
+  loadEnvelopes,
+  type StoredEnvelope,
+} from '@server/store/envelopes/stored-envelope';
 import type { EnvelopeIds } from '@server/store/teams/hand-over';
+import { hasJoined, loadMembers } from '@server/store/teams/members';
 import { lockTeam } from '@server/store/teams/team-access';
 import { recordTeamAct, type TeamWrite } from '@server/store/teams/team-log';
 
@@ -50,15 +55,19 @@ async function move(write: CallersWrite & TeamWrite, ids: string[], teamId: stri
     .where('id', 'in', ids)
     .execute();
   const moved = await loadEnvelopes(transaction, ids);
+  // A member who only takes part in one now finds it in the team's list too.
+  const members = (await loadMembers(transaction, teamId)).filter(hasJoined);
+  const toldOf = (envelope: StoredEnvelope): string[] =>
+    readersOf(envelope).filter(reader => members.some(({ email }) => email === reader));
   const details = { envelopes: String(ids.length) };
-  await recordTeamAct(write, teamId, 'envelopes_moved', details, moved.flatMap(senderSideOf));
+  await recordTeamAct(write, teamId, 'envelopes_moved', details, moved.flatMap(toldOf));
 
   const now = services.clock().toISOString();
   for (const after of moved) {
     const before = findById(earlier, after.id);
     const outcome: Outcome = { ...write, now, before, after, happenings: [{ type: 'edited' }] };
     await updateInboxes(outcome);
-    await signalChange(write, senderSideOf(after), {
+    await signalChange(write, toldOf(after), {
       subject: 'envelope',
       envelopeId: after.id,
       revisionFor: () => after.revision,

@@ -27,7 +27,11 @@ export const CodeAnswer = v.object({
   code: TypedCode,
 });
 
-export const Session = v.object({ token: v.string(), user: User });
+export const Session = v.object({
+  token: v.string(),
+  user: User,
+  changeCursor: v.pipe(v.string(), v.description('The `changesSince` of a first `GET /events`.')),
+});
 export type Session = v.InferOutput<typeof Session>;
 
 export const EndedSession = v.object({

@@ -81,6 +81,10 @@ export function changeCursor(): string | undefined {
   return queryClient.getQueryData(queryKeys.changeCursor);
 }
 
+export function followChangesFrom(cursor: string): void {
+  if (cursor !== changeCursor()) queryClient.setQueryData(queryKeys.changeCursor, cursor);
+}
+
 /** Reads again whatever the server says has changed. */
 export async function applyChanges(page: FeedPage): Promise<void> {
   const before = changeCursor();
@@ -93,9 +97,7 @@ export async function applyChanges(page: FeedPage): Promise<void> {
     const { envelopes, allComments, account } = queryKeys;
     reads.push(readAllAgain(envelopes, allComments, account), teamsChanged(), refreshInbox());
   }
-  if (before !== page.changeCursor) {
-    queryClient.setQueryData(queryKeys.changeCursor, page.changeCursor);
-  }
+  followChangesFrom(page.changeCursor);
   await Promise.allSettled(reads);
   await Promise.all([settleDoubts(), keepEnvelopes(revisions)]);
 }

@@ -1,4 +1,5 @@
 import type { Session, SessionEndCause, User } from '@core/schemas/account';
+import { followChangesFrom } from '@/api/changes';
 import { takeToken, updateRequestContext } from '@/api/client';
 import { wipeDocumentFiles } from '@/api/document-files';
 import { wipeReads } from '@/api/offline-cache';
@@ -64,11 +65,15 @@ async function wipeEndedSession(tokenHash: string, cause: SessionEndCause): Prom
 
 whenEndedFromAfar(wipeEndedSession);
 
-export async function saveSession({ token, user }: Session): Promise<void> {
+export async function saveSession({ token, user, changeCursor }: Session): Promise<void> {
   const owner = await storedOwner.load();
   if (owner?.id === user.id) await dropToken();
-  // With no earlier owner, a file here was just shared with the app and is on its way to a draft.
-  else await wipeAccount({ keepFiles: !owner });
+  else {
+    // With no earlier owner, a file here was just shared with the app and is on its way to a draft.
+    await wipeAccount({ keepFiles: !owner });
+    // No read is older than this cursor, so none needs repeating when the live channel opens.
+    followChangesFrom(changeCursor);
+  }
   await Promise.all([secureStorage.write(TOKEN_KEY, token), storedOwner.save(user)]);
   updateSessionEnd({ cause: null });
   updateRequestContext({ token });

@@ -4,7 +4,8 @@ import type { Context, Handler } from '@server/http/handler';
 import type { Database } from '@server/platform/database/database';
 import { authenticate } from '@server/store/accounts/authenticate';
 import { readChanges, topicOfFeed } from '@server/store/change-signals';
-import { readFeedPage, readFeedState, type FeedState } from './read-feed';
+import { readFeedState, type FeedState } from '@server/store/feed-state';
+import { readFeedPage } from './read-feed';
 
 /** A cursor from the future, as after a restored backup, counts too: it is corrected at once. */
 function hasNews(

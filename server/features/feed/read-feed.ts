@@ -1,22 +1,11 @@
 import type { Caller } from '@core/rules/state';
 import type { FeedEvent, FeedPage } from '@core/schemas/event';
 import type { Database } from '@server/platform/database/database';
-import type { FeedRow } from '@server/schema/activity-rows';
 import { masked } from '@server/store/envelopes/people';
+import type { FeedState } from '@server/store/feed-state';
 import { sql, type RawBuilder } from 'kysely';
 
 const PAGE_SIZE = 50;
-
-export type FeedState = Omit<FeedRow, 'readPosition'>;
-
-export async function readFeedState(database: Database, email: string): Promise<FeedState> {
-  const state = await database
-    .selectFrom('feeds')
-    .select(['email', 'lastPosition', 'unreadCount', 'lastChange'])
-    .where('email', '=', email)
-    .executeTakeFirst();
-  return state ?? { email, lastPosition: 0, unreadCount: 0, lastChange: 0 };
-}
 
 /** A team's token reaches only the events of that team's envelopes. */
 function isReachedBy({ onlyTeamId }: Caller): RawBuilder<boolean> {

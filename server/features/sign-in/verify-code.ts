@@ -4,6 +4,7 @@ import { lockSignIn } from '@server/store/accounts/end-sessions';
 import { presentUser } from '@server/store/accounts/present-user';
 import { issueToken } from '@server/store/accounts/tokens';
 import { findInvitation } from '@server/store/envelopes/invitations';
+import { readFeedState } from '@server/store/feed-state';
 import { randomUUID } from 'node:crypto';
 import { checkCode } from './check-code';
 
@@ -35,6 +36,7 @@ export const verifyCode: Handler<'verifyCode'> = async call => {
         conflict.column('email').doUpdateSet({ fullName: name }).where('users.fullName', '=', ''),
       )
       .execute();
+    const { lastChange } = await readFeedState(transaction, email);
     const user = await transaction
       .selectFrom('users')
       .selectAll()
@@ -48,6 +50,6 @@ export const verifyCode: Handler<'verifyCode'> = async call => {
       name: '',
       createdAt,
     });
-    return { token, user: presentUser(user) };
+    return { token, user: presentUser(user), changeCursor: String(lastChange) };
   });
 };

@@ -5,7 +5,7 @@ import { participantOf, type Caller, type EnvelopeState, type ParticipantState }
 import { actingOrder, actionFor, participantsInTurn, progressOf, type Progress } from './turn';
 
 /** As a reply or a row has it. */
-type Flag = boolean | 0 | 1;
+type Flag = boolean | number;
 
 export interface SummedPerson
   extends ParticipantState, Pick<Participant, 'name' | 'character' | 'expectedTaxId' | 'viewedAt'> {
@@ -41,13 +41,16 @@ function otherSideOf({ participants, ownerEmail }: Summed, me: Caller): SummedPe
   return [signatories, invited].find(people => people.length > 0) ?? others;
 }
 
-function obstacleIn({ status, participants }: Summed, me: Caller): EnvelopeSummary['obstacle'] {
+function obstacleIn(
+  { status, participants }: Summed,
+  myPart?: SummedPerson,
+): EnvelopeSummary['obstacle'] {
   if (status !== 'in_progress') {
     const rejecter = participants.find(person => person.status === 'rejected');
     return rejecter ? { name: rejecter.name, cause: 'rejected' } : null;
   }
   const yetToAct = actingOrder(participants).filter(
-    person => person.status !== 'done' && person.userId !== me.id,
+    person => person.status !== 'done' && person !== myPart,
   );
   for (const { name, accountClosed, mailUndelivered, viewedAt } of yetToAct) {
     if (accountClosed) return { name, cause: 'account_closed' };
@@ -100,7 +103,7 @@ export function summaryOf(envelope: Summed, me: Caller): EnvelopeSummary {
     keywords: otherSide
       .slice(0, MAX_NAMED)
       .flatMap(({ email, expectedTaxId }) => (expectedTaxId ? [email, expectedTaxId] : [email])),
-    obstacle: isTracked ? obstacleIn(envelope, me) : null,
+    obstacle: isTracked ? obstacleIn(envelope, myPart) : null,
     awaitsMail: isTracked && participants.some(({ mailStatus }) => mailStatus === 'waiting'),
   };
 }

@@ -46,6 +46,19 @@ it('gives each reader the summaries of the whole envelopes that they are shown',
   expect(obstacles).toEqual([['rejected', 'mail_undelivered'], [], [], []]);
 });
 
+it('does not tell a sender who also signs that they themselves cannot be reached', async () => {
+  const [sender, other] = await signInAll(office, 'Sender', 'Other');
+  const sent = await send(sender, [signatory(other), signatory(sender)]);
+  await office.server.services.database
+    .updateTable('participants')
+    .set({ mailUndelivered: 1, userId: null, viewedAt: null })
+    .where('id', '=', sent.participants[1].id)
+    .execute();
+  const { items } = await byId(sender, [sent]);
+  expect(items).toEqual([summarize(await sender.api('getEnvelope', sent), sender.user)]);
+  expect(items[0].obstacle).toBeNull();
+});
+
 it('names an envelope’s team to its members alone', async () => {
   const [admin, member, outsider] = await signInAll(office, 'Admin', 'Member', 'Outsider');
   const team = await foundTeam(admin);

@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { INBOX_PAGE_SIZE, MAX_CHOSEN_ENVELOPES } from '@core/schemas/inbox';
 import type { SummaryPage } from '@core/schemas/summary';
-import { api } from './client';
-import type { InboxList, Moment } from './inbox-list';
-import { belongsIn, placeIn, type InboxView } from './inbox-view';
+import { listedIn, type InboxList, type Moment } from './inbox-list';
+import { belongsIn, placeIn, viewOf, type InboxView } from './inbox-view';
 import { queryClient } from './query-client';
 import { queryKeys } from './query-keys';
 import {
@@ -11,12 +10,14 @@ import {
   dropSummaries,
   editSummaries,
   heldSummaries,
+  keepOnly,
   nextMoment,
   openDoubts,
   takeAnswer,
   TO_ACT_COUNT,
   wasHeardOfSince,
 } from './summaries';
+import { getSummaries, listSummaries } from './summary-calls';
 
 /** Lets a write and its own signal, or a run of writes, share a read. */
 const GATHER_MS = 100;
@@ -43,7 +44,7 @@ export function isScrolledFar(list: InboxList | undefined): list is InboxList {
 function followedSearch(): string | undefined {
   let followed: string | undefined;
   for (const list of cache.findAll(LISTS)) {
-    const q = list.meta?.q as string | undefined;
+    const { q } = viewOf(list.queryKey);
     if (q && list.getObserversCount() > 0) followed = q;
     else if (q) cache.remove(list);
   }
@@ -62,7 +63,7 @@ async function askAboutDoubts(): Promise<null> {
 
   if (asked.length > 0) {
     const ids = asked.filter(id => id !== TO_ACT_COUNT);
-    const answer = await api('getSummaries', { query: { ids: ids.join() || undefined, q } });
+    const answer = await getSummaries(ids, q);
     takeAnswer(answer, askedAt, ids);
     if (q) takeMatches(q, ids, answer.matchingIds, askedAt);
   }
@@ -147,6 +148,20 @@ export function refreshAfterBulkSend(): Promise<void> {
   return refreshLists();
 }
 
+/** A change of access reads every held summary again. As many as one call reads may stay. */
+export function dropUnlistedSummaries(): void {
+  const held = heldSummaries();
+  const lists = cache.findAll(LISTS);
+  // A list that is being read has summaries which its pages do not reach yet.
+  if (lists.some(list => list.state.fetchStatus !== 'idle')) return;
+  if (Object.keys(held.byId).length <= MAX_CHOSEN_ENVELOPES) return;
+  keepOnly(
+    lists.flatMap(({ queryKey, state: { data } }) =>
+      data ? listedIn(viewOf(queryKey), data as InboxList, held) : [],
+    ),
+  );
+}
+
 /** The held summaries that would be on this page if they were still true. */
 function missingFrom(
   { items, nextCursor }: SummaryPage,
@@ -169,7 +184,7 @@ export async function readSummaries(
   cursor?: string,
 ): Promise<SummaryPage & { askedAt: Moment }> {
   const askedAt = nextMoment();
-  const page = await api('listSummaries', { query: { ...view, cursor } });
+  const page = await listSummaries(view, cursor);
   takeAnswer(page, askedAt);
   doubt(missingFrom(page, view, cursor).filter(id => !wasHeardOfSince(id, askedAt)));
   if (askedAt < allDoubtedAt) doubt(page.items.map(({ id }) => id));

@@ -17,9 +17,10 @@ export function keyOf({ filter, teamId, ...narrowing }: InboxView): readonly unk
   return teamId ? [...key, teamId] : key;
 }
 
-export function viewOfSaved(queryKey: readonly unknown[]): InboxView {
-  const [, tab, , teamId] = queryKey as [string, InboxTab, '', string?];
-  return { filter: tab === 'all' ? undefined : tab, teamId };
+export function viewOf(queryKey: readonly unknown[]): InboxView {
+  const [, tab, narrowed, teamId] = queryKey as [string, InboxTab, string, string?];
+  const narrowing = JSON.parse(narrowed || '{}') as InboxView;
+  return { ...narrowing, filter: tab === 'all' ? undefined : tab, teamId };
 }
 
 /** Whether the server would list it, but for a search: a summary lacks most of that text. */

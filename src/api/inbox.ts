@@ -15,7 +15,7 @@ import { hasEveryWord, searchWords } from '@core/search';
 import { api } from './client';
 import { useHeldEnvelopes } from './envelopes';
 import { listedIn, type HeldSummaries, type InboxList, type ListedPage } from './inbox-list';
-import { isOutdated, isScrolledFar, readSummaries } from './inbox-updates';
+import { dropUnlistedSummaries, isOutdated, isScrolledFar, readSummaries } from './inbox-updates';
 import { belongsIn, keyOf, latestFirst, savedTextOf, type InboxView } from './inbox-view';
 import { queryClient } from './query-client';
 import { queryKeys } from './query-keys';
@@ -54,7 +54,7 @@ export function listQuery(view: InboxView): ListOptions {
     enabled: query => !isScrolledFar(query.state.data),
     staleTime: query => (isOutdated(query.state.data) ? 0 : Infinity),
     gcTime: q ? 0 : Infinity,
-    meta: { q, searchedIn: JSON.stringify({ ...view, q: undefined }) },
+    meta: { searchedIn: JSON.stringify({ ...view, q: undefined }) },
   };
 }
 
@@ -111,12 +111,15 @@ export function useInbox(account: Caller, view: InboxView): Inbox {
 export function trimAndRefreshInbox(view: InboxView): void {
   const queryKey = keyOf(view);
   const list = queryClient.getQueryData<InboxList>(queryKey);
-  if (!isScrolledFar(list)) return;
-  queryClient.setQueryData(queryKey, {
-    pages: list.pages.slice(0, PAGES_KEPT_AT_TOP),
-    pageParams: list.pageParams.slice(0, PAGES_KEPT_AT_TOP),
-  });
-  if (isOutdated(list)) void queryClient.invalidateQueries({ queryKey, exact: true });
+  const isFar = isScrolledFar(list);
+  if (isFar) {
+    queryClient.setQueryData(queryKey, {
+      pages: list.pages.slice(0, PAGES_KEPT_AT_TOP),
+      pageParams: list.pageParams.slice(0, PAGES_KEPT_AT_TOP),
+    });
+  }
+  dropUnlistedSummaries();
+  if (isFar && isOutdated(list)) void queryClient.invalidateQueries({ queryKey, exact: true });
 }
 
 export function useSenders(teamId: string | undefined): UseQueryResult<Sender[]> {

@@ -8,7 +8,7 @@ import {
   type HeldSummaries,
   type InboxList,
 } from './inbox-list';
-import { placeIn, viewOfSaved } from './inbox-view';
+import { placeIn, viewOf } from './inbox-view';
 
 export type SavedQuery = PersistedClient['clientState']['queries'][number];
 
@@ -61,7 +61,7 @@ function topsOf(lists: SavedQuery[], held: HeldSummaries): [SavedQuery[], HeldSu
   const tops = lists
     .sort((a, b) => isUnfiltered(b) - isUnfiltered(a) || latestFirst(a, b))
     .flatMap(query => {
-      const [view, list] = [viewOfSaved(query.queryKey), query.state.data as InboxList];
+      const [view, list] = [viewOf(query.queryKey), query.state.data as InboxList];
       const listed = listedIn(view, list, held);
       const top = listed.slice(0, SAVED_ROWS_A_LIST);
       const bytes = bytesOf(top.filter(({ id }) => !byId[id]));

@@ -1,4 +1,4 @@
-import { replaceEqualDeep, skipToken, useQuery } from '@tanstack/react-query';
+import { queryOptions, replaceEqualDeep, skipToken, useQuery } from '@tanstack/react-query';
 import type { EnvelopeSummary } from '@core/schemas/summary';
 import { NO_SUMMARIES, type HeldSummaries, type Moment } from './inbox-list';
 import { queryClient } from './query-client';
@@ -21,9 +21,18 @@ export function heldSummaries(): HeldSummaries {
   return queryClient.getQueryData(queryKeys.summaries) ?? NO_SUMMARIES;
 }
 
+const heldQuery = queryOptions<HeldSummaries>({
+  queryKey: queryKeys.summaries,
+  queryFn: skipToken,
+});
+
 export function useHeldSummaries(): HeldSummaries {
-  const query = useQuery<HeldSummaries>({ queryKey: queryKeys.summaries, queryFn: skipToken });
-  return query.data ?? NO_SUMMARIES;
+  return useQuery(heldQuery).data ?? NO_SUMMARIES;
+}
+
+/** Renders again only when this one changes. */
+export function useHeldSummary(id: string): EnvelopeSummary | undefined {
+  return useQuery({ ...heldQuery, select: ({ byId }) => byId[id] }).data;
 }
 
 export function editSummaries(changes: Partial<HeldSummaries>): void {
@@ -55,12 +64,24 @@ export function wasHeardOfSince(id: string, moment: Moment): boolean {
   return (heardAt.get(id) ?? 0) > moment;
 }
 
+function without(ids: string[], byId: HeldSummaries['byId']): HeldSummaries['byId'] {
+  const gone = new Set(ids.filter(id => byId[id]));
+  if (gone.size === 0) return byId;
+  return Object.fromEntries(Object.entries(byId).filter(([id]) => !gone.has(id)));
+}
+
 /** No answer that is on its way can bring these back unchecked. */
 export function dropSummaries(ids: string[]): void {
-  const byId = { ...heldSummaries().byId };
-  for (const id of ids) {
-    heardAt.set(id, nextMoment());
-    delete byId[id];
+  for (const id of ids) heardAt.set(id, nextMoment());
+  editSummaries({ byId: without(ids, heldSummaries().byId) });
+}
+
+/** Forgets all about the others. One that changes later is read as any new envelope is. */
+export function keepOnly(summaries: EnvelopeSummary[]): void {
+  const byId = Object.fromEntries(summaries.map(summary => [summary.id, summary]));
+  for (const id of Object.keys(heldSummaries().byId).filter(id => !byId[id])) {
+    heardAt.delete(id);
+    trueAsOf.delete(id);
   }
   editSummaries({ byId });
 }
@@ -90,12 +111,14 @@ export function takeAnswer(answer: Answer, askedAt: Moment, askedIds: string[] =
   }
 
   const byId = { ...held.byId };
+  const gone: string[] = [];
   const items = new Map(answer.items.map(summary => [summary.id, summary]));
   for (const id of new Set([...askedIds, ...items.keys()])) {
     const summary = believed(id, byId[id], items.get(id));
     if (summary) byId[id] = summary;
-    else delete byId[id];
+    else gone.push(id);
   }
-  editSummaries({ byId, toActCount: believed(TO_ACT_COUNT, held.toActCount, answer.toActCount) });
+  const toActCount = believed(TO_ACT_COUNT, held.toActCount, answer.toActCount);
+  editSummaries({ byId: without(gone, byId), toActCount });
   doubt(disputed);
 }

@@ -7,7 +7,7 @@ import { PERMISSIONS, type Envelope } from '@core/schemas/envelope';
 import type { FeedPage } from '@core/schemas/event';
 import type { InboxPage } from '@core/schemas/inbox';
 import { savedList, type HeldSummaries } from './inbox-list';
-import { viewOfSaved } from './inbox-view';
+import { viewOf } from './inbox-view';
 import { SAVED_READS_FORMAT, type SavedQuery, type SavedReads } from './offline-reads';
 import { queryKeys } from './query-keys';
 
@@ -130,7 +130,7 @@ function toFormat3(queries: SavedQuery[], owner: Caller): SavedQuery[] {
   for (const list of lists) {
     for (const id of pagesOf(list).flatMap(({ ids }) => ids)) {
       const summary = held.byId[id];
-      if (summary) summary.teamId ??= viewOfSaved(list.queryKey).teamId ?? null;
+      if (summary) summary.teamId ??= viewOf(list.queryKey).teamId ?? null;
     }
   }
   return [

@@ -80,6 +80,10 @@ export const INBOX_TEXTS = {
   export: { en: 'Export', es: 'Exportar' },
   exportHint: { en: 'This list, or its signed files', es: 'Esta lista o sus archivos firmados' },
   verifyHint: { en: 'From its file or its QR code', es: 'Con su archivo o su código QR' },
+  serverTooOld: {
+    en: 'This app is newer than its server. Ask whoever runs the server to update Lacre.',
+    es: 'Esta app es más reciente que su servidor. Pide a quien lo administra que actualice Lacre.',
+  },
   deleteDraft: (title: string) => ({
     en: `Delete draft ${title}`,
     es: `Eliminar borrador ${title}`,

@@ -1,5 +1,6 @@
 import { envelopeQuery, heldEnvelope, storeEnvelope } from '@/api/envelopes';
 import { queryClient } from '@/api/query-client';
+import { heldSummaries } from '@/api/summaries';
 import { checkLoans, loansOf, saveLoanTemplate, whenAtRest } from '@test/support/bulk-sends';
 import { startAppReads } from '@test/support/app-reads';
 import { clientOf } from '@test/support/client';
@@ -121,6 +122,7 @@ it('shows what a fresh read would, whatever happens and in whatever order replie
   const USES = {
     show: (n, app) => app.show(VIEWS[n % VIEWS.length]),
     scroll: (_, app) => app.scroll(),
+    scrollToTop: (_, app) => app.scrollToTop(),
     wait: () => new Promise(resolve => setTimeout(resolve, 110)),
     lose: (n, app) => app.deliver(n, true),
     restart: (_, app) => app.restart(),
@@ -208,6 +210,47 @@ it('keeps a search true as envelopes come to match it and cease to', async () =>
   await app.rest();
   expect(app.rows()).toMatchObject([{ id: lease.id }]);
   expect(app.takeRequests()).toEqual([BY_ID]);
+});
+
+it('lets go of the rows that were scrolled past, and shows them truly when they are reached again', async () => {
+  const me = await office.signIn('Me');
+  const [oldest, deleted] = await inTurn(205, () => blankDraft(me));
+  const app = await startApp(office, me);
+  async function scrollToEnd() {
+    for (; app.list().hasNextPage; await app.rest()) app.scroll();
+  }
+  await scrollToEnd();
+  expect(app.rows()).toHaveLength(205);
+
+  app.scrollToTop();
+  expect(Object.keys(heldSummaries().byId)).toHaveLength(50);
+  await me.api('updateEnvelope', { id: oldest.id, body: { title: 'Loan' } });
+  await me.api('deleteEnvelope', deleted);
+  await app.rest();
+  await expectFresh(app, me);
+
+  await scrollToEnd();
+  // A list that is being read keeps the rows of its pages.
+  app.show({ filter: 'drafts' });
+  app.show({});
+  app.scrollToTop();
+  expect(Object.keys(heldSummaries().byId)).toHaveLength(204);
+  await app.rest();
+  await scrollToEnd();
+  await expectFresh(app, me);
+});
+
+it('lists an envelope under its team once it is moved there, for a member who only signs it', async () => {
+  const [me, admin] = await signInAll(office, 'Me', 'Admin');
+  const team = await foundTeam(admin);
+  await addMember(admin, team, me);
+  const { id } = await send(admin, [reviewer(me)], { sendMail: false });
+  const app = await startApp(office, me);
+  app.show({ teamId: team.id });
+  await app.rest();
+  await admin.api('moveEnvelopes', { id: team.id, body: { envelopeId: id } });
+  await app.rest();
+  expect(app.rows()).toMatchObject([{ id }]);
 });
 
 describe('what the app asks for', () => {

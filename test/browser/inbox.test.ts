@@ -1,7 +1,7 @@
 import type { Page, Route } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { bytesOf, watchTraffic } from '../support/api-traffic';
-import { button, text } from '../support/browser';
+import { button, field, signInOnPage, text } from '../support/browser';
 import { startBrowserSuite } from '../support/browser-suite';
 import { createDraft, reviewer, sendEnvelope, sign, signatory } from '../support/envelopes';
 import { signIn } from '../support/people';
@@ -173,6 +173,69 @@ it('says that its rows may be behind while a change cannot be read', async () =>
   await button(page, 'Retry').click();
   await expectTitles(page, ['Poder']);
   await text(page, 'Could not reach the server').waitFor({ state: 'hidden' });
+});
+
+it('reads nothing twice after signing in', async () => {
+  const signer = await signIn(sandbox);
+  await sendEnvelope(fernando, {
+    title: 'Acta',
+    participants: [signatory(signer)],
+    sendMail: false,
+  });
+  const page = await open();
+  await field(page, 'E-mail').waitFor();
+  const fetched = watchTraffic(page);
+  await signInOnPage(page, sandbox, { email: signer.email });
+  await expectTitles(page, ['Acta']);
+  const paths = (await fetched()).map(({ path }) => path).filter(path => path !== '/events');
+  expect(paths).toContain('/envelopes/summaries');
+  expect(paths).toEqual([...new Set(paths)]);
+});
+
+it('says that a server without summaries needs updating, beside the rows that were saved', async () => {
+  const page = await open({ as: xochilt });
+  await page.waitForFunction(() => localStorage['lacre.v1.reads']?.includes('Poder'));
+  const json = { error: { code: 'not_found', message: 'This does not exist' } };
+  await page.route(/\/envelopes\/summaries/, route => route.fulfill({ status: 404, json }));
+  await page.reload();
+  await text(page, 'This app is newer than its server').waitFor();
+  await text(page, 'Poder').waitFor();
+  await filter(page, 'Voided');
+  await text(page, 'Poder').waitFor({ state: 'hidden' });
+  await text(page, 'This app is newer than its server').waitFor();
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expectTitles(page, ['Adenda']);
+});
+
+it('reads on when every row of a page leaves, and never says that there are none', async () => {
+  const creator = await signIn(sandbox);
+  const drafts = [];
+  for (let n = 0; n < 26; n++)
+    drafts.push(await createDraft(creator, { title: `Draft ${n}`, documents: [] }));
+  const page = await open({ as: creator });
+  const fetched = watchTraffic(page);
+  await text(page, 'Draft 25').waitFor();
+  await fetched();
+  const held = new Promise<Route>(hold => page.route(/cursor=/, hold, { times: 1 }));
+  for (const { id } of drafts.slice(1)) await creator.api('deleteEnvelope', { id });
+  await expectTitles(page, []);
+  expect(await text(page, 'No envelopes yet').count()).toBe(0);
+  await (await held).continue();
+  await expectTitles(page, ['Draft 0']);
+});
+
+it('finds the envelopes to sign behind pages of others to approve', async () => {
+  const signer = await signIn(sandbox);
+  const sendTo = (title: string, ...participants) =>
+    sendEnvelope(fernando, { title, participants, sendMail: false });
+  await sendTo('Oldest', signatory(signer));
+  for (let n = 0; n < 75; n++) await sendTo('Aviso', reviewer(signer), signatory(fernando));
+  for (const title of ['Acta', 'Poder']) await sendTo(title, signatory(signer));
+  const page = await open({ as: signer });
+  await filter(page, 'To act 78');
+  await button(page, 'Sign several').click();
+  await page.getByRole('checkbox', { name: /^Oldest/ }).waitFor();
 });
 
 it('has a banner while only the server is down, and catches up when it is back', async () => {

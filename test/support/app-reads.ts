@@ -19,7 +19,7 @@ const realFetch = fetch;
  * `deliver` lets it through.
  */
 export function startAppReads(place: { url: string }, token: string) {
-  const inTransit: ((isLost: boolean) => Promise<unknown> | void)[] = [];
+  const inTransit: ((isLost: boolean) => unknown)[] = [];
   let view: InboxView = {};
   let list: InfiniteQueryObserver;
   let hide = () => {};

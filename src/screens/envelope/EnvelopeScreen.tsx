@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { Envelope } from '@core/schemas/envelope';
 import { refreshEnvelope } from '@/api/envelopes';
-import { useHeldSummaries } from '@/api/summaries';
+import { useHeldSummary } from '@/api/summaries';
 import { Card } from '@/components/Card';
 import { QueryScreen } from '@/components/QueryScreen';
 import { RoundButton } from '@/components/RoundButton';
@@ -32,7 +32,7 @@ import { ParticipantProgress } from './ParticipantProgress';
 
 export function EnvelopeScreen({ id }: { id: string }): ReactNode {
   const query = useOpenEnvelope(id);
-  const summary = useHeldSummaries().byId[id];
+  const summary = useHeldSummary(id);
   if (!query.data && summary?.sentAt) return <ListedEnvelope summary={summary} query={query} />;
   return (
     <QueryScreen query={query}>

@@ -32,7 +32,7 @@ function reasonOf({ filter, teamId, q, ...narrowing }: InboxView): Reason {
 
 interface Props {
   view: InboxView;
-  /** This list was never saved, and the server cannot be asked. */
+  /** This list is not saved to its end, and the server cannot be asked. */
   isUnknown: boolean;
 }
 

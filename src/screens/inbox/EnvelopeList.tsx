@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { EnvelopeSummary } from '@core/schemas/summary';
 import type { Inbox } from '@/api/inbox';
@@ -51,11 +51,20 @@ export function EnvelopeList({
     !selection.purpose &&
     envelopes.filter(({ myAction }) => myAction === 'sign').length > 1;
 
+  // Rows leave, or are left out of a choice. FlatList asks for more only when its height changes.
+  const { hasNextPage, fetchNextPage, fetchStatus, isError } = query;
+  const screenful = dense ? 14 : 8;
+  const runsDry = envelopes.length < screenful && hasNextPage && fetchStatus === 'idle' && !isError;
+  const pageCount = query.data?.pages.length;
+  useEffect(() => {
+    if (runsDry) void fetchNextPage({ cancelRefetch: false });
+  }, [runsDry, pageCount, fetchNextPage]);
+
   async function loadMore(): Promise<void> {
-    if (!query.hasNextPage) return;
+    if (!hasNextPage) return;
     // A refresh that is under way finishes first: cutting it short would leave stale rows.
     if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
+    await fetchNextPage({ cancelRefetch: false });
   }
 
   function renderRow({ item, index }: { item: EnvelopeSummary; index: number }): ReactElement {
@@ -79,7 +88,7 @@ export function EnvelopeList({
         data={envelopes}
         renderItem={renderRow}
         windowSize={7}
-        initialNumToRender={dense ? 14 : 8}
+        initialNumToRender={screenful}
         ItemSeparatorComponent={dense ? undefined : CardGap}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[column, styles.list]}
@@ -87,7 +96,7 @@ export function EnvelopeList({
         onStartReached={onTopReached}
         onEndReached={() => query.isFetchNextPageError || loadMore()}
         onEndReachedThreshold={2}
-        ListEmptyComponent={empty}
+        ListEmptyComponent={hasNextPage && !savedOnly ? null : empty}
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>

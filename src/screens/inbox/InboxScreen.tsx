@@ -38,6 +38,7 @@ export function InboxScreen(): ReactNode {
   const hasRail = useLayout() === 'rail';
   const isChoosing = selection.purpose !== null;
   const isSearching = typed !== null;
+  const isReadWhole = inbox.pages.data && !inbox.pages.hasNextPage;
   const openMenu = (): void => sheets.open({ kind: 'menu' });
   useSystemBack(isChoosing ? selection.end : isSearching && (() => setTyped(null)));
 
@@ -60,7 +61,7 @@ export function InboxScreen(): ReactNode {
             envelopes={envelopes.filter(selection.takes)}
             selection={selection}
             offersSigning={tab === 'to_act'}
-            empty={<EmptyInbox view={view} isUnknown={inbox.savedOnly && !inbox.pages.data} />}
+            empty={<EmptyInbox view={view} isUnknown={inbox.savedOnly && !isReadWhole} />}
             onTopReached={() => isChoosing || trimAndRefreshInbox(view)}
           />
         )}

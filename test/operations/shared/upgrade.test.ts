@@ -1,4 +1,5 @@
 import { audit } from '@server/operations/audit';
+import { auditUsage } from '@server/operations/audit-usage';
 import { readSettings } from '@server/platform/settings/read-settings';
 import { HOUR_MS } from '@server/platform/time';
 import { startServer } from '@server/start-server';
@@ -11,6 +12,7 @@ import { startTestSandbox } from '@test/support/sandbox';
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import pg from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
 import { verifyOnline } from '../support/verify-online';
@@ -34,6 +36,8 @@ async function openReleasedInstall(version: string, onPostgres = false) {
   onTestFinished(() => sandbox.close());
   return { sandbox, released };
 }
+
+const usageProblemsIn = ({ env }) => Readable.from(auditUsage(readSettings(env))).toArray();
 
 it('opens what release 1.0.0 stored, and finishes its half-signed envelope', async () => {
   const { sandbox, released } = await openReleasedInstall('1.0.0', onCluster);
@@ -85,6 +89,7 @@ it('opens what release 1.0.0 stored, and finishes its half-signed envelope', asy
   const problems = [];
   for await (const audited of audit(readSettings(sandbox.env))) problems.push(audited.problems);
   expect(problems).toEqual([[], [], []]);
+  expect(await usageProblemsIn(sandbox)).toEqual([]);
 });
 
 it('serves the ZIP that release 2.0.0 stored as it is, and finishes the seal that it began', async () => {
@@ -103,4 +108,9 @@ it('serves the ZIP that release 2.0.0 stored as it is, and finishes the seal tha
   const problems = [];
   for await (const audited of audit(readSettings(sandbox.env))) problems.push(audited.problems);
   expect(problems).toEqual([[], []]);
+
+  // That release had stored 2 envelopes, 5 time stamps and 3 records, with the seal's still to buy.
+  const usage = await creator.api('getOwnUsage', { query: { month: '2027-01' } });
+  expect(usage).toMatchObject({ envelopes: 2, timestamps: 6, records: 4, pendingRecords: 0 });
+  expect(await usageProblemsIn(sandbox)).toEqual([]);
 });

@@ -10,14 +10,26 @@ export function sendLent(
   { raw, request }: FastifyReply,
   chunks: AsyncIterable<Uint8Array>,
 ): Readable {
-  // A write that is under way when the caller hangs up may never call back.
-  const closed = new Promise(resolve => raw.once('close', resolve));
+  const { socket } = request;
+
+  // When the caller hangs up, a write may never call back, and a reply that waits behind another
+  // on the same connection never closes.
+  function write(chunk: Uint8Array): Promise<void> {
+    return new Promise(resolve => {
+      const done = (): void => {
+        socket.off('close', done);
+        resolve();
+      };
+      socket.on('close', done);
+      raw.write(chunk, done);
+    });
+  }
 
   async function writeAll(): Promise<void> {
     if (request.method === 'HEAD') return;
     for await (const chunk of chunks) {
-      await Promise.race([closed, new Promise(written => raw.write(chunk, written))]);
-      if (raw.destroyed) return;
+      if (socket.destroyed) return;
+      await write(chunk);
     }
   }
 

@@ -29,11 +29,10 @@ export function connectionOptions(url: string): pg.ClientConfig {
 export function postgresDialect(url: string): Dialect {
   const pool = new pg.Pool({
     ...connectionOptions(url),
-    // A server that vanishes in a transaction must not keep its row locks. PgBouncer refuses this
-    // as a start-up parameter.
+    // A server that vanishes in a transaction must not keep its row locks, and compiling a search
+    // takes longer than running it. PgBouncer refuses both as start-up parameters.
     onConnect: client =>
       client.query(
-        // Compiling a search of a large list takes longer than running it.
         `set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}; set jit = off`,
       ),
   });

@@ -1,19 +1,25 @@
 import { AsnConvert } from '@peculiar/asn1-schema';
-import { PKIStatus, PKIStatusInfo } from '@peculiar/asn1-tsp';
+import { PKIStatus, PKIStatusInfo, TSTInfo } from '@peculiar/asn1-tsp';
+import { SHA256_OID } from './algorithms';
 import { CONTENT } from './cms-oids';
 import { childrenOf, encode, readElement, sequence, TAG, withTag } from './der';
 import { ensure } from './ensure';
 import { readCms, type Cms } from './read-cms';
-import { readTokenInfo, type TokenInfo } from './token-info';
 
 /** A token with a chain of three 4,096-bit certificates takes about half of this. */
 export const MAX_TIMESTAMP_BYTES = 16 * 1024;
 
 /** An RFC 3161 token, read and not yet checked. A NOM-151 record holds one too. */
-export interface Token extends TokenInfo {
+export interface Token {
   der: Uint8Array;
   cms: Cms;
   info: Buffer;
+  policy: string;
+  imprint: Buffer;
+  /** The serial's bytes in hex, as real providers issue negative ones. */
+  serial: string;
+  time: Date;
+  nonce: Buffer | null;
 }
 
 export function grantedResponse(token: Uint8Array): Buffer {
@@ -48,5 +54,17 @@ export function tokenIn(response: Uint8Array): Buffer {
 export function readToken(der: Uint8Array): Token {
   const cms = readCms(der);
   ensure(cms.content && cms.contentType.equals(CONTENT.timestampInfo), 'It is not a time stamp');
-  return { der, cms, info: cms.content, ...readTokenInfo(cms.content) };
+  const info = AsnConvert.parse(cms.content, TSTInfo);
+  ensure(info.messageImprint.hashAlgorithm.algorithm === SHA256_OID, 'Its imprint is not SHA-256');
+  ensure(!info.extensions?.some(({ critical }) => critical), 'It has a critical extension');
+  return {
+    der,
+    cms,
+    info: cms.content,
+    policy: info.policy,
+    imprint: Buffer.from(info.messageImprint.hashedMessage.buffer),
+    serial: Buffer.from(info.serialNumber).toString('hex'),
+    time: info.genTime,
+    nonce: info.nonce ? Buffer.from(info.nonce) : null,
+  };
 }

@@ -59,6 +59,21 @@ test('builds once for a shape, and never answers with earlier values', async () 
   expect(build).toHaveBeenCalledTimes(2);
 });
 
+test('builds again for each value of a flag', async () => {
+  const { database } = await connectTo(await newInstall());
+  const rows = ['a', 'b'].map(key => ({ key, hits: 1, resetsAt: '' }));
+  await database.insertInto('rateLimits').values(rows).execute();
+  const selectEnd = compiledOnce((on, isLast: boolean) =>
+    on
+      .selectFrom('rateLimits')
+      .select('key')
+      .orderBy('key', isLast ? 'desc' : 'asc')
+      .limit(1),
+  );
+  expect(await selectEnd(database, true)).toEqual([{ key: 'b' }]);
+  expect(await selectEnd(database, false)).toEqual([{ key: 'a' }]);
+});
+
 test('refuses a query that computes with its inputs', async () => {
   const { database } = await connectTo(await newInstall());
   const select = compiledOnce((on, key: string) =>

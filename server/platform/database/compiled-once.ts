@@ -15,17 +15,17 @@ class Placeholder {
 }
 
 function isRecord(input: unknown): input is Record<string, unknown> {
-  return typeof input === 'object' && input !== null && !(input instanceof Uint8Array);
+  return typeof input === 'object' && !(input instanceof Uint8Array || input instanceof Date);
 }
 
-/** Kysely writes other SQL for these: `is null`, or a column left out. */
-function isAbsent(input: unknown): input is null | undefined {
-  return input === null || input === undefined;
+/** Each needs its own SQL: `is null`, a column left out, or whatever a flag chooses. */
+function isPartOfShape(input: unknown): input is null | undefined | boolean {
+  return input === null || input === undefined || typeof input === 'boolean';
 }
 
 /** All that the SQL can depend on. The rest is added to `values`. */
 function shapeOf(input: unknown, values: unknown[]): string {
-  if (isAbsent(input)) return String(input);
+  if (isPartOfShape(input)) return String(input);
   if (!isRecord(input)) {
     values.push(input);
     return '?';
@@ -36,7 +36,7 @@ function shapeOf(input: unknown, values: unknown[]): string {
 }
 
 function withPlaceholders(input: unknown, next: () => Placeholder): unknown {
-  if (isAbsent(input)) return input;
+  if (isPartOfShape(input)) return input;
   if (!isRecord(input)) return next();
   if (Array.isArray(input)) return input.map(each => withPlaceholders(each, next));
   const fields = Object.entries(input).map(([key, each]) => [key, withPlaceholders(each, next)]);
@@ -45,8 +45,9 @@ function withPlaceholders(input: unknown, next: () => Placeholder): unknown {
 
 /**
  * For a query that runs for every envelope, as building one costs more than running it. `build` is
- * called once for each shape of the inputs: their keys, lengths and nulls. It gets placeholders for
- * their values, so it may only hand those to Kysely, and must take all that varies as an input.
+ * called once for each shape of the inputs: their keys, lengths, nulls and flags. It gets
+ * placeholders for their other values, so it may only hand those to Kysely: to it even '' and 0
+ * are truthy. It must take all that varies as an input.
  */
 export function compiledOnce<Inputs extends unknown[], Row>(
   build: (database: Database, ...inputs: Inputs) => Compilable<Row>,

@@ -9,7 +9,9 @@ const RecipientRefusal = v.object({ command: v.literal('RCPT TO'), response: v.s
 const RECIPIENT_STATUS = /^5\.(1\.([1-46]|10)|2\.[0-2]|4\.1)$/;
 /** RFC 5321's replies about a mailbox, which servers without statuses also use for policy. */
 const MAILBOX_REPLY = /^55[013]/;
-const ABOUT_POLICY = /relay|auth|sender|denied|block|listed|spam|policy|limit|quota|5\.7\.\d/i;
+/** "Too many" is about the earlier mails of a shared connection. */
+const ABOUT_POLICY =
+  /relay|auth|sender|denied|block|listed|spam|policy|limit|quota|too many|5\.7\.\d/i;
 
 /**
  * Many relays keep every refusal until the recipient is named, also those about this server's

@@ -1,3 +1,4 @@
+import { waitFor } from '@test/support/wait-for';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { SMTPServer } from 'smtp-server';
@@ -50,6 +51,32 @@ describe('the mailer', () => {
     expect(onData).toHaveBeenCalledTimes(7);
   });
 
+  it('does not send again by itself a mail whose answer was lost', async () => {
+    const { smtp, sendTo, onData } = await mailerOfPlainServer();
+    await sendTo('first@example.com');
+    onData.mockImplementationOnce(stream =>
+      stream.resume().on('end', () => smtp.connections.forEach(each => each.close())),
+    );
+    await expect(sendTo('second@example.com')).rejects.toMatchObject({ code: 'mail_unavailable' });
+    await sendTo('third@example.com');
+    expect(onData).toHaveBeenCalledTimes(3);
+  });
+
+  it('sends a mail while many others hang', async () => {
+    const { sendTo, onData } = await mailerOfPlainServer();
+    const answers: (() => void)[] = [];
+    const hanging = Array.from({ length: 12 }, () => {
+      onData.mockImplementationOnce((stream, _session, done) =>
+        stream.resume().on('end', () => answers.push(done)),
+      );
+      return sendTo('crowd@example.com');
+    });
+    await waitFor('the mails to arrive', () => answers.length === hanging.length);
+    expect(await sendTo('signer@example.com')).toBe('sent');
+    answers.forEach(answer => answer());
+    await Promise.all(hanging);
+  });
+
   it.each([
     '550 5.1.1 <sender@example.com>: Recipient address rejected: User unknown in relay recipient table',
     '501 5.1.3 Bad recipient address syntax',
@@ -76,6 +103,7 @@ describe('the mailer', () => {
     '530 Authentication required',
     '550 relay not permitted',
     '550 Sender verify failed',
+    '550 Too many invalid recipients',
     '550 Client host 5.1.1.9 is blocked',
     "553 sorry, that domain isn't in my list of allowed rcpthosts (#5.7.1)",
   ])('takes %s for an outage, and keeps its words', async refusal => {

@@ -78,11 +78,15 @@ async function within(
   timeoutMs: number,
   run: (signal: AbortSignal) => Promise<Buffer>,
 ): Promise<Buffer> {
-  const signal = AbortSignal.timeout(timeoutMs);
+  // `AbortSignal.timeout` would fire, and make an error, long after every answered call too.
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), timeoutMs).unref();
   try {
-    return await run(signal);
+    return await run(timeout.signal);
   } catch (error) {
-    throw signal.aborted ? new Error(`No answer within ${timeoutMs} ms`) : error;
+    throw timeout.signal.aborted ? new Error(`No answer within ${timeoutMs} ms`) : error;
+  } finally {
+    clearTimeout(timer);
   }
 }
 

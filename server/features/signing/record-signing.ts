@@ -12,6 +12,7 @@ import { changeEnvelope } from '@server/consequences/change-envelope';
 import type { Happening } from '@server/consequences/outcome';
 import type { Context } from '@server/http/handler';
 import { writeOnce } from '@server/http/idempotency';
+import { compiledInsert } from '@server/platform/database/compiled-once';
 import type { Database } from '@server/platform/database/database';
 import type { SignatureRow, StatementRow } from '@server/schema/envelope-rows';
 import { readEnvelope } from '@server/store/envelopes/access';
@@ -71,6 +72,9 @@ async function checkTurn(
   return participant.id;
 }
 
+const insertActs = compiledInsert('acts');
+const insertSignatures = compiledInsert('signatures');
+
 async function storeEvidence(
   { transaction, envelope, now }: LockedEnvelope,
   participantId: string,
@@ -84,16 +88,13 @@ async function storeEvidence(
   }
 
   const owner = { envelopeId: envelope.id, participantId };
-  await transaction
-    .insertInto('acts')
-    .values({ ...evidence.shared, ...owner, requestSha256: hashOfRequest(signing) })
-    .execute();
-  await transaction
-    .insertInto('signatures')
-    .values(
-      evidence.signatures.map(row => ({ ...row, ...owner, id: randomUUID(), createdAt: now })),
-    )
-    .execute();
+  await insertActs(transaction, [
+    { ...evidence.shared, ...owner, requestSha256: hashOfRequest(signing) },
+  ]);
+  await insertSignatures(
+    transaction,
+    evidence.signatures.map(row => ({ ...row, ...owner, id: randomUUID(), createdAt: now })),
+  );
   await saveParticipant(transaction, participantId, { status: 'done', actedAt: now });
 
   const signed: Happening = { type: signing.permission === 'sign' ? 'signed' : 'approved' };

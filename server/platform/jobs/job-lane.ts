@@ -27,11 +27,15 @@ export function startJobLane(services: Services, job: AnyJob): JobLane {
   const report = (err: unknown): void =>
     log.error({ err, job: kind }, 'Could not use the job table');
 
+  function hasAllItsSlots(accountId: string): boolean {
+    const own = [...running.keys()].filter(lease => lease.accountId === accountId);
+    return own.length >= concurrencyPerAccount;
+  }
+
   async function leaseInTurn(): Promise<Lease | undefined> {
     const due = { kind, now: clock() };
     for await (const accountId of accountsInTurn(database, due, lastServed)) {
-      const own = [...running.keys()].filter(lease => lease.accountId === accountId);
-      if (own.length >= concurrencyPerAccount) continue;
+      if (hasAllItsSlots(accountId)) continue;
       const lease = await leaseNext(database, due, accountId);
       if (lease) return lease;
     }
@@ -40,8 +44,9 @@ export function startJobLane(services: Services, job: AnyJob): JobLane {
 
   async function attempt(lease: Lease): Promise<void> {
     await attemptJob(services, job, lease).catch(report);
+    const mayHaveKeptOneWaiting = running.size >= slots || hasAllItsSlots(lease.accountId);
     running.delete(lease);
-    fill();
+    if (mayHaveKeptOneWaiting) fill();
   }
 
   async function fillSlots(): Promise<void> {

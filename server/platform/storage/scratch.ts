@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, rm, stat } from 'node:fs/promises';
+import { readdir, rm, stat, unlink } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Log } from '../log';
 import type { DataSettings } from '../settings/settings';
@@ -20,7 +20,7 @@ export async function withScratchPath<Result>(
     return await use(path);
   } finally {
     // The work may have committed: a file that will not go is left to the sweep.
-    await rm(path).catch(() => undefined);
+    await unlink(path).catch(() => undefined);
   }
 }
 

@@ -1,23 +1,25 @@
 import type { Proofs } from '@evidence/package/seal-input';
 import { certificatesIn } from '@evidence/pki/pem';
+import { compiledOnce } from '@server/platform/database/compiled-once';
 import type { Services } from '@server/platform/services';
+
+const selectProofs = compiledOnce((database, documentId: string) =>
+  database
+    .selectFrom('signatures')
+    .innerJoin('acts', 'acts.participantId', 'signatures.participantId')
+    .innerJoin('participants', 'participants.id', 'signatures.participantId')
+    .selectAll(['signatures', 'acts'])
+    .select('role')
+    .where('documentId', '=', documentId),
+);
 
 /** The stored evidence over one document, by participant id. */
 export async function loadProofs(
   { database, storage }: Pick<Services, 'database' | 'storage'>,
   documentId: string,
 ): Promise<Proofs> {
-  const rows = await database
-    .selectFrom('signatures')
-    .innerJoin('acts', 'acts.participantId', 'signatures.participantId')
-    .innerJoin('participants', 'participants.id', 'signatures.participantId')
-    .selectAll(['signatures', 'acts'])
-    .select('role')
-    .where('documentId', '=', documentId)
-    .execute();
-
   const proofs: Proofs = { signatures: {}, simpleSignatures: {}, approvals: {} };
-  for (const row of rows) {
+  for (const row of await selectProofs(database, documentId)) {
     const { participantId, autographKey, certificate, ocspResponse, statementP7s, documentP7s } =
       row;
     const common = {

@@ -28,6 +28,9 @@ const setEnvelope = compiledOnce((database, id: string, fields: Partial<Envelope
 const setParticipant = compiledOnce((database, id: string, fields: Partial<ParticipantRow>) =>
   database.updateTable('participants').set(fields).where('id', '=', id),
 );
+const setDocument = compiledOnce((database, id: string, fields: Partial<DocumentRow>) =>
+  database.updateTable('documents').set(fields).where('id', '=', id),
+);
 
 /** Returns the new draft's id. */
 export async function insertDraft(
@@ -134,7 +137,7 @@ export async function saveDocument(
   id: string,
   fields: Partial<DocumentRow>,
 ): Promise<void> {
-  await transaction.updateTable('documents').set(fields).where('id', '=', id).execute();
+  await setDocument(transaction, id, fields);
 }
 
 export async function orderDocuments(transaction: Database, ids: string[]): Promise<void> {

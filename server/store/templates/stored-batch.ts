@@ -1,6 +1,7 @@
 import { notFound } from '@core/errors';
 import { reaches, type Caller } from '@core/rules/state';
 import { mayInTeam, rolesThatMay } from '@core/rules/team-roles';
+import { compiledOnce } from '@server/platform/database/compiled-once';
 import type { Database } from '@server/platform/database/database';
 import type { BatchRow, TemplateContent } from '@server/schema/template-rows';
 import { signalChange } from '../change-signals';
@@ -15,10 +16,14 @@ export function findBatch(database: Database, id: string): Promise<BatchRow | un
   return database.selectFrom('bulkSends').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
+const selectForUpdate = compiledOnce((database, id: string) =>
+  database.selectFrom('bulkSends').selectAll().where('id', '=', id).forUpdate(),
+);
+
 /** Every write to a batch or its rows starts with this, before any envelope or feed is locked. */
-export function lockBatch(transaction: Database, id: string): Promise<BatchRow | undefined> {
-  const batch = transaction.selectFrom('bulkSends').selectAll().where('id', '=', id);
-  return batch.forUpdate().executeTakeFirst();
+export async function lockBatch(transaction: Database, id: string): Promise<BatchRow | undefined> {
+  const [batch] = await selectForUpdate(transaction, id);
+  return batch;
 }
 
 /** A batch is for its sender and, once it has started, for those who oversee its team. */
@@ -34,12 +39,16 @@ export async function admitToBatch(
   return batch;
 }
 
+const setBatch = compiledOnce((database, id: string, fields: Partial<BatchRow>) =>
+  database.updateTable('bulkSends').set(fields).where('id', '=', id),
+);
+
 export async function saveBatch(
   transaction: Database,
   batch: BatchRow,
   fields: Partial<BatchRow>,
 ): Promise<BatchRow> {
-  await transaction.updateTable('bulkSends').set(fields).where('id', '=', batch.id).execute();
+  await setBatch(transaction, batch.id, fields);
   return { ...batch, ...fields };
 }
 

@@ -1,7 +1,7 @@
-import helmet from '@fastify/helmet';
 import { isLoopback } from '@server/platform/loopback';
 import type { Settings } from '@server/platform/settings/settings';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
@@ -31,11 +31,9 @@ export const VIEWER_HEADERS = {
   'x-frame-options': 'SAMEORIGIN',
 };
 
-export async function registerSecurityHeaders(
-  fastify: FastifyInstance,
-  { publicUrl }: Settings,
-): Promise<void> {
-  await fastify.register(helmet, {
+export function registerSecurityHeaders(fastify: FastifyInstance, { publicUrl }: Settings): void {
+  // Helmet's Fastify plug-in would read these options again for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: APP_POLICY },
     xFrameOptions: { action: 'deny' },
     // The viewer's frame has no origin to key by, and Chromium warns of that at every load.
@@ -45,9 +43,9 @@ export async function registerSecurityHeaders(
       includeSubDomains: false,
     },
   });
-  fastify.addHook('onRequest', (_request, reply, done) => {
+  fastify.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
     reply.header('permissions-policy', 'camera=(self), microphone=(), geolocation=()');
-    done();
+    setHeaders(request.raw, reply.raw, () => done());
   });
 }

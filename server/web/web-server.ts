@@ -28,7 +28,7 @@ export async function createWebServer(
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
-  await registerSecurityHeaders(fastify, settings);
+  registerSecurityHeaders(fastify, settings);
   if (behindProxy) requireTls(fastify);
   await registerApi(fastify, services);
   registerAppLinks(fastify, settings);

@@ -1,9 +1,9 @@
-import { readCertificate } from '@core/credential/certificate';
 import { CHARACTER_NAMES } from '@core/messages/terms';
 import type { ParticipantProofs } from '../package/participant-proofs';
 import { readAutographs, type GrayImage } from '../pages/autograph';
 import { Canvas } from '../pages/canvas';
 import { mexicoCityOffset } from '../pages/formats';
+import { holderIn } from '../pages/holder-in';
 import { formatMexicoCityTime } from '../pages/local-time';
 import { COLOR, type TextStyle } from '../pages/style';
 import { widthOf, wrap } from '../pages/text';
@@ -82,7 +82,7 @@ function localTime(time: Date): string {
 }
 
 function ofCertificate({ certificate, timestampAt }: SignatoryProof): Appearance {
-  const { holderName, taxId, representativeTaxId } = readCertificate(certificate);
+  const { holderName, taxId, representativeTaxId } = holderIn(certificate);
   const representative = `${CHARACTER_NAMES.legal_representative.es} ${representativeTaxId}`;
   return inWords(holderName, [
     `e.firma · RFC ${taxId}`,

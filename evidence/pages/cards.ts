@@ -21,8 +21,16 @@ export function heading(words: Translated): Block {
   return { ...stack([space(10), bilingual(words, TEXT.heading), space(5)]), keepWithNext: true };
 }
 
-export function passage({ es, en }: Translated, width: number): Block {
-  return stack([paragraph(es, TEXT.body, width), paragraph(en, TEXT.note, width)], 3);
+/** Passages are most of a page's text, and the same in every document. */
+const passages = new WeakMap<Translated, { width: number; block: Block }>();
+
+export function passage(words: Translated, width: number): Block {
+  const known = passages.get(words);
+  if (known?.width === width) return known.block;
+  const { es, en } = words;
+  const block = stack([paragraph(es, TEXT.body, width), paragraph(en, TEXT.note, width)], 3);
+  passages.set(words, { width, block });
+  return block;
 }
 
 interface FieldOptions {

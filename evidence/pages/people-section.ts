@@ -1,4 +1,3 @@
-import { readCertificate } from '@core/credential/certificate';
 import { signedWithCompanyCredential } from '@core/credential/signer-checks';
 import { CONSENT } from '@core/format-2/consent';
 import type { Translated } from '@core/locale';
@@ -20,7 +19,7 @@ import type { ManifestParticipant } from '../package/manifest';
 import type { ParticipantProof, ParticipantProofs } from '../package/participant-proofs';
 import { sameSignerAs } from '../package/same-signer';
 import { parseCertificate } from '../pki/certificate';
-import { readOcspAnswer } from '../pki/ocsp';
+import { producedAtOf } from '../pki/ocsp';
 import { readCms } from '../pki/read-cms';
 import { tokenIn } from '../pki/token';
 import type { AutographProof, SignatoryProof } from '../proofs/proofs';
@@ -28,6 +27,7 @@ import { readAutographs, type GrayImage } from './autograph';
 import { paragraph, space, stack, type Block } from './blocks';
 import { bilingual, card, columns, field, FULL, HALF, heading, passage, THIRD } from './cards';
 import { formatTime } from './formats';
+import { holderIn } from './holder-in';
 import { formatMexicoCityTime } from './local-time';
 import { PEOPLE_WORDS } from './people-words';
 import { COLOR, TEXT } from './style';
@@ -76,13 +76,13 @@ function statusCheck({ ocspResponse }: SignatoryProof): Block {
   return field(PEOPLE_WORDS.status, inBoth(PEOPLE_WORDS.good), {
     width: THIRD,
     style: { ...TEXT.strong, color: COLOR.good },
-    note: `OCSP, ${formatTime(readOcspAnswer(ocspResponse).producedAt)}`,
+    note: `OCSP, ${formatTime(producedAtOf(ocspResponse))}`,
   });
 }
 
 function signatureRows(signature: ParticipantProof<SignatoryProof>, label: Translated): Block[] {
   const { participant, proof } = signature;
-  const { holderName, taxId, serial } = readCertificate(proof.certificate);
+  const { holderName, taxId, serial } = holderIn(proof.certificate);
   const [issuer] = proof.chain.map(parseCertificate);
   const signerTaxId = participant.expectedTaxId ?? taxId;
   const prominent = { width: FULL, style: TEXT.name };

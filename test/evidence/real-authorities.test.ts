@@ -3,7 +3,7 @@ import { checkResponder } from '@evidence/pki/check-ocsp';
 import { checkRecord, checkTimestamp } from '@evidence/pki/check-token';
 import { sha256 } from '@evidence/pki/digest';
 import { UntrustedError } from '@evidence/pki/ensure';
-import { certificateId, readOcspAnswer } from '@evidence/pki/ocsp';
+import { certificateId, producedAtOf, readOcspAnswer } from '@evidence/pki/ocsp';
 import { readToken, tokenIn } from '@evidence/pki/token';
 import { checkChain, isIssuedBy } from '@evidence/trust/chain';
 import { KNOWN_AUTHORITIES } from '@evidence/trust/known-authorities';
@@ -80,6 +80,7 @@ describe.skipIf(!hasSamples)('real authorities', () => {
     const bytes = readSample('pki', 'ocsp/sat-revoked-2022.der');
     const issuer = certificateAt('ca-prod/expired/AC4.cer');
     const answer = readOcspAnswer(bytes);
+    expect(producedAtOf(bytes)).toEqual(answer.producedAt);
     expect(isIssuedBy(issuer, certificateAt('ca-prod/expired/ARC2.cer'))).toBe(true);
     expect(checkResponder(answer, issuer, trust)).toEqual({ testEvidence: false });
     expect(answer.statuses[0].certStatus.revoked.revocationTime).toEqual(

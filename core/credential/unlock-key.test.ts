@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import forge from 'node-forge';
 import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { testAuthorities, XOCHILT } from '@test/support/pki';
@@ -48,6 +49,16 @@ describe('unlockKey', () => {
     `pkcs8 -topk8 -v2 aes256 -iter ${MAX_KEY_ROUNDS + 1}`,
   ])('asks for the original of one converted by openssl %s', command => {
     expect(() => unlockKey(converted(command), password, certificate)).toThrow(/cannot open/);
+  });
+
+  it('opens the key of a .pfx as release 2.0.0 stored it', () => {
+    const { asn1, pki } = forge;
+    const plain = asn1.fromDer(
+      privateKey.export({ format: 'der', type: 'pkcs8' }).toString('latin1'),
+    );
+    const options = { algorithm: 'aes256', prfAlgorithm: 'sha256', count: 2048 } as const;
+    const stored = asn1.toDer(pki.encryptPrivateKeyInfo(plain, 'contraseña', options));
+    expectToSign(Buffer.from(stored.getBytes(), 'latin1'), 'contraseña');
   });
 
   it('takes an ñ as SAT or OpenSSL stored it, however the keyboard sends it', async () => {

@@ -22,6 +22,17 @@ export function scratchFile(name: string): File {
   return new File(folder, safeFileName(name));
 }
 
+let hasSweptPartials = false;
+
+/** A place for a file that is still arriving. The first call removes what a killed app left. */
+export function partialFile(): File {
+  const folder = new Directory(scratchFolder(), 'partial');
+  if (!hasSweptPartials) removeIfPresent(folder);
+  hasSweptPartials = true;
+  folder.create({ intermediates: true, idempotent: true });
+  return new File(folder, randomUUID());
+}
+
 /** Writes a new file as it arrives, so that it is never whole in memory. */
 export async function writeChunks(file: File, next: NextChunk): Promise<void> {
   file.create();

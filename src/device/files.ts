@@ -1,6 +1,7 @@
 import { File, FileMode } from 'expo-file-system';
 import {
   keptFolder,
+  partialFile,
   removeIfPresent,
   scratchFile,
   scratchFolder,
@@ -64,14 +65,14 @@ export function findKeptFile(name: string): LocalFile | undefined {
 /** The file gets its name only once it is whole, so a write that was cut is never taken for it. */
 export async function keepFile({ name, next }: FileToKeep): Promise<LocalFile> {
   const kept = new File(keptFolder(), name);
-  const partial = scratchFile(name);
-  const folder = partial.parentDirectory;
+  const partial = partialFile();
   try {
     await writeChunks(partial, next);
     keptFolder().create({ idempotent: true });
     partial.moveSync(kept);
-  } finally {
-    removeIfPresent(folder);
+  } catch (error) {
+    removeIfPresent(partial);
+    throw error;
   }
   return describe(kept);
 }

@@ -1,4 +1,5 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, statSync } from 'node:fs';
+import path from 'node:path';
 import { waitFor } from '../support/wait-for';
 import { backend, launchApp } from './launch';
 
@@ -31,4 +32,28 @@ it('keeps a large PDF only on request, and knows which it has after a restart of
   await again.see(/Not on this device · Connect to read it/);
   await again.press(/^Photos\.pdf/);
   await again.see(/Connect to the internet and it will download/);
+});
+
+it('leaves no half of a file after a failure, nor one from before the app was killed', async () => {
+  const { sandbox, signIn } = await backend();
+  const app = await launchApp({ as: await signIn(sandbox) });
+  await app.see('No envelopes yet');
+  const { disk } = app.device;
+  const sizes = () =>
+    readdirSync(disk, { recursive: true })
+      .map(name => statSync(path.join(disk, name)))
+      .flatMap(entry => (entry.isFile() ? entry.size : []));
+  function keep(size: number, end: () => Promise<null>) {
+    const chunks = [new Uint8Array(size)];
+    const next = async () => chunks.pop() ?? end();
+    return require('@/device/files').keepFile({ name: 'a.pdf', mediaType: '', next });
+  }
+
+  void keep(1, () => new Promise(() => {}));
+  await expect(keep(2, () => Promise.reject(new Error('cut')))).rejects.toThrow('cut');
+  expect([...sizes()]).toEqual([1]);
+
+  await app.restart().see('No envelopes yet');
+  await keep(3, async () => null);
+  expect([...sizes()]).toEqual([3]);
 });

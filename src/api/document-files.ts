@@ -5,7 +5,7 @@ import type { FileToKeep, LocalFile } from '@/device/files-shared';
 import { KEEPING_TEXTS } from '@/lang/keeping';
 import type { RawRequest } from './client';
 import { createDownloadQueue, type Claim } from './download-queue';
-import { promisedBytes, receiveFile } from './receive-file';
+import { receiveFile } from './receive-file';
 import { UnreachableError } from './unreachable-error';
 
 const DOCUMENT_COPIES = {
@@ -59,13 +59,13 @@ async function download(
   const file = await receiveFile(path, request, {
     cutShort: cause => new UnreachableError(cause),
     notStored: KEEPING_TEXTS.notStored,
-    store: (read, response) =>
+    store: (read, { totalBytes }) =>
       keepFile({
         name,
         mediaType,
         async next() {
           const chunk = await read();
-          if (chunk) showProgress(name, (bytes += chunk.length), promisedBytes(response));
+          if (chunk) showProgress(name, (bytes += chunk.length), totalBytes);
           return chunk;
         },
       }),
@@ -155,7 +155,7 @@ export function isAskedFor(documentId: string, copy: DocumentCopy): boolean {
   return askedFor.has(keptName(documentId, copy));
 }
 
-/** For a document that this account can no longer open, or whose copy here is wrong. */
+/** For a document that this account can no longer open. */
 export function discardDocumentFiles(documentId: string): void {
   for (const copy of Object.keys(DOCUMENT_COPIES) as DocumentCopy[]) {
     const name = keptName(documentId, copy);
@@ -163,6 +163,12 @@ export function discardDocumentFiles(documentId: string): void {
     if (kept) discardFile(kept);
     queue.cancel(name);
   }
+}
+
+/** For an original that is not what its envelope lists. Its status then gives the reason. */
+export function rejectOriginal(documentId: string, reason: Error): void {
+  discardDocumentFiles(documentId);
+  failures.set(keptName(documentId, 'original'), reason);
 }
 
 /** Stops the running downloads first, so that none brings a file back afterwards. */

@@ -3,7 +3,7 @@ import { receiveDownload } from '@/device/downloads';
 import type { LocalFile, NextChunk } from '@/device/files-shared';
 import { ExplainedError } from '@/lang/explained-error';
 import { EXPORT_TEXTS } from '@/lang/export';
-import { receiveFile } from './receive-file';
+import { receiveFile, type FileReply } from './receive-file';
 import { followZip } from './zip-progress';
 
 export interface DownloadRequest {
@@ -28,7 +28,7 @@ export function download(
   signal: AbortSignal,
   onProgress: (progress: DownloadProgress) => void,
 ): Promise<LocalFile> {
-  function store(read: NextChunk, { headers }: Response): Promise<LocalFile> {
+  function store(read: NextChunk, { headers }: FileReply): Promise<LocalFile> {
     const zip = headers.get('content-type') === 'application/zip' ? followZip() : null;
     const totalFiles = Number(headers.get(FILE_COUNT_HEADER));
     let bytes = 0;

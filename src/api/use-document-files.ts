@@ -20,6 +20,11 @@ export interface FileState {
   isAsked: boolean;
 }
 
+/** Of the query that holds a file while a viewer shows it. */
+export function shownFileKey(documentId: string, copy: DocumentCopy): readonly string[] {
+  return ['document-file', documentId, copy];
+}
+
 function subscribeTo(listeners: Set<() => void>): (listener: () => void) => () => void {
   return listener => {
     listeners.add(listener);

@@ -97,6 +97,37 @@ test('beside the envelope, the document on show comes first and no other large o
   expect(asked).toEqual(['Plans.pdf', 'Lease.pdf']);
 });
 
+test('after a wrong copy, the pane shows the one that is hashed', async () => {
+  const envelope = await sendEnvelope(reader, {
+    documents: [files[2]],
+    participants: [signatory(reader)],
+  });
+  const page = await open({ as: reader, path: '/health', viewport: DESKTOP });
+  const body = Buffer.from(clausesPdf(3));
+  await page.route('**/original', route => route.fulfill({ body }), { times: 1 });
+  await page.goto(`/envelope/${envelope.id}/sign`);
+  await text(page, 'is not the one in the envelope').waitFor();
+  await button(page, 'Retry').click();
+
+  await text(page, grouped(sha256(files[2].bytes))).waitFor();
+  await text(page, '1 / 2').waitFor();
+});
+
+test('a row says why its wrong copy is gone, and offers another', async () => {
+  const page = await open({ as: reader, path: '/health' });
+  const body = Buffer.from(clausesPdf(3));
+  await page.route('**/original', route => route.fulfill({ body }), { times: 1 });
+  await page.goto(`/envelope/${id}`);
+  await row(page, 'Lease.pdf', 'On this device').waitFor();
+  await button(page, 'Sign').click();
+  await text(page, 'is not the one in the envelope').waitFor();
+  await button(page, 'Close').click();
+
+  await row(page, 'Lease.pdf', 'Not on this device · The downloaded copy').waitFor();
+  await button(page, 'Keep Lease.pdf on this device').click();
+  await row(page, 'Lease.pdf', 'On this device').waitFor();
+});
+
 test('signing downloads and hashes the large ones too, and shows how far it is', async () => {
   const { page } = await openEnvelope();
   const speedUp = await slowNetwork(page, SLOW);

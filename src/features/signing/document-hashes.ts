@@ -4,8 +4,9 @@ import pLimit from 'p-limit';
 import { startsLikePdf } from '@core/pdf-header';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import type { Envelope } from '@core/schemas/envelope';
-import { discardDocumentFiles, loadDocumentFile, statusOf } from '@/api/document-files';
-import { useFilesWhere } from '@/api/use-document-files';
+import { loadDocumentFile, rejectOriginal, statusOf } from '@/api/document-files';
+import { queryClient } from '@/api/query-client';
+import { shownFileKey, useFilesWhere } from '@/api/use-document-files';
 import { sha256 } from '@/device/crypto';
 import { readBytes } from '@/device/files';
 import type { LocalFile } from '@/device/files-shared';
@@ -22,8 +23,11 @@ async function hashFile(document: EnvelopeDocument, file: LocalFile): Promise<st
   const hash = hex.encode(await sha256(bytes));
   // The same key opens SAT's portal, so a server must not get it to sign some other message.
   if (hash !== document.sha256 || !startsLikePdf(bytes)) {
-    discardDocumentFiles(document.id);
-    throw new ExplainedError(SIGN_TEXTS.copyDiffers(document.fileName));
+    const error = new ExplainedError(SIGN_TEXTS.copyDiffers(document.fileName));
+    rejectOriginal(document.id, error);
+    // A viewer that went on showing this file would not show the one that Retry hashes.
+    void queryClient.resetQueries({ queryKey: shownFileKey(document.id, 'original') });
+    throw error;
   }
   return hash;
 }

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { EnvelopeDocument } from '@core/schemas/document';
 import { holdSpareDownloads, loadToRead, type DocumentCopy } from '@/api/document-files';
+import { shownFileKey } from '@/api/use-document-files';
 import { useOnline } from '@/api/use-online';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
@@ -25,7 +26,7 @@ export function DocumentPages({ document, copy, ...pdfView }: Props): ReactNode 
   const t = useTexts(KEEPING_TEXTS);
   const online = useOnline();
   const { data, error, isFetching, refetch } = useQuery({
-    queryKey: ['document-file', document.id, copy],
+    queryKey: shownFileKey(document.id, copy),
     queryFn: ({ signal }) => loadToRead(document.id, copy, signal),
     // A kept file needs no network; a missing one is tried again when the network returns.
     networkMode: 'always',

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { companyOf } from '@core/messages/company';
 import { CHARACTER_NAMES } from '@core/messages/terms';
-import { useHeldSummaries } from '@/api/summaries';
+import { useHeldSummary } from '@/api/summaries';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
@@ -47,8 +47,8 @@ export function BatchCard({ entry, namesCredential, onAction }: Props): ReactNod
   const character = participant?.character && CHARACTER_NAMES[participant.character][locale];
   const company = participant && companyOf(participant);
   const remedy = obstacle?.remedy;
-  const summaries = useHeldSummaries();
-  const named = envelope ?? summaries.byId[entry.id];
+  const summary = useHeldSummary(entry.id);
+  const named = envelope ?? summary;
 
   return (
     <Card>

@@ -103,19 +103,19 @@ test('after a wrong copy, the pane shows the one that is hashed', async () => {
     participants: [signatory(reader)],
   });
   const page = await open({ as: reader, path: '/health', viewport: DESKTOP });
-  const body = Buffer.from(clausesPdf(3));
+  const body = Buffer.from(clausesPdf(1));
   await page.route('**/original', route => route.fulfill({ body }), { times: 1 });
   await page.goto(`/envelope/${envelope.id}/sign`);
   await text(page, 'is not the one in the envelope').waitFor();
   await button(page, 'Retry').click();
 
   await text(page, grouped(sha256(files[2].bytes))).waitFor();
-  await text(page, '1 / 2').waitFor();
+  await drawnPage(page, 2).waitFor();
 });
 
 test('a row says why its wrong copy is gone, and offers another', async () => {
   const page = await open({ as: reader, path: '/health' });
-  const body = Buffer.from(clausesPdf(3));
+  const body = Buffer.from(clausesPdf(1));
   await page.route('**/original', route => route.fulfill({ body }), { times: 1 });
   await page.goto(`/envelope/${id}`);
   await row(page, 'Lease.pdf', 'On this device').waitFor();

@@ -17,7 +17,12 @@ const APP_SOURCES = [
   'scripts/compress-web.ts',
 ];
 
-const VIEWER_SOURCES = ['viewer', 'scripts/build-viewer.ts', 'scripts/unhint-font.ts'];
+const VIEWER_SOURCES = [
+  'viewer',
+  'scripts/build-viewer.ts',
+  'scripts/unhint-font.ts',
+  'scripts/standard-encoding.ts',
+];
 const ICON_SOURCES = ['src', 'scripts/build-icons.ts', 'scripts/spelled-names.ts'];
 
 const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };

@@ -8,6 +8,7 @@ async function isGone({ src }: HTMLScriptElement): Promise<boolean> {
  * contents, and the page's own name every chunk. False where the server does not answer.
  */
 export async function isAppOutdated(): Promise<boolean> {
+  if (!navigator.onLine) return false;
   const scripts = document.querySelectorAll<HTMLScriptElement>('script[src^="/"]');
   return (await Promise.all(Array.from(scripts, isGone))).includes(true);
 }

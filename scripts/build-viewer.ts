@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { PACKS, type Pack, type PackIndex } from '../viewer/packs';
+import { PACK_END, PACKS, type Pack, type PackIndex } from '../viewer/packs';
 import { ROOT } from './run';
 import { unhinted } from './unhint-font';
 
@@ -69,7 +69,7 @@ async function makePacks(): Promise<{ packs: Map<Pack, Buffer>; index: PackIndex
     const files = await filesOf(pack);
     let end = 0;
     for (const [name, bytes] of files) index[name] = [pack, end, (end += bytes.length)];
-    packs.set(pack, Buffer.concat(files.map(([, bytes]) => bytes)));
+    packs.set(pack, Buffer.concat([...files.map(([, bytes]) => bytes), Buffer.from(PACK_END)]));
   }
   return { packs, index };
 }

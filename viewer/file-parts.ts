@@ -13,7 +13,11 @@ async function readPart(offset: number, length: number, pack?: Pack): Promise<Ui
     tellApp({ type: 'read', id, pack, offset, length });
   });
   if (bytes === null) throw new Error(`The app does not have ${pack}`);
-  return typeof bytes === 'string' ? base64.decode(bytes) : bytes;
+  const part = typeof bytes === 'string' ? base64.decode(bytes) : bytes;
+  if (part.length === length) return part;
+  // pdf.js would draw on with zeros for the rest, and may not complain.
+  tellApp({ type: 'failed' });
+  throw new Error('A part was cut short');
 }
 
 export function receivePart(id: number, bytes: Uint8Array | string | null): void {

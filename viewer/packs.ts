@@ -18,7 +18,7 @@ export const FONT_PACKS = [
 
 /**
  * What only some documents need lies outside the viewer's page, in packs that the app holds.
- * The list runs from the most needed to the least, and a browser keeps them in that order.
+ * The list runs from the most needed to the least: a browser that wants all takes this order.
  */
 export const PACKS = [
   ...FONT_PACKS,
@@ -30,6 +30,9 @@ export const PACKS = [
 ] as const;
 
 export type Pack = (typeof PACKS)[number];
+
+/** The last bytes of every pack. A reply without them was cut short, or is some other page. */
+export const PACK_END = 'End of a Lacre pack';
 
 /** Where each file lies, by its path. The page carries this. */
 export type PackIndex = Record<string, [pack: Pack, begin: number, end: number]>;

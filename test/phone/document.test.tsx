@@ -61,6 +61,19 @@ it('hands the viewer a pack with no network, and opens anew once it has one that
   expect(webViewIn(app).instance).not.toBe(viewer);
 });
 
+it('copies a pack out of the app once for two reads at a time', async () => {
+  const { app } = await phoneReading();
+  const { instance: viewer } = webViewIn(app);
+  const copies = jest.spyOn(require('expo-asset').Asset, 'fromModule');
+  await act(async () => {
+    for (const id of [7, 8])
+      viewer.tell({ type: 'read', id, pack: 'cmaps', offset: 15, length: 5 });
+  });
+  await waitFor('the second part', () => viewer.heard.find(message => message.id === 8));
+  expect(copies.mock.calls).toEqual([['cmaps.pack']]);
+  copies.mockRestore();
+});
+
 it('keeps a comment typed offline over a restart, and posts it only when asked', async () => {
   const { app: earlier, reader, document } = await phoneReading();
   const posted = async () => (await reader.api('listComments', { id: document.id })).items;

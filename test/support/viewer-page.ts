@@ -9,6 +9,8 @@ interface Options {
   firstPage?: number;
   /** A pack that the app cannot get. */
   without?: Pack;
+  /** A pack of which the app hands over too little. */
+  cutShort?: Pack;
   /** Runs before the viewer's own script. */
   prepare?: (page: Page) => Promise<unknown>;
 }
@@ -19,7 +21,7 @@ let built: ReturnType<typeof makeViewer> | undefined;
 async function openInWebView(
   browser: Browser,
   pdf: Buffer,
-  { firstPage = 1, without, prepare }: Options = {},
+  { firstPage = 1, without, cutShort, prepare }: Options = {},
 ) {
   const { page: html, packs } = await (built ??= makeViewer());
   const page = await browser.newPage({
@@ -44,7 +46,8 @@ async function openInWebView(
     said.push(message);
     if (message.type !== 'read') return;
     const { id, pack, offset, length } = message;
-    const bytes = (pack ? packs.get(pack) : pdf).toString('base64', offset, offset + length);
+    const end = offset + length - (pack && pack === cutShort ? 100 : 0);
+    const bytes = (pack ? packs.get(pack) : pdf).toString('base64', offset, end);
     await send({ type: 'part', id, bytes: pack && pack === without ? null : bytes });
   });
   await page.evaluate('window.ReactNativeWebView = { postMessage: tellApp }');

@@ -71,7 +71,15 @@ export const DOCUMENT_TEXTS = {
     en: 'Part of this document needs a download to show correctly. Check your connection, or read it in another app.',
     es: 'Parte de este documento necesita una descarga para verse bien. Revisa tu conexión o léelo en otra app.',
   },
+  incompleteOutdated: {
+    en: 'Part of this document is not shown correctly, because Lacre has been updated. Reload the page.',
+    es: 'Parte de este documento no se ve bien porque Lacre se actualizó. Vuelve a cargar la página.',
+  },
   notShown: { en: 'The document could not be shown', es: 'No se pudo mostrar el documento' },
+  notShownOffline: {
+    en: 'Try again when you are connected, or read it in another app.',
+    es: 'Vuelve a intentarlo cuando tengas conexión o léelo en otra app.',
+  },
   notShownHelp: {
     en: 'Read it in another app, or ask for another copy.',
     es: 'Léelo en otra app o pide otra copia.',

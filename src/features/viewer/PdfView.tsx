@@ -1,24 +1,16 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import type { Pack } from '@viewer/packs';
+import { StyleSheet, View } from 'react-native';
 import type { Boxes, BoxEvent } from '@viewer/protocol';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { layout } from '@/components/Frame';
 import { LoadingState } from '@/components/LoadingState';
-import { Notice } from '@/components/Notice';
-import { TextButton } from '@/components/TextButton';
 import { useSheets } from '@/components/use-sheets';
-import { useTexts } from '@/contexts/language';
 import { makeStyles } from '@/contexts/theme';
 import { showDropTarget } from '@/device/file-drop';
 import { pressEscape } from '@/device/keyboard';
 import { ViewerFrame } from '@/device/viewer-frame';
 import type { ViewerEvent, ViewerFrameProps } from '@/device/viewer-frame-props';
-import { COMMON_TEXTS } from '@/lang/common';
-import { DOCUMENT_TEXTS } from '@/lang/document';
-import { space } from '@/theme';
 import { LinkSheet } from './LinkSheet';
+import { LossNotice } from './LossNotice';
+import { NotShown } from './NotShown';
 import { usePackArrival } from './use-pack-arrival';
 import type { Viewer } from './use-viewer';
 import { useViewerAppearance } from './use-viewer-appearance';
@@ -33,14 +25,11 @@ export interface PdfViewProps extends Pick<ViewerFrameProps, 'file' | 'title'> {
 
 export function PdfView(props: PdfViewProps): ReactNode {
   const { file, title, viewer, boxes, onBoxEvent, onShare } = props;
-  const { frameRef, position, page, send, setPosition, setFindings } = viewer;
-  const t = useTexts(DOCUMENT_TEXTS);
-  const { retry } = useTexts(COMMON_TEXTS);
+  const { frameRef, position, page, loss, send, setPosition, setFindings, setLoss } = viewer;
   const styles = useStyles();
   const appearance = useViewerAppearance(title);
   const link = useSheets<string>();
   const [hasFailed, setHasFailed] = useState(false);
-  const [loss, setLoss] = useState<{ lacks?: Pack } | null>(null);
   const [openings, setOpenings] = useState(0);
 
   // pdf.js never asks twice for what it lacked, so the document opens anew, at the same page.
@@ -62,6 +51,7 @@ export function PdfView(props: PdfViewProps): ReactNode {
   function follow(event: ViewerEvent): void {
     switch (event.type) {
       case 'ready':
+        setLoss(null);
         send({ type: 'appearance', appearance });
         return send({ type: 'open', size: file.size, page });
       case 'position':
@@ -84,27 +74,10 @@ export function PdfView(props: PdfViewProps): ReactNode {
     }
   }
 
-  if (hasFailed) {
-    return (
-      <ScrollView contentContainerStyle={styles.failure}>
-        <EmptyState icon="alert-circle" tone="bad" title={t.notShown} message={t.notShownHelp}>
-          <Button variant="secondary" icon="share-outline" label={t.shareFile} onPress={onShare} />
-          <TextButton label={retry} onPress={() => setHasFailed(false)} />
-        </EmptyState>
-      </ScrollView>
-    );
-  }
+  if (hasFailed) return <NotShown onShare={onShare} onRetry={() => setHasFailed(false)} />;
   return (
     <>
-      {loss && (
-        <View style={[layout.column, styles.warning]}>
-          <Notice
-            tone="bad"
-            message={loss.lacks ? t.incompleteForNow : t.incomplete}
-            action={<TextButton label={t.shareFile} onPress={onShare} />}
-          />
-        </View>
-      )}
+      {loss && <LossNotice lacksPack={loss.lacks !== undefined} onShare={onShare} />}
       <ViewerFrame key={openings} ref={frameRef} file={file} title={title} onEvent={follow} />
       {!position && (
         <View style={styles.cover}>
@@ -117,7 +90,5 @@ export function PdfView(props: PdfViewProps): ReactNode {
 }
 
 const useStyles = makeStyles(colors => ({
-  failure: { flexGrow: 1 },
-  warning: { paddingBottom: space.xs },
   cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.screen },
 }));

@@ -1,10 +1,16 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { Pack } from '@viewer/packs';
 import type { AppMessage, Findings, Position } from '@viewer/protocol';
 import { putOffKeeping } from '@/device/viewer-frame-offline';
 import type { ViewerFrameHandle } from '@/device/viewer-frame-props';
 import { useIsSeen } from '@/features/envelope/use-is-seen';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { pageRead } from '@/store/reading-places';
+
+/** Something could not be drawn. With the pack that it `lacks`, it may be. */
+interface Loss {
+  lacks?: Pack;
+}
 
 export interface Viewer {
   frameRef: RefObject<ViewerFrameHandle | null>;
@@ -13,6 +19,8 @@ export interface Viewer {
   /** Null while no page is drawn. */
   position: Position | null;
   findings: Findings | null;
+  loss: Loss | null;
+  setLoss: (loss: Loss | null) => void;
   setPosition: (position: Position | null) => void;
   setFindings: (findings: Findings) => void;
   send: (message: AppMessage) => void;
@@ -31,6 +39,7 @@ export function useViewer(
   const [page, setPage] = useState(linkedPage ?? lastPage ?? 1);
   const [position, setPosition] = useState<Position | null>(null);
   const [findings, setFindings] = useState<Findings | null>(null);
+  const [loss, setLoss] = useState<Loss | null>(null);
   const send = (message: AppMessage): void => frameRef.current?.send(message);
 
   function moveTo(reached: Position | null): void {
@@ -41,8 +50,9 @@ export function useViewer(
   const isOpening = position === null;
   useEffect(() => (isOpening ? putOffKeeping() : undefined), [isOpening]);
 
-  // This is also what marks a document as opened, so the page must be drawn and in sight.
-  const seenPage = useIsSeen() && !isCovered ? position?.page : undefined;
+  // This is also what marks a document as opened, so the page must be in sight, and not be
+  // waiting for its letters or its scan.
+  const seenPage = useIsSeen() && !isCovered && !loss?.lacks ? position?.page : undefined;
   useEffect(() => {
     if (seenPage !== undefined) dispatch(pageRead({ documentId, page: seenPage }));
   }, [dispatch, documentId, seenPage]);
@@ -52,6 +62,8 @@ export function useViewer(
     page,
     position,
     findings,
+    loss,
+    setLoss,
     setPosition: moveTo,
     setFindings,
     send,

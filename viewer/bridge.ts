@@ -1,4 +1,4 @@
-import type { AppMessage, ViewerMessage } from './protocol';
+import type { AppMessage, SurveyMessage } from './protocol';
 
 declare global {
   interface Window {
@@ -8,15 +8,15 @@ declare global {
 
 const isFramed = window.parent !== window;
 
-export function tellApp(message: ViewerMessage): void {
+export function tellApp(message: SurveyMessage): void {
   if (isFramed) window.parent.postMessage(message, location.origin);
   else window.ReactNativeWebView?.postMessage(JSON.stringify(message));
 }
 
 export function listenToApp(handle: (message: AppMessage) => void): void {
-  function receive(event: MessageEvent): void {
-    if (!isFramed) handle(JSON.parse(event.data as string) as AppMessage);
-    else if (event.source === window.parent) handle(event.data as AppMessage);
+  function receive({ source, data }: MessageEvent<AppMessage | string>): void {
+    if (isFramed && source !== window.parent) return;
+    handle(typeof data === 'string' ? (JSON.parse(data) as AppMessage) : data);
   }
   // iOS dispatches on the window and Android on the document: capturing hears both.
   window.addEventListener('message', receive, { capture: true });

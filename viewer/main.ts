@@ -25,12 +25,25 @@ async function show(size: number, firstPage: number): Promise<void> {
   obey = await showPdf(await openPdf(size, worker), firstPage, scroller);
 }
 
+async function survey(size: number): Promise<void> {
+  const [{ openPdf }, { loadEveryPage }] = await Promise.all([
+    import('./open-pdf'),
+    import('./survey'),
+  ]);
+  await loadEveryPage(await openPdf(size, worker));
+  tellApp({ type: 'surveyed' });
+}
+
+const fail = (): void => tellApp({ type: 'failed' });
+
 listenToApp(message => {
   switch (message.type) {
     case 'appearance':
       return applyAppearance(message.appearance, scroller);
     case 'open':
-      return void show(message.size, message.page).catch(() => tellApp({ type: 'failed' }));
+      return void show(message.size, message.page).catch(fail);
+    case 'survey':
+      return void survey(message.size).catch(fail);
     case 'part':
       return receivePart(message.id, message.bytes);
     default:

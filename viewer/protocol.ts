@@ -51,6 +51,8 @@ export type AppMessage =
   | BoxMessage
   | { type: 'appearance'; appearance: Appearance }
   | { type: 'open'; size: number; page: number }
+  /** In place of `open`: asks for the packs of every page, and shows none. */
+  | { type: 'survey'; size: number }
   /** Answers `read`: in base64 where the bridge carries only text, and null without the pack. */
   | { type: 'part'; id: number; bytes: Uint8Array | string | null }
   | { type: 'go-to'; page: number }
@@ -114,6 +116,13 @@ export const ViewerMessage = v.variant('type', [
   BoxEvent,
 ]);
 export type ViewerMessage = v.InferOutput<typeof ViewerMessage>;
+
+/** What the page says after `survey`. It fails a document that is too long to go through. */
+export const SurveyMessage = v.variant('type', [
+  ViewerMessage,
+  v.object({ type: v.literal('surveyed') }),
+]);
+export type SurveyMessage = v.InferOutput<typeof SurveyMessage>;
 
 export type Position = Omit<Extract<ViewerMessage, { type: 'position' }>, 'type'>;
 export type Findings = Omit<Extract<ViewerMessage, { type: 'found' }>, 'type'>;

@@ -21,7 +21,7 @@ function report({ page, zoom, maxZoom, layout: { pageCount } }: Viewport): void 
   tellApp({ type: 'position', ...reported });
 }
 
-export type Command = Exclude<AppMessage, { type: 'appearance' | 'open' | 'part' }>;
+export type Command = Exclude<AppMessage, { type: 'appearance' | 'open' | 'survey' | 'part' }>;
 
 /** Lays the document out in the scroller. Returns what then takes the app's commands. */
 export async function showPdf(

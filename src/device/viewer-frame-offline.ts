@@ -1,6 +1,8 @@
 /** On a phone the viewer is part of the app. */
 export function keepViewerForOffline(): void {}
 
+export const keepPacksFor: (name: string) => void = () => undefined;
+
 export function putOffKeeping(): () => void {
   return () => undefined;
 }

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { ViewerMessage, type AppMessage } from '@viewer/protocol';
 import viewerPage from '../../assets/viewer.html';
 import { blobOf } from './files-shared';
+import { answerRead } from './viewer-answer';
 import type { ViewerFrameProps } from './viewer-frame-props';
 import { useSilenceWatch } from './viewer-frame-silence';
 import { loadPack } from './viewer-packs.web';
@@ -13,28 +14,28 @@ export function ViewerFrame({ ref, file, title, onEvent }: ViewerFrameProps): Re
   const fail = (): void => onEvent({ type: 'failed' });
   const { hasResponded, loaded, responded } = useSilenceWatch(fail);
 
-  function send(message: AppMessage, transfer?: Transferable[]): void {
-    // A sandboxed frame has no origin to name.
-    frame.current?.contentWindow?.postMessage(message, '*', transfer);
+  function send(message: AppMessage): void {
+    // A sandboxed frame has no origin to name. A thousand boxes cross far faster as text.
+    frame.current?.contentWindow?.postMessage(JSON.stringify(message), '*');
   }
 
-  async function answer(data: unknown): Promise<void> {
+  async function answer(viewer: Window, data: unknown): Promise<void> {
     const message = v.parse(ViewerMessage, data);
     responded();
     if (message.type !== 'read') return onEvent(message);
-    const { id, pack, offset, length } = message;
-    const blob = pack ? await loadPack(pack).catch(() => null) : blobOf(file);
-    if (!blob) return send({ type: 'part', id, bytes: null });
-    const bytes = new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
-    send({ type: 'part', id, bytes }, [bytes.buffer]);
+    const blob = message.pack ? await loadPack(message.pack).catch(() => null) : blobOf(file);
+    await answerRead(viewer, message, blob);
   }
-  const receive = useEffectEvent((data: unknown) => void answer(data).catch(fail));
+  const receive = useEffectEvent(
+    (viewer: Window, data: unknown) => void answer(viewer, data).catch(fail),
+  );
 
   useImperativeHandle(ref, () => ({ send }));
 
   useEffect(() => {
     function listen({ source, data }: MessageEvent): void {
-      if (source && source === frame.current?.contentWindow) receive(data);
+      const viewer = frame.current?.contentWindow;
+      if (viewer && source === viewer) receive(viewer, data);
     }
     window.addEventListener('message', listen);
     return () => window.removeEventListener('message', listen);

@@ -1,13 +1,13 @@
-import { button, text } from '@test/support/browser';
+import { button, consoleFaultsOf, text } from '@test/support/browser';
 import { startBrowserSuite } from '@test/support/browser-suite';
 import { sendEnvelope, signatory } from '@test/support/envelopes';
 import { signIn } from '@test/support/people';
 import { inkOn, totalInk } from '@test/support/viewer-ink';
-import { clausePage, clausesPdf, pdfOf, pdfsByPack } from '@test/support/viewer-pdfs';
+import { clausePage, clausesPdf, pdfOf, pdfsByPack, scannedPdf } from '@test/support/viewer-pdfs';
 import { documentPath, drawnPage, viewerIn } from '@test/support/viewer-screen';
 import { PACKS } from '@viewer/packs';
 import { setTimeout } from 'node:timers/promises';
-import type { Page } from 'playwright-core';
+import type { Page, Route } from 'playwright-core';
 import { expect, test } from 'vitest';
 
 const { sandbox, open } = await startBrowserSuite();
@@ -28,13 +28,28 @@ function packsSeen(page: Page, event: 'request' | 'requestfinished') {
   return packs;
 }
 
-test('every kind of PDF opens offline for the first time, once its envelope has been', async () => {
+function forgive(page: Page, expected: RegExp) {
+  const faults = consoleFaultsOf(page);
+  faults.splice(0, Infinity, ...faults.filter(fault => !expected.test(fault)));
+}
+
+/** Only its last page needs the character maps. */
+const endingInJapanese = pdfOf([
+  ...[1, 2, 3, 4].map(clausePage),
+  { content: 'BT/Japanese 60 Tf 72 600 Td<8C5F96F18F914E4F4D>Tj ET' },
+]);
+
+const eventuallyHolds = (packs: Set<string>, wanted: readonly string[]) =>
+  expect.poll(() => [...packs].sort(), { timeout: 45_000 }).toEqual(wanted.toSorted());
+
+test('an envelope keeps just the packs of its PDFs, and each opens offline', async () => {
   const pdfs = pdfsByPack();
   const { id } = await sent(pdfs);
   const page = await open({ as: reader });
   const kept = packsSeen(page, 'requestfinished');
-  await Promise.all([page.waitForEvent('framedetached'), page.goto(`/envelope/${id}`)]);
-  await expect.poll(() => kept.size, { timeout: 45_000 }).toBe(PACKS.length);
+  await page.goto(`/envelope/${id}`);
+  await eventuallyHolds(kept, Object.keys(pdfs));
+  await page.locator('iframe').waitFor({ state: 'detached' });
   await page.context().setOffline(true);
 
   for (const name of Object.keys(pdfs)) {
@@ -44,10 +59,22 @@ test('every kind of PDF opens offline for the first time, once its envelope has 
     expect(await page.getByText(WARNING).count(), name).toBe(0);
     await button(page, 'Back').click();
   }
+  expect(kept.size).toBe(Object.keys(pdfs).length);
 });
 
-test('no other pack is fetched until the first page is drawn, and then all are', async () => {
-  const { documents } = await sent({ Lease: clausesPdf(4) });
+test.each([
+  ['long', clausesPdf(51)],
+  ['large', scannedPdf(2)],
+])('a %s PDF brings every pack', async (_, pdf) => {
+  const { id } = await sent({ Lease: pdf });
+  const page = await open({ as: reader });
+  const kept = packsSeen(page, 'requestfinished');
+  await page.goto(`/envelope/${id}`);
+  await eventuallyHolds(kept, PACKS);
+});
+
+test('the packs of later pages are fetched once the first page is drawn', async () => {
+  const { documents } = await sent({ Lease: endingInJapanese });
   const page = await open({ as: reader });
   const asked = packsSeen(page, 'request');
   let askedWhileOpening: string[];
@@ -57,18 +84,80 @@ test('no other pack is fetched until the first page is drawn, and then all are',
     await route.continue();
   });
   await page.goto(documentPath(documents[0]));
-  await text(page, '1 / 4').waitFor();
+  await text(page, '1 / 5').waitFor();
   expect(askedWhileOpening).toEqual(['LiberationSans-Regular']);
-  await expect.poll(() => asked.size, { timeout: 45_000 }).toBe(PACKS.length);
+  await eventuallyHolds(asked, ['LiberationSans-Regular', 'cmaps']);
+});
+
+test.each([
+  ['cut short', (whole: Buffer) => whole.subarray(0, -2000)],
+  ['another page', () => '<!doctype html><title>Sign in to the Wi-Fi</title>'],
+])('a pack that is %s is warned of, and its page does not count as read', async (_, spoil) => {
+  const { documents } = await sent({ Lease: pdfsByPack()['LiberationSans-Bold'] });
+  const page = await open({ as: reader });
+  await page.route(/\.pack$/, async route =>
+    route.fulfill({ body: spoil(await (await route.fetch()).body()) }),
+  );
+  await page.goto(documentPath(documents[0]));
+  await text(page, /needs a download/).waitFor();
+  await text(page, '1 / 1').waitFor();
+  await button(page, 'Sign').click();
+  await text(page, /Not opened/).waitFor();
+
+  await page.goBack();
+  await page.unrouteAll({ behavior: 'wait' });
+  await text(page, WARNING).waitFor({ state: 'hidden' });
+  await text(page, '1 / 1').waitFor();
+  await button(page, 'Sign').click();
+  await text(page, /· Opened/).waitFor();
+});
+
+test.each([
+  ['its page', /viewer\.\w+\.html$/, 'Lacre has been updated'],
+  ['a pack', /\.pack$/, /Part of this document is not shown correctly/],
+])('the viewer offers a reload when an upgrade has taken %s', async (_, part, words) => {
+  const { documents } = await sent({ Lease: clausesPdf(1) });
+  const page = await open({ as: reader });
+  // The server itself answers for a name that it does not have.
+  const gone = (route: Route) =>
+    route.continue({
+      url: route
+        .request()
+        .url()
+        .replace(/[0-9a-f]{32}/, '0'.repeat(32)),
+    });
+  await page.route(part, gone);
+  await page.route(/\.js$/, route =>
+    route.request().method() === 'HEAD' ? gone(route) : route.continue(),
+  );
+  await page.goto(documentPath(documents[0]));
+  await text(page, words).waitFor();
+
+  await page.unrouteAll();
+  await Promise.all([page.waitForEvent('load'), button(page, 'Reload').click()]);
+  await drawnPage(page, 1).waitFor();
+  forgive(page, /404|frame-ancestors/);
+});
+
+test('a viewer that the network dropped is not blamed on the document', async () => {
+  const { documents } = await sent({ Lease: clausesPdf(1) });
+  const page = await open({ as: reader });
+  await page.route(/viewer\.\w+\.html$/, async route => {
+    await page.context().setOffline(true);
+    await route.abort('internetdisconnected');
+  });
+  await page.goto(documentPath(documents[0]));
+  await text(page, 'Try again when you are connected').waitFor();
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  await button(page, 'Retry').click();
+  await drawnPage(page, 1).waitFor();
 });
 
 test.each(['the network', 'the server'])(
   'a page that lacks a pack says so, and mends itself when %s is back',
   async what => {
-    const japanese = { content: 'BT/Japanese 60 Tf 72 600 Td<8C5F96F18F914E4F4D>Tj ET' };
-    const { documents } = await sent({
-      Lease: pdfOf([1, 2, 3, 4].map(clausePage).concat(japanese)),
-    });
+    const { documents } = await sent({ Lease: endingInJapanese });
     const page = await open({ as: reader });
     await page.route(/cmaps/, route => route.abort('internetdisconnected'));
     await page.goto(documentPath(documents[0]));
@@ -84,5 +173,7 @@ test.each(['the network', 'the server'])(
     await text(page, '5 / 5').waitFor();
     expect(totalInk(await inkOn(drawnPage(page, 5)))).toBeGreaterThan(0.001);
     expect(await page.getByText(WARNING).count()).toBe(0);
+    // The app asks whether the server still has its scripts.
+    forgive(page, /ERR_INTERNET_DISCONNECTED.*\.js\)$/);
   },
 );

@@ -22,12 +22,13 @@ const envelope = await whenSealed(admin, await sign(admin, sent));
 it('downloads all of an envelope, and saves nothing that was cut or cancelled', async () => {
   const { storage } = sandbox.server.services;
   const openFile = storage.open;
-  let fail;
+  // The evidence file is joined from the signed PDF too, so that is opened more than once.
+  const stalled = [];
   const stalling = vi
     .spyOn(storage, 'open')
     .mockImplementation(key =>
       key === envelope.documents[1].signedStorageKey
-        ? new Promise((_, reject) => (fail = reject))
+        ? new Promise((_, reject) => stalled.push(reject))
         : openFile(key),
     );
   onTestFinished(() => stalling.mockRestore());
@@ -37,7 +38,7 @@ it('downloads all of an envelope, and saves nothing that was cut or cancelled', 
 
   await button(page, /^Download all/).click();
   await text(page, '2 of 5 files').waitFor();
-  fail(new Error('The disk is gone'));
+  for (const fail of stalled) fail(new Error('The disk is gone'));
   await text(page, 'nothing was saved').waitFor();
 
   const again = button(page.getByRole('dialog'), /^Download all/);

@@ -55,7 +55,8 @@ export async function signIn(
   const unique = `${login}.${randomBytes(3).toString('hex')}@example.com`;
   const holder: TestLogin = { ...TEST_LOGINS[login], email: unique, ...changes };
   const { email, name } = holder;
-  const open = clientOf(place).api;
+  // The benchmarks also sign in to 1.0.0, whose reply has fewer fields.
+  const open = clientOf(place).unchecked;
   const code = await codeFrom(place, email, () => open('requestCode', { body: { email } }));
   const { token } = await open('verifyCode', { body: { email, code } });
   const client = clientOf(place, token);

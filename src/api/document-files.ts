@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { pathOf } from '@core/api/call';
 import { discardFile, findKeptFile, keepFile, wipeFiles } from '@/device/files';
 import type { FileToKeep, LocalFile } from '@/device/files-shared';
+import { keepPacksFor } from '@/device/viewer-frame-offline';
 import { KEEPING_TEXTS } from '@/lang/keeping';
 import type { RawRequest } from './client';
 import { createDownloadQueue, type Claim } from './download-queue';
@@ -92,7 +93,11 @@ export async function loadDocumentFile(
   const { call, mediaType } = DOCUMENT_COPIES[copy];
   failures.delete(name);
   const fetch = (signal: AbortSignal): Promise<LocalFile> =>
-    download(pathOf(call, { id: documentId }), { name, mediaType }, { signal }).catch(
+    download(pathOf(call, { id: documentId }), { name, mediaType }, { signal }).then(
+      file => {
+        if (copy !== 'evidence') keepPacksFor(name);
+        return file;
+      },
       (error: unknown) => {
         if (!signal.aborted) failures.set(name, error);
         throw error;

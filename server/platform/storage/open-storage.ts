@@ -4,7 +4,7 @@ import { createWriteStream } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { pipeline } from 'node:stream/promises';
+import { finished, pipeline } from 'node:stream/promises';
 import type { DataSettings } from '../settings/settings';
 import { digestOf } from './digest-of';
 import { createDiskStore, pathOfKey } from './disk-store';
@@ -34,8 +34,11 @@ async function writeMeasured(
       yield chunk as Uint8Array;
     }
   }
-  await pipeline(hashed, file).catch((error: unknown) => {
-    if (source.readableAborted || error instanceof LacreError) throw error;
+  await pipeline(hashed, file).catch(async (error: unknown) => {
+    const isCallersFault = source.readableAborted || error instanceof LacreError;
+    // A file that is still being opened would appear after its removal.
+    await finished(file.destroy()).catch(() => undefined);
+    if (isCallersFault) throw error;
     unavailable(error);
   });
   return { path, sizeBytes: file.bytesWritten, sha256: hash.digest('hex') };

@@ -1,10 +1,10 @@
 import { sha256Hex } from '@evidence/pki/digest';
 import { eventually, newInstall } from '@test/support/platform';
 import fc from 'fast-check';
-import { readdirSync, utimesSync, writeFileSync } from 'node:fs';
+import fs, { readdirSync, utimesSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createLog } from '../log';
 import { createDiskStore } from './disk-store';
 import { openStorage } from './open-storage';
@@ -54,6 +54,21 @@ describe('storage', () => {
       throw new Error('The phone lost its signal');
     }
     await expect(storage.receive(Readable.from(broken()), storage.keep)).rejects.toThrow('signal');
+    expect(readdirSync(scratchFolder(install))).toEqual([]);
+  });
+
+  it('leaves nothing of an upload that breaks off before its file is open', async () => {
+    const install = await newInstall();
+    const storage = await openStorage(install);
+    const { open } = fs;
+    const opened = new Promise<void>(resolve => {
+      const slowly = vi.spyOn(fs, 'open').mockImplementation((path, flags, mode, done) => {
+        slowly.mockRestore();
+        setTimeout(open, 50, path, flags, mode, (...outcome) => resolve(done(...outcome)));
+      });
+    });
+    await expect(storage.receive(Readable.from([]).destroy(), storage.keep)).rejects.toThrow();
+    await opened;
     expect(readdirSync(scratchFolder(install))).toEqual([]);
   });
 

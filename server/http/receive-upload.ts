@@ -16,6 +16,8 @@ export interface UploadLimits {
   party: string;
   /** One party may have as many bytes on a server at once as this many of the largest files. */
   filesAtOnce: number;
+  /** Calls that name the same room count together. Any other call has its own. */
+  room?: string;
 }
 
 interface Upload<Target, Result> extends UploadLimits {
@@ -69,13 +71,13 @@ export type ReceiveFile<Result> = (
 /** Holds room for the body's files. A body that declares no length takes it as it arrives. */
 export function withRoom<Result>(
   { name, request, services: { storage } }: CallContext,
-  { maxBytes, whenLarger, party, filesAtOnce }: UploadLimits,
+  { maxBytes, whenLarger, party, filesAtOnce, room = name }: UploadLimits,
   work: (receive: ReceiveFile<Result>) => Promise<Result>,
 ): Promise<Result> {
   const shareBytes = filesAtOnce * (maxBytes + FRAMING_BYTES);
-  const room = { room: name, party, shareBytes, sizeBytes: declaredBytes(request) };
+  const wanted = { room, party, shareBytes, sizeBytes: declaredBytes(request) };
   let earlierBytes = 0;
-  return storage.holdRoom(room, growTo =>
+  return storage.holdRoom(wanted, growTo =>
     work(({ file: stream }, use) => {
       const useWhole = (file: ScratchFile): Promise<Result> => {
         if (stream.truncated) throw new LacreError(whenLarger);

@@ -19,6 +19,7 @@ export function pdfLimitsOf({ caller }: Uploader): UploadLimits {
     whenLarger: 'pdf_too_large',
     party: caller.id,
     filesAtOnce: MAX_DOCUMENTS,
+    room: 'pdfs',
   };
 }
 

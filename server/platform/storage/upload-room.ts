@@ -7,7 +7,7 @@ const LEAST_BYTES = 256 * 1024;
 const RETRY_AFTER_SECONDS = 5;
 
 export interface RoomRequest {
-  /** Each call has a room of its own, so that strangers take nothing from accounts. */
+  /** Each kind of file has a room of its own, so that strangers take nothing from accounts. */
   room: string;
   /** An account, or a network for open calls. */
   party: string;

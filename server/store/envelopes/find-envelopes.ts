@@ -35,8 +35,12 @@ function listsOf({ own, overseen }: InboxScope, caller: Caller, query: EnvelopeQ
   const folder = overseen.where('folder', '=', filter);
   if (filter !== 'waiting' || caller.onlyTeamId) return [folder];
   // The team's list does not know whose turn it is. Each row asks, as the caller's may be many.
-  const ownFolder = sql`(select own.folder from inbox_entries as own
-    where own.envelope_id = inbox_entries.envelope_id and own.email = ${caller.email})`;
+  // Only a participant has a turn, and the summaries need those pages of their index anyway.
+  const ownFolder = sql`(select (select own.folder from inbox_entries as own
+      where own.envelope_id = participants.envelope_id and own.email = participants.email)
+    from participants
+    where participants.envelope_id = inbox_entries.envelope_id
+      and participants.email = ${caller.email})`;
   return [folder.where(ownFolder, 'is distinct from', 'to_act')];
 }
 

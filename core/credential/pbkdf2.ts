@@ -14,17 +14,40 @@ export interface Derivation {
 const BLOCK_WORDS = 16;
 const INNER_PAD = 0x36363636;
 const OUTER_PAD = 0x5c5c5c5c;
+const WORD_BITS = 32;
+const END_OF_MESSAGE = 0x80000000;
 
-/** HMAC that hashes the key's two blocks once, and goes on from copies: RFC 2104, section 4. */
-function keyedHmac(hash: Hash, password: WordArray): (message: WordArray) => WordArray {
-  const key = password.sigBytes > BLOCK_WORDS * 4 ? new hash().finalize(password) : password;
-  const afterKey = (pad: number): SHA1Algo =>
-    new hash().update(
-      new WordArray(Array.from({ length: BLOCK_WORDS }, (_, at) => (key.words[at] ?? 0) ^ pad)),
-    );
-  const inner = afterKey(INNER_PAD);
-  const outer = afterKey(OUTER_PAD);
-  return message => outer.clone().finalize(inner.clone().finalize(message));
+/** One of HMAC's two hashes, which goes on from the state after the key's block: RFC 2104, section 4. */
+interface KeyedHash {
+  ofMessage(message: WordArray): number[];
+  /** The same for a message that is a digest, without copying the hasher. */
+  ofDigest(digest: number[]): number[];
+}
+
+function keyedHash(hash: Hash, key: WordArray, pad: number): KeyedHash {
+  class BlockHash extends hash {
+    stateAfter(block: number[], state = this._hash.words): number[] {
+      this._hash.words = state.slice();
+      this._doProcessBlock(block, 0);
+      return this._hash.words;
+    }
+  }
+  const keyBlock = Array.from({ length: BLOCK_WORDS }, (_, at) => (key.words[at] ?? 0) ^ pad);
+  const blocks = new BlockHash();
+  const afterKey = blocks.stateAfter(keyBlock);
+
+  // A digest and its padding fill one block: FIPS 180-4, section 5.1.1.
+  const last = Array<number>(BLOCK_WORDS).fill(0);
+  last[afterKey.length] = END_OF_MESSAGE;
+  last[BLOCK_WORDS - 1] = (BLOCK_WORDS + afterKey.length) * WORD_BITS;
+
+  return {
+    ofMessage: message => new hash().update(new WordArray(keyBlock)).finalize(message).words,
+    ofDigest(digest) {
+      for (let at = 0; at < digest.length; at++) last[at] = digest[at] ?? 0;
+      return blocks.stateAfter(last, afterKey);
+    },
+  };
 }
 
 /**
@@ -35,15 +58,17 @@ export function pbkdf2(
   password: WordArray,
   { hash, salt, rounds, keySize }: Derivation,
 ): WordArray {
-  const hmac = keyedHmac(hash, password);
+  const key = password.sigBytes > BLOCK_WORDS * 4 ? new hash().finalize(password) : password;
+  const inner = keyedHash(hash, key, INNER_PAD);
+  const outer = keyedHash(hash, key, OUTER_PAD);
   const derived: number[] = [];
 
   for (let index = 1; derived.length < keySize; index++) {
-    let link = hmac(salt.clone().concat(new WordArray([index])));
-    const sum = [...link.words];
+    let link = outer.ofDigest(inner.ofMessage(salt.clone().concat(new WordArray([index]))));
+    const sum = [...link];
     for (let round = 1; round < rounds; round++) {
-      link = hmac(link);
-      for (let at = 0; at < sum.length; at++) sum[at] = (sum[at] ?? 0) ^ (link.words[at] ?? 0);
+      link = outer.ofDigest(inner.ofDigest(link));
+      for (let at = 0; at < sum.length; at++) sum[at] = (sum[at] ?? 0) ^ (link[at] ?? 0);
     }
     derived.push(...sum);
   }

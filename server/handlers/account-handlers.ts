@@ -14,6 +14,7 @@ import { verifyCode } from '@server/features/sign-in/verify-code';
 import { attachmentHeader } from '@server/http/file-names';
 import type { Handlers } from '@server/http/handler';
 import { inTransaction } from '@server/http/idempotency';
+import { sendLent } from '@server/http/send-lent';
 import { presentUser } from '@server/store/accounts/present-user';
 
 export const ACCOUNT_HANDLERS: Handlers<keyof typeof ACCOUNT_CALLS> = {
@@ -38,7 +39,7 @@ export const ACCOUNT_HANDLERS: Handlers<keyof typeof ACCOUNT_CALLS> = {
     const { pages } = await startExport({ ...call, query: {} });
     const name = ACCOUNT_EXPORT_NAME[call.locale];
     call.reply.header('content-disposition', attachmentHeader(name, '.zip'));
-    return zipAccount(call, pages);
+    return sendLent(call.reply, await zipAccount(call, pages));
   },
   getClosingEffects: ({ services, caller }) => closingEffectsOf(services.database, caller),
   closeAccount: inTransaction(call => closeAccount(call)),

@@ -16,8 +16,7 @@ import type { UserRow } from '@server/schema/account-rows';
 import { lockAccount } from '@server/store/accounts/authenticate';
 import { findEnvelopeIds, readablePages } from '@server/store/envelopes/find-envelopes';
 import { randomUUID } from 'node:crypto';
-import { open, rm } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
+import { open, rm, writeFile } from 'node:fs/promises';
 import { openInstall } from './open-install';
 
 /** Whom a request is about. Someone who was only named by others has a blank account, not stored. */
@@ -116,7 +115,7 @@ export async function exportTo(holder: Holder, path: string): Promise<void> {
   const zip = await zipAccount({ services, caller, locale: caller.locale }, envelopes);
   const file = await open(path, 'wx', 0o600);
   try {
-    await pipeline(zip, file.createWriteStream());
+    await writeFile(file, zip).finally(() => file.close());
   } catch (error) {
     await rm(path);
     throw error;

@@ -13,7 +13,6 @@ import type { DocumentRow } from '@server/schema/envelope-rows';
 import { readDocumentFile } from '@server/store/envelopes/document-files';
 import { loadProofs } from '@server/store/envelopes/load-proofs';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
-import { buffer } from 'node:stream/consumers';
 
 export type AuditTools = Pick<Services, 'database' | 'storage' | 'clock'> & { trust: TrustStore };
 
@@ -88,7 +87,7 @@ async function auditSealedFile(
 ): Promise<string[]> {
   const { signedStorageKey, signedSha256 } = document;
   if (!signedStorageKey) return [];
-  const file = await buffer(await readDocumentFile(tools, document, copy));
+  const file = await readDocumentFile(tools, document, copy);
   const { report } = await verifyFile(file, tools.trust);
   if (report.verdict !== 'valid') {
     return [`its ${name} is ${report.verdict}`, ...failuresIn(report.checks, name)];

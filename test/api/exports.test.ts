@@ -54,9 +54,9 @@ async function problemsIn(bytes: Uint8Array) {
 
 /** Has the server's storage call `before` ahead of opening each file. */
 function onOpen(before: (key: string) => unknown) {
-  intercept(sandbox, 'storage', 'open', async (open, key) => {
+  intercept(sandbox, 'storage', 'lend', async function* (lend, key) {
     await before(key);
-    return open();
+    yield* lend();
   });
 }
 

@@ -21,16 +21,14 @@ const envelope = await whenSealed(admin, await sign(admin, sent));
 
 it('downloads all of an envelope, and saves nothing that was cut or cancelled', async () => {
   const { storage } = sandbox.server.services;
-  const openFile = storage.open;
+  const { lend } = storage;
   // The evidence file is joined from the signed PDF too, so that is opened more than once.
   const stalled = [];
-  const stalling = vi
-    .spyOn(storage, 'open')
-    .mockImplementation(key =>
-      key === envelope.documents[1].signedStorageKey
-        ? new Promise((_, reject) => stalled.push(reject))
-        : openFile(key),
-    );
+  const stalling = vi.spyOn(storage, 'lend').mockImplementation(async function* (key, spare) {
+    if (key === envelope.documents[1].signedStorageKey)
+      await new Promise((_, reject) => stalled.push(reject));
+    yield* lend(key, spare);
+  });
   onTestFinished(() => stalling.mockRestore());
   const page = await open({ as: admin, path: `/envelope/${envelope.id}/package` });
   const saved = [];

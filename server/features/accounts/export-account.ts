@@ -13,7 +13,6 @@ import {
   sealedEntries,
 } from '@server/workflows/export/export-entries';
 import type { PlacedEnvelope } from '@server/workflows/export/export-layout';
-import type { Readable } from 'node:stream';
 import { loadAccountData, loadOwnActivity } from './account-data';
 import { accountText, ownPartText } from './account-text';
 
@@ -48,7 +47,7 @@ function jsonOf(data: object): string {
 }
 
 function storedEntry({ storage }: Services, path: string, key: string): ZipEntry {
-  return { path, content: async () => (await storage.open(key)).stream };
+  return { path, content: spare => storage.lend(key, spare) };
 }
 
 async function* templateEntries({ services, caller, locale }: Reader): Entries {
@@ -101,11 +100,11 @@ async function* envelopeEntries(reader: Reader, placed: PlacedEnvelope): Entries
   yield* sealedEntries(services, documents);
 }
 
-/** All that is held of a person. `envelopes` are those of their own Inbox. */
+/** All that is held of a person, in lent chunks. `envelopes` are those of their own Inbox. */
 export async function zipAccount(
   reader: Reader,
   envelopes: AsyncIterable<StoredEnvelope[]>,
-): Promise<Readable> {
+): Promise<AsyncIterable<Uint8Array>> {
   const { services, caller, locale } = reader;
   const data = await loadAccountData(services.database, caller);
   async function* entries(): Entries {

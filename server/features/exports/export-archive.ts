@@ -1,5 +1,6 @@
 import { FILE_COUNT_HEADER } from '@core/api/export-calls';
 import type { Handler } from '@server/http/handler';
+import { sendLent } from '@server/http/send-lent';
 import type { Database } from '@server/platform/database/database';
 import { writeZip, type ZipEntry } from '@server/platform/zip/write-zip';
 import { readEnvelope } from '@server/store/envelopes/access';
@@ -49,5 +50,5 @@ export const exportArchive: Handler<'exportArchive'> = async call => {
     [FILE_COUNT_HEADER]: 2 * (await countSealed(services.database, ids)) + 1,
     'content-disposition': exportAttachment(call, '.zip'),
   });
-  return writeZip(exportEntries(call, pages, entriesOf), services.clock());
+  return sendLent(reply, writeZip(exportEntries(call, pages, entriesOf), services.clock()));
 };

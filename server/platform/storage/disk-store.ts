@@ -29,11 +29,11 @@ export function createDiskStore(folder: string): FileStore {
       const stream = handle.createReadStream({ highWaterMark: CHUNK_BYTES, end });
       return { stream, sizeBytes: size };
     },
-    async *lend(key) {
+    async *lend(key, spare) {
       const handle = await open(pathOfKey(folder, key));
       try {
         let left = (await handle.stat()).size;
-        const buffer = Buffer.allocUnsafeSlow(Math.min(left, CHUNK_BYTES));
+        const buffer = spare ?? Buffer.allocUnsafeSlow(Math.min(left, CHUNK_BYTES));
         while (left > 0) {
           const { bytesRead } = await handle.read(buffer);
           if (bytesRead === 0) throw new Error('The file was cut while it was being read');

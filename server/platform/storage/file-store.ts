@@ -5,7 +5,7 @@ export interface FileStore {
   /** Fails if the key is taken, and resolves only once the bytes are durable. */
   put(key: string, file: ScratchFile): Promise<void>;
   open(key: string): Promise<OpenedFile>;
-  lend(key: string): AsyncIterable<Uint8Array>;
+  lend(key: string, spare?: Buffer): AsyncIterable<Uint8Array>;
   sizeOf(key: string): Promise<number>;
   /** Does nothing if there is no such file. */
   remove(key: string): Promise<void>;

@@ -71,9 +71,9 @@ export async function openStorage(
       return { key, sizeBytes: content.sizeBytes, sha256: content.sha256 };
     },
     open: key => store.open(key).catch(unavailable),
-    async *lend(key) {
+    async *lend(key, spare) {
       try {
-        yield* store.lend(key);
+        yield* store.lend(key, spare);
       } catch (cause) {
         unavailable(cause);
       }

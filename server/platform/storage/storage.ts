@@ -35,9 +35,10 @@ export interface Storage {
   open(key: string): Promise<OpenedFile>;
   /**
    * A chunk's memory may be used again once the next is asked for. A new buffer for each would have
-   * the whole heap collected every 16 MB, while all other calls wait.
+   * the whole heap collected every 16 MB, while all other calls wait. One who reads many files in a
+   * row gives the same `spare` memory for each.
    */
-  lend(key: string): AsyncIterable<Uint8Array>;
+  lend(key: string, spare?: Buffer): AsyncIterable<Uint8Array>;
   sizeOf(key: string): Promise<number>;
   /** Gives a path at which this server's workers can read the file, until `use` has finished. */
   withLocalFile<Result>(key: string, use: (path: string) => Promise<Result>): Promise<Result>;

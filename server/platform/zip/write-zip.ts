@@ -1,7 +1,7 @@
 // Streaming ZIP libraries put each file's size after its data. A reader must then guess where an
 // uncompressed file ends, and guesses wrong when that file is itself a ZIP, as evidence files are.
-import { Readable } from 'node:stream';
 import { crc32 } from 'node:zlib';
+import { CHUNK_BYTES } from '../storage/file-store';
 import { centralHeader, endRecords, localHeader } from './zip-records';
 
 /** A file's checksum goes before it, so one that is too large to hold is read twice. */
@@ -15,39 +15,57 @@ type Chunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 export interface ZipEntry {
   /** With forward slashes. `createNamer` makes its parts safe and distinct. */
   path: string;
-  /** Text, or a function that gives the same bytes each time that it is called. */
-  content: string | (() => Promise<Chunks> | Chunks);
+  /**
+   * Text, or a function that gives the same bytes each time that it is called. Its chunks may be
+   * lent, and lie in `spare`.
+   */
+  content: string | ((spare: Buffer) => Chunks);
 }
 
-interface MeasuredEntry extends ZipEntry {
+/** The memory that one entry uses, and then hands on to a later one. */
+interface Room {
+  spare: Buffer;
+  held: Buffer;
+}
+
+interface MeasuredEntry {
+  path: string;
   size: number;
   crc: number;
-  held: Uint8Array[] | null;
+  open(): Chunks;
 }
 
-async function open({ content }: ZipEntry): Promise<Chunks> {
-  return typeof content === 'string' ? [Buffer.from(content)] : content();
+function newRoom(): Room {
+  return {
+    spare: Buffer.allocUnsafeSlow(CHUNK_BYTES),
+    held: Buffer.allocUnsafeSlow(MAX_HELD_BYTES),
+  };
 }
 
-async function measure(entry: ZipEntry): Promise<MeasuredEntry> {
-  const measured: MeasuredEntry = { ...entry, size: 0, crc: 0, held: [] };
-  for await (const chunk of await open(entry)) {
+async function measure({ path, content }: ZipEntry, { spare, held }: Room): Promise<MeasuredEntry> {
+  const read = (): Chunks =>
+    typeof content === 'string' ? [Buffer.from(content)] : content(spare);
+  let size = 0;
+  let crc = 0;
+  for await (const chunk of read()) {
     // zlib takes no bytes as a request to start the checksum again.
     if (chunk.length === 0) continue;
-    measured.size += chunk.length;
-    measured.crc = crc32(chunk, measured.crc);
-    if (measured.size > MAX_HELD_BYTES) measured.held = null;
-    measured.held?.push(chunk);
+    if (size + chunk.length <= held.length) held.set(chunk, size);
+    size += chunk.length;
+    crc = crc32(chunk, crc);
   }
-  return measured;
+  return { path, size, crc, open: size > held.length ? read : () => [held.subarray(0, size)] };
 }
 
 async function* measureAhead(
   entries: AsyncIterable<ZipEntry> | Iterable<ZipEntry>,
 ): AsyncGenerator<MeasuredEntry> {
   const ahead: Promise<MeasuredEntry>[] = [];
+  const rooms: Room[] = [];
+  let count = 0;
   for await (const entry of entries) {
-    const measuring = measure(entry);
+    // The entry that last had this room has been sent.
+    const measuring = measure(entry, (rooms[count++ % (READ_AHEAD + 1)] ??= newRoom()));
     // Its failure is thrown when its turn comes.
     measuring.catch(() => undefined);
     if (ahead.push(measuring) > READ_AHEAD) yield* ahead.splice(0, 1);
@@ -68,7 +86,7 @@ async function* chunksOf(
     const header = localHeader(file);
     yield header;
     let written = 0;
-    for await (const chunk of entry.held ?? (await open(entry))) {
+    for await (const chunk of entry.open()) {
       written += chunk.length;
       yield chunk;
     }
@@ -87,11 +105,12 @@ async function* chunksOf(
 
 /**
  * A ZIP of any size, made as it is read. Nothing is compressed, since PDFs already are. If an entry
- * fails, the stream does so before the directory, without which no program takes it for a ZIP.
+ * fails, it does so before the directory, without which no program takes it for a ZIP.
+ * The chunks are lent: one's memory may be used again once the next is asked for.
  */
 export function writeZip(
   entries: AsyncIterable<ZipEntry> | Iterable<ZipEntry>,
   modifiedAt: Date,
-): Readable {
-  return Readable.from(chunksOf(measureAhead(entries), modifiedAt));
+): AsyncIterable<Uint8Array> {
+  return chunksOf(measureAhead(entries), modifiedAt);
 }

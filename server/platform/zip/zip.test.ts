@@ -4,7 +4,9 @@ import { unpackUnambiguous } from '@evidence/verify/check-archive';
 import { scratchFolder } from '@test/support/pki';
 import fc from 'fast-check';
 import { execFileSync } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { appendFileSync, truncateSync } from 'node:fs';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { createNamer, safeName } from './entry-names';
 import { MAX_HELD_BYTES, writeZip } from './write-zip';
@@ -12,8 +14,17 @@ import { centralHeader, endRecords, localHeader } from './zip-records';
 
 const NOW = new Date('2027-02-01T03:04:06Z');
 const scratch = scratchFolder();
-const zipOf = async entries => Buffer.concat(await writeZip(entries, NOW).toArray());
 const unzip = (...args: string[]) => execFileSync('unzip', args, { encoding: 'utf8' });
+
+async function zipOf(entries) {
+  const copies = [];
+  for await (const chunk of writeZip(entries, NOW)) {
+    // The entries that are being read ahead get their chance to overwrite it.
+    await nextTurn();
+    copies.push(Buffer.from(chunk));
+  }
+  return Buffer.concat(copies);
+}
 
 test('any names give a ZIP that every program and system unpacks alike', async () => {
   const unit = fc.oneof(
@@ -39,6 +50,24 @@ test('a file too large to hold is read twice, and must not change', async () => 
   expect(unzip('-Z', '-T', scratch.at('large.zip'))).toContain('20270131.210406');
   const readings = [[large], []];
   await expect(zipOf([{ path: 'a', content: () => readings.shift() }])).rejects.toThrow('changed');
+});
+
+test('any number of files go through the same few buffers, and none spoils another', async () => {
+  const spares = new Set();
+  const sizes = [0, 1, 300_000, MAX_HELD_BYTES, MAX_HELD_BYTES + 1, 7];
+  const files = [...sizes, ...sizes].map(size => randomBytes(size));
+  const entries = files.map((file, at) => ({
+    path: `${at}`,
+    *content(spare) {
+      spares.add(spare);
+      for (let from = 0; from < file.length; from += spare.length)
+        yield spare.subarray(0, file.copy(spare, 0, from));
+    },
+  }));
+  const zip = await zipOf(entries);
+  const unpacked = [...unpackUnambiguous(zip, await listArchive(zip)).values()];
+  expect(files.filter((file, at) => !file.equals(unpacked[at]))).toHaveLength(0);
+  expect(spares.size).toBe(3);
 });
 
 test('holds more than 65,535 files', async () => {

@@ -30,7 +30,7 @@ it.each([
   const row = { ...document, evidenceRecipeJson };
   const { chunks, sizeBytes } = await lendDocumentFile(services, row, copy);
   expect([await text(chunks), sizeBytes]).toEqual([expected, expected.length]);
-  expect(await text(await readDocumentFile(services, row, copy))).toBe(expected);
+  expect(String(await readDocumentFile(services, row, copy))).toBe(expected);
 });
 
 it.each(['storageKey', 'signedStorageKey', 'evidenceStorageKey'])(
@@ -41,7 +41,7 @@ it.each(['storageKey', 'signedStorageKey', 'evidenceStorageKey'])(
     for (const key of ['missing', await keep('cut')]) {
       const row = { ...document, [column]: key };
       await expect(lendDocumentFile(services, row, 'evidence')).rejects.toMatchObject(unavailable);
-      const reading = readDocumentFile(services, row, 'evidence').then(text);
+      const reading = readDocumentFile(services, row, 'evidence');
       await expect(reading).rejects.toMatchObject(unavailable);
     }
   },

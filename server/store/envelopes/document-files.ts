@@ -37,12 +37,18 @@ function wrongSize(key: string): LacreError {
   return new LacreError('storage_unavailable', { cause: `The size of file ${key} has changed` });
 }
 
-/** Each file is opened in its turn, since a bucket hangs up on one that waits for a slow reader. */
-async function* join(
+/**
+ * A copy's bytes, in chunks as `Storage.lend` gives them. A file that is missing may fail it midway:
+ * each is opened in its turn, since a bucket hangs up on one that waits for a slow reader.
+ */
+export async function* documentChunks(
+  { storage }: Files,
   document: DocumentRow,
-  recipe: Recipe,
-  read: (key: string) => Chunks | Promise<Chunks>,
+  copy: DocumentCopy,
+  spare?: Buffer,
 ): Chunks {
+  const recipe = recipeOf(document, copy);
+  if (!recipe) return yield* storage.lend(keyOf(document, copy), spare);
   for (const piece of recipe) {
     if ('base64' in piece) {
       yield Buffer.from(piece.base64, 'base64');
@@ -50,7 +56,7 @@ async function* join(
     }
     const key = keyOf(document, piece.file);
     let sizeBytes = 0;
-    for await (const chunk of await read(key)) {
+    for await (const chunk of storage.lend(key, spare)) {
       sizeBytes += chunk.length;
       yield chunk;
     }
@@ -69,35 +75,30 @@ async function measure(
   return piece.sizeBytes;
 }
 
-/** A copy's bytes, for exports and audits. A file that is missing may fail it midway. */
 export async function readDocumentFile(
-  { storage }: Files,
+  services: Files,
   document: DocumentRow,
   copy: DocumentCopy,
-): Promise<Chunks> {
-  const read = async (key: string): Promise<Chunks> => (await storage.open(key)).stream;
-  const recipe = recipeOf(document, copy);
-  return recipe ? join(document, recipe, read) : read(keyOf(document, copy));
+): Promise<Buffer> {
+  const copies: Buffer[] = [];
+  for await (const chunk of documentChunks(services, document, copy))
+    copies.push(Buffer.from(chunk));
+  return Buffer.concat(copies);
 }
 
-/**
- * For downloads, in chunks as `Storage.lend` gives them. A file that is missing fails it now, while
- * the caller can still be told why.
- */
+/** For downloads. A file that is missing fails it now, while the caller can still be told why. */
 export async function lendDocumentFile(
   services: Files,
   document: DocumentRow,
   copy: DocumentCopy,
 ): Promise<{ chunks: Chunks; sizeBytes: number }> {
-  const { storage } = services;
-  const recipe = recipeOf(document, copy);
-  if (!recipe) {
-    const key = keyOf(document, copy);
-    return { sizeBytes: await storage.sizeOf(key), chunks: storage.lend(key) };
-  }
-  const sizes = await Promise.all(recipe.map(piece => measure(services, document, piece)));
+  const sizes = await Promise.all(
+    recipeOf(document, copy)?.map(piece => measure(services, document, piece)) ?? [
+      services.storage.sizeOf(keyOf(document, copy)),
+    ],
+  );
   return {
     sizeBytes: sizes.reduce((sum, size) => sum + size),
-    chunks: join(document, recipe, storage.lend),
+    chunks: documentChunks(services, document, copy),
   };
 }

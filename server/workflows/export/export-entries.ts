@@ -1,7 +1,7 @@
 import { INDEX_NAME } from '@core/messages/export-index';
 import type { Services } from '@server/platform/services';
 import type { ZipEntry } from '@server/platform/zip/write-zip';
-import { readDocumentFile, type DocumentCopy } from '@server/store/envelopes/document-files';
+import { documentChunks, type DocumentCopy } from '@server/store/envelopes/document-files';
 import type { StoredEnvelope } from '@server/store/envelopes/stored-envelope';
 import { indexHeading, indexLines, type IndexReader } from './export-index';
 import { createLayout, type PlacedEnvelope } from './export-layout';
@@ -15,7 +15,7 @@ export function documentEntry(
 ): ZipEntry {
   return {
     path: pathOf(copy),
-    content: () => readDocumentFile(services, document, copy),
+    content: spare => documentChunks(services, document, copy, spare),
   };
 }
 

@@ -43,18 +43,18 @@ export default async function exports({ sandbox, people, open, say, shoot }: Sta
   await text(page, say(USAGE_TEXTS.budget)).click();
   await shoot(page, 'usage-budget');
 
-  const openFile = storage.open;
+  const { lend } = storage;
   let goOn;
   const held = new Promise(resolve => (goOn = resolve));
-  storage.open = async key => {
+  storage.lend = async function* (key, spare) {
     if (key === envelope.documents[1].signedStorageKey) await held;
-    return openFile(key);
+    yield* lend(key, spare);
   };
   await page.goto(`/envelope/${envelope.id}/package`);
   await text(page, say(EXPORT_TEXTS.downloadAll)).click();
   await text(page, say(EXPORT_TEXTS.filesOf(2, 5))).waitFor();
   await shoot(page, 'export-progress');
-  storage.open = openFile;
+  storage.lend = lend;
   goOn();
   await text(page, say(EXPORT_TEXTS.ready)).waitFor();
   await shoot(page, 'export-ready');

@@ -12,6 +12,11 @@ export interface Fault {
   nonsense?: boolean;
 }
 
+interface AuthorityFault extends Fault {
+  /** Each request waits for this, so that a test can act while a call is under way. */
+  waitFor?: () => Promise<void>;
+}
+
 export interface Route {
   service: AuthorityService;
   contentType: string;
@@ -31,7 +36,7 @@ export class Declined extends Error {
 export interface RouteServer {
   url: string;
   /** Replaces the service's fault; an empty one mends it. */
-  setFault(service: AuthorityService, fault: Fault): void;
+  setFault(service: AuthorityService, fault: AuthorityFault): void;
   /** How many true answers each service has given. */
   counts(): Record<AuthorityService, number>;
   close(): Promise<void>;
@@ -41,7 +46,7 @@ type Reply = [status: number, body: Buffer | string, contentType?: string];
 
 /** A route's key is its method and path. A last `*` stands for any name. */
 export async function serveRoutes(routes: Record<string, Route>, port = 0): Promise<RouteServer> {
-  const faults = new Map<AuthorityService, Fault>();
+  const faults = new Map<AuthorityService, AuthorityFault>();
   const counts = { ocsp: 0, timestamp: 0, conservation: 0 };
 
   async function replyTo(request: IncomingMessage): Promise<Reply> {
@@ -49,7 +54,8 @@ export async function serveRoutes(routes: Record<string, Route>, port = 0): Prom
     const key = `${request.method} ${request.url}`;
     const route = routes[key] ?? routes[key.replace(/[^/]+$/, '*')];
     if (!route) return [404, 'Not found'];
-    const { down, delayMs, nonsense } = faults.get(route.service) ?? {};
+    const { down, delayMs, nonsense, waitFor } = faults.get(route.service) ?? {};
+    await waitFor?.();
     if (delayMs) await sleep(delayMs, undefined, { ref: false });
     if (down) return [503, 'Service unavailable'];
     if (nonsense) return [200, '<html><body>Sitio en mantenimiento</body></html>', 'text/html'];

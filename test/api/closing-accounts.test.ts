@@ -4,7 +4,7 @@ import {
   leaveRemainingEnvelopes,
 } from '@server/features/accounts/leave-envelopes';
 import { loadAuditTrail } from '@server/features/sealing/load-audit-trail';
-import { MINUTE_MS } from '@server/platform/time';
+import { HOUR_MS } from '@server/platform/time';
 import { reinstateAccount, suspendAccount } from '@server/store/accounts/suspension';
 import { loadEnvelope } from '@server/store/envelopes/stored-envelope';
 import { clientOf } from '@test/support/client';
@@ -256,7 +256,7 @@ describe('closing an account', () => {
       isPuttingOff && !options?.runAt
         ? office.services.jobs.enqueue(transaction, kind, payload, {
             ...options,
-            runAt: new Date(office.inMs(kind === 'leave-envelopes' ? 2 * MINUTE_MS : MINUTE_MS)),
+            runAt: new Date(office.inMs(kind === 'leave-envelopes' ? 2 * HOUR_MS : HOUR_MS)),
           })
         : proceed(),
     );
@@ -264,7 +264,7 @@ describe('closing an account', () => {
     await leaver.api('closeAccount');
     isPuttingOff = false;
     const heir = await nextHolderOf(leaver);
-    await office.advance(MINUTE_MS);
+    await office.advance(HOUR_MS);
 
     const now = await Promise.all(sent.map(each => other.api('getEnvelope', each)));
     const waiting = now.find(({ status }) => status === 'in_progress');
@@ -273,7 +273,7 @@ describe('closing an account', () => {
     expect(await office.mailAbout(waiting, other)).toEqual([]);
     expect(await heir.outcome('getEnvelope', waiting)).toBe('404 not_found');
 
-    await office.advance(MINUTE_MS);
+    await office.advance(HOUR_MS);
     expect(await office.mailAbout(waiting, other)).toMatchObject([
       { subject: '“Lease” was voided' },
     ]);

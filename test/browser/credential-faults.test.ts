@@ -1,10 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { newRsaKey } from '@dev/authorities/identity';
 import { filesOf } from '@test/acceptance/driver';
 import { button, text } from '@test/support/browser';
 import { startBrowserSuite } from '@test/support/browser-suite';
 import { pfxOf, zipOf } from '@test/support/credential-files';
 import { sendEnvelope, sha256, signatory } from '@test/support/envelopes';
+import { holdAnswers } from '@test/support/hold-answers';
 import { signIn } from '@test/support/people';
 import { signerOn } from '@test/support/signing-pages';
 
@@ -207,10 +208,11 @@ describe('signing', () => {
   it('shows each stage while the server is at it', async () => {
     const { page, signer, step } = await openSign();
     await signer.addCredential(credential);
-    await sandbox.setFault('conservation', { delayMs: 3000 });
+    const { release } = holdAnswers(sandbox, 'conservation');
+    onTestFinished(release);
     await signer.sign(credential.password);
     await step('Under way').getByText('Conservation record').waitFor();
-    await sandbox.setFault('conservation', { delayMs: 0 });
+    release();
     await button(page, 'Back to the envelope').waitFor();
     expect(await step('Finished').count()).toBe(4);
   });

@@ -13,6 +13,7 @@ import {
   upload,
   whenSealed,
 } from '@test/support/envelopes';
+import { holdAnswers } from '@test/support/hold-answers';
 import { signIn, type Person } from '@test/support/people';
 import { eventually } from '@test/support/platform';
 import Sqlite from 'better-sqlite3';
@@ -24,7 +25,6 @@ import { siteForTest } from './support/site-for-test';
 
 const KILLS = Number(process.env.KILLS ?? 5);
 const CLIENTS = 3;
-const NEVER_MS = 3_600_000;
 
 /** What the server has said yes to. */
 interface Acknowledged {
@@ -154,7 +154,9 @@ it('pays once for a signature and a seal that are each cut short by a kill', asy
   const signer = await signIn(site);
   const envelope = await sendEnvelope(signer, { participants: [signatory(signer)] });
 
-  async function killOnceKept(name: string, count: number) {
+  // A request that was sent and not yet held would be answered, and counted, once it is mended.
+  async function killOnceKept(name: string, count: number, record: { asked: Promise<void> }) {
+    await record.asked;
     const query = `select name from purchases where name like '${name}%'`;
     await eventually(() => expect(askDatabase(site, query)).toHaveLength(count));
     await server.stop('SIGKILL');
@@ -162,19 +164,15 @@ it('pays once for a signature and a seal that are each cut short by a kill', asy
     server = await site.serve();
   }
 
-  site.setFault('conservation', { delayMs: NEVER_MS });
+  const signaturesRecord = holdAnswers(site, 'conservation');
   const cutShort = expect(sign(signer, envelope)).rejects.toThrow();
-  await killOnceKept('timestamp', 2);
+  await killOnceKept('timestamp', 2, signaturesRecord);
   await cutShort;
 
   // The signature's record is given, and the seal's is not.
-  site.setFault('conservation', {
-    get delayMs() {
-      return site.authorities.counts().conservation === 0 ? 0 : NEVER_MS;
-    },
-  });
+  const sealsRecord = holdAnswers(site, 'conservation', { skip: 1 });
   await sign(signer, envelope);
-  await killOnceKept('seal', 1);
+  await killOnceKept('seal', 1, sealsRecord);
 
   await whenSealed(signer, envelope);
   expect(site.authorities.counts()).toEqual({ ocsp: 2, timestamp: 3, conservation: 2 });

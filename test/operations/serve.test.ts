@@ -7,6 +7,7 @@ import {
   signRequest,
   whenSealed,
 } from '@test/support/envelopes';
+import { holdAnswers } from '@test/support/hold-answers';
 import { signIn, type Person } from '@test/support/people';
 import { eventually } from '@test/support/platform';
 import { execFileSync } from 'node:child_process';
@@ -62,15 +63,20 @@ describe('lacre serve', () => {
     const { cursor } = await idler.api('listEvents', { query: {} });
     const waiting = idler.send(`/events?since=${cursor}&wait=25`);
     await eventually(() => expect(server.output.stdout.match(/"\/events"/g)).toHaveLength(2));
-    site.setFault('conservation', { delayMs: 500 });
+    const record = holdAnswers(site, 'conservation');
     const request = await signRequest(signer, envelope);
     const progress = await signer.send(`/envelopes/${envelope.id}/sign`, {
       method: 'POST',
       headers: { accept: 'application/x-ndjson', 'content-type': 'application/json' },
       body: JSON.stringify(request),
     });
+    await record.asked;
 
-    const { code, stdout, stderr } = await server.stop('SIGTERM');
+    const stopped = server.stop('SIGTERM');
+    // The stopping server ends this wait, so the signature is still under way by then.
+    await waiting;
+    record.release();
+    const { code, stdout, stderr } = await stopped;
 
     expect([code, stderr, (await waiting).status]).toEqual([0, '', 200]);
     expect(await progress.text()).toContain('"stage":"done"');

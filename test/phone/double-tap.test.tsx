@@ -1,4 +1,5 @@
 import { addCredential, filesOf } from '../acceptance/driver';
+import { holdAnswers } from '../support/hold-answers';
 import { backend, launchApp } from './launch';
 
 /** Every tap is on one spot, at the time that the touch says. */
@@ -64,7 +65,8 @@ it('does not take a double tap on "Sign 5 envelopes" for Stop', async () => {
   await app.pickFiles('Add your e.firma', ...filesOf(credential));
   await app.type('Key password', credential.password);
 
+  const { release } = holdAnswers(sandbox, 'conservation');
   await tap(app, 'Sign 5 envelopes', 0);
-  await tap(app, 'Stop', 400);
+  await tap(app, 'Stop', 400).finally(release);
   await app.see('5 of 5 signed');
 });

@@ -3,7 +3,7 @@ import type { CredentialRequest, IssuedCredential } from '@dev/authorities/crede
 import type { ReceivedMail } from '@dev/mailbox';
 import { signInCodeIn } from '@dev/sign-in-code';
 import { TEST_KEY_PASSWORD, TEST_LOGINS, type TestLogin } from '@dev/test-logins';
-import { randomBytes } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { clientOf } from './client';
 import { waitFor } from './wait-for';
 
@@ -46,13 +46,18 @@ export async function codeFrom(place: Place, email: string, ask: () => Promise<u
   );
 }
 
+const TAGS = 16 ** 6;
+// Counted, since six random digits can come twice. The start differs for another process's sake.
+let lastTag = randomInt(TAGS);
+const nextTag = () => (++lastTag % TAGS).toString(16).padStart(6, '0');
+
 /** A new account for a test login, under an address that no other test has. */
 export async function signIn(
   place: Place,
   login: keyof typeof TEST_LOGINS = 'xochilt',
   { locale = 'en', ...changes }: Partial<TestLogin> & { locale?: Locale } = {},
 ) {
-  const unique = `${login}.${randomBytes(3).toString('hex')}@example.com`;
+  const unique = `${login}.${nextTag()}@example.com`;
   const holder: TestLogin = { ...TEST_LOGINS[login], email: unique, ...changes };
   const { email, name } = holder;
   // The benchmarks also sign in to 1.0.0, whose reply has fewer fields.

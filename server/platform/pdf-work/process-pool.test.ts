@@ -1,5 +1,5 @@
+import { eventually } from '@test/support/platform';
 import { resolve } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createProcessPool } from './process-pool';
 
@@ -57,8 +57,9 @@ describe('worker processes', () => {
 
   it('fails the next task of a held process that died, and uses it no more', async () => {
     const holding = pool.hold(async run => {
-      process.kill(await run('identify', null, ROOMY), 'SIGKILL');
-      await sleep(300);
+      const pid = await run('identify', null, ROOMY);
+      process.kill(pid, 'SIGKILL');
+      await eventually(() => expect(() => process.kill(pid, 0)).toThrow('ESRCH'));
       return run('count', null, ROOMY);
     });
     await expect(holding).rejects.toThrow();

@@ -53,6 +53,9 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-require-imports': 'off',
+      // Jest would skip the file's other tests, and pass.
+      'no-restricted-properties': ['error', { property: 'only' }],
+      'no-restricted-globals': ['error', 'fit', 'fdescribe'],
     },
   },
   prettier,

@@ -14,6 +14,9 @@ const APP_SOURCES = [
   'app.config.ts',
   'babel.config.js',
   'metro.config.js',
+  'package.json',
+  'tsconfig.json',
+  'scripts/build-app.ts',
   'scripts/compress-web.ts',
 ];
 

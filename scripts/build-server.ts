@@ -20,6 +20,14 @@ const WORKERS = {
   'sheet-worker': 'server/platform/pdf-work/sheet-worker.ts',
 };
 
+const WORKER_SOURCES = [
+  'core',
+  'evidence',
+  'server/platform',
+  'scripts/build-server.ts',
+  'package-lock.json',
+];
+
 async function bundle(entryPoints: Record<string, string>, output: string): Promise<void> {
   const outdir = path.resolve(ROOT, output);
   await rm(outdir, { recursive: true, force: true });
@@ -56,7 +64,7 @@ export async function buildServer(output = 'dist/server'): Promise<void> {
 
 /** The folder of today's workers. From source, each takes seconds to start. */
 export async function builtWorkers(): Promise<string> {
-  const version = fingerprint(['core', 'evidence', 'server/platform', 'package-lock.json']);
+  const version = fingerprint(WORKER_SOURCES);
   const folder = path.join(ROOT, 'dist/workers', version.slice(0, 16));
   if (existsSync(folder)) return folder;
 

@@ -1,9 +1,10 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
+import { ensureAllRan, testFilesIn } from './all-ran';
 import { buildPhoneBundles, buildWeb } from './build-app';
 import { buildServer } from './build-server';
-import { run } from './run';
+import { ROOT, run } from './run';
 import { filesInReport, runStage, summaryOf, type Stage } from './test-stages';
 import { BROWSER, CHECKING_TOOLS, ensureSystemTools } from './tools';
 
@@ -56,5 +57,9 @@ await Promise.all([
 
 const files = ['vitest', 'jest'].flatMap(runner => filesInReport(path.join(reports, runner)));
 rmSync(reports, { recursive: true });
+if (!stages.some(stage => stage.failed)) {
+  const ran = files.map(({ name }) => name);
+  await passes('files run', async () => ensureAllRan(isWhole ? testFilesIn(ROOT) : [], ran));
+}
 console.error(summaryOf(stages, files, process.uptime()));
 if (stages.some(stage => stage.failed)) process.exitCode = 1;

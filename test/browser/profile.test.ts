@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { version } from '../../package.json';
 import { button, field, signInOnPage, text } from '../support/browser';
 import { startBrowserSuite } from '../support/browser-suite';
 import { clientOf } from '../support/client';
@@ -124,4 +125,9 @@ it('refuses a webhook without TLS and keeps what was typed, then adds and delete
   await button(sheet, 'Delete').click();
   await text(page, 'No webhooks yet').waitFor();
   expect((await person.api('listWebhooks')).items).toEqual([]);
+});
+
+it('names this release in About', async () => {
+  const page = await open({ as: await signIn(sandbox), path: '/account/about' });
+  expect(await text(page, /^Version /).textContent()).toContain(`Version ${version} `);
 });

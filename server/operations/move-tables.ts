@@ -29,7 +29,8 @@ export async function ensureUnused(postgres: Database): Promise<void> {
 /**
  * The guard triggers refuse rows for an envelope that was sent, and foreign keys would dictate an
  * order. Both are lifted inside the transaction, where no other session can see that they are, and
- * adding a foreign key again checks every row.
+ * adding a foreign key again checks every row. Indexes go too, since building one at the end takes
+ * less than keeping it up.
  */
 async function withoutGuards<Result>(
   transaction: Database,
@@ -47,7 +48,11 @@ async function withoutGuards<Result>(
       format('alter table %s add constraint %I %s', conrelid::regclass, conname,
         pg_get_constraintdef(oid))
     from pg_constraint
-    where conrelid = any(${tables}::regclass[]) and contype = 'f'`.execute(transaction);
+    where conrelid = any(${tables}::regclass[]) and contype = 'f'
+    union all
+    select format('drop index %s', indexrelid::regclass), pg_get_indexdef(indexrelid)
+    from pg_index
+    where indrelid = any(${tables}::regclass[]) and not indisunique`.execute(transaction);
 
   for (const { lift } of guards) await sql.raw(lift).execute(transaction);
   const result = await work();

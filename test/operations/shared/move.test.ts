@@ -75,6 +75,8 @@ const guardsOf = target =>
       from pg_trigger where not tgisinternal
     union all select conname || pg_get_constraintdef(oid), convalidated::text
       from pg_constraint where contype = 'f'
+    union all select pg_get_indexdef(indexrelid), indisvalid::text from pg_index
+      where not indisunique
     order by guard`);
 
 describe.runIf(onCluster)('lacre move', () => {

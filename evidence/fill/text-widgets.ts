@@ -3,7 +3,6 @@ import { usableName } from '@core/templates/names';
 import { toLine, toParagraphs } from '@core/text';
 import {
   frameOf,
-  numberOf,
   overlapOf,
   quarterTurnsOf,
   rectangleOf,
@@ -11,6 +10,7 @@ import {
   type Rectangle,
 } from '../marks/placement';
 import { inherited, lineageOf } from '../pdf/fields';
+import { numberOf } from '../pdf/frame-entries';
 import { Stream, type Dict, type Ref, type Value } from '../pdf/objects';
 import type { PdfFile } from '../pdf/pdf-file';
 import { hexString, textOf } from '../pdf/strings';

@@ -1,6 +1,7 @@
 import type { RGB } from '@libpdf/core';
-import { numberOf, rectangleOf } from '../marks/placement';
+import { rectangleOf } from '../marks/placement';
 import { channels, numbers } from '../pages/canvas';
+import { numberOf } from '../pdf/frame-entries';
 import { Dict, Stream, type Value } from '../pdf/objects';
 import type { PdfFile } from '../pdf/pdf-file';
 import { colorOf } from './color';

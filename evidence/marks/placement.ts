@@ -1,6 +1,7 @@
 import { PAGE_PARTS, type Mark } from '@core/format-2/mark';
 import { inherited } from '../pdf/fields';
-import { syntaxOf, type Ref, type Value } from '../pdf/objects';
+import { numberOf } from '../pdf/frame-entries';
+import type { Ref, Value } from '../pdf/objects';
 import type { PdfFile } from '../pdf/pdf-file';
 
 export type PageBox = Pick<Mark, 'page' | 'x' | 'y' | 'width' | 'height'>;
@@ -28,10 +29,6 @@ export interface Placement {
 }
 
 export const LETTER: Rectangle = [0, 0, 612, 792];
-
-export function numberOf(file: PdfFile, value: Value | undefined): number {
-  return Number(syntaxOf(file.resolve(value)));
-}
 
 function unlessEmpty(box: Rectangle): Rectangle | undefined {
   return box[0] < box[2] && box[1] < box[3] ? box : undefined;
@@ -68,9 +65,13 @@ export function turnedBy(quarterTurns: number): number[] {
   return [cosine, sine, -sine, cosine];
 }
 
+export function mediaBoxOf(file: PdfFile, page: Ref): Rectangle {
+  return rectangleOf(file, inherited(file, page, 'MediaBox')) ?? LETTER;
+}
+
 /** Where a value is unusable, this takes what pdf.js takes: that is the page that signers saw. */
 export function frameOf(file: PdfFile, page: Ref): PageFrame {
-  const media = rectangleOf(file, inherited(file, page, 'MediaBox')) ?? LETTER;
+  const media = mediaBoxOf(file, page);
   const crop = rectangleOf(file, inherited(file, page, 'CropBox')) ?? media;
   return {
     view: overlapOf(media, crop) ?? media,

@@ -48,7 +48,7 @@ function markablePages(file: PdfFile): (Ref | undefined)[] {
 function annotate(pdf: PdfUpdate, page: Ref, stamps: readonly Value[]): void {
   const { base } = pdf;
   const annotations = [...base.itemsAt(inherited(base, page, 'Annots')), ...stamps];
-  pdf.put(page, new Dict(base.dictAt(page)).set('Annots', annotations));
+  pdf.put(page, new Dict(base.dictAt(pdf.read(page))).set('Annots', annotations));
 }
 
 /**

@@ -1,4 +1,5 @@
 import { LacreError } from '@core/errors';
+import { settleFrames } from '../marks/settle-frames';
 import { stampMarks } from '../marks/stamp-marks';
 import { evidencePages } from '../pages/evidence-pages';
 import { appendEvidence, openBase, type PdfParts } from '../pdf/append-evidence';
@@ -41,6 +42,7 @@ export async function layOutPdf(
   const { manifest, attachments } = evidenceFiles(described, proofs, sealing);
 
   const marks = input.envelope.marks.filter(({ documentId }) => documentId === document.id);
+  settleFrames(base);
   stampMarks(base.pdf, marks, proofs);
   const unsealed = appendEvidence(base, {
     label: `lacre-${document.id}`,

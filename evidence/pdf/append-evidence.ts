@@ -20,7 +20,7 @@ import { PdfUpdate } from './update';
 import { PdfWriter } from './writer';
 
 /** A parsed base. It takes one update. */
-export interface OpenBase {
+export interface OpenBase extends Pick<Survey, 'oddlyFramed'> {
   kind: Base;
   original: Uint8Array;
   pdf: PdfUpdate;
@@ -56,7 +56,8 @@ export async function openBase(original: Uint8Array, kind: Base): Promise<OpenBa
     return baseFor(original, await survey(asBuffer(original)), kind);
   } catch (error) {
     if (!(error instanceof LacreError)) throw error;
-    return { kind: 'rewritten', original, pdf: new PdfUpdate(PdfFile.open(fileWithoutPages())) };
+    const pdf = new PdfUpdate(PdfFile.open(fileWithoutPages()));
+    return { kind: 'rewritten', original, pdf, oddlyFramed: new Set() };
   }
 }
 
@@ -74,7 +75,7 @@ export function baseFor(original: Uint8Array, surveyed: Survey, wanted: Base): O
   // Given an XFA twin of the form, Acrobat shows that, without the evidence pages or the seal.
   if (!surveyed.needsXfa) pdf.form.delete('XFA');
   restateConformance(pdf, part => staysArchival(surveyed.file, part));
-  return { kind, original, pdf };
+  return { kind, original, pdf, oddlyFramed: surveyed.oddlyFramed };
 }
 
 function updateOfOriginal({ file, gaps }: Survey): PdfUpdate {

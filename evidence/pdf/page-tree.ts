@@ -13,6 +13,8 @@ export interface PageTree {
   pages: Ref[];
   /** The nodes that named no type, and have been given theirs. */
   mended: Dict[];
+  /** The pages whose parents are not the nodes above them. pdf.js inherits from the former. */
+  strays: Set<Ref>;
 }
 
 function rootOf(file: PdfFile): { ref: Ref; node: Dict } {
@@ -26,10 +28,11 @@ function rootOf(file: PdfFile): { ref: Ref; node: Dict } {
 export function readPageTree(file: PdfFile): PageTree {
   const pages: Ref[] = [];
   const mended: Dict[] = [];
+  const strays = new Set<Ref>();
   const branches = new Set<Dict>();
   const miscounted = new Set<Dict>();
 
-  function visit(ref: Value, depth: number): void {
+  function visit(ref: Value, depth: number, above?: Dict, isBelowStray = false): void {
     const node = file.dictAt(ref);
     if (!(ref instanceof Ref) || !node) throw damaged('A page is missing');
     if (branches.has(node) || depth > MAX_DEPTH || pages.length >= MAX_PAGES)
@@ -37,8 +40,10 @@ export function readPageTree(file: PdfFile): PageTree {
 
     if (!node.has('Type')) mended.push(node.set('Type', node.has('Kids') ? 'Pages' : 'Page'));
     const type = file.resolve(node.get('Type'));
+    const isStray = isBelowStray || file.dictAt(node.get('Parent')) !== above;
     if (type === 'Page') {
       pages.push(ref);
+      if (isStray) strays.add(ref);
       return;
     }
     if (type !== 'Pages' || !Array.isArray(file.resolve(node.get('Kids'))))
@@ -46,7 +51,7 @@ export function readPageTree(file: PdfFile): PageTree {
 
     branches.add(node);
     const first = pages.length;
-    for (const kid of file.itemsAt(node.get('Kids'))) visit(kid, depth + 1);
+    for (const kid of file.itemsAt(node.get('Kids'))) visit(kid, depth + 1, node, isStray);
     if (file.resolve(node.get('Count')) !== pages.length - first) miscounted.add(node);
   }
 
@@ -57,7 +62,7 @@ export function readPageTree(file: PdfFile): PageTree {
   if (miscounted.size > 0) throw ambiguous('The pages are miscounted');
   if (new Set(pages.map(page => page.number)).size < pages.length)
     throw ambiguous('A page is listed twice');
-  return { root: root.node, pages, mended };
+  return { root: root.node, pages, mended, strays };
 }
 
 /** The number of pages in the base. */

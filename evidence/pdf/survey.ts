@@ -4,6 +4,7 @@ import { asBuffer } from './bytes';
 import { unlock } from './decryption';
 import { countSignatures, reduceSignaturesToAppearance, signedFields } from './earlier-signatures';
 import { fieldsOf } from './fields';
+import { oddlyFramedPages } from './frame-entries';
 import { checkShortcuts, hasDormantShortcuts } from './linearization';
 import { Ref, Stream, without, type Value } from './objects';
 import { readPageTree } from './page-tree';
@@ -19,6 +20,8 @@ import { drawsFromXfa } from './xfa';
 export interface Survey {
   file: PdfFile;
   pages: Ref[];
+  /** The object numbers of those that viewers could each crop or turn in their own way. */
+  oddlyFramed: Set<number>;
   /** The objects that drawing a page can lead to. */
   drawn: Ref[];
   /** The numbers that the document refers to, and that have no object. */
@@ -53,8 +56,10 @@ export async function survey(original: Buffer): Promise<Survey> {
   const { catalog, table } = file;
   if (file.isTrue(catalog.get('NeedsRendering'))) throw new LacreError('pdf_dynamic_form');
 
-  const { root, pages, mended } = readPageTree(file);
+  const tree = readPageTree(file);
+  const { root, pages, mended } = tree;
   checkShortcuts(file, pages);
+  const oddlyFramed = oddlyFramedPages(file, tree);
   const fields = fieldsOf(file, pages);
   const needsXfa = drawsFromXfa(file, fields);
   const signed = signedFields(file, fields);
@@ -79,7 +84,7 @@ export async function survey(original: Buffer): Promise<Survey> {
   const isAppendable =
     isUntouched && isTableSound && leavesRoom(file, reach.lost) && !hasDormantShortcuts(file);
   const gaps = new Set(reach.lost.filter(ref => !file.holds(ref)).map(ref => ref.number));
-  return { file, pages, drawn, gaps, isAppendable, needsXfa, earlierSignatureCount };
+  return { file, pages, oddlyFramed, drawn, gaps, isAppendable, needsXfa, earlierSignatureCount };
 }
 
 export function checkNumbering({ number, generation }: Ref): void {

@@ -39,6 +39,29 @@ export function popplerPictures(file: Uint8Array, last: number) {
   return pages.map(page => sha256Hex(Buffer.from(page, 'latin1')));
 }
 
+/** The crop box and rotation of each page up to `last`. */
+async function pdfjsFrames(file: Uint8Array, last: number) {
+  const task = getDocument({ data: new Uint8Array(file), verbosity: VerbosityLevel.ERRORS });
+  const frames = [];
+  for (let number = 1; number <= last; number++) {
+    const page = await task.promise.then(pdf => pdf.getPage(number)).catch(() => null);
+    frames.push(page && [...page.view, page.rotate]);
+  }
+  await task.destroy();
+  return frames;
+}
+
+/** For each page up to `last`, whether poppler crops or turns it otherwise than pdf.js. */
+async function framedOtherwise(file: Uint8Array, last: number) {
+  const info = runTool('pdfinfo', ['-box', '-l', String(last), '-'], { input: file }).stdout;
+  return (await pdfjsFrames(file, last)).map((frame, at) => {
+    const numbers = ['CropBox', 'rot'].flatMap(key =>
+      new RegExp(`^Page +${at + 1} ${key}: +(.*)`, 'm').exec(info.toString())?.[1].split(/ +/),
+    );
+    return frame?.some((value, place) => Math.abs(value - Number(numbers[place])) > 0.01);
+  });
+}
+
 /** The viewers in which a signed PDF is not its original's pages, followed by one more at least. */
 export async function viewersThatDiffer(
   original: Uint8Array,
@@ -57,7 +80,14 @@ export async function viewersThatDiffer(
     const showsEvidence = after.length > pageCount && after.pop() !== 'unpaintable';
     // A file that only the app's viewer can open is mended for the others.
     const isMended = viewer === 'poppler' && before.length === 0;
-    if (!showsEvidence || (!isMended && before.join() !== after.join())) differing.push(viewer);
+    let isSame = isMended || before.join() === after.join();
+    if (!isSame && viewer === 'poppler' && before.length === after.length) {
+      // A page that it framed otherwise than the signers' viewer is meant to change.
+      const wasOtherwise = await framedOtherwise(original, pageCount);
+      isSame = before.every((picture, at) => wasOtherwise[at] || picture === after[at]);
+    }
+    if (!showsEvidence || !isSame) differing.push(viewer);
   }
+  if ((await framedOtherwise(signed, pageCount)).includes(true)) differing.push('their frames');
   return differing;
 }

@@ -5,9 +5,21 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { PACK_END, PACKS, type Pack, type PackIndex } from '../viewer/packs';
 import { ROOT } from './run';
-import { unhinted } from './unhint-font';
+import { lightSans } from './unhint-font';
 
-const PDFJS = path.dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
+function folderOf(name: string): string {
+  return path.dirname(createRequire(import.meta.url).resolve(`${name}/package.json`));
+}
+
+const PDFJS = folderOf('pdfjs-dist');
+const ARIMO = folderOf('@expo-google-fonts/arimo');
+
+const ARIMO_STYLES: Record<string, string> = {
+  Regular: '400Regular',
+  Bold: '700Bold',
+  Italic: '400Regular_Italic',
+  BoldItalic: '700Bold_Italic',
+};
 
 type Files = [path: string, bytes: Buffer][];
 
@@ -38,10 +50,23 @@ function pdfjsFiles(folder: string, pattern: RegExp): Files {
   return names.map(name => [`${folder}/${name}`, readFileSync(path.join(PDFJS, folder, name))]);
 }
 
+/**
+ * Answers for pdf.js's Liberation Sans. That is version 1.07.4, which is under the GPL although the
+ * file beside it gives the Open Font License.
+ */
+function sansFiles(style: string): Files {
+  const arimo = ARIMO_STYLES[style];
+  const font = lightSans(readFileSync(path.join(ARIMO, `${arimo}/Arimo_${arimo}.ttf`)));
+  return [
+    ['standard_fonts/LICENSE_ARIMO', readFileSync(path.join(ARIMO, 'LICENSE_FONT'))],
+    [`standard_fonts/LiberationSans-${style}.ttf`, font],
+  ];
+}
+
 function fontFiles(name: string): Files {
-  const licence = name.startsWith('Foxit') ? 'LICENSE_FOXIT' : 'LICENSE_LIBERATION';
-  const files = pdfjsFiles('standard_fonts', new RegExp(`^${name}\\.|${licence}`));
-  return files.map(([file, bytes]) => [file, file.endsWith('.ttf') ? unhinted(bytes) : bytes]);
+  return name.startsWith('Foxit')
+    ? pdfjsFiles('standard_fonts', new RegExp(`^${name}\\.|LICENSE_FOXIT`))
+    : sansFiles(name.replace('LacreSans-', ''));
 }
 
 /** Each goes with its licence. pdf.js's colour profiles are left out: it would need a network. */

@@ -5,7 +5,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico|wasm|pack)$/;
 /** What people wait for on a first visit. The best level saves 8%, and takes many times as long. */
-const WAITED_FOR = /\.(js|html)$|(Liberation|Foxit).*\.pack$/;
+const WAITED_FOR = /\.(js|html)$|(LacreSans|Foxit).*\.pack$/;
 
 /** Writes the .br and .gz twins that the server sends, so that it compresses nothing itself. */
 export async function compressWeb(folder: string): Promise<void> {

@@ -1,9 +1,9 @@
 /** Each is a file of its own, since a document seldom needs more than two or three. */
 export const FONT_PACKS = [
-  'LiberationSans-Regular',
-  'LiberationSans-Bold',
-  'LiberationSans-Italic',
-  'LiberationSans-BoldItalic',
+  'LacreSans-Regular',
+  'LacreSans-Bold',
+  'LacreSans-Italic',
+  'LacreSans-BoldItalic',
   'FoxitSerif',
   'FoxitSerifBold',
   'FoxitSerifItalic',

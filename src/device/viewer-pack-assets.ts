@@ -12,19 +12,19 @@ import foxitSerifBoldItalic from '../../assets/viewer/FoxitSerifBoldItalic.pack'
 import foxitSerifItalic from '../../assets/viewer/FoxitSerifItalic.pack';
 import foxitSymbol from '../../assets/viewer/FoxitSymbol.pack';
 import jbig2 from '../../assets/viewer/jbig2.pack';
-import liberationSansBold from '../../assets/viewer/LiberationSans-Bold.pack';
-import liberationSansBoldItalic from '../../assets/viewer/LiberationSans-BoldItalic.pack';
-import liberationSansItalic from '../../assets/viewer/LiberationSans-Italic.pack';
-import liberationSansRegular from '../../assets/viewer/LiberationSans-Regular.pack';
+import lacreSansBold from '../../assets/viewer/LacreSans-Bold.pack';
+import lacreSansBoldItalic from '../../assets/viewer/LacreSans-BoldItalic.pack';
+import lacreSansItalic from '../../assets/viewer/LacreSans-Italic.pack';
+import lacreSansRegular from '../../assets/viewer/LacreSans-Regular.pack';
 import openjpeg from '../../assets/viewer/openjpeg.pack';
 import openjpegScript from '../../assets/viewer/openjpeg-script.pack';
 
 /** Metro bundles only the assets that are imported by name. */
 export const PACK_ASSETS: Record<Pack, number> = {
-  'LiberationSans-Regular': liberationSansRegular,
-  'LiberationSans-Bold': liberationSansBold,
-  'LiberationSans-Italic': liberationSansItalic,
-  'LiberationSans-BoldItalic': liberationSansBoldItalic,
+  'LacreSans-Regular': lacreSansRegular,
+  'LacreSans-Bold': lacreSansBold,
+  'LacreSans-Italic': lacreSansItalic,
+  'LacreSans-BoldItalic': lacreSansBoldItalic,
   FoxitSerif: foxitSerif,
   FoxitSerifBold: foxitSerifBold,
   FoxitSerifItalic: foxitSerifItalic,

@@ -32,7 +32,7 @@ describe.each(Object.entries(pdfsByPack()))('a document that needs %s', (pack, p
 });
 
 test('a font that comes cut short fails the document before a page shows', async () => {
-  const { said, last } = await open(clausesPdf(1), { cutShort: 'LiberationSans-Regular' });
+  const { said, last } = await open(clausesPdf(1), { cutShort: 'LacreSans-Regular' });
   await eventually(() => last('failed')).toBeDefined();
   expect(said.filter(({ type }) => type !== 'read')[1]).toEqual({ type: 'failed' });
 });

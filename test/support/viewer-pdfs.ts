@@ -111,12 +111,15 @@ function radioGroupPdf() {
   });
 }
 
+/** Needs a character map, for letters that every machine has. */
+export const MAPPED_PAGE = { content: 'BT/Japanese 90 Tf 72 600 Td(NOM)Tj ET' };
+
 /** For each kind of pack, a page that is blank or wrong without it. */
 export const pdfsByPack = () => ({
-  'LiberationSans-Bold': textIn('Helvetica-Bold'),
+  'LacreSans-Bold': textIn('Helvetica-Bold'),
   FoxitSerif: textIn('Times-Roman'),
   FoxitDingbats: textIn('ZapfDingbats'),
-  cmaps: pdfOf([{ content: 'BT/Japanese 60 Tf 72 600 Td<8C5F96F18F914E4F4D>Tj ET' }]),
+  cmaps: pdfOf([MAPPED_PAGE]),
   openjpeg: greyJpeg2000Pdf(),
   'button-states': radioGroupPdf(),
 });

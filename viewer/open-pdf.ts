@@ -5,6 +5,7 @@ import {
   VerbosityLevel,
   type PDFDocumentProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { listenForMissingLetters } from './device-fonts';
 import { readRange } from './file-parts';
 import { reportIncomplete } from './incomplete';
 import { listenForLosses } from './losses';
@@ -31,6 +32,7 @@ export async function openPdf(
   worker: Promise<Worker | null>,
 ): Promise<PDFDocumentProxy> {
   listenForLosses(reportIncomplete);
+  listenForMissingLetters(reportIncomplete);
   const [source, port] = await Promise.all([sourceOf(size), worker]);
   GlobalWorkerOptions.workerPort = port;
   return getDocument({

@@ -1,4 +1,6 @@
 import { TextLayer } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { hasBlankLetters } from './blank-letters';
+import { reportIncomplete } from './incomplete';
 import { findMatches } from './matches';
 import { readText, type TextRun } from './page-text';
 import type { LoadedPage } from './pages';
@@ -23,6 +25,7 @@ export class TextView {
 
   async lay({ source, natural }: LoadedPage): Promise<void> {
     const text = await readText(source);
+    if (await hasBlankLetters(source, text)) reportIncomplete();
     if (!this.element.isConnected) return;
     const container = document.createElement('div');
     container.className = 'textLayer';

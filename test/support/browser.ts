@@ -24,9 +24,10 @@ const DISABLED_FEATURES = [
   'OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch',
 ].join(',');
 
-export function launchBrowser(args: string[] = []) {
+export function launchBrowser(args: string[] = [], env = {}) {
   return chromium.launch({
     executablePath: findTool(BROWSER),
+    env: { ...process.env, ...env },
     args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES}`, ...args],
   });
 }

@@ -80,8 +80,8 @@ async function openInWebView(
 export const eventually = read => expect.poll(read, { timeout: 30_000 });
 
 /** A browser for one test file. A test fails if its viewer logs anything or asks the network. */
-export async function startViewerSuite(browserArgs?: string[]) {
-  const browser = await launchBrowser(browserArgs);
+export async function startViewerSuite(browserArgs?: string[], env?: object) {
+  const browser = await launchBrowser(browserArgs, env);
   afterAll(() => browser.close());
 
   return async (pdf: Buffer, options?: Options) => {

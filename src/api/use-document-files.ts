@@ -20,7 +20,12 @@ export interface FileState {
   isAsked: boolean;
 }
 
-/** Of the query that holds a file while a viewer shows it. */
+/** Of the query that holds the hashes of an envelope's originals. */
+export function documentHashesKey(envelopeId: string): readonly string[] {
+  return ['document-hashes', envelopeId];
+}
+
+/** Of the query that holds a file while a viewer shows it, and null once it has been removed. */
 export function shownFileKey(documentId: string, copy: DocumentCopy): readonly string[] {
   return ['document-file', documentId, copy];
 }

@@ -39,8 +39,8 @@ export const BULK_SEND_TEXTS = {
     es: `XLSX o CSV, de hasta ${filas(MAX_SHEET_ROWS)}`,
   },
   tooLarge: {
-    en: `The file is over ${MEGABYTES} MB. Save only the sheet with the rows, or split it`,
-    es: `El archivo pesa más de ${MEGABYTES} MB. Guarda solo la hoja con las filas, o divídela`,
+    en: `The file is over ${MEGABYTES}\u00a0MB. Save only the sheet with the rows, or split it`,
+    es: `El archivo pesa más de ${MEGABYTES}\u00a0MB. Guarda solo la hoja con las filas, o divídela`,
   },
   oneAtATime: { en: 'Choose one spreadsheet at a time', es: 'Elige una sola hoja de cálculo' },
   checking: { en: 'Checking every row…', es: 'Revisando cada fila…' },

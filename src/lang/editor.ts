@@ -16,8 +16,8 @@ export const EDITOR_TEXTS = {
 
   addDocuments: { en: 'Add documents', es: 'Agregar documentos' },
   documentLimits: {
-    en: `PDFs from this device or a cloud drive. Up to ${MAX_DOCUMENTS}, of ${MEGABYTES} MB each.`,
-    es: `PDF de este dispositivo o de tu nube. Hasta ${MAX_DOCUMENTS}, de ${MEGABYTES} MB cada uno.`,
+    en: `PDFs from this device or a cloud drive. Up to ${MAX_DOCUMENTS}, of ${MEGABYTES}\u00a0MB each.`,
+    es: `PDF de este dispositivo o de tu nube. Hasta ${MAX_DOCUMENTS}, de ${MEGABYTES}\u00a0MB cada uno.`,
   },
   uploading: (percent: number) => ({ en: `Uploading · ${percent}%`, es: `Subiendo · ${percent}%` }),
   checkingFile: { en: 'Checking the file', es: 'Revisando el archivo' },

@@ -32,7 +32,8 @@ it('shortens a recent time by the local calendar, not by UTC', () => {
 
 it('gives sizes as the upload limit counts them', () => {
   const sizes = [1, 999 * 1024, 1000 * 1024, 1_468_006, 25 * 1024 * 1024];
-  expect(sizes.map(en.size)).toEqual(['1 KB', '999 KB', '1 MB', '1.4 MB', '25 MB']);
+  const unbroken = (words: string) => words.replace(' ', '\u00a0');
+  expect(sizes.map(en.size)).toEqual(['1 KB', '999 KB', '1 MB', '1.4 MB', '25 MB'].map(unbroken));
 });
 
 it('picks one language of a table, blanks and all', () => {

@@ -13,7 +13,7 @@ export interface Format {
   exactTime: (moment: Moment) => string;
   /** 10:42, Yesterday, 4 Jan or 18 Dec 2025: the shortest that is clear in a list. */
   recent: (moment: Moment) => string;
-  /** 1.4 MB */
+  /** 1.4 MB, with a space that no line breaks at. */
   size: (bytes: number) => string;
 }
 
@@ -39,7 +39,9 @@ function isDaysAgo(moment: Moment, days: number): boolean {
 
 function size(bytes: number): string {
   const kilobytes = Math.ceil(bytes / KILOBYTE);
-  return kilobytes < 1000 ? `${kilobytes} KB` : `${formatNumber(kilobytes / KILOBYTE)} MB`;
+  return kilobytes < 1000
+    ? `${kilobytes}\u00a0KB`
+    : `${formatNumber(kilobytes / KILOBYTE)}\u00a0MB`;
 }
 
 export function formatIn(locale: Locale): Format {

@@ -47,8 +47,8 @@ export const QUESTIONS: Passage[] = [
   {
     title: { en: 'Which files can I send?', es: '¿Qué archivos puedo enviar?' },
     body: {
-      en: `Up to ${MAX_DOCUMENTS} PDFs in an envelope, each of at most ${MAX_MEGABYTES} MB and with no password, from this device or a cloud drive.`,
-      es: `Hasta ${MAX_DOCUMENTS} PDF por sobre, cada uno de ${MAX_MEGABYTES} MB como máximo y sin contraseña, desde este dispositivo o desde la nube.`,
+      en: `Up to ${MAX_DOCUMENTS} PDFs in an envelope, each of at most ${MAX_MEGABYTES}\u00a0MB and with no password, from this device or a cloud drive.`,
+      es: `Hasta ${MAX_DOCUMENTS} PDF por sobre, cada uno de ${MAX_MEGABYTES}\u00a0MB como máximo y sin contraseña, desde este dispositivo o desde la nube.`,
     },
   },
   {

@@ -19,6 +19,17 @@ export const KEEPING_TEXTS = {
     en: `Stop downloading ${name}`,
     es: `Detener la descarga de ${name}`,
   }),
+  remove: (name: string) => ({
+    en: `Remove ${name} from this device`,
+    es: `Quitar ${name} de este dispositivo`,
+  }),
+  removeQuestion: { en: 'Remove from this device?', es: '¿Quitar de este dispositivo?' },
+  removeWarning: (name: string) => ({
+    en: `${name} stays in the envelope. You will need a connection to read it again.`,
+    es: `${name} sigue en el sobre. Necesitarás conexión para volver a leerlo.`,
+  }),
+  removedHelp: { en: 'Download it again to read it.', es: 'Descárgalo de nuevo para leerlo.' },
+  download: { en: 'Download', es: 'Descargar' },
   keepAll: { en: 'Keep all on this device', es: 'Guardar todos en este dispositivo' },
   toDownload: (count: number, size: string) => ({
     en: `${plural(count, 'document', 'documents')} to download · ${size}`,
@@ -26,8 +37,8 @@ export const KEEPING_TEXTS = {
   }),
   stopAll: { en: 'Stop the downloads', es: 'Detener las descargas' },
   limits: (fileMegabytes: number, envelopeMegabytes: number) => ({
-    en: `Documents of up to ${fileMegabytes} MB are kept for reading offline, up to ${envelopeMegabytes} MB an envelope. The rest download when you open or keep them.`,
-    es: `Los documentos de hasta ${fileMegabytes} MB se guardan para leerlos sin conexión, hasta ${envelopeMegabytes} MB por sobre. Los demás se descargan al abrirlos o guardarlos.`,
+    en: `Documents of up to ${fileMegabytes}\u00a0MB are kept for reading offline, up to ${envelopeMegabytes}\u00a0MB an envelope. The rest download when you open or keep them.`,
+    es: `Los documentos de hasta ${fileMegabytes}\u00a0MB se guardan para leerlos sin conexión, hasta ${envelopeMegabytes}\u00a0MB por sobre. Los demás se descargan al abrirlos o guardarlos.`,
   }),
   untilTabCloses: {
     en: 'They stay until you close or reload this tab.',

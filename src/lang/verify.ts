@@ -30,8 +30,8 @@ export const VERIFY_TEXTS = {
   scan: { en: 'Scan a QR code', es: 'Escanear un QR' },
   sending: (percent: number) => ({ en: `Sending ${percent}%`, es: `Enviando ${percent}%` }),
   tooLarge: (megabytes: number) => ({
-    en: `A file to check can be at most ${megabytes} MB`,
-    es: `El archivo por verificar puede pesar hasta ${megabytes} MB`,
+    en: `A file to check can be at most ${megabytes}\u00a0MB`,
+    es: `El archivo por verificar puede pesar hasta ${megabytes}\u00a0MB`,
   }),
   checking: { en: 'Checking', es: 'Verificando' },
 

@@ -38,7 +38,7 @@ async function openEnvelope(options = {}) {
 test('keeps the small one, a large one on request, and says offline what is missing', async () => {
   const { page, asked } = await openEnvelope();
   await row(page, 'Plans.pdf', 'Not on this device · 6 MB').waitFor();
-  await text(page, /up to 5 MB .* up to 20 MB an envelope.* this tab/).waitFor();
+  await text(page, /up to 5\sMB .* up to 20\sMB an envelope.* this tab/).waitFor();
   await button(page, 'Keep Plans.pdf on this device').dblclick();
   await row(page, 'Plans.pdf', 'On this device').click();
   await drawnPage(page, 1).waitFor();
@@ -61,7 +61,7 @@ test('leaving a large document stops its download, unless it was told to go on',
   const speedUp = await slowNetwork(page, SLOW);
   await row(page, 'Plans.pdf', 'Not on this device').click();
   await page.getByRole('progressbar', { name: 'Downloading' }).waitFor();
-  await text(page, /^\d+ KB of 6 MB$/).waitFor();
+  await text(page, /^\d+\sKB of 6\sMB$/).waitFor();
   await Promise.all([dropped(page, 'Plans.pdf'), button(page, 'Back').click()]);
 
   await row(page, 'Plans.pdf', 'Not on this device').click();
@@ -88,6 +88,49 @@ test('keeps all one at a time, and each can be stopped or tried again', async ()
   await speedUp();
   await button(page, 'Keep Photos.pdf on this device').click();
   await row(page, 'Photos.pdf', 'On this device').waitFor();
+});
+
+async function remove(page, name) {
+  await button(page, `Remove ${name} from this device`).dblclick();
+  await text(page, `${name} stays in the envelope`).waitFor();
+  await button(page, /^Remove$/).dblclick();
+  await row(page, name, 'Not on this device').waitFor();
+}
+
+test('one is removed while another downloads, and can be kept again', async () => {
+  const { page, asked } = await openEnvelope();
+  await button(page, 'Keep Plans.pdf on this device').click();
+  await row(page, 'Plans.pdf', 'On this device').waitFor();
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  await page.route('**/original', route => held.then(() => route.continue()), { times: 1 });
+  await button(page, 'Keep Photos.pdf on this device').click();
+  await row(page, 'Photos.pdf', 'Downloading').waitFor();
+  expect(await button(page, /^Remove/).count()).toBe(1);
+
+  await remove(page, 'Plans.pdf');
+  release();
+  await row(page, 'Photos.pdf', 'On this device').waitFor();
+  expect(asked).toEqual(['Lease.pdf', 'Plans.pdf', 'Photos.pdf']);
+  await button(page, 'Keep Plans.pdf on this device').click();
+  await row(page, 'Plans.pdf', 'On this device').waitFor();
+});
+
+test('one that is removed while on show leaves the pane until it is wanted', async () => {
+  const { page, asked } = await openEnvelope({ viewport: DESKTOP });
+  for (const wanted of [/^Download$/, 'Keep Plans.pdf on this device']) {
+    await remove(page, 'Plans.pdf');
+    await text(page, 'Download it again to read it').waitFor();
+    await page.evaluate(() => {
+      for (const type of ['offline', 'online', 'visibilitychange']) dispatchEvent(new Event(type));
+    });
+    await button(page, wanted).click();
+    await drawnPage(page, 1).waitFor();
+  }
+  await remove(page, 'Plans.pdf');
+  await row(page, 'Plans.pdf', 'Not on this device').click();
+  await text(page, '1 / 6').waitFor();
+  expect(asked.filter(name => name === 'Plans.pdf')).toHaveLength(4);
 });
 
 test('beside the envelope, the document on show comes first and no other large one', async () => {
@@ -134,7 +177,7 @@ test('signing downloads and hashes the large ones too, and shows how far it is',
   await button(page, 'Sign').click();
   await signerOn(page).addCredential(await reader.credential());
   await text(page, 'Downloading the documents: 1 of 3 ready').waitFor();
-  await text(page, /^Downloading · .* of [\d.]+ MB$/).waitFor();
+  await text(page, /^Downloading · .* of [\d.]+\sMB$/).waitFor();
   expect(await button(page, 'Sign 3 documents').isDisabled()).toBe(true);
 
   await speedUp();

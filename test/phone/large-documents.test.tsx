@@ -3,7 +3,7 @@ import path from 'node:path';
 import { waitFor } from '../support/wait-for';
 import { backend, launchApp } from './launch';
 
-it('keeps a large PDF only on request, and knows which it has after a restart offline', async () => {
+it('keeps a large PDF only on request, removes it singly, and knows which it has after a restart offline', async () => {
   const { sandbox, signIn, sendEnvelope, signatory, scannedPdf } = await backend();
   const reader = await signIn(sandbox);
   const large = ['Plans.pdf', 'Photos.pdf'].map(name => ({ name, bytes: scannedPdf(6) }));
@@ -30,8 +30,15 @@ it('keeps a large PDF only on request, and knows which it has after a restart of
   const again = app.restart(`/envelope/${id}`);
   await again.see(/6 pages\s+On this device/);
   await again.see(/Not on this device · Connect to read it/);
-  await again.press(/^Photos\.pdf/);
-  await again.see(/Connect to the internet and it will download/);
+  await again.press('Remove Plans.pdf from this device');
+  await again.press('Remove');
+  await waitFor('the file to go', () => onDisk().length === 1);
+  expect(onDisk()).toEqual(['Contrato.pdf']);
+
+  const third = app.restart(`/envelope/${id}`);
+  await third.see(/2 pages\s+On this device/);
+  await third.press(/^Plans\.pdf/);
+  await third.see(/Connect to the internet and it will download/);
 });
 
 it('leaves no half of a file after a failure, nor one from before the app was killed', async () => {

@@ -10,6 +10,7 @@ import { useTexts } from '@/contexts/language';
 import { keptUnasked } from '@/features/envelope/kept-unasked';
 import { copyToRead, openDocument } from '@/features/envelope/open-document';
 import { KEEPING_TEXTS } from '@/lang/keeping';
+import { RemoveFromDevice } from './RemoveFromDevice';
 import { useKeepingWords } from './use-keeping-words';
 
 interface Props extends Pick<ComponentProps<typeof Row>, 'icon' | 'title'> {
@@ -18,7 +19,7 @@ interface Props extends Pick<ComponentProps<typeof Row>, 'icon' | 'title'> {
   subtitle: string;
 }
 
-/** Opens a document of an open envelope, says whether it is on this device, and offers to keep it. */
+/** Opens a document of an open envelope, says whether it is on this device, and offers to change that. */
 export function DocumentRow({ envelope, document, subtitle, ...row }: Props): ReactNode {
   const t = useTexts(KEEPING_TEXTS);
   const { whereabouts } = useKeepingWords();
@@ -26,11 +27,13 @@ export function DocumentRow({ envelope, document, subtitle, ...row }: Props): Re
   const { id, fileName } = document;
   const copy = copyToRead(document);
   const state = useFileState(id, copy);
-  const isOnItsWay =
-    state.status === 'absent' && keptUnasked(envelope.documents).includes(document);
-  const status = isOnItsWay ? 'waiting' : state.status;
+  const isKeptUnasked = keptUnasked(envelope.documents).includes(document);
+  const status = isKeptUnasked && state.status === 'absent' ? 'waiting' : state.status;
 
   function control(): ReactNode {
+    // One that is kept unasked would only come back.
+    if (status === 'kept' && !isKeptUnasked)
+      return <RemoveFromDevice envelopeId={envelope.id} document={document} />;
     if (status === 'kept' || !reachable) return null;
     if (state.isAsked) {
       return (

@@ -6,7 +6,7 @@ import type { EnvelopeDocument } from '@core/schemas/document';
 import type { Envelope } from '@core/schemas/envelope';
 import { loadDocumentFile, rejectOriginal, statusOf } from '@/api/document-files';
 import { queryClient } from '@/api/query-client';
-import { shownFileKey, useFilesWhere } from '@/api/use-document-files';
+import { documentHashesKey, shownFileKey, useFilesWhere } from '@/api/use-document-files';
 import { sha256 } from '@/device/crypto';
 import { readBytes } from '@/device/files';
 import type { LocalFile } from '@/device/files-shared';
@@ -46,7 +46,7 @@ async function hashDocument(
 /** The hashes of the very files that this device shows, never the server's word for them. */
 export function documentHashesQuery({ id, documents }: Envelope): UseQueryOptions<DocumentHashes> {
   return {
-    queryKey: ['document-hashes', id],
+    queryKey: documentHashesKey(id),
     staleTime: Infinity,
     async queryFn({ signal }) {
       // Once one has failed, or the screen is left, the rest would download for nobody.

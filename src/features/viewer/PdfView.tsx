@@ -52,6 +52,7 @@ export function PdfView(props: PdfViewProps): ReactNode {
     switch (event.type) {
       case 'ready':
         setLoss(null);
+        setPosition(null);
         send({ type: 'appearance', appearance });
         return send({ type: 'open', size: file.size, page });
       case 'position':

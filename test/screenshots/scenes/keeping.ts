@@ -33,6 +33,11 @@ const scenes: Scenes = async ({ people: { xochilt, fernando }, say, open, shoot 
 
   await text(page, say(KEEPING_TEXTS.stopAll)).click();
   await speedUp();
+  await press(KEEPING_TEXTS.keep(large[0]));
+  await press(KEEPING_TEXTS.remove(large[0]));
+  await shoot(page, 'keeping-remove');
+  await press(COMMON_TEXTS.cancel);
+  await shoot(page, 'keeping-kept');
   await page.context().setOffline(true);
   await text(page, say(KEEPING_TEXTS.connectToRead)).waitFor();
   await shoot(page, 'keeping-offline');

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import type { EnvelopeDocument } from '@core/schemas/document';
+import { discardDocumentFiles } from '@/api/document-files';
+import { queryClient } from '@/api/query-client';
+import { documentHashesKey, shownFileKey } from '@/api/use-document-files';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { RoundButton } from '@/components/RoundButton';
+import { useSheets } from '@/components/use-sheets';
+import { useTexts } from '@/contexts/language';
+import { COMMON_TEXTS } from '@/lang/common';
+import { KEEPING_TEXTS } from '@/lang/keeping';
+
+interface Props {
+  envelopeId: string;
+  document: EnvelopeDocument;
+}
+
+function remove({ envelopeId, document: { id } }: Props): void {
+  // A viewer reads its file piece by piece, so it must let go of it.
+  for (const copy of ['original', 'signed'] as const)
+    queryClient.setQueryData(shownFileKey(id, copy), (shown: unknown) => shown && null);
+  // What is signed must be the copy that is shown, and the next download is another.
+  queryClient.removeQueries({ queryKey: documentHashesKey(envelopeId) });
+  discardDocumentFiles(id);
+}
+
+/** It asks first, since without a connection there is no getting the file back. */
+export function RemoveFromDevice(props: Props): ReactNode {
+  const t = useTexts(KEEPING_TEXTS);
+  const common = useTexts(COMMON_TEXTS);
+  const sheet = useSheets<'question'>();
+  const { fileName } = props.document;
+  return (
+    <>
+      <RoundButton
+        icon="trash-outline"
+        label={t.remove(fileName)}
+        onPress={() => sheet.open('question')}
+      />
+      <ConfirmSheet
+        {...sheet.props}
+        title={t.removeQuestion}
+        message={t.removeWarning(fileName)}
+        confirmLabel={common.remove}
+        destructive
+        onConfirm={() => sheet.close(() => remove(props))}
+      />
+    </>
+  );
+}

@@ -87,6 +87,7 @@ describe.runIf(process.platform === 'linux')('a font that the document leaves ou
     ['a Hebrew letter in Helvetica', named('Helvetica', 'afii57664')],
     ['a Russian letter in Times', named('Times-Roman', 'afii10024')],
     ['a glyph of Arial’s that we do not have', numbered('ArialMT', '002402a0')],
+    ['Times by glyph numbers', numbered('TimesNewRomanPSMT', '001400130013')],
   ])('is warned of for %s', async (_, pdf) => {
     expect(await warns(latin, pdf)).toBe(true);
   });

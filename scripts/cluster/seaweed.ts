@@ -12,6 +12,8 @@ const PORT_FLAGS = ['master', 'volume', 'filer', 's3'].flatMap(part => [
   `-${part}.port`,
 ]);
 
+const PROBES_AT_ONCE = 16;
+
 export interface Bucket {
   url: string;
   accessKeyId: string;
@@ -53,8 +55,14 @@ export async function startSeaweed(
       killSignal: 'SIGKILL',
       async probe() {
         await client.fetch(url, { method: 'PUT' });
-        const { ok, status } = await client.fetch(`${url}/ready`, { method: 'PUT', body: 'ready' });
-        if (!ok) throw new Error(`The store answered ${status}`);
+        // It fails some of the first writes that come at once, even after it has taken one alone.
+        const answers = await Promise.all(
+          Array.from({ length: PROBES_AT_ONCE }, (_, index) =>
+            client.fetch(`${url}/ready-${index}`, { method: 'PUT', body: 'ready' }),
+          ),
+        );
+        const refused = answers.find(({ ok }) => !ok);
+        if (refused) throw new Error(`The store answered ${refused.status}`);
       },
     },
   );

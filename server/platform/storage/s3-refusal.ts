@@ -8,6 +8,11 @@ const S3Error = v.object({
   Error: v.object({ Code: v.string(), Message: v.optional(v.string(), '') }),
 });
 
+/** S3 answers InternalError and SlowDown in normal service, and asks its clients to try again. */
+const PASSING_STATUSES = [500, 503];
+
+export class PassingRefusal extends Error {}
+
 /** Only these two fields: the others can repeat the request, with its access key. */
 async function readCodeAndMessage(response: IncomingMessage): Promise<string> {
   let body = '';
@@ -23,5 +28,7 @@ async function readCodeAndMessage(response: IncomingMessage): Promise<string> {
 /** Throws for an answer that is no success, in the store's own words where it gives any. */
 export async function throwRefusal(method: string, response: IncomingMessage): Promise<never> {
   const words = await readCodeAndMessage(response).catch(() => 'no S3 error in the answer');
-  throw new Error(`The store did not accept ${method} (status ${response.statusCode}): ${words}`);
+  const { statusCode = 0 } = response;
+  const message = `The store did not accept ${method} (status ${statusCode}): ${words}`;
+  throw PASSING_STATUSES.includes(statusCode) ? new PassingRefusal(message) : new Error(message);
 }

@@ -3,21 +3,27 @@ import { createReadStream } from 'node:fs';
 import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
 import { pipeline } from 'node:stream/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { S3Settings } from '../settings/settings';
 import { CHUNK_BYTES, type FileStore } from './file-store';
 import { digestOf } from './digest-of';
-import { throwRefusal } from './s3-refusal';
+import { PassingRefusal, throwRefusal } from './s3-refusal';
 import type { ScratchFile } from './storage';
 
 /** A download also stands still while its own reader does, so it is given longer. */
 const BODY_PATIENCE = 6;
+const PAUSES_BEFORE_REPEAT_MS = [100, 400, 1000];
 
 export function createS3Store({ url, timeoutMs, ...account }: S3Settings): FileStore {
   const transport = url.startsWith('https:') ? https : http;
   const cache = new Map<string, ArrayBuffer>();
 
   // Not fetch, whose only time limit is on the whole transfer.
-  async function send(method: string, key: string, file?: ScratchFile): Promise<IncomingMessage> {
+  async function sendOnce(
+    method: string,
+    key: string,
+    file?: ScratchFile,
+  ): Promise<IncomingMessage> {
     const signed = await new AwsV4Signer({
       ...account,
       service: 's3',
@@ -49,6 +55,18 @@ export function createS3Store({ url, timeoutMs, ...account }: S3Settings): FileS
       if (!file) return void request.end();
       pipeline(createReadStream(file.path, { highWaterMark: CHUNK_BYTES }), request).catch(reject);
     });
+  }
+
+  async function send(method: string, key: string, file?: ScratchFile): Promise<IncomingMessage> {
+    for (const pause of PAUSES_BEFORE_REPEAT_MS) {
+      try {
+        return await sendOnce(method, key, file);
+      } catch (error) {
+        if (!(error instanceof PassingRefusal)) throw error;
+        await sleep(pause);
+      }
+    }
+    return sendOnce(method, key, file);
   }
 
   const lengthOf = ({ headers }: IncomingMessage): number => Number(headers['content-length']);

@@ -16,6 +16,7 @@ const NO_CHECKSUM =
 export async function startFaultyBucket() {
   const objects = new Map<string, Buffer>();
   let fault: Fault = {};
+  const refusals: number[] = [];
   const server = createServer(async (request, response) => {
     const { down, delayMs, nonsense } = fault;
     const body = await buffer(request).catch(() => null);
@@ -28,6 +29,7 @@ export async function startFaultyBucket() {
       response
         .writeHead(status, { 'content-type': 'application/xml' })
         .end(`<Error><Code>${code}</Code><Message>${message}</Message><Key>${key}</Key></Error>`);
+    if (refusals.length > 0) return refuse(refusals.shift()!, 'Refused', 'On demand.');
     if (request.method === 'PUT') {
       const checksum = request.headers['content-md5'];
       if (!checksum) return refuse(400, 'InvalidRequest', NO_CHECKSUM);
@@ -51,6 +53,8 @@ export async function startFaultyBucket() {
       LACRE_STORAGE_ACCESS_KEY: 'lacre',
       LACRE_STORAGE_SECRET_KEY: 'secret',
     },
+    /** The statuses of its next answers. */
+    refusals,
     setFault: (next: Fault) => void (fault = next),
     close: () => server.close().closeAllConnections(),
   };

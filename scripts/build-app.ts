@@ -23,7 +23,8 @@ const APP_SOURCES = [
 const VIEWER_SOURCES = [
   'viewer',
   'scripts/build-viewer.ts',
-  'scripts/unhint-font.ts',
+  'scripts/light-sans.ts',
+  'scripts/sans-letters.ts',
   'scripts/standard-encoding.ts',
 ];
 const ICON_SOURCES = ['src', 'scripts/build-icons.ts', 'scripts/spelled-names.ts'];

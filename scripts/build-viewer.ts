@@ -4,8 +4,8 @@ import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { PACK_END, PACKS, type Pack, type PackIndex } from '../viewer/packs';
+import { lightSans } from './light-sans';
 import { ROOT } from './run';
-import { lightSans } from './unhint-font';
 
 function folderOf(name: string): string {
   return path.dirname(createRequire(import.meta.url).resolve(`${name}/package.json`));

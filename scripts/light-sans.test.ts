@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { brotliCompressSync, constants } from 'node:zlib';
 import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { describe, expect, test } from 'vitest';
-import { lightSans } from './unhint-font';
+import { lightSans } from './light-sans';
 
 const codes = (count: number, digits: number) =>
   Array.from({ length: count }, (_, code) => code.toString(16).padStart(digits, '0')).join('');

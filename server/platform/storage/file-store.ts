@@ -2,7 +2,7 @@ import type { OpenedFile, ScratchFile } from './storage';
 
 /** Where the bytes lie: a folder or a bucket. */
 export interface FileStore {
-  /** Fails if the key is taken, and resolves only once the bytes are durable. */
+  /** Fails if another file has the key, and resolves only once the bytes are durable. */
   put(key: string, file: ScratchFile): Promise<void>;
   open(key: string): Promise<OpenedFile>;
   lend(key: string, spare?: Buffer): AsyncIterable<Uint8Array>;

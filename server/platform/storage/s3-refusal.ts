@@ -11,7 +11,27 @@ const S3Error = v.object({
 /** S3 answers InternalError and SlowDown in normal service, and asks its clients to try again. */
 const PASSING_STATUSES = [500, 503];
 
-export class PassingRefusal extends Error {}
+/** A store that refuses a file early hangs up, and the failed write can hide its answer. */
+const HANG_UPS = ['EPIPE', 'ECONNRESET'];
+const PRECONDITION_FAILED = 412;
+
+class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export function isPassing(error: unknown): boolean {
+  if (error instanceof Refusal) return PASSING_STATUSES.includes(error.status);
+  return HANG_UPS.includes((error as NodeJS.ErrnoException).code ?? '');
+}
+
+export function isKeyTaken(error: unknown): boolean {
+  return error instanceof Refusal && error.status === PRECONDITION_FAILED;
+}
 
 /** Only these two fields: the others can repeat the request, with its access key. */
 async function readCodeAndMessage(response: IncomingMessage): Promise<string> {
@@ -30,5 +50,5 @@ export async function throwRefusal(method: string, response: IncomingMessage): P
   const words = await readCodeAndMessage(response).catch(() => 'no S3 error in the answer');
   const { statusCode = 0 } = response;
   const message = `The store did not accept ${method} (status ${statusCode}): ${words}`;
-  throw PASSING_STATUSES.includes(statusCode) ? new PassingRefusal(message) : new Error(message);
+  throw new Refusal(statusCode, message);
 }

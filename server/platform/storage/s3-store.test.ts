@@ -1,15 +1,21 @@
 import { startFaultyBucket } from '@test/operations/support/faulty-bucket';
 import { folderForTest } from '@test/support/platform';
+import { Readable } from 'node:stream';
 import { expect, it, onTestFinished } from 'vitest';
 import { describeError } from '../describe-error';
 import { readDataSettings } from '../settings/read-settings';
 import { openStorage } from './open-storage';
+import { createS3Store } from './s3-store';
 
 async function storageInBucket() {
   const bucket = await startFaultyBucket();
   onTestFinished(bucket.close);
   const settings = readDataSettings({ ...bucket.env, LACRE_DATA_DIR: folderForTest() });
-  return { storage: await openStorage(settings), refusals: bucket.refusals };
+  return {
+    ...bucket,
+    storage: await openStorage(settings),
+    store: createS3Store(settings.storage),
+  };
 }
 
 it('stores a file in a bucket with Object Lock', async () => {
@@ -32,6 +38,30 @@ it('asks again when the store has a passing fault', async () => {
   refusals.push(503);
   expect(String(await storage.read(key))).toBe('contract');
   expect(refusals).toEqual([]);
+});
+
+it('asks again when the store hangs up', async () => {
+  const { storage, setFault } = await storageInBucket();
+  const hangUps = [true];
+  setFault({
+    get down() {
+      return hangUps.pop();
+    },
+  });
+  const { key } = await storage.keep(Buffer.from('contract'));
+  expect(String(await storage.read(key))).toBe('contract');
+  expect(hangUps).toEqual([]);
+});
+
+it('takes a file that was kept despite a 500 for stored, but no other under its key', async () => {
+  const { storage, store, refusals } = await storageInBucket();
+  const { key } = await storage.keep(Buffer.from('contract'));
+  function putAfterFault(text) {
+    refusals.push(500, 412);
+    return storage.receive(Readable.from([text]), file => store.put(key, file));
+  }
+  await expect(putAfterFault('contract')).resolves.toBeUndefined();
+  await expect(putAfterFault('contrast')).rejects.toThrow('PUT (status 412)');
 });
 
 it.each([

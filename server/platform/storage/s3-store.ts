@@ -7,7 +7,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { S3Settings } from '../settings/settings';
 import { CHUNK_BYTES, type FileStore } from './file-store';
 import { digestOf } from './digest-of';
-import { PassingRefusal, throwRefusal } from './s3-refusal';
+import { isKeyTaken, isPassing, throwRefusal } from './s3-refusal';
 import type { ScratchFile } from './storage';
 
 /** A download also stands still while its own reader does, so it is given longer. */
@@ -62,7 +62,7 @@ export function createS3Store({ url, timeoutMs, ...account }: S3Settings): FileS
       try {
         return await sendOnce(method, key, file);
       } catch (error) {
-        if (!(error instanceof PassingRefusal)) throw error;
+        if (!isPassing(error)) throw error;
         await sleep(pause);
       }
     }
@@ -73,9 +73,18 @@ export function createS3Store({ url, timeoutMs, ...account }: S3Settings): FileS
   const sizeOf = async (key: string): Promise<number> =>
     lengthOf((await send('HEAD', key)).resume());
 
+  async function holds(key: string, { sha256 }: ScratchFile): Promise<boolean> {
+    return (await digestOf('sha256', await send('GET', key))).toString('hex') === sha256;
+  }
+
   return {
     async put(key, file) {
-      (await send('PUT', key, file)).resume();
+      try {
+        (await send('PUT', key, file)).resume();
+      } catch (error) {
+        // A try that seemed to fail may have stored the file.
+        if (!(isKeyTaken(error) && (await holds(key, file)))) throw error;
+      }
       if ((await sizeOf(key)) !== file.sizeBytes)
         throw new Error('The store did not keep the file');
     },

@@ -141,7 +141,9 @@ it('finds text, and ends the search when it is closed', async () => {
   await app.press('Next match');
   await app.press('Close the search');
   await app.see('2 / 2');
-  expect(webViewIn(app).instance.heard.slice(-2)).toEqual([
+  // The envelope may arrive at any point, and its marks are then sent to the viewer.
+  const searching = webViewIn(app).instance.heard.filter(({ type }) => type !== 'boxes');
+  expect(searching.slice(-2)).toEqual([
     { type: 'step-match', by: 1 },
     { type: 'find', query: '' },
   ]);

@@ -12,6 +12,9 @@ export function acceptanceChecks({ it, expect, backend, open }: Runner) {
   const openEnvelope = (as: Person, { id }: { id: string }) =>
     open({ as, path: `/envelope/${id}` });
 
+  /** Until the envelope has come, its screen shows the Inbox's summary and no actions. */
+  const seeWhole = (app: Driver) => app.see(/^Progress$/);
+
   function check(
     name: string,
     steps: (given: Backend & { a: Person; b: Person }) => Promise<void>,
@@ -75,6 +78,7 @@ export function acceptanceChecks({ it, expect, backend, open }: Runner) {
       ] as const) {
         const app = await openEnvelope(person, draft);
         await app.see('0 of 2 signed');
+        await seeWhole(app);
         expect(await app.button('Sign')).toBe(sign);
       }
     },
@@ -201,6 +205,7 @@ export function acceptanceChecks({ it, expect, backend, open }: Runner) {
     const { id } = await given.sign(a, envelope);
     const app = await openEnvelope(a, envelope);
     await app.see('Completed · 1 of 1 signed');
+    await seeWhole(app);
     expect(await app.button(/delete|remove|void/i)).toBe('absent');
     await app.press('Envelope options');
     await app.see('Use again');

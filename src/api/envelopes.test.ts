@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { afterEach, expect, it, vi } from 'vitest';
-import { forgetEnvelope, heldEnvelope, readEnvelope, storeEnvelope } from './envelopes';
+import {
+  forgetEnvelope,
+  heldEnvelope,
+  readEnvelope,
+  storeAcceptedChange,
+  storeEnvelope,
+} from './envelopes';
 import { queryClient } from './query-client';
 
 vi.mock('./document-files', () => ({ discardDocumentFiles: vi.fn() }));
@@ -33,6 +39,16 @@ it('holds the latest revision, in whatever order reads and writes are answered',
       expect(heldEnvelope('a').revision).toBe(Math.max(...all.map(({ revision }) => revision)));
     }),
   );
+});
+
+it('keeps an accepted change over a read that began before it, until one that began after', async () => {
+  storeEnvelope({ id: 'a', revision: 2 });
+  const answerLate = beginRead();
+  const changed = { id: 'a', revision: 2, participants: ['Luis'] };
+  storeAcceptedChange(changed);
+  const answerNext = beginRead();
+  expect(await answerLate(3)).toEqual(changed);
+  expect(await answerNext(4)).toEqual({ id: 'a', revision: 4 });
 });
 
 it('believes a later read with a lower revision, as after a restore from backup', async () => {

@@ -51,6 +51,17 @@ export function refreshEnvelope(id: string): Promise<void> {
   return readAgain(queryKeys.envelope(id));
 }
 
+/** How many changes each has been shown with ahead of the server's own copy. */
+const acceptedChanges = new Map<string, number>();
+
+/** Shows a change that the server has accepted without returning the envelope, then reads it. */
+export function storeAcceptedChange(envelope: Envelope): void {
+  const { id } = envelope;
+  acceptedChanges.set(id, (acceptedChanges.get(id) ?? 0) + 1);
+  storeEnvelope(envelope);
+  void refreshEnvelope(id);
+}
+
 /** For one that was deleted, or that this account can no longer open. */
 export function forgetEnvelope(id: string): void {
   dropSummaries([id]);
@@ -71,8 +82,11 @@ export function forgetEnvelope(id: string): void {
 /** Asks the server, and returns the copy that is held once it has answered. */
 export async function readEnvelope(id: string): Promise<Envelope> {
   const askedAt = Date.now();
+  const acceptedBefore = acceptedChanges.get(id);
   try {
-    storeReadEnvelope(await api('getEnvelope', { id }), askedAt);
+    const envelope = await api('getEnvelope', { id });
+    // It may lack a change that was accepted meanwhile, and no revision says whether it does.
+    if (acceptedChanges.get(id) === acceptedBefore) storeReadEnvelope(envelope, askedAt);
   } catch (error) {
     if (!hasCode(error, 'not_found')) throw error;
     forgetEnvelope(id);

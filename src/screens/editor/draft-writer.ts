@@ -1,6 +1,6 @@
 import type { ApiClient } from '@core/api/client';
 import type { Envelope, EnvelopeChanges } from '@core/schemas/envelope';
-import { heldEnvelope, readEnvelope, refreshEnvelope, storeEnvelope } from '@/api/envelopes';
+import { heldEnvelope, readEnvelope, storeAcceptedChange } from '@/api/envelopes';
 import { createWriter } from '@/api/writes';
 import { NEW_DRAFT_ID } from '@/routes';
 
@@ -54,9 +54,7 @@ export function createDraftWriter({ id, untitled, onCreated }: Options): DraftWr
     },
     showAccepted(change) {
       const draft = id && heldEnvelope(id);
-      if (!draft) return;
-      storeEnvelope({ ...draft, ...change(draft) });
-      void refreshEnvelope(draft.id);
+      if (draft) storeAcceptedChange({ ...draft, ...change(draft) });
     },
     settled: () => last.then(() => (id ? readEnvelope(id) : undefined)).catch(() => undefined),
   };

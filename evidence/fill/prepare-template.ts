@@ -98,7 +98,7 @@ function textsOf(areas: readonly FieldArea[], values: FieldValues): Map<Area, Ca
 }
 
 async function inspected(bytes: Uint8Array): Promise<FilledPdf> {
-  return { ...(await inspectPdf(bytes)), bytes, sha256: sha256Hex(bytes) };
+  return { ...(await inspectPdf(bytes, { isStored: true })), bytes, sha256: sha256Hex(bytes) };
 }
 
 /** Does once what all the rows share. A document with no field stays exactly as it is. */

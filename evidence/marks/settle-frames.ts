@@ -1,4 +1,5 @@
 import type { OpenBase } from '../pdf/append-evidence';
+import { isFrameKnown } from '../pdf/frame-entries';
 import { Dict, Token } from '../pdf/objects';
 import { readPageTree } from '../pdf/page-tree';
 import { frameOf, mediaBoxOf, type Rectangle } from './placement';
@@ -15,7 +16,8 @@ export function settleFrames({ pdf, oddlyFramed }: OpenBase): void {
   if (oddlyFramed.size === 0) return;
   const { base } = pdf;
   for (const page of readPageTree(base).pages) {
-    if (!oddlyFramed.has(page.number)) continue;
+    // An earlier release let in frames that cannot be told. Those stay as they are.
+    if (!oddlyFramed.has(page.number) || !isFrameKnown(base, page)) continue;
     const { view, quarterTurns } = frameOf(base, page);
     const settled = new Dict(base.dictAt(page))
       .set('MediaBox', boxOf(mediaBoxOf(base, page)))

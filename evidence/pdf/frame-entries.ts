@@ -2,7 +2,6 @@ import { inherited } from './fields';
 import { Token, type Ref, type Value } from './objects';
 import type { PageTree } from './page-tree';
 import type { PdfFile } from './pdf-file';
-import { ambiguous } from './refusals';
 
 const NUMBER = /^[-+]?(?:\d+\.?\d*|\.\d+)(?:e[-+]?\d+)?$/i;
 /** Only pdf.js reads an exponent. */
@@ -11,7 +10,8 @@ const PLAIN_NUMBER = /^-?(?:\d+\.?\d*|\.\d+)$/;
 const LIKE_A_NUMBER = /^[-+.\de]+$/i;
 
 /** Poppler passes over `90.0`, which pdf.js takes for a quarter turn. */
-const PLAIN_ROTATIONS: Value[] = [0, 90, 180, 270];
+const PLAIN_INTEGER = /^-?\d+$/;
+const MAX_INTEGER = 2 ** 31 - 1;
 
 /** NaN for any other value, and for a number that is not written in this `form`. */
 export function numberOf(file: PdfFile, value: Value | undefined, form = NUMBER): number {
@@ -20,10 +20,30 @@ export function numberOf(file: PdfFile, value: Value | undefined, form = NUMBER)
   return resolved instanceof Token && form.test(resolved.text) ? Number(resolved.text) : NaN;
 }
 
-function plainBox(file: PdfFile, box: Value | undefined): number[] | undefined {
+type Span = [low: number, high: number];
+
+/** How far a box reaches across, and up. Its corners may come in any order. */
+function plainSpans(file: PdfFile, box: Value | undefined): Span[] | undefined {
   const edges = file.itemsAt(box).map(edge => numberOf(file, edge, PLAIN_NUMBER));
-  const [left = NaN, bottom = NaN, right = NaN, top = NaN] = edges;
-  return edges.length === 4 && left < right && bottom < top ? edges : undefined;
+  const [x1 = NaN, y1 = NaN, x2 = NaN, y2 = NaN] = edges;
+  const spans = [spanOf(x1, x2), spanOf(y1, y2)];
+  const isSound = ([low, high]: Span): boolean =>
+    -MAX_INTEGER <= low && low < high && high <= MAX_INTEGER;
+  return edges.length === 4 && spans.every(isSound) ? spans : undefined;
+}
+
+function spanOf(a: number, b: number): Span {
+  return [Math.min(a, b), Math.max(a, b)];
+}
+
+/** Where a crop box overhangs on one side alone, poppler may drop its other side too. */
+function areNested([low, high]: Span, [otherLow, otherHigh]: Span = [NaN, NaN]): boolean {
+  return (low >= otherLow && high <= otherHigh) || (low <= otherLow && high >= otherHigh);
+}
+
+function isPlainRotation(file: PdfFile, rotation: Value): boolean {
+  const degrees = numberOf(file, rotation, PLAIN_INTEGER);
+  return degrees % 90 === 0 && Math.abs(degrees) <= MAX_INTEGER;
 }
 
 /** For a page whose parents end at the root. It runs for every page, so it climbs only once. */
@@ -34,32 +54,31 @@ function isPlain(file: PdfFile, page: Ref): boolean {
     if (crop === undefined) crop = node.get('CropBox');
     if (rotation === undefined) rotation = node.get('Rotate');
   }
-  const outer = plainBox(file, media);
-  if (!outer || (rotation !== undefined && !PLAIN_ROTATIONS.includes(file.resolve(rotation))))
-    return false;
-  const isInside = (edge: number, at: number): boolean =>
-    at < 2 ? edge >= Number(outer[at]) : edge <= Number(outer[at]);
-  return crop === undefined || plainBox(file, crop)?.every(isInside) === true;
+  const outer = plainSpans(file, media);
+  if (!outer || (rotation !== undefined && !isPlainRotation(file, rotation))) return false;
+  if (crop === undefined) return true;
+  return plainSpans(file, crop)?.every((span, axis) => areNested(span, outer[axis])) === true;
 }
 
-/** Requires that it can be told how pdf.js reads these entries, and that no page draws with them. */
-function checkEntries(file: PdfFile, page: Ref): void {
-  const isNumberOrNull = (value: Value): boolean =>
-    value === null || Math.abs(numberOf(file, value)) < Number.MAX_SAFE_INTEGER;
+/** Whether it can be told how pdf.js reads these entries, and no page can draw with them. */
+export function isFrameKnown(file: PdfFile, page: Ref): boolean {
+  const isNumberOrNull = (value: Value, limit = Number.MAX_SAFE_INTEGER): boolean =>
+    value === null || Math.abs(numberOf(file, value)) < limit;
   const isWord = (value: Value): boolean =>
     value instanceof Token && !LIKE_A_NUMBER.test(value.text);
+  const isBoxKnown = (key: string, limit?: number): boolean =>
+    [inherited(file, page, key)]
+      .flat()
+      .map(edge => file.resolve(edge))
+      .every(edge => isNumberOrNull(edge, limit) || isWord(edge));
 
-  const areBoxesKnown = ['MediaBox', 'CropBox']
-    .flatMap(key => inherited(file, page, key))
-    .map(edge => file.resolve(edge))
-    .every(edge => isNumberOrNull(edge) || isWord(edge));
-  if (!areBoxesKnown || !isNumberOrNull(inherited(file, page, 'Rotate')))
-    throw ambiguous('A page’s boxes or rotation are malformed');
+  // A crop box of any size ends at the media box.
+  const areBoxesKnown = isBoxKnown('MediaBox') && isBoxKnown('CropBox', Infinity);
+  return areBoxesKnown && isNumberOrNull(inherited(file, page, 'Rotate'));
 }
 
 /** The object numbers of the pages that viewers could each crop or turn in their own way. */
 export function oddlyFramedPages(file: PdfFile, { pages, strays }: PageTree): Set<number> {
   const odd = pages.filter(page => strays.has(page) || !isPlain(file, page));
-  for (const page of odd) checkEntries(file, page);
   return new Set(odd.map(page => page.number));
 }

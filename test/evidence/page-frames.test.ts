@@ -1,5 +1,7 @@
+import { prepareTemplate } from '@evidence/fill/prepare-template';
 import { sealPdf } from '@evidence/package/seal-pdf';
 import { inspectPdf } from '@evidence/pdf/inspect-pdf';
+import { viewersThatDiffer } from '@test/support/page-pictures';
 import { PAINTERS } from '@test/support/page-pixels';
 import { rawPdf, rawStream } from '@test/support/pdfs';
 import { PARTY, startSealing } from '@test/support/sealed-package';
@@ -21,9 +23,9 @@ const framedPdf = (page: string, root = '') =>
     '<</Type/Pages/MediaBox[0 0 60 90]/Rotate 90>>',
   ]);
 
-async function seal(original: Buffer, marks = []) {
+async function seal(original: Buffer, marks = [], facts = undefined) {
   const marked = { ...input, envelope: { ...input.envelope, marks } };
-  const prepared = withOriginal(marked, original, await inspectPdf(original));
+  const prepared = withOriginal(marked, original, facts ?? (await inspectPdf(original)));
   return Buffer.concat((await sealPdf(prepared, sealing.tools)).parts);
 }
 
@@ -50,6 +52,11 @@ it.each([
   ['decimal commas in a box', framedPdf('/MediaBox[0 0 99,5 80,5]'), ON_LETTER],
   ['an empty media box', framedPdf('/MediaBox[0 0 0 0]'), ON_LETTER],
   ['a crop box wider than the page', framedPdf('/CropBox[20 0 200 80]'), [100, 80, 10, 50]],
+  [
+    'a crop box as wide as a float',
+    framedPdf('/CropBox[20 -3.4e38 3.4e38 3.4e38]'),
+    [100, 80, 10, 50],
+  ],
   ['a crop box off the page', framedPdf('/CropBox[200 200 250 250]'), UPRIGHT],
   ['a short crop box that hides another', framedPdf('/CropBox[0]', '/CropBox[0 0 50 50]'), UPRIGHT],
   ['a parent from outside the tree', framedPdf('/Parent 6 0 R'), [90, 60, 20, 30]],
@@ -68,16 +75,23 @@ it('a mark leaves its page turned so', async () => {
   const mark = { participantId, documentId: input.document.id, ...place };
   const signed = await seal(framedPdf('/Rotate 90.0'), [mark]);
   expect(signed.includes('/Stamp')).toBe(true);
+  expect(
+    signed.toString('latin1', framedPdf('/Rotate 90.0').length).match(/\n3 0 obj/g),
+  ).toHaveLength(1);
   expect(viewOf(await PAINTERS.poppler(signed, 1))).toEqual(TURNED);
 });
 
-it('a page whose frame is plain is not written again', async () => {
-  const rewrites = async (page: string) => {
-    const original = framedPdf(page, '/Rotate 90');
-    return (await seal(original)).includes('\n3 0 obj', original.length);
-  };
-  expect(await rewrites('/CropBox[.5 0 119.5 79.5]/UserUnit 2')).toBe(false);
-  expect(await rewrites('/Rotate 0.0')).toBe(true);
+it.each([
+  '/CropBox[.5 0 119.5 79.5]/UserUnit 2',
+  '/Rotate -90',
+  '/Rotate 360',
+  '/MediaBox[120 80 0 0]/CropBox[0 70 100 0]',
+  '/CropBox[10 -0.001 110 80.001]',
+])('a page with %s is not written again, since viewers agree on it', async page => {
+  const original = framedPdf(page, '/Rotate 90');
+  const signed = await seal(original);
+  expect(signed.includes('\n3 0 obj', original.length)).toBe(false);
+  expect(await viewersThatDiffer(original, signed, 1)).toEqual([]);
 });
 
 it.each([
@@ -87,6 +101,16 @@ it.each([
   '/Rotate 4 0 R',
   '/MediaBox[0 0 60.0.50]',
   '/CropBox[/Indexed/DeviceRGB 0<ff0000>]',
-])('a page with %s is refused', async page => {
-  await expect(inspectPdf(framedPdf(page))).rejects.toMatchObject({ problem: 'pdf_would_change' });
+])('a page with %s is refused, but is sealed as it is if already stored', async page => {
+  const original = framedPdf(page);
+  await expect(inspectPdf(original)).rejects.toMatchObject({ problem: 'pdf_would_change' });
+  const signed = await seal(original, [], { pageCount: 1, base: 'original' });
+  expect(original.equals(signed.subarray(0, original.length))).toBe(true);
+  expect(signed.includes('\n3 0 obj', original.length)).toBe(false);
+});
+
+it('a stored template with such a page is still filled', async () => {
+  const box = { name: 'rent', page: 1, x: 0, y: 0, width: 9000, height: 5000 };
+  const template = await prepareTemplate(framedPdf('/Rotate(0)'), [box]);
+  expect(await template.fill({ rent: '100' })).toMatchObject({ pageCount: 1 });
 });

@@ -2,11 +2,21 @@ import { tellApp } from './bridge';
 import type { Pack } from './packs';
 
 let lacks: Pack | undefined;
+let isAnyFontNumbered = false;
 let told: { lacks: Pack | undefined } | undefined;
 
 /** From here on a loss may be for want of this pack. */
 export function noteLack(pack: Pack): void {
   lacks ??= pack;
+}
+
+/** From here on a page may draw wrong letters. */
+export function noteNumberedFont(): void {
+  isAnyFontNumbered = true;
+}
+
+export function hasNumberedFont(): boolean {
+  return isAnyFontNumbered;
 }
 
 /**

@@ -39,19 +39,15 @@ export const LOSS_PHRASES = [
 // A damaged font program or shading is logged as a bare error.
 const BARE_ERROR = /^Warning: \w*Error\b/;
 
-// Times or Courier, left out and named by glyph numbers. Its stand-in's differ, and draw 322 for 100.
-const WRONG_LETTERS =
+// The stand-in for a left-out font, whose glyphs the PDF names by number.
+const NUMBERED_FONT =
   /^Info: Inconsistent font file .*\/undefined but found: CIDFontType0\/CIDFontType0C/;
 
 /** Takes over this thread's log, in which only pdf.js writes. */
-export function listenForLosses(onLoss: () => void): void {
+export function listenForLosses(onLoss: () => void, onNumberedFont: () => void): void {
   console.warn = console.info = (entry: unknown) => {
     const text = String(entry);
-    if (
-      BARE_ERROR.test(text) ||
-      WRONG_LETTERS.test(text) ||
-      LOSS_PHRASES.some(phrase => text.includes(phrase))
-    )
-      onLoss();
+    if (BARE_ERROR.test(text) || LOSS_PHRASES.some(phrase => text.includes(phrase))) onLoss();
+    if (NUMBERED_FONT.test(text)) onNumberedFont();
   };
 }

@@ -7,7 +7,7 @@ import {
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { listenForMissingLetters } from './device-fonts';
 import { readRange } from './file-parts';
-import { reportIncomplete } from './incomplete';
+import { noteNumberedFont, reportIncomplete } from './incomplete';
 import { listenForLosses } from './losses';
 import { PART_BYTES } from './protocol';
 import { PACKED_RESOURCES, lockdownSettings } from './resources';
@@ -31,7 +31,7 @@ export async function openPdf(
   size: number,
   worker: Promise<Worker | null>,
 ): Promise<PDFDocumentProxy> {
-  listenForLosses(reportIncomplete);
+  listenForLosses(reportIncomplete, noteNumberedFont);
   listenForMissingLetters(reportIncomplete);
   const [source, port] = await Promise.all([sourceOf(size), worker]);
   GlobalWorkerOptions.workerPort = port;

@@ -1,7 +1,7 @@
 import { tellApp } from './bridge';
-import { reportIncomplete } from './incomplete';
+import { noteNumberedFont, reportIncomplete } from './incomplete';
 import { workerAddress } from './resources';
-import { AWAKE, HEARTBEAT_MS, LOSS } from './worker-signals';
+import { AWAKE, HEARTBEAT_MS, LOSS, NUMBERED_FONT } from './worker-signals';
 
 const MAX_START_MS = 10_000;
 // A large picture can keep a slow phone's worker from answering for a long time.
@@ -27,6 +27,7 @@ function watch(worker: Worker, onLost: (hadStarted: boolean) => void): void {
     hasStarted ||= data !== AWAKE;
     silentMs = 0;
     if (data === LOSS) reportIncomplete();
+    if (data === NUMBERED_FONT) noteNumberedFont();
   });
   worker.addEventListener('error', event => {
     event.preventDefault();

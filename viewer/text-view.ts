@@ -4,6 +4,7 @@ import { reportIncomplete } from './incomplete';
 import { findMatches } from './matches';
 import { readText, type TextRun } from './page-text';
 import type { LoadedPage } from './pages';
+import { hasWrongLetters } from './wrong-letters';
 
 export interface Marking {
   pattern?: RegExp;
@@ -25,7 +26,8 @@ export class TextView {
 
   async lay({ source, natural }: LoadedPage): Promise<void> {
     const text = await readText(source);
-    if (await hasBlankLetters(source, text)) reportIncomplete();
+    if ((await hasBlankLetters(source, text)) || (await hasWrongLetters(source)))
+      reportIncomplete();
     if (!this.element.isConnected) return;
     const container = document.createElement('div');
     container.className = 'textLayer';

@@ -1,4 +1,4 @@
-import { onePagePdf, rawStream } from '@test/support/pdfs';
+import { edited, onePagePdf, rawStream } from '@test/support/pdfs';
 import { eventually, startViewerSuite } from '@test/support/viewer-page';
 import { pdfOf } from '@test/support/viewer-pdfs';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
@@ -86,6 +86,8 @@ describe.runIf(process.platform === 'linux')('a font that the document leaves ou
     ['outlined Japanese', japanese(1)],
     ['a Hebrew letter in Helvetica', named('Helvetica', 'afii57664')],
     ['a Russian letter in Times', named('Times-Roman', 'afii10024')],
+    ['the sign ≤ in Times', named('Times-Roman', 'lessequal')],
+    ['a tick in Helvetica', named('Helvetica', 'uni2713')],
     ['a glyph of Arial’s that we do not have', numbered('ArialMT', '002402a0')],
     ['Times by glyph numbers', numbered('TimesNewRomanPSMT', '001400130013')],
   ])('is warned of for %s', async (_, pdf) => {
@@ -93,6 +95,7 @@ describe.runIf(process.platform === 'linux')('a font that the document leaves ou
   });
 
   const arimo = readFileSync(`${FONTS}/arimo/400Regular/Arimo_400Regular.ttf`);
+  const compactFont = readFileSync('node_modules/pdfjs-dist/standard_fonts/FoxitSerif.pfb');
 
   test.each([
     ['all of Helvetica', everyLetterOf('Helvetica')],
@@ -103,6 +106,14 @@ describe.runIf(process.platform === 'linux')('a font that the document leaves ou
     ['Spanish by Arial’s glyph numbers', numbered('ArialMT', '00a20069000300780240')],
     ['the unseen text of a Japanese scan', japanese(3)],
     ['the unseen text of a Russian scan', named('Times-Roman', 'afii10024', '3 Tr(AB)')],
+    [
+      'the unseen text of a scan, in Times by glyph numbers',
+      edited(numbered('TimesNewRomanPSMT', '0014'), '20 100 Td', '     3 Tr'),
+    ],
+    [
+      'an embedded font whose file does not state its type',
+      numbered('Own', '0022', '/FontFile3 6 0 R', rawStream(compactFont)),
+    ],
     [
       'a font that is embedded',
       numbered('Own', '002400030400', '/FontFile2 6 0 R', rawStream(arimo)),

@@ -112,8 +112,11 @@ test('one is removed while another downloads, and can be kept again', async () =
   release();
   await row(page, 'Photos.pdf', 'On this device').waitFor();
   expect(asked).toEqual(['Lease.pdf', 'Plans.pdf', 'Photos.pdf']);
-  await button(page, 'Keep Plans.pdf on this device').click();
-  await row(page, 'Plans.pdf', 'On this device').waitFor();
+
+  // The keyboard's focus stays on the row's button through all this.
+  const focused = name => button(page, name).and(page.locator(':focus'));
+  await focused('Keep Plans.pdf on this device').click();
+  await focused('Remove Plans.pdf from this device').waitFor();
 });
 
 test('one that is removed while on show leaves the pane until it is wanted', async () => {

@@ -6,11 +6,12 @@ import { useServerReachable } from '@/api/server-reachability';
 import { useFileState } from '@/api/use-document-files';
 import { RoundButton } from '@/components/RoundButton';
 import { Row } from '@/components/Row';
+import { useSheets } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { keptUnasked } from '@/features/envelope/kept-unasked';
 import { copyToRead, openDocument } from '@/features/envelope/open-document';
 import { KEEPING_TEXTS } from '@/lang/keeping';
-import { RemoveFromDevice } from './RemoveFromDevice';
+import { RemoveSheet } from './RemoveSheet';
 import { useKeepingWords } from './use-keeping-words';
 
 interface Props extends Pick<ComponentProps<typeof Row>, 'icon' | 'title'> {
@@ -24,16 +25,25 @@ export function DocumentRow({ envelope, document, subtitle, ...row }: Props): Re
   const t = useTexts(KEEPING_TEXTS);
   const { whereabouts } = useKeepingWords();
   const reachable = useServerReachable();
+  const removal = useSheets<'question'>();
   const { id, fileName } = document;
   const copy = copyToRead(document);
   const state = useFileState(id, copy);
   const isKeptUnasked = keptUnasked(envelope.documents).includes(document);
   const status = isKeptUnasked && state.status === 'absent' ? 'waiting' : state.status;
 
+  /** Always a `RoundButton`, so that it keeps the focus as its job changes. */
   function control(): ReactNode {
     // One that is kept unasked would only come back.
-    if (status === 'kept' && !isKeptUnasked)
-      return <RemoveFromDevice envelopeId={envelope.id} document={document} />;
+    if (status === 'kept' && !isKeptUnasked) {
+      return (
+        <RoundButton
+          icon="trash-outline"
+          label={t.remove(fileName)}
+          onPress={() => removal.open('question')}
+        />
+      );
+    }
     if (status === 'kept' || !reachable) return null;
     if (state.isAsked) {
       return (
@@ -56,14 +66,17 @@ export function DocumentRow({ envelope, document, subtitle, ...row }: Props): Re
 
   const trailing = control();
   return (
-    <Row
-      {...row}
-      iconTone={reachable || status === 'kept' ? 'primary' : 'neutral'}
-      subtitle={`${subtitle}\n${whereabouts(document, { ...state, status })}`}
-      subtitleTone={reachable && status === 'failed' ? 'bad' : 'neutral'}
-      chevron={!trailing}
-      trailing={trailing}
-      onPress={() => openDocument(document)}
-    />
+    <>
+      <Row
+        {...row}
+        iconTone={reachable || status === 'kept' ? 'primary' : 'neutral'}
+        subtitle={`${subtitle}\n${whereabouts(document, { ...state, status })}`}
+        subtitleTone={reachable && status === 'failed' ? 'bad' : 'neutral'}
+        chevron={!trailing}
+        trailing={trailing}
+        onPress={() => openDocument(document)}
+      />
+      <RemoveSheet sheet={removal} envelopeId={envelope.id} document={document} />
+    </>
   );
 }

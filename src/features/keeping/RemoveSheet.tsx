@@ -4,13 +4,13 @@ import { discardDocumentFiles } from '@/api/document-files';
 import { queryClient } from '@/api/query-client';
 import { documentHashesKey, shownFileKey } from '@/api/use-document-files';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { RoundButton } from '@/components/RoundButton';
-import { useSheets } from '@/components/use-sheets';
+import type { SheetControl } from '@/components/use-sheets';
 import { useTexts } from '@/contexts/language';
 import { COMMON_TEXTS } from '@/lang/common';
 import { KEEPING_TEXTS } from '@/lang/keeping';
 
 interface Props {
+  sheet: SheetControl;
   envelopeId: string;
   document: EnvelopeDocument;
 }
@@ -25,26 +25,18 @@ function remove({ envelopeId, document: { id } }: Props): void {
 }
 
 /** It asks first, since without a connection there is no getting the file back. */
-export function RemoveFromDevice(props: Props): ReactNode {
+export function RemoveSheet(props: Props): ReactNode {
   const t = useTexts(KEEPING_TEXTS);
   const common = useTexts(COMMON_TEXTS);
-  const sheet = useSheets<'question'>();
-  const { fileName } = props.document;
+  const { sheet, document } = props;
   return (
-    <>
-      <RoundButton
-        icon="trash-outline"
-        label={t.remove(fileName)}
-        onPress={() => sheet.open('question')}
-      />
-      <ConfirmSheet
-        {...sheet.props}
-        title={t.removeQuestion}
-        message={t.removeWarning(fileName)}
-        confirmLabel={common.remove}
-        destructive
-        onConfirm={() => sheet.close(() => remove(props))}
-      />
-    </>
+    <ConfirmSheet
+      {...sheet.props}
+      title={t.removeQuestion}
+      message={t.removeWarning(document.fileName)}
+      confirmLabel={common.remove}
+      destructive
+      onConfirm={() => sheet.close(() => remove(props))}
+    />
   );
 }
